@@ -1,0 +1,91 @@
+import { readdirSync } from 'node:fs';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import { configs as typescriptConfigs } from 'typescript-eslint';
+
+const APP_SOURCE = './apps/mobile/src';
+const featureNames = readdirSync(new URL(`${APP_SOURCE}/features`, import.meta.url));
+const toAppPaths = (directoryNames) => directoryNames.map((name) => `${APP_SOURCE}/${name}`);
+
+const importZones = [
+  { target: toAppPaths(['features']), from: toAppPaths(['navigation']) },
+  { target: toAppPaths(['components']), from: toAppPaths(['navigation', 'features']) },
+  { target: toAppPaths(['api', 'ui', 'device']), from: toAppPaths(['navigation', 'features', 'components']) },
+  { target: toAppPaths(['ui', 'device']), from: toAppPaths(['api']) },
+  ...featureNames.map((featureName) => ({
+    target: `${APP_SOURCE}/features/${featureName}`,
+    from: `${APP_SOURCE}/features`,
+    except: [`./${featureName}`],
+  })),
+  {
+    target: [APP_SOURCE, './apps/mobile/index.tsx', './apps/server/src', './packages/domain/src'],
+    from: [
+      './dev',
+      './e2e',
+      './apps/mobile/test',
+      './apps/server/dev',
+      './apps/server/test',
+      './apps/server/benchmarks',
+    ],
+  },
+  { target: './packages', from: './apps' },
+  { target: './apps/mobile', from: './apps/server' },
+];
+
+export default defineConfig([
+  globalIgnores(['**/dist', '**/generated', '**/.expo', '.data', 'apps/mobile/android', 'apps/mobile/ios']),
+  expoConfig,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importZones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // TypeScript performs these checks, without parsing every dependency again.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescriptConfigs.strict.map((config) => config.rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/test/**', 'e2e/**'],
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    // Hermes does not implement these APIs. The browser preview does, so only lint can detect their use.
+    files: ['apps/mobile/src/**', 'packages/domain/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter'].map((property) => ({
+          object: 'Intl',
+          property,
+        })),
+        ...['toSorted', 'toReversed', 'toSpliced'].map((property) => ({ property })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Property[key.name="notation"]', message: 'Hermes on iOS has no compact number notation.' },
+      ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'The package root adds 2 MB. Import lucide-react-native/icons/NAME.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);
