@@ -1,0 +1,47 @@
+import { expandAbbreviation, splitWords } from './normalize-area-name.ts';
+
+/** A run of consecutive words that may name an area. */
+export interface Phrase {
+  /** The words in the form that `normalizeAreaName` returns. */
+  key: string;
+  /** As `key`, but the last word is not expanded, because "mt" may be the start of "Mtwapa". */
+  prefixKey: string;
+  wordIndexes: number[];
+  startsText: boolean;
+  endsText: boolean;
+  /** True for "Kitale" in "Kitale Lane", which names a street and not the town. */
+  precedesStreetType: boolean;
+}
+
+const MAX_TEXT_WORD_COUNT = 20;
+const MAX_PHRASE_WORD_COUNT = 5;
+const STREET_TYPES = new Set(['avenue', 'close', 'crescent', 'drive', 'highway', 'lane', 'road', 'street', 'way']);
+
+/** Lists every run of up to `MAX_PHRASE_WORD_COUNT` words in `text` that does not cross a comma. */
+export function listPhrases(text: string): Phrase[] {
+  const words = text
+    .split(',')
+    .flatMap((segment, segmentIndex) =>
+      splitWords(segment).map((typed) => ({ typed, expanded: expandAbbreviation(typed), segmentIndex })),
+    )
+    .slice(0, MAX_TEXT_WORD_COUNT);
+
+  return words.flatMap((firstWord, startIndex) => {
+    const run = words
+      .slice(startIndex, startIndex + MAX_PHRASE_WORD_COUNT)
+      .filter((word) => word.segmentIndex === firstWord.segmentIndex);
+    const expandedWords = run.map((word) => word.expanded);
+
+    return run.map((lastWord, lastOffset) => {
+      const leadingKey = expandedWords.slice(0, lastOffset).join('');
+      return {
+        key: leadingKey + lastWord.expanded,
+        prefixKey: leadingKey + lastWord.typed,
+        wordIndexes: Array.from({ length: lastOffset + 1 }, (_, offset) => startIndex + offset),
+        startsText: startIndex === 0,
+        endsText: startIndex + lastOffset === words.length - 1,
+        precedesStreetType: STREET_TYPES.has(expandedWords[lastOffset + 1] ?? ''),
+      };
+    });
+  });
+}
