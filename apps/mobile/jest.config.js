@@ -1,0 +1,27 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+
+function createProject(platform, preset) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/set-up-libraries.ts'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    // lucide-react-native is published as .mjs files, which the preset does not transform.
+    transform: { '\\.mjs$': preset.transform[SOURCE_FILE_PATTERN] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|lucide-react-native))',
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject('android', getAndroidPreset()), createProject('ios', getIOSPreset())],
+  // With an empty cache, the first test of a file also transforms the modules that React Native loads lazily.
+  testTimeout: 60_000,
+};
