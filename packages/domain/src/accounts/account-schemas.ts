@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { phoneSchema } from '../phones/phone-number.ts';
+import { createPublicTextSchema } from '../text/text-schemas.ts';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const CODE_RESEND_INTERVAL_SECONDS = 30;
+
+export const sendCodeSchema = z.object({ phone: phoneSchema });
+
+export const verifyCodeSchema = z.object({
+  phone: phoneSchema,
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'Enter the 6-digit code'),
+});
+export type VerifyCodeInput = z.infer<typeof verifyCodeSchema>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  phone: z.string(),
+  displayName: z.string(),
+  role: z.enum(['user', 'verifier']),
+  /** Not null while the user is suspended from listing. */
+  suspensionReason: z.string().nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const updateAccountSchema = z.object({ displayName: createPublicTextSchema('Name', 50) });
+
+export const blockedUserCountSchema = z.object({ blockedUserCount: z.number() });
+export type BlockedUserCount = z.infer<typeof blockedUserCountSchema>;

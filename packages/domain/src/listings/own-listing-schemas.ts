@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { bookingIdSchema } from '../bookings/booking-id.ts';
+import { pageQuerySchema, pageSchema } from '../paging/page-schemas.ts';
+import { createTextSchema } from '../text/text-schemas.ts';
+import { LISTING_STATUSES } from './listing-enums.ts';
+import { listingPreviewSchema } from './listing-schemas.ts';
+
+const reservationSchema = z.object({ bookingId: z.string(), seekerName: z.string(), expiresAt: z.string() });
+/** An active booking, as the listing's owner sees it. */
+export type Reservation = z.infer<typeof reservationSchema>;
+
+const ownListingSchema = listingPreviewSchema.extend({
+  id: z.string(),
+  status: z.enum(LISTING_STATUSES),
+  rejectReason: z.string().nullable(),
+  vacantUnitCount: z.number(),
+  vacancyConfirmedAt: z.string(),
+  reservations: z.array(reservationSchema),
+});
+export type OwnListing = z.infer<typeof ownListingSchema>;
+
+export const ownListingQuerySchema = pageQuerySchema.extend({
+  text: createTextSchema('Search', 80).optional(),
+  status: z.enum(LISTING_STATUSES).optional(),
+});
+export type OwnListingQuery = z.infer<typeof ownListingQuerySchema>;
+
+export const ownListingPageSchema = pageSchema.extend({
+  listings: z.array(ownListingSchema),
+  vacancyDueCount: z.number(),
+});
+export type OwnListingPage = z.infer<typeof ownListingPageSchema>;
+
+export const markLetSchema = z.object({
+  /** The active bookings whose seekers took a unit. When present, every other active booking gets a dispute. */
+  tenantBookingIds: z.array(bookingIdSchema).optional(),
+});
+export type MarkLetInput = z.infer<typeof markLetSchema>;

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { pageSchema } from '../paging/page-schemas.ts';
+
+export const notificationSchema = z.object({
+  id: z.number(),
+  type: z.enum([
+    'payment_confirmed',
+    'payment_disputed',
+    'booking_expiring',
+    'booking_ended',
+    'dispute_opened',
+    'refund_approved',
+    'refund_declined',
+    'refund_sent',
+    'listing_approved',
+    'listing_rejected',
+    'listing_booked',
+    'listing_released',
+    'listing_returned_to_review',
+    'listing_taken_down',
+    'vacancy_due',
+    'account_suspended',
+    'suspension_lifted',
+    'saved_listing_available',
+    'search_alert_matched',
+  ]),
+  listingId: z.string().nullable(),
+  listingTitle: z.string().nullable(),
+  bookingId: z.string().nullable(),
+  /** A verifier's reason or note. */
+  note: z.string().nullable(),
+  isRead: z.boolean(),
+  createdAt: z.string(),
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+export const notificationPageSchema = pageSchema.extend({
+  notifications: z.array(notificationSchema),
+  unreadCount: z.number(),
+});
+export type NotificationPage = z.infer<typeof notificationPageSchema>;

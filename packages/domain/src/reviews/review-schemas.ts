@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { listingPreviewSchema, listingSchema, listingTermsSchema } from '../listings/listing-schemas.ts';
+import { pageSchema } from '../paging/page-schemas.ts';
+import { createTextSchema } from '../text/text-schemas.ts';
+
+export const reviewListingSchema = z
+  .object({ version: z.int(), approve: z.boolean(), reason: createTextSchema('Reason', 500).nullish() })
+  .refine(({ approve, reason }) => approve || Boolean(reason), {
+    path: ['reason'],
+    error: 'Give a reason for the rejection',
+  });
+export type ReviewListingInput = z.infer<typeof reviewListingSchema>;
+
+const reviewFlagSchema = z.discriminatedUnion('kind', [
+  /** `otherListing` carries the matching photo in place of its cover. */
+  z.object({
+    kind: z.literal('duplicate_photo'),
+    photoIndex: z.number(),
+    otherListing: listingPreviewSchema,
+    isOtherPhotoOlder: z.boolean(),
+  }),
+  z.object({ kind: z.literal('low_rent'), medianRentKes: z.number(), comparableCount: z.number() }),
+  z.object({ kind: z.literal('distant_pin'), distanceKm: z.number(), nearestAreaName: z.string() }),
+  z.object({
+    kind: z.literal('contact_history'),
+    contactIndex: z.number(),
+    upheldDisputeCount: z.number(),
+    takedownCount: z.number(),
+  }),
+]);
+export type ReviewFlag = z.infer<typeof reviewFlagSchema>;
+
+const reviewQueueItemSchema = listingPreviewSchema.extend({
+  id: z.string(),
+  submittedAt: z.string(),
+  wasApproved: z.boolean(),
+  /** As of the time when the listing entered the queue. */
+  reviewFlagCount: z.number(),
+});
+export type ReviewQueueItem = z.infer<typeof reviewQueueItemSchema>;
+
+export const reviewQueuePageSchema = pageSchema.extend({ listings: z.array(reviewQueueItemSchema) });
+export type ReviewQueuePage = z.infer<typeof reviewQueuePageSchema>;
+
+export const listingReviewSchema = z.object({
+  listing: listingSchema,
+  submittedAt: z.string(),
+  approvedTerms: listingTermsSchema.nullable(),
+  reviewFlags: z.array(reviewFlagSchema),
+  lister: z.object({
+    id: z.string(),
+    displayName: z.string(),
+    isSuspended: z.boolean(),
+    approvedCount: z.number(),
+    rejectedCount: z.number(),
+  }),
+});
+export type ListingReview = z.infer<typeof listingReviewSchema>;
+
+export const reviewCountsSchema = z.object({
+  listingCount: z.number(),
+  disputeCount: z.number(),
+  listingReportCount: z.number(),
+  refundPayoutCount: z.number(),
+});
+export type ReviewCounts = z.infer<typeof reviewCountsSchema>;

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const bookingSettingsSchema = z.object({ bookingFeeKes: z.number(), lockHours: z.number() });
+export type BookingSettings = z.infer<typeof bookingSettingsSchema>;
+
+export const appSettingsSchema = bookingSettingsSchema.extend({ mapTileUrl: z.string(), supportEmail: z.string() });
+export type AppSettings = z.infer<typeof appSettingsSchema>;
+
+export const LEGAL_PAGE_NAMES = ['privacy', 'terms', 'refunds', 'delete-account'] as const;
+export type LegalPageName = (typeof LEGAL_PAGE_NAMES)[number];
+
+export const LEGAL_PAGE_TITLES: Record<LegalPageName, string> = {
+  privacy: 'Privacy notice',
+  terms: 'Terms of use',
+  refunds: 'Refund policy',
+  'delete-account': 'How to delete your data',
+};
