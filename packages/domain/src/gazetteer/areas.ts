@@ -40,6 +40,10 @@ export function findArea(text: string): Area | undefined {
   return areasByName.get(key) ?? getAreasByLabelOrAlias().get(key)?.[0];
 }
 
+export function isAreaLabelOrAlias(text: string): boolean {
+  return getAreasByLabelOrAlias().has(normalizeAreaName(text));
+}
+
 export function listPopularAreas(): Area[] {
   return AREAS.filter((area) => area.rank === POPULAR_AREA_RANK);
 }

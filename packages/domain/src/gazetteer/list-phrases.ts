@@ -6,6 +6,8 @@ export interface Phrase {
   key: string;
   /** As `key`, but the last word is not expanded, because "mt" may be the start of "Mtwapa". */
   prefixKey: string;
+  /** As `key`, with the words in reverse order. */
+  reversedKey: string;
   wordIndexes: number[];
   startsText: boolean;
   endsText: boolean;
@@ -37,6 +39,10 @@ export function listPhrases(text: string): Phrase[] {
       return {
         key: leadingKey + lastWord.expanded,
         prefixKey: leadingKey + lastWord.typed,
+        reversedKey: expandedWords
+          .slice(0, lastOffset + 1)
+          .reverse()
+          .join(''),
         wordIndexes: Array.from({ length: lastOffset + 1 }, (_, offset) => startIndex + offset),
         startsText: startIndex === 0,
         endsText: startIndex + lastOffset === words.length - 1,

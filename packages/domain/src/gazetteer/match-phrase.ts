@@ -1,8 +1,9 @@
 import { listAreasByKey, listAreasByPrefix, listAreasBySubstring, listAreasWithinOneTypo } from './area-index.ts';
-import type { Area } from './areas.ts';
+import { getAreaLabel, type Area } from './areas.ts';
 import type { Phrase } from './list-phrases.ts';
+import { normalizeAreaName } from './normalize-area-name.ts';
 
-export type MatchType = 'exact' | 'prefix' | 'substring' | 'typo' | 'streetName';
+export type MatchType = 'exact' | 'labelPrefix' | 'prefix' | 'substring' | 'reversed' | 'typo' | 'streetName';
 
 export interface PhraseMatch {
   phrase: Phrase;
@@ -22,15 +23,27 @@ export function matchPhrase(phrase: Phrase): PhraseMatch[] {
     return [{ phrase, type: 'streetName', areas: exactAreas }];
   }
 
-  const matches: PhraseMatch[] = [{ phrase, type: 'exact', areas: exactAreas }];
+  const matches: PhraseMatch[] = [
+    { phrase, type: 'exact', areas: exactAreas },
+    { phrase, type: 'reversed', areas: listAreasByKey(phrase.reversedKey) },
+  ];
   if (endsText && (startsText || prefixKey.length >= MIN_PARTIAL_KEY_LENGTH)) {
-    matches.push({ phrase, type: 'prefix', areas: listAreasByPrefix(prefixKey) });
+    const areas = listAreasByPrefix(prefixKey);
+    matches.push(
+      { phrase, type: 'prefix', areas },
+      { phrase, type: 'labelPrefix', areas: filterByLabel(areas, prefixKey) },
+    );
   }
   if (startsText && endsText && prefixKey.length >= MIN_PARTIAL_KEY_LENGTH) {
-    matches.push({ phrase, type: 'substring', areas: listAreasBySubstring(key) });
+    matches.push({ phrase, type: 'substring', areas: filterByLabel(listAreasBySubstring(key), key) });
   }
   if (exactAreas.length === 0 && key.length >= MIN_TYPO_KEY_LENGTH && key.length <= MAX_TYPO_KEY_LENGTH) {
     matches.push({ phrase, type: 'typo', areas: listAreasWithinOneTypo(key) });
   }
   return matches;
+}
+
+/** Excludes areas that match only through an alias, which a suggestion does not display. */
+function filterByLabel(areas: Area[], key: string): Area[] {
+  return areas.filter((area) => normalizeAreaName(getAreaLabel(area)).includes(key));
 }

@@ -1,6 +1,6 @@
 import { calculateDistanceKm } from '../geography/coordinates.ts';
 import { getAreaIndex } from './area-index.ts';
-import type { Area } from './areas.ts';
+import { findArea, type Area } from './areas.ts';
 import { listPhrases, type Phrase } from './list-phrases.ts';
 import { matchPhrase, type MatchType, type PhraseMatch } from './match-phrase.ts';
 
@@ -10,8 +10,16 @@ interface ScoredArea {
 }
 
 const MAX_SUGGESTION_COUNT = 6;
-const WORD_SCORES: Record<MatchType, number> = { exact: 10, prefix: 8, substring: 7, typo: 6, streetName: 2 };
-const ENCLOSING_AREA_WORD_SCORE = 9;
+const WORD_SCORES: Record<MatchType, number> = {
+  exact: 10,
+  labelPrefix: 8,
+  prefix: 7,
+  substring: 7,
+  reversed: 6,
+  typo: 6,
+  streetName: 2,
+};
+const ENCLOSING_AREA_WORD_SCORES = { sameCounty: 9, otherCounty: 8 };
 /** Addresses use a name well beyond its radius: Runda is 6 km from the center of Westlands. */
 const ENCLOSING_AREA_MARGIN_KM = 5;
 
@@ -30,10 +38,14 @@ export function suggestAreas(text: string): Area[] {
     const nameScore = phrase.wordIndexes.length * WORD_SCORES[type];
     const otherMatches = exactMatches.filter((match) => !hasOverlap(match.phrase, phrase));
     for (const area of areas) {
-      const contextScore = countEnclosingAreaWords(area, otherMatches) * ENCLOSING_AREA_WORD_SCORE;
-      const score = type === 'streetName' ? nameScore : nameScore + contextScore;
+      const score = type === 'streetName' ? nameScore : nameScore + scoreEnclosingAreas(area, otherMatches);
       scores.set(area, Math.max(score, scores.get(area) ?? 0));
     }
+  }
+
+  const namedArea = findArea(text);
+  if (namedArea) {
+    scores.set(namedArea, Infinity);
   }
 
   return Array.from(scores, ([area, score]) => ({ area, score }))
@@ -46,12 +58,17 @@ function hasOverlap(first: Phrase, second: Phrase): boolean {
   return first.wordIndexes.some((wordIndex) => second.wordIndexes.includes(wordIndex));
 }
 
-/** Counts the words that name an area around `area`. In "Runda, Westlands", Runda gains a word and Westlands none. */
-function countEnclosingAreaWords(area: Area, matches: PhraseMatch[]): number {
-  const wordIndexes = matches
-    .filter((match) => match.areas.some((outerArea) => isEnclosedBy(area, outerArea)))
-    .flatMap((match) => match.phrase.wordIndexes);
-  return new Set(wordIndexes).size;
+/** Scores the words that name an area around `area`. In "Runda, Westlands", Runda gains a word and Westlands none. */
+function scoreEnclosingAreas(area: Area, matches: PhraseMatch[]): number {
+  const scoresByWordIndex = new Map<number, number>();
+  for (const { phrase, areas } of matches) {
+    const outerArea = areas.find((candidate) => isEnclosedBy(area, candidate));
+    if (outerArea) {
+      const wordScore = ENCLOSING_AREA_WORD_SCORES[outerArea.county === area.county ? 'sameCounty' : 'otherCounty'];
+      phrase.wordIndexes.forEach((wordIndex) => scoresByWordIndex.set(wordIndex, wordScore));
+    }
+  }
+  return Array.from(scoresByWordIndex.values()).reduce((sum, wordScore) => sum + wordScore, 0);
 }
 
 function isEnclosedBy(area: Area, outerArea: Area): boolean {

@@ -8,7 +8,7 @@ interface AmenityExtraction {
 /** Applied in order: "borehole water" is removed before "water" is tested. */
 const AMENITY_PATTERNS: [Amenity, RegExp][] = [
   ['borehole', createAmenityPattern('bore[ -]?hole(?: water)?')],
-  ['water', createAmenityPattern('(?:running )?water|maji')],
+  ['water', createAmenityPattern('(?:running )?water|(?:na|ina) maji')],
   ['wifi', createAmenityPattern('wi[ -]?fi|internet|fibre|fiber')],
   ['security', createAmenityPattern('security|secure|cctv|gated(?: community)?|watchman|askari')],
   ['parking', createAmenityPattern('(?:car )?parking(?: space)?|car ?park')],

@@ -7,11 +7,11 @@ interface BedroomExtraction {
 
 const COUNT_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six'];
 const COUNT = String.raw`\d|${COUNT_WORDS.join('|')}`;
-/** "bed" takes any ending, which covers "bedroomed" and unfinished words, except that of "bedsitter". */
-const BEDROOM_UNIT = String.raw`bed(?![\s-]?sit)(?:[\s-]room)?[a-z]*|b/?d?rm?s?|brooms?|bdrooms?|bds?|bhk|b`;
-/** Matches "2br", "two bedroom", "3+ beds" and "1 or 2 bed". Captures the first count. */
+/** "bed" takes any ending, which covers "bedroomed" and unfinished words. */
+const BEDROOM_UNIT = String.raw`bed(?:[\s-]room)?[a-z]*|b/?d?rm?s?|brooms?|bdrooms?|bds?|bhk`;
+/** Matches "2br", "2b", "two bedroom", "3+ beds" and "1 or 2 bed". Captures the first count. */
 const BEDROOM_COUNT_PATTERN = new RegExp(
-  String.raw`\b(${COUNT})(?:\s?(?:[-/&]|or|and|to)\s?(?:${COUNT}))*[\s+-]*(?:${BEDROOM_UNIT})\b`,
+  String.raw`\b(${COUNT})(?:\s?(?:[-/&]|or|and|to)\s?(?:${COUNT}))*(?:[\s+-]*(?:${BEDROOM_UNIT})|b)\b`,
   'i',
 );
 const SINGLE_ROOM_PATTERN = /\b(?:bed[\s-]?s(?:it|eat|et)[a-z]*|studios?|singles?(?:[\s-]?rooms?)?)\b/gi;

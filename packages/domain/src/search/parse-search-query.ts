@@ -2,6 +2,7 @@ import type { Amenity } from '../listings/listing-enums.ts';
 import { extractAmenities } from './extract-amenities.ts';
 import { extractBedrooms } from './extract-bedrooms.ts';
 import { extractRentRange } from './extract-rent-range.ts';
+import { removeFillerWords } from './remove-filler-words.ts';
 import type { BedroomFilter } from './search-schemas.ts';
 
 export interface ParsedSearchQuery {
@@ -13,36 +14,14 @@ export interface ParsedSearchQuery {
   amenities: Amenity[];
 }
 
-const FILLER_PHRASE_PATTERN =
-  /\b(?:(?:i am |i['’]?m |i )?(?:looking for|need|want)(?: an?)?|(?:per|a) month|(?:or|and) (?:less|below)|(?:close|next) to|near me|self[ -]contained)\b|\/ ?(?:month|mo|pm)\b|^an? /gi;
-const OUTER_PUNCTUATION_PATTERN = /^[,.;:!?@&+/=<>–-]+|[,.;:!?@&+/=<>–-]+$/g;
-const FILLER_WORDS = new Set(
-  [
-    'in at near around along off within with and or for to karibu na',
-    'house houses home homes apartment apartments apt flat flats room rooms unit nyumba keja',
-    'rent rental rentals let vacant available cheap affordable spacious nice natafuta',
-    'under below above over from between budget max min ksh kshs kes monthly pm',
-  ].flatMap((words) => words.split(' ')),
-);
+/** Shorter text keeps its filler words, because "at" may be the start of "Athi River". */
+const MIN_FILLER_TEXT_LENGTH = 3;
 
 /** Splits a typed search such as "2br kilimani under 60,000" into filters and the text that names an area. */
 export function parseSearchQuery(text: string): ParsedSearchQuery {
   const { remainingText: textWithoutAmenities, amenities } = extractAmenities(text.replace(/\s+/g, ' ').trim());
   const { remainingText: textWithoutBedrooms, ...bedroomFilter } = extractBedrooms(textWithoutAmenities);
   const { remainingText, ...rentRange } = extractRentRange(textWithoutBedrooms);
-  return { areaText: removeFillerWords(remainingText), ...bedroomFilter, ...rentRange, amenities };
-}
-
-function removeFillerWords(text: string): string {
-  return text
-    .replace(FILLER_PHRASE_PATTERN, ' ')
-    .split(' ')
-    .filter((word) => !isFillerWord(word))
-    .join(' ')
-    .replace(OUTER_PUNCTUATION_PATTERN, '');
-}
-
-function isFillerWord(word: string): boolean {
-  const plainWord = word.replace(OUTER_PUNCTUATION_PATTERN, '').toLowerCase();
-  return plainWord === '' || FILLER_WORDS.has(plainWord);
+  const areaText = text.length < MIN_FILLER_TEXT_LENGTH ? remainingText.trim() : removeFillerWords(remainingText);
+  return { areaText, ...bedroomFilter, ...rentRange, amenities };
 }
