@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import type { Device } from '../device';
+import { subscribeToConnectivity } from './connectivity';
+import { subscribeToForeground } from './foreground';
+import { triggerHaptic } from './haptics';
+import { HtmlView } from './html-view';
+import { createLinks } from './links';
+import { getCoordinates, getPermission, requestPermission } from './location';
+import { deletePhoto, getPhotoUri, readPhoto, storePhoto } from './photo-files';
+import { getPendingPhotos, pickPhotos } from './photo-picker';
+import { secureStorage } from './secure-storage';
+import { copyText, shareJsonFile, shareText } from './sharing';
+
+export function createNativeDevice(): Device {
+  return {
+    storage: AsyncStorage,
+    secureStorage,
+    photos: { pickPhotos, getPendingPhotos, storePhoto, getPhotoUri, readPhoto, deletePhoto },
+    location: { getPermission, requestPermission, getCoordinates },
+    links: createLinks(),
+    HtmlView,
+    subscribeToConnectivity,
+    subscribeToForeground,
+    copyText,
+    shareText,
+    shareJsonFile,
+    triggerHaptic,
+    createUuid: randomUUID,
+  };
+}

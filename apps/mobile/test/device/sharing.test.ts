@@ -1,0 +1,30 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { shareJsonFile } from '../../src/device/native/sharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const exportDirectory = new Directory(Paths.cache, 'exports');
+
+describe('shareJsonFile', () => {
+  it('shares the file with the JSON media type', async () => {
+    await shareJsonFile('data.json', '{}');
+
+    const expectedUri = new File(exportDirectory, 'data.json').uri;
+    expect(shareAsync).toHaveBeenCalledWith(expectedUri, expect.objectContaining({ mimeType: 'application/json' }));
+  });
+
+  it('leaves the file readable for the receiving app', async () => {
+    await shareJsonFile('data.json', '{"name":"Amina"}');
+
+    expect(await new File(exportDirectory, 'data.json').text()).toBe('{"name":"Amina"}');
+  });
+
+  it('deletes the previous export', async () => {
+    await shareJsonFile('first.json', '{}');
+
+    await shareJsonFile('second.json', '{}');
+
+    expect(exportDirectory.list().map((file) => file.name)).toEqual(['second.json']);
+  });
+});
