@@ -1,0 +1,85 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'ke.househunting.app';
+
+const config: ExpoConfig = {
+  name: 'House Hunting',
+  slug: 'house-hunting',
+  version: '1.0.0',
+  scheme: 'househunting',
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: '#0B6B4B',
+  icon: './assets/icons/icon.png',
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-icon.png',
+      monochromeImage: './assets/icons/adaptive-icon.png',
+      backgroundColor: '#0B6B4B',
+    },
+    // Expo's template and libraries declare these permissions, and the app does not use them.
+    // WRITE_EXTERNAL_STORAGE is not blocked, because expo-image-picker needs it for the camera before Android 10.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.USE_LOCATION_BUTTON',
+    ],
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // A debug build loads its bundle from Metro over the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  plugins: [
+    [
+      'expo-build-properties',
+      {
+        android: {
+          usesCleartextTraffic: false,
+          enableMinifyInReleaseBuilds: true,
+          enableShrinkResourcesInReleaseBuilds: true,
+        },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'House Hunting uses your camera to take photos of the home you are listing.',
+        photosPermission: 'House Hunting adds the photos you choose to the home you are listing.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'House Hunting uses your location to show homes near you and to put the home you are listing on the map.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash-light.png',
+        imageWidth: 180,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/icons/splash-dark.png', backgroundColor: '#0F1512' },
+      },
+    ],
+  ],
+};
+
+export default config;
