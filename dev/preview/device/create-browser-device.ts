@@ -1,0 +1,27 @@
+import type { Device } from '@house-hunting/mobile/src/device/device';
+import { HtmlView } from './html-view';
+import { links } from './links';
+import { location } from './location';
+import { photos } from './photos';
+import { copyText, shareJsonFile, shareText } from './sharing';
+import { secureStorage, storage } from './storage';
+import { subscribeToConnectivity, subscribeToForeground } from './subscriptions';
+
+export function createBrowserDevice(): Device {
+  return {
+    storage,
+    secureStorage,
+    photos,
+    location,
+    links,
+    HtmlView,
+    subscribeToConnectivity,
+    subscribeToForeground,
+    copyText,
+    shareText,
+    shareJsonFile,
+    // Desktop browsers have no haptic feedback.
+    triggerHaptic: () => undefined,
+    createUuid: () => crypto.randomUUID(),
+  };
+}

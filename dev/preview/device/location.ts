@@ -1,0 +1,33 @@
+import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
+import type { DeviceLocation, PermissionStatus } from '@house-hunting/mobile/src/device/device';
+
+const POSITION_TIMEOUT_MS = 5_000;
+
+export const location: DeviceLocation = { getPermission, requestPermission, getCoordinates };
+
+async function getPermission(): Promise<PermissionStatus> {
+  const { state } = await navigator.permissions.query({ name: 'geolocation' });
+  return state === 'prompt' ? 'undetermined' : state;
+}
+
+/** A browser shows its permission prompt only in response to a position request. */
+function requestPermission(): Promise<PermissionStatus> {
+  return new Promise((resolve) => {
+    navigator.geolocation.getCurrentPosition(
+      () => resolve('granted'),
+      (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+      { timeout: POSITION_TIMEOUT_MS, maximumAge: Infinity },
+    );
+  });
+}
+
+function getCoordinates(accuracy: 'approximate' | 'precise'): Promise<Coordinates | null> {
+  const isPrecise = accuracy === 'precise';
+  return new Promise((resolve) => {
+    navigator.geolocation.getCurrentPosition(
+      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      () => resolve(null),
+      { timeout: POSITION_TIMEOUT_MS, enableHighAccuracy: isPrecise, maximumAge: isPrecise ? 0 : Infinity },
+    );
+  });
+}
