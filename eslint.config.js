@@ -59,6 +59,11 @@ export default defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
+    // Vitest and Playwright read a fixture's dependencies from its first parameter's pattern, which may be empty.
+    files: ['**/test/**', 'e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     // Hermes does not implement these APIs. The browser preview does, so only lint can detect their use.
     files: ['apps/mobile/src/**', 'packages/domain/src/**'],
     rules: {

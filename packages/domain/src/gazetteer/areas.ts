@@ -40,6 +40,14 @@ export function findArea(text: string): Area | undefined {
   return areasByName.get(key) ?? getAreasByLabelOrAlias().get(key)?.[0];
 }
 
+/** Resolves a listing's `areaName`, which a lister may write as a label, an alias or "Label, County". */
+export function findAreaInCounty(areaName: string, county: string): Area | undefined {
+  const key = normalizeAreaName(areaName.replace(/,[^]*/, ''));
+  return getAreasByLabelOrAlias()
+    .get(key)
+    ?.find((area) => area.county === county && area.kind !== 'county');
+}
+
 export function isAreaLabelOrAlias(text: string): boolean {
   return getAreasByLabelOrAlias().has(normalizeAreaName(text));
 }

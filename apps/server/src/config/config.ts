@@ -1,0 +1,32 @@
+export interface DarajaConfig {
+  baseUrl: string;
+  consumerKey: string;
+  consumerSecret: string;
+  shortcode: string;
+  passkey: string;
+  requestTimeoutMs: number;
+}
+
+export interface SmsConfig {
+  smtpUrl: string;
+  fromAddress: string;
+  /** A recipient template, such as `{phone}@sms.example.com`. */
+  gatewayAddress: string;
+}
+
+export interface Config {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** Has no trailing slash. */
+  publicUrl: string;
+  authSecret: string;
+  photoDirectory: string;
+  mapTileUrl: string;
+  supportEmail: string;
+  sms: SmsConfig;
+  daraja: DarajaConfig;
+  tls?: { cert: Buffer; key: Buffer };
+  /** Comma-separated addresses or CIDR ranges of the proxy that terminates TLS. */
+  trustedProxy?: string;
+}

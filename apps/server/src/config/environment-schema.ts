@@ -1,0 +1,64 @@
+import { existsSync } from 'node:fs';
+import { z } from 'zod';
+import { isLoopbackUrl } from './loopback.ts';
+
+const settingSchema = z.string('is missing');
+const filePathSchema = settingSchema.refine((path) => existsSync(path), 'names a file that does not exist');
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function createUrlSchema(protocol: RegExp, example: string): z.ZodType<string> {
+  return settingSchema.pipe(z.url({ protocol, error: `must be a URL such as ${example}`, abort: true }));
+}
+
+function isHttpsOrLoopback(url: string): boolean {
+  return url.startsWith('https://') || isLoopbackUrl(url);
+}
+
+export const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: createUrlSchema(/^postgres(ql)?$/, 'postgres://USER:PASSWORD@HOST:5432/DATABASE').refine(
+    (url) =>
+      isLoopbackUrl(url) || /^(require|verify-ca|verify-full)$/.test(new URL(url).searchParams.get('sslmode') ?? ''),
+    'must set sslmode=verify-full unless its host is loopback',
+  ),
+});
+
+export const environmentSchema = databaseEnvironmentSchema
+  .extend({
+    HOST: settingSchema.default('0.0.0.0'),
+    PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
+    PUBLIC_URL: createUrlSchema(/^https$/, 'https://api.example.com'),
+    AUTH_SECRET: settingSchema.min(32, 'must have at least 32 characters'),
+    PHOTO_DIRECTORY: settingSchema,
+    MAP_TILE_URL: createUrlSchema(/^https?$/, 'https://tiles.example.com/{z}/{x}/{y}.png')
+      .refine(
+        (url) => ['{z}', '{x}', '{y}'].every((placeholder) => url.includes(placeholder)),
+        'must contain {z}, {x} and {y}',
+      )
+      .refine(isHttpsOrLoopback, 'must use HTTPS unless its host is loopback'),
+    SUPPORT_EMAIL: settingSchema.pipe(z.email('must be an email address')),
+    SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://USER:PASSWORD@HOST:465'),
+    SMTP_FROM: settingSchema.includes('@', 'must contain an email address'),
+    SMS_GATEWAY_ADDRESS: settingSchema.regex(/\{phone\}.*@./, 'must be a template such as {phone}@sms.example.com'),
+    DARAJA_BASE_URL: createUrlSchema(/^https?$/, 'https://api.safaricom.co.ke').refine(
+      isHttpsOrLoopback,
+      'must use HTTPS unless its host is loopback',
+    ),
+    DARAJA_CONSUMER_KEY: settingSchema,
+    DARAJA_CONSUMER_SECRET: settingSchema,
+    DARAJA_SHORTCODE: settingSchema.regex(/^\d{5,7}$/, 'must be a Paybill number of 5 to 7 digits'),
+    DARAJA_PASSKEY: settingSchema,
+    TLS_CERT_PATH: filePathSchema.optional(),
+    TLS_KEY_PATH: filePathSchema.optional(),
+    TRUSTED_PROXY: settingSchema
+      .refine(
+        (text) => text.split(',').every((address) => proxyAddressSchema.safeParse(address.trim()).success),
+        'must be comma-separated IP addresses or CIDR ranges',
+      )
+      .optional(),
+  })
+  .refine(
+    ({ TLS_CERT_PATH, TLS_KEY_PATH, TRUSTED_PROXY }) =>
+      TLS_CERT_PATH || TLS_KEY_PATH ? TLS_CERT_PATH && TLS_KEY_PATH : TRUSTED_PROXY,
+    // `when` reports this together with the other settings' errors.
+    { path: ['TLS_CERT_PATH'], error: 'with TLS_KEY_PATH, or else TRUSTED_PROXY, must be set', when: () => true },
+  );

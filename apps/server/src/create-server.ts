@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Dependencies } from './dependencies.ts';
+import { registerAuthentication } from './http/authentication.ts';
+import { registerErrorHandlers } from './http/error-handlers.ts';
+import { requireHttps } from './http/require-https.ts';
+import type { Server } from './http/server.ts';
+import { registerAccountRoutes } from './modules/accounts/account-routes.ts';
+import { registerAuthRoutes } from './modules/auth/auth-routes.ts';
+import { registerBookingRoutes } from './modules/bookings/booking-routes.ts';
+import { registerDisputeRoutes } from './modules/disputes/dispute-routes.ts';
+import { registerHealthRoutes } from './modules/health/health-routes.ts';
+import { registerListingRoutes } from './modules/listings/listing-routes.ts';
+import { registerModerationRoutes } from './modules/moderation/moderation-routes.ts';
+import { registerNotificationRoutes } from './modules/notifications/notification-routes.ts';
+import { registerPageRoutes } from './modules/pages/page-routes.ts';
+import { registerPaymentRoutes } from './modules/payments/payment-routes.ts';
+import { registerPhotoRoutes } from './modules/photos/photo-routes.ts';
+import { registerReviewRoutes } from './modules/reviews/review-routes.ts';
+import { registerSavedListingRoutes } from './modules/saved-listings/saved-listing-routes.ts';
+import { registerSearchAlertRoutes } from './modules/search-alerts/search-alert-routes.ts';
+import { registerSearchRoutes } from './modules/search/search-routes.ts';
+import { registerSettingsRoutes } from './modules/settings/settings-routes.ts';
+
+const MAX_JSON_BODY_BYTES = 64 * 1024;
+
+const ROUTE_MODULES = [
+  registerAccountRoutes,
+  registerAuthRoutes,
+  registerBookingRoutes,
+  registerDisputeRoutes,
+  registerHealthRoutes,
+  registerListingRoutes,
+  registerModerationRoutes,
+  registerNotificationRoutes,
+  registerPageRoutes,
+  registerPaymentRoutes,
+  registerPhotoRoutes,
+  registerReviewRoutes,
+  registerSavedListingRoutes,
+  registerSearchAlertRoutes,
+  registerSearchRoutes,
+  registerSettingsRoutes,
+];
+
+export function createServer(dependencies: Dependencies): Server {
+  const { config, clock, logger } = dependencies;
+  const server: Server = Fastify({
+    https: config.tls ?? null,
+    trustProxy: config.trustedProxy,
+    loggerInstance: logger as Server['log'],
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    // Daraja does not retry a callback, so one that arrives during shutdown must be served.
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  registerErrorHandlers(server);
+
+  // Photos are public, and other origins embed them in link previews.
+  server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  server.register(compress, { globalDecompression: false });
+  server.addHook('onRequest', async (request, reply) => {
+    reply.headers({ 'x-request-id': request.id, 'x-server-time': clock.now().getTime(), 'cache-control': 'no-store' });
+  });
+  if (config.trustedProxy) server.addHook('onRequest', requireHttps);
+  registerAuthentication(server, dependencies);
+
+  for (const registerRoutes of ROUTE_MODULES) {
+    server.register(async (scope: Server) => registerRoutes(scope, dependencies));
+  }
+  return server;
+}

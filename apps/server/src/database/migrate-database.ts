@@ -1,0 +1,20 @@
+import { Migrator } from 'kysely/migration';
+import type { Database } from './database.ts';
+import * as accounts from './migrations/001-accounts.ts';
+import * as listings from './migrations/002-listings.ts';
+import * as bookings from './migrations/003-bookings.ts';
+import * as notificationsAndSavedSearches from './migrations/004-notifications-and-saved-searches.ts';
+
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-listings': listings,
+  '003-bookings': bookings,
+  '004-notifications-and-saved-searches': notificationsAndSavedSearches,
+};
+
+/** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

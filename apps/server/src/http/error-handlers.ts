@@ -1,0 +1,35 @@
+import type { ErrorBody } from '@house-hunting/domain/errors/error-codes';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import { HttpError } from './http-error.ts';
+import type { Server } from './server.ts';
+
+function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error.validation) {
+    const entries = error.validation.map(({ instancePath, message }) => [
+      instancePath.slice(1).replaceAll('/', '.'),
+      message,
+    ]);
+    // Reversed so that the first message of each field is the one that remains.
+    return new HttpError('validation_failed', error.message, { fieldErrors: Object.fromEntries(entries.toReversed()) });
+  }
+  if (error.statusCode === 413) {
+    return new HttpError('body_too_large', `Request body exceeds the limit of ${request.routeOptions.bodyLimit} bytes`);
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) return new HttpError('invalid_request', error.message);
+
+  request.log.error({ err: error }, 'Unhandled error');
+  return new HttpError('internal_error', `Internal error: requestId=${request.id}`);
+}
+
+export function registerErrorHandlers(server: Server): void {
+  server.setErrorHandler((error: FastifyError, request, reply) => {
+    const { statusCode, code, message, details } = toHttpError(error, request);
+    if (details.retryAfterSeconds !== undefined) reply.header('retry-after', details.retryAfterSeconds);
+    return reply.code(statusCode).send({ code, message, ...details } satisfies ErrorBody);
+  });
+
+  server.setNotFoundHandler((request) => {
+    throw new HttpError('not_found', `No such route: method=${request.method}`);
+  });
+}

@@ -1,0 +1,52 @@
+import { secondsInDay } from 'date-fns/constants';
+import { fromKysely, PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Database } from '../database/database.ts';
+
+export type JobQueue = PgBoss;
+
+export type SmsJob =
+  | { kind: 'booking_expiring'; bookingId: string }
+  | { kind: 'listing_booked'; bookingId: string; recipientIndex: number }
+  | { kind: 'vacancy_due'; userId: string; listingCount: number }
+  | { kind: 'search_alert_matched'; userId: string; listingId: string };
+
+/** Payloads hold ids only, so that no personal data remains in the job table after an account is erased. */
+export interface JobPayloads {
+  'send-sms': SmsJob;
+  'query-payment': { bookingId: string };
+  'match-search-alerts': { listingId: string };
+}
+
+interface Job<Name extends keyof JobPayloads> {
+  name: Name;
+  payload: JobPayloads[Name];
+  delaySeconds?: number;
+}
+
+export const QUEUE_NAMES: (keyof JobPayloads)[] = ['query-payment', 'match-search-alerts', 'send-sms'];
+
+const MAX_CONNECTION_COUNT = 4;
+const QUEUE_OPTIONS = {
+  retryLimit: 6,
+  retryDelay: 15,
+  retryBackoff: true,
+  expireInSeconds: 120,
+  deleteAfterSeconds: secondsInDay,
+};
+
+export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
+  const jobQueue = new PgBoss({ connectionString: databaseUrl, max: MAX_CONNECTION_COUNT });
+  jobQueue.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
+  await jobQueue.start();
+  for (const name of QUEUE_NAMES) await jobQueue.createQueue(name, QUEUE_OPTIONS);
+  return jobQueue;
+}
+
+/** The job exists only if `transaction` commits. */
+export async function enqueueJob<Name extends keyof JobPayloads>(
+  { jobQueue, transaction }: { jobQueue: JobQueue; transaction: Database },
+  { name, payload, delaySeconds }: Job<Name>,
+): Promise<void> {
+  await jobQueue.send(name, payload, { db: fromKysely(transaction), startAfter: delaySeconds });
+}

@@ -1,0 +1,36 @@
+import { updateAccountSchema, userSchema } from '@house-hunting/domain/accounts/account-schemas';
+import { z } from 'zod';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Server } from '../../http/server.ts';
+import { updateDisplayName } from './account-service.ts';
+import { exportUserData, userDataSchema } from './data-export-service.ts';
+import { requestDeletion } from './deletion-service.ts';
+
+export function registerAccountRoutes(server: Server, dependencies: Dependencies): void {
+  server.get(
+    '/account',
+    { schema: { operationId: 'getAccount', response: { 200: userSchema } } },
+    async (request) => request.user,
+  );
+
+  server.patch(
+    '/account',
+    { schema: { operationId: 'updateAccount', body: updateAccountSchema, response: { 200: userSchema } } },
+    (request) => updateDisplayName(dependencies, request.user, request.body.displayName),
+  );
+
+  server.get(
+    '/account/data',
+    { schema: { operationId: 'exportUserData', response: { 200: userDataSchema } } },
+    (request) => exportUserData(dependencies, request.user),
+  );
+
+  server.post(
+    '/account/deletion-request',
+    { schema: { operationId: 'requestDeletion', response: { 202: z.undefined() } } },
+    async (request, reply) => {
+      await requestDeletion(dependencies, request.user);
+      return reply.code(202).send();
+    },
+  );
+}

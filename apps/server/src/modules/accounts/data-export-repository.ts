@@ -1,0 +1,58 @@
+import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import type { Selectable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../database/database.ts';
+import type { BookingRow, ListingRow, Tables } from '../../database/tables.ts';
+
+interface UserRows {
+  createdAt: Date;
+  listings: (ListingRow & { contacts: Contact[] })[];
+  bookings: BookingRow[];
+  notifications: Selectable<Tables['notifications']>[];
+  listingReports: Selectable<Tables['listingReports']>[];
+}
+
+export async function getUserRows(database: Database, userId: string): Promise<UserRows> {
+  const { createdAt } = await database
+    .selectFrom('users')
+    .select('createdAt')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return {
+    createdAt,
+    listings: await database
+      .selectFrom('listings')
+      .selectAll()
+      .select((builder) =>
+        jsonArrayFrom(
+          builder
+            .selectFrom('contacts')
+            .select(['name', 'role', 'phone'])
+            .whereRef('listingId', '=', 'listings.id')
+            .orderBy('position'),
+        ).as('contacts'),
+      )
+      .where('ownerId', '=', userId)
+      .where('status', '<>', 'deleted')
+      .orderBy('createdAt')
+      .execute(),
+    bookings: await database
+      .selectFrom('bookings')
+      .selectAll()
+      .where('seekerId', '=', userId)
+      .orderBy('createdAt')
+      .execute(),
+    notifications: await database
+      .selectFrom('notifications')
+      .selectAll()
+      .where('userId', '=', userId)
+      .orderBy('id')
+      .execute(),
+    listingReports: await database
+      .selectFrom('listingReports')
+      .selectAll()
+      .where('reporterId', '=', userId)
+      .orderBy('createdAt')
+      .execute(),
+  };
+}

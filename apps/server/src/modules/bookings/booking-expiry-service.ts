@@ -1,0 +1,30 @@
+import { addHours } from 'date-fns/addHours';
+import { runTransaction, type Dependencies } from '../../dependencies.ts';
+import { findListingForUpdate } from '../listings/listing-repository.ts';
+import { notifySeeker } from '../notifications/notification-service.ts';
+import { enqueueSms } from '../notifications/sms-service.ts';
+import { listOverdueBookings, markExpiryWarned } from './booking-repository.ts';
+import { expireOverdueBookings, refreshListingLock } from './unit-locks.ts';
+
+const EXPIRY_WARNING_HOURS = 2;
+
+/** Persists what every read already reports, and tells the users who saved a listing that it is free again. */
+export async function expireBookings(dependencies: Dependencies): Promise<void> {
+  for (const { listingId } of await listOverdueBookings(dependencies.database, dependencies.clock.now())) {
+    await runTransaction(dependencies, async (context) => {
+      await findListingForUpdate(context.transaction, listingId);
+      await expireOverdueBookings(context, listingId);
+      await refreshListingLock(context, listingId);
+    });
+  }
+}
+
+export async function warnExpiringBookings(dependencies: Dependencies): Promise<void> {
+  await runTransaction(dependencies, async (context) => {
+    const { transaction, now } = context;
+    for (const booking of await markExpiryWarned(transaction, now, addHours(now, EXPIRY_WARNING_HOURS))) {
+      await notifySeeker(context, booking, 'booking_expiring');
+      await enqueueSms(context, { kind: 'booking_expiring', bookingId: booking.id });
+    }
+  });
+}

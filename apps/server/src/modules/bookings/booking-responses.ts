@@ -1,0 +1,53 @@
+import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
+import type { BookingRow, DisputeRow, RefundPayoutRow } from '../../database/tables.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { toDispute } from '../disputes/dispute-mappers.ts';
+import { listBookingDisputes } from '../disputes/dispute-repository.ts';
+import { toListingPreview } from '../listings/listing-mappers.ts';
+import { listFeeRefundPayouts } from '../payments/refund-payout-repository.ts';
+
+interface RefundRows {
+  disputes: DisputeRow[];
+  payouts: RefundPayoutRow[];
+}
+
+async function getRefundRows({ database }: Dependencies, rows: BookingRow[]): Promise<RefundRows> {
+  const bookingIds = rows.filter((row) => row.paidAt !== null).map((row) => row.id);
+  if (bookingIds.length === 0) return { disputes: [], payouts: [] };
+  return {
+    disputes: await listBookingDisputes(database, bookingIds),
+    payouts: await listFeeRefundPayouts(database, bookingIds),
+  };
+}
+
+function mapBooking({ clock, config }: Dependencies, row: BookingRow, { disputes, payouts }: RefundRows): Booking {
+  const dispute = disputes.findLast(({ bookingId }) => bookingId === row.id);
+  const payout = payouts.find(({ bookingId }) => bookingId === row.id);
+  return {
+    id: row.id,
+    listingId: row.listingId,
+    listing: row.listingTerms && { ...row.listingTerms, ...toListingPreview(row.listingTerms, config.publicUrl) },
+    status: getBookingStatus(row, clock.now()),
+    feeKes: row.feeKes,
+    paidAmountKes: row.paidAmountKes,
+    payerPhone: row.payerPhone,
+    receiptCode: row.receiptCode,
+    failReason: row.failReason,
+    endReason: row.endReason,
+    createdAt: row.createdAt.toISOString(),
+    paidAt: row.paidAt?.toISOString() ?? null,
+    expiresAt: row.expiresAt?.toISOString() ?? null,
+    dispute: dispute ? toDispute(dispute) : null,
+    refundPayout: payout ? { ...payout, paidAt: payout.paidAt?.toISOString() ?? null } : null,
+  };
+}
+
+export async function toBooking(dependencies: Dependencies, row: BookingRow): Promise<Booking> {
+  return mapBooking(dependencies, row, await getRefundRows(dependencies, [row]));
+}
+
+export async function toBookings(dependencies: Dependencies, rows: BookingRow[]): Promise<Booking[]> {
+  const refundRows = await getRefundRows(dependencies, rows);
+  return rows.map((row) => mapBooking(dependencies, row, refundRows));
+}

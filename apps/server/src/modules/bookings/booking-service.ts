@@ -1,0 +1,38 @@
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import type { Booking, BookingPage } from '@house-hunting/domain/bookings/booking-schemas';
+import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
+import { subHours } from 'date-fns/subHours';
+import type { BookingRow } from '../../database/tables.ts';
+import { runTransaction, type Dependencies } from '../../dependencies.ts';
+import { createBookingNotFoundError, getBookingRow, listSeekerBookings } from './booking-repository.ts';
+import { toBooking, toBookings } from './booking-responses.ts';
+import { lockBooking, releaseActiveBooking, requireActiveBooking } from './booking-transitions.ts';
+
+const FAILED_BOOKING_LISTED_HOURS = 24;
+
+/** Answers 404 and not 403, so that a booking id cannot be probed. */
+export function requireSeeker(booking: BookingRow, user: User): void {
+  if (booking.seekerId !== user.id) throw createBookingNotFoundError(booking.id);
+}
+
+export async function getBooking(dependencies: Dependencies, user: User, bookingId: string): Promise<Booking> {
+  const booking = await getBookingRow(dependencies.database, bookingId);
+  requireSeeker(booking, user);
+  return toBooking(dependencies, booking);
+}
+
+export async function listBookings(dependencies: Dependencies, user: User, pageQuery: PageQuery): Promise<BookingPage> {
+  const failedCutoff = subHours(dependencies.clock.now(), FAILED_BOOKING_LISTED_HOURS);
+  const { rows, nextCursor } = await listSeekerBookings(dependencies.database, user.id, failedCutoff, pageQuery);
+  return { bookings: await toBookings(dependencies, rows), nextCursor };
+}
+
+export async function releaseBooking(dependencies: Dependencies, user: User, bookingId: string): Promise<Booking> {
+  await runTransaction(dependencies, async (context) => {
+    const { listing, booking } = await lockBooking(context.transaction, bookingId);
+    requireSeeker(booking, user);
+    requireActiveBooking(booking, context.now);
+    await releaseActiveBooking(context, listing, booking);
+  });
+  return getBooking(dependencies, user, bookingId);
+}

@@ -1,0 +1,131 @@
+import type { Availability } from '@house-hunting/domain/listings/listing-schemas';
+import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import type { ListingRow, Tables } from '../../database/tables.ts';
+import { HttpError } from '../../http/http-error.ts';
+import { selectAvailability } from './bookable.ts';
+
+export type ListingChanges = Updateable<Tables['listings']>;
+
+/** What deleting a listing removes. Its title and area stay, for other users' saved listings and notifications. */
+export const DELETED_LISTING_COLUMNS: ListingChanges = {
+  status: 'deleted',
+  description: '',
+  depositNote: '',
+  arrivalNote: '',
+  exactLat: 0,
+  exactLng: 0,
+  photos: '[]',
+  approvedTerms: null,
+  approvedDetails: null,
+  rejectReason: null,
+};
+
+/** What erasing the owner's account removes. */
+export const ERASED_LISTING_COLUMNS: ListingChanges = {
+  ...DELETED_LISTING_COLUMNS,
+  title: '',
+  areaName: '',
+  areaKey: '',
+  publicLat: 0,
+  publicLng: 0,
+};
+
+export function createListingNotFoundError(listingId: string): HttpError {
+  return new HttpError('listing_not_found', `No such listing: listingId=${listingId}`);
+}
+
+function selectListing(database: Database, listingId: string): SelectQueryBuilder<Tables, 'listings', ListingRow> {
+  return database.selectFrom('listings').selectAll().where('id', '=', listingId);
+}
+
+export function getListingRow(database: Database, listingId: string): Promise<ListingRow> {
+  return selectListing(database, listingId)
+    .where('status', '<>', 'deleted')
+    .executeTakeFirstOrThrow(() => createListingNotFoundError(listingId));
+}
+
+export function findApprovedListing(database: Database, listingId: string): Promise<ListingRow | undefined> {
+  return selectListing(database, listingId).where('status', '=', 'approved').executeTakeFirst();
+}
+
+export function getListingIncludingDeleted(database: Database, listingId: string): Promise<ListingRow> {
+  return selectListing(database, listingId).executeTakeFirstOrThrow(() => createListingNotFoundError(listingId));
+}
+
+/** Includes a deleted listing. Every transition takes this lock before it reads the listing's bookings. */
+export function findListingForUpdate(transaction: Database, listingId: string): Promise<ListingRow | undefined> {
+  return selectListing(transaction, listingId).forNoKeyUpdate().executeTakeFirst();
+}
+
+export async function getListingForUpdate(transaction: Database, listingId: string): Promise<ListingRow> {
+  const listing = await findListingForUpdate(transaction, listingId);
+  if (!listing || listing.status === 'deleted') throw createListingNotFoundError(listingId);
+  return listing;
+}
+
+/** Locks in id order, so that two transactions that lock several listings cannot deadlock. */
+export function listOwnerListingsForUpdate(transaction: Database, ownerId: string): Promise<ListingRow[]> {
+  return transaction
+    .selectFrom('listings')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .where('status', '<>', 'deleted')
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function getListingAvailability(database: Database, listingId: string, now: Date): Promise<Availability> {
+  const { availability } = await database
+    .selectFrom('listings')
+    .select(selectAvailability(now).as('availability'))
+    .where('id', '=', listingId)
+    .executeTakeFirstOrThrow();
+  return availability;
+}
+
+export async function countOwnerListings(database: Database, ownerId: string): Promise<number> {
+  const { listingCount } = await database
+    .selectFrom('listings')
+    .select(database.fn.countAll<number>().as('listingCount'))
+    .where('ownerId', '=', ownerId)
+    .where('status', '<>', 'deleted')
+    .executeTakeFirstOrThrow();
+  return listingCount;
+}
+
+export function insertListing(database: Database, listing: Insertable<Tables['listings']>): Promise<ListingRow> {
+  return database.insertInto('listings').values(listing).returningAll().executeTakeFirstOrThrow();
+}
+
+export function updateListing(database: Database, listingId: string, changes: ListingChanges): Promise<ListingRow> {
+  return database
+    .updateTable('listings')
+    .set(changes)
+    .where('id', '=', listingId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function listContacts(database: Database, listingId: string): Promise<Contact[]> {
+  return database
+    .selectFrom('contacts')
+    .select(['name', 'role', 'phone'])
+    .where('listingId', '=', listingId)
+    .orderBy('position')
+    .execute();
+}
+
+export async function deleteContacts(database: Database, listingId: string): Promise<void> {
+  await database.deleteFrom('contacts').where('listingId', '=', listingId).execute();
+}
+
+export async function replaceContacts(transaction: Database, listingId: string, contacts: Contact[]): Promise<void> {
+  await deleteContacts(transaction, listingId);
+  await transaction
+    .insertInto('contacts')
+    .values(contacts.map((contact, position) => ({ ...contact, listingId, position })))
+    .execute();
+}

@@ -1,0 +1,68 @@
+import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
+import type { Insertable, Selectable } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
+import type { Tables } from '../../database/tables.ts';
+import { HttpError } from '../../http/http-error.ts';
+import { PREVIEW_COLUMNS, type PreviewRow } from '../listings/listing-mappers.ts';
+
+type ReportRow = Selectable<Tables['listingReports']>;
+
+/** A user has one open report of a listing. Another replaces its reason and note. */
+export async function upsertListingReport(
+  database: Database,
+  report: Insertable<Tables['listingReports']>,
+): Promise<void> {
+  await database
+    .insertInto('listingReports')
+    .values(report)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['listingId', 'reporterId'])
+        .where('resolvedAt', 'is', null)
+        .doUpdateSet({ reason: report.reason, note: report.note }),
+    )
+    .execute();
+}
+
+export async function listOpenListingReportRows(
+  database: Database,
+  pageQuery: PageQuery,
+): Promise<RowPage<ReportRow & PreviewRow>> {
+  const query = database
+    .selectFrom('listingReports')
+    .innerJoin('listings', 'listings.id', 'listingReports.listingId')
+    .selectAll('listingReports')
+    .select(PREVIEW_COLUMNS)
+    .where('resolvedAt', 'is', null);
+  const rows = await pageByTime(query, pageQuery, {
+    timeColumn: 'listingReports.createdAt',
+    idColumn: 'listingReports.id',
+    direction: 'asc',
+  }).execute();
+  return toRowPage(rows, pageQuery.limit, (row) => [row.createdAt.getTime(), row.id]);
+}
+
+export async function getReportedOwnerId(database: Database, reportId: string): Promise<string> {
+  const { ownerId } = await database
+    .selectFrom('listingReports')
+    .innerJoin('listings', 'listings.id', 'listingReports.listingId')
+    .select('ownerId')
+    .where('listingReports.id', '=', reportId)
+    .executeTakeFirstOrThrow(() => new HttpError('not_found', `No such listing report: reportId=${reportId}`));
+  return ownerId;
+}
+
+export async function resolveListingReports(
+  database: Database,
+  filter: { id: string } | { listingId: string },
+  resolvedBy: string,
+  resolvedAt: Date,
+): Promise<void> {
+  await database
+    .updateTable('listingReports')
+    .set({ resolvedBy, resolvedAt })
+    .where((builder) => builder.and(filter))
+    .where('resolvedAt', 'is', null)
+    .execute();
+}

@@ -1,0 +1,61 @@
+import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { decodeCursor, toRowPage, type RowPage } from '../../database/paging.ts';
+import type { Tables } from '../../database/tables.ts';
+
+export type NewNotification = Omit<Insertable<Tables['notifications']>, 'userId'>;
+type NotificationRow = Selectable<Tables['notifications']> & { listingTitle: string | null };
+
+/** Skips null ids and deleted users. */
+export async function insertNotifications(
+  database: Database,
+  userIds: (string | null)[],
+  { type, listingId = null, bookingId = null, note = null, createdAt }: NewNotification,
+): Promise<void> {
+  await sql`
+    INSERT INTO notifications (user_id, type, listing_id, booking_id, note, created_at)
+    SELECT id, ${type}, ${listingId}, ${bookingId}, ${note}, ${createdAt}
+    FROM users WHERE id = ANY(${userIds}) AND deleted_at IS NULL
+  `.execute(database);
+}
+
+export async function listNotificationRows(
+  database: Database,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<RowPage<NotificationRow>> {
+  let query = database
+    .selectFrom('notifications')
+    .leftJoin('listings', 'listings.id', 'notifications.listingId')
+    .selectAll('notifications')
+    .select('listings.title as listingTitle')
+    .where('userId', '=', userId)
+    .orderBy('notifications.id', 'desc')
+    .limit(limit + 1);
+  if (cursor !== undefined) {
+    const [lastId] = decodeCursor(cursor);
+    query = query.where('notifications.id', '<', Math.trunc(lastId));
+  }
+  return toRowPage(await query.execute(), limit, (row) => [row.id, row.userId]);
+}
+
+export async function countUnreadNotifications(database: Database, userId: string): Promise<number> {
+  const { unreadCount } = await database
+    .selectFrom('notifications')
+    .select(database.fn.countAll<number>().as('unreadCount'))
+    .where('userId', '=', userId)
+    .where('isRead', '=', false)
+    .executeTakeFirstOrThrow();
+  return unreadCount;
+}
+
+export async function updateNotificationsRead(database: Database, userId: string, lastId: number): Promise<void> {
+  await database
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('userId', '=', userId)
+    .where('isRead', '=', false)
+    .where('id', '<=', lastId)
+    .execute();
+}

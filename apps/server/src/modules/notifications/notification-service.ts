@@ -1,0 +1,56 @@
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import type { Notification, NotificationPage } from '@house-hunting/domain/notifications/notification-schemas';
+import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
+import type { BookingRow } from '../../database/tables.ts';
+import type { Dependencies, TransactionContext } from '../../dependencies.ts';
+import {
+  countUnreadNotifications,
+  insertNotifications,
+  listNotificationRows,
+  updateNotificationsRead,
+  type NewNotification,
+} from './notification-repository.ts';
+
+export async function notifyUsers(
+  { transaction, now }: TransactionContext,
+  userIds: (string | null)[],
+  notification: Omit<NewNotification, 'createdAt'>,
+): Promise<void> {
+  await insertNotifications(transaction, userIds, { ...notification, createdAt: now });
+}
+
+export async function notifySeeker(
+  context: TransactionContext,
+  booking: BookingRow,
+  type: Notification['type'],
+  note?: string,
+): Promise<void> {
+  await notifyUsers(context, [booking.seekerId], {
+    type,
+    listingId: booking.listingId,
+    bookingId: booking.id,
+    note: note || null,
+  });
+}
+
+export async function listNotifications(
+  { database }: Dependencies,
+  user: User,
+  pageQuery: PageQuery,
+): Promise<NotificationPage> {
+  const { rows, nextCursor } = await listNotificationRows(database, user.id, pageQuery);
+  return {
+    notifications: rows.map((row) => ({
+      ...row,
+      listingTitle: row.listingTitle || null,
+      createdAt: row.createdAt.toISOString(),
+    })),
+    nextCursor,
+    unreadCount: await countUnreadNotifications(database, user.id),
+  };
+}
+
+/** `lastId` is the newest notification that the user saw, so that one that arrived since stays unread. */
+export async function markNotificationsRead({ database }: Dependencies, user: User, lastId: number): Promise<void> {
+  await updateNotificationsRead(database, user.id, lastId);
+}

@@ -1,0 +1,42 @@
+import escapeHtml from 'escape-html';
+
+interface Page {
+  title: string;
+  headHtml?: string;
+  bodyHtml: string;
+}
+
+const STYLES = `
+:root { --background: #fff; --text: #14201b; --secondary: #5b6660; --primary: #0b6b4b; --on-primary: #fff; }
+@media (prefers-color-scheme: dark) {
+  :root { --background: #0f1512; --text: #eef2ef; --secondary: #a3afa8; --primary: #4cc79a; --on-primary: #05261a; }
+}
+body { margin: 0 auto; max-width: 36rem; padding: 20px; font: 16px/1.5 system-ui, sans-serif;
+  background: var(--background); color: var(--text); overflow-wrap: anywhere; }
+header { margin-bottom: 20px; font-weight: 700; color: var(--primary); }
+h1 { margin: 16px 0 8px; font-size: 24px; line-height: 1.25; }
+h2 { margin: 24px 0 4px; font-size: 18px; }
+p, ul { margin: 8px 0; }
+ul, ol { padding-left: 20px; }
+a { color: var(--primary); }
+img { width: 100%; aspect-ratio: 4 / 3; object-fit: cover; border-radius: 18px; }
+.secondary { color: var(--secondary); }
+.button { display: block; margin: 20px 0; padding: 14px; border-radius: 14px; font-weight: 700;
+  text-align: center; text-decoration: none; background: var(--primary); color: var(--on-primary); }
+`;
+
+/** `title` is plain text. The caller escapes every value that it places in `headHtml` and `bodyHtml`. */
+export function renderPage({ title, headHtml = '', bodyHtml }: Page): string {
+  return `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<link rel="icon" href="data:,">
+<title>${escapeHtml(title)} · House Hunting</title>
+${headHtml}
+<style>${STYLES}</style>
+</head>
+<body><header>House Hunting</header><main>${bodyHtml}</main></body>
+</html>`;
+}

@@ -1,0 +1,26 @@
+import { isDefinitiveFailure, isPendingStatus, type FailReason } from '@house-hunting/domain/bookings/booking-enums';
+import { runTransaction, type Dependencies } from '../../dependencies.ts';
+import { recordBookingEvent } from '../bookings/booking-event-repository.ts';
+import { updateBooking } from '../bookings/booking-repository.ts';
+import { lockBooking } from '../bookings/booking-transitions.ts';
+
+/** Fails a pending booking, or replaces an inconclusive failure with a definitive one. Otherwise it does nothing. */
+export async function failPayment(
+  dependencies: Dependencies,
+  bookingId: string,
+  failReason: FailReason,
+): Promise<void> {
+  await runTransaction(dependencies, async (context) => {
+    const { booking } = await lockBooking(context.transaction, bookingId);
+    const isDefinitive = isDefinitiveFailure(failReason);
+    const wasInconclusive = booking.failReason !== null && !isDefinitiveFailure(booking.failReason);
+    if (!isPendingStatus(booking.status) && !(wasInconclusive && isDefinitive)) return;
+
+    await updateBooking(context.transaction, bookingId, {
+      status: 'failed',
+      failReason,
+      nextQueryAt: isDefinitive ? null : undefined,
+    });
+    await recordBookingEvent(context, bookingId, 'failed', failReason);
+  });
+}

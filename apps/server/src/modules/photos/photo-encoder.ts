@@ -1,0 +1,77 @@
+import { MAX_PHOTO_EDGE_PX } from '@house-hunting/domain/photos/photo-limits';
+import { PHOTO_SIZES, type PhotoSize } from '@house-hunting/domain/photos/photo-schemas';
+import pLimit from 'p-limit';
+import sharp, { type ResizeOptions, type Sharp } from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { HttpError } from '../../http/http-error.ts';
+import { calculatePerceptualHash } from './perceptual-hash.ts';
+
+interface EncodedPhoto {
+  files: { size: PhotoSize; bytes: Buffer }[];
+  thumbhash: string;
+  perceptualHash: string;
+}
+
+const MAX_MEGAPIXELS = 64;
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+
+// Cards and carousels crop to about 4:3, so the smaller sizes omit the pixels that would not be displayed.
+const ENCODINGS: Record<PhotoSize, { resize: ResizeOptions; quality: number }> = {
+  thumbnail: { resize: { width: 200, height: 200 }, quality: 65 },
+  small: { resize: { width: 400, height: 300 }, quality: 55 },
+  medium: { resize: { width: 720, height: 540 }, quality: 62 },
+  large: { resize: { width: MAX_PHOTO_EDGE_PX, height: MAX_PHOTO_EDGE_PX, fit: 'inside' }, quality: 72 },
+};
+
+// Each photo is decoded once, so the cache would only retain memory. The concurrency limit bounds peak memory.
+sharp.cache(false);
+const limitConcurrency = pLimit(2);
+
+function throwInvalidPhoto(): never {
+  throw new HttpError('photo_invalid', 'Body is not a complete JPEG, PNG or WebP image');
+}
+
+/** Returns upright RGB pixels without metadata, which is where phones embed the GPS position. */
+async function decodePhoto(bytes: Buffer): Promise<Sharp> {
+  if (bytes.length === 0) throwInvalidPhoto();
+  const { format, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(throwInvalidPhoto);
+  if (!ACCEPTED_FORMATS.includes(format)) throwInvalidPhoto();
+  if (Math.floor((width * height) / 1_000_000) > MAX_MEGAPIXELS) {
+    throw new HttpError(
+      'photo_too_large',
+      `Photo exceeds the limit of ${MAX_MEGAPIXELS} megapixels: width=${width}, height=${height}`,
+    );
+  }
+
+  const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+    .resize({ ...ENCODINGS.large.resize, withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(throwInvalidPhoto);
+  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
+async function calculateThumbhash(image: Sharp): Promise<string> {
+  const { data, info } = await image.clone().resize(40, 30).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
+}
+
+export function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
+  return limitConcurrency(async () => {
+    const image = await decodePhoto(bytes);
+    const files = [];
+    for (const size of PHOTO_SIZES) {
+      const { resize, quality } = ENCODINGS[size];
+      files.push({
+        size,
+        bytes: await image
+          .clone()
+          .resize({ ...resize, withoutEnlargement: true })
+          .webp({ quality })
+          .toBuffer(),
+      });
+    }
+    return { files, thumbhash: await calculateThumbhash(image), perceptualHash: await calculatePerceptualHash(image) };
+  });
+}

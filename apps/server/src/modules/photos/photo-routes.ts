@@ -1,0 +1,50 @@
+import { PHOTO_SIZES, uploadedPhotoSchema } from '@house-hunting/domain/photos/photo-schemas';
+import { z } from 'zod';
+import type { Dependencies } from '../../dependencies.ts';
+import { idParamsSchema } from '../../http/route-schemas.ts';
+import type { Server } from '../../http/server.ts';
+import { getPhoto, uploadPhoto } from './photo-service.ts';
+
+const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
+// A photo never changes. The 30 days match the deadline for erasing a deleted account's data.
+const PHOTO_CACHE_CONTROL = 'public, max-age=2592000, immutable';
+
+const bytesSchema = z
+  .custom<Buffer>(Buffer.isBuffer, 'Expected image bytes')
+  .meta({ type: 'string', format: 'binary' });
+
+export function registerPhotoRoutes(server: Server, dependencies: Dependencies): void {
+  // The bytes determine the format, whatever Content-Type says. This applies to this module's routes only.
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+  server.post(
+    '/photos',
+    {
+      bodyLimit: MAX_UPLOAD_BYTES,
+      config: { rateLimit: false },
+      schema: { operationId: 'uploadPhoto', body: bytesSchema, response: { 201: uploadedPhotoSchema } },
+    },
+    async (request, reply) => {
+      const photo = await uploadPhoto(dependencies, request.user, request.body);
+      return reply.code(201).send(photo);
+    },
+  );
+
+  server.get(
+    '/photos/:id',
+    {
+      config: { isPublic: true },
+      schema: {
+        operationId: 'getPhoto',
+        params: idParamsSchema,
+        querystring: z.object({ size: z.enum(PHOTO_SIZES).default('medium') }),
+        response: { 200: bytesSchema },
+      },
+    },
+    async (request, reply) => {
+      const bytes = await getPhoto(dependencies, request.params.id, request.query.size);
+      return reply.type('image/webp').header('cache-control', PHOTO_CACHE_CONTROL).send(bytes);
+    },
+  );
+}

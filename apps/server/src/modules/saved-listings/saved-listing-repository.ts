@@ -1,0 +1,50 @@
+import type { Availability } from '@house-hunting/domain/listings/listing-schemas';
+import type { Database } from '../../database/database.ts';
+import type { ListingRow, Tables } from '../../database/tables.ts';
+import { selectAvailability } from '../listings/bookable.ts';
+import { SUMMARY_COLUMNS, type SummaryRow } from '../listings/listing-mappers.ts';
+
+export type SavedListingRow = SummaryRow &
+  Pick<ListingRow, 'version' | 'approvedVersion' | 'approvedTerms'> & { availability: Availability };
+
+export function listSavedListingRows(database: Database, userId: string, now: Date): Promise<SavedListingRow[]> {
+  return database
+    .selectFrom('savedListings')
+    .innerJoin('listings', 'listings.id', 'savedListings.listingId')
+    .select([
+      ...SUMMARY_COLUMNS,
+      'version',
+      'approvedVersion',
+      'approvedTerms',
+      selectAvailability(now).as('availability'),
+    ])
+    .where('userId', '=', userId)
+    .orderBy('savedListings.createdAt', 'desc')
+    .execute();
+}
+
+export async function listSaverIds(database: Database, listingId: string): Promise<string[]> {
+  const rows = await database.selectFrom('savedListings').select('userId').where('listingId', '=', listingId).execute();
+  return rows.map((row) => row.userId);
+}
+
+export async function countSavedListings(database: Database, userId: string): Promise<number> {
+  const { savedCount } = await database
+    .selectFrom('savedListings')
+    .select(database.fn.countAll<number>().as('savedCount'))
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return savedCount;
+}
+
+export async function insertSavedListing(database: Database, savedListing: Tables['savedListings']): Promise<void> {
+  await database
+    .insertInto('savedListings')
+    .values(savedListing)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteSavedListing(database: Database, userId: string, listingId: string): Promise<void> {
+  await database.deleteFrom('savedListings').where('userId', '=', userId).where('listingId', '=', listingId).execute();
+}

@@ -1,0 +1,31 @@
+import { savedListingListSchema } from '@house-hunting/domain/search/saved-search-schemas';
+import type { Dependencies } from '../../dependencies.ts';
+import { idParamsSchema, noContentResponse } from '../../http/route-schemas.ts';
+import type { Server } from '../../http/server.ts';
+import { addSavedListing, listSavedListings, removeSavedListing } from './saved-listing-service.ts';
+
+export function registerSavedListingRoutes(server: Server, dependencies: Dependencies): void {
+  server.get(
+    '/saved-listings',
+    { schema: { operationId: 'listSavedListings', response: { 200: savedListingListSchema } } },
+    (request) => listSavedListings(dependencies, request.user),
+  );
+
+  server.put(
+    '/saved-listings/:id',
+    { schema: { operationId: 'addSavedListing', params: idParamsSchema, response: noContentResponse } },
+    async (request, reply) => {
+      await addSavedListing(dependencies, request.user, request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  server.delete(
+    '/saved-listings/:id',
+    { schema: { operationId: 'removeSavedListing', params: idParamsSchema, response: noContentResponse } },
+    async (request, reply) => {
+      await removeSavedListing(dependencies, request.user, request.params.id);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,49 @@
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import {
+  MAX_SAVED_LISTING_COUNT,
+  type SavedListing,
+  type SavedListingList,
+} from '@house-hunting/domain/search/saved-search-schemas';
+import { runTransaction, type Dependencies } from '../../dependencies.ts';
+import { HttpError } from '../../http/http-error.ts';
+import { lockCurrentUser } from '../accounts/account-service.ts';
+import { toListingSummary } from '../listings/listing-mappers.ts';
+import { createListingNotFoundError, getListingRow } from '../listings/listing-repository.ts';
+import {
+  countSavedListings,
+  deleteSavedListing,
+  insertSavedListing,
+  listSavedListingRows,
+  type SavedListingRow,
+} from './saved-listing-repository.ts';
+
+/** While an edit awaits review, the saved listing shows the terms that were last approved. */
+function toSavedListing(row: SavedListingRow, publicUrl: string): SavedListing {
+  const reviewedRow = row.approvedVersion === row.version ? row : { ...row, ...row.approvedTerms };
+  return { ...toListingSummary(reviewedRow, publicUrl), availability: row.availability };
+}
+
+export async function listSavedListings(
+  { database, clock, config }: Dependencies,
+  user: User,
+): Promise<SavedListingList> {
+  const rows = await listSavedListingRows(database, user.id, clock.now());
+  return { savedListings: rows.map((row) => toSavedListing(row, config.publicUrl)) };
+}
+
+export async function addSavedListing(dependencies: Dependencies, user: User, listingId: string): Promise<void> {
+  await runTransaction(dependencies, async ({ transaction, now }) => {
+    await lockCurrentUser(transaction, user);
+    const listing = await getListingRow(transaction, listingId);
+    if (listing.publishedAt === null) throw createListingNotFoundError(listingId);
+
+    await insertSavedListing(transaction, { userId: user.id, listingId, createdAt: now });
+    if ((await countSavedListings(transaction, user.id)) > MAX_SAVED_LISTING_COUNT) {
+      throw new HttpError('saved_listing_limit_reached', `Limit of ${MAX_SAVED_LISTING_COUNT} saved listings reached`);
+    }
+  });
+}
+
+export async function removeSavedListing({ database }: Dependencies, user: User, listingId: string): Promise<void> {
+  await deleteSavedListing(database, user.id, listingId);
+}

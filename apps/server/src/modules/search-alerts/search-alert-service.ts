@@ -1,0 +1,81 @@
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import {
+  MAX_SEARCH_ALERT_COUNT,
+  SEARCH_ALERT_LIFETIME_DAYS,
+  type SearchAlert,
+  type SearchAlertList,
+} from '@house-hunting/domain/search/saved-search-schemas';
+import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
+import { runTransaction, type Dependencies } from '../../dependencies.ts';
+import { HttpError } from '../../http/http-error.ts';
+import { lockCurrentUser } from '../accounts/account-service.ts';
+import { notifyUsers } from '../notifications/notification-service.ts';
+import { enqueueSms } from '../notifications/sms-service.ts';
+import { toSearchCriteria } from '../search/search-predicate.ts';
+import {
+  claimAlertSms,
+  deleteSearchAlertRow,
+  deleteSearchAlertsExpiredBy,
+  listAlertedUserIds,
+  listSearchAlertRows,
+  upsertSearchAlert,
+  type SearchAlertRow,
+} from './search-alert-repository.ts';
+
+const ALERT_SMS_INTERVAL_HOURS = 24;
+
+function toSearchAlert(row: SearchAlertRow): SearchAlert {
+  return { ...row, expiresAt: row.expiresAt.toISOString() };
+}
+
+export async function listSearchAlerts({ database, clock }: Dependencies, user: User): Promise<SearchAlertList> {
+  const rows = await listSearchAlertRows(database, user.id, clock.now());
+  return { searchAlerts: rows.map(toSearchAlert) };
+}
+
+export function createSearchAlert(dependencies: Dependencies, user: User, input: SearchFilters): Promise<SearchAlert> {
+  // One representation for equal searches, because the unique constraint compares the JSON.
+  const filters = {
+    ...input,
+    area: input.area || undefined,
+    amenities: input.amenities?.length ? input.amenities.toSorted() : undefined,
+  };
+
+  return runTransaction(dependencies, async ({ transaction, now }) => {
+    await lockCurrentUser(transaction, user);
+    const alert = await upsertSearchAlert(transaction, {
+      ...toSearchCriteria(filters),
+      userId: user.id,
+      filters,
+      expiresAt: addHours(now, SEARCH_ALERT_LIFETIME_DAYS * 24),
+    });
+
+    const alerts = await listSearchAlertRows(transaction, user.id, now);
+    if (alerts.length > MAX_SEARCH_ALERT_COUNT)
+      throw new HttpError('search_alert_limit_reached', `Limit of ${MAX_SEARCH_ALERT_COUNT} search alerts reached`);
+    return toSearchAlert(alert);
+  });
+}
+
+export async function deleteSearchAlert({ database }: Dependencies, user: User, alertId: string): Promise<void> {
+  await deleteSearchAlertRow(database, user.id, alertId);
+}
+
+export async function deleteLapsedSearchAlerts({ database, clock }: Dependencies): Promise<void> {
+  await deleteSearchAlertsExpiredBy(database, clock.now());
+}
+
+/** Runs as a job after a listing's first approval, so that the number of alerts does not slow the verifier down. */
+export async function matchSearchAlerts(dependencies: Dependencies, listingId: string): Promise<void> {
+  await runTransaction(dependencies, async (context) => {
+    const { transaction, now } = context;
+    const userIds = await listAlertedUserIds(transaction, listingId, now);
+    await notifyUsers(context, userIds, { type: 'search_alert_matched', listingId });
+
+    for (const { id } of await claimAlertSms(transaction, userIds, subHours(now, ALERT_SMS_INTERVAL_HOURS), now)) {
+      await enqueueSms(context, { kind: 'search_alert_matched', userId: id, listingId });
+    }
+  });
+}

@@ -1,0 +1,52 @@
+import type { Bounds } from '@house-hunting/domain/geography/coordinates';
+import {
+  MAX_MARKER_LISTING_COUNT,
+  RENT_BUCKET_BOUNDS_KES,
+  type MapMarker,
+} from '@house-hunting/domain/search/search-schemas';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { toBox } from '../../database/geometry.ts';
+import type { SearchPredicate } from './search-predicate.ts';
+
+// The histogram shows a shape and no numbers, so a sample is enough.
+const HISTOGRAM_SAMPLE_SIZE = 2000;
+
+/** `bucketNumber` starts at 1. Empty buckets have no row. */
+export function countListingsByRentBucket(
+  database: Database,
+  predicate: SearchPredicate,
+): Promise<{ bucketNumber: number; listingCount: number }[]> {
+  const sample = database
+    .selectFrom('listings')
+    .select(sql<number>`width_bucket(rent_kes, ${RENT_BUCKET_BOUNDS_KES}::integer[])`.as('bucketNumber'))
+    .where(predicate)
+    .limit(HISTOGRAM_SAMPLE_SIZE);
+  return database
+    .selectFrom(sample.as('sample'))
+    .select(['bucketNumber', database.fn.countAll<number>().as('listingCount')])
+    .groupBy('bucketNumber')
+    .execute();
+}
+
+/** Returns one marker for each cell that has a match. The cap per cell bounds the work at any zoom. */
+export async function listCellMarkers(
+  database: Database,
+  predicate: SearchPredicate,
+  cells: Bounds[],
+): Promise<MapMarker[]> {
+  const { rows } = await sql<MapMarker>`
+    SELECT cell.bounds, marker.*
+    FROM unnest(${cells.map(toBox)}::text[], ${cells}::json[]) AS cell (box, bounds)
+    JOIN LATERAL (
+      SELECT count(*) AS listing_count, min(rent_kes) AS min_rent_kes,
+        round(avg(public_lat)::numeric, 3) AS lat, round(avg(public_lng)::numeric, 3) AS lng
+      FROM (
+        SELECT rent_kes, public_lat, public_lng FROM listings
+        WHERE public_point <@ cell.box::box AND ${predicate}
+        LIMIT ${MAX_MARKER_LISTING_COUNT + 1}
+      ) AS cell_listings
+    ) AS marker ON marker.listing_count > 0
+  `.execute(database);
+  return rows;
+}

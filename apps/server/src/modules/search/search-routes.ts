@@ -1,0 +1,60 @@
+import {
+  filterQuerySchema,
+  listingCountSchema,
+  mapMarkerListSchema,
+  mapQuerySchema,
+  nearbyAreaListSchema,
+  rentHistogramSchema,
+  searchPageSchema,
+  searchQuerySchema,
+} from '@house-hunting/domain/search/search-schemas';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Server } from '../../http/server.ts';
+import { listNearbyAreas } from './nearby-area-service.ts';
+import { getListingCount, getRentHistogram, listMapMarkers, searchListings } from './search-service.ts';
+
+export function registerSearchRoutes(server: Server, dependencies: Dependencies): void {
+  server.get(
+    '/listings',
+    { schema: { operationId: 'searchListings', querystring: searchQuerySchema, response: { 200: searchPageSchema } } },
+    (request) => searchListings(dependencies, request.user, request.query),
+  );
+
+  server.get(
+    '/search/count',
+    {
+      schema: { operationId: 'getListingCount', querystring: filterQuerySchema, response: { 200: listingCountSchema } },
+    },
+    (request) => getListingCount(dependencies, request.user, request.query),
+  );
+
+  server.get(
+    '/search/rent-histogram',
+    {
+      schema: {
+        operationId: 'getRentHistogram',
+        querystring: filterQuerySchema,
+        response: { 200: rentHistogramSchema },
+      },
+    },
+    (request) => getRentHistogram(dependencies, request.user, request.query),
+  );
+
+  server.get(
+    '/search/nearby-areas',
+    {
+      schema: {
+        operationId: 'listNearbyAreas',
+        querystring: filterQuerySchema,
+        response: { 200: nearbyAreaListSchema },
+      },
+    },
+    (request) => listNearbyAreas(dependencies, request.user, request.query),
+  );
+
+  server.get(
+    '/search/map-markers',
+    { schema: { operationId: 'listMapMarkers', querystring: mapQuerySchema, response: { 200: mapMarkerListSchema } } },
+    (request) => listMapMarkers(dependencies, request.user, request.query),
+  );
+}
