@@ -19,11 +19,12 @@ export class DarajaSimulator {
   baseUrl = '';
   readonly prompts: Prompt[] = [];
   readonly requestCounts: Record<Endpoint, number> = { token: 0, push: 0, query: 0 };
+  readonly queuedFaults: Record<Endpoint, Fault[]> = { token: [], push: [], query: [] };
+  lastPushBody?: unknown;
   /** Runs before the push response is sent, so it can delay that response or send the callback first. */
   onPrompt?: (prompt: Prompt) => unknown;
 
   private readonly server = Fastify({ forceCloseConnections: true });
-  private readonly queuedFaults: Record<Endpoint, Fault[]> = { token: [], push: [], query: [] };
   private readonly clock: Clock;
   private accessToken = randomUUID();
 
@@ -110,6 +111,7 @@ export class DarajaSimulator {
   }
 
   private async handlePush({ headers, body }: FastifyRequest): Promise<DarajaReply> {
+    this.lastPushBody = body;
     if (headers.authorization !== `Bearer ${this.accessToken}`) return DARAJA_FAULTS.expiredToken;
     const { data: push, error } = stkPushSchema.safeParse(body);
     if (error) return createValidationReply(error);

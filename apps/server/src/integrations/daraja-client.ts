@@ -23,6 +23,7 @@ export interface DarajaClient {
 }
 
 const EXPIRED_TOKEN_ERROR_CODES = ['404.001.03', '401.003.01', '400.003.01'];
+const OVERLOAD_ERROR_CODES = ['500.003.02', '500.003.03'];
 const CONNECTION_ERROR_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_CONNECT_TIMEOUT'];
 
 /** The request may have reached Daraja, but no response arrived. */
@@ -33,8 +34,9 @@ function getPushFailReason({ status, body }: DarajaResponse): FailReason {
   if (body.errorCode === '500.001.1001' && /lock subscriber/i.test(body.errorMessage ?? '')) return 'phone_busy';
   if (body.errorCode === '400.002.02' && /PhoneNumber|PartyA/.test(body.errorMessage ?? '')) return 'invalid_phone';
   if (body.errorCode === '500.001.1001' || body.errorCode === '400.002.02') return 'provider_error';
-  // After a gateway failure or an unreadable acceptance, the prompt may have been sent.
-  return [200, 502, 504].includes(status) ? 'push_unanswered' : 'provider_unavailable';
+  if (OVERLOAD_ERROR_CODES.includes(body.errorCode ?? '')) return 'provider_unavailable';
+  // After an unreadable acceptance, an undocumented server error or a gateway failure, the prompt may have been sent.
+  return [200, 500, 502, 504].includes(status) ? 'push_unanswered' : 'provider_unavailable';
 }
 
 export function createDarajaClient(config: DarajaConfig, tokenStore: DarajaTokenStore, clock: Clock): DarajaClient {

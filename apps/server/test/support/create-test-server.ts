@@ -9,11 +9,11 @@ import { JOB_HANDLERS } from '../../src/jobs/job-workers.ts';
 import { createLogger } from '../../src/logger.ts';
 import { createTestClock } from './test-clock.ts';
 
-/** Runs every queued job that is due, once. A failed job is left for pg-boss to retry. */
-async function runQueuedJobs(dependencies) {
+/** Runs every queued job that is due, once. `ignoreStartAfter` includes delayed jobs and the retries of failed ones. */
+async function runQueuedJobs(dependencies, { ignoreStartAfter = false } = {}) {
   const { jobQueue } = dependencies;
   for (const name of QUEUE_NAMES) {
-    for (const job of await jobQueue.fetch(name, { batchSize: 1000 })) {
+    for (const job of await jobQueue.fetch(name, { batchSize: 1000, ignoreStartAfter })) {
       await JOB_HANDLERS[name](dependencies, job.data).then(
         () => jobQueue.complete(name, job.id),
         (error) => jobQueue.fail(name, job.id, error),
@@ -49,7 +49,7 @@ export async function createTestServer(databaseUrl, { clock = createTestClock(),
     daraja,
     inbox,
     logLines,
-    runQueuedJobs: () => runQueuedJobs(dependencies),
+    runQueuedJobs: (options) => runQueuedJobs(dependencies, options),
 
     /** `user` is the result of `createUser`, or null for a signed-out request. */
     async sendRequest(user, method, url, payload, headers = {}) {

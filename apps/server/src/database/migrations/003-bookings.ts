@@ -75,7 +75,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       resolved_at timestamptz(3),
       created_at timestamptz(3) NOT NULL
     );
-    CREATE UNIQUE INDEX disputes_booking ON disputes (booking_id, (origin = 'system'));
+    CREATE UNIQUE INDEX disputes_one_per_origin ON disputes (booking_id, origin);
+    CREATE UNIQUE INDEX disputes_one_open_complaint ON disputes (booking_id) WHERE status = 'open' AND origin <> 'system';
     CREATE INDEX disputes_open ON disputes (created_at, id) WHERE status = 'open';
 
     CREATE TABLE refund_payouts (

@@ -5,7 +5,10 @@ import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { BookingRow, DisputeRow, Tables } from '../../database/tables.ts';
 import { HttpError } from '../../http/http-error.ts';
 
-/** A booking has at most one system dispute and one other dispute. A second of either kind returns undefined. */
+/**
+ * Returns undefined when the booking already has a dispute of this `origin`, or when a `seeker` and a `lister` dispute
+ * would both be open.
+ */
 export function insertDispute(
   database: Database,
   dispute: Insertable<Tables['disputes']>,
@@ -34,6 +37,7 @@ export function listBookingDisputes(database: Database, bookingIds: string[]): P
     .where('bookingId', '=', sql<string>`ANY(${bookingIds})`)
     .orderBy('createdAt')
     .orderBy(sql`origin = 'system'`)
+    .orderBy(sql`status = 'open'`)
     .execute();
 }
 

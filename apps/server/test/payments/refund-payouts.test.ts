@@ -1,0 +1,95 @@
+import { expect } from 'vitest';
+import {
+  createPendingBooking,
+  createVerifier,
+  getBooking,
+  listNotificationTypes,
+  resolveDispute,
+} from '../support/factories.ts';
+import { createRefundedBooking, createSuccessCallback, listRefundPayouts } from '../support/payment-factories.ts';
+import { it } from '../support/server-test.ts';
+
+async function recordPayout(server, payout, payoutCode, verifier) {
+  const url = `/refund-payouts/${payout.id}/record`;
+  return server.sendRequest(verifier ?? (await createVerifier(server)), 'POST', url, { payoutCode });
+}
+
+it("lists a refund with the payer's number and the amount", async ({ server }) => {
+  const { id: bookingId, receiptCode } = await createRefundedBooking(server, { phone: '0712345678' });
+
+  expect(await listRefundPayouts(server)).toMatchObject([
+    { bookingId, receiptCode, phone: '+254712345678', amountKes: 200 },
+  ]);
+});
+
+it('refunds the amount that was paid when it differs from the fee', async ({ server }) => {
+  const booking = await createPendingBooking(server);
+  await server.daraja.sendCallback(booking.id, createSuccessCallback({ Amount: 150 }));
+  const { dispute } = await getBooking(server, booking);
+
+  await resolveDispute(server, dispute, { refund: true });
+
+  expect(await listRefundPayouts(server)).toMatchObject([{ amountKes: 150 }]);
+});
+
+it('removes a payout from the list when its code is recorded', async ({ server }) => {
+  await createRefundedBooking(server);
+  const [payout] = await listRefundPayouts(server);
+
+  await recordPayout(server, payout, 'SBK7XY12AB');
+
+  expect(await listRefundPayouts(server)).toEqual([]);
+});
+
+it('shows the normalized payout code to the seeker and notifies them', async ({ server }) => {
+  const booking = await createRefundedBooking(server);
+  const [payout] = await listRefundPayouts(server);
+
+  await recordPayout(server, payout, ' sbk7 xy12ab');
+
+  const { refundPayout } = await getBooking(server, booking);
+  expect(refundPayout).toEqual({ amountKes: 200, payoutCode: 'SBK7XY12AB', paidAt: server.clock.now().toISOString() });
+  expect(await listNotificationTypes(server, booking.seeker)).toContain('refund_sent');
+});
+
+it('records a payout once when two verifiers submit it concurrently', async ({ server }) => {
+  await createRefundedBooking(server);
+  const [payout] = await listRefundPayouts(server);
+
+  const responses = await Promise.all([
+    recordPayout(server, payout, 'SBK7XY12AB'),
+    recordPayout(server, payout, 'SBK7XY12AC'),
+  ]);
+
+  expect(responses.map((response) => response.status).toSorted()).toEqual([204, 409]);
+});
+
+it("refuses another payout's code", async ({ server }) => {
+  await createRefundedBooking(server);
+  await createRefundedBooking(server);
+  const [firstPayout, secondPayout] = await listRefundPayouts(server);
+  await recordPayout(server, firstPayout, 'SBK7XY12AB');
+
+  const response = await recordPayout(server, secondPayout, 'SBK7XY12AB');
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'payout_code_used' } });
+});
+
+it('refuses the receipt of the payment as the payout code', async ({ server }) => {
+  const booking = await createRefundedBooking(server);
+  const [payout] = await listRefundPayouts(server);
+
+  const response = await recordPayout(server, payout, booking.receiptCode);
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'payout_code_used' } });
+});
+
+it('refuses a verifier who is the recipient', async ({ server }) => {
+  const verifier = await createVerifier(server);
+  await createRefundedBooking(server, { seeker: verifier });
+  const [payout] = await listRefundPayouts(server);
+
+  const response = await recordPayout(server, payout, 'SBK7XY12AB', verifier);
+
+  expect(response).toMatchObject({ status: 403, body: { code: 'conflict_of_interest' } });
+});
