@@ -31,6 +31,8 @@ const SCHEDULED_JOBS = [
 ];
 
 const WORKER_COUNT_PER_QUEUE = 4;
+// Above this backlog a worker fetches continuously. Otherwise it takes one job for each poll.
+const BURST_BACKLOG_JOB_COUNT = 10;
 const SCHEDULED_JOB_POLL_INTERVAL_SECONDS = 5;
 
 /** Rethrows, so that pg-boss retries the job. */
@@ -46,7 +48,7 @@ async function logJobFailure({ logger }: Dependencies, jobName: string, executio
 async function startQueueWorker<Name extends keyof JobPayloads>(dependencies: Dependencies, name: Name): Promise<void> {
   await dependencies.jobQueue.work<JobPayloads[Name]>(
     name,
-    { localConcurrency: WORKER_COUNT_PER_QUEUE },
+    { localConcurrency: WORKER_COUNT_PER_QUEUE, burstWhenReadyExceeds: BURST_BACKLOG_JOB_COUNT },
     async (jobs) => {
       for (const job of jobs) await logJobFailure(dependencies, name, JOB_HANDLERS[name](dependencies, job.data));
     },

@@ -1,0 +1,102 @@
+import * as fc from 'fast-check';
+import { HttpError } from '../../src/http/http-error.ts';
+import { ACCOUNT_STEPS } from './account-steps.ts';
+import { DISPUTE_STEPS } from './dispute-steps.ts';
+import {
+  checkBookingCounts,
+  checkContactVisibility,
+  checkDebitsAreAccountedFor,
+  checkNewLocksWereBookable,
+  checkOtherBookingUnlocksNothing,
+  checkPaymentsHaveDebits,
+  checkSearchEqualsBookableSet,
+} from './invariants.ts';
+import { LISTING_STEPS } from './listing-steps.ts';
+import { PAYMENT_STEPS } from './payment-steps.ts';
+import { createSimulationState, listBookableIds, listBookingRows, selectItem } from './simulation-state.ts';
+import { TIME_STEPS } from './time-steps.ts';
+
+export const STEPS_PER_SCENARIO = 250;
+
+const STEPS = { ...PAYMENT_STEPS, ...LISTING_STEPS, ...DISPUTE_STEPS, ...ACCOUNT_STEPS, ...TIME_STEPS };
+
+/** Other steps have weight 1. These weights keep listings bookable often enough for payments to occur. */
+const STEP_WEIGHTS = {
+  startBooking: 22,
+  startBookingWithEarlyCallback: 7,
+  payPrompt: 12,
+  payPromptAndLoseCallback: 5,
+  cancelPrompt: 3,
+  sendLateCallback: 3,
+  sendConcurrentCallbacks: 3,
+  queryUnresolvedPayments: 7,
+  approveListing: 14,
+  markListingAvailable: 10,
+  markUnitLet: 3,
+  updateVacantUnitCount: 2,
+  releaseBooking: 4,
+  openDispute: 4,
+  resolveDispute: 3,
+  advanceMinutes: 7,
+  advanceHours: 3,
+  expireBookings: 2,
+};
+
+// 12 values divide evenly among 2, 3 or 4 items.
+const indexArbitrary = fc.nat(11);
+const stepArbitrary = fc.record({
+  name: fc.oneof(
+    ...Object.keys(STEPS).map((name) => ({ arbitrary: fc.constant(name), weight: STEP_WEIGHTS[name] ?? 1 })),
+  ),
+  seekerIndex: indexArbitrary,
+  listingIndex: indexArbitrary,
+  index: indexArbitrary,
+});
+
+export const scenarioArbitrary = fc.record({
+  isExpiryJobEnabled: fc.boolean(),
+  steps: fc.array(stepArbitrary, { minLength: STEPS_PER_SCENARIO, maxLength: STEPS_PER_SCENARIO }),
+});
+
+const FINAL_STEP = { name: 'reconcileStatement', seekerIndex: 0, listingIndex: 0, index: 0 };
+
+/** Returns false when a service refused the step with a conflict or a rate limit. */
+async function applyStep(state, name, targets) {
+  try {
+    await STEPS[name](state, targets);
+    return true;
+  } catch (error) {
+    if (error instanceof HttpError && [409, 429].includes(error.statusCode)) return false;
+    throw error;
+  }
+}
+
+async function runStep(state, { name, seekerIndex, listingIndex, index }) {
+  state.server.clock.advanceTime({ seconds: 1 });
+  const seeker = selectItem(state.seekers, seekerIndex);
+  const listing = selectItem(state.listings, listingIndex);
+  const previous = { bookings: state.bookings, bookableIds: listBookableIds(state) };
+
+  const isAccepted = await applyStep(state, name, { seeker, listing, index });
+  if (!isAccepted) state.refusedStepCount += 1;
+
+  state.bookings = await listBookingRows(state.server);
+  checkBookingCounts(state);
+  checkPaymentsHaveDebits(state);
+  checkNewLocksWereBookable(state, previous);
+  await checkSearchEqualsBookableSet(state, seeker);
+  await checkContactVisibility(state, listing);
+  await checkOtherBookingUnlocksNothing(state, seeker);
+  if (name === 'reconcileStatement') await checkDebitsAreAccountedFor(state);
+}
+
+/** Checks the invariants after every step, and returns the final state. */
+export async function runScenario(server, { isExpiryJobEnabled, steps }) {
+  const state = { ...(await createSimulationState(server)), isExpiryJobEnabled, refusedStepCount: 0 };
+  for (const [stepIndex, step] of [...steps, FINAL_STEP].entries()) {
+    await runStep(state, step).catch((cause) => {
+      throw new Error(`Step failed: stepIndex=${stepIndex}, name=${step.name}`, { cause });
+    });
+  }
+  return state;
+}
