@@ -5,7 +5,7 @@ import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.ts';
 import { registerAuthentication } from './http/authentication.ts';
-import { registerErrorHandlers } from './http/error-handlers.ts';
+import { registerErrorHandlers, sendErrorResponse } from './http/error-handlers.ts';
 import { requireHttps } from './http/require-https.ts';
 import type { Server } from './http/server.ts';
 import { registerAccountRoutes } from './modules/accounts/account-routes.ts';
@@ -54,6 +54,7 @@ export function createServer(dependencies: Dependencies): Server {
     loggerInstance: logger as Server['log'],
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: sendErrorResponse,
     // Daraja does not retry a callback, so one that arrives during shutdown must be served.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();

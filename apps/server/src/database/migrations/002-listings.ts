@@ -1,8 +1,11 @@
 import { sql, type Kysely } from 'kysely';
 
+const FILTER_COLUMNS = sql`vacancy_confirmed_at, owner_id, amenities, locked_until`;
+
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE EXTENSION IF NOT EXISTS pg_trgm;
+    CREATE EXTENSION IF NOT EXISTS btree_gist;
 
     CREATE TABLE photos (
       id uuid PRIMARY KEY,
@@ -64,14 +67,23 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       updated_at timestamptz(3) NOT NULL,
       CHECK (status <> 'approved' OR (approved_version IS NOT DISTINCT FROM version AND published_at IS NOT NULL))
     );
+    -- An index-only scan still reads each table page that changed since the last vacuum, so vacuum runs early.
+    ALTER TABLE listings SET (autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005);
     CREATE INDEX listings_owner ON listings (owner_id, created_at, id);
     CREATE INDEX listings_photos ON listings USING gin (photos jsonb_path_ops);
     CREATE INDEX listings_review_queue ON listings (submitted_at, id) WHERE status = 'pending';
-    CREATE INDEX listings_newest ON listings (published_at, id) WHERE status = 'approved';
-    CREATE INDEX listings_cheapest ON listings (rent_kes, id) WHERE status = 'approved';
-    CREATE INDEX listings_bedrooms ON listings (bedrooms, rent_kes, id) WHERE status = 'approved';
-    CREATE INDEX listings_area ON listings (county, area_key) WHERE status = 'approved';
-    CREATE INDEX listings_point ON listings USING gist (public_point) WHERE status = 'approved';
+
+    -- These indexes include the columns that a search filters and sorts by, which allows index-only scans.
+    CREATE INDEX listings_newest ON listings (published_at, id)
+      INCLUDE (rent_kes, bedrooms, public_point, county, ${FILTER_COLUMNS}) WHERE status = 'approved';
+    CREATE INDEX listings_cheapest ON listings (rent_kes, id)
+      INCLUDE (bedrooms, published_at, public_point, county, ${FILTER_COLUMNS}) WHERE status = 'approved';
+    CREATE INDEX listings_bedrooms ON listings (bedrooms, rent_kes, id)
+      INCLUDE (published_at, public_point, county, ${FILTER_COLUMNS}) WHERE status = 'approved';
+    CREATE INDEX listings_area ON listings (county, area_key, bedrooms, rent_kes)
+      INCLUDE (id, published_at, public_point, ${FILTER_COLUMNS}) WHERE status = 'approved';
+    CREATE INDEX listings_point ON listings USING gist (public_point, bedrooms, rent_kes)
+      INCLUDE (id, published_at, county, area_key, ${FILTER_COLUMNS}) WHERE status = 'approved';
     CREATE INDEX listings_area_name ON listings USING gin (area_name gin_trgm_ops) WHERE status = 'approved';
 
     CREATE TABLE contacts (

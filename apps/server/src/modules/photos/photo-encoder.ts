@@ -19,7 +19,7 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const ENCODINGS: Record<PhotoSize, { resize: ResizeOptions; quality: number }> = {
   thumbnail: { resize: { width: 200, height: 200 }, quality: 65 },
   small: { resize: { width: 400, height: 300 }, quality: 55 },
-  medium: { resize: { width: 720, height: 540 }, quality: 62 },
+  medium: { resize: { width: 720, height: 540 }, quality: 70 },
   large: { resize: { width: MAX_PHOTO_EDGE_PX, height: MAX_PHOTO_EDGE_PX, fit: 'inside' }, quality: 72 },
 };
 

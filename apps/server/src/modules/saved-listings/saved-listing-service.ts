@@ -19,7 +19,8 @@ import {
 
 /** While an edit awaits review, the saved listing shows the terms that were last approved. */
 function toSavedListing(row: SavedListingRow, publicUrl: string): SavedListing {
-  const reviewedRow = row.approvedVersion === row.version ? row : { ...row, ...row.approvedTerms };
+  const terms = row.approvedVersion === row.version ? null : row.approvedTerms;
+  const reviewedRow = terms ? { ...row, ...terms, publicLat: terms.lat, publicLng: terms.lng } : row;
   return { ...toListingSummary(reviewedRow, publicUrl), availability: row.availability };
 }
 

@@ -7,15 +7,12 @@ import {
 } from '@house-hunting/domain/search/saved-search-schemas';
 import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import { addHours } from 'date-fns/addHours';
-import { subHours } from 'date-fns/subHours';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
 import { lockCurrentUser } from '../accounts/account-service.ts';
 import { notifyUsers } from '../notifications/notification-service.ts';
-import { enqueueSms } from '../notifications/sms-service.ts';
 import { toSearchCriteria } from '../search/search-predicate.ts';
 import {
-  claimAlertSms,
   deleteSearchAlertRow,
   deleteSearchAlertsExpiredBy,
   listAlertedUserIds,
@@ -23,8 +20,7 @@ import {
   upsertSearchAlert,
   type SearchAlertRow,
 } from './search-alert-repository.ts';
-
-const ALERT_SMS_INTERVAL_HOURS = 24;
+import { enqueueAlertSms } from './search-alert-sms.ts';
 
 function toSearchAlert(row: SearchAlertRow): SearchAlert {
   return { ...row, expiresAt: row.expiresAt.toISOString() };
@@ -70,12 +66,8 @@ export async function deleteLapsedSearchAlerts({ database, clock }: Dependencies
 /** Runs as a job after a listing's first approval, so that the number of alerts does not slow the verifier down. */
 export async function matchSearchAlerts(dependencies: Dependencies, listingId: string): Promise<void> {
   await runTransaction(dependencies, async (context) => {
-    const { transaction, now } = context;
-    const userIds = await listAlertedUserIds(transaction, listingId, now);
+    const userIds = await listAlertedUserIds(context.transaction, listingId, context.now);
     await notifyUsers(context, userIds, { type: 'search_alert_matched', listingId });
-
-    for (const { id } of await claimAlertSms(transaction, userIds, subHours(now, ALERT_SMS_INTERVAL_HOURS), now)) {
-      await enqueueSms(context, { kind: 'search_alert_matched', userId: id, listingId });
-    }
+    await enqueueAlertSms(context, userIds, listingId);
   });
 }

@@ -5,7 +5,7 @@ import { calculateDistanceKm } from '@house-hunting/domain/geography/coordinates
 import type { NearbyAreaList, SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import type { SummaryRow } from '../listings/listing-mappers.ts';
-import { createSearchPredicate } from './search-predicate.ts';
+import { selectMatches } from './search-matches.ts';
 import { countListings, listNearestListings } from './search-repository.ts';
 
 const NEAREST_LISTING_COUNT = 60;
@@ -25,9 +25,9 @@ export async function listNearbyAreas(
   if (!origin) return { areas: [] };
 
   const now = clock.now();
-  const { rows } = await listNearestListings(database, createSearchPredicate(filters, user.id, now), {
+  const { rows } = await listNearestListings(database, selectMatches(filters, user.id, now), {
     near: origin,
-    isLocalized: false,
+    hasNearbyMatches: true,
     limit: NEAREST_LISTING_COUNT,
   });
   const candidates = [...new Set(rows.map(getListingArea))]
@@ -38,10 +38,7 @@ export async function listNearbyAreas(
     candidates.map(async (candidate) => ({
       name: candidate.name,
       distanceKm: calculateDistanceKm(origin, candidate),
-      listingCount: await countListings(
-        database,
-        createSearchPredicate({ ...filters, area: candidate.name }, user.id, now),
-      ),
+      listingCount: await countListings(database, selectMatches({ ...filters, area: candidate.name }, user.id, now)),
     })),
   );
   return {

@@ -7,7 +7,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { toBox } from '../../database/geometry.ts';
-import type { SearchPredicate } from './search-predicate.ts';
+import type { SearchMatches } from './search-matches.ts';
 
 // The histogram shows a shape and no numbers, so a sample is enough.
 const HISTOGRAM_SAMPLE_SIZE = 2000;
@@ -15,12 +15,13 @@ const HISTOGRAM_SAMPLE_SIZE = 2000;
 /** `bucketNumber` starts at 1. Empty buckets have no row. */
 export function countListingsByRentBucket(
   database: Database,
-  predicate: SearchPredicate,
+  matches: SearchMatches,
 ): Promise<{ bucketNumber: number; listingCount: number }[]> {
+  // Without ORDER BY, PostgreSQL can read an index in rent order, and the sample would be the cheapest listings.
   const sample = database
-    .selectFrom('listings')
+    .selectFrom(matches.as('matches'))
     .select(sql<number>`width_bucket(rent_kes, ${RENT_BUCKET_BOUNDS_KES}::integer[])`.as('bucketNumber'))
-    .where(predicate)
+    .orderBy('publishedAt', 'desc')
     .limit(HISTOGRAM_SAMPLE_SIZE);
   return database
     .selectFrom(sample.as('sample'))
@@ -32,18 +33,21 @@ export function countListingsByRentBucket(
 /** Returns one marker for each cell that has a match. The cap per cell bounds the work at any zoom. */
 export async function listCellMarkers(
   database: Database,
-  predicate: SearchPredicate,
-  cells: Bounds[],
+  matches: SearchMatches,
+  { cells, isSmallArea }: { cells: Bounds[]; isSmallArea: boolean },
 ): Promise<MapMarker[]> {
+  // A small area's matches are read once. Otherwise each cell has its own index scan, which stops at the cap.
+  const materialization = isSmallArea ? sql`MATERIALIZED` : sql`NOT MATERIALIZED`;
   const { rows } = await sql<MapMarker>`
+    WITH matches AS ${materialization} ${matches}
     SELECT cell.bounds, marker.*
-    FROM unnest(${cells.map(toBox)}::text[], ${cells}::json[]) AS cell (box, bounds)
+    FROM unnest(${cells.map(toBox)}::text[]::box[], ${cells}::json[]) AS cell (box, bounds)
     JOIN LATERAL (
       SELECT count(*) AS listing_count, min(rent_kes) AS min_rent_kes,
-        round(avg(public_lat)::numeric, 3) AS lat, round(avg(public_lng)::numeric, 3) AS lng
+        round(avg(public_point[1])::numeric, 3) AS lat, round(avg(public_point[0])::numeric, 3) AS lng
       FROM (
-        SELECT rent_kes, public_lat, public_lng FROM listings
-        WHERE public_point <@ cell.box::box AND ${predicate}
+        SELECT rent_kes, public_point FROM matches
+        WHERE public_point <@ cell.box
         LIMIT ${MAX_MARKER_LISTING_COUNT + 1}
       ) AS cell_listings
     ) AS marker ON marker.listing_count > 0

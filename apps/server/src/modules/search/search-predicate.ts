@@ -1,15 +1,17 @@
 import { findArea, getAreaLabel } from '@house-hunting/domain/gazetteer/areas';
 import { normalizeAreaName } from '@house-hunting/domain/gazetteer/normalize-area-name';
-import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
+import type { SearchFilters, SearchQuery } from '@house-hunting/domain/search/search-schemas';
 import { sql, type RawBuilder } from 'kysely';
-import { toCircle } from '../../database/geometry.ts';
+import { toBox, toCircle } from '../../database/geometry.ts';
 import { toContainsPattern } from '../../database/like-pattern.ts';
 import type { SearchCriteria } from '../../database/tables.ts';
 import { isBookable } from '../listings/bookable.ts';
 import { isOwnerNotBlockedBy } from '../moderation/blocked-user-repository.ts';
 
-export type SearchPredicate = RawBuilder<boolean>;
+type SearchPredicate = RawBuilder<boolean>;
 type CriterionName = keyof SearchCriteria;
+/** Gives a query parameter for a search, and a column for an alert. */
+type GetOperand = (name: CriterionName) => unknown;
 
 function toAreaCriteria(areaText: string | undefined): SearchCriteria {
   if (!areaText) return {};
@@ -33,42 +35,53 @@ export function toSearchCriteria({ area, min, max, beds, amenities }: SearchFilt
   };
 }
 
-/** Each criterion's condition. `getOperand` gives a query parameter for a search, and a column for an alert. */
-function listConditions(getOperand: (name: CriterionName) => unknown): [CriterionName, SearchPredicate][] {
+function listConditions(getOperand: GetOperand): [CriterionName, SearchPredicate][] {
   return [
     ['minRentKes', sql`listings.rent_kes >= ${getOperand('minRentKes')}`],
     ['maxRentKes', sql`listings.rent_kes <= ${getOperand('maxRentKes')}`],
     ['bedrooms', sql`listings.bedrooms = ${getOperand('bedrooms')}`],
     ['minBedrooms', sql`listings.bedrooms >= ${getOperand('minBedrooms')}`],
-    ['amenities', sql`listings.amenities @> ${getOperand('amenities')}`],
     ['county', sql`listings.county = ${getOperand('county')}`],
+    ['amenities', sql`listings.amenities @> ${getOperand('amenities')}`],
     ['areaPattern', sql`listings.area_name ILIKE ${getOperand('areaPattern')}`],
-    [
-      'areaKey',
-      sql`(listings.public_point <@ ${getOperand('areaCircle')}::circle
-        OR (listings.county = ${getOperand('areaCounty')} AND listings.area_key = ${getOperand('areaKey')}))`,
-    ],
   ];
+}
+
+/** A listing is in an area by its pin, or else by its name. No listing satisfies both conditions. */
+function listAreaConditions(getOperand: GetOperand): SearchPredicate[] {
+  const isInCircle = sql<boolean>`listings.public_point <@ ${getOperand('areaCircle')}::circle`;
+  const hasName = sql`listings.county = ${getOperand('areaCounty')} AND listings.area_key = ${getOperand('areaKey')}`;
+  return [isInCircle, sql`(${hasName} AND NOT ${isInCircle})`];
 }
 
 function joinConditions(conditions: RawBuilder<unknown>[]): SearchPredicate {
   return sql`(${sql.join(conditions, sql` AND `)})`;
 }
 
-/** True for the `listings` rows that `viewerId` finds with `filters`. */
-export function createSearchPredicate(filters: SearchFilters, viewerId: string, now: Date): SearchPredicate {
+/** `viewerId` finds a `listings` row if one of these predicates is true for it. At most one is. */
+export function listSearchPredicates(
+  filters: SearchFilters & Pick<SearchQuery, 'bounds'>,
+  viewerId: string,
+  now: Date,
+): SearchPredicate[] {
   const criteria = toSearchCriteria(filters);
-  const conditions = listConditions((name) => criteria[name])
+  const getValue: GetOperand = (name) => criteria[name];
+  const conditions = listConditions(getValue)
     .filter(([name]) => criteria[name] !== undefined)
     .map(([, condition]) => condition);
-  return joinConditions([isBookable(now), isOwnerNotBlockedBy(viewerId), ...conditions]);
+  if (filters.bounds) conditions.push(sql`listings.public_point <@ ${toBox(filters.bounds)}::box`);
+  conditions.push(isBookable(now), isOwnerNotBlockedBy(viewerId));
+
+  if (criteria.areaKey === undefined) return [joinConditions(conditions)];
+  return listAreaConditions(getValue).map((areaCondition) => joinConditions([areaCondition, ...conditions]));
 }
 
-/** The same predicate between a `listings` row and a `search_alerts` row. */
+/** The same conditions between a `listings` row and a `search_alerts` row. */
 export function createAlertPredicate(now: Date): SearchPredicate {
   const getColumn = (name: string): RawBuilder<string> => sql.ref(`searchAlerts.${name}`);
   const conditions = listConditions(getColumn).map(
     ([name, condition]) => sql`(${getColumn(name)} IS NULL OR ${condition})`,
   );
-  return joinConditions([isBookable(now), isOwnerNotBlockedBy(getColumn('userId')), ...conditions]);
+  const isInArea = sql`(${getColumn('areaKey')} IS NULL OR ${sql.join(listAreaConditions(getColumn), sql` OR `)})`;
+  return joinConditions([...conditions, isInArea, isBookable(now), isOwnerNotBlockedBy(getColumn('userId'))]);
 }

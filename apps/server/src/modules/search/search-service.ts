@@ -1,4 +1,7 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import { findArea } from '@house-hunting/domain/gazetteer/areas';
+import { findNearestArea } from '@house-hunting/domain/gazetteer/nearby-areas';
+import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
 import {
   RENT_BUCKET_BOUNDS_KES,
   type ListingCount,
@@ -9,26 +12,32 @@ import {
   type SearchPage,
   type SearchQuery,
 } from '@house-hunting/domain/search/search-schemas';
-import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { toBox } from '../../database/geometry.ts';
 import type { RowPage } from '../../database/paging.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { toListingSummary, type SummaryRow } from '../listings/listing-mappers.ts';
 import { listGridCells } from './map-grid.ts';
 import { countListingsByRentBucket, listCellMarkers } from './search-aggregate-repository.ts';
-import { createSearchPredicate, type SearchPredicate } from './search-predicate.ts';
+import { selectMatches, type SearchMatches } from './search-matches.ts';
+import { toSearchCriteria } from './search-predicate.ts';
 import { countListings, listCheapestListings, listNearestListings, listNewestListings } from './search-repository.ts';
+
+/** True for a search of the whole country, or of the county that contains `point`. */
+function coversCountyOf(point: Coordinates, { area: areaText }: SearchFilters): boolean {
+  if (!areaText) return true;
+  const area = findArea(areaText);
+  return area?.kind === 'county' && area.county === findNearestArea(point).county;
+}
 
 function listSortedListings(
   database: Database,
-  predicate: SearchPredicate,
+  matches: SearchMatches,
   query: SearchQuery,
 ): Promise<RowPage<SummaryRow>> {
-  const { sort, near, area, bounds } = query;
-  if (sort === 'cheapest') return listCheapestListings(database, predicate, query);
-  if (sort === 'newest' || !near) return listNewestListings(database, predicate, query);
-  return listNearestListings(database, predicate, { ...query, near, isLocalized: Boolean(area || bounds) });
+  const { sort, near } = query;
+  if (sort === 'cheapest') return listCheapestListings(database, matches, query);
+  if (sort === 'newest' || !near) return listNewestListings(database, matches, query);
+  return listNearestListings(database, matches, { ...query, near, hasNearbyMatches: coversCountyOf(near, query) });
 }
 
 export async function searchListings(
@@ -36,13 +45,11 @@ export async function searchListings(
   user: User,
   query: SearchQuery,
 ): Promise<SearchPage> {
-  let predicate = createSearchPredicate(query, user.id, clock.now());
-  if (query.bounds) predicate = sql`${predicate} AND listings.public_point <@ ${toBox(query.bounds)}::box`;
-
-  const { rows, nextCursor } = await listSortedListings(database, predicate, query);
+  const matches = selectMatches(query, user.id, clock.now());
+  const { rows, nextCursor } = await listSortedListings(database, matches, query);
   const listings = rows.map((row) => toListingSummary(row, config.publicUrl));
   if (query.cursor !== undefined) return { listings, nextCursor };
-  return { listings, nextCursor, listingCount: nextCursor ? await countListings(database, predicate) : rows.length };
+  return { listings, nextCursor, listingCount: nextCursor ? await countListings(database, matches) : rows.length };
 }
 
 export async function getListingCount(
@@ -50,7 +57,7 @@ export async function getListingCount(
   user: User,
   filters: SearchFilters,
 ): Promise<ListingCount> {
-  return { listingCount: await countListings(database, createSearchPredicate(filters, user.id, clock.now())) };
+  return { listingCount: await countListings(database, selectMatches(filters, user.id, clock.now())) };
 }
 
 /** Ignores `min` and `max`, so that the histogram shows what lies outside the selected range. */
@@ -59,7 +66,7 @@ export async function getRentHistogram(
   user: User,
   { min, max, ...filters }: SearchFilters,
 ): Promise<RentHistogram> {
-  const rows = await countListingsByRentBucket(database, createSearchPredicate(filters, user.id, clock.now()));
+  const rows = await countListingsByRentBucket(database, selectMatches(filters, user.id, clock.now()));
   return {
     bucketCounts: RENT_BUCKET_BOUNDS_KES.map(
       (_, index) => rows.find((row) => row.bucketNumber === index + 1)?.listingCount ?? 0,
@@ -70,8 +77,9 @@ export async function getRentHistogram(
 export async function listMapMarkers(
   { database, clock }: Dependencies,
   user: User,
-  query: MapQuery,
+  { bounds, ...filters }: MapQuery,
 ): Promise<MapMarkerList> {
-  const predicate = createSearchPredicate(query, user.id, clock.now());
-  return { markers: await listCellMarkers(database, predicate, listGridCells(query.bounds)) };
+  const matches = selectMatches(filters, user.id, clock.now());
+  const isSmallArea = toSearchCriteria(filters).areaCircle !== undefined;
+  return { markers: await listCellMarkers(database, matches, { cells: listGridCells(bounds), isSmallArea }) };
 }
