@@ -1,0 +1,92 @@
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import { listingInputSchema, type ListingInput } from '@house-hunting/domain/listings/listing-input-schema';
+import { formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
+import { addDays } from 'date-fns/addDays';
+import type { Dependencies } from '../../src/dependencies.ts';
+import { startBooking } from '../../src/modules/bookings/start-booking-service.ts';
+import { saveListing } from '../../src/modules/listings/save-listing-service.ts';
+import { listNotifications, markNotificationsRead } from '../../src/modules/notifications/notification-service.ts';
+import { settlePayment } from '../../src/modules/payments/settle-payment.ts';
+import { reviewListing } from '../../src/modules/reviews/review-service.ts';
+import { matchSearchAlerts } from '../../src/modules/search-alerts/search-alert-service.ts';
+import type { DarajaSimulator } from '../daraja-simulator/daraja-simulator.ts';
+import { getDemoListing, type DemoListing } from './demo-listings.ts';
+import type { DemoPhoto } from './demo-photos.ts';
+import type { DemoUsers } from './demo-users.ts';
+
+/** `clock` is set to the time of the event. */
+export interface DemoContext extends Dependencies {
+  daraja: DarajaSimulator;
+  users: DemoUsers;
+  photos: DemoPhoto[];
+}
+
+export interface DemoEvent {
+  hoursAgo: number;
+  applyEvent(context: DemoContext): Promise<unknown>;
+}
+
+export async function submitListing(
+  context: DemoContext,
+  listing: DemoListing,
+  changes: Partial<ListingInput> = {},
+): Promise<void> {
+  const { availableInDays, contactName, contactPhone, photoNames } = listing;
+  const owner = context.users[listing.owner];
+  const ownerPhotos = context.photos.filter((photo) => photo.owner === listing.owner);
+  const input = listingInputSchema.parse({
+    ...listing,
+    photoIds: photoNames.map((name) => ownerPhotos.find((photo) => photo.name === name)?.id),
+    availableFrom: availableInDays
+      ? formatNairobiTime(addDays(context.clock.now(), availableInDays), 'yyyy-MM-dd')
+      : null,
+    contacts: [
+      { name: contactName, role: 'caretaker', phone: contactPhone },
+      { name: owner.displayName, role: listing.owner === 'lister' ? 'landlord' : 'agent', phone: owner.phone },
+    ],
+    ...changes,
+  });
+  await saveListing(context, owner, listing.id, input);
+}
+
+export async function approveListing(context: DemoContext, listing: DemoListing): Promise<void> {
+  await reviewListing(context, context.users.verifier, listing.id, { version: 1, approve: true });
+  await matchSearchAlerts(context, listing.id);
+}
+
+export async function bookListing(context: DemoContext, seeker: User, listingKey: string): Promise<void> {
+  const { daraja, clock } = context;
+  const booking = await startBooking(context, seeker, {
+    listingId: getDemoListing(listingKey).id,
+    phone: seeker.phone,
+  });
+  daraja.completePrompt(booking.id, 0);
+  // An HTTP callback would be handled at the server's current time, not at the time of the event.
+  await settlePayment(context, booking.id, 'callback', {
+    ...daraja.getPrompt(booking.id).debit,
+    debitedAt: clock.now(),
+  });
+}
+
+export async function getBookingId({ database }: DemoContext, listingKey: string): Promise<string> {
+  const { id } = await database
+    .selectFrom('bookings')
+    .select('id')
+    .where('listingId', '=', getDemoListing(listingKey).id)
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function getDisputeId(context: DemoContext, listingKey: string): Promise<string> {
+  const { id } = await context.database
+    .selectFrom('disputes')
+    .select('id')
+    .where('bookingId', '=', await getBookingId(context, listingKey))
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function markAllNotificationsRead(context: DemoContext, user: User): Promise<void> {
+  const { notifications } = await listNotifications(context, user, { limit: 1 });
+  if (notifications[0]) await markNotificationsRead(context, user, notifications[0].id);
+}

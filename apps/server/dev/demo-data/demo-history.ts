@@ -1,0 +1,143 @@
+import { expireBookings, warnExpiringBookings } from '../../src/modules/bookings/booking-expiry-service.ts';
+import { openDispute, resolveDispute } from '../../src/modules/disputes/dispute-service.ts';
+import { markListingLet } from '../../src/modules/listings/listing-status-service.ts';
+import { confirmVacancy, sendVacancyReminders } from '../../src/modules/listings/vacancy-service.ts';
+import { reportListing } from '../../src/modules/moderation/listing-report-service.ts';
+import { reviewListing } from '../../src/modules/reviews/review-service.ts';
+import { addSavedListing } from '../../src/modules/saved-listings/saved-listing-service.ts';
+import { createSearchAlert } from '../../src/modules/search-alerts/search-alert-service.ts';
+import {
+  approveListing,
+  bookListing,
+  getBookingId,
+  getDisputeId,
+  markAllNotificationsRead,
+  submitListing,
+  type DemoEvent,
+} from './demo-actions.ts';
+import { DEMO_LISTINGS, getDemoListing, type DemoListing } from './demo-listings.ts';
+
+const REVIEW_DELAY_HOURS = 1;
+
+function listListingEvents(listing: DemoListing): DemoEvent[] {
+  const { id, owner, submittedHoursAgo, confirmedHoursAgo } = listing;
+  const events: DemoEvent[] = [
+    { hoursAgo: submittedHoursAgo, applyEvent: (context) => submitListing(context, listing) },
+  ];
+  if (listing.isApproved) {
+    events.push({
+      hoursAgo: submittedHoursAgo - REVIEW_DELAY_HOURS,
+      applyEvent: (context) => approveListing(context, listing),
+    });
+  }
+  if (confirmedHoursAgo < submittedHoursAgo) {
+    events.push({
+      hoursAgo: confirmedHoursAgo,
+      applyEvent: (context) => confirmVacancy(context, context.users[owner], id),
+    });
+  }
+  return events;
+}
+
+const EXPIRED_BOOKING_EVENTS: DemoEvent[] = [
+  { hoursAgo: 240, applyEvent: (context) => bookListing(context, context.users.seeker, 'expired') },
+  { hoursAgo: 194, applyEvent: warnExpiringBookings },
+  { hoursAgo: 192, applyEvent: expireBookings },
+];
+
+const REFUNDED_BOOKING_EVENTS: DemoEvent[] = [
+  { hoursAgo: 54, applyEvent: (context) => bookListing(context, context.users.seeker, 'refunded') },
+  {
+    hoursAgo: 47,
+    applyEvent: async (context) =>
+      openDispute(context, context.users.seeker, await getBookingId(context, 'refunded'), {
+        reason: 'already_let',
+        note: 'The caretaker told me at the gate that someone moved in last weekend.',
+      }),
+  },
+  {
+    hoursAgo: 14,
+    applyEvent: async (context) =>
+      resolveDispute(context, context.users.verifier, await getDisputeId(context, 'refunded'), {
+        refund: true,
+        note: 'The caretaker confirmed that it was taken. Sorry for the wasted trip.',
+      }),
+  },
+];
+
+const DISPUTED_BOOKING_EVENTS: DemoEvent[] = [
+  { hoursAgo: 27, applyEvent: (context) => bookListing(context, context.users.seeker, 'disputed') },
+  {
+    hoursAgo: 21,
+    applyEvent: async (context) =>
+      openDispute(context, context.users.seeker, await getBookingId(context, 'disputed'), {
+        reason: 'not_as_listed',
+        note: 'I was shown a smaller flat on the ground floor. It has no balcony.',
+      }),
+  },
+];
+
+const ACTIVE_BOOKING_EVENTS: DemoEvent[] = [
+  { hoursAgo: 9, applyEvent: (context) => bookListing(context, context.users.otherSeeker, 'several-units') },
+  { hoursAgo: 5, applyEvent: (context) => bookListing(context, context.users.otherSeeker, 'locked') },
+  { hoursAgo: 1, applyEvent: (context) => bookListing(context, context.users.seeker, 'booked') },
+];
+
+const SEEKER_EVENTS: DemoEvent[] = [
+  ...['let', 'locked', 'also-saved', 'saved'].map((listingKey, index): DemoEvent => ({
+    hoursAgo: 110 - index,
+    applyEvent: (context) => addSavedListing(context, context.users.seeker, getDemoListing(listingKey).id),
+  })),
+  {
+    hoursAgo: 96,
+    applyEvent: (context) =>
+      createSearchAlert(context, context.users.seeker, { area: 'Ruaka, Kiambu', beds: 1, max: 30_000 }),
+  },
+  { hoursAgo: 20, applyEvent: (context) => markAllNotificationsRead(context, context.users.seeker) },
+];
+
+const LISTER_EVENTS: DemoEvent[] = [
+  {
+    hoursAgo: 72,
+    applyEvent: (context) => markListingLet(context, context.users.lister, getDemoListing('let').id, {}),
+  },
+  {
+    hoursAgo: 58,
+    applyEvent: (context) =>
+      reviewListing(context, context.users.verifier, getDemoListing('rejected').id, {
+        version: 1,
+        approve: false,
+        reason: 'The photos show only the kitchenette and the bathroom. Add one of the whole room.',
+      }),
+  },
+  { hoursAgo: 50, applyEvent: (context) => markAllNotificationsRead(context, context.users.lister) },
+  { hoursAgo: 1.5, applyEvent: sendVacancyReminders },
+];
+
+const REVIEW_QUEUE_EVENTS: DemoEvent[] = [
+  {
+    hoursAgo: 9,
+    applyEvent: (context) =>
+      submitListing(context, getDemoListing('edited'), { rentKes: 120_000, monthlyChargesKes: 8000 }),
+  },
+  {
+    hoursAgo: 6,
+    applyEvent: (context) =>
+      reportListing(context, context.users.otherSeeker, getDemoListing('expired').id, {
+        reason: 'wrong_details',
+        note: 'My friend lives in this block and says that the rent went up last month.',
+      }),
+  },
+];
+
+/** Oldest first, because notifications and booking events are displayed in insertion order. */
+export const DEMO_HISTORY = [
+  ...DEMO_LISTINGS.flatMap(listListingEvents),
+  ...EXPIRED_BOOKING_EVENTS,
+  ...REFUNDED_BOOKING_EVENTS,
+  ...DISPUTED_BOOKING_EVENTS,
+  ...ACTIVE_BOOKING_EVENTS,
+  ...SEEKER_EVENTS,
+  ...LISTER_EVENTS,
+  ...REVIEW_QUEUE_EVENTS,
+].toSorted((first, second) => second.hoursAgo - first.hoursAgo);

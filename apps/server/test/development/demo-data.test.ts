@@ -1,0 +1,192 @@
+import { getVacancyDueCutoff, getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { DEMO_ACCOUNTS } from '../../dev/demo-data/demo-accounts.ts';
+import { DEMO_LISTINGS } from '../../dev/demo-data/demo-listings.ts';
+import { refreshDemoVacancies } from '../../dev/demo-data/refresh-demo-vacancies.ts';
+import { seedDemoData } from '../../dev/demo-data/seed-demo-data.ts';
+import { runTransaction } from '../../src/dependencies.ts';
+import { findUserByPhone } from '../../src/modules/accounts/user-repository.ts';
+import { createSession } from '../../src/modules/auth/session-service.ts';
+import { isBookable } from '../../src/modules/listings/bookable.ts';
+import { createTestServer } from '../support/create-test-server.ts';
+import { callApi } from '../support/factories.ts';
+import { createTestClock } from '../support/test-clock.ts';
+import { createTestDatabase } from '../support/test-database.ts';
+
+const SEED_TIMEOUT_MS = 240_000;
+const { seeker, lister, verifier } = DEMO_ACCOUNTS;
+
+// Seeding is slow, so these tests share one database and leave its demo data unchanged.
+let testDatabase;
+let server;
+
+beforeAll(async () => {
+  testDatabase = await createTestDatabase();
+  server = await createTestServer(testDatabase.url);
+  await seedDemoData(server.dependencies, server.daraja);
+}, SEED_TIMEOUT_MS);
+
+afterAll(async () => {
+  await server.stopServer();
+  await testDatabase.dropDatabase();
+});
+
+async function getResource(account, url) {
+  const user = await findUserByPhone(server.database, account.phone);
+  const session = await runTransaction(server.dependencies, (context) => createSession(context, user));
+  return callApi(server, session, 'GET', url);
+}
+
+async function listRepeatedCovers(query) {
+  const { listings } = await getResource(seeker, `/listings?${new URLSearchParams(query)}`);
+  const coverNames = listings.map(({ id }) => DEMO_LISTINGS.find((listing) => listing.id === id).photoNames[0]);
+  return coverNames.filter((name, index) => coverNames.indexOf(name) !== index);
+}
+
+describe('Browse', () => {
+  it('has at least 100 homes', async () => {
+    const { listingCount } = await getResource(seeker, '/search/count');
+
+    expect(listingCount).toBeGreaterThanOrEqual(100);
+  });
+
+  it.for(['title', 'description'])('repeats no %s', (field) => {
+    expect(new Set(DEMO_LISTINGS.map((listing) => listing[field])).size).toBe(DEMO_LISTINGS.length);
+  });
+
+  it.for(['newest', 'cheapest'])('repeats no cover on the first page sorted by %s', async (sort) => {
+    expect(await listRepeatedCovers({ sort })).toEqual([]);
+  });
+
+  it('repeats no cover within an area', async () => {
+    const areas = new Set(DEMO_LISTINGS.map(({ areaName, county }) => `${areaName}, ${county}`));
+
+    const repeatedCovers = await Promise.all([...areas].map((area) => listRepeatedCovers({ area })));
+
+    expect(repeatedCovers.flat()).toEqual([]);
+  });
+
+  it('has homes in Westlands, all above KES 12,000', async () => {
+    const { listings } = await getResource(seeker, '/listings?area=Westlands&sort=cheapest');
+
+    expect(listings[0].rentKes).toBeGreaterThan(12_000);
+  });
+
+  it('suggests Kangemi for KES 12,000 in Westlands', async () => {
+    const { areas } = await getResource(seeker, '/search/nearby-areas?area=Westlands&max=12000');
+
+    expect(areas.map((area) => area.name)).toContain('Kangemi, Nairobi');
+  });
+});
+
+describe('the seeker', () => {
+  it('has an active, a disputed, a refunded and an expired booking', async () => {
+    const { bookings } = await getResource(seeker, '/bookings');
+
+    expect(bookings).toMatchObject([
+      { status: 'paid', dispute: null },
+      { status: 'paid', dispute: { status: 'open' } },
+      { status: 'refunded' },
+      { status: 'expired' },
+    ]);
+  });
+
+  it('has bookable, locked and unavailable saved listings', async () => {
+    const { savedListings } = await getResource(seeker, '/saved-listings');
+
+    expect(savedListings.map((listing) => listing.availability)).toEqual([
+      'bookable',
+      'bookable',
+      'locked',
+      'unavailable',
+    ]);
+  });
+
+  it('has a notification from a search alert', async () => {
+    const { notifications } = await getResource(seeker, '/notifications');
+
+    expect(notifications.map((notification) => notification.type)).toContain('search_alert_matched');
+  });
+});
+
+describe('the lister', () => {
+  it('has a listing in each status', async () => {
+    const { listings } = await getResource(lister, '/account/listings');
+
+    expect(new Set(listings.map((listing) => listing.status))).toEqual(
+      new Set(['approved', 'pending', 'rejected', 'let']),
+    );
+  });
+
+  it('has reservations of a single unit and of one of several', async () => {
+    const { listings } = await getResource(lister, '/account/listings');
+
+    expect(listings.filter((listing) => listing.reservations.length > 0)).toMatchObject([
+      { vacantUnitCount: 1 },
+      { vacantUnitCount: 4 },
+    ]);
+  });
+
+  it.for([
+    [2, 'due', getVacancyDueCutoff],
+    [1, 'stale', getVacancyStaleCutoff],
+  ])('has %i of their vacancy confirmations %s', async ([expectedCount, , getCutoff]) => {
+    const { listings } = await getResource(lister, '/account/listings?status=approved');
+
+    const cutoff = getCutoff(server.clock.now());
+    expect(listings.filter((listing) => new Date(listing.vacancyConfirmedAt) <= cutoff)).toHaveLength(expectedCount);
+  });
+});
+
+describe('the verifier', () => {
+  async function listReviews() {
+    const { listings } = await getResource(verifier, '/review/listings');
+    return Promise.all(listings.map(({ id }) => getResource(verifier, `/review/listings/${id}`)));
+  }
+
+  it('has a dispute, a report and a refund to pay', async () => {
+    expect(await getResource(verifier, '/review/counts')).toMatchObject({
+      disputeCount: 1,
+      listingReportCount: 1,
+      refundPayoutCount: 1,
+    });
+  });
+
+  it('has each kind of review flag in the queue', async () => {
+    const reviews = await listReviews();
+
+    const flagKinds = reviews.flatMap((review) => review.reviewFlags.map((flag) => flag.kind));
+    expect(new Set(flagKinds)).toEqual(new Set(['duplicate_photo', 'low_rent', 'distant_pin', 'contact_history']));
+  });
+
+  it('has unflagged listings in the queue', async () => {
+    const reviews = await listReviews();
+
+    expect(reviews.filter((review) => review.reviewFlags.length === 0)).toHaveLength(4);
+  });
+
+  it('has an edited rent in the queue', async () => {
+    const reviews = await listReviews();
+
+    const rentChanges = reviews.map(({ approvedTerms, listing }) => [approvedTerms?.rentKes, listing.rentKes]);
+    expect(rentChanges).toContainEqual([105_000, 120_000]);
+  });
+});
+
+it('sends no text message about the demo history', async () => {
+  await server.runQueuedJobs();
+
+  expect(server.inbox.messages).toEqual([]);
+});
+
+it('keeps the listings bookable when their vacancies are refreshed after 30 days', async ({ onTestFinished }) => {
+  const transaction = await server.database.startTransaction().execute();
+  onTestFinished(() => transaction.rollback().execute());
+  const clock = createTestClock(server.clock.now());
+  clock.advanceTime({ days: 30 });
+
+  await refreshDemoVacancies({ database: transaction, clock });
+
+  const listings = await transaction.selectFrom('listings').select('id').where(isBookable(clock.now())).execute();
+  expect(listings.length).toBeGreaterThanOrEqual(100);
+});
