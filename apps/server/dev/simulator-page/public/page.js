@@ -1,0 +1,85 @@
+const POLL_INTERVAL_MS = 1000;
+
+/** Sets `textContent` only, so that no value is parsed as HTML. */
+function fillTemplate(templateId, values) {
+  const element = document.getElementById(templateId).content.firstElementChild.cloneNode(true);
+  for (const field of element.querySelectorAll('[data-field]')) field.textContent = values[field.dataset.field];
+  return element;
+}
+
+/** Leaves an unchanged list alone, so that polling keeps the focus and the text selection. */
+function renderList(containerId, items, createItem) {
+  const container = document.getElementById(containerId);
+  const itemsJson = JSON.stringify(items);
+  if (container.dataset.itemsJson === itemsJson) return;
+  container.dataset.itemsJson = itemsJson;
+  container.replaceChildren(...items.map(createItem));
+}
+
+/** `lostResponse` becomes `Lost response`. */
+function formatFaultName(faultName) {
+  return faultName[0].toUpperCase() + faultName.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
+}
+
+function createPromptItem(prompt) {
+  const item = fillTemplate('prompt-template', prompt);
+  item.addEventListener('submit', (event) => {
+    event.preventDefault();
+    sendAction('/answer-prompt', { bookingId: prompt.bookingId, resultCode: Number(event.submitter.value) });
+  });
+  return item;
+}
+
+function createOutcomeItem(outcome) {
+  const item = fillTemplate('outcome-template', outcome);
+  item.querySelector('input').id = outcome.name;
+  item.addEventListener('change', () => sendAction('/select-outcome', { outcomeName: outcome.name }));
+  return item;
+}
+
+function renderState(state) {
+  renderList('messages', state.messages, (message) => fillTemplate('message-template', message));
+  renderList('prompts', state.pendingPrompts, createPromptItem);
+  renderList('outcomes', state.outcomes, createOutcomeItem);
+  document.getElementById(state.nextOutcomeName).checked = true;
+  renderList('fault-names', state.faultNames, (faultName) => new Option(formatFaultName(faultName), faultName));
+  renderList('queued-faults', state.queuedFaults, ({ endpoint, faultName }) =>
+    fillTemplate('fault-template', { endpoint, label: formatFaultName(faultName) }),
+  );
+}
+
+async function fetchState(path, options) {
+  const response = await fetch(path, options);
+  if (!response.ok) throw new Error(`status=${response.status}`);
+  return response.json();
+}
+
+async function sendAction(path, body) {
+  const errorBanner = document.getElementById('action-error');
+  try {
+    const options = { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) };
+    renderState(await fetchState(path, options));
+    errorBanner.hidden = true;
+  } catch (error) {
+    errorBanner.textContent = `POST ${path} failed: ${error.message}`;
+    errorBanner.hidden = false;
+  }
+}
+
+async function pollState() {
+  const errorBanner = document.getElementById('connection-error');
+  try {
+    renderState(await fetchState('/state'));
+    errorBanner.hidden = true;
+  } catch {
+    errorBanner.hidden = false;
+  }
+  setTimeout(pollState, POLL_INTERVAL_MS);
+}
+
+document.getElementById('fault-form').addEventListener('submit', (event) => {
+  event.preventDefault();
+  sendAction('/queue-fault', Object.fromEntries(new FormData(event.target)));
+});
+document.getElementById('clear-faults').addEventListener('click', () => sendAction('/clear-faults', {}));
+pollState();
