@@ -1,16 +1,27 @@
 import { existsSync } from 'node:fs';
 import pg from 'pg';
 import { checkDatabaseConnection } from '../src/database/check-connection.ts';
+import { CommandError } from '../src/run-command.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/rental_house_hunting';
 const ENV_FILE_URL = new URL('../../../.env', import.meta.url);
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 /** Returns `DATABASE_URL`, optionally for another database on the same server. */
 export function getDatabaseUrl(databaseName?: string): string {
   if (existsSync(ENV_FILE_URL)) process.loadEnvFile(ENV_FILE_URL);
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  const url = URL.parse(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
+  if (!url?.protocol.startsWith('postgres')) {
+    throw new CommandError('DATABASE_URL must be a URL such as postgres://USER:PASSWORD@HOST:5432/DATABASE.');
+  }
   if (databaseName) url.pathname = databaseName;
   return url.href;
+}
+
+export function getDatabaseName(): string {
+  const databaseName = decodeURI(new URL(getDatabaseUrl()).pathname.slice(1));
+  if (!databaseName) throw new CommandError('DATABASE_URL must end in a database name, such as /rental_house_hunting.');
+  return databaseName;
 }
 
 async function runAdminQuery(statement: string, values: string[] = []): Promise<pg.QueryResult> {
@@ -18,7 +29,14 @@ async function runAdminQuery(statement: string, values: string[] = []): Promise<
   await checkDatabaseConnection(adminUrl);
   const client = new pg.Client(adminUrl);
   await client.connect();
-  return client.query(statement, values).finally(() => client.end());
+  try {
+    return await client.query(statement, values);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError) || error.code !== INSUFFICIENT_PRIVILEGE_CODE) throw error;
+    throw new CommandError(`The role in DATABASE_URL must have CREATEDB and own its databases (${error.message}).`);
+  } finally {
+    await client.end();
+  }
 }
 
 export async function createDatabaseIfMissing(databaseName: string, templateName = 'template0'): Promise<void> {

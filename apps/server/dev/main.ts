@@ -1,0 +1,41 @@
+import cors from '@fastify/cors';
+import { formatPhone } from '@house-hunting/domain/phones/phone-number';
+import { systemClock } from '../src/clock.ts';
+import { createDependencies } from '../src/create-dependencies.ts';
+import { createServer } from '../src/create-server.ts';
+import { startJobWorkers } from '../src/jobs/job-workers.ts';
+import { createLogger } from '../src/logger.ts';
+import { runCommand } from '../src/run-command.ts';
+import { createDatabaseIfMissing, getDatabaseName } from './database-admin.ts';
+import { refreshDemoVacancies } from './demo-data/refresh-demo-vacancies.ts';
+import { seedDemoData } from './demo-data/seed-demo-data.ts';
+import { seedIfEmpty } from './demo-data/seed-if-empty.ts';
+import { getDevelopmentConfig } from './development-config.ts';
+import { startSimulatedServices } from './simulated-services.ts';
+import { createSimulatorPageServer } from './simulator-page/create-simulator-page-server.ts';
+import { startSimulatedPayer } from './simulator-page/simulated-payer.ts';
+
+await runCommand(async () => {
+  const config = getDevelopmentConfig();
+  await createDatabaseIfMissing(getDatabaseName());
+
+  const { daraja, inbox, config: serviceConfig } = await startSimulatedServices(systemClock);
+  const dependencies = await createDependencies({ ...config, ...serviceConfig }, systemClock, createLogger('warn'));
+  await seedIfEmpty(dependencies.database, () => {
+    console.log('Seeding the empty database with demo data…');
+    return seedDemoData(dependencies, daraja);
+  });
+  await refreshDemoVacancies(dependencies);
+
+  inbox.onMessage = ({ phone, text }) => console.log(`SMS to ${formatPhone(phone)}: ${text}`);
+  const payer = startSimulatedPayer(daraja, dependencies.backgroundTasks);
+  await createSimulatorPageServer({ daraja, inbox, payer }).listen({
+    host: 'localhost',
+    port: config.ports.SIMULATOR_PORT,
+  });
+
+  const server = createServer(dependencies);
+  server.register(cors, { methods: server.supportedMethods, exposedHeaders: ['x-server-time'] });
+  await startJobWorkers(dependencies);
+  await server.listen({ host: config.host, port: config.port });
+});
