@@ -1,15 +1,12 @@
-import closeWithGrace from 'close-with-grace';
 import { systemClock } from './clock.ts';
 import { readConfig } from './config/read-config.ts';
-import { closeDependencies, createDependencies } from './create-dependencies.ts';
+import { createDependencies } from './create-dependencies.ts';
 import { createServer } from './create-server.ts';
 import { checkDatabaseConnection } from './database/check-connection.ts';
+import { registerGracefulShutdown } from './graceful-shutdown.ts';
 import { startJobWorkers } from './jobs/job-workers.ts';
 import { createLogger } from './logger.ts';
-import { runCommand } from './run-command.ts';
-
-// Longer than a Daraja request, so that the response to an STK push in flight is recorded.
-const SHUTDOWN_TIMEOUT_MS = 30_000;
+import { CommandError, runCommand } from './run-command.ts';
 
 await runCommand(async () => {
   const config = readConfig(process.env);
@@ -20,10 +17,8 @@ await runCommand(async () => {
   const server = createServer(dependencies);
   await startJobWorkers(dependencies);
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
-    logger[err ? 'fatal' : 'info']({ signal, err }, 'Shutting down');
-    await server.close();
-    await closeDependencies(dependencies);
+  registerGracefulShutdown(server, dependencies);
+  await server.listen({ host: config.host, port: config.port }).catch((error: Error) => {
+    throw new CommandError(`Cannot listen on HOST=${config.host}, PORT=${config.port} (${error.message}).`);
   });
-  await server.listen({ host: config.host, port: config.port });
 });

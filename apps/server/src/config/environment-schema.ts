@@ -1,9 +1,8 @@
-import { existsSync } from 'node:fs';
 import { z } from 'zod';
+import { isCertificateFile, isKeyOfCertificate, isPrivateKeyFile, isWritableDirectory } from './file-checks.ts';
 import { isLoopbackUrl } from './loopback.ts';
 
 const settingSchema = z.string('is missing');
-const filePathSchema = settingSchema.refine((path) => existsSync(path), 'names a file that does not exist');
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 function createUrlSchema(protocol: RegExp, example: string): z.ZodType<string> {
@@ -14,10 +13,15 @@ function isHttpsOrLoopback(url: string): boolean {
   return url.startsWith('https://') || isLoopbackUrl(url);
 }
 
+/** In the `pg` driver a `host` parameter overrides the URL's host, and the last `sslmode` applies. */
+function isDatabaseTlsOrLoopback(url: string): boolean {
+  const { searchParams } = new URL(url);
+  return searchParams.getAll('sslmode').at(-1) === 'verify-full' || (isLoopbackUrl(url) && !searchParams.has('host'));
+}
+
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?$/, 'postgres://USER:PASSWORD@HOST:5432/DATABASE').refine(
-    (url) =>
-      isLoopbackUrl(url) || /^(require|verify-ca|verify-full)$/.test(new URL(url).searchParams.get('sslmode') ?? ''),
+    isDatabaseTlsOrLoopback,
     'must set sslmode=verify-full unless its host is loopback',
   ),
 });
@@ -25,10 +29,16 @@ export const databaseEnvironmentSchema = z.object({
 export const environmentSchema = databaseEnvironmentSchema
   .extend({
     HOST: settingSchema.default('0.0.0.0'),
-    PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
-    PUBLIC_URL: createUrlSchema(/^https$/, 'https://api.example.com'),
+    PORT: settingSchema
+      .refine((text) => /^\d+$/.test(text) && Number(text) <= 65_535, 'must be a port number')
+      .transform(Number)
+      .default(3000),
+    PUBLIC_URL: createUrlSchema(/^https$/, 'https://api.example.com').refine(
+      (url) => !/[?#]/.test(url),
+      'must have no query or fragment',
+    ),
     AUTH_SECRET: settingSchema.min(32, 'must have at least 32 characters'),
-    PHOTO_DIRECTORY: settingSchema,
+    PHOTO_DIRECTORY: settingSchema.refine(isWritableDirectory, 'must be an existing, writable directory'),
     MAP_TILE_URL: createUrlSchema(/^https?$/, 'https://tiles.example.com/{z}/{x}/{y}.png')
       .refine(
         (url) => ['{z}', '{x}', '{y}'].every((placeholder) => url.includes(placeholder)),
@@ -47,8 +57,8 @@ export const environmentSchema = databaseEnvironmentSchema
     DARAJA_CONSUMER_SECRET: settingSchema,
     DARAJA_SHORTCODE: settingSchema.regex(/^\d{5,7}$/, 'must be a Paybill number of 5 to 7 digits'),
     DARAJA_PASSKEY: settingSchema,
-    TLS_CERT_PATH: filePathSchema.optional(),
-    TLS_KEY_PATH: filePathSchema.optional(),
+    TLS_CERT_PATH: settingSchema.refine(isCertificateFile, 'must be a readable PEM certificate').optional(),
+    TLS_KEY_PATH: settingSchema.refine(isPrivateKeyFile, 'must be a readable, unencrypted PEM key').optional(),
     TRUSTED_PROXY: settingSchema
       .refine(
         (text) => text.split(',').every((address) => proxyAddressSchema.safeParse(address.trim()).success),
@@ -61,4 +71,13 @@ export const environmentSchema = databaseEnvironmentSchema
       TLS_CERT_PATH || TLS_KEY_PATH ? TLS_CERT_PATH && TLS_KEY_PATH : TRUSTED_PROXY,
     // `when` reports this together with the other settings' errors.
     { path: ['TLS_CERT_PATH'], error: 'with TLS_KEY_PATH, or else TRUSTED_PROXY, must be set', when: () => true },
+  )
+  .refine(
+    ({ TLS_CERT_PATH, TLS_KEY_PATH }) =>
+      !TLS_CERT_PATH || !TLS_KEY_PATH || isKeyOfCertificate(TLS_KEY_PATH, TLS_CERT_PATH),
+    {
+      path: ['TLS_KEY_PATH'],
+      error: 'must be the key of the certificate at TLS_CERT_PATH',
+      when: ({ issues }) => !issues.some(({ path }) => String(path?.[0]).startsWith('TLS_')),
+    },
   );
