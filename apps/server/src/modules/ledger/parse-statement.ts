@@ -61,12 +61,12 @@ function parseRecords(csvText: string): CsvRecord[] {
   if (!delimiter)
     throw new StatementError(1, 'no CSV header with a "Receipt No." column follows. Save the statement as CSV UTF-8.');
 
+  // Title rows need not be valid CSV. They are emptied and not removed, so that line numbers stay correct.
+  const tableText = lines.fill('', 0, headerIndex).join('\n');
   try {
-    return parse<CsvRecord>(csvText, {
+    return parse<CsvRecord>(tableText, {
       bom: true,
       delimiter,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      from_line: headerIndex + 1,
       columns: (columnNames: string[]) => parseHeader(columnNames, headerIndex + 1),
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
@@ -94,7 +94,7 @@ function getAmount(csvRecord: CsvRecord, columnName: ColumnName): number {
 }
 
 export function isCompleted({ status }: StatementRow): boolean {
-  return status.toLowerCase() === 'completed';
+  return /^completed\b/i.test(status);
 }
 
 function toStatementRow(csvRecord: CsvRecord): StatementRow {
