@@ -5,7 +5,6 @@ const FILTER_COLUMNS = sql`vacancy_confirmed_at, owner_id, amenities, locked_unt
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE EXTENSION IF NOT EXISTS pg_trgm;
-    CREATE EXTENSION IF NOT EXISTS btree_gist;
 
     CREATE TABLE photos (
       id uuid PRIMARY KEY,
@@ -82,8 +81,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       INCLUDE (published_at, public_point, county, ${FILTER_COLUMNS}) WHERE status = 'approved';
     CREATE INDEX listings_area ON listings (county, area_key, bedrooms, rent_kes)
       INCLUDE (id, published_at, public_point, ${FILTER_COLUMNS}) WHERE status = 'approved';
-    CREATE INDEX listings_point ON listings USING gist (public_point, bedrooms, rent_kes)
-      INCLUDE (id, published_at, county, area_key, ${FILTER_COLUMNS}) WHERE status = 'approved';
+    CREATE INDEX listings_point ON listings USING gist (public_point)
+      INCLUDE (rent_kes, bedrooms, id, published_at, county, area_key, ${FILTER_COLUMNS}) WHERE status = 'approved';
     CREATE INDEX listings_area_name ON listings USING gin (area_name gin_trgm_ops) WHERE status = 'approved';
 
     CREATE TABLE contacts (
