@@ -23,7 +23,6 @@ export function createFakeDevice() {
     photos: createFakePhotos(),
     location: createFakeLocation(),
     links: {
-      prefixes: ['househunting://'],
       getInitialUrl: jest.fn().mockResolvedValue(null),
       subscribeToUrls: jest.fn(urlEmitter.subscribe),
       openUrl: jest.fn().mockResolvedValue(undefined),

@@ -4,7 +4,6 @@ import type { DeviceLinks } from '@house-hunting/mobile/src/device/device';
 const initialUrl = window.location.href;
 
 export const links: DeviceLinks = {
-  prefixes: [window.location.origin],
   getInitialUrl: async () => initialUrl,
   // Opening a deep link reloads the page, so every link arrives through getInitialUrl.
   subscribeToUrls: () => () => undefined,

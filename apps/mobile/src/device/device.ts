@@ -33,8 +33,6 @@ export interface DeviceLocation {
 }
 
 export interface DeviceLinks {
-  /** URL prefixes of this app's deep links. */
-  prefixes: string[];
   getInitialUrl(): Promise<string | null>;
   subscribeToUrls(listener: (url: string) => void): Unsubscribe;
   /** Rejects when no installed app handles `url`. */

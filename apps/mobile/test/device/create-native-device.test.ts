@@ -10,7 +10,6 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-haptics');
-jest.mock('expo-linking');
 jest.mock('expo-secure-store');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

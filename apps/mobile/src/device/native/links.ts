@@ -1,11 +1,8 @@
-import { createURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import type { DeviceLinks } from '../device';
 
 export function createLinks(): DeviceLinks {
   return {
-    // In Expo Go, createURL returns the development server's prefix, exp://HOST/--/.
-    prefixes: ['househunting://', createURL('/')],
     getInitialUrl: async () => (await Linking.getInitialURL()) ?? null,
     subscribeToUrls(listener) {
       const subscription = Linking.addEventListener('url', ({ url }) => listener(url));

@@ -1,0 +1,68 @@
+import { MAX_SAVED_LISTING_COUNT, MAX_SEARCH_ALERT_COUNT } from '@house-hunting/domain/search/saved-search-schemas';
+import { formatCount } from '@house-hunting/domain/text/format-count';
+import { ApiError, type ApiErrorCode } from './api-error';
+
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+
+export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
+  offline: "You're offline.",
+  timeout: 'This is taking too long. Check your connection and try again.',
+  location_unavailable: "We couldn't find your location. Check that location is turned on, and try again.",
+  invalid_request: UNEXPECTED_ERROR_MESSAGE,
+  https_required: UNEXPECTED_ERROR_MESSAGE,
+  internal_error: UNEXPECTED_ERROR_MESSAGE,
+  database_unavailable: UNEXPECTED_ERROR_MESSAGE,
+  unauthenticated: 'Your session has ended. Sign in again.',
+  forbidden: 'Not allowed',
+  conflict_of_interest: 'This involves you, so another verifier must decide it.',
+  own_listing: 'This is your own listing.',
+  lister_suspended: 'This account is suspended from listing homes.',
+  not_found: "We couldn't find that. It may have been removed.",
+  listing_not_found: 'This home is no longer listed.',
+  listing_changed: 'The lister changed this listing while you were reviewing it. Check it again.',
+  listing_locked: 'Reserved — check back later.',
+  listing_unavailable: 'This home is no longer listed.',
+  listing_has_booking: "This home has a booking, so it can't be deleted. Mark it let instead.",
+  unit_count_below_bookings: "Vacant units can't be fewer than the current reservations.",
+  terms_changed: 'The listing or the fee has just changed. Check the new details, then pay.',
+  payment_in_progress: 'Someone is paying for this home now, try again in 2 minutes.',
+  booking_not_active: 'This reservation has already ended.',
+  dispute_exists: 'A problem has already been reported for this booking.',
+  dispute_window_closed: 'The time to report a problem with this booking has passed.',
+  already_decided: 'This has already been decided.',
+  refund_required: 'The seeker has no reservation, so this must be refunded.',
+  payout_already_recorded: 'This refund is already recorded as paid. Do not send it again.',
+  payout_code_used: 'That M-Pesa code belongs to another payment. Check it again.',
+  body_too_large: 'That is too large to send.',
+  photo_too_large: 'That photo is too large. Choose another one.',
+  validation_failed: 'Some details are not right. Check them and try again.',
+  code_incorrect: 'Code incorrect',
+  code_expired: 'That code has expired. Send a new one.',
+  code_send_failed: "Couldn't send code, try again",
+  photo_invalid: "We couldn't read that photo. Choose another one.",
+  photo_missing: 'A photo is no longer available. Remove it and add it again.',
+  listing_limit_reached: 'You have reached the limit of 1,000 listings. Delete some to add more.',
+  saved_listing_limit_reached: `You can save ${MAX_SAVED_LISTING_COUNT} homes. Remove one to save another.`,
+  search_alert_limit_reached: `You can have ${MAX_SEARCH_ALERT_COUNT} alerts. Remove one in Account to add another.`,
+  sign_in_locked: 'Too many wrong codes.',
+  code_rate_limited: 'Too many codes requested.',
+  prompt_rate_limited: 'Too many unpaid M-Pesa prompts.',
+  photo_rate_limited: "You have reached today's limit of photos.",
+  request_rate_limited: 'Too many requests.',
+};
+
+function formatRetryDelay(seconds: number): string {
+  if (seconds < 60) return formatCount(seconds, 'second');
+  return seconds <= 3600
+    ? formatCount(Math.ceil(seconds / 60), 'minute')
+    : formatCount(Math.ceil(seconds / 3600), 'hour');
+}
+
+export function getErrorMessage(error: unknown): string {
+  // A newer server can send a code that this release does not know.
+  if (!(error instanceof ApiError) || !(error.code in ERROR_MESSAGES)) return UNEXPECTED_ERROR_MESSAGE;
+
+  const { retryAfterSeconds, fieldErrors = {} } = error.details;
+  const message = Object.values(fieldErrors)[0] ?? ERROR_MESSAGES[error.code];
+  return retryAfterSeconds ? `${message} Try again in ${formatRetryDelay(retryAfterSeconds)}.` : message;
+}

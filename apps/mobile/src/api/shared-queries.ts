@@ -1,0 +1,79 @@
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import type { Booking, BookingPage } from '@house-hunting/domain/bookings/booking-schemas';
+import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
+import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import type { NotificationPage } from '@house-hunting/domain/notifications/notification-schemas';
+import type { SavedListingList, SearchAlertList } from '@house-hunting/domain/search/saved-search-schemas';
+import type { AppSettings } from '@house-hunting/domain/settings/settings-schemas';
+import { millisecondsInMinute } from 'date-fns/constants';
+import useSWR from 'swr';
+import { useApiClient } from './api-context';
+import { hasErrorCode } from './api-error';
+import { useSignedInState } from './signed-in-provider';
+import { toCacheKey, useApiQuery, type ApiQuery, type MutableQuery, type QueryOptions } from './use-api-query';
+import { usePagedQuery, type PagedQuery } from './use-paged-query';
+
+// The queries that several features use.
+
+/** Includes role changes and suspensions since sign-in. */
+export function useCurrentUser(): User {
+  const { user } = useSignedInState();
+  return useApiQuery(['account'], (apiClient) => apiClient.getAccount()).data ?? user;
+}
+
+export function useAppSettings(): AppSettings | undefined {
+  const apiClient = useApiClient();
+  return useSWR(toCacheKey(['settings']), () => apiClient.getAppSettings(), {
+    dedupingInterval: 10 * millisecondsInMinute,
+  }).data;
+}
+
+export function useListing(listingId: string): MutableQuery<Listing> {
+  return useApiQuery(['listing', listingId], (apiClient) => apiClient.getListing(listingId));
+}
+
+/** The current contacts and pin, for the listing's owner or a verifier. They are not stored on the phone. */
+export function useCurrentDetails({ id, version }: Pick<Listing, 'id' | 'version'>): ApiQuery<UnlockedListing> {
+  return useApiQuery(['currentDetails', id, version], (apiClient) => apiClient.getUnlockedListing(id));
+}
+
+/** The contacts and pin that a booking unlocks. An expired booking has no pin, even if the cache still holds one. */
+export function useBookedDetails({
+  id,
+  listingId,
+  status,
+}: Pick<Booking, 'id' | 'listingId' | 'status'>): ApiQuery<UnlockedListing> {
+  const isUnlocked = status === 'paid' || status === 'expired';
+  const query = useApiQuery(isUnlocked ? ['bookedDetails', id] : null, (apiClient) =>
+    apiClient.getUnlockedListing(listingId, id),
+  );
+  if (hasErrorCode(query.error, 'forbidden')) return { ...query, data: { contacts: [] }, error: undefined };
+  return status === 'expired' && query.data ? { ...query, data: { contacts: query.data.contacts } } : query;
+}
+
+export function useBookings(options?: QueryOptions<BookingPage[]>): PagedQuery<BookingPage> {
+  return usePagedQuery(['bookings'], (apiClient, cursor) => apiClient.listBookings(cursor), options);
+}
+
+/** Falls back to the copy in My Bookings, so that a listed booking opens offline. */
+export function useBooking(bookingId: string): MutableQuery<Booking> {
+  const query = useApiQuery(['booking', bookingId], (apiClient) => apiClient.getBooking(bookingId));
+  const listedBookings = useBookings({ revalidateIfStale: false }).data?.flatMap((page) => page.bookings);
+  return { ...query, data: query.data ?? listedBookings?.find((booking) => booking.id === bookingId) };
+}
+
+export function useNotifications(): PagedQuery<NotificationPage> {
+  return usePagedQuery(['notifications'], (apiClient, cursor) => apiClient.listNotifications(cursor), {
+    staleAfterMs: millisecondsInMinute,
+  });
+}
+
+export function useSavedListings(): MutableQuery<SavedListingList> {
+  return useApiQuery(['savedListings'], (apiClient) => apiClient.listSavedListings(), {
+    staleAfterMs: 5 * millisecondsInMinute,
+  });
+}
+
+export function useSearchAlerts(): MutableQuery<SearchAlertList> {
+  return useApiQuery(['searchAlerts'], (apiClient) => apiClient.listSearchAlerts());
+}

@@ -1,0 +1,53 @@
+import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { SWRConfig, type SWRConfiguration } from 'swr';
+import { useDevice } from '../device/device-context';
+import { useRequiredContext } from '../ui/use-required-context';
+import { useConnectionStore } from './api-context';
+import { isOfflineState, type ConnectionStore } from './connection-store';
+import type { SignedInState } from './session-provider';
+import { PersistentCache } from './storage/persistent-cache';
+
+const SignedInContext = createContext<SignedInState | undefined>(undefined);
+
+export function useSignedInState(): SignedInState {
+  return useRequiredContext(SignedInContext, 'SignedInProvider');
+}
+
+function createSwrConfiguration(cache: PersistentCache, store: ConnectionStore): SWRConfiguration {
+  return {
+    provider: () => cache,
+    isVisible: () => store.getState().isForeground,
+    isOnline: () => store.getState().isConnected,
+    initFocus: (revalidate) =>
+      store.subscribe((state, previousState) => {
+        if (state.isForeground && !previousState.isForeground) revalidate();
+      }),
+    initReconnect: (revalidate) =>
+      store.subscribe((state, previousState) => {
+        if (!isOfflineState(state) && isOfflineState(previousState)) revalidate();
+      }),
+    // A failed request shows Retry, and reconnecting revalidates, so automatic retries would only spend data.
+    shouldRetryOnError: false,
+    loadingTimeout: 0,
+  };
+}
+
+/** Provides the user's storage and an SWR cache that belongs to them alone. */
+export function SignedInProvider({ state, children }: PropsWithChildren<{ state: SignedInState }>): ReactElement {
+  const device = useDevice();
+  const connectionStore = useConnectionStore();
+  const { cache } = state.storage;
+  const swrConfiguration = useMemo(() => createSwrConfiguration(cache, connectionStore), [cache, connectionStore]);
+
+  // Timers stop in the background, where the system may kill the app.
+  useEffect(
+    () => device.subscribeToForeground((isForeground) => isForeground || cache.writeEntries()),
+    [device, cache],
+  );
+
+  return (
+    <SignedInContext value={state}>
+      <SWRConfig value={swrConfiguration}>{children}</SWRConfig>
+    </SignedInContext>
+  );
+}

@@ -1,0 +1,70 @@
+import { LISTING_STATUSES } from '@house-hunting/domain/listings/listing-enums';
+import { listingTermsSchema } from '@house-hunting/domain/listings/listing-schemas';
+import { privateDetailsSchema } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import { uploadedPhotoSchema } from '@house-hunting/domain/photos/photo-schemas';
+import { z } from 'zod';
+import type { DevicePhotos } from '../../device/device';
+import type { PersistedStore } from './persisted-store';
+
+const draftPhotoSchema = z.object({
+  /** Identifies the photo within its draft. */
+  id: z.string(),
+  /** The copy on this phone. A photo of an existing listing has none. */
+  photoKey: z.string().optional(),
+  upload: uploadedPhotoSchema.optional(),
+});
+export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
+
+/** The Listing Form's values as they were typed, valid or not. */
+const listingFormValuesSchema = listingTermsSchema.omit({ photoUrls: true, photoThumbhashes: true }).extend({
+  photos: z.array(draftPhotoSchema),
+  rentKes: z.string(),
+  monthlyChargesKes: z.string(),
+  depositKes: z.string(),
+  vacantUnitCount: z.number(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  arrivalNote: z.string(),
+  contacts: privateDetailsSchema.shape.contacts,
+  hasContactConsent: z.boolean(),
+});
+export type ListingFormValues = z.infer<typeof listingFormValuesSchema>;
+
+const listingDraftSchema = z.object({
+  listingId: z.string(),
+  /** Present when the draft holds unsaved changes to an existing listing. */
+  original: z.object({ values: listingFormValuesSchema, status: z.enum(LISTING_STATUSES) }).optional(),
+  stepIndex: z.number(),
+  values: listingFormValuesSchema,
+});
+export type ListingDraft = z.infer<typeof listingDraftSchema>;
+
+export const draftStateSchema = z.object({
+  drafts: z.array(listingDraftSchema),
+  /** Set while the camera or gallery is open, so that the form can reopen if Android kills the app meanwhile. */
+  pickerListingId: z.string().optional(),
+  recentContacts: privateDetailsSchema.shape.contacts,
+});
+export type DraftState = z.infer<typeof draftStateSchema>;
+export type DraftStore = PersistedStore<DraftState>;
+
+export const EMPTY_DRAFT_STATE: DraftState = { drafts: [], recentContacts: [] };
+
+export function findDraft(store: DraftStore, listingId: string): ListingDraft | undefined {
+  return store.getState().drafts.find((draft) => draft.listingId === listingId);
+}
+
+function listOtherDrafts(store: DraftStore, listingId: string): ListingDraft[] {
+  return store.getState().drafts.filter((draft) => draft.listingId !== listingId);
+}
+
+export function saveDraft(store: DraftStore, draft: ListingDraft): Promise<void> {
+  return store.saveState({ drafts: [draft, ...listOtherDrafts(store, draft.listingId)] });
+}
+
+/** Also deletes the draft's photo files. */
+export async function deleteDraft(store: DraftStore, devicePhotos: DevicePhotos, listingId: string): Promise<void> {
+  const photoKeys = findDraft(store, listingId)?.values.photos.flatMap((photo) => photo.photoKey ?? []) ?? [];
+  await store.saveState({ drafts: listOtherDrafts(store, listingId) });
+  await Promise.all(photoKeys.map((photoKey) => devicePhotos.deletePhoto(photoKey)));
+}

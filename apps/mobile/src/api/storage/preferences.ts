@@ -1,0 +1,20 @@
+import { SEARCH_SORTS, searchFiltersSchema } from '@house-hunting/domain/search/search-schemas';
+import { z } from 'zod';
+
+export const preferencesSchema = z.object({
+  isDataSaverOn: z.boolean(),
+  /** The search that Browse shows. */
+  filters: searchFiltersSchema,
+  sort: z.enum(SEARCH_SORTS),
+  /** Rounded. Set while `sort` is `nearest`. */
+  near: z.object({ lat: z.number(), lng: z.number() }).optional(),
+  recentSearches: z.array(searchFiltersSchema),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  isDataSaverOn: false,
+  filters: {},
+  sort: 'newest',
+  recentSearches: [],
+};

@@ -1,0 +1,32 @@
+import type { DevicePhotos, KeyValueStorage } from '../../device/device';
+import { deleteDraft, draftStateSchema, EMPTY_DRAFT_STATE, type DraftStore } from './listing-drafts';
+import { loadPersistedStore, type PersistedStore } from './persisted-store';
+import { PersistentCache } from './persistent-cache';
+import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from './preferences';
+
+/** Everything that the phone stores for one user, apart from the session token. */
+export interface UserStorage {
+  cache: PersistentCache;
+  preferenceStore: PersistedStore<Preferences>;
+  draftStore: DraftStore;
+}
+
+export async function loadUserStorage(storage: KeyValueStorage, userId: string): Promise<UserStorage> {
+  const cache = new PersistentCache(storage, userId);
+  const [preferenceStore, draftStore] = await Promise.all([
+    loadPersistedStore(storage, `preferences.v1.${userId}`, preferencesSchema, DEFAULT_PREFERENCES),
+    loadPersistedStore(storage, `drafts.v1.${userId}`, draftStateSchema, EMPTY_DRAFT_STATE),
+    cache.readEntries(),
+  ]);
+  return { cache, preferenceStore, draftStore };
+}
+
+/** Drafts remain, because they are the user's unsaved work. */
+export async function clearCachedData({ cache, preferenceStore }: UserStorage): Promise<void> {
+  await Promise.all([cache.deleteStoredEntries(), preferenceStore.deleteStoredState()]);
+}
+
+export async function deleteAllDrafts({ draftStore }: UserStorage, devicePhotos: DevicePhotos): Promise<void> {
+  for (const { listingId } of draftStore.getState().drafts) await deleteDraft(draftStore, devicePhotos, listingId);
+  await draftStore.deleteStoredState();
+}

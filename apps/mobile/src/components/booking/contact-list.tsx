@@ -1,0 +1,75 @@
+import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import { formatPhone, toMsisdn } from '@house-hunting/domain/phones/phone-number';
+import CopyIcon from 'lucide-react-native/icons/copy';
+import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
+import PhoneIcon from 'lucide-react-native/icons/phone';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../device/device-context';
+import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { Divider, Row } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { useOpenUrl } from '../actions/use-open-url';
+import { useSuccessToast, useToastAction } from '../actions/use-toast-action';
+import { CONTACT_ROLE_LABELS } from '../listing/listing-labels';
+
+interface ContactListProps {
+  contacts: Contact[];
+  /** Prefills the WhatsApp message. */
+  greeting?: string;
+}
+
+export function formatBookingGreeting(listingTitle: string, bookingId: string): string {
+  return `Hello, I reserved "${listingTitle}" on House Hunting (booking ${bookingId}). When can I view it?`;
+}
+
+export function ContactList({ contacts, greeting = '' }: ContactListProps): ReactElement | null {
+  const device = useDevice();
+  const openUrl = useOpenUrl();
+  const showSuccess = useSuccessToast();
+  const copyAction = useToastAction(async (phone: string) => {
+    await device.copyText(formatPhone(phone).replace(/\s/g, ''));
+    showSuccess('Number copied');
+  });
+  if (contacts.length === 0) return null;
+
+  return (
+    <Card>
+      {contacts.map(({ name, role, phone }, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          <Row gap="sm" wrap>
+            <View style={styles.details}>
+              <Caption>{CONTACT_ROLE_LABELS[role]}</Caption>
+              <Text weight="bold">{name}</Text>
+              <Caption color="text" selectable>
+                {formatPhone(phone)}
+              </Caption>
+            </View>
+            <Row gap="sm">
+              <IconButton
+                icon={CopyIcon}
+                label={`Copy number of ${name}`}
+                onPress={() => copyAction.runAction(phone)}
+              />
+              <IconButton
+                icon={MessageCircleIcon}
+                label={`WhatsApp ${name}`}
+                onPress={() => openUrl(`https://wa.me/${toMsisdn(phone)}?text=${encodeURIComponent(greeting)}`)}
+              />
+              <IconButton
+                icon={PhoneIcon}
+                label={`Call ${name}`}
+                variant="primary"
+                onPress={() => openUrl(`tel:${phone}`)}
+              />
+            </Row>
+          </Row>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ details: { flexGrow: 1, flexBasis: 120 } });

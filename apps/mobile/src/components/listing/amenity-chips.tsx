@@ -1,0 +1,30 @@
+import { AMENITIES, type Amenity } from '@house-hunting/domain/listings/listing-enums';
+import type { ReactElement } from 'react';
+import { Chip } from '../../ui/chip';
+import { Row } from '../../ui/layout';
+import { AMENITY_APPEARANCE } from './listing-labels';
+
+export function AmenityChips({
+  amenities,
+  onChange,
+}: {
+  amenities: Amenity[];
+  onChange(amenities: Amenity[]): void;
+}): ReactElement {
+  function toggleAmenity(toggledAmenity: Amenity): void {
+    onChange(AMENITIES.filter((amenity) => amenities.includes(amenity) !== (amenity === toggledAmenity)));
+  }
+
+  return (
+    <Row gap="sm" wrap>
+      {AMENITIES.map((amenity) => (
+        <Chip
+          key={amenity}
+          {...AMENITY_APPEARANCE[amenity]}
+          isSelected={amenities.includes(amenity)}
+          onPress={() => toggleAmenity(amenity)}
+        />
+      ))}
+    </Row>
+  );
+}

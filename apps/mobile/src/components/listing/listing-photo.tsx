@@ -1,0 +1,54 @@
+import { getSizedPhotoUrl, type PhotoSet, type PhotoSize } from '@house-hunting/domain/photos/photo-schemas';
+import { Image } from 'expo-image';
+import ImageOffIcon from 'lucide-react-native/icons/image-off';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsOffline } from '../../api/api-context';
+import { usePreference } from '../../api/use-preferences';
+import { useColors } from '../../ui/theme';
+import { TRANSITION_MS } from '../../ui/tokens';
+
+interface ListingPhotoProps {
+  photos: PhotoSet | null;
+  index?: number;
+  /** By default `medium`, or `small` with Data saver. */
+  size?: PhotoSize;
+  /** Shows the whole photo and no background. */
+  isUncropped?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ListingPhoto({ photos, index = 0, size, isUncropped, style }: ListingPhotoProps): ReactElement {
+  const colors = useColors();
+  const defaultSize = usePreference('isDataSaverOn') ? 'small' : 'medium';
+  const photoUrl = photos?.photoUrls[index];
+  const thumbhash = photos?.photoThumbhashes[index];
+  const uri = photoUrl && getSizedPhotoUrl(photoUrl, size ?? defaultSize);
+  const contentFit = isUncropped ? 'contain' : 'cover';
+
+  // The attempt includes the connection state, so that a photo that failed offline loads after reconnecting.
+  const attemptKey = `${uri} ${useIsOffline()}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+
+  return (
+    <View style={[styles.frame, !isUncropped && { backgroundColor: colors.surface }, style]}>
+      {uri && failedAttemptKey !== attemptKey ? (
+        <Image
+          source={{ uri }}
+          placeholder={thumbhash ? { thumbhash } : undefined}
+          contentFit={contentFit}
+          placeholderContentFit={contentFit}
+          recyclingKey={uri}
+          transition={TRANSITION_MS}
+          accessibilityLabel=""
+          onError={() => setFailedAttemptKey(attemptKey)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <ImageOffIcon size={28} color={colors.inputBorder} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });

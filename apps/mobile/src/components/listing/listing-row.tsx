@@ -1,0 +1,39 @@
+import type { ListingPreview } from '@house-hunting/domain/listings/listing-schemas';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { RADIUS } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { REMOVED_LISTING_TITLE } from './listing-labels';
+import { ListingPhoto } from './listing-photo';
+
+interface ListingRowProps {
+  /** Null after the listing's owner deleted their data. */
+  listing: ListingPreview | null;
+  subtitle: string;
+  onPress?(): void;
+}
+
+/** A thumbnail with the title and `subtitle`. `children` go below them. */
+export function ListingRow({ listing, subtitle, onPress, children }: PropsWithChildren<ListingRowProps>): ReactElement {
+  const content = (
+    <Row gap="md">
+      <ListingPhoto photos={listing} size="thumbnail" style={styles.thumbnail} />
+      <Column fill gap="xs">
+        <View>
+          <Text weight="bold" numberOfLines={2}>
+            {listing?.title ?? REMOVED_LISTING_TITLE}
+          </Text>
+          <Caption>{subtitle}</Caption>
+        </View>
+        {children}
+      </Column>
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 72, height: 72, alignSelf: 'flex-start', borderRadius: RADIUS.control },
+});

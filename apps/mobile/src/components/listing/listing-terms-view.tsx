@@ -1,0 +1,116 @@
+import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
+import { countCalendarDays, formatDate } from '@house-hunting/domain/time/nairobi-time';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
+import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
+import BusFrontIcon from 'lucide-react-native/icons/bus-front';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import DropletsIcon from 'lucide-react-native/icons/droplets';
+import ToiletIcon from 'lucide-react-native/icons/toilet';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useServerTime } from '../../api/use-server-time';
+import { Card } from '../../ui/card';
+import { Column, Row, Section } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+import { CostBreakdown } from './cost-breakdown';
+import {
+  AMENITY_APPEARANCE,
+  formatFloor,
+  formatSize,
+  formatWaterDays,
+  LISTING_TYPE_LABELS,
+  TOILET_LABELS,
+} from './listing-labels';
+
+interface Fact {
+  icon: LucideIcon;
+  title: string;
+  detail: string;
+}
+
+function listFacts(terms: ListingTerms, now: Date): Fact[] {
+  const { floor, hasLift, waterDaysPerWeek, stageWalkMinutes, toilet, availableFrom } = terms;
+  const sizeDetail = terms.bedrooms > 0 ? LISTING_TYPE_LABELS[terms.type] : 'One room';
+
+  const facts = [
+    { icon: BedDoubleIcon, title: formatSize(terms), detail: floor === null ? sizeDetail : formatFloor(floor) },
+  ];
+  if (waterDaysPerWeek !== null)
+    facts.push({ icon: DropletsIcon, title: 'Water', detail: formatWaterDays(waterDaysPerWeek) });
+  if (stageWalkMinutes !== null)
+    facts.push({ icon: BusFrontIcon, title: `${stageWalkMinutes} min walk`, detail: 'To the stage' });
+  if (toilet !== null) facts.push({ icon: ToiletIcon, title: 'Toilet', detail: TOILET_LABELS[toilet] });
+  if (hasLift !== null)
+    facts.push({
+      icon: ArrowUpDownIcon,
+      title: hasLift ? 'Lift' : 'No lift',
+      detail: hasLift ? 'In the block' : 'Stairs only',
+    });
+  if (availableFrom !== null) {
+    facts.push({
+      icon: CalendarIcon,
+      title: 'Move in',
+      detail: countCalendarDays(now, availableFrom) > 0 ? `From ${formatDate(availableFrom)}` : 'Now',
+    });
+  }
+  return facts;
+}
+
+/** A listing's facts, amenities, description and costs, as seekers and verifiers both see them. */
+export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactElement {
+  const colors = useColors();
+  const now = useServerTime();
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Column gap="xl">
+      <Row gap="sm" align="stretch" wrap>
+        {listFacts(terms, now).map(({ icon: Icon, title, detail }) => (
+          <Card key={title} isFilled gap="xs" style={[styles.fact, { minWidth: MIN_FACT_WIDTH * fontScale }]}>
+            <Icon size={22} color={colors.primary} />
+            <View>
+              <Caption weight="bold" color="text">
+                {title}
+              </Caption>
+              <Caption>{detail}</Caption>
+            </View>
+          </Card>
+        ))}
+      </Row>
+      {terms.amenities.length > 0 && (
+        <Section title="Amenities">
+          <Row wrap style={styles.amenities}>
+            {terms.amenities.map((amenity) => {
+              const { icon: Icon, label } = AMENITY_APPEARANCE[amenity];
+              return (
+                <Row key={amenity} gap="md" style={styles.amenity}>
+                  <Icon size={20} color={colors.text} />
+                  <Text>{label}</Text>
+                </Row>
+              );
+            })}
+          </Row>
+        </Section>
+      )}
+      {terms.description !== '' && (
+        <Section title="About this home">
+          <Text>{terms.description}</Text>
+        </Section>
+      )}
+      <Section title="What you'll pay">
+        <CostBreakdown costs={terms} />
+      </Section>
+    </Column>
+  );
+}
+
+const MIN_FACT_WIDTH = 100;
+
+const styles = StyleSheet.create({
+  fact: { flexGrow: 1, flexBasis: '30%', padding: SPACING.md, paddingRight: SPACING.xs },
+  amenities: { rowGap: SPACING.md },
+  amenity: { minWidth: '50%' },
+});

@@ -1,0 +1,37 @@
+import type { Bounds, Coordinates } from '@house-hunting/domain/geography/coordinates';
+
+// The JSON messages between MapView and the Leaflet page in map-page/.
+
+export interface MapViewport {
+  center: Coordinates;
+  zoom: number;
+}
+
+export interface PriceMarker extends Coordinates {
+  id: string;
+  label: string;
+  kind: 'listing' | 'cluster' | 'selected';
+}
+
+export interface MapContent {
+  /** Applied only when it changes, so that the user can pan away from it. */
+  viewport: MapViewport;
+  circle?: Coordinates & { radiusMeters: number };
+  pin?: Coordinates & { isDraggable: boolean };
+  markers?: PriceMarker[];
+}
+
+export interface MapState extends MapContent {
+  tileUrl: string | undefined;
+  isDark: boolean;
+  colors: Record<string, string>;
+  /** Nearest first. They are drawn beneath the tiles, so they show only where tiles are missing. */
+  areaLabels: (Coordinates & { label: string })[];
+}
+
+export type MapEvent =
+  | { type: 'ready' }
+  | ({ type: 'moved'; bounds: Bounds } & MapViewport)
+  | { type: 'pinMoved'; coordinates: Coordinates }
+  | { type: 'markerPressed'; markerId: string }
+  | { type: 'backgroundPressed' };

@@ -1,0 +1,64 @@
+import { getAreaLabel } from '@house-hunting/domain/gazetteer/areas';
+import { listAreasNear } from '@house-hunting/domain/gazetteer/nearby-areas';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useAppSettings } from '../../api/shared-queries';
+import type { HtmlViewHandle } from '../../device/device';
+import { useDevice } from '../../device/device-context';
+import { Column } from '../../ui/layout';
+import { useColors, useIsDarkTheme } from '../../ui/theme';
+import mapPage from './generated/map-page.json';
+import type { MapContent, MapEvent, MapState } from './map-messages';
+
+const AREA_LABEL_COUNT = 16;
+
+interface MapViewProps extends MapContent {
+  label: string;
+  /** The map is interactive when this is given. */
+  onEvent?(event: MapEvent): void;
+}
+
+/** Fills its parent. */
+export function MapView({ label, onEvent, ...content }: MapViewProps): ReactElement {
+  const { HtmlView } = useDevice();
+  const colors = useColors();
+  const htmlViewRef = useRef<HtmlViewHandle>(null);
+  const [{ lat, lng }, setCenter] = useState(content.viewport.center);
+  const areaLabels = useMemo(
+    () =>
+      listAreasNear({ lat, lng }, AREA_LABEL_COUNT).map((area) => ({
+        label: getAreaLabel(area),
+        lat: area.lat,
+        lng: area.lng,
+      })),
+    [lat, lng],
+  );
+
+  const state: MapState = {
+    ...content,
+    tileUrl: useAppSettings()?.mapTileUrl,
+    isDark: useIsDarkTheme(),
+    colors,
+    areaLabels,
+  };
+  const stateJson = JSON.stringify(state);
+  useEffect(() => htmlViewRef.current?.postMessage(stateJson), [stateJson]);
+
+  function handleMessage(message: string): void {
+    const event: MapEvent = JSON.parse(message);
+    if (event.type === 'ready') htmlViewRef.current?.postMessage(stateJson);
+    if (event.type === 'moved') setCenter(event.center);
+    onEvent?.(event);
+  }
+
+  return (
+    <Column fill style={{ backgroundColor: colors.surface }}>
+      <HtmlView
+        ref={htmlViewRef}
+        html={mapPage.html}
+        accessibilityLabel={label}
+        isInteractive={onEvent !== undefined}
+        onMessage={handleMessage}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,43 @@
+import type { StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
+import type { ListingPreview, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
+import type { PhotoSet } from '@house-hunting/domain/photos/photo-schemas';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ListingDraft } from '../api/storage/listing-drafts';
+
+export type TabRoutes = {
+  Browse: undefined;
+  MyBookings: undefined;
+  MyListings: { searchText: string } | undefined;
+  Review: undefined;
+  Account: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: undefined;
+  EnterCode: { phone: string };
+  EditName: { isFirstSignIn: boolean };
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Search: undefined;
+  SavedListings: undefined;
+  SearchAlerts: undefined;
+  /** `summary` lets the screen open before the listing has loaded, and offline. */
+  ListingDetail: { listingId: string; summary?: ListingSummary };
+  PhotoViewer: { photos: PhotoSet; initialIndex: number };
+  Pay: { listingId: string; preview?: ListingPreview; isPhoneBlank?: boolean };
+  PaymentStatus: { bookingId: string; input?: StartBookingInput };
+  Booking: { bookingId: string };
+  /** A stored draft with the same `listingId` takes precedence over `draft`. */
+  ListingForm: { draft: ListingDraft };
+  ReviewListing: { listingId: string };
+  DisputeCase: { disputeId: string };
+  Notifications: undefined;
+  Help: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+export type AppNavigation = NativeStackNavigationProp<StackRoutes>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

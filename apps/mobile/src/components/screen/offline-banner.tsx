@@ -1,0 +1,31 @@
+import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsOffline } from '../../api/api-context';
+import { Row } from '../../ui/layout';
+import { Caption } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+
+export function OfflineBanner({ detail }: { detail?: string }): ReactElement | null {
+  const colors = useColors();
+  if (!useIsOffline()) return null;
+  return (
+    <Row
+      gap="sm"
+      justify="center"
+      wrap
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors.text }]}
+    >
+      <WifiOffIcon size={16} color={colors.background} />
+      <Caption weight="bold" color="background">
+        Offline
+      </Caption>
+      {detail !== undefined && <Caption color="background">· {detail}</Caption>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingVertical: 6, paddingHorizontal: SPACING.md, rowGap: 0 } });

@@ -1,0 +1,78 @@
+import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
+import XIcon from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../ui/icon-button';
+import { Column, Row } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import { createThemedStyles } from '../../ui/theme';
+import { SPACING } from '../../ui/tokens';
+import { useAppNavigation } from '../routes';
+import { OfflineBanner } from './offline-banner';
+
+/** The root of a screen: the background, the top inset and the offline banner. */
+export function Screen({ offlineDetail, children }: PropsWithChildren<{ offlineDetail?: string }>): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Column fill style={{ paddingTop: insets.top }}>
+      <OfflineBanner detail={offlineDetail} />
+      {children}
+    </Column>
+  );
+}
+
+/** The header of a pushed screen. `children` go at its end. */
+export function ScreenHeader({
+  title,
+  isClose,
+  children,
+}: PropsWithChildren<{ title?: string; isClose?: boolean }>): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Row gap="md" style={useStyles().header}>
+      <IconButton
+        icon={isClose ? XIcon : ArrowLeftIcon}
+        label={isClose ? 'Close' : 'Go back'}
+        onPress={navigation.goBack}
+      />
+      <Column fill>{title !== undefined && <Heading numberOfLines={1}>{title}</Heading>}</Column>
+      {children}
+    </Row>
+  );
+}
+
+export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="xs" justify="space-between" wrap style={[styles.header, styles.tabHeader]}>
+      <Heading variant="display" maxFontSizeMultiplier={1.4}>
+        {title}
+      </Heading>
+      {children}
+    </Row>
+  );
+}
+
+/** Holds a screen's main action above the home bar. */
+export function ScreenFooter({ isPlain, children }: PropsWithChildren<{ isPlain?: boolean }>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Column
+      gap="sm"
+      style={[styles.footer, !isPlain && styles.footerBorder, { paddingBottom: insets.bottom + SPACING.md }]}
+    >
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    header: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
+    tabHeader: { minHeight: 64, paddingTop: SPACING.lg, alignContent: 'center' },
+    footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.md, backgroundColor: colors.background },
+    footerBorder: { borderTopWidth: 1, borderColor: colors.border },
+  }),
+);

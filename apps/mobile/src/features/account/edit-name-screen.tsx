@@ -1,0 +1,59 @@
+import { updateAccountSchema } from '@house-hunting/domain/accounts/account-schemas';
+import type { ReactElement } from 'react';
+import { useApiClient } from '../../api/api-context';
+import { useCurrentUser } from '../../api/shared-queries';
+import { useReloadQueries } from '../../api/use-api-query';
+import { ActionButton } from '../../components/actions/action-button';
+import { ActionStatus } from '../../components/actions/action-status';
+import { useSchemaForm } from '../../components/forms/use-schema-form';
+import type { ScreenProps } from '../../components/routes';
+import { Screen, ScreenFooter, ScreenHeader, TabHeader } from '../../components/screen/screen';
+import { FormBody } from '../../components/screen/screen-body';
+import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+
+export function EditNameScreen({ navigation, route }: ScreenProps<'EditName'>): ReactElement {
+  const { isFirstSignIn } = route.params;
+  const apiClient = useApiClient();
+  const user = useCurrentUser();
+  const reloadQueries = useReloadQueries();
+  const closeScreen = (): void => (isFirstSignIn ? navigation.replace('Tabs') : navigation.goBack());
+
+  const { getTextProps, submitAction } = useSchemaForm(
+    updateAccountSchema,
+    { displayName: user.displayName },
+    async (input) => {
+      await apiClient.updateAccount(input);
+      await reloadQueries('account');
+      closeScreen();
+    },
+  );
+
+  const footer = (
+    <ScreenFooter isPlain>
+      <ActionStatus error={submitAction.error} />
+      <ActionButton label={isFirstSignIn ? 'Continue' : 'Save'} action={submitAction} />
+      {isFirstSignIn && <Button label="Skip for now" variant="plain" onPress={closeScreen} />}
+    </ScreenFooter>
+  );
+
+  return (
+    <Screen>
+      {isFirstSignIn ? <TabHeader title="Karibu! What's your name?" /> : <ScreenHeader title="Edit name" />}
+      <FormBody footer={footer}>
+        <Text color="textSecondary">
+          When you reserve a home, we give the lister your name so they know who is coming.
+        </Text>
+        <TextField
+          label="Your name"
+          autoFocus
+          autoComplete="name"
+          autoCapitalize="words"
+          {...getTextProps('displayName')}
+          onSubmitEditing={() => submitAction.runAction()}
+        />
+      </FormBody>
+    </Screen>
+  );
+}

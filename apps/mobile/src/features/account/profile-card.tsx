@@ -1,0 +1,51 @@
+import { formatPhone } from '@house-hunting/domain/phones/phone-number';
+import UserRoundIcon from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentUser } from '../../api/shared-queries';
+import { useAppNavigation } from '../../components/routes';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { TextLink } from '../../ui/text-link';
+import { useColors } from '../../ui/theme';
+import { RADIUS } from '../../ui/tokens';
+
+function getInitials(displayName: string): string {
+  return displayName
+    .split(/\s+/)
+    .slice(0, 2)
+    .map((word) => [...word][0] ?? '')
+    .join('')
+    .toUpperCase();
+}
+
+export function ProfileCard(): ReactElement {
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const { displayName, phone } = useCurrentUser();
+  return (
+    <Card isFilled>
+      <Row gap="md">
+        <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primaryContainer }]}>
+          {displayName ? (
+            <Text variant="heading" color="primary" maxFontSizeMultiplier={1.3}>
+              {getInitials(displayName)}
+            </Text>
+          ) : (
+            <UserRoundIcon size={24} color={colors.primary} />
+          )}
+        </View>
+        <Column fill>
+          <Text variant="heading">{displayName || 'Add your name'}</Text>
+          <Text color="textSecondary">{formatPhone(phone)}</Text>
+        </Column>
+        <TextLink label="Edit" onPress={() => navigation.navigate('EditName', { isFirstSignIn: false })} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { width: 56, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

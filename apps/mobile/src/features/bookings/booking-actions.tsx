@@ -1,0 +1,100 @@
+import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import { openDisputeSchema, SEEKER_DISPUTE_REASONS } from '@house-hunting/domain/disputes/dispute-schemas';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import HouseIcon from 'lucide-react-native/icons/house';
+import LockOpenIcon from 'lucide-react-native/icons/lock-open';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useApiClient } from '../../api/api-context';
+import { useAction } from '../../api/use-action';
+import { useReloadQueries } from '../../api/use-api-query';
+import { useHasPassed } from '../../api/use-server-time';
+import { ActionSheet } from '../../components/actions/action-sheet';
+import { useSuccessToast } from '../../components/actions/use-toast-action';
+import { DISPUTE_REASON_LABELS } from '../../components/booking/booking-labels';
+import { ReasonFields } from '../../components/forms/reason-fields';
+import { useSchemaForm } from '../../components/forms/use-schema-form';
+import { useAppNavigation } from '../../components/routes';
+import { MenuRow } from '../../ui/menu-row';
+
+const REASON_CHOICES = SEEKER_DISPUTE_REASONS.map((value) => ({ value, label: DISPUTE_REASON_LABELS[value] }));
+
+interface BookingSheetProps {
+  bookingId: string;
+  onDone(message: string): Promise<void>;
+  onClose(): void;
+}
+
+function ReportProblemSheet({ bookingId, onDone, onClose }: BookingSheetProps): ReactElement {
+  const apiClient = useApiClient();
+  const form = useSchemaForm(openDisputeSchema, { reason: '', note: '' }, async (input) => {
+    await apiClient.openDispute(bookingId, input);
+    await onDone('Report sent. We will tell you what we decide.');
+  });
+  return (
+    <ActionSheet
+      title="Report problem"
+      message="A verifier checks your report and decides on a refund."
+      actionLabel="Send report"
+      action={form.submitAction}
+      onClose={onClose}
+    >
+      <ReasonFields form={form} choices={REASON_CHOICES} />
+    </ActionSheet>
+  );
+}
+
+function ReleaseSheet({ bookingId, onDone, onClose }: BookingSheetProps): ReactElement {
+  const apiClient = useApiClient();
+  const releaseAction = useAction(async () => {
+    await apiClient.releaseBooking(bookingId);
+    await onDone('Reservation released');
+  });
+  return (
+    <ActionSheet
+      title="Release this home?"
+      message="Others can then book it, and we tell the lister. You keep the contacts but not the directions. The fee is not refunded."
+      actionLabel="Release"
+      isDestructive
+      action={releaseAction}
+      onClose={onClose}
+    />
+  );
+}
+
+export function BookingActions({ booking }: { booking: Booking }): ReactElement {
+  const navigation = useAppNavigation();
+  const reloadQueries = useReloadQueries();
+  const showSuccess = useSuccessToast();
+  const [openSheet, setOpenSheet] = useState<'report' | 'release'>();
+  const isWindowClosed = useHasPassed(booking.expiresAt);
+  const canReport = booking.dispute === null && !isWindowClosed;
+
+  const sheetProps: BookingSheetProps = {
+    bookingId: booking.id,
+    onClose: () => setOpenSheet(undefined),
+    async onDone(message) {
+      await reloadQueries('booking', 'bookings');
+      setOpenSheet(undefined);
+      showSuccess(message);
+    },
+  };
+
+  return (
+    <View>
+      {canReport && <MenuRow icon={FlagIcon} label="Report problem" onPress={() => setOpenSheet('report')} />}
+      {booking.status === 'paid' && (
+        <MenuRow icon={LockOpenIcon} label="Release reservation" onPress={() => setOpenSheet('release')} />
+      )}
+      {booking.listing && (
+        <MenuRow
+          icon={HouseIcon}
+          label="View listing"
+          onPress={() => navigation.navigate('ListingDetail', { listingId: booking.listingId }, { pop: true })}
+        />
+      )}
+      {openSheet === 'report' && <ReportProblemSheet {...sheetProps} />}
+      {openSheet === 'release' && <ReleaseSheet {...sheetProps} />}
+    </View>
+  );
+}

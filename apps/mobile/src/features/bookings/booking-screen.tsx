@@ -1,0 +1,120 @@
+import type { EndReason } from '@house-hunting/domain/bookings/booking-enums';
+import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import { formatKes } from '@house-hunting/domain/money/kes';
+import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
+import BanknoteIcon from 'lucide-react-native/icons/banknote';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import XIcon from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBookedDetails, useBooking } from '../../api/shared-queries';
+import type { ApiQuery } from '../../api/use-api-query';
+import { getBookingBadge } from '../../components/booking/booking-labels';
+import { formatBookingGreeting } from '../../components/booking/contact-list';
+import { getExactPin } from '../../components/booking/directions';
+import { ReceiptCard } from '../../components/booking/receipt-card';
+import { UnlockedDetails } from '../../components/booking/unlocked-details';
+import { CostBreakdown } from '../../components/listing/cost-breakdown';
+import { REMOVED_LISTING_TITLE } from '../../components/listing/listing-labels';
+import { ReloadNotice } from '../../components/queries/error-state';
+import { QueryFallbackScreen } from '../../components/queries/query-screen';
+import { useAppNavigation, type ScreenProps } from '../../components/routes';
+import { Screen } from '../../components/screen/screen';
+import { RefreshableBody } from '../../components/screen/screen-body';
+import { Badge } from '../../ui/badge';
+import { IconButton } from '../../ui/icon-button';
+import { Column, Row, Section } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Heading, Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+import { BookingActions } from './booking-actions';
+import { DirectionsFooter } from './directions-footer';
+import { DisputeTimeline } from './dispute-timeline';
+import { TimeLeftNotice } from './time-left';
+import { useCurrentBooking } from './use-current-booking';
+
+const END_REASON_MESSAGES: Record<EndReason, string> = {
+  marked_let: 'The lister marked this home as let.',
+  let_to_seeker: 'The lister says you took this home. Congratulations!',
+  released: 'You released this home.',
+};
+
+function BookingStatusNotice({
+  booking: { status, expiresAt, endReason, paidAmountKes, feeKes },
+}: {
+  booking: Booking;
+}): ReactElement | null {
+  if (status === 'disputed')
+    return (
+      <Notice
+        tone="warning"
+        icon={BanknoteIcon}
+        title="You paid, but the home is not reserved"
+        message={`We are sorry. You will get your ${formatKes(paidAmountKes ?? feeKes)} back.`}
+      />
+    );
+  if (status === 'refunded' || expiresAt === null) return null;
+  if (status === 'paid') return <TimeLeftNotice expiresAt={expiresAt} />;
+  return (
+    <Notice
+      tone="neutral"
+      icon={ClockIcon}
+      title="Reservation ended"
+      message={endReason ? END_REASON_MESSAGES[endReason] : `It expired on ${formatDateTime(expiresAt)}.`}
+    />
+  );
+}
+
+function BookingView({ storedBooking, query }: { storedBooking: Booking; query: ApiQuery<Booking> }): ReactElement {
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const booking = useCurrentBooking(storedBooking);
+  const detailsQuery = useBookedDetails(booking);
+  const pin = getExactPin(detailsQuery.data);
+  const { status, listing, dispute } = booking;
+  const listingTitle = listing?.title ?? REMOVED_LISTING_TITLE;
+
+  return (
+    <Screen>
+      <Row gap="md" align="flex-start" style={styles.header}>
+        <Column fill>
+          <Heading variant="title">{status === 'paid' ? 'Booking confirmed' : 'Your booking'}</Heading>
+          <Text color="textSecondary" numberOfLines={1}>
+            {listingTitle}
+          </Text>
+        </Column>
+        <IconButton icon={XIcon} label="Close" onPress={navigation.goBack} />
+      </Row>
+      {/* The key scrolls back to the top, where a new status or dispute appears. */}
+      <RefreshableBody key={`${status} ${dispute?.id}`} onRefresh={query.reloadData}>
+        <ReloadNotice query={query} />
+        <BookingStatusNotice booking={booking} />
+        {dispute?.status === 'open' && <Badge {...getBookingBadge(booking)} />}
+        {dispute && <DisputeTimeline booking={booking} dispute={dispute} />}
+        {(status === 'paid' || status === 'expired') && (
+          <UnlockedDetails query={detailsQuery} greeting={formatBookingGreeting(listingTitle, booking.id)} />
+        )}
+        <ReceiptCard booking={booking} />
+        <BookingActions booking={booking} />
+        {listing && (
+          <Section title="Costs when you booked">
+            <CostBreakdown costs={listing} />
+          </Section>
+        )}
+      </RefreshableBody>
+      {pin ? <DirectionsFooter pin={pin} /> : <View style={{ height: insets.bottom }} />}
+    </Screen>
+  );
+}
+
+export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactElement {
+  const query = useBooking(route.params.bookingId);
+  return query.data?.paidAt ? (
+    <BookingView storedBooking={query.data} query={query} />
+  ) : (
+    <QueryFallbackScreen title="Your booking" query={query} />
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm } });

@@ -1,0 +1,63 @@
+import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
+import type { LucideIcon } from 'lucide-react-native';
+import CarIcon from 'lucide-react-native/icons/car';
+import FootprintsIcon from 'lucide-react-native/icons/footprints';
+import NavigationIcon from 'lucide-react-native/icons/navigation';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOpenUrl } from '../../components/actions/use-open-url';
+import { listDirectionsUrls, type TravelMode } from '../../components/booking/directions';
+import { ScreenFooter } from '../../components/screen/screen';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { createThemedStyles, useColors } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const TRAVEL_MODES: { mode: TravelMode; label: string; icon: LucideIcon }[] = [
+  { mode: 'driving', label: 'Driving', icon: CarIcon },
+  { mode: 'walking', label: 'Walking', icon: FootprintsIcon },
+];
+
+export function DirectionsFooter({ pin }: { pin: Coordinates }): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  const openUrl = useOpenUrl();
+  const [travelMode, setTravelMode] = useState<TravelMode>('driving');
+
+  return (
+    <ScreenFooter>
+      <Row gap="sm">
+        <Row role="radiogroup" style={styles.modes}>
+          {TRAVEL_MODES.map(({ mode, label, icon: Icon }) => (
+            <Touchable
+              key={mode}
+              role="radio"
+              aria-label={label}
+              aria-checked={mode === travelMode}
+              hitSlop={2}
+              onPress={() => setTravelMode(mode)}
+              style={[styles.mode, mode === travelMode && styles.selectedMode]}
+            >
+              <Icon size={22} color={mode === travelMode ? colors.text : colors.textSecondary} />
+            </Touchable>
+          ))}
+        </Row>
+        <Button
+          label="Get Directions"
+          icon={NavigationIcon}
+          fill
+          onPress={() => openUrl(...listDirectionsUrls(pin, travelMode))}
+        />
+      </Row>
+    </ScreenFooter>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    modes: { padding: SPACING.xs, borderRadius: RADIUS.control, backgroundColor: colors.surface },
+    mode: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+    selectedMode: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
+  }),
+);

@@ -1,0 +1,124 @@
+import { formatNumber } from '@house-hunting/domain/money/kes';
+import {
+  searchFiltersSchema,
+  type BedroomFilter,
+  type SearchFilters,
+} from '@house-hunting/domain/search/search-schemas';
+import type { FormikErrors } from 'formik';
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+import { useApiQuery } from '../../../api/use-api-query';
+import { AmountField } from '../../../components/forms/amount-field';
+import { FieldPair } from '../../../components/forms/field-pair';
+import { getSchemaErrors } from '../../../components/forms/schema-errors';
+import { AmenityChips } from '../../../components/listing/amenity-chips';
+import { Button } from '../../../ui/button';
+import { ChipGroup, type Choice } from '../../../ui/chip';
+import { Row, Section } from '../../../ui/layout';
+import { Sheet } from '../../../ui/sheet';
+import { TextLink } from '../../../ui/text-link';
+import { formatCappedCount } from '../filter-labels';
+import { isSameSearch, useSearchFilters } from '../use-search-filters';
+import { RentRangeSlider, type RentRange } from './rent-range-slider';
+
+const COUNT_DEBOUNCE_MS = 250;
+const BEDROOM_CHOICES: Choice<BedroomFilter | undefined>[] = [
+  { value: undefined, label: 'Any' },
+  { value: 0, label: 'Bedsitter' },
+  { value: 1, label: '1' },
+  { value: 2, label: '2' },
+  { value: 3, label: '3+' },
+];
+
+function toAmountText(amountKes: number | undefined): string {
+  return amountKes === undefined ? '' : formatNumber(amountKes);
+}
+
+function parseRentRange(minText: string, maxText: string): { range: RentRange; errors: FormikErrors<RentRange> } {
+  const values = { min: minText.trim() || undefined, max: maxText.trim() || undefined };
+  const { min, max } = searchFiltersSchema.safeParse(values).data ?? {};
+  if (min !== undefined && max !== undefined && min > max)
+    return { range: { min }, errors: { max: 'Maximum must be above the minimum' } };
+  return { range: { min, max }, errors: getSchemaErrors(searchFiltersSchema, values) };
+}
+
+function useListingCount(filters: SearchFilters): number | undefined {
+  const [countedFilters] = useDebounce(filters, COUNT_DEBOUNCE_MS, { equalityFn: isSameSearch });
+  const { data, error } = useApiQuery(
+    ['listingCount', countedFilters],
+    (apiClient) => apiClient.getListingCount(countedFilters),
+    { keepPreviousData: true },
+  );
+  return error ? undefined : data?.listingCount;
+}
+
+export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
+  const [appliedFilters, applyFilters] = useSearchFilters();
+  const [otherFilters, setOtherFilters] = useState<SearchFilters>({
+    ...appliedFilters,
+    min: undefined,
+    max: undefined,
+  });
+  const [minText, setMinText] = useState(toAmountText(appliedFilters.min));
+  const [maxText, setMaxText] = useState(toAmountText(appliedFilters.max));
+
+  const { range, errors } = parseRentRange(minText, maxText);
+  const filters = { ...otherFilters, ...range };
+  const listingCount = useListingCount(filters);
+  const histogramQuery = useApiQuery(
+    ['rentHistogram', otherFilters],
+    (apiClient) => apiClient.getRentHistogram(otherFilters),
+    { keepPreviousData: true },
+  );
+
+  function setRange({ min, max }: RentRange): void {
+    setMinText(toAmountText(min));
+    setMaxText(toAmountText(max));
+  }
+
+  function clearFilters(): void {
+    setRange({});
+    setOtherFilters({ area: appliedFilters.area });
+  }
+
+  function showResults(): void {
+    applyFilters(filters);
+    onClose();
+  }
+
+  const footer = (
+    <Row gap="sm" justify="space-between" wrap>
+      <TextLink label="Clear all" color="text" onPress={clearFilters} />
+      <Button
+        label={listingCount === undefined ? 'Show homes' : `Show ${formatCappedCount(listingCount, 'home')}`}
+        isDisabled={Object.keys(errors).length > 0}
+        onPress={showResults}
+      />
+    </Row>
+  );
+
+  return (
+    <Sheet title="Filters" onClose={onClose} footer={footer}>
+      <Section title="Rent per month">
+        <RentRangeSlider bucketCounts={histogramQuery.data?.bucketCounts ?? []} range={range} onChange={setRange} />
+        <FieldPair>
+          <AmountField label="Minimum" placeholder="Any" value={minText} onChangeText={setMinText} error={errors.min} />
+          <AmountField label="Maximum" placeholder="Any" value={maxText} onChangeText={setMaxText} error={errors.max} />
+        </FieldPair>
+      </Section>
+      <Section title="Bedrooms">
+        <ChipGroup
+          choices={BEDROOM_CHOICES}
+          selectedValue={filters.beds}
+          onSelect={(beds) => setOtherFilters({ ...otherFilters, beds })}
+        />
+      </Section>
+      <Section title="Amenities">
+        <AmenityChips
+          amenities={filters.amenities ?? []}
+          onChange={(amenities) => setOtherFilters({ ...otherFilters, amenities })}
+        />
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { BEDROOM_FILTERS } from '@house-hunting/domain/search/search-schemas';
+import BellIcon from 'lucide-react-native/icons/bell';
+import HeartIcon from 'lucide-react-native/icons/heart';
+import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNotifications } from '../../../api/shared-queries';
+import { useAppNavigation } from '../../../components/routes';
+import { Chip, ChipBar, RemovableChip } from '../../../ui/chip';
+import { IconButton } from '../../../ui/icon-button';
+import { Row } from '../../../ui/layout';
+import { SPACING } from '../../../ui/tokens';
+import { BEDROOM_FILTER_LABELS, listFilterChips } from '../filter-labels';
+import { SearchPill } from '../search-pill';
+import { useSearchFilters } from '../use-search-filters';
+
+export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): ReactElement {
+  const navigation = useAppNavigation();
+  const [filters, setFilters] = useSearchFilters();
+  const unreadCount = useNotifications().data?.[0]?.unreadCount ?? 0;
+  const filterCount = listFilterChips(filters).length;
+
+  return (
+    <View>
+      <Row gap="sm" style={styles.searchRow}>
+        <SearchPill text={filters.area} />
+        <IconButton icon={HeartIcon} label="Saved homes" onPress={() => navigation.navigate('SavedListings')} />
+        <IconButton
+          icon={BellIcon}
+          label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
+          hasDot={unreadCount > 0}
+          onPress={() => navigation.navigate('Notifications')}
+        />
+      </Row>
+      <ChipBar>
+        <Chip
+          icon={SlidersHorizontalIcon}
+          label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+          onPress={onOpenFilters}
+        />
+        {listFilterChips({ ...filters, beds: undefined }).map(({ label, removeFilter }) => (
+          <RemovableChip key={label} label={label} onRemove={() => setFilters(removeFilter(filters))} />
+        ))}
+        {BEDROOM_FILTERS.map((beds) => (
+          <Chip
+            key={beds}
+            label={BEDROOM_FILTER_LABELS[beds]}
+            isSelected={filters.beds === beds}
+            onPress={() => setFilters({ ...filters, beds: filters.beds === beds ? undefined : beds })}
+          />
+        ))}
+      </ChipBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchRow: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm, paddingBottom: 6 },
+});

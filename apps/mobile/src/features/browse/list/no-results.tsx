@@ -1,0 +1,98 @@
+import { findArea, listPopularAreas } from '@house-hunting/domain/gazetteer/areas';
+import { suggestAreas } from '@house-hunting/domain/gazetteer/suggest-areas';
+import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import HouseIcon from 'lucide-react-native/icons/house';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useApiQuery } from '../../../api/use-api-query';
+import { formatDistance, joinParts } from '../../../components/listing/listing-labels';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
+import { Row } from '../../../ui/layout';
+import { Skeleton, SkeletonBlock } from '../../../ui/skeleton';
+import { Caption, Text } from '../../../ui/text';
+import { useColors } from '../../../ui/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { formatAreaFilter, formatCappedCount, formatRentRange, listFilterChips } from '../filter-labels';
+import { useSearchFilters } from '../use-search-filters';
+import { CreateAlertButton } from './create-alert-button';
+
+interface AreaOption {
+  name: string;
+  detail: string;
+}
+
+function AreaOptionList({ title, options }: { title: string; options: AreaOption[] }): ReactElement | null {
+  const colors = useColors();
+  const [filters, setFilters] = useSearchFilters();
+  if (options.length === 0) return null;
+
+  return (
+    <Card gap="xs" style={styles.card}>
+      <Caption weight="bold">{title}</Caption>
+      {options.map(({ name, detail }) => (
+        <Touchable key={name} onPress={() => setFilters({ ...filters, area: name })} style={styles.option}>
+          <MapPinIcon size={22} color={colors.text} />
+          <Row fill justify="space-between" wrap style={styles.optionText}>
+            <Text weight="semibold">{formatAreaFilter(name)}</Text>
+            <Caption>{detail}</Caption>
+          </Row>
+          <ChevronRightIcon size={18} color={colors.textSecondary} />
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+function NearbyAreas({ filters }: { filters: SearchFilters }): ReactElement | null {
+  const { data, error } = useApiQuery(['nearbyAreas', filters], (apiClient) => apiClient.listNearbyAreas(filters));
+  if (!data)
+    return error ? null : (
+      <Skeleton>
+        <SkeletonBlock height={180} />
+      </Skeleton>
+    );
+
+  const options = data.areas.map(({ name, listingCount, distanceKm }) => ({
+    name,
+    detail: joinParts([formatCappedCount(listingCount, 'home'), formatDistance(distanceKm)]),
+  }));
+  return <AreaOptionList title={joinParts(['Nearby', formatRentRange(filters)])} options={options} />;
+}
+
+function AlternativeAreas({ areaText }: { areaText: string }): ReactElement {
+  const suggestions = suggestAreas(areaText);
+  const areas = suggestions.length > 0 ? suggestions : listPopularAreas();
+  return (
+    <AreaOptionList
+      title={`We don't know “${areaText}”. Try one of these.`}
+      options={areas.slice(0, 3).map(({ name, county }) => ({ name, detail: county }))}
+    />
+  );
+}
+
+/** An empty result always offers a next step. */
+export function NoResults(): ReactElement {
+  const [filters, setFilters] = useSearchFilters();
+  const { area } = filters;
+  return (
+    <EmptyState icon={HouseIcon} title="No homes match." message="Widen the area or rent range.">
+      {area !== undefined &&
+        (findArea(area) ? <NearbyAreas filters={filters} /> : <AlternativeAreas areaText={area} />)}
+      <CreateAlertButton />
+      {listFilterChips(filters).length > 0 && (
+        <Button label="Clear filters" variant="plain" onPress={() => setFilters({ area })} />
+      )}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.xs, marginBottom: SPACING.sm },
+  option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
+  optionText: { columnGap: SPACING.sm },
+});

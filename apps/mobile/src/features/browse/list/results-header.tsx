@@ -1,0 +1,32 @@
+import type { SearchSort } from '@house-hunting/domain/search/search-schemas';
+import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../../ui/layout';
+import { Caption } from '../../../ui/text';
+import { useColors } from '../../../ui/theme';
+import { SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import { formatCappedCount, SORT_LABELS } from '../filter-labels';
+import { SortSheet } from './sort-sheet';
+
+export function ResultsHeader({ listingCount, sort }: { listingCount: number; sort: SearchSort }): ReactElement {
+  const colors = useColors();
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  return (
+    <Row justify="space-between" wrap>
+      <Caption weight="bold" color="text" aria-live="polite">
+        {formatCappedCount(listingCount, 'verified home')}
+      </Caption>
+      <Touchable hitSlop={SPACING.md} onPress={() => setIsSortSheetOpen(true)} style={styles.sortButton}>
+        <Caption>{SORT_LABELS[sort]}</Caption>
+        <ChevronDownIcon size={16} color={colors.textSecondary} />
+      </Touchable>
+      {isSortSheetOpen && <SortSheet sort={sort} onClose={() => setIsSortSheetOpen(false)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  sortButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 32 },
+});

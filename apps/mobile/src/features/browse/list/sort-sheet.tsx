@@ -1,0 +1,43 @@
+import { SEARCH_SORTS, type SearchSort } from '@house-hunting/domain/search/search-schemas';
+import { useState, type ReactElement } from 'react';
+import { getErrorMessage } from '../../../api/error-messages';
+import { useSetPreferences } from '../../../api/use-preferences';
+import { PermissionSheet } from '../../../components/permission-sheet';
+import { Field } from '../../../ui/field';
+import { RadioGroup } from '../../../ui/selection-controls';
+import { Sheet } from '../../../ui/sheet';
+import { SORT_LABELS } from '../filter-labels';
+import { useSortByDistance, useUserLocation } from '../use-user-location';
+
+export function SortSheet({ sort, onClose }: { sort: SearchSort; onClose(): void }): ReactElement {
+  const setPreferences = useSetPreferences();
+  const { permission } = useUserLocation();
+  const [wasDenied, setWasDenied] = useState(false);
+  const sortByDistance = useSortByDistance({ onSorted: onClose, onDenied: () => setWasDenied(true) });
+  const sorts = SEARCH_SORTS.filter((value) => value !== 'nearest' || permission !== 'denied');
+
+  function selectSort(selectedSort: SearchSort): void {
+    if (selectedSort === 'nearest') {
+      sortByDistance.runAction();
+      return;
+    }
+    setPreferences({ sort: selectedSort, near: undefined });
+    onClose();
+  }
+
+  if (wasDenied) return <PermissionSheet kind="location" onClose={onClose} />;
+  return (
+    <Sheet title="Sort by" onClose={onClose}>
+      <Field
+        hint={sortByDistance.isRunning ? 'Finding your location…' : undefined}
+        error={sortByDistance.error ? getErrorMessage(sortByDistance.error) : undefined}
+      >
+        <RadioGroup
+          choices={sorts.map((value) => ({ value, label: SORT_LABELS[value] }))}
+          selectedValue={sort}
+          onSelect={selectSort}
+        />
+      </Field>
+    </Sheet>
+  );
+}

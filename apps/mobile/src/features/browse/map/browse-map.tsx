@@ -1,0 +1,133 @@
+import { findArea } from '@house-hunting/domain/gazetteer/areas';
+import { NAIROBI_CENTER, type Bounds, type Coordinates } from '@house-hunting/domain/geography/coordinates';
+import { formatCompactKes } from '@house-hunting/domain/money/kes';
+import {
+  MAX_MARKER_LISTING_COUNT,
+  type MapMarker,
+  type SearchFilters,
+} from '@house-hunting/domain/search/search-schemas';
+import ListIcon from 'lucide-react-native/icons/list';
+import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebounce } from 'use-debounce';
+import { useApiQuery } from '../../../api/use-api-query';
+import { usePreference } from '../../../api/use-preferences';
+import type { MapEvent, MapViewport, PriceMarker } from '../../../components/map/map-messages';
+import { MapView } from '../../../components/map/map-view';
+import { OfflineBanner } from '../../../components/screen/offline-banner';
+import { useAndroidBack } from '../../../components/screen/use-android-back';
+import { IconButton } from '../../../ui/icon-button';
+import { Column, Row } from '../../../ui/layout';
+import { SPACING } from '../../../ui/tokens';
+import { formatCappedCount, listFilterChips } from '../filter-labels';
+import { SearchPill } from '../search-pill';
+import { useSearchFilters } from '../use-search-filters';
+import { MapStatus } from './map-status';
+import { MarkerCards } from './marker-cards';
+
+const CITY_ZOOM = 11;
+const AREA_ZOOM = 14;
+// From this zoom on, a cluster lists its homes. Homes with the same rounded coordinates never separate.
+const CLUSTER_LIST_ZOOM = 17;
+const BOUNDS_DEBOUNCE_MS = 250;
+
+function getSearchViewport(areaName: string | undefined, near: Coordinates | undefined): MapViewport {
+  const area = findArea(areaName ?? '');
+  if (area) return { center: { lat: area.lat, lng: area.lng }, zoom: area.kind === 'county' ? CITY_ZOOM : AREA_ZOOM };
+  return near ? { center: near, zoom: AREA_ZOOM } : { center: NAIROBI_CENTER, zoom: CITY_ZOOM };
+}
+
+function getMarkerId({ lat, lng }: MapMarker): string {
+  return `${lat},${lng}`;
+}
+
+function toPriceMarker(marker: MapMarker, selectedMarker: MapMarker | undefined): PriceMarker {
+  const { lat, lng, listingCount, minRentKes } = marker;
+  const id = getMarkerId(marker);
+  const label =
+    listingCount > 1 ? formatCappedCount(listingCount, 'home', MAX_MARKER_LISTING_COUNT) : formatCompactKes(minRentKes);
+  if (selectedMarker && getMarkerId(selectedMarker) === id) return { id, lat, lng, label, kind: 'selected' };
+  return { id, lat, lng, label, kind: listingCount > 1 ? 'cluster' : 'listing' };
+}
+
+/** Searches the visible bounds. The area filter only chooses where the map starts. */
+function MarkerMap({ filters: { area, ...filters } }: { filters: SearchFilters }): ReactElement {
+  const near = usePreference('near');
+  const [viewport, setViewport] = useState(() => getSearchViewport(area, near));
+  const [view, setView] = useState<{ bounds: Bounds; zoom: number }>();
+  const [selectedMarker, setSelectedMarker] = useState<MapMarker>();
+  const [bounds] = useDebounce(view?.bounds, BOUNDS_DEBOUNCE_MS, { leading: true });
+
+  const query = useApiQuery(
+    bounds ? ['mapMarkers', filters, bounds] : null,
+    (apiClient) => apiClient.listMapMarkers({ ...filters, bounds }),
+    { keepPreviousData: true },
+  );
+  const markers = query.data?.markers ?? [];
+
+  function selectMarker(marker: MapMarker | undefined): void {
+    const zoom = view?.zoom ?? viewport.zoom;
+    const shouldZoom = marker && marker.listingCount > 1 && zoom < CLUSTER_LIST_ZOOM;
+    if (shouldZoom) setViewport({ center: { lat: marker.lat, lng: marker.lng }, zoom: zoom + 1 });
+    setSelectedMarker(shouldZoom ? undefined : marker);
+  }
+
+  function handleEvent(event: MapEvent): void {
+    if (event.type === 'moved') setView(event);
+    if (event.type === 'backgroundPressed') selectMarker(undefined);
+    if (event.type === 'markerPressed') selectMarker(markers.find((marker) => getMarkerId(marker) === event.markerId));
+  }
+
+  return (
+    <>
+      <MapView
+        label="Map of homes"
+        viewport={viewport}
+        markers={markers.map((marker) => toPriceMarker(marker, selectedMarker))}
+        onEvent={handleEvent}
+      />
+      <View style={styles.bottomOverlay}>
+        {selectedMarker ? (
+          <MarkerCards parameters={{ ...filters, bounds: selectedMarker.bounds }} />
+        ) : (
+          <MapStatus query={query} />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function BrowseMap({ onClose, onOpenFilters }: { onClose(): void; onOpenFilters(): void }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [filters] = useSearchFilters();
+  useAndroidBack(onClose);
+
+  return (
+    <Column fill>
+      <MarkerMap key={filters.area} filters={filters} />
+      <View style={[styles.topOverlay, { top: insets.top }]}>
+        <OfflineBanner />
+        <Row gap="sm" style={styles.header}>
+          <IconButton icon={ListIcon} label="Show list" variant="floating" onPress={onClose} />
+          <SearchPill text="Map area" />
+          <IconButton
+            icon={SlidersHorizontalIcon}
+            label="Filters"
+            variant="floating"
+            hasDot={listFilterChips(filters).length > 0}
+            onPress={onOpenFilters}
+          />
+        </Row>
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  topOverlay: { position: 'absolute', left: 0, right: 0 },
+  header: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm },
+  // The offset keeps the map's attribution and scale visible.
+  bottomOverlay: { position: 'absolute', left: 0, right: 0, bottom: SPACING.screen, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,43 @@
+import type { MapMarkerList } from '@house-hunting/domain/search/search-schemas';
+import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ApiQuery } from '../../../api/use-api-query';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Caption } from '../../../ui/text';
+import { SPACING } from '../../../ui/tokens';
+
+export function MapRetryButton({ query }: { query: ApiQuery<unknown> }): ReactElement {
+  return (
+    <Button
+      label="Couldn't load homes. Retry"
+      icon={RotateCwIcon}
+      variant="floating"
+      isSmall
+      onPress={query.reloadData}
+      style={styles.status}
+    />
+  );
+}
+
+export function MapMessage({ text }: { text: string }): ReactElement {
+  return (
+    <Card style={[styles.status, styles.message]}>
+      <Caption weight="bold" color="text" aria-live="polite">
+        {text}
+      </Caption>
+    </Card>
+  );
+}
+
+export function MapStatus({ query }: { query: ApiQuery<MapMarkerList> }): ReactElement | null {
+  if (query.isValidating) return <MapMessage text="Searching this area…" />;
+  if (query.error) return <MapRetryButton query={query} />;
+  return query.data?.markers.length === 0 ? <MapMessage text="No homes here. Move the map or zoom out." /> : null;
+}
+
+const styles = StyleSheet.create({
+  status: { alignSelf: 'center', margin: SPACING.md },
+  message: { paddingVertical: 10 },
+});

@@ -1,0 +1,35 @@
+import HeartIcon from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { useSavedListings } from '../../../api/shared-queries';
+import { BrowseButton } from '../../../components/browse-button';
+import { ListingCard } from '../../../components/listing/listing-card';
+import { QueryList } from '../../../components/queries/query-list';
+import { CardListSkeleton } from '../../../components/queries/skeletons';
+import { Screen, ScreenHeader } from '../../../components/screen/screen';
+import { EmptyState } from '../../../ui/empty-state';
+
+export function SavedListingsScreen(): ReactElement {
+  const query = useSavedListings();
+  return (
+    <Screen>
+      <ScreenHeader title="Saved homes" />
+      <QueryList
+        query={query}
+        items={query.data?.savedListings}
+        getKey={(listing) => listing.id}
+        renderItem={(listing) => <ListingCard listing={listing} availability={listing.availability} />}
+        gap="screen"
+        skeleton={<CardListSkeleton />}
+        emptyState={
+          <EmptyState
+            icon={HeartIcon}
+            title="No saved homes yet."
+            message="Tap the heart on a home to keep it here. If it is reserved, we tell you when it is free again."
+          >
+            <BrowseButton />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

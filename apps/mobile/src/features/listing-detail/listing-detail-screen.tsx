@@ -1,0 +1,116 @@
+import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
+import HouseIcon from 'lucide-react-native/icons/house';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hasErrorCode } from '../../api/api-error';
+import { ERROR_MESSAGES } from '../../api/error-messages';
+import { useListing } from '../../api/shared-queries';
+import type { ApiQuery } from '../../api/use-api-query';
+import { usePolling } from '../../api/use-polling';
+import { BrowseButton } from '../../components/browse-button';
+import { ListingPhoto } from '../../components/listing/listing-photo';
+import { QueryFallback, ReloadNotice } from '../../components/queries/error-state';
+import { QueryFallbackScreen } from '../../components/queries/query-screen';
+import { DetailSkeleton } from '../../components/queries/skeletons';
+import { useAppNavigation, type ScreenProps } from '../../components/routes';
+import { usePullToRefresh } from '../../components/screen/pull-to-refresh';
+import { Screen, ScreenHeader } from '../../components/screen/screen';
+import { ScreenBody } from '../../components/screen/screen-body';
+import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
+import { createThemedStyles } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { DetailFooter } from './detail-footer';
+import { DetailHeader } from './detail-header';
+import { ListingBody } from './listing-body';
+import { ListingHeading } from './listing-heading';
+import { PhotoPager } from './photo-pager';
+
+const PHOTO_ASPECT_RATIO = 1.18;
+const HEADER_HEIGHT = 60;
+const PENDING_BOOKING_POLL_INTERVAL_MS = 15_000;
+
+export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): ReactElement {
+  const query = useListing(route.params.listingId);
+  const summary = query.data ?? route.params.summary;
+  usePolling(query, query.data?.hasPendingBooking ? PENDING_BOOKING_POLL_INTERVAL_MS : undefined);
+
+  if (hasErrorCode(query.error, 'listing_not_found')) {
+    return (
+      <Screen>
+        <ScreenHeader />
+        <ScreenBody>
+          <EmptyState
+            icon={HouseIcon}
+            tone="neutral"
+            title={ERROR_MESSAGES.listing_not_found}
+            message="It may have been let, or its lister is updating it."
+          >
+            <BrowseButton />
+          </EmptyState>
+        </ScreenBody>
+      </Screen>
+    );
+  }
+  return summary ? <ListingDetail summary={summary} query={query} /> : <QueryFallbackScreen query={query} />;
+}
+
+function ListingDetail({ summary, query }: { summary: ListingSummary; query: ApiQuery<Listing> }): ReactElement {
+  const navigation = useAppNavigation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const photoHeight = useSafeAreaFrame().width / PHOTO_ASPECT_RATIO;
+  const refreshControl = usePullToRefresh(query.reloadData);
+  const [isPhotoHidden, setIsPhotoHidden] = useState(false);
+  const { data: listing } = query;
+
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsPhotoHidden(event.nativeEvent.contentOffset.y > photoHeight - RADIUS.sheet - insets.top - HEADER_HEIGHT);
+  }
+
+  return (
+    <Column fill>
+      <DetailHeader
+        summary={summary}
+        shareUrl={listing?.status === 'approved' ? listing.shareUrl : undefined}
+        isSolid={isPhotoHidden}
+      />
+      <ScrollView refreshControl={refreshControl} scrollEventThrottle={50} onScroll={handleScroll}>
+        <View style={{ height: photoHeight }}>
+          <PhotoPager
+            photoCount={Math.max(1, summary.photoUrls.length)}
+            counterBottom={RADIUS.sheet + SPACING.md}
+            renderPhoto={(index) => (
+              <Touchable
+                aria-label={`Open photo ${index + 1}`}
+                onPress={() => navigation.navigate('PhotoViewer', { photos: summary, initialIndex: index })}
+              >
+                <ListingPhoto photos={summary} index={index} style={{ height: photoHeight }} />
+              </Touchable>
+            )}
+          />
+        </View>
+        <Column gap="lg" style={styles.panel}>
+          <ListingHeading summary={summary} listing={listing} />
+          {listing && <ReloadNotice query={query} />}
+          {listing ? <ListingBody listing={listing} /> : <QueryFallback query={query} skeleton={<DetailSkeleton />} />}
+        </Column>
+      </ScrollView>
+      <DetailFooter summary={summary} listing={listing} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    panel: {
+      marginTop: -RADIUS.sheet,
+      padding: SPACING.screen,
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      backgroundColor: colors.background,
+    },
+  }),
+);

@@ -1,0 +1,39 @@
+import { LISTING_REPORT_REASONS, reportListingSchema } from '@house-hunting/domain/reviews/moderation-schemas';
+import { useState, type ReactElement } from 'react';
+import { useApiClient } from '../../api/api-context';
+import { ActionSheet } from '../../components/actions/action-sheet';
+import { useSuccessToast } from '../../components/actions/use-toast-action';
+import { ReasonFields } from '../../components/forms/reason-fields';
+import { useSchemaForm } from '../../components/forms/use-schema-form';
+import { LISTING_REPORT_REASON_LABELS } from '../../components/listing/listing-labels';
+import { useAppNavigation } from '../../components/routes';
+import { SelectionRow } from '../../ui/selection-controls';
+
+const REASON_CHOICES = LISTING_REPORT_REASONS.map((value) => ({ value, label: LISTING_REPORT_REASON_LABELS[value] }));
+
+export function ReportListingSheet({ listingId, onClose }: { listingId: string; onClose(): void }): ReactElement {
+  const apiClient = useApiClient();
+  const navigation = useAppNavigation();
+  const showSuccess = useSuccessToast();
+  const [shouldBlockOwner, setShouldBlockOwner] = useState(false);
+
+  const form = useSchemaForm(reportListingSchema, { reason: '', note: '' }, async (input) => {
+    await apiClient.reportListing(listingId, input);
+    if (shouldBlockOwner) await apiClient.blockListingOwner(listingId);
+    onClose();
+    showSuccess('Thank you. We will check this listing.');
+    if (shouldBlockOwner) navigation.goBack();
+  });
+
+  return (
+    <ActionSheet title="Report listing" actionLabel="Send report" action={form.submitAction} onClose={onClose}>
+      <ReasonFields form={form} choices={REASON_CHOICES} />
+      <SelectionRow
+        role="checkbox"
+        label="Hide this lister's homes from me"
+        isChecked={shouldBlockOwner}
+        onPress={() => setShouldBlockOwner(!shouldBlockOwner)}
+      />
+    </ActionSheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useFormikContext } from 'formik';
+import CheckIcon from 'lucide-react-native/icons/check';
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
+import { useSignedInState } from '../../api/signed-in-provider';
+import { deleteDraft, saveDraft, type DraftPhoto, type ListingDraft } from '../../api/storage/listing-drafts';
+import { EMPTY_FORM_VALUES } from '../../components/listing/listing-form-values';
+import { useDevice } from '../../device/device-context';
+import { IconText } from '../../ui/icon-text';
+import type { FieldValues } from './form-validation';
+
+const AUTOSAVE_DELAY_MS = 400;
+
+interface DraftAutosaveProps {
+  /** Everything except the values that Formik holds. */
+  draft: Omit<ListingDraft, 'values'>;
+  photos: DraftPhoto[];
+  /** Returns true once the listing is saved on the server, after which no draft may be written. */
+  isSubmitted(): boolean;
+}
+
+/** Stores the form as a draft whenever it changes and when it closes, and shows whether that worked. */
+export function DraftAutosave({ draft, photos, isSubmitted }: DraftAutosaveProps): ReactElement | null {
+  const device = useDevice();
+  const { draftStore } = useSignedInState().storage;
+  const { values: fieldValues } = useFormikContext<FieldValues>();
+  const [status, setStatus] = useState<'unchanged' | 'saved' | 'failed'>('unchanged');
+
+  async function writeDraft(): Promise<void> {
+    if (isSubmitted()) return;
+    const values = { ...fieldValues, photos };
+    const isPickerOpen = draftStore.getState().pickerListingId === draft.listingId;
+    const isUnchanged = !isPickerOpen && isEqual(values, draft.original?.values ?? EMPTY_FORM_VALUES);
+    try {
+      await (isUnchanged
+        ? deleteDraft(draftStore, device.photos, draft.listingId)
+        : saveDraft(draftStore, { ...draft, values }));
+      setStatus(isUnchanged ? 'unchanged' : 'saved');
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  const writeLatestDraft = useEffectEvent(writeDraft);
+  useEffect(() => {
+    const timer = setTimeout(() => writeLatestDraft(), AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [fieldValues, photos, draft.stepIndex]);
+  useEffect(() => () => void writeLatestDraft(), []);
+
+  if (status === 'failed')
+    return (
+      <IconText icon={CircleAlertIcon} color="error">
+        Draft not saved
+      </IconText>
+    );
+  return status === 'saved' ? (
+    <IconText icon={CheckIcon} color="textSecondary">
+      Draft saved
+    </IconText>
+  ) : null;
+}

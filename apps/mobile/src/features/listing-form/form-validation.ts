@@ -1,0 +1,36 @@
+import { listingInputSchema } from '@house-hunting/domain/listings/listing-input-schema';
+import { requiresReview } from '@house-hunting/domain/listings/requires-review';
+import type { ListingDraft, ListingFormValues } from '../../api/storage/listing-drafts';
+
+/** The values that Formik holds. Photos are kept apart, because uploads change them concurrently. */
+export type FieldValues = Omit<ListingFormValues, 'photos'>;
+
+export const STEP_INDEXES = { photos: 0, details: 1, location: 2, contacts: 3 };
+
+const STEP_INDEXES_BY_FIELD: Record<string, number> = {
+  photoIds: STEP_INDEXES.photos,
+  lat: STEP_INDEXES.location,
+  lng: STEP_INDEXES.location,
+  areaName: STEP_INDEXES.location,
+  county: STEP_INDEXES.location,
+  arrivalNote: STEP_INDEXES.location,
+  contacts: STEP_INDEXES.contacts,
+  hasContactConsent: STEP_INDEXES.contacts,
+};
+
+export function getFieldStepIndex(fieldName: string): number {
+  return STEP_INDEXES_BY_FIELD[fieldName] ?? STEP_INDEXES.details;
+}
+
+/** The input of `listingInputSchema`. A photo that is not uploaded yet is represented by its draft id. */
+export function toSchemaInput({ photos, ...fieldValues }: ListingFormValues): object {
+  return { ...fieldValues, photoIds: photos.map((photo) => photo.upload?.id ?? photo.id) };
+}
+
+/** Whether saving `values` takes an approved listing out of Browse until it is reviewed. */
+export function willRequireReview({ original }: ListingDraft, values: ListingFormValues): boolean {
+  if (original?.status !== 'approved') return false;
+  const current = listingInputSchema.safeParse(toSchemaInput(original.values)).data;
+  const edited = listingInputSchema.safeParse(toSchemaInput({ ...values, hasContactConsent: true })).data;
+  return current !== undefined && edited !== undefined && requiresReview(current, edited);
+}

@@ -1,0 +1,70 @@
+import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
+import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ApiError } from '../../../api/api-error';
+import { useToastAction } from '../../../components/actions/use-toast-action';
+import type { MapViewport } from '../../../components/map/map-messages';
+import { MapView } from '../../../components/map/map-view';
+import { PermissionSheet } from '../../../components/permission-sheet';
+import { useDevice } from '../../../device/device-context';
+import { Button } from '../../../ui/button';
+import { RADIUS, SPACING } from '../../../ui/tokens';
+
+export const PIN_ZOOM = 16;
+
+interface PinMapProps {
+  viewport: MapViewport;
+  /** Null until the user has set the pin. It is then drawn at the center of `viewport`. */
+  lat: number | null;
+  lng: number | null;
+  onMovePin(coordinates: Coordinates): void;
+  onChangeViewport(viewport: MapViewport): void;
+}
+
+export const PinMap = memo(function PinMap({
+  viewport,
+  lat,
+  lng,
+  onMovePin,
+  onChangeViewport,
+}: PinMapProps): ReactElement {
+  const { location } = useDevice();
+  const { height: windowHeight } = useSafeAreaFrame();
+  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+
+  const locateAction = useToastAction(async () => {
+    if ((await location.requestPermission()) !== 'granted') return setIsPermissionDenied(true);
+    const coordinates = await location.getCoordinates('precise');
+    if (!coordinates) throw new ApiError('location_unavailable');
+    onChangeViewport({ center: coordinates, zoom: PIN_ZOOM });
+    return onMovePin(coordinates);
+  });
+
+  return (
+    <View style={[styles.frame, { height: Math.max(200, windowHeight * 0.34) }]}>
+      <MapView
+        label="Map. Drag the pin, or tap where the home is."
+        viewport={viewport}
+        pin={{ lat: lat ?? viewport.center.lat, lng: lng ?? viewport.center.lng, isDraggable: true }}
+        onEvent={(event) => event.type === 'pinMoved' && onMovePin(event.coordinates)}
+      />
+      <Button
+        label="Use my location"
+        icon={LocateFixedIcon}
+        variant="floating"
+        isSmall
+        isBusy={locateAction.isRunning}
+        onPress={locateAction.runAction}
+        style={styles.locateButton}
+      />
+      {isPermissionDenied && <PermissionSheet kind="location" onClose={() => setIsPermissionDenied(false)} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  locateButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
+});

@@ -1,0 +1,94 @@
+import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
+import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../../api/api-context';
+import type { DraftPhoto } from '../../../api/storage/listing-drafts';
+import { DraftPhotoImage } from '../../../components/listing/draft-photo-image';
+import { Badge } from '../../../ui/badge';
+import { IconButton } from '../../../ui/icon-button';
+import { Caption } from '../../../ui/text';
+import { createThemedStyles, useColors } from '../../../ui/theme';
+import { RADIUS, SPACING } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+import type { PhotoUploads } from './use-photo-uploads';
+
+function UploadOverlay({ photo, uploads }: { photo: DraftPhoto; uploads: PhotoUploads }): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+
+  if (uploads.errorsById[photo.id] && !isOffline) {
+    return (
+      <Touchable onPress={() => uploads.retryUpload(photo.id)} style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <RotateCwIcon size={20} color={colors.onScrim} />
+        <Caption weight="bold" color="onScrim" align="center">
+          Not sent. Retry
+        </Caption>
+      </Touchable>
+    );
+  }
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Caption weight="bold" color="onScrim" align="center">
+        {isOffline ? 'Sends when online' : 'Uploading'}
+      </Caption>
+      <View style={styles.track}>
+        <View style={[styles.progress, { width: `${(uploads.progressById[photo.id] ?? 0) * 100}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+interface PhotoTileProps {
+  photo: DraftPhoto;
+  index: number;
+  uploads: PhotoUploads;
+  onOpenMenu(): void;
+}
+
+export function PhotoTile({ photo, index, uploads, onOpenMenu }: PhotoTileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <DraftPhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+      {!photo.upload && <UploadOverlay photo={photo} uploads={uploads} />}
+      {index === 0 && (
+        <View style={styles.coverBadge}>
+          <Badge label="Cover photo" tone="neutral" isOnPhoto />
+        </View>
+      )}
+      <View style={styles.menuButton}>
+        <IconButton
+          icon={EllipsisIcon}
+          label={`Options for photo ${index + 1}`}
+          variant="floating"
+          onPress={onOpenMenu}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    tile: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.surface },
+    overlay: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACING.sm,
+      paddingTop: SPACING.xl,
+      backgroundColor: colors.scrim,
+    },
+    track: {
+      width: '60%',
+      height: 4,
+      borderRadius: RADIUS.pill,
+      overflow: 'hidden',
+      backgroundColor: colors.inputBorder,
+    },
+    progress: { height: '100%', backgroundColor: colors.onScrim },
+    coverBadge: { position: 'absolute', top: SPACING.md, left: SPACING.md },
+    menuButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  }),
+);

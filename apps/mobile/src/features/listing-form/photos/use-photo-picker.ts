@@ -1,0 +1,65 @@
+import { MAX_PHOTO_COUNT } from '@house-hunting/domain/photos/photo-limits';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ERROR_MESSAGES } from '../../../api/error-messages';
+import { ignoreError } from '../../../api/ignore-error';
+import { useSignedInState } from '../../../api/signed-in-provider';
+import type { Action } from '../../../api/use-action';
+import { useToastAction } from '../../../components/actions/use-toast-action';
+import type { PhotoSource } from '../../../device/device';
+import { useDevice } from '../../../device/device-context';
+import { useToast } from '../../../ui/toast';
+import type { PhotoUploads } from './use-photo-uploads';
+
+export interface PhotoPicker {
+  pickAction: Action<[source: PhotoSource]>;
+  deniedSource: PhotoSource | undefined;
+  dismissDenial(): void;
+}
+
+/** `storeDraft` runs before the picker opens, because Android may kill the app while it is open. */
+export function usePhotoPicker(
+  listingId: string,
+  { photos, setPhotos }: PhotoUploads,
+  storeDraft: () => Promise<void>,
+): PhotoPicker {
+  const device = useDevice();
+  const showToast = useToast();
+  const { draftStore } = useSignedInState().storage;
+  const [deniedSource, setDeniedSource] = useState<PhotoSource>();
+  const freeSlotCount = MAX_PHOTO_COUNT - photos.length;
+
+  async function addPhotos(uris: string[]): Promise<void> {
+    if (uris.length > freeSlotCount)
+      showToast(`A listing can have ${MAX_PHOTO_COUNT} photos. We kept the first ${MAX_PHOTO_COUNT}.`);
+    for (const uri of uris.slice(0, freeSlotCount)) {
+      try {
+        const photo = { id: device.createUuid(), photoKey: await device.photos.storePhoto(uri) };
+        setPhotos((current) => [...current, photo]);
+      } catch {
+        showToast(ERROR_MESSAGES.photo_invalid);
+      }
+    }
+  }
+
+  function setPickerOpen(isOpen: boolean): Promise<void> {
+    return draftStore.saveState({ pickerListingId: isOpen ? listingId : undefined }).catch(ignoreError);
+  }
+
+  const pickAction = useToastAction(async (source: PhotoSource) => {
+    await Promise.all([storeDraft(), setPickerOpen(true)]);
+    const result = await device.photos.pickPhotos(source, freeSlotCount).finally(() => setPickerOpen(false));
+    if (result.status === 'denied') setDeniedSource(source);
+    else await addPhotos(result.uris);
+  });
+
+  const recoverPendingPhotos = useEffectEvent(async () => {
+    if (draftStore.getState().pickerListingId !== listingId) return;
+    await setPickerOpen(false);
+    await device.photos.getPendingPhotos().then(addPhotos, ignoreError);
+  });
+  useEffect(() => {
+    recoverPendingPhotos();
+  }, []);
+
+  return { pickAction, deniedSource, dismissDenial: () => setDeniedSource(undefined) };
+}

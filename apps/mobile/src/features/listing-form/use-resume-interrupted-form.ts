@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { useSignedInState } from '../../api/signed-in-provider';
+import { findDraft } from '../../api/storage/listing-drafts';
+import { useAppNavigation } from '../../components/routes';
+
+/** At launch, reopens the form if Android killed the app while its camera or gallery was open. */
+export function useResumeInterruptedForm(): void {
+  const navigation = useAppNavigation();
+  const { draftStore } = useSignedInState().storage;
+
+  useEffect(() => {
+    const { pickerListingId } = draftStore.getState();
+    const draft = pickerListingId && findDraft(draftStore, pickerListingId);
+    if (draft) navigation.navigate('ListingForm', { draft });
+  }, [draftStore, navigation]);
+}

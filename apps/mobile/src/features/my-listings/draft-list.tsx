@@ -1,0 +1,74 @@
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSignedInState } from '../../api/signed-in-provider';
+import { deleteDraft, type ListingDraft } from '../../api/storage/listing-drafts';
+import { useAction } from '../../api/use-action';
+import { ActionSheet } from '../../components/actions/action-sheet';
+import { DraftPhotoImage } from '../../components/listing/draft-photo-image';
+import { useAppNavigation } from '../../components/routes';
+import { useDevice } from '../../device/device-context';
+import { Badge } from '../../ui/badge';
+import { Column, Row } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { RADIUS } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { MenuCard } from './menu-card';
+
+function DraftCard({ draft, onDiscard }: { draft: ListingDraft; onDiscard(): void }): ReactElement {
+  const navigation = useAppNavigation();
+  const title = draft.values.title.trim() || 'Untitled listing';
+  return (
+    <MenuCard
+      menuButton={{ icon: TrashIcon, label: `Discard draft ${title}`, onPress: onDiscard }}
+      summary={
+        <Touchable onPress={() => navigation.navigate('ListingForm', { draft })}>
+          <Row gap="md">
+            <DraftPhotoImage photo={draft.values.photos[0]} size="thumbnail" style={styles.thumbnail} />
+            <Column fill gap="xs">
+              <View>
+                <Text weight="bold" numberOfLines={2}>
+                  {title}
+                </Text>
+                <Caption>Tap to finish</Caption>
+              </View>
+              <Badge label={draft.original ? 'Unsaved changes' : 'Draft'} tone="neutral" icon={PencilIcon} />
+            </Column>
+          </Row>
+        </Touchable>
+      }
+    />
+  );
+}
+
+export function DraftList({ drafts }: { drafts: ListingDraft[] }): ReactElement {
+  const device = useDevice();
+  const { draftStore } = useSignedInState().storage;
+  const [listingIdToDiscard, setListingIdToDiscard] = useState<string>();
+  const discardAction = useAction(async () => {
+    if (listingIdToDiscard) await deleteDraft(draftStore, device.photos, listingIdToDiscard);
+    setListingIdToDiscard(undefined);
+  });
+
+  return (
+    <>
+      {drafts.map((draft) => (
+        <DraftCard key={draft.listingId} draft={draft} onDiscard={() => setListingIdToDiscard(draft.listingId)} />
+      ))}
+      {listingIdToDiscard !== undefined && (
+        <ActionSheet
+          title="Discard this draft?"
+          message="What you typed and the photos you added are removed from this phone."
+          actionLabel="Discard"
+          isDestructive
+          worksOffline
+          action={discardAction}
+          onClose={() => setListingIdToDiscard(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ thumbnail: { width: 72, height: 72, borderRadius: RADIUS.control } });

@@ -1,0 +1,173 @@
+import { MAX_VACANT_UNIT_COUNT } from '@house-hunting/domain/listings/listing-input-schema';
+import type { OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
+import { formatKes } from '@house-hunting/domain/money/kes';
+import BuildingComplexIcon from 'lucide-react-native/icons/building-complex';
+import CopyIcon from 'lucide-react-native/icons/copy';
+import DoorOpenIcon from 'lucide-react-native/icons/door-open';
+import KeyRoundIcon from 'lucide-react-native/icons/key-round';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useApiClient, useIsOffline } from '../../api/api-context';
+import { ERROR_MESSAGES } from '../../api/error-messages';
+import { useSignedInState } from '../../api/signed-in-provider';
+import { deleteDraft } from '../../api/storage/listing-drafts';
+import { useAction } from '../../api/use-action';
+import { ActionSheet } from '../../components/actions/action-sheet';
+import { ActionStatus } from '../../components/actions/action-status';
+import { useApplyChange } from '../../components/actions/use-apply-change';
+import { joinParts } from '../../components/listing/listing-labels';
+import { ListingRow } from '../../components/listing/listing-row';
+import { useListingFormOpener } from '../../components/listing/use-open-listing-form';
+import { useDevice } from '../../device/device-context';
+import { Button } from '../../ui/button';
+import { MenuRow } from '../../ui/menu-row';
+import { Sheet } from '../../ui/sheet';
+import { Stepper } from '../../ui/stepper';
+import { Text } from '../../ui/text';
+import { MarkLetSheet } from './mark-let-sheet';
+import type { ListingSheet } from './own-listing-card';
+
+interface ListingSheetProps {
+  listing: OwnListing;
+  onOpenSheet(sheet: ListingSheet): void;
+  onClose(): void;
+}
+
+function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactElement {
+  const apiClient = useApiClient();
+  const applyChange = useApplyChange('ownListings');
+  const { editListing, duplicateListing } = useListingFormOpener();
+  const { runAction, isRunning, error } = useAction((performAction: () => Promise<void>) =>
+    performAction().then(onClose),
+  );
+  const isDisabled = useIsOffline() || isRunning;
+
+  return (
+    <Sheet title={listing.title} isTitleHidden onClose={onClose}>
+      <ListingRow listing={listing} subtitle={joinParts([formatKes(listing.rentKes), listing.areaName])} />
+      <ActionStatus error={error} />
+      <View>
+        <MenuRow
+          icon={PencilIcon}
+          label="Edit"
+          isDisabled={isDisabled}
+          onPress={() => runAction(() => editListing(listing.id))}
+        />
+        {listing.status === 'let' ? (
+          <MenuRow
+            icon={DoorOpenIcon}
+            label="Mark available"
+            isDisabled={isDisabled}
+            onPress={() =>
+              runAction(() => applyChange(apiClient.markListingAvailable(listing.id), 'Marked as available'))
+            }
+          />
+        ) : (
+          <MenuRow
+            icon={KeyRoundIcon}
+            label="Mark let"
+            isDisabled={isDisabled}
+            onPress={() => onOpenSheet({ kind: 'markLet' })}
+          />
+        )}
+        <MenuRow
+          icon={BuildingComplexIcon}
+          label="Vacant units"
+          value={String(listing.vacantUnitCount)}
+          isDisabled={isDisabled}
+          onPress={() => onOpenSheet({ kind: 'unitCount' })}
+        />
+        <MenuRow
+          icon={CopyIcon}
+          label="Duplicate"
+          isDisabled={isDisabled}
+          onPress={() => runAction(() => duplicateListing(listing.id))}
+        />
+        <MenuRow
+          icon={TrashIcon}
+          label="Delete"
+          isDestructive
+          isDisabled={isDisabled}
+          onPress={() => onOpenSheet({ kind: 'delete' })}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+function UnitCountSheet({ listing, onClose }: ListingSheetProps): ReactElement {
+  const apiClient = useApiClient();
+  const applyChange = useApplyChange('ownListings');
+  const [unitCount, setUnitCount] = useState(listing.vacantUnitCount);
+  const saveAction = useAction(() =>
+    applyChange(apiClient.updateVacantUnitCount(listing.id, unitCount), 'Vacant units updated').then(onClose),
+  );
+  return (
+    <ActionSheet
+      title="Vacant units"
+      message="Count every identical vacant unit, reserved ones too. This needs no review."
+      actionLabel="Save"
+      action={saveAction}
+      onClose={onClose}
+    >
+      <Stepper
+        label="Units"
+        value={unitCount}
+        min={Math.max(1, listing.reservations.length)}
+        max={MAX_VACANT_UNIT_COUNT}
+        onChange={setUnitCount}
+      />
+    </ActionSheet>
+  );
+}
+
+function DeleteSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactElement {
+  const apiClient = useApiClient();
+  const device = useDevice();
+  const { draftStore } = useSignedInState().storage;
+  const applyChange = useApplyChange('ownListings');
+  const deleteAction = useAction(async () => {
+    await applyChange(apiClient.deleteListing(listing.id), 'Listing deleted');
+    await deleteDraft(draftStore, device.photos, listing.id);
+    onClose();
+  });
+
+  if (listing.reservations.length > 0) {
+    return (
+      <Sheet
+        title="This home is reserved"
+        onClose={onClose}
+        footer={<Button label="Mark let" onPress={() => onOpenSheet({ kind: 'markLet' })} />}
+      >
+        <Text color="textSecondary">{ERROR_MESSAGES.listing_has_booking}</Text>
+      </Sheet>
+    );
+  }
+  return (
+    <ActionSheet
+      title="Delete this listing?"
+      message={`“${listing.title}” and its photos will be removed. This cannot be undone.`}
+      actionLabel="Delete"
+      isDestructive
+      action={deleteAction}
+      onClose={onClose}
+    />
+  );
+}
+
+export function OwnListingSheet({ sheet, ...sheetProps }: ListingSheetProps & { sheet: ListingSheet }): ReactElement {
+  switch (sheet.kind) {
+    case 'menu':
+      return <MenuSheet {...sheetProps} />;
+    case 'markLet':
+      return <MarkLetSheet {...sheetProps} />;
+    case 'markUnitLet':
+      return <MarkLetSheet {...sheetProps} reservation={sheet.reservation} />;
+    case 'unitCount':
+      return <UnitCountSheet {...sheetProps} />;
+    case 'delete':
+      return <DeleteSheet {...sheetProps} />;
+  }
+}

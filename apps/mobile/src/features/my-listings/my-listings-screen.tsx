@@ -1,0 +1,167 @@
+import { LISTING_STATUSES, type ListingStatus } from '@house-hunting/domain/listings/listing-enums';
+import type { OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import BanIcon from 'lucide-react-native/icons/ban';
+import BuildingComplexIcon from 'lucide-react-native/icons/building-complex';
+import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import SearchIcon from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { useStore } from 'zustand';
+import { useApiClient } from '../../api/api-context';
+import { useCurrentUser } from '../../api/shared-queries';
+import { useSignedInState } from '../../api/signed-in-provider';
+import { usePagedQuery } from '../../api/use-paged-query';
+import { useApplyChange } from '../../components/actions/use-apply-change';
+import { useToastAction } from '../../components/actions/use-toast-action';
+import { LISTING_STATUS_BADGES } from '../../components/listing/listing-labels';
+import { useListingFormOpener } from '../../components/listing/use-open-listing-form';
+import { QueryList } from '../../components/queries/query-list';
+import type { TabRoutes } from '../../components/routes';
+import { Screen, TabHeader } from '../../components/screen/screen';
+import { Button } from '../../ui/button';
+import { Chip, ChipBar } from '../../ui/chip';
+import { EmptyState } from '../../ui/empty-state';
+import { Notice } from '../../ui/notice';
+import { SearchField } from '../../ui/search-field';
+import { TextLink } from '../../ui/text-link';
+import { SPACING } from '../../ui/tokens';
+import { DraftList } from './draft-list';
+import { OwnListingSheet } from './listing-sheets';
+import { OwnListingCard, type ListingSheet } from './own-listing-card';
+
+const SEARCH_DEBOUNCE_MS = 300;
+const MIN_LISTING_COUNT_FOR_FILTERS = 6;
+
+function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactElement {
+  const apiClient = useApiClient();
+  const applyChange = useApplyChange('ownListings');
+  const confirmAction = useToastAction(() => applyChange(apiClient.confirmDueVacancies(), 'All confirmed as vacant'));
+  return (
+    <Notice
+      tone="warning"
+      icon={CalendarCheckIcon}
+      title={`${dueCount} listings need confirming`}
+      message="Mark any that are taken as let, then confirm the rest."
+    >
+      <TextLink
+        label={confirmAction.isRunning ? 'Confirming…' : 'All are still vacant'}
+        variant="caption"
+        color="warning"
+        onPress={confirmAction.runAction}
+      />
+    </Notice>
+  );
+}
+
+function OwnListings({ initialSearchText }: { initialSearchText: string }): ReactElement {
+  const { suspensionReason } = useCurrentUser();
+  const { addListing } = useListingFormOpener();
+  const drafts = useStore(useSignedInState().storage.draftStore, (state) => state.drafts);
+  const [searchText, setSearchText] = useState(initialSearchText);
+  const [status, setStatus] = useState<ListingStatus>();
+  const [openSheet, setOpenSheet] = useState<{ listing: OwnListing; sheet: ListingSheet }>();
+
+  const [text] = useDebounce(searchText.trim() || undefined, SEARCH_DEBOUNCE_MS);
+  const query = usePagedQuery(
+    ['ownListings', { text, status }],
+    (apiClient, cursor) => apiClient.listOwnListings({ text, status }, cursor),
+    { keepPreviousData: true },
+  );
+  const listings = query.data?.flatMap((page) => page.listings);
+  const dueCount = query.data?.[0]?.vacancyDueCount ?? 0;
+  const isFiltered = searchText !== '' || text !== undefined || status !== undefined;
+
+  function renderEmptyState(): ReactElement | null {
+    if (isFiltered)
+      return (
+        <EmptyState
+          icon={SearchIcon}
+          tone="neutral"
+          title="No listings match."
+          message="Try other words, or another status."
+        />
+      );
+    if (drafts.length > 0 || suspensionReason !== null) return null;
+    return (
+      <EmptyState
+        icon={BuildingComplexIcon}
+        title="No listings yet."
+        message="Have a vacant home? Listing is free, and only people who paid to reserve it get your number."
+      >
+        <Button label="List a home" onPress={addListing} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader title="My Listings">
+        {suspensionReason === null && <Button label="Add listing" icon={PlusIcon} isSmall onPress={addListing} />}
+      </TabHeader>
+      {(isFiltered || (listings?.length ?? 0) >= MIN_LISTING_COUNT_FOR_FILTERS) && (
+        <>
+          <View style={styles.search}>
+            <SearchField
+              label="Search my listings"
+              placeholder="Search by title or area"
+              maxLength={80}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </View>
+          <ChipBar>
+            <Chip label="All" isSelected={status === undefined} onPress={() => setStatus(undefined)} />
+            {LISTING_STATUSES.map((value) => (
+              <Chip
+                key={value}
+                label={LISTING_STATUS_BADGES[value].label}
+                isSelected={status === value}
+                onPress={() => setStatus(value)}
+              />
+            ))}
+          </ChipBar>
+        </>
+      )}
+      <QueryList
+        query={query}
+        items={listings}
+        getKey={(listing) => listing.id}
+        renderItem={(listing) => (
+          <OwnListingCard listing={listing} onOpenSheet={(sheet) => setOpenSheet({ listing, sheet })} />
+        )}
+        header={
+          <>
+            {suspensionReason !== null && (
+              <Notice
+                tone="error"
+                icon={BanIcon}
+                title="You are suspended from listing"
+                message={`${suspensionReason} To appeal, email us from Help in Account.`}
+              />
+            )}
+            {dueCount > 1 && <ConfirmAllNotice dueCount={dueCount} />}
+            {!isFiltered && <DraftList drafts={drafts} />}
+          </>
+        }
+        emptyState={renderEmptyState()}
+      />
+      {openSheet && (
+        <OwnListingSheet
+          {...openSheet}
+          onOpenSheet={(sheet) => setOpenSheet({ ...openSheet, sheet })}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function MyListingsScreen({ route }: BottomTabScreenProps<TabRoutes, 'MyListings'>): ReactElement {
+  const searchText = route.params?.searchText ?? '';
+  return <OwnListings key={searchText} initialSearchText={searchText} />;
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.xs } });

@@ -1,0 +1,134 @@
+import type { OwnListing, Reservation } from '@house-hunting/domain/listings/own-listing-schemas';
+import { getVacancyDueCutoff, getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
+import { formatKes } from '@house-hunting/domain/money/kes';
+import { formatDateTime, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
+import EllipsisVerticalIcon from 'lucide-react-native/icons/ellipsis-vertical';
+import EyeOffIcon from 'lucide-react-native/icons/eye-off';
+import LockIcon from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useApiClient } from '../../api/api-context';
+import { useServerTime } from '../../api/use-server-time';
+import { ActionButton } from '../../components/actions/action-button';
+import { useApplyChange } from '../../components/actions/use-apply-change';
+import { useToastAction } from '../../components/actions/use-toast-action';
+import { joinParts, LISTING_STATUS_BADGES } from '../../components/listing/listing-labels';
+import { ListingRow } from '../../components/listing/listing-row';
+import { useListingFormOpener } from '../../components/listing/use-open-listing-form';
+import { useAppNavigation } from '../../components/routes';
+import { Badge, type BadgeProps } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
+import { Caption } from '../../ui/text';
+import { MenuCard } from './menu-card';
+
+export type ListingSheet =
+  { kind: 'menu' | 'markLet' | 'unitCount' | 'delete' } | { kind: 'markUnitLet'; reservation: Reservation };
+
+interface OwnListingCardProps {
+  listing: OwnListing;
+  onOpenSheet(sheet: ListingSheet): void;
+}
+
+export function formatSeekerName({ seekerName }: Reservation): string {
+  return seekerName || 'A house hunter';
+}
+
+function getStatusBadge(
+  { status, reservations, vacantUnitCount, vacancyConfirmedAt }: OwnListing,
+  now: Date,
+): BadgeProps {
+  const [firstReservation] = reservations;
+  if (status !== 'approved') return LISTING_STATUS_BADGES[status];
+  if (firstReservation && reservations.length >= vacantUnitCount) {
+    return {
+      label: `Reserved until ${formatNairobiTime(firstReservation.expiresAt, 'EEE')}`,
+      tone: 'primary',
+      icon: LockIcon,
+    };
+  }
+  if (new Date(vacancyConfirmedAt) <= getVacancyStaleCutoff(now))
+    return { label: 'Hidden until confirmed', tone: 'warning', icon: EyeOffIcon };
+  return LISTING_STATUS_BADGES.approved;
+}
+
+function VacancyPrompt({ listing, onOpenSheet }: OwnListingCardProps): ReactElement {
+  const apiClient = useApiClient();
+  const applyChange = useApplyChange('ownListings');
+  const confirmAction = useToastAction(() => applyChange(apiClient.confirmVacancy(listing.id), 'Vacancy confirmed'));
+  return (
+    <Row gap="sm" justify="space-between" wrap>
+      <Caption weight="bold" color="text">
+        Still vacant?
+      </Caption>
+      <Row gap="sm" wrap style={styles.shrinkable}>
+        <Button label="Mark let" variant="secondary" isSmall onPress={() => onOpenSheet({ kind: 'markLet' })} />
+        <ActionButton label="Yes, it is" isSmall action={confirmAction} />
+      </Row>
+    </Row>
+  );
+}
+
+function RejectionPrompt({ listing }: { listing: OwnListing }): ReactElement {
+  const { editListing } = useListingFormOpener();
+  const editAction = useToastAction(() => editListing(listing.id));
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <Caption color="text">{listing.rejectReason}</Caption>
+      </Column>
+      <ActionButton label="Edit" variant="secondary" isSmall action={editAction} />
+    </Row>
+  );
+}
+
+export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const now = useServerTime();
+  const { status, vacantUnitCount } = listing;
+  const isVacancyDue = status === 'approved' && new Date(listing.vacancyConfirmedAt) <= getVacancyDueCutoff(now);
+  const subtitle = joinParts([
+    formatKes(listing.rentKes),
+    vacantUnitCount > 1 && status !== 'let' ? `${vacantUnitCount} units vacant` : listing.areaName,
+  ]);
+
+  return (
+    <MenuCard
+      menuButton={{
+        icon: EllipsisVerticalIcon,
+        label: `Actions for ${listing.title}`,
+        onPress: () => onOpenSheet({ kind: 'menu' }),
+      }}
+      summary={
+        <ListingRow
+          listing={listing}
+          subtitle={subtitle}
+          onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
+        >
+          <Badge {...getStatusBadge(listing, now)} />
+        </ListingRow>
+      }
+    >
+      {listing.reservations.map((reservation) => (
+        <Row key={reservation.bookingId} gap="sm">
+          <Column fill>
+            <Caption weight="bold" color="text">
+              {joinParts([formatSeekerName(reservation), reservation.bookingId])}
+            </Caption>
+            <Caption>Until {formatDateTime(reservation.expiresAt)}</Caption>
+          </Column>
+          <Button
+            label={vacantUnitCount > 1 ? 'Unit let' : 'Mark let'}
+            variant="secondary"
+            isSmall
+            onPress={() => onOpenSheet({ kind: 'markUnitLet', reservation })}
+          />
+        </Row>
+      ))}
+      {isVacancyDue && <VacancyPrompt key={listing.id} listing={listing} onOpenSheet={onOpenSheet} />}
+      {status === 'rejected' && <RejectionPrompt listing={listing} />}
+    </MenuCard>
+  );
+}
+
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

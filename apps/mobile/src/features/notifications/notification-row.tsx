@@ -1,0 +1,51 @@
+import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServerTime } from '../../api/use-server-time';
+import { formatTimeAgo } from '../../components/format-time';
+import { useAppNavigation } from '../../components/routes';
+import { Badge } from '../../ui/badge';
+import { Column } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { RADIUS, SPACING, TONES } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { NOTIFICATION_APPEARANCE } from './notification-appearance';
+
+export function NotificationRow({ notification, isNew }: { notification: Notification; isNew: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const now = useServerTime();
+  const { listingId, bookingId, listingTitle, note, createdAt } = notification;
+  const { icon: Icon, tone, title, detail = listingTitle, isForLister } = NOTIFICATION_APPEARANCE[notification.type];
+
+  function openSubject(): void {
+    if (bookingId) navigation.navigate('Booking', { bookingId });
+    else if (listingId && !isForLister) navigation.navigate('ListingDetail', { listingId });
+    else navigation.popTo('Tabs', { screen: 'MyListings', params: { searchText: listingTitle ?? '' } });
+  }
+
+  return (
+    <Touchable onPress={openSubject} style={styles.row}>
+      <View style={[styles.iconFrame, { backgroundColor: colors[TONES[tone].container] }]}>
+        <Icon size={20} color={colors[TONES[tone].content]} />
+      </View>
+      <Column fill>
+        <Text weight={isNew ? 'bold' : 'medium'}>{title}</Text>
+        {detail !== null && (
+          <Caption color="text" numberOfLines={2}>
+            {detail}
+          </Caption>
+        )}
+        {note !== null && <Caption>“{note}”</Caption>}
+        <Caption>{formatTimeAgo(createdAt, now)}</Caption>
+      </Column>
+      {isNew && <Badge label="New" tone="primary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  iconFrame: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

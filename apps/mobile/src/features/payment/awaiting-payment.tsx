@@ -1,0 +1,98 @@
+import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import { formatKes } from '@house-hunting/domain/money/kes';
+import { formatPhone } from '@house-hunting/domain/phones/phone-number';
+import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { ScreenFooter } from '../../components/screen/screen';
+import { ScreenBody } from '../../components/screen/screen-body';
+import { Timeline } from '../../components/timeline';
+import { Column } from '../../ui/layout';
+import { Caption, Heading, Text } from '../../ui/text';
+import { createThemedStyles, useColors } from '../../ui/theme';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
+
+const ROTATION_MS = 1400;
+const RING_SIZE = 140;
+
+function PhoneSpinner(): ReactElement {
+  const styles = useStyles();
+  const rotation = useSharedValue(0);
+  useEffect(
+    () => rotation.set(withRepeat(withTiming(360, { duration: ROTATION_MS, easing: Easing.linear }), -1)),
+    [rotation],
+  );
+  const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
+
+  return (
+    <View style={styles.spinner}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.ring, rotationStyle]} />
+      <View style={styles.disc}>
+        <SmartphoneIcon size={44} color={useColors().primary} />
+      </View>
+    </View>
+  );
+}
+
+export function AwaitingPayment({ booking, isOverdue }: { booking: Booking; isOverdue: boolean }): ReactElement {
+  const styles = useStyles();
+  const isPromptSent = booking.status !== 'initiated';
+  const title = isOverdue ? 'Still confirming' : 'Check your phone and enter your PIN';
+  const recipient = booking.payerPhone ? formatPhone(booking.payerPhone) : 'your phone';
+  useAnnouncement(title);
+
+  return (
+    <>
+      <ScreenBody tabIndex={0} contentContainerStyle={styles.content}>
+        <PhoneSpinner />
+        <Column gap="sm" style={styles.text}>
+          <Heading variant="title" align="center">
+            {title}
+          </Heading>
+          <Text color="textSecondary" align="center">
+            {isOverdue
+              ? 'M-Pesa is slower than usual. If you entered your PIN, do not pay again.'
+              : `We sent a ${formatKes(booking.feeKes)} M-Pesa prompt to ${recipient}.`}
+          </Text>
+        </Column>
+        <Timeline
+          steps={[
+            { title: isPromptSent ? 'Prompt sent' : 'Sending the prompt', state: isPromptSent ? 'done' : 'current' },
+            {
+              title: isOverdue ? 'Waiting for M-Pesa' : 'Waiting for your PIN',
+              state: isPromptSent ? 'current' : 'upcoming',
+            },
+            { title: 'Home reserved', state: 'upcoming' },
+          ]}
+        />
+      </ScreenBody>
+      <ScreenFooter isPlain>
+        <Caption align="center">You can leave this screen.{'\n'}The result will be in My Bookings.</Caption>
+      </ScreenFooter>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    content: { justifyContent: 'center' },
+    spinner: { width: RING_SIZE, height: RING_SIZE, alignSelf: 'center', padding: SPACING.lg },
+    ring: {
+      borderWidth: 4,
+      borderRadius: RING_SIZE / 2,
+      borderColor: colors.primaryContainer,
+      borderTopColor: colors.primary,
+      borderRightColor: colors.primary,
+    },
+    disc: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.primaryContainer,
+    },
+    text: { marginVertical: SPACING.sm, paddingHorizontal: SPACING.screen },
+  }),
+);

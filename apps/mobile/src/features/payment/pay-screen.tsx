@@ -1,0 +1,109 @@
+import { startBookingSchema } from '@house-hunting/domain/bookings/booking-schemas';
+import type { ContactRole } from '@house-hunting/domain/listings/listing-enums';
+import { formatKes } from '@house-hunting/domain/money/kes';
+import { formatSubscriberNumber } from '@house-hunting/domain/phones/phone-number';
+import type { BookingSettings } from '@house-hunting/domain/settings/settings-schemas';
+import { formatCount } from '@house-hunting/domain/text/format-count';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import NavigationIcon from 'lucide-react-native/icons/navigation';
+import PhoneIcon from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useAppSettings, useCurrentUser, useListing } from '../../api/shared-queries';
+import { ActionButton } from '../../components/actions/action-button';
+import { ActionStatus } from '../../components/actions/action-status';
+import { DepositWarning } from '../../components/booking/safety-notices';
+import { PhoneField } from '../../components/forms/phone-field';
+import { useSchemaForm } from '../../components/forms/use-schema-form';
+import { formatContactRoles, joinParts } from '../../components/listing/listing-labels';
+import { ListingRow } from '../../components/listing/listing-row';
+import { ReloadNotice } from '../../components/queries/error-state';
+import { QueryFallbackScreen } from '../../components/queries/query-screen';
+import type { ScreenProps } from '../../components/routes';
+import { Screen, ScreenFooter, ScreenHeader } from '../../components/screen/screen';
+import { FormBody } from '../../components/screen/screen-body';
+import { Card } from '../../ui/card';
+import { IconText } from '../../ui/icon-text';
+import { Divider, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useStartPayment } from './use-start-payment';
+
+const payFormSchema = startBookingSchema.pick({ phone: true });
+
+function FeeCard({
+  settings,
+  contactRoles,
+}: {
+  settings: BookingSettings;
+  contactRoles: ContactRole[] | undefined;
+}): ReactElement {
+  return (
+    <Card isFilled>
+      <Row justify="space-between" wrap>
+        <Text weight="bold">Booking fee</Text>
+        <Text variant="title">{formatKes(settings.bookingFeeKes)}</Text>
+      </Row>
+      <Divider />
+      <IconText icon={ClockIcon} iconColor="primary">
+        Reserved for you for {formatCount(settings.lockHours, 'hour')}
+      </IconText>
+      <IconText icon={PhoneIcon} iconColor="primary">
+        {contactRoles ? formatContactRoles(contactRoles) : 'Direct phone numbers'}
+      </IconText>
+      <IconText icon={NavigationIcon} iconColor="primary">
+        Exact pin and directions
+      </IconText>
+    </Card>
+  );
+}
+
+export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
+  const { listingId, isPhoneBlank } = route.params;
+  const startPayment = useStartPayment();
+  const user = useCurrentUser();
+  const appSettings = useAppSettings();
+  const query = useListing(listingId);
+  const { data: listing } = query;
+  const preview = listing ?? route.params.preview;
+  const settings = listing ?? appSettings;
+
+  const { getTextProps, submitAction } = useSchemaForm(
+    payFormSchema,
+    { phone: isPhoneBlank ? '' : formatSubscriberNumber(user.phone) },
+    ({ phone }) =>
+      startPayment({ listingId, phone, listingVersion: listing?.version, expectedFeeKes: listing?.bookingFeeKes }),
+  );
+
+  if (!preview) return <QueryFallbackScreen title="Pay booking fee" query={query} />;
+
+  const footer = (
+    <ScreenFooter>
+      <ActionStatus error={submitAction.error} />
+      <ActionButton
+        label={settings ? `Pay ${formatKes(settings.bookingFeeKes)}` : 'Pay'}
+        action={submitAction}
+        isDisabled={!listing}
+      />
+    </ScreenFooter>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Pay booking fee" />
+      <FormBody footer={footer}>
+        <ReloadNotice query={query} />
+        <ListingRow
+          listing={preview}
+          subtitle={joinParts([preview.areaName, `${formatKes(preview.rentKes)} /\u00a0month`])}
+        />
+        {settings && <FeeCard settings={settings} contactRoles={listing?.contactRoles} />}
+        <PhoneField
+          label="M-Pesa number"
+          hint="The payment prompt goes to this phone."
+          autoFocus={isPhoneBlank}
+          {...getTextProps('phone')}
+        />
+        <DepositWarning />
+      </FormBody>
+    </Screen>
+  );
+}

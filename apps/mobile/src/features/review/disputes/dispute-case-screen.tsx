@@ -1,0 +1,135 @@
+import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import type { DisputeCase } from '@house-hunting/domain/disputes/dispute-case-schemas';
+import { resolveDisputeSchema, type Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
+import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
+import { formatKes } from '@house-hunting/domain/money/kes';
+import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useApiClient } from '../../../api/api-context';
+import { hasErrorCode } from '../../../api/api-error';
+import { useApiQuery } from '../../../api/use-api-query';
+import { ActionSheet } from '../../../components/actions/action-sheet';
+import { DISPUTE_REASON_LABELS } from '../../../components/booking/booking-labels';
+import { ReceiptCard } from '../../../components/booking/receipt-card';
+import { UnlockedDetails } from '../../../components/booking/unlocked-details';
+import { useSchemaForm } from '../../../components/forms/use-schema-form';
+import { formatTypeAndArea } from '../../../components/listing/listing-labels';
+import { ListingTermsView } from '../../../components/listing/listing-terms-view';
+import { QueryFallbackScreen } from '../../../components/queries/query-screen';
+import { useAppNavigation, type ScreenProps } from '../../../components/routes';
+import { Screen, ScreenFooter, ScreenHeader } from '../../../components/screen/screen';
+import { RefreshableBody } from '../../../components/screen/screen-body';
+import { Button } from '../../../ui/button';
+import { Row, Section } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
+import { Caption, Text } from '../../../ui/text';
+import { TextField } from '../../../ui/text-field';
+import { PhotoStrip } from '../photo-strip';
+import { useApplyDecision } from '../review-queries';
+import { DISPUTE_STATUS_LABELS, DisputePartyCard } from './dispute-party-card';
+
+const ORIGIN_LABELS: Record<Dispute['origin'], string> = {
+  seeker: 'Reported by the seeker',
+  lister: 'The lister said that someone else took it',
+  system: 'Opened automatically',
+};
+
+function BookedListing({ booking, terms }: { booking: Booking; terms: ListingTerms }): ReactElement {
+  const query = useApiQuery(['disputedDetails', booking.id], (apiClient) =>
+    apiClient.getUnlockedListing(booking.listingId, booking.id),
+  );
+  return (
+    <Section title="The listing as it was booked">
+      <PhotoStrip photos={terms} />
+      <View>
+        <Text weight="bold">{terms.title}</Text>
+        <Caption>{formatTypeAndArea(terms)}</Caption>
+      </View>
+      {/* A payment that never locked the listing has no copy of its contacts. */}
+      {!hasErrorCode(query.error, 'forbidden') && <UnlockedDetails query={query} />}
+      <ListingTermsView terms={terms} />
+    </Section>
+  );
+}
+
+function ResolutionSheet({
+  disputeCase: { dispute, booking },
+  refund,
+  onClose,
+}: {
+  disputeCase: DisputeCase;
+  refund: boolean;
+  onClose(): void;
+}): ReactElement {
+  const apiClient = useApiClient();
+  const navigation = useAppNavigation();
+  const applyDecision = useApplyDecision();
+  const form = useSchemaForm(resolveDisputeSchema, { refund, note: '' }, async (input) => {
+    await applyDecision(
+      apiClient.resolveDispute(dispute.id, input),
+      refund ? 'Added to Refunds to pay' : 'Refund declined',
+    );
+    navigation.goBack();
+  });
+
+  return (
+    <ActionSheet
+      title={refund ? `Refund ${formatKes(booking.paidAmountKes ?? booking.feeKes)}?` : 'Decline the refund?'}
+      actionLabel={refund ? 'Approve refund' : 'Decline refund'}
+      isDestructive={!refund}
+      action={form.submitAction}
+      onClose={onClose}
+    >
+      <TextField
+        label="Note to the seeker"
+        hint={refund ? 'Optional' : undefined}
+        multiline
+        {...form.getTextProps('note')}
+      />
+    </ActionSheet>
+  );
+}
+
+export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactElement {
+  const { disputeId } = route.params;
+  const query = useApiQuery(['disputeCase', disputeId], (apiClient) => apiClient.getDisputeCase(disputeId));
+  const [decision, setDecision] = useState<{ refund: boolean }>();
+  if (!query.data) return <QueryFallbackScreen title="Dispute" query={query} />;
+
+  const { dispute, booking, bookedTerms, seeker, lister } = query.data;
+  return (
+    <Screen>
+      <ScreenHeader title="Dispute" />
+      <RefreshableBody onRefresh={query.reloadData}>
+        <Notice
+          tone="warning"
+          icon={FlagIcon}
+          title={DISPUTE_REASON_LABELS[dispute.reason]}
+          message={`${ORIGIN_LABELS[dispute.origin]}, ${formatDateTime(dispute.createdAt)}`}
+        />
+        {dispute.note !== '' && <Text>“{dispute.note}”</Text>}
+        <DisputePartyCard role="Seeker" party={seeker} />
+        <DisputePartyCard role="Lister" party={lister} />
+        <ReceiptCard booking={booking} />
+        {bookedTerms && <BookedListing booking={booking} terms={bookedTerms} />}
+      </RefreshableBody>
+      <ScreenFooter>
+        {dispute.status === 'open' ? (
+          <Row gap="md">
+            {booking.status !== 'disputed' && (
+              <Button label="No refund" variant="secondary" fill onPress={() => setDecision({ refund: false })} />
+            )}
+            <Button label="Refund" fill onPress={() => setDecision({ refund: true })} />
+          </Row>
+        ) : (
+          <Text weight="bold">Already decided: {DISPUTE_STATUS_LABELS[dispute.status].toLowerCase()}</Text>
+        )}
+      </ScreenFooter>
+      {decision && (
+        <ResolutionSheet disputeCase={query.data} refund={decision.refund} onClose={() => setDecision(undefined)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import ScaleIcon from 'lucide-react-native/icons/scale';
+import type { ReactElement } from 'react';
+import { usePagedQuery } from '../../../api/use-paged-query';
+import { useServerTime } from '../../../api/use-server-time';
+import { DISPUTE_REASON_LABELS } from '../../../components/booking/booking-labels';
+import { formatTimeAgo } from '../../../components/format-time';
+import { joinParts } from '../../../components/listing/listing-labels';
+import { ListingRow } from '../../../components/listing/listing-row';
+import { QueryList } from '../../../components/queries/query-list';
+import { useAppNavigation } from '../../../components/routes';
+import { Badge } from '../../../ui/badge';
+import { EmptyState } from '../../../ui/empty-state';
+
+export function DisputeList(): ReactElement {
+  const navigation = useAppNavigation();
+  const now = useServerTime(millisecondsInMinute);
+  const query = usePagedQuery(['disputes'], (apiClient, cursor) => apiClient.listOpenDisputes(cursor));
+  return (
+    <QueryList
+      query={query}
+      items={query.data?.flatMap((page) => page.disputes)}
+      getKey={(dispute) => dispute.id}
+      gap="lg"
+      renderItem={({ id, listing, bookingId, origin, reason, createdAt }) => (
+        <ListingRow
+          listing={listing}
+          subtitle={joinParts([bookingId, formatTimeAgo(createdAt, now)])}
+          onPress={() => navigation.navigate('DisputeCase', { disputeId: id })}
+        >
+          {origin === 'system' ? (
+            <Badge label="Refund due" tone="error" />
+          ) : (
+            <Badge label={DISPUTE_REASON_LABELS[reason]} tone="warning" />
+          )}
+        </ListingRow>
+      )}
+      emptyState={
+        <EmptyState
+          icon={ScaleIcon}
+          title="No open disputes."
+          message="Problems with paid bookings appear here. Pull down to check again."
+        />
+      }
+    />
+  );
+}

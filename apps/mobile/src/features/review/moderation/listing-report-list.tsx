@@ -1,0 +1,70 @@
+import type { ListingReport } from '@house-hunting/domain/reviews/moderation-schemas';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useApiClient } from '../../../api/api-context';
+import { usePagedQuery } from '../../../api/use-paged-query';
+import { useServerTime } from '../../../api/use-server-time';
+import { ActionButton } from '../../../components/actions/action-button';
+import { useToastAction } from '../../../components/actions/use-toast-action';
+import { formatTimeAgo } from '../../../components/format-time';
+import { joinParts, LISTING_REPORT_REASON_LABELS } from '../../../components/listing/listing-labels';
+import { ListingRow } from '../../../components/listing/listing-row';
+import { QueryList } from '../../../components/queries/query-list';
+import { useAppNavigation } from '../../../components/routes';
+import { Badge } from '../../../ui/badge';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useApplyDecision } from '../review-queries';
+
+function ListingReportCard({ report }: { report: ListingReport }): ReactElement {
+  const apiClient = useApiClient();
+  const navigation = useAppNavigation();
+  const now = useServerTime();
+  const applyDecision = useApplyDecision();
+  const dismissAction = useToastAction(() =>
+    applyDecision(apiClient.dismissListingReport(report.id), 'Report dismissed'),
+  );
+
+  return (
+    <Card>
+      <ListingRow
+        listing={report.listing}
+        subtitle={joinParts([report.listing.areaName, formatTimeAgo(report.createdAt, now)])}
+      >
+        <Badge label={LISTING_REPORT_REASON_LABELS[report.reason]} tone="warning" />
+      </ListingRow>
+      {report.note !== '' && <Text>“{report.note}”</Text>}
+      <Row gap="sm" wrap>
+        <ActionButton label="Dismiss" variant="secondary" isSmall fill action={dismissAction} />
+        <Button
+          label="Check listing"
+          isSmall
+          fill
+          onPress={() => navigation.navigate('ReviewListing', { listingId: report.listingId })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function ListingReportList(): ReactElement {
+  const query = usePagedQuery(['listingReports'], (apiClient, cursor) => apiClient.listListingReports(cursor));
+  return (
+    <QueryList
+      query={query}
+      items={query.data?.flatMap((page) => page.listingReports)}
+      getKey={(report) => report.id}
+      renderItem={(report) => <ListingReportCard report={report} />}
+      emptyState={
+        <EmptyState
+          icon={FlagIcon}
+          title="No open reports."
+          message="Listings that people report appear here. Pull down to check again."
+        />
+      }
+    />
+  );
+}

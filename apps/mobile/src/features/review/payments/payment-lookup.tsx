@@ -1,0 +1,136 @@
+import { FAIL_REASONS, type EndReason } from '@house-hunting/domain/bookings/booking-enums';
+import { formatKes } from '@house-hunting/domain/money/kes';
+import type { BookingEvent, PaymentRecord, PaymentSource } from '@house-hunting/domain/payments/payment-schemas';
+import { formatPhone } from '@house-hunting/domain/phones/phone-number';
+import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
+import ReceiptIcon from 'lucide-react-native/icons/receipt';
+import SearchIcon from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { usePagedQuery } from '../../../api/use-paged-query';
+import { DISPUTE_REASON_LABELS, FAIL_REASON_TEXTS, getBookingBadge } from '../../../components/booking/booking-labels';
+import { joinParts } from '../../../components/listing/listing-labels';
+import { ListingRow } from '../../../components/listing/listing-row';
+import { QueryList } from '../../../components/queries/query-list';
+import { Timeline, type TimelineStep } from '../../../components/timeline';
+import { Badge } from '../../../ui/badge';
+import { Card } from '../../../ui/card';
+import { DetailRow } from '../../../ui/detail-row';
+import { EmptyState } from '../../../ui/empty-state';
+import { Column } from '../../../ui/layout';
+import { SearchField } from '../../../ui/search-field';
+import { SPACING } from '../../../ui/tokens';
+
+const SEARCH_DEBOUNCE_MS = 400;
+// The shortest reference is a phone number without its leading zero.
+const MIN_REFERENCE_LENGTH = 9;
+
+const EVENT_TITLES: Record<BookingEvent['type'], string> = {
+  started: 'Booking started',
+  prompt_sent: 'Prompt sent',
+  failed: 'Payment failed',
+  payment_received: 'Payment received',
+  receipt_added: 'Receipt added',
+  extra_payment_received: 'Paid again, refund due',
+  locked: 'Home reserved',
+  expired: 'Reservation ended',
+  dispute_opened: 'Dispute opened',
+  refund_approved: 'Refund approved',
+  refund_declined: 'Refund declined',
+  refund_sent: 'Refund sent',
+};
+
+const SOURCE_LABELS: Record<PaymentSource, string> = {
+  callback: 'Reported by M-Pesa',
+  query: 'Found by asking M-Pesa',
+  statement: 'Found on the statement',
+};
+const END_REASON_LABELS: Record<EndReason, string> = {
+  marked_let: 'Marked let',
+  let_to_seeker: 'Let to the seeker',
+  released: 'Released by the seeker',
+};
+
+/** A detail without a label is an M-Pesa code. */
+const DETAIL_LABELS: Record<string, string> = {
+  ...SOURCE_LABELS,
+  ...END_REASON_LABELS,
+  ...DISPUTE_REASON_LABELS,
+  ...Object.fromEntries(FAIL_REASONS.map((failReason) => [failReason, FAIL_REASON_TEXTS[failReason].title])),
+};
+
+function toTimelineStep({ type, detail, createdAt }: BookingEvent): TimelineStep {
+  return {
+    title: EVENT_TITLES[type],
+    detail: joinParts([formatDateTime(createdAt), detail && (DETAIL_LABELS[detail] ?? detail)]),
+    state: type === 'failed' ? 'failed' : 'done',
+  };
+}
+
+function PaymentRecordCard({ record: { booking, events } }: { record: PaymentRecord }): ReactElement {
+  return (
+    <Card>
+      <ListingRow listing={booking.listing} subtitle={`Booking ${booking.id}`}>
+        <Badge {...getBookingBadge(booking)} />
+      </ListingRow>
+      <Column gap="xs">
+        <DetailRow label="Payer" value={booking.payerPhone ? formatPhone(booking.payerPhone) : 'Deleted'} />
+        <DetailRow
+          label="Received"
+          value={booking.paidAmountKes === null ? 'Nothing' : formatKes(booking.paidAmountKes)}
+        />
+        <DetailRow label="Receipt" value={booking.receiptCode ?? 'None'} />
+      </Column>
+      <Timeline steps={events.map(toTimelineStep)} />
+    </Card>
+  );
+}
+
+export function PaymentLookup(): ReactElement {
+  const [typedText, setTypedText] = useState('');
+  const [text] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
+  const isSearching = text.length >= MIN_REFERENCE_LENGTH;
+  const query = usePagedQuery(isSearching ? ['payments', text] : null, (apiClient, cursor) =>
+    apiClient.searchPayments(text, cursor),
+  );
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label="Receipt, phone or booking number"
+          placeholder="Receipt, phone or booking"
+          autoCapitalize="characters"
+          maxLength={40}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
+      </View>
+      <QueryList
+        query={query}
+        items={isSearching ? query.data?.flatMap((page) => page.payments) : []}
+        getKey={(record) => record.booking.id}
+        renderItem={(record) => <PaymentRecordCard record={record} />}
+        emptyState={
+          isSearching ? (
+            <EmptyState
+              icon={SearchIcon}
+              tone="neutral"
+              title="No payment found."
+              message="Try the phone number. A payment that M-Pesa never reported appears once the statement is reconciled."
+            />
+          ) : (
+            <EmptyState
+              icon={ReceiptIcon}
+              title="Find a payment"
+              message="Enter an M-Pesa receipt, a phone number or a booking number to see what happened to it."
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm } });

@@ -1,0 +1,102 @@
+import { CODE_RESEND_INTERVAL_SECONDS, SIGN_IN_CODE_LENGTH } from '@house-hunting/domain/accounts/account-schemas';
+import { formatPhone } from '@house-hunting/domain/phones/phone-number';
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import { useState, type ReactElement } from 'react';
+import { useApiClient } from '../../api/api-context';
+import { hasErrorCode } from '../../api/api-error';
+import { ERROR_MESSAGES, getErrorMessage } from '../../api/error-messages';
+import { useSession } from '../../api/session-provider';
+import { useAction } from '../../api/use-action';
+import type { ScreenProps } from '../../components/routes';
+import { Screen, ScreenHeader } from '../../components/screen/screen';
+import { ScreenBody } from '../../components/screen/screen-body';
+import { useDevice } from '../../device/device-context';
+import { Button } from '../../ui/button';
+import { IconText } from '../../ui/icon-text';
+import { Column, Row } from '../../ui/layout';
+import { Caption, Heading, Text } from '../../ui/text';
+import { TextLink } from '../../ui/text-link';
+import { useToast } from '../../ui/toast';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { CodeInput } from './code-input';
+import { sendCode } from './send-code';
+import { formatCountdown, useCountdown } from './use-countdown';
+
+export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>): ReactElement {
+  const { phone } = route.params;
+  const apiClient = useApiClient();
+  const device = useDevice();
+  const showToast = useToast();
+  const { startSession } = useSession();
+  const [code, setCode] = useState('');
+  const [failureMessage, setFailureMessage] = useState<string>();
+  const [resendSeconds, startResendCountdown] = useCountdown(CODE_RESEND_INTERVAL_SECONDS);
+  const [lockoutSeconds, startLockoutCountdown] = useCountdown(0);
+
+  function handleFailure(error: unknown): void {
+    device.triggerHaptic('error');
+    if (hasErrorCode(error, 'sign_in_locked')) startLockoutCountdown(error.details.retryAfterSeconds ?? 0);
+    else setFailureMessage(getErrorMessage(error));
+  }
+
+  const verifyAction = useAction((enteredCode: string) =>
+    apiClient.verifyCode({ phone, code: enteredCode }).then(startSession).catch(handleFailure),
+  );
+
+  function changeCode(enteredCode: string): void {
+    setCode(enteredCode);
+    setFailureMessage(undefined);
+    if (enteredCode.length === SIGN_IN_CODE_LENGTH) verifyAction.runAction(enteredCode);
+  }
+
+  const resendAction = useAction(() =>
+    sendCode(apiClient, phone).then(() => {
+      changeCode('');
+      startResendCountdown(CODE_RESEND_INTERVAL_SECONDS);
+      showToast('We sent a new code');
+    }, handleFailure),
+  );
+
+  const isLockedOut = lockoutSeconds > 0;
+  const errorMessage = isLockedOut ? ERROR_MESSAGES.sign_in_locked : failureMessage;
+  useAnnouncement(errorMessage);
+
+  function renderNextStep(): ReactElement {
+    if (verifyAction.isRunning) return <Text color="textSecondary">Checking your code…</Text>;
+    if (isLockedOut) return <Text color="textSecondary">Try again in {formatCountdown(lockoutSeconds)}</Text>;
+    if (resendSeconds > 0)
+      return <Text color="textSecondary">Send a new code in {formatCountdown(resendSeconds)}</Text>;
+    return (
+      <Button
+        label="Send a new code"
+        variant="secondary"
+        onPress={resendAction.runAction}
+        isBusy={resendAction.isRunning}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScreenBody>
+        <Column gap="sm">
+          <Heading variant="display">Enter your code</Heading>
+          <Row gap="xs" wrap>
+            <Text color="textSecondary">Sent to {formatPhone(phone)}.</Text>
+            <TextLink label="Change" onPress={navigation.goBack} />
+          </Row>
+        </Column>
+        <CodeInput code={code} isInvalid={errorMessage !== undefined} isEditable={!isLockedOut} onChange={changeCode} />
+        {errorMessage !== undefined && (
+          <IconText icon={CircleAlertIcon} color="error">
+            <Caption weight="bold" color="error">
+              {errorMessage}
+            </Caption>
+          </IconText>
+        )}
+        {renderNextStep()}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useSignedInState } from '../api/signed-in-provider';
+import type { StackRoutes } from '../components/routes';
+import { EditNameScreen } from '../features/account/edit-name-screen';
+import { HelpScreen } from '../features/account/help-screen';
+import { BookingScreen } from '../features/bookings/booking-screen';
+import { SavedListingsScreen } from '../features/browse/saved/saved-listings-screen';
+import { SearchAlertsScreen } from '../features/browse/saved/search-alerts-screen';
+import { SearchScreen } from '../features/browse/search/search-screen';
+import { ListingDetailScreen } from '../features/listing-detail/listing-detail-screen';
+import { PhotoViewerScreen } from '../features/listing-detail/photo-viewer-screen';
+import { ListingFormScreen } from '../features/listing-form/listing-form-screen';
+import { NotificationsScreen } from '../features/notifications/notifications-screen';
+import { PayScreen } from '../features/payment/pay-screen';
+import { PaymentStatusScreen } from '../features/payment/payment-status-screen';
+import { DisputeCaseScreen } from '../features/review/disputes/dispute-case-screen';
+import { ReviewListingScreen } from '../features/review/listings/review-listing-screen';
+import { EnterCodeScreen } from '../features/sign-in/enter-code-screen';
+import { SignInScreen } from '../features/sign-in/sign-in-screen';
+import { MainTabs } from './main-tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const SCREEN_OPTIONS = { headerShown: false };
+
+export function SignedOutStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function SignedInStack(): ReactElement {
+  const { user, isNew } = useSignedInState();
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      initialRouteName={isNew && user.displayName === '' ? 'EditName' : 'Tabs'}
+    >
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="EditName" component={EditNameScreen} initialParams={{ isFirstSignIn: true }} />
+      <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="SavedListings" component={SavedListingsScreen} />
+      <Stack.Screen name="SearchAlerts" component={SearchAlertsScreen} />
+      <Stack.Screen name="ListingDetail" component={ListingDetailScreen} getId={({ params }) => params.listingId} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="Pay" component={PayScreen} />
+      <Stack.Screen name="PaymentStatus" component={PaymentStatusScreen} />
+      <Stack.Screen name="Booking" component={BookingScreen} />
+      <Stack.Screen name="ListingForm" component={ListingFormScreen} />
+      <Stack.Screen name="ReviewListing" component={ReviewListingScreen} />
+      <Stack.Screen name="DisputeCase" component={DisputeCaseScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,121 @@
+import type { LucideIcon } from 'lucide-react-native';
+import XIcon from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Row } from './layout';
+import { Text } from './text';
+import { createThemedStyles, useColors } from './theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
+import { Touchable } from './touchable';
+
+const CHIP_HEIGHT = 38;
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  icon?: LucideIcon;
+  /** Given for a chip that toggles. Without it the chip is a button. */
+  isSelected?: boolean;
+}
+
+export function Chip({ label, onPress, icon: Icon, isSelected }: ChipProps): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  const contentColor = isSelected ? 'background' : 'text';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {Icon && <Icon size={16} color={colors[contentColor]} />}
+      <Text variant="caption" weight="semibold" color={contentColor} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function RemovableChip({ label, onRemove }: { label: string; onRemove(): void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`Remove ${label}`}
+      hitSlop={SPACING.sm}
+      onPress={onRemove}
+      style={[styles.chip, styles.removable]}
+    >
+      <Text variant="badge" color="primary">
+        {label}
+      </Text>
+      <XIcon size={14} color={useColors().primary} />
+    </Touchable>
+  );
+}
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipGroupProps<Value> {
+  choices: Choice<Value>[];
+  selectedValue: unknown;
+  onSelect(value: Value): void;
+}
+
+export function ChipGroup<Value>({ choices, selectedValue, onSelect }: ChipGroupProps<Value>): ReactElement {
+  return (
+    <Row gap="sm" wrap>
+      {choices.map(({ value, label }) => (
+        <Chip key={label} label={label} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
+      ))}
+    </Row>
+  );
+}
+
+/** One line of chips that scrolls sideways to the screen's edges. */
+export function ChipBar({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.bar}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    chip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 6,
+      minHeight: CHIP_HEIGHT,
+      minWidth: CHIP_HEIGHT,
+      maxWidth: '100%',
+      paddingHorizontal: 14,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: RADIUS.pill,
+    },
+    selected: { borderColor: colors.text, backgroundColor: colors.text },
+    removable: {
+      minHeight: 32,
+      paddingHorizontal: SPACING.md,
+      borderWidth: 0,
+      backgroundColor: colors.primaryContainer,
+    },
+    label: { flexShrink: 1 },
+    bar: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingVertical: 6 },
+  }),
+);

@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from './layout';
+import { Caption } from './text';
+import { useColors } from './theme';
+import type { ColorName } from './tokens';
+
+interface IconTextProps {
+  icon: LucideIcon;
+  iconColor?: ColorName;
+  color?: ColorName;
+}
+
+/** A line of small text after an icon. */
+export function IconText({
+  icon: Icon,
+  color = 'text',
+  iconColor = color,
+  children,
+}: PropsWithChildren<IconTextProps>): ReactElement {
+  return (
+    <Row gap="sm" align="flex-start">
+      <View>
+        <Icon size={18} color={useColors()[iconColor]} />
+      </View>
+      <Caption color={color} style={styles.text}>
+        {children}
+      </Caption>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Heading } from './text';
+import { useColors } from './theme';
+import { SPACING, type SpacingName } from './tokens';
+
+interface ColumnProps extends ViewProps {
+  gap?: SpacingName;
+  /** Takes the remaining space of its parent. */
+  fill?: boolean;
+  align?: 'flex-start' | 'center' | 'flex-end' | 'stretch' | 'baseline';
+  justify?: 'center' | 'space-between' | 'flex-end';
+}
+
+export function Column({ gap, fill, align, justify, style, ...viewProps }: ColumnProps): ReactElement {
+  return (
+    <View
+      {...viewProps}
+      style={[{ gap: gap && SPACING[gap], alignItems: align, justifyContent: justify }, fill && styles.fill, style]}
+    />
+  );
+}
+
+export function Row({ wrap, style, ...columnProps }: ColumnProps & { wrap?: boolean }): ReactElement {
+  return <Column align="center" {...columnProps} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+export function Divider(): ReactElement {
+  return <View style={[styles.divider, { backgroundColor: useColors().border }]} />;
+}
+
+export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <Column gap="md">
+      <Heading>{title}</Heading>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  divider: { height: 1 },
+});

@@ -1,0 +1,51 @@
+import MinusIcon from 'lucide-react-native/icons/minus';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { Text } from './text';
+import { SPACING } from './tokens';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange(value: number): void;
+  valueText?: string;
+}
+
+export function Stepper({ label, value, min, max, onChange, valueText = String(value) }: StepperProps): ReactElement {
+  function renderStepButton(step: 1 | -1): ReactElement {
+    const nextValue = Math.min(max, Math.max(min, value + step));
+    return (
+      <View style={nextValue === value && styles.atLimit}>
+        <IconButton
+          icon={step > 0 ? PlusIcon : MinusIcon}
+          label={`${step > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
+          onPress={() => onChange(nextValue)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Row gap="xs">
+      <Text variant="caption" weight="bold" style={styles.label}>
+        {label}
+      </Text>
+      {renderStepButton(-1)}
+      <Text weight="bold" align="center" aria-live="polite" style={styles.value}>
+        {valueText}
+      </Text>
+      {renderStepButton(1)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  value: { minWidth: 40, paddingHorizontal: SPACING.xs },
+  atLimit: { opacity: 0.4 },
+});

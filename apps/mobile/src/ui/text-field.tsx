@@ -1,0 +1,88 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { Field, type FieldProps } from './field';
+import { Row } from './layout';
+import { Text } from './text';
+import { createThemedStyles, useColors } from './theme';
+import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  label: string;
+  prefix?: string;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  prefix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
+  const inputRef = useRef<TextInputInstance>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Row
+        gap="sm"
+        style={[
+          styles.frame,
+          (isFocused || error !== undefined) && styles.emphasized,
+          error !== undefined && styles.invalid,
+        ]}
+      >
+        {prefix !== undefined && (
+          <Text color="textSecondary" aria-hidden suppressHighlighting onPress={() => inputRef.current?.focus()}>
+            {prefix}
+          </Text>
+        )}
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          returnKeyType={inputProps.multiline ? undefined : 'done'}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+        />
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    frame: {
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: 1,
+      borderWidth: 1,
+      borderColor: colors.inputBorder,
+      borderRadius: RADIUS.control,
+    },
+    emphasized: { paddingHorizontal: SPACING.lg - 1, paddingVertical: 0, borderWidth: 2, borderColor: colors.primary },
+    invalid: { borderColor: colors.error },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: MIN_TOUCH_SIZE,
+      padding: 0,
+      fontSize: TYPOGRAPHY.body.fontSize,
+      fontFamily: FONT_FAMILIES.medium,
+      color: colors.text,
+    },
+    multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  }),
+);

@@ -1,0 +1,63 @@
+import { createContext, useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Caption } from './text';
+import { createThemedStyles } from './theme';
+import { FLOATING_SHADOW, RADIUS, SPACING } from './tokens';
+import { useAnnouncement } from './use-announcement';
+import { useRequiredContext } from './use-required-context';
+
+const TOAST_DURATION_MS = 4000;
+// Clears the tab bar and a screen's footer.
+const BOTTOM_OFFSET = 96;
+
+type ShowToast = (message: string) => void;
+
+const ToastContext = createContext<ShowToast | undefined>(undefined);
+
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext, 'ToastProvider');
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // An object, so that repeating a message restarts its timer.
+  const [toast, setToast] = useState<{ message: string }>();
+  const showToast = useCallback<ShowToast>((message) => setToast({ message }), []);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => setToast(undefined), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+          <Caption weight="semibold" color="background">
+            {toast.message}
+          </Caption>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    toast: {
+      position: 'absolute',
+      left: SPACING.screen,
+      right: SPACING.screen,
+      padding: SPACING.lg,
+      borderRadius: RADIUS.control,
+      backgroundColor: colors.text,
+      boxShadow: FLOATING_SHADOW,
+      pointerEvents: 'none',
+    },
+  }),
+);
