@@ -1,0 +1,29 @@
+import { existsSync } from 'node:fs';
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const chromiumPath = process.env.CHROMIUM_PATH || which.sync('chromium', { nothrow: true });
+if (!chromiumPath || !existsSync(chromiumPath)) {
+  throw new Error('Cannot find Chromium. Put chromium on PATH, or set CHROMIUM_PATH to its executable.');
+}
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    // The API server also serves the preview here, and its Content-Security-Policy forbids the map page's script.
+    bypassCSP: true,
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: chromiumPath },
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'tests', testDir: 'tests' },
+    { name: 'screenshots', testDir: 'screenshots', timeout: 600_000, use: { deviceScaleFactor: 1.5 } },
+  ],
+});
