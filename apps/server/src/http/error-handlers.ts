@@ -1,5 +1,5 @@
 import type { ErrorBody } from '@house-hunting/domain/errors/error-codes';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError } from './http-error.ts';
 import type { Server } from './server.ts';
 
@@ -22,13 +22,15 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   return new HttpError('internal_error', `Internal error: requestId=${request.id}`);
 }
 
-export function registerErrorHandlers(server: Server): void {
-  server.setErrorHandler((error: FastifyError, request, reply) => {
-    const { statusCode, code, message, details } = toHttpError(error, request);
-    if (details.retryAfterSeconds !== undefined) reply.header('retry-after', details.retryAfterSeconds);
-    return reply.code(statusCode).send({ code, message, ...details } satisfies ErrorBody);
-  });
+/** Also serves as Fastify's `frameworkErrors` option, which receives the URL errors raised before routing. */
+export function sendErrorResponse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { statusCode, code, message, details } = toHttpError(error, request);
+  if (details.retryAfterSeconds !== undefined) reply.header('retry-after', details.retryAfterSeconds);
+  return reply.code(statusCode).send({ code, message, ...details } satisfies ErrorBody);
+}
 
+export function registerErrorHandlers(server: Server): void {
+  server.setErrorHandler(sendErrorResponse);
   server.setNotFoundHandler((request) => {
     throw new HttpError('not_found', `No such route: method=${request.method}`);
   });

@@ -7,6 +7,7 @@ import { requireNotSuspended, requireOwner } from '../auth/authorization.ts';
 import { listActiveBookings, listPendingOrActiveBookings } from '../bookings/booking-repository.ts';
 import { endBookingAsLet, lockBooking, requireActiveBooking } from '../bookings/booking-transitions.ts';
 import { notifyIfBookableAgain, refreshListingLock, setVacantUnitCount } from '../bookings/unit-locks.ts';
+import { resolveListingReports } from '../moderation/listing-report-repository.ts';
 import { detachPhotos } from '../photos/photo-service.ts';
 import { queueForReview } from '../reviews/queue-for-review.ts';
 import { getListing } from './listing-read-service.ts';
@@ -104,6 +105,7 @@ export async function deleteListing(dependencies: Dependencies, user: User, list
 
     await detachPhotos(context, listing);
     await deleteContacts(transaction, listingId);
+    await resolveListingReports(transaction, { listingId }, null, now);
     await updateListing(transaction, listingId, { ...DELETED_LISTING_COLUMNS, updatedAt: now });
   });
 }

@@ -53,10 +53,11 @@ export async function getReportedOwnerId(database: Database, reportId: string): 
   return ownerId;
 }
 
+/** `resolvedBy` is null when the listing's deletion closes the reports. */
 export async function resolveListingReports(
   database: Database,
   filter: { id: string } | { listingId: string },
-  resolvedBy: string,
+  resolvedBy: string | null,
   resolvedAt: Date,
 ): Promise<void> {
   await database

@@ -24,6 +24,8 @@ const PRIVACY_HTML = `<h2>What we keep</h2>
 <li>Your listings, with their photos, pins and contacts. We remove the hidden location data from every photo.</li>
 <li>Your bookings, the M-Pesa number and receipt of each payment, and the problems and listings that you report.</li>
 <li>Your saved homes, search alerts, hidden listers and notifications.</li>
+<li>Our verifiers' decisions about your listings, with a scrambled form of the contact numbers after a takedown or refund.</li>
+<li>A scrambled form of your IP address, for about a day after you ask for a sign-in code.</li>
 </ul>
 <p>We collect no analytics and show no adverts. Everything travels encrypted between your phone and our server.</p>
 <h2>Your location</h2>

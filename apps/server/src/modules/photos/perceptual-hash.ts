@@ -7,12 +7,20 @@ const calculatePhash = phashModule as unknown as typeof phashModule.default;
 /** Two photos whose 64-bit hashes differ in at most this many bits count as copies. */
 export const MAX_DUPLICATE_BIT_DISTANCE = 8;
 
+const SAMPLE_EDGE_PX = 128;
+// Brightening a photo saturates its highlights. Clipping them in every photo keeps the hash independent of that.
+const HIGHLIGHT_CLIP_PERCENTILE = 50;
 const BAND_BIT_COUNT = 13;
 const BAND_COUNT = 5;
 
 /** Returns 64 characters, each `0` or `1`. */
 export async function calculatePerceptualHash(image: Sharp): Promise<string> {
-  const { data, info } = await image.clone().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await image
+    .clone()
+    .resize(SAMPLE_EDGE_PX, SAMPLE_EDGE_PX, { fit: 'fill' })
+    .normalize({ upper: HIGHLIGHT_CLIP_PERCENTILE })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return calculatePhash(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
 }
 

@@ -14,18 +14,20 @@ export interface RateLimit {
   /** Names the counter in the database and the limit in the error message. */
   action: string;
   errorCode: ErrorCode;
-  /** Longest first, because the longest exceeded window gives the retry time. */
   windows: RateWindow[];
 }
 
 /** `limitingEventTime` is the time of the `maxCount`-th newest event. The limit is reached while it is in the window. */
+function getRetryAfterSeconds(windowSeconds: number, limitingEventTime: Date | undefined, now: Date): number {
+  return limitingEventTime ? windowSeconds - differenceInSeconds(now, limitingEventTime) : 0;
+}
+
 export function requireBelowLimit(
   { action, errorCode, maxCount, windowSeconds }: Omit<RateLimit, 'windows'> & RateWindow,
   limitingEventTime: Date | undefined,
   now: Date,
 ): void {
-  if (limitingEventTime === undefined) return;
-  const retryAfterSeconds = windowSeconds - differenceInSeconds(now, limitingEventTime);
+  const retryAfterSeconds = getRetryAfterSeconds(windowSeconds, limitingEventTime, now);
   if (retryAfterSeconds > 0) {
     throw new HttpError(errorCode, `Limit of ${maxCount} per ${windowSeconds} s exceeded: action=${action}`, {
       retryAfterSeconds,
@@ -40,8 +42,16 @@ export async function checkRateLimit(
   subject: string,
 ): Promise<void> {
   await acquireAdvisoryLock(transaction, `${action}:${subject}`);
+  const windowStates = [];
   for (const window of windows) {
     const limitingEventTime = await findEventTimeByRank(transaction, { action, subject }, window.maxCount);
+    const retryAfterSeconds = getRetryAfterSeconds(window.windowSeconds, limitingEventTime, now);
+    windowStates.push({ window, limitingEventTime, retryAfterSeconds });
+  }
+
+  // Several windows can be full at once. The error must give the latest of their retry times.
+  windowStates.sort((first, second) => second.retryAfterSeconds - first.retryAfterSeconds);
+  for (const { window, limitingEventTime } of windowStates) {
     requireBelowLimit({ action, errorCode, ...window }, limitingEventTime, now);
   }
 }

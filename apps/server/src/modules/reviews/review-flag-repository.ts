@@ -68,7 +68,7 @@ export function countContactIncidents(
     .selectFrom('contactIncidents')
     .select(({ fn }) => [
       fn.countAll<number>().filterWhere('kind', '=', 'upheld_dispute').as('upheldDisputeCount'),
-      fn.countAll<number>().filterWhere('kind', '=', 'takedown').as('takedownCount'),
+      fn.count<number>('listingId').distinct().filterWhere('kind', '=', 'takedown').as('takedownCount'),
     ])
     .where('phoneHmac', '=', phoneHmac)
     .executeTakeFirstOrThrow();
