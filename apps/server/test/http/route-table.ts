@@ -1,0 +1,129 @@
+import {
+  arrangeBookedUnit,
+  arrangeBooking,
+  arrangeBookingStart,
+  arrangeCallback,
+  arrangeDispute,
+  arrangeLegalPage,
+  arrangeListing,
+  arrangeListingEdit,
+  arrangeListingReport,
+  arrangeListingReview,
+  arrangePhoto,
+  arrangePhotoUpload,
+  arrangeRefundPayout,
+  arrangeSearchAlert,
+  arrangeSignInCode,
+  arrangeSuspendedUser,
+  arrangeUser,
+} from './route-fixtures.ts';
+
+const allowAnyone = (status) => ({ signedOut: status, unrelated: status, verifier: status, owner: status });
+const allowSignedIn = (status) => ({ signedOut: 401, unrelated: status, verifier: status, owner: status });
+const allowNonOwner = (status) => ({ signedOut: 401, unrelated: status, verifier: status, owner: 403 });
+const allowLister = (status) => ({ signedOut: 401, unrelated: 403, verifier: 403, owner: status });
+const allowSeeker = (status) => ({ signedOut: 401, unrelated: 404, verifier: 404, owner: status });
+const allowVerifier = (status) => ({ signedOut: 401, unrelated: 403, verifier: status, owner: 403 });
+
+/** One row for each route: its method and URL, the status that each viewer gets, its fixture, and a valid body. */
+export const ROUTE_TABLE = [
+  ['GET /health', allowAnyone(200), arrangeUser],
+  ['GET /legal/:name', allowAnyone(200), arrangeLegalPage],
+  ['GET /homes/:id', allowAnyone(200), arrangeListing],
+  ['GET /settings', allowSignedIn(200), arrangeUser],
+
+  // The four requests use one number and one code, so only the first succeeds.
+  [
+    'POST /auth/send-code',
+    { signedOut: 204, unrelated: 429, verifier: 429, owner: 429 },
+    arrangeUser,
+    { phone: '0712345678' },
+  ],
+  ['POST /auth/verify', { signedOut: 200, unrelated: 422, verifier: 422, owner: 422 }, arrangeSignInCode],
+  ['POST /auth/sign-out', allowSignedIn(204), arrangeUser],
+
+  ['GET /account', allowSignedIn(200), arrangeUser],
+  ['PATCH /account', allowSignedIn(200), arrangeUser, { displayName: 'Amina' }],
+  ['GET /account/data', allowSignedIn(200), arrangeUser],
+  ['POST /account/deletion-request', allowSignedIn(202), arrangeUser],
+  ['GET /account/listings', allowSignedIn(200), arrangeUser],
+  ['POST /account/listings/confirm-vacancy', allowSignedIn(204), arrangeUser],
+  ['GET /account/blocked-users', allowSignedIn(200), arrangeUser],
+  ['DELETE /account/blocked-users', allowSignedIn(204), arrangeUser],
+  ['GET /notifications', allowSignedIn(200), arrangeUser],
+  ['POST /notifications/mark-read', allowSignedIn(204), arrangeUser, { lastId: 1 }],
+
+  ['GET /listings', allowSignedIn(200), arrangeUser],
+  ['GET /search/count', allowSignedIn(200), arrangeUser],
+  ['GET /search/rent-histogram', allowSignedIn(200), arrangeUser],
+  ['GET /search/nearby-areas', allowSignedIn(200), arrangeUser],
+  ['GET /search/map-markers?bounds=-2,36,-1,37', allowSignedIn(200), arrangeUser],
+  ['GET /saved-listings', allowSignedIn(200), arrangeUser],
+  ['PUT /saved-listings/:id', allowSignedIn(204), arrangeListing],
+  ['DELETE /saved-listings/:id', allowSignedIn(204), arrangeListing],
+  ['GET /search-alerts', allowSignedIn(200), arrangeUser],
+  ['POST /search-alerts', allowSignedIn(201), arrangeUser, { area: 'Ruaka' }],
+  // The deletion is idempotent and applies to the caller's alerts only.
+  ['DELETE /search-alerts/:id', allowSignedIn(204), arrangeSearchAlert],
+
+  ['POST /photos', allowSignedIn(201), arrangePhotoUpload],
+  ['GET /photos/:id', allowAnyone(200), arrangePhoto],
+  ['GET /listings/:id', allowSignedIn(200), arrangeListing],
+  ['GET /listings/:id/unlocked', { signedOut: 401, unrelated: 403, verifier: 200, owner: 200 }, arrangeListing],
+  ['PUT /listings/:id', allowLister(200), arrangeListingEdit],
+  ['DELETE /listings/:id', allowLister(204), arrangeListing],
+  ['POST /listings/:id/mark-let', allowLister(200), arrangeListing, { tenantBookingIds: [] }],
+  ['POST /listings/:id/mark-available', allowLister(200), arrangeListing],
+  ['POST /listings/:id/confirm-vacancy', allowLister(200), arrangeListing],
+  ['PUT /listings/:id/vacant-unit-count', allowLister(200), arrangeListing, { vacantUnitCount: 2 }],
+  ['POST /listings/:id/reports', allowNonOwner(204), arrangeListing, { reason: 'scam' }],
+  ['POST /listings/:id/block-owner', allowNonOwner(204), arrangeListing],
+
+  // The verifier's request conflicts with the unrelated user's pending booking.
+  ['POST /bookings', { signedOut: 401, unrelated: 201, verifier: 409, owner: 403 }, arrangeBookingStart],
+  ['GET /bookings', allowSignedIn(200), arrangeUser],
+  ['GET /bookings/:id', allowSeeker(200), arrangeBooking],
+  ['POST /bookings/:id/release', allowSeeker(200), arrangeBooking],
+  ['POST /bookings/:id/disputes', allowSeeker(201), arrangeBooking, { reason: 'already_let' }],
+  ['POST /bookings/:id/mark-let', allowLister(200), arrangeBookedUnit, { isLetToSeeker: true }],
+  ['POST /payments/callback/:token', allowAnyone(200), arrangeCallback],
+
+  ['GET /review/counts', allowVerifier(200), arrangeUser],
+  ['GET /review/listings', allowVerifier(200), arrangeUser],
+  ['GET /review/listings/:id', allowVerifier(200), arrangeListing],
+  ['POST /listings/:id/review', allowVerifier(200), arrangeListingReview],
+  ['POST /listings/:id/take-down', allowVerifier(204), arrangeListing, { reason: 'Copied photos.' }],
+  ['GET /listing-reports', allowVerifier(200), arrangeUser],
+  ['POST /listing-reports/:id/dismiss', allowVerifier(204), arrangeListingReport],
+  ['GET /suspensions', allowVerifier(200), arrangeUser],
+  ['POST /users/:id/suspend', allowVerifier(204), arrangeUser, { reason: 'Fake listings.' }],
+  ['POST /users/:id/lift-suspension', allowVerifier(204), arrangeSuspendedUser, { reason: 'Proven.' }],
+  ['GET /disputes', allowVerifier(200), arrangeUser],
+  ['GET /disputes/:id', allowVerifier(200), arrangeDispute],
+  ['POST /disputes/:id/resolve', allowVerifier(200), arrangeDispute, { refund: true }],
+  ['GET /payments?text=0712345678', allowVerifier(200), arrangeUser],
+  ['GET /refund-payouts', allowVerifier(200), arrangeUser],
+  ['POST /refund-payouts/:id/record', allowVerifier(204), arrangeRefundPayout, { payoutCode: 'SBK7XY12AB' }],
+];
+
+/** `GET /payments?text=1` → `GET /payments` */
+export function getRouteName([request]) {
+  return request.split('?')[0];
+}
+
+/** Returns a valid request for the row, with the `owner` of the resource that it addresses. */
+export async function arrangeRequest(server, [request, , arrangeFixture, body]) {
+  const [method, path, queryText] = request.split(/[ ?]/);
+  return {
+    method,
+    path,
+    query: Object.fromEntries(new URLSearchParams(queryText)),
+    body,
+    ...(await arrangeFixture(server)),
+  };
+}
+
+export async function getResponseStatus(server, user, { method, path, parameter, query, body, headers }) {
+  const url = `${path.replace(/:\w+/, encodeURIComponent(parameter))}?${new URLSearchParams(query)}`;
+  return (await server.sendRequest(user, method, url, body, headers)).status;
+}

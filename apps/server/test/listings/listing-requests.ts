@@ -1,0 +1,14 @@
+import { callApi } from '../support/factories.ts';
+
+/** The listing as its owner sees it. */
+export function getListing(server, { id, owner }) {
+  return callApi(server, owner, 'GET', `/listings/${id}`);
+}
+
+export function markListingLet(server, { id, owner }) {
+  return callApi(server, owner, 'POST', `/listings/${id}/mark-let`);
+}
+
+export function markListingAvailable(server, { id, owner }) {
+  return callApi(server, owner, 'POST', `/listings/${id}/mark-available`);
+}

@@ -1,0 +1,29 @@
+import { callApi, createVerifier } from '../support/factories.ts';
+
+export async function callApiAsVerifier(server, method, url, payload) {
+  return callApi(server, await createVerifier(server), method, url, payload);
+}
+
+export function rejectListing(server, { id, version }, reason = 'The photos are too dark.') {
+  return callApiAsVerifier(server, 'POST', `/listings/${id}/review`, { version, approve: false, reason });
+}
+
+export function takeDownListing(server, listing, reason = 'The photos are copied.') {
+  return callApiAsVerifier(server, 'POST', `/listings/${listing.id}/take-down`, { reason });
+}
+
+export function suspendLister(server, lister, reason = 'Repeated fake listings.') {
+  return callApiAsVerifier(server, 'POST', `/users/${lister.id}/suspend`, { reason });
+}
+
+export function liftSuspension(server, lister, reason = 'Ownership was proven.') {
+  return callApiAsVerifier(server, 'POST', `/users/${lister.id}/lift-suspension`, { reason });
+}
+
+export function reportListing(server, reporter, listing, note = 'They asked for a viewing fee.') {
+  return callApi(server, reporter, 'POST', `/listings/${listing.id}/reports`, { reason: 'scam', note });
+}
+
+export async function listReviewQueue(server) {
+  return (await callApiAsVerifier(server, 'GET', '/review/listings')).listings;
+}
