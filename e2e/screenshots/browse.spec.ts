@@ -30,7 +30,7 @@ demoTest('browse, search and filters', async ({ app, demo, captureScreen }) => {
 
   await searchFor(app, '1 bedroom ruaka');
   await captureScreen('browse-area-distance', /away/);
-  await scrollToText(app, /every home that matches/);
+  await scrollToText(app, /Alert is on|Tell me when one is listed/);
   await captureScreen('browse-end-of-list', /every home that matches/);
   await app.tapButton(/Search area or town/);
   await captureScreen('search-recent', 'Recent');

@@ -9,8 +9,9 @@ function openDemoListing(app, user, listingKey) {
 }
 
 demoTest('listing detail', async ({ app, server, demo, captureScreen }) => {
-  await openDemoListing(app, demo.seeker, 'saved');
-  await captureScreen('detail', 'Book');
+  await app.launchApp(demo.seeker);
+  await app.tapButton(/Sunny one-bedroom with balcony/);
+  await captureScreen('detail', 'Amenities');
   await app.tapButton('Open photo 1');
   await captureScreen('detail-photo-viewer', /^1 \/ \d/);
   await app.tapButton('Close');

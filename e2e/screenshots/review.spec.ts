@@ -8,7 +8,7 @@ demoTest('review queue', async ({ app, server, demo, captureScreen }) => {
   await app.launchApp(demo.verifier);
   await app.openTab('Review');
   await captureScreen('review-queue', /\d flags/);
-  await app.tapButton(/\d flags/);
+  await app.tapButton(/quick deal/);
   await captureScreen('review-flags', 'Compare');
   await app.tapButton('Compare');
   await captureScreen('review-compare-photos', 'Compare photos');

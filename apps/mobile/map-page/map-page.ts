@@ -56,5 +56,8 @@ map.on('click', ({ latlng }) =>
 
 // A WebView can get its size after the page has loaded. Leaflet then draws no tiles until it measures again.
 new ResizeObserver(() => map.invalidateSize()).observe(map.getContainer());
-window.addEventListener('message', (event) => applyState(JSON.parse(event.data)));
+window.addEventListener('message', (event) => {
+  const message = JSON.parse(event.data);
+  if (message.type === 'state') applyState(message);
+});
 postEvent({ type: 'ready' });

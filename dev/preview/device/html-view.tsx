@@ -34,7 +34,7 @@ export function HtmlView({ ref, html, accessibilityLabel, isInteractive, onMessa
       title={accessibilityLabel}
       aria-label={accessibilityLabel}
       srcDoc={PAGE_PREFIX + html}
-      tabIndex={isInteractive ? 0 : -1}
+
       style={{ ...IFRAME_STYLE, pointerEvents: isInteractive ? 'auto' : 'none' }}
     />
   );

@@ -9,8 +9,8 @@ import { createScreenCapturer } from './capture-screen.ts';
 export const test = appTest.extend({
   /** Waits for `expectedText`, then saves the screen. Public tile servers forbid automated use, so only a loopback one is used. */
   async captureScreen({ app, server }, provideFixture) {
-    const { MAP_TILE_URL } = process.env;
-    if (MAP_TILE_URL && isLoopbackUrl(MAP_TILE_URL)) server.dependencies.config.mapTileUrl = MAP_TILE_URL;
+    const tileUrl = process.env.MAP_TILE_URL;
+    if (tileUrl && isLoopbackUrl(tileUrl)) server.dependencies.config.mapTileUrl = tileUrl;
     app.allowConsoleError(/^Failed to load resource/);
 
     const saveScreen = await createScreenCapturer(app.page);

@@ -1,5 +1,5 @@
 import type { ErrorBody } from '@house-hunting/domain/errors/error-codes';
-import { create as createAxios, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { create as createAxios, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiError } from './api-error';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -20,9 +20,7 @@ export interface HttpClient {
 export function createHttpClient(baseUrl: string): HttpClient {
   const axiosInstance = createAxios({
     baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
-    transitional: { clarifyTimeoutError: true },
   });
   const listeners = new Set<(event: HttpEvent) => void>();
   let currentToken: string | undefined;
@@ -37,7 +35,7 @@ export function createHttpClient(baseUrl: string): HttpClient {
   }
 
   function throwTransportError(error: unknown): never {
-    if (isAxiosError(error) && error.code === 'ETIMEDOUT') throw new ApiError('timeout', error.message);
+    if (isCancel(error)) throw new ApiError('timeout');
     return throwUnreachable(String(error));
   }
 
@@ -51,14 +49,18 @@ export function createHttpClient(baseUrl: string): HttpClient {
       return () => listeners.delete(listener);
     },
 
-    async sendRequest(method, url, config = {}) {
+    async sendRequest(method, url, { timeout = REQUEST_TIMEOUT_MS, ...config } = {}) {
       const token = currentToken;
       const headers = { ...config.headers, ...(token && { authorization: `Bearer ${token}` }) };
       // Without a body, axios labels a POST or PUT as a form, which the server refuses.
       const data: unknown = config.data ?? (method === 'POST' || method === 'PUT' ? {} : undefined);
+      // Android reports the expiry of axios's own timeout as a network error, so the request is aborted here instead.
+      const controller = new AbortController();
+      const timer = setTimeout(() => controller.abort(), timeout);
       const response: AxiosResponse = await axiosInstance
-        .request({ ...config, method, url, headers, data })
-        .catch(throwTransportError);
+        .request({ ...config, method, url, headers, data, signal: controller.signal })
+        .catch(throwTransportError)
+        .finally(() => clearTimeout(timer));
 
       // Every response of the server has this header. One without it comes from a proxy or a captive portal.
       const serverTimeMs = Number(response.headers['x-server-time']);

@@ -12,6 +12,7 @@ import { hasErrorCode } from './api-error';
 import { useSignedInState } from './signed-in-provider';
 import { toCacheKey, useApiQuery, type ApiQuery, type MutableQuery, type QueryOptions } from './use-api-query';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
+import { useHasPassed } from './use-server-time';
 
 // The queries that several features use.
 
@@ -43,23 +44,29 @@ export function useBookedDetails({
   listingId,
   status,
 }: Pick<Booking, 'id' | 'listingId' | 'status'>): ApiQuery<UnlockedListing> {
+  const hasExpired = useHasPassed(useListedBooking(id)?.expiresAt) || status === 'expired';
   const isUnlocked = status === 'paid' || status === 'expired';
   const query = useApiQuery(isUnlocked ? ['bookedDetails', id] : null, (apiClient) =>
     apiClient.getUnlockedListing(listingId, id),
   );
   if (hasErrorCode(query.error, 'forbidden')) return { ...query, data: { contacts: [] }, error: undefined };
-  return status === 'expired' && query.data ? { ...query, data: { contacts: query.data.contacts } } : query;
+  return hasExpired && query.data ? { ...query, data: { contacts: query.data.contacts } } : query;
 }
 
 export function useBookings(options?: QueryOptions<BookingPage[]>): PagedQuery<BookingPage> {
   return usePagedQuery(['bookings'], (apiClient, cursor) => apiClient.listBookings(cursor), options);
 }
 
+function useListedBooking(bookingId: string): Booking | undefined {
+  const { data: pages } = useBookings({ revalidateIfStale: false });
+  return pages?.flatMap((page) => page.bookings).find((booking) => booking.id === bookingId);
+}
+
 /** Falls back to the copy in My Bookings, so that a listed booking opens offline. */
 export function useBooking(bookingId: string): MutableQuery<Booking> {
   const query = useApiQuery(['booking', bookingId], (apiClient) => apiClient.getBooking(bookingId));
-  const listedBookings = useBookings({ revalidateIfStale: false }).data?.flatMap((page) => page.bookings);
-  return { ...query, data: query.data ?? listedBookings?.find((booking) => booking.id === bookingId) };
+  const listedBooking = useListedBooking(bookingId);
+  return { ...query, data: query.data ?? listedBooking };
 }
 
 export function useNotifications(): PagedQuery<NotificationPage> {

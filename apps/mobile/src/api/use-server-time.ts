@@ -22,7 +22,9 @@ export function useServerTime(tickIntervalMs?: number): Date {
 export function useHasPassed(deadline: Instant | null | undefined): boolean {
   const store = useConnectionStore();
   const deadlineMs = deadline ? new Date(deadline).getTime() : Infinity;
-  return useSyncExternalStore(subscribeToSeconds, () => Date.now() + store.getState().clockOffsetMs >= deadlineMs);
+  const hasPassed = (): boolean => Date.now() + store.getState().clockOffsetMs >= deadlineMs;
+  const needsTimer = deadlineMs !== Infinity && !hasPassed();
+  return useSyncExternalStore(needsTimer ? subscribeToSeconds : store.subscribe, hasPassed);
 }
 
 function subscribeToSeconds(listener: () => void): () => void {

@@ -2,7 +2,7 @@ import CircleIcon from 'lucide-react-native/icons/circle';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import CircleDotIcon from 'lucide-react-native/icons/circle-dot';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Card } from '../ui/card';
 import { Column, Row } from '../ui/layout';
 import { Caption, Text } from '../ui/text';
@@ -21,10 +21,12 @@ const STATE_APPEARANCE = {
   failed: { icon: CircleXIcon, color: 'error' },
 } as const;
 
-export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
+/** `children` go above the steps. */
+export function Timeline({ steps, children }: PropsWithChildren<{ steps: TimelineStep[] }>): ReactElement {
   const colors = useColors();
   return (
     <Card isFilled>
+      {children}
       {steps.map(({ title, detail, state }, index) => {
         const { icon: Icon, color } = STATE_APPEARANCE[state];
         return (

@@ -1,5 +1,6 @@
 import { createContext, useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Caption } from './text';
 import { createThemedStyles } from './theme';
@@ -37,11 +38,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <KeyboardStickyView style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
           <Caption weight="semibold" color="background">
             {toast.message}
           </Caption>
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );

@@ -21,7 +21,8 @@ export type OwnListing = z.infer<typeof ownListingSchema>;
 
 export const ownListingQuerySchema = pageQuerySchema.extend({
   text: createTextSchema('Search', 80).optional(),
-  status: z.enum(LISTING_STATUSES).optional(),
+  /** `vacancy_due` selects the approved listings that need a new confirmation. */
+  status: z.enum([...LISTING_STATUSES, 'vacancy_due']).optional(),
 });
 export type OwnListingQuery = z.infer<typeof ownListingQuerySchema>;
 

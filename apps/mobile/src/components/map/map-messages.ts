@@ -5,6 +5,8 @@ import type { Bounds, Coordinates } from '@house-hunting/domain/geography/coordi
 export interface MapViewport {
   center: Coordinates;
   zoom: number;
+  /** Makes the map return to a position that it was given before and has been moved away from. */
+  requestedAtMs?: number;
 }
 
 export interface PriceMarker extends Coordinates {
@@ -22,6 +24,7 @@ export interface MapContent {
 }
 
 export interface MapState extends MapContent {
+  type: 'state';
   tileUrl: string | undefined;
   isDark: boolean;
   colors: Record<string, string>;

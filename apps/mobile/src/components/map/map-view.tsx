@@ -35,6 +35,7 @@ export function MapView({ label, onEvent, ...content }: MapViewProps): ReactElem
 
   const state: MapState = {
     ...content,
+    type: 'state',
     tileUrl: useAppSettings()?.mapTileUrl,
     isDark: useIsDarkTheme(),
     colors,

@@ -63,6 +63,7 @@ export function QueryList<Item>({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={{ paddingBottom: SPACING[gap] }}>{renderItem(item)}</View>}
@@ -90,7 +91,7 @@ export function QueryList<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.screen },
-  header: { paddingBottom: SPACING.sm },
+  header: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   // The bottom padding clears a floating button.
   loadMore: { paddingTop: SPACING.lg, paddingBottom: 72 },
 });

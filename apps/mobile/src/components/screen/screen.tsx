@@ -46,7 +46,7 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
   const styles = useStyles();
   return (
     <Row gap="xs" justify="space-between" wrap style={[styles.header, styles.tabHeader]}>
-      <Heading variant="display" maxFontSizeMultiplier={1.4}>
+      <Heading variant="display" maxFontSizeMultiplier={1.4} style={styles.tabTitle}>
         {title}
       </Heading>
       {children}
@@ -72,6 +72,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     header: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
     tabHeader: { minHeight: 64, paddingTop: SPACING.lg, alignContent: 'center' },
+    tabTitle: { flexShrink: 1 },
     footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.md, backgroundColor: colors.background },
     footerBorder: { borderTopWidth: 1, borderColor: colors.border },
   }),

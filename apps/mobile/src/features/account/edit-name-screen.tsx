@@ -40,7 +40,7 @@ export function EditNameScreen({ navigation, route }: ScreenProps<'EditName'>): 
 
   return (
     <Screen>
-      {isFirstSignIn ? <TabHeader title="Karibu! What's your name?" /> : <ScreenHeader title="Edit name" />}
+      {isFirstSignIn ? <TabHeader title="What's your name?" /> : <ScreenHeader title="Edit name" />}
       <FormBody footer={footer}>
         <Text color="textSecondary">
           When you reserve a home, we give the lister your name so they know who is coming.

@@ -10,7 +10,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBookedDetails, useBooking } from '../../api/shared-queries';
 import type { ApiQuery } from '../../api/use-api-query';
-import { getBookingBadge } from '../../components/booking/booking-labels';
 import { formatBookingGreeting } from '../../components/booking/contact-list';
 import { getExactPin } from '../../components/booking/directions';
 import { ReceiptCard } from '../../components/booking/receipt-card';
@@ -22,7 +21,6 @@ import { QueryFallbackScreen } from '../../components/queries/query-screen';
 import { useAppNavigation, type ScreenProps } from '../../components/routes';
 import { Screen } from '../../components/screen/screen';
 import { RefreshableBody } from '../../components/screen/screen-body';
-import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row, Section } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -90,7 +88,7 @@ function BookingView({ storedBooking, query }: { storedBooking: Booking; query: 
       <RefreshableBody key={`${status} ${dispute?.id}`} onRefresh={query.reloadData}>
         <ReloadNotice query={query} />
         <BookingStatusNotice booking={booking} />
-        {dispute?.status === 'open' && <Badge {...getBookingBadge(booking)} />}
+
         {dispute && <DisputeTimeline booking={booking} dispute={dispute} />}
         {(status === 'paid' || status === 'expired') && (
           <UnlockedDetails query={detailsQuery} greeting={formatBookingGreeting(listingTitle, booking.id)} />

@@ -4,8 +4,11 @@ import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import type { ReactElement } from 'react';
-import { DISPUTE_REASON_LABELS } from '../../components/booking/booking-labels';
+import { DISPUTE_REASON_LABELS, getBookingBadge } from '../../components/booking/booking-labels';
 import { Timeline, type TimelineStep } from '../../components/timeline';
+import { Badge } from '../../ui/badge';
+import { Row } from '../../ui/layout';
+import { Heading } from '../../ui/text';
 
 const OPENING_TITLES: Record<Dispute['origin'], string> = {
   seeker: 'Problem reported',
@@ -50,5 +53,12 @@ export function DisputeTimeline({ booking, dispute }: { booking: Booking; disput
     getDecisionStep(dispute),
   ];
   if (dispute.status !== 'resolved_no_refund') steps.push(getPayoutStep(booking));
-  return <Timeline steps={steps} />;
+  return (
+    <Timeline steps={steps}>
+      <Row justify="space-between" wrap>
+        <Heading>{dispute.origin === 'seeker' ? 'Your report' : 'Your refund'}</Heading>
+        {dispute.status === 'open' && <Badge {...getBookingBadge(booking)} />}
+      </Row>
+    </Timeline>
+  );
 }

@@ -1,12 +1,12 @@
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import HouseIcon from 'lucide-react-native/icons/house';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasErrorCode } from '../../api/api-error';
 import { ERROR_MESSAGES } from '../../api/error-messages';
 import { useListing } from '../../api/shared-queries';
-import type { ApiQuery } from '../../api/use-api-query';
+import { useReloadQueries, type ApiQuery } from '../../api/use-api-query';
 import { usePolling } from '../../api/use-polling';
 import { BrowseButton } from '../../components/browse-button';
 import { ListingPhoto } from '../../components/listing/listing-photo';
@@ -37,7 +37,16 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
   const summary = query.data ?? route.params.summary;
   usePolling(query, query.data?.hasPendingBooking ? PENDING_BOOKING_POLL_INTERVAL_MS : undefined);
 
-  if (hasErrorCode(query.error, 'listing_not_found')) {
+  // The card that led here is out of date when the listing turns out not to be bookable.
+  const reloadQueries = useReloadQueries();
+  const isRemoved = hasErrorCode(query.error, 'listing_not_found');
+  const isCardStale =
+    route.params.summary !== undefined && (isRemoved || (query.data?.availability ?? 'bookable') !== 'bookable');
+  useEffect(() => {
+    if (isCardStale) reloadQueries('search', 'mapMarkers', 'markerListings', 'savedListings');
+  }, [isCardStale, reloadQueries]);
+
+  if (isRemoved) {
     return (
       <Screen>
         <ScreenHeader />
@@ -77,7 +86,12 @@ function ListingDetail({ summary, query }: { summary: ListingSummary; query: Api
         shareUrl={listing?.status === 'approved' ? listing.shareUrl : undefined}
         isSolid={isPhotoHidden}
       />
-      <ScrollView refreshControl={refreshControl} scrollEventThrottle={50} onScroll={handleScroll}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        scrollEventThrottle={50}
+        onScroll={handleScroll}
+      >
         <View style={{ height: photoHeight }}>
           <PhotoPager
             photoCount={Math.max(1, summary.photoUrls.length)}

@@ -48,6 +48,8 @@ export function DraftAutosave({ draft, photos, isSubmitted }: DraftAutosaveProps
     return () => clearTimeout(timer);
   }, [fieldValues, photos, draft.stepIndex]);
   useEffect(() => () => void writeLatestDraft(), []);
+  // Timers stop in the background, where the system may kill the app.
+  useEffect(() => device.subscribeToForeground((isForeground) => isForeground || writeLatestDraft()), [device]);
 
   if (status === 'failed')
     return (

@@ -1,5 +1,5 @@
-import { LISTING_STATUSES, type ListingStatus } from '@house-hunting/domain/listings/listing-enums';
-import type { OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
+import { LISTING_STATUSES } from '@house-hunting/domain/listings/listing-enums';
+import type { OwnListing, OwnListingQuery } from '@house-hunting/domain/listings/own-listing-schemas';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import BanIcon from 'lucide-react-native/icons/ban';
 import BuildingComplexIcon from 'lucide-react-native/icons/building-complex';
@@ -61,7 +61,7 @@ function OwnListings({ initialSearchText }: { initialSearchText: string }): Reac
   const { addListing } = useListingFormOpener();
   const drafts = useStore(useSignedInState().storage.draftStore, (state) => state.drafts);
   const [searchText, setSearchText] = useState(initialSearchText);
-  const [status, setStatus] = useState<ListingStatus>();
+  const [status, setStatus] = useState<OwnListingQuery['status']>();
   const [openSheet, setOpenSheet] = useState<{ listing: OwnListing; sheet: ListingSheet }>();
 
   const [text] = useDebounce(searchText.trim() || undefined, SEARCH_DEBOUNCE_MS);
@@ -114,6 +114,9 @@ function OwnListings({ initialSearchText }: { initialSearchText: string }): Reac
           </View>
           <ChipBar>
             <Chip label="All" isSelected={status === undefined} onPress={() => setStatus(undefined)} />
+            {(dueCount > 0 || status === 'vacancy_due') && (
+              <Chip label="To confirm" isSelected={status === 'vacancy_due'} onPress={() => setStatus('vacancy_due')} />
+            )}
             {LISTING_STATUSES.map((value) => (
               <Chip
                 key={value}
@@ -142,7 +145,7 @@ function OwnListings({ initialSearchText }: { initialSearchText: string }): Reac
                 message={`${suspensionReason} To appeal, email us from Help in Account.`}
               />
             )}
-            {dueCount > 1 && <ConfirmAllNotice dueCount={dueCount} />}
+            {dueCount > 1 && (!isFiltered || status === 'vacancy_due') && <ConfirmAllNotice dueCount={dueCount} />}
             {!isFiltered && <DraftList drafts={drafts} />}
           </>
         }

@@ -51,7 +51,7 @@ export function PaymentFailure({ booking: { listingId }, failReason, input }: Pa
           icon={CircleXIcon}
           tone="error"
           title={title}
-          message={isDefinitiveFailure(failReason) ? `${advice} You have not been charged.` : advice}
+          message={isDefinitiveFailure(failReason) ? `${advice}\nYou have not been charged.` : advice}
         />
       </ScreenBody>
       <ScreenFooter isPlain>

@@ -9,7 +9,7 @@ import { useSession } from '../../api/session-provider';
 import { useAction } from '../../api/use-action';
 import type { ScreenProps } from '../../components/routes';
 import { Screen, ScreenHeader } from '../../components/screen/screen';
-import { ScreenBody } from '../../components/screen/screen-body';
+import { FormBody } from '../../components/screen/screen-body';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
 import { IconText } from '../../ui/icon-text';
@@ -79,7 +79,7 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
   return (
     <Screen>
       <ScreenHeader />
-      <ScreenBody>
+      <FormBody>
         <Column gap="sm">
           <Heading variant="display">Enter your code</Heading>
           <Row gap="xs" wrap>
@@ -96,7 +96,7 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
           </IconText>
         )}
         {renderNextStep()}
-      </ScreenBody>
+      </FormBody>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { toContainsPattern } from '../../database/like-pattern.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { ListingRow } from '../../database/tables.ts';
 import { PREVIEW_COLUMNS, type PreviewRow } from './listing-mappers.ts';
+import { selectDueListings } from './vacancy-repository.ts';
 
 type OwnListingRow = PreviewRow &
   Pick<ListingRow, 'id' | 'rejectReason' | 'vacantUnitCount' | 'vacancyConfirmedAt'> & { status: ListingStatus };
@@ -21,14 +22,15 @@ export async function listOwnListingRows(
   database: Database,
   ownerId: string,
   { text, status, ...pageQuery }: OwnListingQuery,
+  now: Date,
 ): Promise<RowPage<OwnListingRow>> {
-  let query = database
-    .selectFrom('listings')
+  const listings = status === 'vacancy_due' ? selectDueListings(database, now) : database.selectFrom('listings');
+  let query = listings
     .select([...PREVIEW_COLUMNS, 'id', 'status', 'rejectReason', 'vacantUnitCount', 'vacancyConfirmedAt', 'createdAt'])
     .where('ownerId', '=', ownerId)
     .where('status', '<>', 'deleted')
     .$narrowType<{ status: ListingStatus }>();
-  if (status) query = query.where('status', '=', status);
+  if (status && status !== 'vacancy_due') query = query.where('status', '=', status);
   for (const word of text?.split(/\s+/) ?? [])
     query = query.where(sql`title || ' ' || area_name`, 'ilike', toContainsPattern(word));
 

@@ -11,7 +11,7 @@ export async function listOwnListings(
   query: OwnListingQuery,
 ): Promise<OwnListingPage> {
   const now = clock.now();
-  const { rows, nextCursor } = await listOwnListingRows(database, user.id, query);
+  const { rows, nextCursor } = await listOwnListingRows(database, user.id, query, now);
   const reservations = await listReservations(
     database,
     rows.map((row) => row.id),

@@ -5,7 +5,7 @@ import type { Tables } from '../../database/tables.ts';
 
 type ListingQuery = SelectQueryBuilder<Tables, 'listings', object>;
 
-function selectDueListings(database: Database, now: Date): ListingQuery {
+export function selectDueListings(database: Database, now: Date): ListingQuery {
   return database
     .selectFrom('listings')
     .where('status', '=', 'approved')

@@ -1,4 +1,4 @@
-import { BEDROOM_FILTERS } from '@house-hunting/domain/search/search-schemas';
+import { BEDROOM_FILTERS, type BedroomFilter } from '@house-hunting/domain/search/search-schemas';
 import BellIcon from 'lucide-react-native/icons/bell';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
@@ -20,6 +20,18 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
   const unreadCount = useNotifications().data?.[0]?.unreadCount ?? 0;
   const filterCount = listFilterChips(filters).length;
 
+  function renderBedroomChip(beds: BedroomFilter): ReactElement {
+    const isSelected = beds === filters.beds;
+    return (
+      <Chip
+        key={beds}
+        label={BEDROOM_FILTER_LABELS[beds]}
+        isSelected={isSelected}
+        onPress={() => setFilters({ ...filters, beds: isSelected ? undefined : beds })}
+      />
+    );
+  }
+
   return (
     <View>
       <Row gap="sm" style={styles.searchRow}>
@@ -32,23 +44,18 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
           onPress={() => navigation.navigate('Notifications')}
         />
       </Row>
-      <ChipBar>
+      {/* Active filters come first. The key scrolls back to them when the bedroom filter changes. */}
+      <ChipBar key={filters.beds}>
         <Chip
           icon={SlidersHorizontalIcon}
           label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
           onPress={onOpenFilters}
         />
+        {filters.beds !== undefined && renderBedroomChip(filters.beds)}
         {listFilterChips({ ...filters, beds: undefined }).map(({ label, removeFilter }) => (
           <RemovableChip key={label} label={label} onRemove={() => setFilters(removeFilter(filters))} />
         ))}
-        {BEDROOM_FILTERS.map((beds) => (
-          <Chip
-            key={beds}
-            label={BEDROOM_FILTER_LABELS[beds]}
-            isSelected={filters.beds === beds}
-            onPress={() => setFilters({ ...filters, beds: filters.beds === beds ? undefined : beds })}
-          />
-        ))}
+        {BEDROOM_FILTERS.filter((beds) => beds !== filters.beds).map(renderBedroomChip)}
       </ChipBar>
     </View>
   );

@@ -26,6 +26,7 @@ import { SearchPill } from '../search-pill';
 import { useSearchFilters } from '../use-search-filters';
 import { MapStatus } from './map-status';
 import { MarkerCards } from './marker-cards';
+import { mergeOverlappingMarkers } from './merge-markers';
 
 const CITY_ZOOM = 11;
 const AREA_ZOOM = 14;
@@ -65,12 +66,13 @@ function MarkerMap({ filters: { area, ...filters } }: { filters: SearchFilters }
     (apiClient) => apiClient.listMapMarkers({ ...filters, bounds }),
     { keepPreviousData: true },
   );
-  const markers = query.data?.markers ?? [];
+  const zoom = view?.zoom ?? viewport.zoom;
+  const markers = mergeOverlappingMarkers(query.data?.markers ?? [], zoom);
 
   function selectMarker(marker: MapMarker | undefined): void {
-    const zoom = view?.zoom ?? viewport.zoom;
     const shouldZoom = marker && marker.listingCount > 1 && zoom < CLUSTER_LIST_ZOOM;
-    if (shouldZoom) setViewport({ center: { lat: marker.lat, lng: marker.lng }, zoom: zoom + 1 });
+    if (shouldZoom)
+      setViewport({ center: { lat: marker.lat, lng: marker.lng }, zoom: zoom + 1, requestedAtMs: Date.now() });
     setSelectedMarker(shouldZoom ? undefined : marker);
   }
 

@@ -78,7 +78,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
           />
         </Column>
       </Row>
-      <FormBody footer={null}>
+      <FormBody>
         {chips.length > 0 && (
           <Row gap="sm" wrap>
             {chips.map(({ label }) => (

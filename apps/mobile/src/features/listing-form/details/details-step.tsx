@@ -74,7 +74,7 @@ export function DetailsStep(): ReactElement {
   return (
     <>
       <TypeField />
-      <FormTextField name="title" label="Title" placeholder="Sunny one-bedroom with balcony" />
+      <FormTextField name="title" label="Title" placeholder="A short headline for the home" />
       <TitleSuggestion />
       <FormTextField name="rentKes" label="Rent per month" component={AmountField} />
       <FieldPair>

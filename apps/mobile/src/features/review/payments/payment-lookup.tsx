@@ -10,7 +10,6 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { DISPUTE_REASON_LABELS, FAIL_REASON_TEXTS, getBookingBadge } from '../../../components/booking/booking-labels';
-import { joinParts } from '../../../components/listing/listing-labels';
 import { ListingRow } from '../../../components/listing/listing-row';
 import { QueryList } from '../../../components/queries/query-list';
 import { Timeline, type TimelineStep } from '../../../components/timeline';
@@ -63,7 +62,7 @@ const DETAIL_LABELS: Record<string, string> = {
 function toTimelineStep({ type, detail, createdAt }: BookingEvent): TimelineStep {
   return {
     title: EVENT_TITLES[type],
-    detail: joinParts([formatDateTime(createdAt), detail && (DETAIL_LABELS[detail] ?? detail)]),
+    detail: [formatDateTime(createdAt), detail && (DETAIL_LABELS[detail] ?? detail)].join('\n').trim(),
     state: type === 'failed' ? 'failed' : 'done',
   };
 }
