@@ -67,6 +67,9 @@ body,
   bottom: -9px;
   left: -4px;
 }
+.dark .price-marker.listing {
+  box-shadow: 0 0 0 1px var(--textSecondary);
+}
 .price-marker.cluster {
   color: var(--onPrimary);
   background: var(--primary);

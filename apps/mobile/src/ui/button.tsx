@@ -75,13 +75,13 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: SPACING.screen,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  small: { minHeight: SMALL_BUTTON_HEIGHT, paddingHorizontal: SPACING.lg, borderRadius: 12 },
+  small: { minHeight: SMALL_BUTTON_HEIGHT, borderRadius: 12 },
   floating: { borderRadius: RADIUS.pill, boxShadow: FLOATING_SHADOW },
   fill: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.45 },

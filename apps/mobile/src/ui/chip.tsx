@@ -68,7 +68,7 @@ interface ChipGroupProps<Value> {
 
 export function ChipGroup<Value>({ choices, selectedValue, onSelect }: ChipGroupProps<Value>): ReactElement {
   return (
-    <Row gap="sm" wrap>
+    <Row wrap style={useStyles().group}>
       {choices.map(({ value, label }) => (
         <Chip key={label} label={label} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
       ))}
@@ -103,7 +103,7 @@ const useStyles = createThemedStyles((colors) =>
       minHeight: CHIP_HEIGHT,
       minWidth: CHIP_HEIGHT,
       maxWidth: '100%',
-      paddingHorizontal: 14,
+      paddingHorizontal: SPACING.md,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: RADIUS.pill,
@@ -111,11 +111,11 @@ const useStyles = createThemedStyles((colors) =>
     selected: { borderColor: colors.text, backgroundColor: colors.text },
     removable: {
       minHeight: 32,
-      paddingHorizontal: SPACING.md,
       borderWidth: 0,
       backgroundColor: colors.primaryContainer,
     },
     label: { flexShrink: 1 },
+    group: { rowGap: SPACING.sm, columnGap: 6 },
     bar: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.screen, paddingVertical: 6 },
   }),
 );

@@ -2,7 +2,7 @@ import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import XIcon from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
@@ -10,6 +10,8 @@ import { createThemedStyles } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useAppNavigation } from '../routes';
 import { OfflineBanner } from './offline-banner';
+
+const NARROW_SCREEN_WIDTH = 350;
 
 /** The root of a screen: the background, the top inset and the offline banner. */
 export function Screen({ offlineDetail, children }: PropsWithChildren<{ offlineDetail?: string }>): ReactElement {
@@ -43,10 +45,15 @@ export function ScreenHeader({
 }
 
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  const { width } = useSafeAreaFrame();
   const styles = useStyles();
   return (
     <Row gap="xs" justify="space-between" wrap style={[styles.header, styles.tabHeader]}>
-      <Heading variant="display" maxFontSizeMultiplier={1.4} style={styles.tabTitle}>
+      <Heading
+        variant={width < NARROW_SCREEN_WIDTH ? 'title' : 'display'}
+        maxFontSizeMultiplier={1.4}
+        style={styles.tabTitle}
+      >
         {title}
       </Heading>
       {children}

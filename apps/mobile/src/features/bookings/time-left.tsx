@@ -18,7 +18,7 @@ export function TimeLeftNotice({ expiresAt }: { expiresAt: string }): ReactEleme
     <Notice
       tone="primary"
       icon={CircleCheckIcon}
-      title={`Reserved until ${formatDateTime(expiresAt)}`}
+      title={`Reserved until ${formatDateTime(expiresAt).replaceAll(' ', '\u00a0')}`}
       message={formatTimeLeft(expiresAt, now)}
     />
   );

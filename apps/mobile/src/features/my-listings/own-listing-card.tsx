@@ -30,10 +30,6 @@ interface OwnListingCardProps {
   onOpenSheet(sheet: ListingSheet): void;
 }
 
-export function formatSeekerName({ seekerName }: Reservation): string {
-  return seekerName || 'A house hunter';
-}
-
 function getStatusBadge(
   { status, reservations, vacantUnitCount, vacancyConfirmedAt }: OwnListing,
   now: Date,
@@ -113,7 +109,7 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
         <Row key={reservation.bookingId} gap="sm">
           <Column fill>
             <Caption weight="bold" color="text">
-              {joinParts([formatSeekerName(reservation), reservation.bookingId])}
+              {joinParts([reservation.seekerName || 'A house hunter', reservation.bookingId])}
             </Caption>
             <Caption>Until {formatDateTime(reservation.expiresAt)}</Caption>
           </Column>

@@ -140,7 +140,7 @@ const useStyles = createThemedStyles((colors) =>
       borderRadius: RADIUS.pill,
       borderWidth: 1,
       borderColor: colors.inputBorder,
-      backgroundColor: colors.background,
+      backgroundColor: colors.onScrim,
       boxShadow: FLOATING_SHADOW,
     },
   }),

@@ -7,24 +7,25 @@ import type { DraftPhoto } from '../../../api/storage/listing-drafts';
 import { DraftPhotoImage } from '../../../components/listing/draft-photo-image';
 import { Badge } from '../../../ui/badge';
 import { IconButton } from '../../../ui/icon-button';
+import { IconText } from '../../../ui/icon-text';
 import { Caption } from '../../../ui/text';
-import { createThemedStyles, useColors } from '../../../ui/theme';
+import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import type { PhotoUploads } from './use-photo-uploads';
 
 function UploadOverlay({ photo, uploads }: { photo: DraftPhoto; uploads: PhotoUploads }): ReactElement {
-  const colors = useColors();
   const styles = useStyles();
   const isOffline = useIsOffline();
 
   if (uploads.errorsById[photo.id] && !isOffline) {
     return (
       <Touchable onPress={() => uploads.retryUpload(photo.id)} style={[StyleSheet.absoluteFill, styles.overlay]}>
-        <RotateCwIcon size={20} color={colors.onScrim} />
-        <Caption weight="bold" color="onScrim" align="center">
-          Not sent. Retry
-        </Caption>
+        <IconText icon={RotateCwIcon} color="onScrim">
+          <Caption weight="bold" color="onScrim">
+            Not sent. Retry
+          </Caption>
+        </IconText>
       </Touchable>
     );
   }
@@ -75,9 +76,9 @@ const useStyles = createThemedStyles((colors) =>
     tile: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.surface },
     overlay: {
       alignItems: 'center',
-      justifyContent: 'center',
-      gap: SPACING.sm,
-      paddingTop: SPACING.xl,
+      justifyContent: 'flex-end',
+      gap: SPACING.xs,
+      paddingBottom: SPACING.lg,
       backgroundColor: colors.scrim,
     },
     track: {
