@@ -6,7 +6,7 @@ import {
   listNotificationTypes,
 } from '../support/factories.ts';
 import { listRefundPayouts } from '../support/payment-factories.ts';
-import { advanceAllClocks, it, POLL_OPTIONS } from './process-test.ts';
+import { enqueueQueryJobAfter, it, POLL_OPTIONS } from './process-test.ts';
 
 /** Sends one request for each of `items` concurrently, alternating between the processes. */
 function sendConcurrently(processes, items, sendRequest) {
@@ -48,20 +48,28 @@ it('requests one Daraja token for concurrent prompts from both processes', async
   expect(server.daraja.requestCounts).toMatchObject({ token: 1, push: 6 });
 });
 
-it(
-  'queries Daraja once on schedule, and sends each resulting SMS once',
-  { timeout: 90_000 },
-  async ({ server, processes }) => {
-    const { jobQueue } = server.dependencies;
-    const booking = await createPendingBooking(server);
-    server.daraja.completePrompt(booking.id, 0);
+it('registers one schedule for each booking job, which outlives a process', async ({ server, processes }) => {
+  await processes[0].killProcess();
 
-    await advanceAllClocks(server, processes, { seconds: 120 });
+  const schedules = await server.dependencies.jobQueue.getSchedules();
 
-    await expect
-      .poll(() => jobQueue.findJobs('send-sms'), POLL_OPTIONS)
-      .toMatchObject([{ state: 'completed' }, { state: 'completed' }]);
-    expect(server.daraja.requestCounts.query).toBe(1);
-    expect(server.inbox.messages).toHaveLength(2);
-  },
-);
+  expect(Object.groupBy(schedules, (schedule) => schedule.name)).toMatchObject({
+    'query-unresolved-payments': [{ cron: '* * * * *' }],
+    'expire-bookings': [{ cron: '*/5 * * * *' }],
+    'warn-expiring-bookings': [{ cron: '*/5 * * * *' }],
+  });
+});
+
+it('queries Daraja once in the scheduled job, and sends each resulting SMS once', async ({ server, processes }) => {
+  const { jobQueue } = server.dependencies;
+  const booking = await createPendingBooking(server);
+  server.daraja.completePrompt(booking.id, 0);
+
+  await enqueueQueryJobAfter(server, processes, { seconds: 120 });
+
+  await expect
+    .poll(() => jobQueue.findJobs('send-sms'), POLL_OPTIONS)
+    .toMatchObject([{ state: 'completed' }, { state: 'completed' }]);
+  expect(server.daraja.requestCounts.query).toBe(1);
+  expect(server.inbox.messages).toHaveLength(2);
+});

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { createApprovedListing, createPendingBooking, createUser, getBooking } from '../support/factories.ts';
-import { advanceAllClocks, it, POLL_OPTIONS } from './process-test.ts';
+import { enqueueQueryJobAfter, it, POLL_OPTIONS } from './process-test.ts';
 
 /** Kills the process after Daraja has sent the prompt and before it responds. */
 async function killDuringPush(server, serverProcess) {
@@ -42,12 +42,6 @@ async function interruptSettlement(server, serverProcess, causeFailure) {
   });
   expect(await getBooking(server, booking)).toMatchObject({ status: 'awaiting_pin' });
   return booking;
-}
-
-/** Enqueues the job that the schedule enqueues every minute, so that the test does not wait for the schedule. */
-async function enqueueQueryJobAfter(server, processes, duration) {
-  await advanceAllClocks(server, processes, duration);
-  await server.dependencies.jobQueue.send('query-unresolved-payments');
 }
 
 describe('after a SIGKILL during the push', () => {

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { createCallbackBody } from '../../dev/daraja-simulator/daraja-prompt.ts';
 import { it as serverTest } from '../support/server-test.ts';
 
-/** For `expect.poll`. pg-boss checks its schedules every 30 s, and a worker then polls within 5 s. */
-export const POLL_OPTIONS = { timeout: 55_000, interval: 100 };
+/** For `expect.poll`. A worker polls for a scheduled job every 5 s. */
+export const POLL_OPTIONS = { timeout: 40_000, interval: 100 };
 
 async function startServerProcess({ dependencies: { config }, clock, daraja }) {
   const settings = JSON.stringify({ config, startTime: clock.now() });
@@ -47,9 +47,11 @@ async function startServerProcess({ dependencies: { config }, clock, daraja }) {
   };
 }
 
-export async function advanceAllClocks({ clock }, processes, duration) {
+/** Enqueues the job that the schedule enqueues every minute, because waiting for the schedule takes up to 90 s. */
+export async function enqueueQueryJobAfter({ clock, dependencies }, processes, duration) {
   clock.advanceTime(duration);
   await Promise.all(processes.map((serverProcess) => serverProcess.setTime(clock.now())));
+  await dependencies.jobQueue.send('query-unresolved-payments');
 }
 
 /** Adds two server processes with job workers. They share the database and simulators of `server`, which runs no jobs. */

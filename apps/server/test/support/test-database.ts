@@ -6,7 +6,8 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev
 async function deleteAllRows(client) {
   const { rows } = await client.query(`
     SELECT schemaname || '.' || tablename AS name FROM pg_tables
-    WHERE (schemaname = 'public' AND tablename NOT LIKE 'kysely%') OR (schemaname = 'pgboss' AND tablename = 'job')
+    WHERE (schemaname = 'public' AND tablename NOT LIKE 'kysely%')
+      OR (schemaname = 'pgboss' AND tablename IN ('job', 'schedule'))
   `);
   if (rows.length === 0) return;
   const deletions = rows.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
