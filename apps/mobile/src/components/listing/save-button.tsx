@@ -1,8 +1,8 @@
 import type { ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import type { SavedListingList } from '@house-hunting/domain/search/saved-search-schemas';
 import HeartIcon from 'lucide-react-native/icons/heart';
-import type { ReactElement } from 'react';
-import useSWR from 'swr';
+import { memo, type ReactElement } from 'react';
+import useSWR, { type KeyedMutator } from 'swr';
 import { useApiClient } from '../../api/api-context';
 import { getErrorMessage } from '../../api/error-messages';
 import { toCacheKey } from '../../api/use-api-query';
@@ -10,34 +10,41 @@ import { useDevice } from '../../device/device-context';
 import { IconButton, type IconButtonProps } from '../../ui/icon-button';
 import { useToast } from '../../ui/toast';
 
-/** Subscribes to the cached list without revalidating it, because every card has one of these. */
-export function SaveButton({
-  listing,
-  variant = 'floating',
-}: {
+interface SaveButtonProps {
   listing: ListingSummary;
   variant?: IconButtonProps['variant'];
-}): ReactElement {
+}
+
+interface SaveToggleProps extends SaveButtonProps {
+  isSaved: boolean;
+  mutate: KeyedMutator<SavedListingList>;
+}
+
+// Memoized, so that a change to the list re-renders only the button whose state changed.
+const SaveToggle = memo(function SaveToggle({
+  listing,
+  variant = 'floating',
+  isSaved,
+  mutate,
+}: SaveToggleProps): ReactElement {
   const apiClient = useApiClient();
   const device = useDevice();
   const showToast = useToast();
-  const { data, mutate } = useSWR(toCacheKey(['savedListings']), () => apiClient.listSavedListings(), {
-    revalidateIfStale: false,
-  });
-  const isSaved = data?.savedListings.some(({ id }) => id === listing.id) ?? false;
 
   function applyToggle(_committed: unknown, displayed: SavedListingList | undefined): SavedListingList {
     const otherListings = displayed?.savedListings.filter(({ id }) => id !== listing.id) ?? [];
     return { savedListings: isSaved ? otherListings : [{ availability: 'bookable', ...listing }, ...otherListings] };
   }
 
+  async function sendToggle(): Promise<undefined> {
+    await (isSaved ? apiClient.removeSavedListing(listing.id) : apiClient.addSavedListing(listing.id));
+  }
+
   function toggleSaved(): void {
     device.triggerHaptic('selection');
-    const request = isSaved ? apiClient.removeSavedListing(listing.id) : apiClient.addSavedListing(listing.id);
-    mutate(
-      request.then(() => undefined),
-      { optimisticData: applyToggle, populateCache: false },
-    ).catch((error: unknown) => showToast(getErrorMessage(error)));
+    mutate(sendToggle(), { optimisticData: applyToggle, populateCache: false }).catch((error: unknown) =>
+      showToast(getErrorMessage(error)),
+    );
   }
 
   return (
@@ -49,4 +56,14 @@ export function SaveButton({
       onPress={toggleSaved}
     />
   );
+});
+
+/** Subscribes to the cached list without revalidating it, because every card has one of these. */
+export function SaveButton(buttonProps: SaveButtonProps): ReactElement {
+  const apiClient = useApiClient();
+  const { data, mutate } = useSWR(toCacheKey(['savedListings']), () => apiClient.listSavedListings(), {
+    revalidateIfStale: false,
+  });
+  const isSaved = data?.savedListings.some(({ id }) => id === buttonProps.listing.id) ?? false;
+  return <SaveToggle {...buttonProps} isSaved={isSaved} mutate={mutate} />;
 }

@@ -2,6 +2,7 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useSignedInState } from '../../api/signed-in-provider';
 import { deleteDraft, type ListingDraft } from '../../api/storage/listing-drafts';
 import { useAction } from '../../api/use-action';
@@ -42,9 +43,10 @@ function DraftCard({ draft, onDiscard }: { draft: ListingDraft; onDiscard(): voi
   );
 }
 
-export function DraftList({ drafts }: { drafts: ListingDraft[] }): ReactElement {
+export function DraftList(): ReactElement {
   const device = useDevice();
   const { draftStore } = useSignedInState().storage;
+  const drafts = useStore(draftStore, (state) => state.drafts);
   const [listingIdToDiscard, setListingIdToDiscard] = useState<string>();
   const discardAction = useAction(async () => {
     if (listingIdToDiscard) await deleteDraft(draftStore, device.photos, listingIdToDiscard);

@@ -59,7 +59,7 @@ function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactElement {
 function OwnListings({ initialSearchText }: { initialSearchText: string }): ReactElement {
   const { suspensionReason } = useCurrentUser();
   const { addListing } = useListingFormOpener();
-  const drafts = useStore(useSignedInState().storage.draftStore, (state) => state.drafts);
+  const hasDrafts = useStore(useSignedInState().storage.draftStore, (state) => state.drafts.length > 0);
   const [searchText, setSearchText] = useState(initialSearchText);
   const [status, setStatus] = useState<OwnListingQuery['status']>();
   const [openSheet, setOpenSheet] = useState<{ listing: OwnListing; sheet: ListingSheet }>();
@@ -84,7 +84,7 @@ function OwnListings({ initialSearchText }: { initialSearchText: string }): Reac
           message="Try other words, or another status."
         />
       );
-    if (drafts.length > 0 || suspensionReason !== null) return null;
+    if (hasDrafts || suspensionReason !== null) return null;
     return (
       <EmptyState
         icon={BuildingComplexIcon}
@@ -146,7 +146,7 @@ function OwnListings({ initialSearchText }: { initialSearchText: string }): Reac
               />
             )}
             {dueCount > 1 && (!isFiltered || status === 'vacancy_due') && <ConfirmAllNotice dueCount={dueCount} />}
-            {!isFiltered && <DraftList drafts={drafts} />}
+            {!isFiltered && <DraftList />}
           </>
         }
         emptyState={renderEmptyState()}

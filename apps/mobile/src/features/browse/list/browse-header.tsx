@@ -14,10 +14,23 @@ import { BEDROOM_FILTER_LABELS, listFilterChips } from '../filter-labels';
 import { SearchPill } from '../search-pill';
 import { useSearchFilters } from '../use-search-filters';
 
+function NotificationsButton(): ReactElement {
+  const navigation = useAppNavigation();
+  const unreadCount = useNotifications().data?.[0]?.unreadCount ?? 0;
+  return (
+    <IconButton
+      icon={BellIcon}
+      label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
+      hasDot={unreadCount > 0}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
+}
+
 export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): ReactElement {
   const navigation = useAppNavigation();
   const [filters, setFilters] = useSearchFilters();
-  const unreadCount = useNotifications().data?.[0]?.unreadCount ?? 0;
+
   const filterCount = listFilterChips(filters).length;
 
   function renderBedroomChip(beds: BedroomFilter): ReactElement {
@@ -37,12 +50,7 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
       <Row gap="sm" style={styles.searchRow}>
         <SearchPill text={filters.area} />
         <IconButton icon={HeartIcon} label="Saved homes" onPress={() => navigation.navigate('SavedListings')} />
-        <IconButton
-          icon={BellIcon}
-          label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
-          hasDot={unreadCount > 0}
-          onPress={() => navigation.navigate('Notifications')}
-        />
+        <NotificationsButton />
       </Row>
       {/* Active filters come first. The key scrolls back to them when the bedroom filter changes. */}
       <ChipBar key={filters.beds}>

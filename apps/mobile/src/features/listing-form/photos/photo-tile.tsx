@@ -2,6 +2,7 @@ import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useIsOffline } from '../../../api/api-context';
 import type { DraftPhoto } from '../../../api/storage/listing-drafts';
 import { DraftPhotoImage } from '../../../components/listing/draft-photo-image';
@@ -17,6 +18,7 @@ import type { PhotoUploads } from './use-photo-uploads';
 function UploadOverlay({ photo, uploads }: { photo: DraftPhoto; uploads: PhotoUploads }): ReactElement {
   const styles = useStyles();
   const isOffline = useIsOffline();
+  const progress = useStore(uploads.progressStore, (progressById) => progressById[photo.id] ?? 0);
 
   if (uploads.errorsById[photo.id] && !isOffline) {
     return (
@@ -35,7 +37,7 @@ function UploadOverlay({ photo, uploads }: { photo: DraftPhoto; uploads: PhotoUp
         {isOffline ? 'Sends when online' : 'Uploading'}
       </Caption>
       <View style={styles.track}>
-        <View style={[styles.progress, { width: `${(uploads.progressById[photo.id] ?? 0) * 100}%` }]} />
+        <View style={[styles.progress, { width: `${progress * 100}%` }]} />
       </View>
     </View>
   );

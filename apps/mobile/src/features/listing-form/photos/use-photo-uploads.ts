@@ -1,5 +1,6 @@
 import type { UploadedPhoto } from '@house-hunting/domain/photos/photo-schemas';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import { useApiClient, useIsOffline } from '../../../api/api-context';
 import { hasErrorCode } from '../../../api/api-error';
 import { ignoreError } from '../../../api/ignore-error';
@@ -11,8 +12,8 @@ const RETRY_DELAY_MS = 8000;
 export interface PhotoUploads {
   photos: DraftPhoto[];
   setPhotos(update: (photos: DraftPhoto[]) => DraftPhoto[]): void;
-  /** From 0 to 1, by photo id. */
-  progressById: Record<string, number>;
+  /** From 0 to 1, by photo id. It is a store, so that progress re-renders one tile and not the form. */
+  progressStore: StoreApi<Record<string, number>>;
   errorsById: Record<string, unknown>;
   retryUpload(photoId: string): void;
   /** Returns the server's id of every photo, after uploading each local photo that `needsUpload` selects. */
@@ -29,16 +30,14 @@ export function usePhotoUploads(initialPhotos: DraftPhoto[]): PhotoUploads {
   const device = useDevice();
   const isOffline = useIsOffline();
   const [photos, setPhotos] = useState(initialPhotos);
-  const [progressById, setProgressById] = useState<Record<string, number>>({});
+  const [progressStore] = useState(() => createStore<Record<string, number>>(() => ({})));
   const [errorsById, setErrorsById] = useState<Record<string, unknown>>({});
   const runningUploadsRef = useRef(new Map<string, Promise<UploadedPhoto>>());
 
   async function sendPhoto(photoId: string, photoKey: string): Promise<UploadedPhoto> {
     try {
       const bytes = await device.photos.readPhoto(photoKey);
-      const upload = await apiClient.uploadPhoto(bytes, (fraction) =>
-        setProgressById((current) => ({ ...current, [photoId]: fraction })),
-      );
+      const upload = await apiClient.uploadPhoto(bytes, (fraction) => progressStore.setState({ [photoId]: fraction }));
       setPhotos((current) => current.map((photo) => (photo.id === photoId ? { ...photo, upload } : photo)));
       return upload;
     } catch (error) {
@@ -73,7 +72,7 @@ export function usePhotoUploads(initialPhotos: DraftPhoto[]): PhotoUploads {
   return {
     photos,
     setPhotos,
-    progressById,
+    progressStore,
     errorsById,
     retryUpload: (photoId) => setErrorsById((current) => ({ ...current, [photoId]: undefined })),
     async getUploadedIds(needsUpload) {
