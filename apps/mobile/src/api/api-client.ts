@@ -34,9 +34,6 @@ import type {
 import type { AppSettings, LegalPageName } from '@house-hunting/domain/settings/settings-schemas';
 import { createHttpClient, type HttpClient } from './http-client';
 
-// A photo of about 300 kB can take this long on a 2G connection.
-const UPLOAD_TIMEOUT_MS = 120_000;
-
 export interface SearchParameters extends SearchFilters {
   sort?: SearchSort;
   near?: Coordinates;
@@ -163,13 +160,7 @@ export function createApiClient(baseUrl: string): ApiClient {
     unblockUsers: () => sendRequest('DELETE', '/account/blocked-users'),
 
     listOwnListings: (filters, cursor) => sendRequest('GET', '/account/listings', { params: { ...filters, cursor } }),
-    uploadPhoto: (data, onProgress) =>
-      sendRequest('POST', '/photos', {
-        data,
-        headers: { 'content-type': 'image/jpeg' },
-        timeout: UPLOAD_TIMEOUT_MS,
-        onUploadProgress: (event) => onProgress(event.progress ?? 0),
-      }),
+    uploadPhoto: (jpegBytes, onProgress) => sendRequest('POST', '/photos', { upload: { jpegBytes, onProgress } }),
     saveListing: (id, data) => sendRequest('PUT', `/listings/${id}`, { data }),
     deleteListing: (id) => sendRequest('DELETE', `/listings/${id}`),
     markListingLet: (id, data) => sendRequest('POST', `/listings/${id}/mark-let`, { data }),

@@ -1,27 +1,56 @@
 import type { ErrorBody } from '@house-hunting/domain/errors/error-codes';
-import { create as createAxios, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { ApiError } from './api-error';
+import { ApiError, hasErrorCode } from './api-error';
+import { sendXhr, type XhrRequest } from './send-xhr';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+// A photo of about 300 kB can take this long on a 2G connection.
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 export type HttpEvent =
   { type: 'response'; serverTimeMs: number; isWrite: boolean } | { type: 'unreachable' } | { type: 'session_rejected' };
+
+interface RequestOptions {
+  /** Query parameters. Undefined values are omitted. */
+  params?: object;
+  /** The JSON body. */
+  data?: object;
+  upload?: { jpegBytes: ArrayBuffer; onProgress(fraction: number): void };
+}
 
 export interface HttpClient {
   setToken(token: string | undefined): void;
   subscribeToEvents(listener: (event: HttpEvent) => void): () => void;
   sendRequest<Body>(
     method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
-    url: string,
-    config?: AxiosRequestConfig,
+    path: string,
+    options?: RequestOptions,
   ): Promise<Body>;
 }
 
+function toXhrRequest(
+  method: string,
+  url: string,
+  { params = {}, data, upload }: RequestOptions,
+  token?: string,
+): XhrRequest {
+  const query = Object.entries(params)
+    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+    .join('&');
+  return {
+    method,
+    url: query ? `${url}?${query}` : url,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(data && { 'content-type': 'application/json' }),
+      ...(upload && { 'content-type': 'image/jpeg' }),
+    },
+    body: upload?.jpegBytes ?? JSON.stringify(data),
+    timeoutMs: upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    onUploadProgress: upload?.onProgress,
+  };
+}
+
 export function createHttpClient(baseUrl: string): HttpClient {
-  const axiosInstance = createAxios({
-    baseURL: baseUrl,
-    validateStatus: null,
-  });
   const listeners = new Set<(event: HttpEvent) => void>();
   let currentToken: string | undefined;
 
@@ -29,14 +58,9 @@ export function createHttpClient(baseUrl: string): HttpClient {
     listeners.forEach((listener) => listener(event));
   }
 
-  function throwUnreachable(message: string): never {
-    emitEvent({ type: 'unreachable' });
-    throw new ApiError('offline', message);
-  }
-
   function throwTransportError(error: unknown): never {
-    if (isCancel(error)) throw new ApiError('timeout');
-    return throwUnreachable(String(error));
+    if (hasErrorCode(error, 'offline')) emitEvent({ type: 'unreachable' });
+    throw error;
   }
 
   return {
@@ -49,29 +73,22 @@ export function createHttpClient(baseUrl: string): HttpClient {
       return () => listeners.delete(listener);
     },
 
-    async sendRequest(method, url, { timeout = REQUEST_TIMEOUT_MS, ...config } = {}) {
+    async sendRequest(method, path, options = {}) {
       const token = currentToken;
-      const headers = { ...config.headers, ...(token && { authorization: `Bearer ${token}` }) };
-      // Without a body, axios labels a POST or PUT as a form, which the server refuses.
-      const data: unknown = config.data ?? (method === 'POST' || method === 'PUT' ? {} : undefined);
-      // Android reports the expiry of axios's own timeout as a network error, so the request is aborted here instead.
-      const controller = new AbortController();
-      const timer = setTimeout(() => controller.abort(), timeout);
-      const response: AxiosResponse = await axiosInstance
-        .request({ ...config, method, url, headers, data, signal: controller.signal })
-        .catch(throwTransportError)
-        .finally(() => clearTimeout(timer));
+      const response = await sendXhr(toXhrRequest(method, baseUrl + path, options, token)).catch(throwTransportError);
 
       // Every response of the server has this header. One without it comes from a proxy or a captive portal.
-      const serverTimeMs = Number(response.headers['x-server-time']);
-      if (!serverTimeMs) throwUnreachable(`Response has no x-server-time header: status=${response.status}`);
-
+      const serverTimeMs = Number(response.getResponseHeader('x-server-time'));
+      if (!serverTimeMs)
+        throwTransportError(new ApiError('offline', `Response has no x-server-time: status=${response.status}`));
       emitEvent({ type: 'response', serverTimeMs, isWrite: method !== 'GET' });
-      if (response.status < 400) return response.data;
+
+      const body = response.responseText ? JSON.parse(response.responseText) : undefined;
+      if (response.status < 400) return body;
 
       if (response.status === 401 && token !== undefined && token === currentToken)
         emitEvent({ type: 'session_rejected' });
-      const { code, message, ...details }: ErrorBody = response.data;
+      const { code, message, ...details }: ErrorBody = body;
       throw new ApiError(code, message, details);
     },
   };
