@@ -1,0 +1,35 @@
+import { expect } from '@playwright/test';
+import { createApprovedListing, createUser } from '../../apps/server/test/support/factories.ts';
+import { test } from '../support/app-test.ts';
+import { grantClipboardAccess, readClipboard } from './support/device.ts';
+import { signInNewUser } from './support/sign-in.ts';
+
+test('Share sends a link to a page that previews the listing and opens the app', async ({ app, server }) => {
+  const listing = await createApprovedListing(server);
+  // Without the Web Share API, the preview copies the shared text.
+  await grantClipboardAccess(app);
+  await app.page.addInitScript('delete Navigator.prototype.share');
+  await app.launchApp(await createUser(server), { listingId: listing.id });
+
+  await app.tapButton('Share');
+  await expect.poll(() => readClipboard(app)).toContain(listing.title);
+  await app.page.goto((await readClipboard(app)).split('\n').at(-1));
+
+  await expect(app.page.locator('meta[property="og:title"]')).toHaveAttribute('content', listing.title);
+  await expect(app.getText('KES 24,000 / month · Ruaka')).toBeVisible();
+  await expect(app.getByRole('img', 'Cover photo')).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(app.getByRole('link', 'Open in House Hunting')).toHaveAttribute(
+    'href',
+    `househunting://homes/${listing.id}`,
+  );
+});
+
+test('a deep link opens its listing after sign-in', async ({ app, server }) => {
+  const listing = await createApprovedListing(server);
+  await app.launchApp(undefined, { listingId: listing.id });
+
+  await signInNewUser(app, server);
+
+  await expect(app.getByRole('heading', listing.title)).toBeVisible();
+  await expect(app.getButton('Book')).toBeEnabled();
+});

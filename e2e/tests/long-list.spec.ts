@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+import { createApprovedListing, createUser } from '../../apps/server/test/support/factories.ts';
+import { test } from '../support/app-test.ts';
+
+const LISTING_COUNT = 1000;
+const MAX_MOUNTED_CARD_COUNT = 20;
+
+/** Creates one listing through the API and inserts copies of its row. */
+async function insertListings(server) {
+  await createApprovedListing(server);
+  const { publicPoint, ...row } = await server.database.selectFrom('listings').selectAll().executeTakeFirstOrThrow();
+  const copies = Array.from({ length: LISTING_COUNT - 1 }, (_, index) => ({
+    ...row,
+    id: randomUUID(),
+    title: `Flat number ${index + 2}`,
+    photos: JSON.stringify(row.photos),
+    publishedAt: new Date(row.publishedAt.getTime() - index - 1),
+  }));
+  await server.database.insertInto('listings').values(copies).execute();
+}
+
+/** Runs in the page. Scrolls the list around `header` until `lastTitle` is mounted, and returns the peak card count. */
+async function scrollThroughList(header, lastTitle) {
+  let scrollView = header;
+  while (getComputedStyle(scrollView).overflowY !== 'auto') scrollView = scrollView.parentElement;
+
+  let peakCardCount = 0;
+  while (!scrollView.textContent.includes(lastTitle)) {
+    scrollView.scrollTop = scrollView.scrollHeight;
+    await new Promise(requestAnimationFrame);
+    peakCardCount = Math.max(peakCardCount, scrollView.querySelectorAll('[aria-label="Save this home"]').length);
+  }
+  return peakCardCount;
+}
+
+test('scrolling 1,000 results keeps a bounded number of cards mounted', async ({ app, server }) => {
+  await insertListings(server);
+  await app.launchApp(await createUser(server));
+
+  const peakCardCount = await app
+    .getText('1,000 verified homes')
+    .evaluate(scrollThroughList, `Flat number ${LISTING_COUNT}`);
+
+  await expect(app.getText("That's every home that matches.")).toBeVisible();
+  expect(peakCardCount).toBeGreaterThan(0);
+  expect(peakCardCount).toBeLessThanOrEqual(MAX_MOUNTED_CARD_COUNT);
+});
