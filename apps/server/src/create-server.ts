@@ -26,6 +26,8 @@ import { registerSearchRoutes } from './modules/search/search-routes.ts';
 import { registerSettingsRoutes } from './modules/settings/settings-routes.ts';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
+// Covers a page of results. At this size a stream and the thread pool cost more than the compression itself.
+const MAX_SYNC_COMPRESSION_BYTES = 32 * 1024;
 
 const ROUTE_MODULES = [
   registerAccountRoutes,
@@ -65,7 +67,7 @@ export function createServer(dependencies: Dependencies): Server {
 
   // Photos are public, and other origins embed them in link previews.
   server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  server.register(compress, { globalDecompression: false });
+  server.register(compress, { globalDecompression: false, syncThreshold: MAX_SYNC_COMPRESSION_BYTES });
   server.addHook('onRequest', async (request, reply) => {
     reply.headers({ 'x-request-id': request.id, 'x-server-time': clock.now().getTime(), 'cache-control': 'no-store' });
   });
