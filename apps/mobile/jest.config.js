@@ -6,8 +6,8 @@ function createProject(platform, preset) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/test/set-up-libraries.ts'],
+    testMatch: [`<rootDir>/test/**/*.test?(.${platform}).{ts,tsx}`],
+    setupFilesAfterEnv: ['<rootDir>/test/set-up-libraries.ts', '<rootDir>/test/set-up-tests.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
     // lucide-react-native is published as .mjs files, which the preset does not transform.
     transform: { '\\.mjs$': preset.transform[SOURCE_FILE_PATTERN] },
@@ -22,6 +22,8 @@ function createProject(platform, preset) {
 
 module.exports = {
   projects: [createProject('android', getAndroidPreset()), createProject('ios', getIOSPreset())],
+  // By default Jest leaves one core free, and so runs serially on two cores.
+  maxWorkers: 2,
   // With an empty cache, the first test of a file also transforms the modules that React Native loads lazily.
   testTimeout: 60_000,
 };

@@ -72,6 +72,7 @@ function createEmitter<Value>() {
 function createFakeStorage() {
   const valuesByKey = new Map<string, string>();
   return {
+    valuesByKey,
     getItem: jest.fn(async (key: string) => valuesByKey.get(key) ?? null),
     setItem: jest.fn(async (key: string, value: string) => {
       valuesByKey.set(key, value);

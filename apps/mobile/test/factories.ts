@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import type { FailReason } from '@house-hunting/domain/bookings/booking-enums';
+import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
+import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
+
+/** The time at which every test starts: Sat 9 Jan, 9:00 am in Nairobi. */
+export const START_TIME = '2027-01-09T06:00:00.000Z';
+export const LISTING_ID = '7b0e6c1e-52c4-4f0b-9d57-3a1f6e2d8c41';
+export const LISTING_TITLE = 'Sunny one-bedroom';
+
+export function createUser(overrides: Partial<User> = {}): User {
+  return {
+    id: 'user-1',
+    phone: '+254712345678',
+    displayName: 'Amina Otieno',
+    role: 'user',
+    suspensionReason: null,
+    ...overrides,
+  };
+}
+
+export function createListing(overrides: Partial<Listing> = {}): Listing {
+  return {
+    id: LISTING_ID,
+    title: LISTING_TITLE,
+    type: 'apartment',
+    bedrooms: 1,
+    rentKes: 24_000,
+    monthlyChargesKes: null,
+    depositKes: null,
+    depositNote: '',
+    amenities: ['water'],
+    description: 'Quiet block near the market.',
+    waterDaysPerWeek: null,
+    floor: null,
+    hasLift: null,
+    toilet: null,
+    stageWalkMinutes: null,
+    availableFrom: null,
+    lat: -1.206,
+    lng: 36.777,
+    areaName: 'Ruaka',
+    county: 'Kiambu',
+    photoIds: [randomUUID()],
+    photoUrls: ['https://api.example.com/photos/1'],
+    photoThumbhashes: [],
+    bookingFeeKes: 200,
+    lockHours: 48,
+    status: 'approved',
+    version: 1,
+    rejectReason: null,
+    contactRoles: ['caretaker'],
+    shareUrl: `https://api.example.com/homes/${LISTING_ID}`,
+    availability: 'bookable',
+    hasPendingBooking: false,
+    lockedUntil: null,
+    vacantUnitCount: 1,
+    lockedUnitCount: 0,
+    vacancyConfirmedAt: START_TIME,
+    verifiedAt: START_TIME,
+    createdAt: START_TIME,
+    updatedAt: START_TIME,
+    isOwner: false,
+    viewerBooking: null,
+    ...overrides,
+  };
+}
+
+/** Their titles are `Home 1`, `Home 2` and so on. */
+export function createListings(listingCount: number) {
+  return Array.from({ length: listingCount }, (_, index) =>
+    createListing({ id: randomUUID(), title: `Home ${index + 1}` }),
+  );
+}
+
+export function createListingReview(): ListingReview {
+  return {
+    listing: createListing({ status: 'pending' }),
+    submittedAt: START_TIME,
+    approvedTerms: null,
+    reviewFlags: [],
+    lister: { id: 'lister-1', displayName: 'Grace Wanjiru', isSuspended: false, approvedCount: 0, rejectedCount: 0 },
+  };
+}
+
+export function createUnlockedListing(): UnlockedListing {
+  return {
+    contacts: [{ name: 'Peter Kamau', role: 'caretaker', phone: '+254722000111' }],
+    lat: -1.205712,
+    lng: 36.776934,
+    arrivalNote: 'Green gate behind the chemist',
+  };
+}
+
+export function createPendingBooking(overrides: Partial<Booking> = {}): Booking {
+  return {
+    id: 'BK7Q2M9X4T',
+    listingId: LISTING_ID,
+    listing: createListing(),
+    status: 'awaiting_pin',
+    feeKes: 200,
+    paidAmountKes: null,
+    payerPhone: '+254712345678',
+    receiptCode: null,
+    failReason: null,
+    endReason: null,
+    createdAt: START_TIME,
+    paidAt: null,
+    expiresAt: null,
+    dispute: null,
+    refundPayout: null,
+    ...overrides,
+  };
+}
+
+/** By default it expires 48 h after `START_TIME`. */
+export function createPaidBooking(overrides: Partial<Booking> = {}) {
+  return createPendingBooking({
+    status: 'paid',
+    paidAmountKes: 200,
+    receiptCode: 'SBK7XY12AB',
+    paidAt: START_TIME,
+    expiresAt: '2027-01-11T06:00:00.000Z',
+    ...overrides,
+  });
+}
+
+export function createFailedBooking(failReason: FailReason) {
+  return createPendingBooking({ status: 'failed', failReason });
+}

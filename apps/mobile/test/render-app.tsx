@@ -1,0 +1,27 @@
+import { render, screen } from '@testing-library/react-native';
+import { App } from '../src/app';
+import { createFakeDevice } from './create-fake-device';
+import { createInMemoryApiClient } from './create-in-memory-api-client';
+import { advanceFrame } from './user-actions';
+
+export type TestApp = Awaited<ReturnType<typeof renderApp>>;
+
+/** Launches the app with whatever `device` has stored. A new device is signed out. */
+export async function renderApp({ apiClient = createInMemoryApiClient(), device = createFakeDevice() } = {}) {
+  await render(<App device={device} apiClient={apiClient} />);
+  await advanceFrame();
+  return { apiClient, device };
+}
+
+export async function renderSignedInApp({ apiClient = createInMemoryApiClient(), device = createFakeDevice() } = {}) {
+  await device.secureStorage.setItem('session.v1', JSON.stringify({ token: 'token', user: apiClient.state.user }));
+  return renderApp({ apiClient, device });
+}
+
+/** Kills and relaunches the app. A killed process runs no cleanup, so the storage is copied before unmounting. */
+export async function restartApp({ apiClient, device }: TestApp, restartedDevice = createFakeDevice()) {
+  device.storage.valuesByKey.forEach((value, key) => restartedDevice.storage.valuesByKey.set(key, value));
+  device.secureStorage.valuesByKey.forEach((value, key) => restartedDevice.secureStorage.valuesByKey.set(key, value));
+  await screen.unmount();
+  return renderApp({ apiClient, device: restartedDevice });
+}

@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
+import { Platform } from 'react-native';
+import { createInMemoryApiClient, type ServerState } from '../create-in-memory-api-client';
+import { createListing, createPaidBooking, createPendingBooking, LISTING_TITLE } from '../factories';
+import { renderSignedInApp, restartApp } from '../render-app';
+import { advanceTime, dispatchEvent, openListItem, openTab, pressButton, pressElement } from '../user-actions';
+
+const DRIVING_URL =
+  'https://www.google.com/maps/dir/?api=1&destination=-1.205712,36.776934&travelmode=driving&dir_action=navigate';
+const WALKING_URL =
+  'https://www.google.com/maps/dir/?api=1&destination=-1.205712,36.776934&travelmode=walking&dir_action=navigate';
+
+async function renderBookingScreen(state: Partial<ServerState> = {}) {
+  const apiClient = createInMemoryApiClient({ bookings: [createPaidBooking()], ...state });
+  const app = await renderSignedInApp({ apiClient });
+  await openTab('My Bookings');
+  await openListItem(LISTING_TITLE);
+  return app;
+}
+
+function createExpiringBooking(remainingMs: number) {
+  return createPaidBooking({ expiresAt: new Date(Date.now() + remainingMs).toISOString() });
+}
+
+describe('Get Directions', () => {
+  it.each([
+    { mode: 'Driving', expectedUrls: { android: 'google.navigation:q=-1.205712,36.776934&mode=d', ios: DRIVING_URL } },
+    { mode: 'Walking', expectedUrls: { android: 'google.navigation:q=-1.205712,36.776934&mode=w', ios: WALKING_URL } },
+  ])("opens the platform's URL for $mode", async ({ mode, expectedUrls }) => {
+    const { device } = await renderBookingScreen();
+    await pressElement('radio', mode);
+
+    await pressButton('Get Directions');
+
+    expect(device.links.openUrl.mock.calls).toEqual([[Platform.select(expectedUrls)]]);
+  });
+
+  it('shows a message after the universal URL, its last choice, is rejected too', async () => {
+    const { device } = await renderBookingScreen();
+    device.links.openUrl.mockRejectedValue(new Error('No Activity found'));
+
+    await pressButton('Get Directions');
+
+    expect(device.links.openUrl).toHaveBeenLastCalledWith(DRIVING_URL);
+    expect(screen.getByText('No app on this phone can open that.')).toBeOnTheScreen();
+  });
+});
+
+it('shows a message when no app handles a call', async () => {
+  const { device } = await renderBookingScreen();
+  device.links.openUrl.mockRejectedValue(new Error('No Activity found'));
+
+  await pressButton('Call Peter Kamau');
+
+  expect(device.links.openUrl).toHaveBeenCalledWith('tel:+254722000111');
+  expect(screen.getByText('No app on this phone can open that.')).toBeOnTheScreen();
+});
+
+describe('the countdown', () => {
+  it("uses server time when the phone's clock is 3 h behind", async () => {
+    await renderBookingScreen({ clockOffsetMs: 3 * millisecondsInHour });
+
+    expect(screen.getByText('44 h 59 min left')).toBeOnTheScreen();
+  });
+
+  it('uses server time after an offline restart', async () => {
+    const app = await renderBookingScreen({ clockOffsetMs: 3 * millisecondsInHour });
+    await dispatchEvent(() => app.device.setForeground(false));
+    app.apiClient.state.isReachable = false;
+
+    await restartApp(app);
+    await openTab('My Bookings');
+
+    expect(screen.getByText('Active · 44 h 59 min left')).toBeOnTheScreen();
+  });
+
+  it('decreases while the screen is open', async () => {
+    await renderBookingScreen({ bookings: [createExpiringBooking(610_000)] });
+
+    await advanceTime(20_000);
+
+    expect(screen.getByText('9 min left')).toBeOnTheScreen();
+  });
+});
+
+describe('at expiresAt', () => {
+  it('an open booking keeps its contacts and loses its directions', async () => {
+    await renderBookingScreen({ bookings: [createExpiringBooking(2000)] });
+
+    await advanceTime(2000);
+
+    expect(screen.getByText('Reservation ended')).toBeOnTheScreen();
+    expect(screen.getByText('Peter Kamau')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Get Directions' })).toBeNull();
+  });
+
+  it('an open listing loses its exact pin', async () => {
+    const booking = createExpiringBooking(2000);
+    await renderBookingScreen({
+      bookings: [booking],
+      listings: [createListing({ viewerBooking: { id: booking.id, status: 'paid' } })],
+    });
+    await pressButton('View listing');
+    const exactMap = screen.getByLabelText('Map with the exact pin');
+
+    await advanceTime(2000);
+
+    expect(exactMap).not.toBeOnTheScreen();
+  });
+});
+
+it('requests no contacts for a payment that did not lock the listing', async () => {
+  const { apiClient } = await renderBookingScreen({
+    bookings: [createPaidBooking({ status: 'disputed', expiresAt: null })],
+  });
+
+  expect(screen.getByText('You paid, but the home is not reserved')).toBeOnTheScreen();
+  expect(apiClient.getUnlockedListing).not.toHaveBeenCalled();
+});
+
+it.each([
+  { tabName: 'My Bookings', expectedPollCount: 1 },
+  { tabName: 'Browse', expectedPollCount: 0 },
+])('polls pending bookings $expectedPollCount times in 10 s on $tabName', async ({ tabName, expectedPollCount }) => {
+  const apiClient = createInMemoryApiClient({ bookings: [createPendingBooking()] });
+  await renderSignedInApp({ apiClient });
+  await pressButton('Close');
+  await openTab(tabName);
+  apiClient.listBookings.mockClear();
+
+  await advanceTime(10_000);
+
+  expect(apiClient.listBookings).toHaveBeenCalledTimes(expectedPollCount);
+});

@@ -1,0 +1,212 @@
+import { INCONCLUSIVE_FAIL_REASONS, type FailReason } from '@house-hunting/domain/bookings/booking-enums';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ApiError } from '../../src/api/api-error';
+import { createInMemoryApiClient } from '../create-in-memory-api-client';
+import {
+  createFailedBooking,
+  createListing,
+  createPaidBooking,
+  createPendingBooking,
+  LISTING_ID,
+  LISTING_TITLE,
+} from '../factories';
+import { renderSignedInApp, restartApp } from '../render-app';
+import { advanceTime, dispatchEvent, enterText, openListItem, pressButton } from '../user-actions';
+
+const PIN_PROMPT = 'Check your phone and enter your PIN';
+
+async function renderPayScreen() {
+  const app = await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [createListing()] }) });
+  await openListItem(LISTING_TITLE);
+  await pressButton('Book');
+  return app;
+}
+
+/** Afterwards, `getBooking` records only the polls. */
+async function renderPendingPayment({ ageMs = 0 } = {}) {
+  const booking = createPendingBooking({ createdAt: new Date(Date.now() - ageMs).toISOString() });
+  const apiClient = createInMemoryApiClient({ listings: [createListing()], bookings: [booking] });
+  const app = await renderSignedInApp({ apiClient });
+  apiClient.getBooking.mockClear();
+  return app;
+}
+
+async function renderFailedPayment(failReason: FailReason) {
+  const app = await renderPendingPayment();
+  app.apiClient.state.bookings = [createFailedBooking(failReason)];
+  await advanceTime(3000);
+  return app;
+}
+
+describe('Pay', () => {
+  it("sends the account's number with the displayed version and fee", async () => {
+    const { apiClient } = await renderPayScreen();
+
+    await pressButton(/^Pay KES\s200$/);
+
+    expect(apiClient.startBooking).toHaveBeenCalledWith({
+      listingId: LISTING_ID,
+      phone: '+254712345678',
+      listingVersion: 1,
+      expectedFeeKes: 200,
+    });
+  });
+
+  it('starts one booking when two taps arrive before a render', async () => {
+    const { apiClient } = await renderPayScreen();
+    const payButton = screen.getByRole('button', { name: /^Pay/ });
+    apiClient.startBooking.mockReturnValue(new Promise(() => {}));
+
+    // Unlike a `press` event, `click` does not wait for the promise that the handler returns.
+    await act(async () => {
+      await fireEvent(payButton, 'click');
+      await fireEvent(payButton, 'click');
+    });
+
+    expect(apiClient.startBooking).toHaveBeenCalledTimes(1);
+  });
+
+  it('refuses a number that is not a Kenyan mobile number', async () => {
+    const { apiClient } = await renderPayScreen();
+    await enterText('M-Pesa number', '020 222 2222');
+
+    await pressButton(/^Pay/);
+
+    expect(screen.getByText('Enter a Safaricom M-Pesa number')).toBeOnTheScreen();
+    expect(apiClient.startBooking).not.toHaveBeenCalled();
+  });
+
+  it('shows the new fee after terms_changed', async () => {
+    const { apiClient } = await renderPayScreen();
+    apiClient.state.listings = [createListing({ bookingFeeKes: 300 })];
+    apiClient.startBooking.mockRejectedValueOnce(new ApiError('terms_changed'));
+
+    await pressButton(/^Pay/);
+
+    expect(screen.getByText(/The listing or the fee has just changed/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Pay KES\s300$/ })).toBeEnabled();
+  });
+
+  it('is disabled offline', async () => {
+    const { device } = await renderPayScreen();
+
+    await dispatchEvent(() => device.setConnected(false));
+
+    expect(screen.getByRole('button', { name: /^Pay/ })).toBeDisabled();
+    expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+  });
+});
+
+describe('a pending payment', () => {
+  it('is polled every 3 s through the responses pending, 502 and paid', async () => {
+    const { apiClient } = await renderPendingPayment();
+
+    await advanceTime(3000);
+    apiClient.state.isReachable = false;
+    await advanceTime(3000);
+    Object.assign(apiClient.state, { isReachable: true, bookings: [createPaidBooking()] });
+    await advanceTime(3000);
+
+    expect(screen.getByRole('heading', { name: 'Booking confirmed' })).toBeOnTheScreen();
+  });
+
+  it('asks for the PIN and is polled every 3 s until 90 s', async () => {
+    const { apiClient } = await renderPendingPayment({ ageMs: 83_000 });
+
+    await advanceTime(6000);
+
+    expect(screen.getByRole('heading', { name: PIN_PROMPT })).toBeOnTheScreen();
+    expect(apiClient.getBooking).toHaveBeenCalledTimes(2);
+  });
+
+  it('shows "Still confirming" without Retry from 90 s', async () => {
+    await renderPendingPayment({ ageMs: 89_000 });
+
+    await advanceTime(1000);
+
+    expect(screen.getByRole('heading', { name: 'Still confirming' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('is polled every 10 s after 90 s', async () => {
+    const { apiClient } = await renderPendingPayment({ ageMs: 90_000 });
+
+    await advanceTime(10_000);
+
+    expect(apiClient.getBooking).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not polled in the background', async () => {
+    const { apiClient, device } = await renderPendingPayment();
+
+    await dispatchEvent(() => device.setForeground(false));
+    await advanceTime(3000);
+
+    expect(apiClient.getBooking).not.toHaveBeenCalled();
+  });
+
+  it('is not polled again while a poll is in flight', async () => {
+    const { apiClient } = await renderPendingPayment();
+    apiClient.getBooking.mockReturnValue(new Promise(() => {}));
+
+    await advanceTime(6000);
+
+    expect(apiClient.getBooking).toHaveBeenCalledTimes(1);
+  });
+
+  it('resumes after a restart, although the cached bookings predate it', async () => {
+    const app = await renderPayScreen();
+    await pressButton(/^Pay/);
+    await dispatchEvent(() => app.device.setForeground(false));
+
+    await restartApp(app);
+
+    expect(screen.getByRole('heading', { name: PIN_PROMPT })).toBeOnTheScreen();
+  });
+});
+
+describe('a failed payment', () => {
+  it('shows its reason and "not been charged" after a definitive failure', async () => {
+    await renderFailedPayment('wrong_pin');
+
+    expect(screen.getByRole('heading', { name: 'Wrong M-Pesa PIN' })).toBeOnTheScreen();
+    expect(screen.getByText(/You have not been charged/)).toBeOnTheScreen();
+  });
+
+  it.each(INCONCLUSIVE_FAIL_REASONS)('does not show "not been charged" after %s', async (failReason) => {
+    await renderFailedPayment(failReason);
+
+    expect(screen.getByText(/do not pay again/)).toBeOnTheScreen();
+    expect(screen.queryByText(/not been charged/)).toBeNull();
+  });
+
+  it('becomes a confirmed booking when a success follows a timeout', async () => {
+    const { apiClient } = await renderFailedPayment('timeout');
+    apiClient.state.bookings = [createPaidBooking()];
+
+    await advanceTime(10_000);
+
+    expect(screen.getByRole('heading', { name: 'Booking confirmed' })).toBeOnTheScreen();
+  });
+
+  it('repeats the same request on Retry', async () => {
+    const { apiClient } = await renderPayScreen();
+    await pressButton(/^Pay/);
+    apiClient.state.bookings = [createFailedBooking('cancelled')];
+    await advanceTime(3000);
+
+    await pressButton('Retry');
+
+    const [firstCall, secondCall] = apiClient.startBooking.mock.calls;
+    expect(secondCall).toEqual(firstCall);
+  });
+
+  it('shows the terms again on Retry when it was resumed at launch', async () => {
+    const { apiClient } = await renderFailedPayment('cancelled');
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('heading', { name: 'Pay booking fee' })).toBeOnTheScreen();
+    expect(apiClient.startBooking).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,12 @@
+import { START_TIME } from './factories';
+
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(START_TIME) });
+});
+
+// React reports a crash that the error boundary caught, or an update outside `act`, only through the console.
+afterEach(() => {
+  expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});

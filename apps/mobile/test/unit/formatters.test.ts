@@ -1,0 +1,148 @@
+import { FAIL_REASONS } from '@house-hunting/domain/bookings/booking-enums';
+import { ApiError } from '../../src/api/api-error';
+import { getErrorMessage } from '../../src/api/error-messages';
+import { FAIL_REASON_TEXTS } from '../../src/components/booking/booking-labels';
+import { formatDaysAgo, formatTimeAgo, formatTimeLeft } from '../../src/components/format-time';
+import {
+  formatContactRoles,
+  formatDistance,
+  formatFloor,
+  formatSize,
+  formatTypeAndArea,
+  formatWaterDays,
+} from '../../src/components/listing/listing-labels';
+import { formatCappedCount, formatFilters } from '../../src/features/browse/filter-labels';
+import { formatCountdown } from '../../src/features/sign-in/use-countdown';
+
+const NOW = new Date('2027-01-09T09:00:00+03:00');
+
+it.each([
+  ['2027-01-09T00:00:00+03:00', 'today'],
+  ['2027-01-08T23:59:59+03:00', 'yesterday'],
+  ['2027-01-06T12:00:00+03:00', '3 days ago'],
+  ['2027-01-10T12:00:00+03:00', 'today'],
+])('formatDaysAgo(%s) is %j', (instant, expectedText) => {
+  expect(formatDaysAgo(instant, NOW)).toBe(expectedText);
+});
+
+it.each([
+  ['2027-01-09T08:59:01+03:00', 'just now'],
+  ['2027-01-09T08:01:00+03:00', '59 min ago'],
+  ['2027-01-08T09:01:00+03:00', '23 h ago'],
+  ['2027-01-08T09:00:00+03:00', 'yesterday'],
+])('formatTimeAgo(%s) is %j', (instant, expectedText) => {
+  expect(formatTimeAgo(instant, NOW)).toBe(expectedText);
+});
+
+it.each([
+  ['2027-01-11T09:00:00+03:00', '48 h left'],
+  ['2027-01-11T08:59:59+03:00', '47 h 59 min left'],
+  ['2027-01-09T09:00:05+03:00', '1 min left'],
+])('formatTimeLeft(%s) is %j', (deadline, expectedText) => {
+  expect(formatTimeLeft(deadline, NOW)).toBe(expectedText);
+});
+
+it.each([
+  [5, '0:05'],
+  [600, '10:00'],
+  [3601, '2 hours'],
+])('formatCountdown(%d) is %j', (seconds, expectedText) => {
+  expect(formatCountdown(seconds)).toBe(expectedText);
+});
+
+it.each([
+  [0, '100\u00a0m'],
+  [0.94, '900\u00a0m'],
+  [0.96, '1\u00a0km'],
+  [1.24, '1.2\u00a0km'],
+  [14.4, '14\u00a0km'],
+])('formatDistance(%d) is %j', (distanceKm, expectedText) => {
+  expect(formatDistance(distanceKm)).toBe(expectedText);
+});
+
+it.each([
+  [0, 'Ground floor'],
+  [1, '1st floor'],
+  [4, '4th floor'],
+  [12, '12th floor'],
+  [23, '23rd floor'],
+])('formatFloor(%d) is %j', (floor, expectedText) => {
+  expect(formatFloor(floor)).toBe(expectedText);
+});
+
+it.each([
+  [0, 'Not piped'],
+  [1, '1 day a week'],
+  [7, 'Every day'],
+])('formatWaterDays(%d) is %j', (daysPerWeek, expectedText) => {
+  expect(formatWaterDays(daysPerWeek)).toBe(expectedText);
+});
+
+it.each([
+  [{ type: 'bedsitter', bedrooms: 0 }, 'Bedsitter'],
+  [{ type: 'house', bedrooms: 1 }, '1 bedroom'],
+] as const)('formatSize(%j) is %j', (listing, expectedText) => {
+  expect(formatSize(listing)).toBe(expectedText);
+});
+
+it.each([
+  ['Ruaka', 'Kiambu', 'House in Ruaka, Kiambu'],
+  ['Nakuru', 'Nakuru', 'House in Nakuru'],
+  ['Kilimani, Nairobi', 'Nairobi', 'House in Kilimani, Nairobi'],
+])('formatTypeAndArea names the county once for %j in %j', (areaName, county, expectedText) => {
+  expect(formatTypeAndArea({ type: 'house', areaName, county })).toBe(expectedText);
+});
+
+it.each([
+  [['agent'], "Agent's phone number"],
+  [['landlord', 'caretaker', 'agent'], 'Landlord, caretaker and agent phone numbers'],
+])('formatContactRoles(%j) is %j', (roles, expectedText) => {
+  expect(formatContactRoles(roles)).toBe(expectedText);
+});
+
+it.each([
+  [1, '1 home'],
+  [1000, '1,000 homes'],
+  [1001, '1,000+ homes'],
+])('formatCappedCount(%d) is %j', (count, expectedText) => {
+  expect(formatCappedCount(count, 'home')).toBe(expectedText);
+});
+
+it.each([
+  [{ area: 'Ruaka' }, 'Any home'],
+  [{ min: 5000 }, 'From KES\u00a05,000'],
+  [{ beds: 0, max: 9000, amenities: ['wifi'] }, 'Bedsitter · Up to KES\u00a09,000 · Wi-Fi'],
+])('formatFilters(%j) is %j', (filters, expectedText) => {
+  expect(formatFilters(filters)).toBe(expectedText);
+});
+
+it('has a distinct message for each payment failure', () => {
+  const messages = FAIL_REASONS.map((failReason) => JSON.stringify(FAIL_REASON_TEXTS[failReason]));
+
+  expect(new Set(messages).size).toBe(FAIL_REASONS.length);
+});
+
+describe('getErrorMessage', () => {
+  it.each([
+    [1, '1 second'],
+    [61, '2 minutes'],
+    [3601, '2 hours'],
+  ])('rounds a retry delay of %d s up to %j', (retryAfterSeconds, expectedDelay) => {
+    const error = new ApiError('request_rate_limited', 'Limit exceeded', { retryAfterSeconds });
+
+    expect(getErrorMessage(error)).toBe(`Too many requests. Try again in ${expectedDelay}.`);
+  });
+
+  it('prefers a field error', () => {
+    const error = new ApiError('validation_failed', 'Invalid body', { fieldErrors: { title: 'Title is too long' } });
+
+    expect(getErrorMessage(error)).toBe('Title is too long');
+  });
+
+  it.each([new TypeError('undefined is not a function'), new ApiError('code_of_a_newer_server')])(
+    'hides the technical message of %s',
+    (error) => {
+      expect(getErrorMessage(error)).toBe('Something went wrong. Please try again.');
+    },
+  );
+});
