@@ -20,10 +20,9 @@ test('listing form', async ({ app, server, captureScreen }) => {
   await captureScreen('form-photos', 'Not sent. Retry');
   await app.page.evaluate(() => localStorage.setItem('preview.photoPermission', 'denied'));
   await app.tapButton('Add photo');
-  await app.tapButton('Choose from gallery');
+
   await captureScreen('form-gallery-denied', 'Open Settings');
   await app.tapButton('Not now');
-  await app.tapButton('Add photo');
   await app.tapButton('Take a photo');
   await captureScreen('form-camera-denied', 'Open Settings');
   await app.tapButton('Not now');

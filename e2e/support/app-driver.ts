@@ -49,9 +49,8 @@ export async function createAppDriver(page, server) {
     },
 
     async addGalleryPhotos(files) {
-      await getByRole('button', 'Add photo').click();
       const fileChooser = page.waitForEvent('filechooser');
-      await getByRole('button', 'Choose from gallery').click();
+      await getByRole('button', 'Add photo').click();
       await (await fileChooser).setFiles(files);
     },
 

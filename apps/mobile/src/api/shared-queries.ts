@@ -1,4 +1,5 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import type { BookingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking, BookingPage } from '@house-hunting/domain/bookings/booking-schemas';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
@@ -47,9 +48,13 @@ export function useBookedDetails({
   const hasExpired = useHasPassed(useListedBooking(id)?.expiresAt) || status === 'expired';
   const isUnlocked = status === 'paid' || status === 'expired';
   const query = useApiQuery(isUnlocked ? ['bookedDetails', id] : null, (apiClient) =>
-    apiClient.getUnlockedListing(listingId, id),
+    // A refusal becomes data, so that it overwrites the contacts in the cache.
+    apiClient.getUnlockedListing(listingId, id).catch((error: unknown) => {
+      if (hasErrorCode(error, 'forbidden')) return { contacts: [] };
+      throw error;
+    }),
   );
-  if (hasErrorCode(query.error, 'forbidden')) return { ...query, data: { contacts: [] }, error: undefined };
+
   return hasExpired && query.data ? { ...query, data: { contacts: query.data.contacts } } : query;
 }
 
@@ -62,11 +67,26 @@ function useListedBooking(bookingId: string): Booking | undefined {
   return pages?.flatMap((page) => page.bookings).find((booking) => booking.id === bookingId);
 }
 
-/** Falls back to the copy in My Bookings, so that a listed booking opens offline. */
+/** A booking's status only moves forward in this order. */
+const STATUS_ORDER: BookingStatus[] = [
+  'initiated',
+  'awaiting_pin',
+  'failed',
+  'paid',
+  'expired',
+  'disputed',
+  'refunded',
+];
+
+function getStatusRank(booking: Booking | undefined): number {
+  return booking ? STATUS_ORDER.indexOf(booking.status) : -1;
+}
+
+/** Uses the copy in My Bookings when that is the only cached one, or the newer one. */
 export function useBooking(bookingId: string): MutableQuery<Booking> {
   const query = useApiQuery(['booking', bookingId], (apiClient) => apiClient.getBooking(bookingId));
   const listedBooking = useListedBooking(bookingId);
-  return { ...query, data: query.data ?? listedBooking };
+  return { ...query, data: getStatusRank(listedBooking) > getStatusRank(query.data) ? listedBooking : query.data };
 }
 
 export function useNotifications(): PagedQuery<NotificationPage> {

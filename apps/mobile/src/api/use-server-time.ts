@@ -1,21 +1,28 @@
 import type { Instant } from '@house-hunting/domain/time/nairobi-time';
-import { millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useConnectionStore } from './api-context';
 
-/** Returns the server's time. With `tickIntervalMs`, the component re-renders at that interval. */
-export function useServerTime(tickIntervalMs?: number): Date {
-  const clockOffsetMs = useStore(useConnectionStore(), (state) => state.clockOffsetMs);
+// Often enough for text in days, such as "Confirmed yesterday".
+const DEFAULT_TICK_INTERVAL_MS = 15 * millisecondsInMinute;
+
+/** The component re-renders every `tickIntervalMs`. */
+export function useDeviceTimeMs(tickIntervalMs = DEFAULT_TICK_INTERVAL_MS): number {
   const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
 
   useEffect(() => {
-    if (tickIntervalMs === undefined) return undefined;
     const timer = setInterval(() => setDeviceTimeMs(Date.now()), tickIntervalMs);
     return () => clearInterval(timer);
   }, [tickIntervalMs]);
 
-  return new Date(deviceTimeMs + clockOffsetMs);
+  return deviceTimeMs;
+}
+
+/** `useDeviceTimeMs`, corrected to the server's clock. */
+export function useServerTime(tickIntervalMs?: number): Date {
+  const clockOffsetMs = useStore(useConnectionStore(), (state) => state.clockOffsetMs);
+  return new Date(useDeviceTimeMs(tickIntervalMs) + clockOffsetMs);
 }
 
 /** Whether the server's time has reached `deadline`. The component re-renders only when that changes. */

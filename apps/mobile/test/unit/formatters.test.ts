@@ -12,7 +12,7 @@ import {
   formatWaterDays,
 } from '../../src/components/listing/listing-labels';
 import { formatCappedCount, formatFilters } from '../../src/features/browse/filter-labels';
-import { formatCountdown } from '../../src/features/sign-in/use-countdown';
+import { formatCountdown } from '../../src/features/sign-in/countdown';
 
 const NOW = new Date('2027-01-09T09:00:00+03:00');
 

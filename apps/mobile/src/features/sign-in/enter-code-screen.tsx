@@ -19,8 +19,8 @@ import { TextLink } from '../../ui/text-link';
 import { useToast } from '../../ui/toast';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { CodeInput } from './code-input';
+import { Countdown, useDelay } from './countdown';
 import { sendCode } from './send-code';
-import { formatCountdown, useCountdown } from './use-countdown';
 
 export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>): ReactElement {
   const { phone } = route.params;
@@ -30,12 +30,12 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
   const { startSession } = useSession();
   const [code, setCode] = useState('');
   const [failureMessage, setFailureMessage] = useState<string>();
-  const [resendSeconds, startResendCountdown] = useCountdown(CODE_RESEND_INTERVAL_SECONDS);
-  const [lockoutSeconds, startLockoutCountdown] = useCountdown(0);
+  const resendDelay = useDelay(CODE_RESEND_INTERVAL_SECONDS);
+  const lockout = useDelay(0);
 
   function handleFailure(error: unknown): void {
     device.triggerHaptic('error');
-    if (hasErrorCode(error, 'sign_in_locked')) startLockoutCountdown(error.details.retryAfterSeconds ?? 0);
+    if (hasErrorCode(error, 'sign_in_locked')) lockout.startDelay(error.details.retryAfterSeconds ?? 0);
     else setFailureMessage(getErrorMessage(error));
   }
 
@@ -52,20 +52,20 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
   const resendAction = useAction(() =>
     sendCode(apiClient, phone).then(() => {
       changeCode('');
-      startResendCountdown(CODE_RESEND_INTERVAL_SECONDS);
+      resendDelay.startDelay(CODE_RESEND_INTERVAL_SECONDS);
       showToast('We sent a new code');
     }, handleFailure),
   );
 
-  const isLockedOut = lockoutSeconds > 0;
+  const isLockedOut = lockout.isRunning;
   const errorMessage = isLockedOut ? ERROR_MESSAGES.sign_in_locked : failureMessage;
   useAnnouncement(errorMessage);
 
   function renderNextStep(): ReactElement {
     if (verifyAction.isRunning) return <Text color="textSecondary">Checking your code…</Text>;
-    if (isLockedOut) return <Text color="textSecondary">Try again in {formatCountdown(lockoutSeconds)}</Text>;
-    if (resendSeconds > 0)
-      return <Text color="textSecondary">Send a new code in {formatCountdown(resendSeconds)}</Text>;
+    if (isLockedOut) return <Countdown key={lockout.deadlineMs} label="Try again in" deadlineMs={lockout.deadlineMs} />;
+    if (resendDelay.isRunning)
+      return <Countdown key={resendDelay.deadlineMs} label="Send a new code in" deadlineMs={resendDelay.deadlineMs} />;
     return (
       <Button
         label="Send a new code"

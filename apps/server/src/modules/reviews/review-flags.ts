@@ -1,4 +1,4 @@
-import { findAreaInCounty } from '@house-hunting/domain/gazetteer/areas';
+import { findArea, findAreaInCounty } from '@house-hunting/domain/gazetteer/areas';
 import { findNearestArea } from '@house-hunting/domain/gazetteer/nearby-areas';
 import { calculateDistanceKm } from '@house-hunting/domain/geography/coordinates';
 import type { ReviewFlag } from '@house-hunting/domain/reviews/review-schemas';
@@ -37,7 +37,8 @@ async function detectLowRent(database: Database, listing: ListingRow): Promise<R
 }
 
 function detectDistantPin({ areaName, county, publicLat, publicLng }: ListingRow): ReviewFlag[] {
-  const namedArea = findAreaInCounty(areaName, county);
+  // The form takes the county from the pin, so a pin in another county than the named area has no match in its own.
+  const namedArea = findAreaInCounty(areaName, county) ?? findArea(areaName);
   if (!namedArea) return [];
 
   const pin = { lat: publicLat, lng: publicLng };

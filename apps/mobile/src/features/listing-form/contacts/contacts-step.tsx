@@ -5,7 +5,7 @@ import { normalizePhone } from '@house-hunting/domain/phones/phone-number';
 import { useFormikContext } from 'formik';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import UserRoundPlusIcon from 'lucide-react-native/icons/user-round-plus';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useCurrentUser } from '../../../api/shared-queries';
 import { useSignedInState } from '../../../api/signed-in-provider';
@@ -26,12 +26,18 @@ import { dedupeContacts } from './dedupe-contacts';
 
 const ROLE_CHOICES = CONTACT_ROLES.map((value) => ({ value, label: CONTACT_ROLE_LABELS[value] }));
 
-function ContactFields({ index, onRemove }: { index: number; onRemove?(): void }): ReactElement {
+const ContactFields = memo(function ContactFields({
+  index,
+  onRemove,
+}: {
+  index: number;
+  onRemove?(index: number): void;
+}): ReactElement {
   return (
     <Card>
       <Row justify="space-between">
         <Text weight="bold">Contact {index + 1}</Text>
-        {onRemove && <TextLink label="Remove" variant="caption" color="error" onPress={onRemove} />}
+        {onRemove && <TextLink label="Remove" variant="caption" color="error" onPress={() => onRemove(index)} />}
       </Row>
       <FormField<ContactRole> name={`contacts.${index}.role`}>
         {({ value, setValue }) => <ChipGroup choices={ROLE_CHOICES} selectedValue={value} onSelect={setValue} />}
@@ -40,7 +46,7 @@ function ContactFields({ index, onRemove }: { index: number; onRemove?(): void }
       <FormTextField name={`contacts.${index}.phone`} label="Phone number" component={PhoneField} />
     </Card>
   );
-}
+});
 
 /** The user and the contacts of their earlier listings, without those already in the form. */
 function useReusableContacts(formContacts: Contact[]): Contact[] {
@@ -63,9 +69,11 @@ export function ContactsStep(): ReactElement {
     setValues({ ...values, contacts: [...keptContacts, contact], hasContactConsent: false });
   }
 
-  function removeContact(removedIndex: number): void {
-    setValues({ ...values, contacts: contacts.filter((_, index) => index !== removedIndex) });
-  }
+  const removeContact = useCallback(
+    (removedIndex: number) =>
+      setValues((current) => ({ ...current, contacts: current.contacts.filter((_, index) => index !== removedIndex) })),
+    [setValues],
+  );
 
   return (
     <>
@@ -82,11 +90,7 @@ export function ContactsStep(): ReactElement {
         </Row>
       )}
       {contacts.map((_, index) => (
-        <ContactFields
-          key={index}
-          index={index}
-          onRemove={contacts.length > 1 ? () => removeContact(index) : undefined}
-        />
+        <ContactFields key={index} index={index} onRemove={contacts.length > 1 ? removeContact : undefined} />
       ))}
       {contacts.length < MAX_CONTACT_COUNT && (
         <Button

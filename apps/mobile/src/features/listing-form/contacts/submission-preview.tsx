@@ -1,7 +1,7 @@
 import { parseKes } from '@house-hunting/domain/money/kes';
 import { useFormikContext } from 'formik';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DraftPhoto, ListingDraft } from '../../../api/storage/listing-drafts';
 import { DraftPhotoImage } from '../../../components/listing/draft-photo-image';
@@ -13,17 +13,40 @@ import { Caption, Text } from '../../../ui/text';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 import { willRequireReview, type FieldValues } from '../form-validation';
 
-export function SubmissionPreview({ photos }: { photos: DraftPhoto[] }): ReactElement {
-  const { values } = useFormikContext<FieldValues>();
+interface PreviewCardProps {
+  coverPhoto: DraftPhoto | undefined;
+  rentKes: number;
+  title: string;
+  subtitle: string;
+}
+
+const PreviewCard = memo(function PreviewCard({
+  coverPhoto,
+  rentKes,
+  title,
+  subtitle,
+}: PreviewCardProps): ReactElement {
   return (
     <Section title="How it will look">
       <View>
-        <DraftPhotoImage photo={photos[0]} style={styles.photo} />
-        <RentText rentKes={parseKes(values.rentKes) ?? 0} />
-        <Text weight="semibold">{values.title}</Text>
-        <Caption>{joinParts([values.areaName, formatSize(values)])}</Caption>
+        <DraftPhotoImage photo={coverPhoto} style={styles.photo} />
+        <RentText rentKes={rentKes} />
+        <Text weight="semibold">{title}</Text>
+        <Caption>{subtitle}</Caption>
       </View>
     </Section>
+  );
+});
+
+export function SubmissionPreview({ photos }: { photos: DraftPhoto[] }): ReactElement {
+  const { values } = useFormikContext<FieldValues>();
+  return (
+    <PreviewCard
+      coverPhoto={photos[0]}
+      rentKes={parseKes(values.rentKes) ?? 0}
+      title={values.title}
+      subtitle={joinParts([values.areaName, formatSize(values)])}
+    />
   );
 }
 

@@ -2,7 +2,6 @@ import { MAX_PHOTO_COUNT } from '@house-hunting/domain/photos/photo-limits';
 import { useField } from 'formik';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import ImagePlusIcon from 'lucide-react-native/icons/image-plus';
-import ImagesIcon from 'lucide-react-native/icons/images';
 import StarIcon from 'lucide-react-native/icons/star';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -11,8 +10,8 @@ import { getErrorMessage } from '../../../api/error-messages';
 import { ignoreError } from '../../../api/ignore-error';
 import type { DraftPhoto } from '../../../api/storage/listing-drafts';
 import { PermissionSheet } from '../../../components/permission-sheet';
-import type { PhotoSource } from '../../../device/device';
 import { useDevice } from '../../../device/device-context';
+import { Button } from '../../../ui/button';
 import { Field } from '../../../ui/field';
 import { Row } from '../../../ui/layout';
 import { MenuRow } from '../../../ui/menu-row';
@@ -62,7 +61,7 @@ export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker:
   const colors = useColors();
   const styles = useStyles();
   const [, { error, touched }] = useField('photoIds');
-  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+
   const [menuPhoto, setMenuPhoto] = useState<DraftPhoto>();
   const { photos, errorsById } = uploads;
   const permanentError = photos
@@ -70,10 +69,7 @@ export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker:
     .find((uploadError) => uploadError && !isTransientError(uploadError));
   const validationMessage = touched && photos.length === 0 ? error : undefined;
 
-  function pickPhotos(source: PhotoSource): void {
-    setIsSourceSheetOpen(false);
-    picker.pickAction.runAction(source);
-  }
+  const canAddPhoto = photos.length < MAX_PHOTO_COUNT;
 
   return (
     <Field error={permanentError ? getErrorMessage(permanentError) : validationMessage}>
@@ -83,10 +79,10 @@ export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker:
             <PhotoTile photo={photo} index={index} uploads={uploads} onOpenMenu={() => setMenuPhoto(photo)} />
           </View>
         ))}
-        {photos.length < MAX_PHOTO_COUNT && (
+        {canAddPhoto && (
           <Touchable
             disabled={picker.pickAction.isRunning}
-            onPress={() => setIsSourceSheetOpen(true)}
+            onPress={() => picker.pickAction.runAction('gallery')}
             style={[photos.length === 0 ? styles.wideCell : styles.cell, styles.addTile]}
           >
             {picker.pickAction.isRunning ? (
@@ -100,13 +96,14 @@ export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker:
           </Touchable>
         )}
       </Row>
-      {isSourceSheetOpen && (
-        <Sheet title="Add photo" onClose={() => setIsSourceSheetOpen(false)}>
-          <View>
-            <MenuRow icon={CameraIcon} label="Take a photo" onPress={() => pickPhotos('camera')} />
-            <MenuRow icon={ImagesIcon} label="Choose from gallery" onPress={() => pickPhotos('gallery')} />
-          </View>
-        </Sheet>
+      {canAddPhoto && (
+        <Button
+          label="Take a photo"
+          icon={CameraIcon}
+          variant="secondary"
+          onPress={() => picker.pickAction.runAction('camera')}
+          style={styles.cameraButton}
+        />
       )}
       {menuPhoto && <PhotoMenuSheet photo={menuPhoto} uploads={uploads} onClose={() => setMenuPhoto(undefined)} />}
       {picker.deniedSource && <PermissionSheet kind={picker.deniedSource} onClose={picker.dismissDenial} />}
@@ -119,6 +116,7 @@ const useStyles = createThemedStyles((colors) =>
     grid: { rowGap: SPACING.md },
     wideCell: { width: '100%', aspectRatio: 1.75 },
     cell: { width: '48.3%', aspectRatio: 4 / 3 },
+    cameraButton: { marginTop: SPACING.xs },
     addTile: {
       alignItems: 'center',
       justifyContent: 'center',
