@@ -71,6 +71,10 @@ export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker:
 
   const canAddPhoto = photos.length < MAX_PHOTO_COUNT;
 
+  function pickPhotos(source: PhotoSource): void {
+    picker.pickAction.runAction(source);
+  }
+
   return (
     <Field error={permanentError ? getErrorMessage(permanentError) : validationMessage}>
       <Row wrap justify="space-between" style={styles.grid}>
@@ -82,7 +86,7 @@ export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker:
         {canAddPhoto && (
           <Touchable
             disabled={picker.pickAction.isRunning}
-            onPress={() => picker.pickAction.runAction('gallery')}
+            onPress={() => pickPhotos('gallery')}
             style={[photos.length === 0 ? styles.wideCell : styles.cell, styles.addTile]}
           >
             {picker.pickAction.isRunning ? (
@@ -101,7 +105,7 @@ export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker:
           label="Take a photo"
           icon={CameraIcon}
           variant="secondary"
-          onPress={() => picker.pickAction.runAction('camera')}
+          onPress={() => pickPhotos('camera')}
           style={styles.cameraButton}
         />
       )}
