@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-export const VACANCY_DUE_DAYS = 7;
+const VACANCY_DUE_DAYS = 7;
 export const VACANCY_STALE_DAYS = 14;
 
 /** A vacancy confirmed at or before this time needs a new confirmation. */

@@ -37,7 +37,6 @@ const reviewQueueItemSchema = listingPreviewSchema.extend({
   /** As of the time when the listing entered the queue. */
   reviewFlagCount: z.number(),
 });
-export type ReviewQueueItem = z.infer<typeof reviewQueueItemSchema>;
 
 export const reviewQueuePageSchema = pageSchema.extend({ listings: z.array(reviewQueueItemSchema) });
 export type ReviewQueuePage = z.infer<typeof reviewQueuePageSchema>;
