@@ -222,7 +222,6 @@ test('Acceptance check 12: a denied gallery permission shows an explanation and 
   await denyPhotoPermission(app);
 
   await app.tapButton('Add photo');
-  await app.tapButton('Choose from gallery');
 
   await expect(app.getText('Photo access is off. Turn it on in Settings to add pictures of the home.')).toBeVisible();
   await expect(app.getButton('Open Settings')).toBeEnabled();
