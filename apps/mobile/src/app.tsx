@@ -1,3 +1,4 @@
+import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -16,8 +17,9 @@ import { IsDarkThemeContext } from './ui/theme';
 import { ToastProvider } from './ui/toast';
 
 export function App({ device, apiClient }: { device: Device; apiClient: ApiClient }): ReactElement {
+  const colorScheme = useColorScheme();
   return (
-    <IsDarkThemeContext value={useColorScheme() === 'dark'}>
+    <IsDarkThemeContext value={colorScheme === 'dark'}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
@@ -26,7 +28,7 @@ export function App({ device, apiClient }: { device: Device; apiClient: ApiClien
                 <SessionProvider>
                   <ToastProvider>
                     <StatusBar style="auto" />
-                    <ErrorBoundary FallbackComponent={CrashScreen}>
+                    <ErrorBoundary FallbackComponent={CrashScreen} onError={hideSplashScreen}>
                       <RootNavigator />
                     </ErrorBoundary>
                   </ToastProvider>

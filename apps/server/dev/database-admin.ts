@@ -48,5 +48,10 @@ export async function createDatabaseIfMissing(databaseName: string, templateName
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`);
+  // `WITH (FORCE)` fails for a role that is not a superuser while an autovacuum worker is connected.
+  await runAdminQuery(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [databaseName],
+  );
+  await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
 }

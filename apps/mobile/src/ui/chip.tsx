@@ -39,6 +39,7 @@ export function Chip({ label, onPress, icon: Icon, isSelected }: ChipProps): Rea
 }
 
 export function RemovableChip({ label, onRemove }: { label: string; onRemove(): void }): ReactElement {
+  const colors = useColors();
   const styles = useStyles();
   return (
     <Touchable
@@ -50,7 +51,7 @@ export function RemovableChip({ label, onRemove }: { label: string; onRemove(): 
       <Text variant="badge" color="primary">
         {label}
       </Text>
-      <XIcon size={14} color={useColors().primary} />
+      <XIcon size={14} color={colors.primary} />
     </Touchable>
   );
 }
@@ -67,8 +68,9 @@ interface ChipGroupProps<Value> {
 }
 
 export function ChipGroup<Value>({ choices, selectedValue, onSelect }: ChipGroupProps<Value>): ReactElement {
+  const styles = useStyles();
   return (
-    <Row wrap style={useStyles().group}>
+    <Row wrap style={styles.group}>
       {choices.map(({ value, label }) => (
         <Chip key={label} label={label} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
       ))}

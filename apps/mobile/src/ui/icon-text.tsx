@@ -19,10 +19,11 @@ export function IconText({
   iconColor = color,
   children,
 }: PropsWithChildren<IconTextProps>): ReactElement {
+  const colors = useColors();
   return (
     <Row gap="sm" align="flex-start">
       <View>
-        <Icon size={18} color={useColors()[iconColor]} />
+        <Icon size={18} color={colors[iconColor]} />
       </View>
       <Caption color={color} style={styles.text}>
         {children}

@@ -26,7 +26,8 @@ export function Row({ wrap, style, ...columnProps }: ColumnProps & { wrap?: bool
 }
 
 export function Divider(): ReactElement {
-  return <View style={[styles.divider, { backgroundColor: useColors().border }]} />;
+  const colors = useColors();
+  return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
 }
 
 export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {

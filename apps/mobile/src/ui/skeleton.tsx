@@ -26,7 +26,8 @@ export function SkeletonBlock({
   width?: DimensionValue;
   height?: number;
 }): ReactElement {
-  return <View style={[styles.block, { width, height, backgroundColor: useColors().surface }]} />;
+  const colors = useColors();
+  return <View style={[styles.block, { width, height, backgroundColor: colors.surface }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -21,6 +21,8 @@ interface MapViewProps extends MapContent {
 export function MapView({ label, onEvent, ...content }: MapViewProps): ReactElement {
   const { HtmlView } = useDevice();
   const colors = useColors();
+  const isDark = useIsDarkTheme();
+  const tileUrl = useAppSettings()?.mapTileUrl;
   const htmlViewRef = useRef<HtmlViewHandle>(null);
   const [{ lat, lng }, setCenter] = useState(content.viewport.center);
   const areaLabels = useMemo(
@@ -36,8 +38,8 @@ export function MapView({ label, onEvent, ...content }: MapViewProps): ReactElem
   const state: MapState = {
     ...content,
     type: 'state',
-    tileUrl: useAppSettings()?.mapTileUrl,
-    isDark: useIsDarkTheme(),
+    tileUrl,
+    isDark,
     colors,
     areaLabels,
   };

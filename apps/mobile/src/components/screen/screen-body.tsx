@@ -20,7 +20,8 @@ export function RefreshableBody({
   onRefresh,
   children,
 }: PropsWithChildren<{ onRefresh(): Promise<unknown> }>): ReactElement {
-  return <ScreenBody refreshControl={usePullToRefresh(onRefresh)}>{children}</ScreenBody>;
+  const refreshControl = usePullToRefresh(onRefresh);
+  return <ScreenBody refreshControl={refreshControl}>{children}</ScreenBody>;
 }
 
 interface FormBodyProps {

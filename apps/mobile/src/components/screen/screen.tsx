@@ -6,7 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
-import { createThemedStyles } from '../../ui/theme';
+import { createThemedStyles, useColors } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useAppNavigation } from '../routes';
 import { OfflineBanner } from './offline-banner';
@@ -15,9 +15,10 @@ const NARROW_SCREEN_WIDTH = 350;
 
 /** The root of a screen: the background, the top inset and the offline banner. */
 export function Screen({ offlineDetail, children }: PropsWithChildren<{ offlineDetail?: string }>): ReactElement {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Column fill style={{ paddingTop: insets.top }}>
+    <Column fill style={{ paddingTop: insets.top, backgroundColor: colors.background }}>
       <OfflineBanner detail={offlineDetail} />
       {children}
     </Column>
@@ -30,9 +31,10 @@ export function ScreenHeader({
   isClose,
   children,
 }: PropsWithChildren<{ title?: string; isClose?: boolean }>): ReactElement {
+  const styles = useStyles();
   const navigation = useAppNavigation();
   return (
-    <Row gap="md" style={useStyles().header}>
+    <Row gap="md" style={styles.header}>
       <IconButton
         icon={isClose ? XIcon : ArrowLeftIcon}
         label={isClose ? 'Close' : 'Go back'}

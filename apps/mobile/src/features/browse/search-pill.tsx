@@ -9,6 +9,7 @@ import { Touchable } from '../../ui/touchable';
 
 /** Shows the current search and opens the Search screen. */
 export function SearchPill({ text }: { text: string | undefined }): ReactElement {
+  const colors = useColors();
   const navigation = useAppNavigation();
   const styles = useStyles();
   const placeholder = 'Search area or town';
@@ -18,7 +19,7 @@ export function SearchPill({ text }: { text: string | undefined }): ReactElement
       onPress={() => navigation.navigate('Search')}
       style={styles.pill}
     >
-      <SearchIcon size={20} color={useColors().text} />
+      <SearchIcon size={20} color={colors.text} />
       <Text
         weight={text ? 'bold' : 'medium'}
         color={text ? 'text' : 'textSecondary'}

@@ -40,9 +40,10 @@ function BookedContacts({
 }
 
 function OwnContacts({ listing }: { listing: Listing }): ReactElement {
+  const query = useCurrentDetails(listing);
   return (
     <Section title="Shown after booking">
-      <UnlockedDetails query={useCurrentDetails(listing)} />
+      <UnlockedDetails query={query} />
     </Section>
   );
 }

@@ -18,6 +18,7 @@ const ROTATION_MS = 1400;
 const RING_SIZE = 140;
 
 function PhoneSpinner(): ReactElement {
+  const colors = useColors();
   const styles = useStyles();
   const rotation = useSharedValue(0);
   useEffect(
@@ -30,7 +31,7 @@ function PhoneSpinner(): ReactElement {
     <View style={styles.spinner}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.ring, rotationStyle]} />
       <View style={styles.disc}>
-        <SmartphoneIcon size={44} color={useColors().primary} />
+        <SmartphoneIcon size={44} color={colors.primary} />
       </View>
     </View>
   );

@@ -3,11 +3,12 @@ import type { LegalPageName } from '@house-hunting/domain/settings/settings-sche
 import { Image } from 'expo-image';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import ClockIcon from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import signInPhoto from '../../../assets/sign-in.webp';
 import { useApiClient } from '../../api/api-context';
+import { hasErrorCode } from '../../api/api-error';
 import { ERROR_MESSAGES, getErrorMessage } from '../../api/error-messages';
 import { useSession, type SessionEndReason } from '../../api/session-provider';
 import { useOpenUrl } from '../../components/actions/use-open-url';
@@ -36,10 +37,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   const { state } = useSession();
+  const [textedPhone, setTextedPhone] = useState<string>();
   const notice = state.status === 'signed_out' && state.endReason && END_REASON_NOTICES[state.endReason];
 
   const { getTextProps, submitAction } = useSchemaForm(sendCodeSchema, { phone: '' }, async ({ phone }) => {
-    await sendCode(apiClient, phone);
+    await sendCode(apiClient, phone).catch((error: unknown) => {
+      // A user who came back from the code screen can still enter the code that they already have.
+      if (phone !== textedPhone || !hasErrorCode(error, 'code_rate_limited')) throw error;
+    });
+    setTextedPhone(phone);
     navigation.navigate('EnterCode', { phone });
   });
   const phoneProps = getTextProps('phone');

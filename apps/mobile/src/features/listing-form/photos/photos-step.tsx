@@ -10,6 +10,7 @@ import { getErrorMessage } from '../../../api/error-messages';
 import { ignoreError } from '../../../api/ignore-error';
 import type { DraftPhoto } from '../../../api/storage/listing-drafts';
 import { PermissionSheet } from '../../../components/permission-sheet';
+import type { PhotoSource } from '../../../device/device';
 import { useDevice } from '../../../device/device-context';
 import { Button } from '../../../ui/button';
 import { Field } from '../../../ui/field';
