@@ -36,6 +36,8 @@ export class SmtpInbox {
   });
 
   async startServer(): Promise<void> {
+    // Without an error listener, a client that resets its connection terminates the process.
+    this.server.on('error', (error) => console.warn(`SMTP inbox: ${error.message}`));
     const listener = this.server.listen(0, '127.0.0.1');
     await once(listener, 'listening');
     this.smtpUrl = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
