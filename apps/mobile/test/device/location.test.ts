@@ -1,9 +1,17 @@
 import * as Location from 'expo-location';
-import { getCoordinates } from '../../src/device/native/location';
+import { getCoordinates, getPermission, requestPermission } from '../../src/device/native/location';
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('expo-location');
 
-const { getCurrentPositionAsync, getLastKnownPositionAsync } = jest.mocked(Location);
+const {
+  getCurrentPositionAsync,
+  getLastKnownPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} = jest.mocked(Location);
 const CURRENT_COORDINATES = { lat: -1.2, lng: 36.8 };
 const LAST_KNOWN_COORDINATES = { lat: -4.05, lng: 39.67 };
 
@@ -64,5 +72,33 @@ describe('with a current position whose uncertainty is 2 km', () => {
     await getCoordinates('precise');
 
     expect(getLastKnownPositionAsync).toHaveBeenCalledWith({ maxAge: 60_000, requiredAccuracy: 100 });
+  });
+});
+
+describe('getPermission, when the system reports denied', () => {
+  function createResponse(status: string, canAskAgain = true) {
+    return { status, canAskAgain } as Location.LocationPermissionResponse;
+  }
+
+  it.each([
+    {
+      cause: 'a one-time grant has expired',
+      requestStatus: 'granted',
+      canAskAgain: true,
+      expectedStatus: 'undetermined',
+    },
+    { cause: 'the user refused the request', requestStatus: 'denied', canAskAgain: true, expectedStatus: 'denied' },
+    {
+      cause: 'the user blocked it in Settings',
+      requestStatus: 'granted',
+      canAskAgain: false,
+      expectedStatus: 'denied',
+    },
+  ])('returns $expectedStatus if $cause', async ({ requestStatus, canAskAgain, expectedStatus }) => {
+    requestForegroundPermissionsAsync.mockResolvedValue(createResponse(requestStatus));
+    await requestPermission();
+    getForegroundPermissionsAsync.mockResolvedValue(createResponse('denied', canAskAgain));
+
+    expect(await getPermission()).toBe(expectedStatus);
   });
 });

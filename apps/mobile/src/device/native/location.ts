@@ -1,4 +1,5 @@
 import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
 import type { PermissionStatus } from '../device';
 
@@ -6,14 +7,18 @@ const APPROXIMATE_TIMEOUT_MS = 5_000;
 const PRECISE_TIMEOUT_MS = 20_000;
 const PRECISE_MAX_AGE_MS = 60_000;
 const PRECISE_MAX_UNCERTAINTY_METERS = 100;
+const LAST_REQUEST_STATUS_KEY = 'location-request-status.v1';
 
+/** Android reports an expired "Only this time" grant as denied, although the user never refused. */
 export async function getPermission(): Promise<PermissionStatus> {
-  const { status } = await Location.getForegroundPermissionsAsync();
-  return status;
+  const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  if (status !== 'denied' || !canAskAgain) return status;
+  return (await AsyncStorage.getItem(LAST_REQUEST_STATUS_KEY)) === 'granted' ? 'undetermined' : 'denied';
 }
 
 export async function requestPermission(): Promise<PermissionStatus> {
   const { status } = await Location.requestForegroundPermissionsAsync();
+  await AsyncStorage.setItem(LAST_REQUEST_STATUS_KEY, status);
   return status;
 }
 
