@@ -80,18 +80,28 @@ test('a typed phrase sets filters that their chips remove', async ({ app, server
   await expectListingCards(app, [costlyBedsitter, cheapBedsitter]);
 });
 
-test('offers popular areas and recent searches before anything is typed', async ({ app, server }) => {
+test('offers popular areas before anything is typed', async ({ app, server }) => {
+  const kilimaniListing = await createApprovedListing(server, { ...LOCATIONS.kilimani, title: 'Flat in Kilimani' });
+  await createApprovedListing(server, { ...LOCATIONS.thika, title: 'Flat in Thika' });
+  await app.launchApp(await createUser(server));
+
+  await openSearch(app);
+  await app.tapButton('Kilimani Nairobi');
+
+  await expectListingCards(app, [kilimaniListing]);
+});
+
+test('offers recent searches before anything is typed', async ({ app, server }) => {
   const kilimaniListing = await createApprovedListing(server, { ...LOCATIONS.kilimani, title: 'Flat in Kilimani' });
   const thikaListing = await createApprovedListing(server, { ...LOCATIONS.thika, title: 'Flat in Thika' });
   await app.launchApp(await createUser(server));
   await submitSearch(app, '1br thika');
-
-  await openSearch(app);
-  await app.tapButton('Kilimani Nairobi');
-  await expectListingCards(app, [kilimaniListing]);
+  await submitSearch(app, 'kilimani');
+  await getListingCard(app, kilimaniListing).waitFor();
 
   await openSearch(app);
   await app.tapButton('Thika 1 bedroom');
+
   await expectListingCards(app, [thikaListing]);
 });
 
