@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { ApiClient } from './api/api-client';
 import { ApiProvider } from './api/api-context';
 import { SessionProvider } from './api/session-provider';
+import { OfflineAnnouncement } from './components/screen/offline-banner';
 import type { Device } from './device/device';
 import { DeviceContext } from './device/device-context';
 import { CrashScreen } from './navigation/crash-screen';
@@ -28,6 +29,7 @@ export function App({ device, apiClient }: { device: Device; apiClient: ApiClien
                 <SessionProvider>
                   <ToastProvider>
                     <StatusBar style="auto" />
+                    <OfflineAnnouncement />
                     <ErrorBoundary FallbackComponent={CrashScreen} onError={hideSplashScreen}>
                       <RootNavigator />
                     </ErrorBoundary>

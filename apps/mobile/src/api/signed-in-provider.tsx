@@ -1,6 +1,6 @@
-import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { SWRConfig, type SWRConfiguration } from 'swr';
-import { useDevice } from '../device/device-context';
+import { useOnBackground } from '../device/use-on-background';
 import { useRequiredContext } from '../ui/use-required-context';
 import { useConnectionStore } from './api-context';
 import { isOfflineState, type ConnectionStore } from './connection-store';
@@ -34,16 +34,11 @@ function createSwrConfiguration(cache: PersistentCache, store: ConnectionStore):
 
 /** Provides the user's storage and an SWR cache that belongs to them alone. */
 export function SignedInProvider({ state, children }: PropsWithChildren<{ state: SignedInState }>): ReactElement {
-  const device = useDevice();
   const connectionStore = useConnectionStore();
   const { cache } = state.storage;
   const swrConfiguration = useMemo(() => createSwrConfiguration(cache, connectionStore), [cache, connectionStore]);
 
-  // Timers stop in the background, where the system may kill the app.
-  useEffect(
-    () => device.subscribeToForeground((isForeground) => isForeground || cache.writeEntries()),
-    [device, cache],
-  );
+  useOnBackground(() => cache.writeEntries());
 
   return (
     <SignedInContext value={state}>

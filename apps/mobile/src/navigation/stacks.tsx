@@ -22,6 +22,8 @@ import { MainTabs } from './main-tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const SCREEN_OPTIONS = { headerShown: false };
+// From iOS 26 a swipe anywhere on a screen goes back, which conflicts with dragging a map or a zoomed photo.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function SignedOutStack(): ReactElement {
   return (
@@ -45,11 +47,15 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="SavedListings" component={SavedListingsScreen} />
       <Stack.Screen name="SearchAlerts" component={SearchAlertsScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} getId={({ params }) => params.listingId} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ ...EDGE_SWIPE_OPTIONS, animation: 'fade' }}
+      />
       <Stack.Screen name="Pay" component={PayScreen} />
       <Stack.Screen name="PaymentStatus" component={PaymentStatusScreen} />
       <Stack.Screen name="Booking" component={BookingScreen} />
-      <Stack.Screen name="ListingForm" component={ListingFormScreen} />
+      <Stack.Screen name="ListingForm" component={ListingFormScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="ReviewListing" component={ReviewListingScreen} />
       <Stack.Screen name="DisputeCase" component={DisputeCaseScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />

@@ -24,4 +24,8 @@ export function DetailRow({ label, value, isTotal }: DetailRowProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: SPACING.md }, value: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  row: { columnGap: SPACING.md },
+  // No flexShrink: Yoga gives the only child that both grows and shrinks a basis of 0, so it would never wrap.
+  value: { flexGrow: 1 },
+});

@@ -2,7 +2,7 @@ import XIcon from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -38,8 +38,19 @@ export function Sheet({
 
   useEffect(() => offset.set(withTiming(0, { duration: TRANSITION_MS, easing: Easing.out(Easing.cubic) })), [offset]);
 
+  // On iOS a field beneath the sheet would otherwise keep the keyboard open.
+  useEffect(() => {
+    KeyboardController.dismiss();
+  }, []);
+
   function dismissSheet(): void {
     offset.set(withTiming(windowHeight, { duration: TRANSITION_MS }, () => scheduleOnRN(onClose)));
+  }
+
+  /** iOS has no key that hides the keyboard of a multiline field, so a tap outside must not discard its text. */
+  function handleScrimPress(): void {
+    if (KeyboardController.isVisible()) KeyboardController.dismiss();
+    else dismissSheet();
   }
 
   const dragGesture = usePanGesture({
@@ -60,7 +71,8 @@ export function Sheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={dismissSheet}
+          testID="sheet-scrim"
+          onPress={handleScrimPress}
           style={[styles.container, { minHeight: insets.top + SPACING.xl }]}
         />
         <Animated.View

@@ -1,11 +1,12 @@
 import MinusIcon from 'lucide-react-native/icons/minus';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
 import { SPACING } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface StepperProps {
   label: string;
@@ -17,6 +18,14 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, min, max, onChange, valueText = String(value) }: StepperProps): ReactElement {
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? valueText : undefined);
+
+  function changeValue(nextValue: number): void {
+    setHasChanged(true);
+    onChange(nextValue);
+  }
+
   function renderStepButton(step: 1 | -1): ReactElement {
     const nextValue = Math.min(max, Math.max(min, value + step));
     return (
@@ -24,7 +33,7 @@ export function Stepper({ label, value, min, max, onChange, valueText = String(v
         <IconButton
           icon={step > 0 ? PlusIcon : MinusIcon}
           label={`${step > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
-          onPress={() => onChange(nextValue)}
+          onPress={() => changeValue(nextValue)}
         />
       </View>
     );
@@ -36,7 +45,7 @@ export function Stepper({ label, value, min, max, onChange, valueText = String(v
         {label}
       </Text>
       {renderStepButton(-1)}
-      <Text weight="bold" align="center" aria-live="polite" style={styles.value}>
+      <Text weight="bold" align="center" style={styles.value}>
         {valueText}
       </Text>
       {renderStepButton(1)}

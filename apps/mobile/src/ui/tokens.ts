@@ -54,6 +54,9 @@ export const MIN_TOUCH_SIZE = 48;
 export const FLOATING_SHADOW = '0 2px 10px rgba(0, 0, 0, 0.14)';
 export const TRANSITION_MS = 200;
 
+/** Without `width`, Yoga subtracts a vertical margin from the height and then narrows the photo to keep its ratio. */
+export const CARD_PHOTO_STYLE = { width: '100%', aspectRatio: 1.58, borderRadius: RADIUS.card } as const;
+
 /** Android ignores `fontWeight` on a font that is loaded at run time, so each weight is its own family. */
 export const FONT_FAMILIES = { medium: 'Figtree_500Medium', semibold: 'Figtree_600SemiBold', bold: 'Figtree_700Bold' };
 

@@ -1,3 +1,4 @@
+import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { Platform } from 'react-native';
@@ -17,6 +18,15 @@ async function renderBookingScreen(state: Partial<ServerState> = {}) {
   await openTab('My Bookings');
   await openListItem(LISTING_TITLE);
   return app;
+}
+
+/** The listing reports `booking` as paid, as a cached copy would, whatever the booking's status is. */
+async function renderBookedListing(booking: Booking) {
+  await renderBookingScreen({
+    bookings: [booking],
+    listings: [createListing({ viewerBooking: { id: booking.id, status: 'paid' } })],
+  });
+  await pressButton('View listing');
 }
 
 function createExpiringBooking(remainingMs: number) {
@@ -96,18 +106,29 @@ describe('at expiresAt', () => {
   });
 
   it('an open listing loses its exact pin', async () => {
-    const booking = createExpiringBooking(2000);
-    await renderBookingScreen({
-      bookings: [booking],
-      listings: [createListing({ viewerBooking: { id: booking.id, status: 'paid' } })],
-    });
-    await pressButton('View listing');
+    await renderBookedListing(createExpiringBooking(2000));
     const exactMap = screen.getByLabelText('Map with the exact pin');
 
     await advanceTime(2000);
 
     expect(exactMap).not.toBeOnTheScreen();
   });
+
+  it('an open listing marks its contacts "Reservation ended"', async () => {
+    await renderBookedListing(createExpiringBooking(2000));
+
+    await advanceTime(2000);
+
+    expect(screen.getByText('Reservation ended')).toBeOnTheScreen();
+    expect(screen.getByText('Peter Kamau')).toBeOnTheScreen();
+  });
+});
+
+it('shows no contacts on a listing that was cached before its booking was refunded', async () => {
+  await renderBookedListing(createPaidBooking({ status: 'refunded' }));
+
+  expect(screen.getByText('Quiet block near the market.')).toBeOnTheScreen();
+  expect(screen.queryByText('Peter Kamau')).toBeNull();
 });
 
 it('requests no contacts for a payment that did not lock the listing', async () => {

@@ -47,11 +47,19 @@ describe('picking photos', () => {
   it.each([
     { sourceLabel: 'Take a photo', expectedExplanation: /Camera access is off/ },
     { sourceLabel: 'Add photo', expectedExplanation: /Photo access is off/ },
-  ])('explains a denial of $sourceLabel and opens Settings', async ({ sourceLabel, expectedExplanation }) => {
+  ])('explains a denial of $sourceLabel', async ({ sourceLabel, expectedExplanation }) => {
+    const { device } = await renderEmptyForm();
+    device.photos.pickPhotos.mockResolvedValue({ status: 'denied' });
+
+    await pressButton(sourceLabel);
+
+    expect(screen.getByText(expectedExplanation)).toBeOnTheScreen();
+  });
+
+  it.each(['Take a photo', 'Add photo'])('opens Settings after a denial of %s', async (sourceLabel) => {
     const { device } = await renderEmptyForm();
     device.photos.pickPhotos.mockResolvedValue({ status: 'denied' });
     await pressButton(sourceLabel);
-    expect(screen.getByText(expectedExplanation)).toBeOnTheScreen();
 
     await pressButton('Open Settings');
 

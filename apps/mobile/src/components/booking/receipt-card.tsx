@@ -4,7 +4,7 @@ import { formatDate } from '@house-hunting/domain/time/nairobi-time';
 import type { ReactElement } from 'react';
 import { Card } from '../../ui/card';
 import { DetailRow } from '../../ui/detail-row';
-import { joinParts } from '../listing/listing-labels';
+import { joinParts } from '../join-parts';
 
 export function ReceiptCard({ booking }: { booking: Booking }): ReactElement {
   return (

@@ -12,7 +12,10 @@ export function AmenityChips({
   onChange(amenities: Amenity[]): void;
 }): ReactElement {
   function toggleAmenity(toggledAmenity: Amenity): void {
-    onChange(AMENITIES.filter((amenity) => amenities.includes(amenity) !== (amenity === toggledAmenity)));
+    const nextAmenities = amenities.includes(toggledAmenity)
+      ? amenities.filter((amenity) => amenity !== toggledAmenity)
+      : [...amenities, toggledAmenity];
+    onChange(AMENITIES.filter((amenity) => nextAmenities.includes(amenity)));
   }
 
   return (

@@ -8,11 +8,12 @@ import { useServerTime } from '../../api/use-server-time';
 import { Badge, type BadgeProps } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { CARD_PHOTO_STYLE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { formatDaysAgo } from '../format-time';
+import { joinParts } from '../join-parts';
 import { useAppNavigation } from '../routes';
-import { formatDistance, formatSize, formatWaterDays, joinParts } from './listing-labels';
+import { formatDistance, formatSize, formatWaterDays } from './listing-labels';
 import { ListingPhoto } from './listing-photo';
 import { RentText } from './rent-text';
 import { SaveButton } from './save-button';
@@ -77,7 +78,7 @@ export const ListingCard = memo(function ListingCard({
 
 const styles = StyleSheet.create({
   card: { gap: 1 },
-  photo: { aspectRatio: 1.58, marginBottom: SPACING.sm, borderRadius: RADIUS.card },
+  photo: { ...CARD_PHOTO_STYLE, marginBottom: SPACING.sm },
   faded: { opacity: 0.45 },
   priceRow: { columnGap: SPACING.sm },
   badge: { position: 'absolute', top: SPACING.md, left: SPACING.md },

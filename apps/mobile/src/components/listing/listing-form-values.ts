@@ -1,8 +1,10 @@
 import { listingTermsSchema, type Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { Contact, UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
-import { formatNumber } from '@house-hunting/domain/money/kes';
 import { formatSubscriberNumber } from '@house-hunting/domain/phones/phone-number';
 import type { ListingFormValues } from '../../api/storage/listing-drafts';
+import { formatAmountInput } from '../forms/format-amount-input';
+
+export const STEP_INDEXES = { photos: 0, details: 1, location: 2, contacts: 3 };
 
 export const EMPTY_FORM_VALUES: ListingFormValues = {
   photos: [],
@@ -31,10 +33,6 @@ export const EMPTY_FORM_VALUES: ListingFormValues = {
   hasContactConsent: false,
 };
 
-function formatAmountText(amountKes: number | null): string {
-  return amountKes === null ? '' : formatNumber(amountKes);
-}
-
 export function toFormContact(contact: Contact): Contact {
   return { ...contact, phone: formatSubscriberNumber(contact.phone) };
 }
@@ -47,9 +45,9 @@ export function toFormValues(
   return {
     ...terms,
     photos: listing.photoIds.map((id, index) => ({ id, upload: { id, url: photoUrls[index] ?? '' } })),
-    rentKes: formatAmountText(listing.rentKes),
-    monthlyChargesKes: formatAmountText(listing.monthlyChargesKes),
-    depositKes: formatAmountText(listing.depositKes),
+    rentKes: formatAmountInput(listing.rentKes),
+    monthlyChargesKes: formatAmountInput(listing.monthlyChargesKes),
+    depositKes: formatAmountInput(listing.depositKes),
     vacantUnitCount: listing.vacantUnitCount,
     lat: lat ?? null,
     lng: lng ?? null,

@@ -62,10 +62,6 @@ export const LISTING_REPORT_REASON_LABELS: Record<ListingReportReason, string> =
   other: 'Something else',
 };
 
-export function joinParts(parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** `2 bedrooms`, `Bedsitter` */
 export function formatSize({ type, bedrooms }: Pick<ListingTerms, 'type' | 'bedrooms'>): string {
   return bedrooms > 0 ? formatCount(bedrooms, 'bedroom') : LISTING_TYPE_LABELS[type];
@@ -89,8 +85,9 @@ export function formatWaterDays(daysPerWeek: number): string {
 /** `Ground floor`, `3rd floor` */
 export function formatFloor(floor: number): string {
   if (floor === 0) return 'Ground floor';
-  const isTeen = floor >= 11 && floor <= 13;
-  return `${floor}${(!isTeen && ['th', 'st', 'nd', 'rd'][floor % 10]) || 'th'} floor`;
+  if (floor >= 11 && floor <= 13) return `${floor}th floor`;
+  const suffix = ['th', 'st', 'nd', 'rd'][floor % 10] ?? 'th';
+  return `${floor}${suffix} floor`;
 }
 
 /** `300 m`, `1.2 km`, `14 km`, with a no-break space. */

@@ -25,6 +25,8 @@ import {
   TOILET_LABELS,
 } from './listing-labels';
 
+const MIN_FACT_WIDTH = 100;
+
 interface Fact {
   icon: LucideIcon;
   title: string;
@@ -106,8 +108,6 @@ export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactEleme
     </Column>
   );
 }
-
-const MIN_FACT_WIDTH = 100;
 
 const styles = StyleSheet.create({
   fact: { flexGrow: 1, flexBasis: '30%', padding: SPACING.md, paddingRight: SPACING.xs },

@@ -12,7 +12,7 @@ import { Column } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { SPACING, type SpacingName } from '../../ui/tokens';
-import { usePullToRefresh } from '../screen/pull-to-refresh';
+import { usePullToRefresh } from '../screen/use-pull-to-refresh';
 import { QueryFallback, ReloadNotice } from './error-state';
 import { RowListSkeleton } from './skeletons';
 
@@ -21,6 +21,7 @@ interface QueryListProps<Item> {
   /** Undefined until the query has data. */
   items: Item[] | undefined;
   getKey(item: Item): string;
+  /** FlashList reuses a row's components for other items, so a component with state needs the item's `key`. */
   renderItem(item: Item): ReactElement;
   emptyState: ReactElement | null;
   skeleton?: ReactElement;
@@ -84,6 +85,7 @@ export function QueryList<Item>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

@@ -6,19 +6,19 @@ import { Row } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
+
+/** Mounted once, whereas every screen in the stack has its own banner. */
+export function OfflineAnnouncement(): null {
+  useAnnouncement(useIsOffline() ? 'Offline' : undefined);
+  return null;
+}
 
 export function OfflineBanner({ detail }: { detail?: string }): ReactElement | null {
   const colors = useColors();
   if (!useIsOffline()) return null;
   return (
-    <Row
-      gap="sm"
-      justify="center"
-      wrap
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors.text }]}
-    >
+    <Row gap="sm" justify="center" wrap role="alert" style={[styles.banner, { backgroundColor: colors.text }]}>
       <WifiOffIcon size={16} color={colors.background} />
       <Caption weight="bold" color="background">
         Offline

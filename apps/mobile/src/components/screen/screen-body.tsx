@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View, type ScrollViewProps, type StyleProp, typ
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
-import { usePullToRefresh } from './pull-to-refresh';
+import { usePullToRefresh } from './use-pull-to-refresh';
 
 /** Scrolling content with the screen's margins. */
 export function ScreenBody({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps): ReactElement {

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While the screen is focused, Android's back button calls it and does not navigate. */
+/** While the screen is focused, Android's back button calls `onBack` and does not navigate. */
 export function useAndroidBack(onBack: () => void): void {
   useFocusEffect(
     useCallback(() => {

@@ -8,7 +8,7 @@ import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBookedDetails, useBooking } from '../../api/shared-queries';
+import { canViewContacts, useBookedDetails, useBooking } from '../../api/booking-queries';
 import type { ApiQuery } from '../../api/use-api-query';
 import { formatBookingGreeting } from '../../components/booking/contact-list';
 import { getExactPin } from '../../components/booking/directions';
@@ -17,7 +17,7 @@ import { UnlockedDetails } from '../../components/booking/unlocked-details';
 import { CostBreakdown } from '../../components/listing/cost-breakdown';
 import { REMOVED_LISTING_TITLE } from '../../components/listing/listing-labels';
 import { ReloadNotice } from '../../components/queries/error-state';
-import { QueryFallbackScreen } from '../../components/queries/query-screen';
+import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
 import { useAppNavigation, type ScreenProps } from '../../components/routes';
 import { Screen } from '../../components/screen/screen';
 import { RefreshableBody } from '../../components/screen/screen-body';
@@ -90,7 +90,7 @@ function BookingView({ storedBooking, query }: { storedBooking: Booking; query: 
         <BookingStatusNotice booking={booking} />
 
         {dispute && <DisputeTimeline booking={booking} dispute={dispute} />}
-        {(status === 'paid' || status === 'expired') && (
+        {canViewContacts(status) && (
           <UnlockedDetails query={detailsQuery} greeting={formatBookingGreeting(listingTitle, booking.id)} />
         )}
         <ReceiptCard booking={booking} />

@@ -4,7 +4,7 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useServerTime } from '../../api/use-server-time';
 import { formatTimeLeft } from '../../components/format-time';
-import { joinParts } from '../../components/listing/listing-labels';
+import { joinParts } from '../../components/join-parts';
 import { Badge, type BadgeProps } from '../../ui/badge';
 import { Notice } from '../../ui/notice';
 

@@ -7,7 +7,8 @@ import {
   type SearchSort,
 } from '@house-hunting/domain/search/search-schemas';
 import { formatCount } from '@house-hunting/domain/text/format-count';
-import { AMENITY_APPEARANCE, joinParts } from '../../components/listing/listing-labels';
+import { joinParts } from '../../components/join-parts';
+import { AMENITY_APPEARANCE } from '../../components/listing/listing-labels';
 
 export const BEDROOM_FILTER_LABELS: Record<BedroomFilter, string> = {
   0: 'Bedsitter',

@@ -1,18 +1,19 @@
 import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
-import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatCount } from '@house-hunting/domain/text/format-count';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBookedDetails } from '../../api/booking-queries';
 import { ERROR_MESSAGES } from '../../api/error-messages';
-import { useAppSettings, useBookedDetails } from '../../api/shared-queries';
+import { useAppSettings } from '../../api/shared-queries';
 import { ActionButton } from '../../components/actions/action-button';
 import { useOpenUrl } from '../../components/actions/use-open-url';
 import { useToastAction } from '../../components/actions/use-toast-action';
+import { AmountText } from '../../components/amount-text';
 import { getExactPin, listDirectionsUrls } from '../../components/booking/directions';
-import { useListingFormOpener } from '../../components/listing/use-open-listing-form';
+import { useListingFormOpener } from '../../components/listing/use-listing-form-opener';
 import { useAppNavigation } from '../../components/routes';
 import { ScreenFooter } from '../../components/screen/screen';
 import { Button } from '../../ui/button';
@@ -42,11 +43,7 @@ function BookFooter({ summary, listing }: { summary: ListingSummary; listing?: L
   const navigation = useAppNavigation();
   const appSettings = useAppSettings();
   const settings = listing ?? appSettings;
-  const title = settings && (
-    <>
-      <Text variant="heading">{formatKes(settings.bookingFeeKes)}</Text> <Caption>booking fee</Caption>
-    </>
-  );
+  const title = settings && <AmountText amountKes={settings.bookingFeeKes} suffix="booking fee" />;
   return (
     <FooterBar
       title={title ?? 'Reserve this home'}

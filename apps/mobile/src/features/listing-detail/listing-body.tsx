@@ -1,4 +1,3 @@
-import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatCount } from '@house-hunting/domain/text/format-count';
@@ -9,7 +8,8 @@ import FlagIcon from 'lucide-react-native/icons/flag';
 import LockIcon from 'lucide-react-native/icons/lock';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
-import { useBookedDetails, useCurrentDetails } from '../../api/shared-queries';
+import { canViewContacts, useBookedDetails, useLatestStatus } from '../../api/booking-queries';
+import { useCurrentDetails } from '../../api/shared-queries';
 import { formatBookingGreeting } from '../../components/booking/contact-list';
 import { DepositWarning, VERIFICATION_TEXT } from '../../components/booking/safety-notices';
 import { UnlockedDetails } from '../../components/booking/unlocked-details';
@@ -29,11 +29,14 @@ function BookedContacts({
 }: {
   listing: Listing;
   booking: NonNullable<Listing['viewerBooking']>;
-}): ReactElement {
+}): ReactElement | null {
+  const status = useLatestStatus(booking);
   const query = useBookedDetails({ ...booking, listingId: listing.id });
+  if (!canViewContacts(status)) return null;
+
   return (
     <Section title="Contacts">
-      {booking.status === 'expired' && <Badge label="Reservation ended" tone="neutral" />}
+      {status === 'expired' && <Badge label="Reservation ended" tone="neutral" />}
       <UnlockedDetails query={query} greeting={formatBookingGreeting(listing.title, booking.id)} />
     </Section>
   );
@@ -80,9 +83,7 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
       {rejectReason !== null && (
         <Notice tone="error" icon={CircleXIcon} title="Why it was rejected" message={rejectReason} />
       )}
-      {viewerBooking && !isPendingStatus(viewerBooking.status) && (
-        <BookedContacts listing={listing} booking={viewerBooking} />
-      )}
+      {viewerBooking && <BookedContacts listing={listing} booking={viewerBooking} />}
       <ListingTermsView terms={listing} />
       {isOwner && <OwnContacts listing={listing} />}
       {!isUnlocked && (

@@ -5,12 +5,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
 import { formatDaysAgo } from '../../components/format-time';
-import {
-  formatCostTotal,
-  formatTypeAndArea,
-  joinParts,
-  LISTING_STATUS_BADGES,
-} from '../../components/listing/listing-labels';
+import { joinParts } from '../../components/join-parts';
+import { formatCostTotal, formatTypeAndArea, LISTING_STATUS_BADGES } from '../../components/listing/listing-labels';
 import { RentText } from '../../components/listing/rent-text';
 import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';

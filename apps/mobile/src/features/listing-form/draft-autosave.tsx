@@ -7,6 +7,7 @@ import { useSignedInState } from '../../api/signed-in-provider';
 import { deleteDraft, saveDraft, type DraftPhoto, type ListingDraft } from '../../api/storage/listing-drafts';
 import { EMPTY_FORM_VALUES } from '../../components/listing/listing-form-values';
 import { useDevice } from '../../device/device-context';
+import { useOnBackground } from '../../device/use-on-background';
 import { IconText } from '../../ui/icon-text';
 import type { FieldValues } from './form-validation';
 
@@ -48,8 +49,7 @@ export function DraftAutosave({ draft, photos, isSubmitted }: DraftAutosaveProps
     return () => clearTimeout(timer);
   }, [fieldValues, photos, draft.stepIndex]);
   useEffect(() => () => void writeLatestDraft(), []);
-  // Timers stop in the background, where the system may kill the app.
-  useEffect(() => device.subscribeToForeground((isForeground) => isForeground || writeLatestDraft()), [device]);
+  useOnBackground(writeDraft);
 
   if (status === 'failed')
     return (

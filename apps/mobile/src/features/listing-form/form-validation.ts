@@ -1,11 +1,10 @@
 import { listingInputSchema } from '@house-hunting/domain/listings/listing-input-schema';
 import { requiresReview } from '@house-hunting/domain/listings/requires-review';
 import type { ListingDraft, ListingFormValues } from '../../api/storage/listing-drafts';
+import { STEP_INDEXES } from '../../components/listing/listing-form-values';
 
 /** The values that Formik holds. Photos are kept apart, because uploads change them concurrently. */
 export type FieldValues = Omit<ListingFormValues, 'photos'>;
-
-export const STEP_INDEXES = { photos: 0, details: 1, location: 2, contacts: 3 };
 
 const STEP_INDEXES_BY_FIELD: Record<string, number> = {
   photoIds: STEP_INDEXES.photos,

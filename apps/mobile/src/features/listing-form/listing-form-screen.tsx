@@ -10,6 +10,7 @@ import { useAction } from '../../api/use-action';
 import { ActionButton } from '../../components/actions/action-button';
 import { ActionStatus } from '../../components/actions/action-status';
 import { getSchemaErrors } from '../../components/forms/schema-errors';
+import { STEP_INDEXES } from '../../components/listing/listing-form-values';
 import type { ScreenProps } from '../../components/routes';
 import { Screen, ScreenFooter, ScreenHeader } from '../../components/screen/screen';
 import { FormBody } from '../../components/screen/screen-body';
@@ -24,13 +25,13 @@ import { ReviewWarning, SubmissionPreview } from './contacts/submission-preview'
 import { DetailsStep } from './details/details-step';
 import { DraftAutosave } from './draft-autosave';
 import { ErrorSummary } from './error-summary';
-import { getFieldStepIndex, STEP_INDEXES, toSchemaInput, type FieldValues } from './form-validation';
+import { getFieldStepIndex, toSchemaInput, type FieldValues } from './form-validation';
 import { LocationStep } from './location/location-step';
 import { PhotosStep } from './photos/photos-step';
 import { usePhotoPicker } from './photos/use-photo-picker';
 import { usePhotoUploads } from './photos/use-photo-uploads';
 import { StepProgress } from './step-progress';
-import { useListingSubmitter } from './use-submit-listing';
+import { useListingSubmitter } from './use-listing-submitter';
 
 const STEP_HEADINGS = [
   { title: 'Show the home', subtitle: `Add 1 to ${MAX_PHOTO_COUNT} photos. Daylight works best.` },
@@ -67,8 +68,13 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
     return false;
   }
 
-  const nextAction = useAction(async () => (await validateSteps()) && setStepIndex(stepIndex + 1));
-  const submitAction = useAction(async () => (await validateSteps()) && submitListing(getValues()));
+  const nextAction = useAction(async () => {
+    if (await validateSteps()) setStepIndex(stepIndex + 1);
+  });
+  const submitAction = useAction(async () => {
+    if (await validateSteps()) await submitListing(getValues());
+  });
+
   function goBack(): void {
     if (stepIndex === 0) return navigation.goBack();
     formikRef.current?.setTouched({}, false);

@@ -17,7 +17,7 @@ import { usePagedQuery } from '../../api/use-paged-query';
 import { useApplyChange } from '../../components/actions/use-apply-change';
 import { useToastAction } from '../../components/actions/use-toast-action';
 import { LISTING_STATUS_BADGES } from '../../components/listing/listing-labels';
-import { useListingFormOpener } from '../../components/listing/use-open-listing-form';
+import { useListingFormOpener } from '../../components/listing/use-listing-form-opener';
 import { QueryList } from '../../components/queries/query-list';
 import type { TabRoutes } from '../../components/routes';
 import { Screen, TabHeader } from '../../components/screen/screen';
@@ -29,7 +29,7 @@ import { SearchField } from '../../ui/search-field';
 import { TextLink } from '../../ui/text-link';
 import { SPACING } from '../../ui/tokens';
 import { DraftList } from './draft-list';
-import { OwnListingSheet } from './listing-sheets';
+import { OwnListingSheet } from './own-listing-sheet';
 import { OwnListingCard, type ListingSheet } from './own-listing-card';
 
 const SEARCH_DEBOUNCE_MS = 300;

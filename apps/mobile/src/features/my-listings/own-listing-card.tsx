@@ -12,9 +12,10 @@ import { useServerTime } from '../../api/use-server-time';
 import { ActionButton } from '../../components/actions/action-button';
 import { useApplyChange } from '../../components/actions/use-apply-change';
 import { useToastAction } from '../../components/actions/use-toast-action';
-import { joinParts, LISTING_STATUS_BADGES } from '../../components/listing/listing-labels';
+import { joinParts } from '../../components/join-parts';
+import { LISTING_STATUS_BADGES } from '../../components/listing/listing-labels';
 import { ListingRow } from '../../components/listing/listing-row';
-import { useListingFormOpener } from '../../components/listing/use-open-listing-form';
+import { useListingFormOpener } from '../../components/listing/use-listing-form-opener';
 import { useAppNavigation } from '../../components/routes';
 import { Badge, type BadgeProps } from '../../ui/badge';
 import { Button } from '../../ui/button';
@@ -122,7 +123,7 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
         </Row>
       ))}
       {isVacancyDue && <VacancyPrompt key={listing.id} listing={listing} onOpenSheet={onOpenSheet} />}
-      {status === 'rejected' && <RejectionPrompt listing={listing} />}
+      {status === 'rejected' && <RejectionPrompt key={listing.id} listing={listing} />}
     </MenuCard>
   );
 }

@@ -1,11 +1,11 @@
 import { isDefinitiveFailure } from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { useEffect, type ReactElement } from 'react';
-import { useBooking } from '../../api/shared-queries';
+import { useBooking } from '../../api/booking-queries';
 import { useReloadQueries } from '../../api/use-api-query';
 import { usePolling } from '../../api/use-polling';
 import { useHasPassed } from '../../api/use-server-time';
-import { QueryFallbackScreen } from '../../components/queries/query-screen';
+import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
 import type { ScreenProps } from '../../components/routes';
 import { Screen, ScreenHeader } from '../../components/screen/screen';
 import { useDevice } from '../../device/device-context';

@@ -1,6 +1,6 @@
 import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import { useEffect, useRef } from 'react';
-import { useBookings } from '../../api/shared-queries';
+import { useBookings } from '../../api/booking-queries';
 import { useAppNavigation } from '../../components/routes';
 
 /** At launch, reopens the status of a payment that was pending when the app closed. */

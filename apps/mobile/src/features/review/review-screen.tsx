@@ -22,7 +22,7 @@ const SECTIONS: { label: string; countName?: keyof ReviewCounts; component(): Re
 export function ReviewScreen(): ReactElement {
   const [sectionIndex, setSectionIndex] = useState(0);
   const counts = useReviewCounts();
-  const SectionList = SECTIONS[sectionIndex]?.component ?? ReviewQueueList;
+  const SelectedSection = SECTIONS[sectionIndex]?.component ?? ReviewQueueList;
 
   return (
     <Screen>
@@ -40,7 +40,7 @@ export function ReviewScreen(): ReactElement {
           );
         })}
       </ChipBar>
-      <SectionList />
+      <SelectedSection />
     </Screen>
   );
 }

@@ -37,15 +37,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   const { state } = useSession();
-  const [textedPhone, setTextedPhone] = useState<string>();
+  const [lastRecipientPhone, setLastRecipientPhone] = useState<string>();
   const notice = state.status === 'signed_out' && state.endReason && END_REASON_NOTICES[state.endReason];
 
   const { getTextProps, submitAction } = useSchemaForm(sendCodeSchema, { phone: '' }, async ({ phone }) => {
     await sendCode(apiClient, phone).catch((error: unknown) => {
       // A user who came back from the code screen can still enter the code that they already have.
-      if (phone !== textedPhone || !hasErrorCode(error, 'code_rate_limited')) throw error;
+      if (phone !== lastRecipientPhone || !hasErrorCode(error, 'code_rate_limited')) throw error;
     });
-    setTextedPhone(phone);
+    setLastRecipientPhone(phone);
     navigation.navigate('EnterCode', { phone });
   });
   const phoneProps = getTextProps('phone');

@@ -1,4 +1,3 @@
-import { formatNumber } from '@house-hunting/domain/money/kes';
 import {
   searchFiltersSchema,
   type BedroomFilter,
@@ -10,6 +9,7 @@ import { useDebounce } from 'use-debounce';
 import { useApiQuery } from '../../../api/use-api-query';
 import { AmountField } from '../../../components/forms/amount-field';
 import { FieldPair } from '../../../components/forms/field-pair';
+import { formatAmountInput } from '../../../components/forms/format-amount-input';
 import { getSchemaErrors } from '../../../components/forms/schema-errors';
 import { AmenityChips } from '../../../components/listing/amenity-chips';
 import { Button } from '../../../ui/button';
@@ -29,10 +29,6 @@ const BEDROOM_CHOICES: Choice<BedroomFilter | undefined>[] = [
   { value: 2, label: '2' },
   { value: 3, label: '3+' },
 ];
-
-function toAmountText(amountKes: number | undefined): string {
-  return amountKes === undefined ? '' : formatNumber(amountKes);
-}
 
 function parseRentRange(minText: string, maxText: string): { range: RentRange; errors: FormikErrors<RentRange> } {
   const values = { min: minText.trim() || undefined, max: maxText.trim() || undefined };
@@ -59,8 +55,8 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
     min: undefined,
     max: undefined,
   });
-  const [minText, setMinText] = useState(toAmountText(appliedFilters.min));
-  const [maxText, setMaxText] = useState(toAmountText(appliedFilters.max));
+  const [minText, setMinText] = useState(formatAmountInput(appliedFilters.min));
+  const [maxText, setMaxText] = useState(formatAmountInput(appliedFilters.max));
 
   const { range, errors } = parseRentRange(minText, maxText);
   const filters = { ...otherFilters, ...range };
@@ -72,8 +68,8 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
   );
 
   function setRange({ min, max }: RentRange): void {
-    setMinText(toAmountText(min));
-    setMaxText(toAmountText(max));
+    setMinText(formatAmountInput(min));
+    setMaxText(formatAmountInput(max));
   }
 
   function clearFilters(): void {

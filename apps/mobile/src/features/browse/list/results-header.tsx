@@ -7,16 +7,20 @@ import { Caption } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { useAnnouncement } from '../../../ui/use-announcement';
 import { formatCappedCount, SORT_LABELS } from '../filter-labels';
 import { SortSheet } from './sort-sheet';
 
 export function ResultsHeader({ listingCount, sort }: { listingCount: number; sort: SearchSort }): ReactElement {
   const colors = useColors();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const countText = formatCappedCount(listingCount, 'verified home');
+  useAnnouncement(countText);
+
   return (
     <Row justify="space-between" wrap>
-      <Caption weight="bold" color="text" aria-live="polite">
-        {formatCappedCount(listingCount, 'verified home')}
+      <Caption weight="bold" color="text">
+        {countText}
       </Caption>
       <Touchable hitSlop={SPACING.md} onPress={() => setIsSortSheetOpen(true)} style={styles.sortButton}>
         <Caption>{SORT_LABELS[sort]}</Caption>

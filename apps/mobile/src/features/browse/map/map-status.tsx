@@ -7,6 +7,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Caption } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/use-announcement';
 
 export function MapRetryButton({ query }: { query: ApiQuery<unknown> }): ReactElement {
   return (
@@ -22,9 +23,10 @@ export function MapRetryButton({ query }: { query: ApiQuery<unknown> }): ReactEl
 }
 
 export function MapMessage({ text }: { text: string }): ReactElement {
+  useAnnouncement(text);
   return (
     <Card style={[styles.status, styles.message]}>
-      <Caption weight="bold" color="text" aria-live="polite">
+      <Caption weight="bold" color="text">
         {text}
       </Caption>
     </Card>

@@ -5,7 +5,7 @@ import type { SearchParameters } from '../../../api/api-client';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { useServerTime } from '../../../api/use-server-time';
 import { formatDaysAgo } from '../../../components/format-time';
-import { joinParts } from '../../../components/listing/listing-labels';
+import { joinParts } from '../../../components/join-parts';
 import { ListingRow } from '../../../components/listing/listing-row';
 import { RentText } from '../../../components/listing/rent-text';
 import { useAppNavigation } from '../../../components/routes';

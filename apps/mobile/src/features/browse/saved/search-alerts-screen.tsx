@@ -9,7 +9,7 @@ import { useSearchAlerts } from '../../../api/shared-queries';
 import { useAction } from '../../../api/use-action';
 import { ActionSheet } from '../../../components/actions/action-sheet';
 import { BrowseButton } from '../../../components/browse-button';
-import { joinParts } from '../../../components/listing/listing-labels';
+import { joinParts } from '../../../components/join-parts';
 import { QueryList } from '../../../components/queries/query-list';
 import type { ScreenProps } from '../../../components/routes';
 import { Screen, ScreenHeader } from '../../../components/screen/screen';

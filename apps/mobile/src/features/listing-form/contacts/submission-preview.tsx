@@ -4,13 +4,14 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DraftPhoto, ListingDraft } from '../../../api/storage/listing-drafts';
+import { joinParts } from '../../../components/join-parts';
 import { DraftPhotoImage } from '../../../components/listing/draft-photo-image';
-import { formatSize, joinParts } from '../../../components/listing/listing-labels';
+import { formatSize } from '../../../components/listing/listing-labels';
 import { RentText } from '../../../components/listing/rent-text';
 import { IconText } from '../../../ui/icon-text';
 import { Section } from '../../../ui/layout';
 import { Caption, Text } from '../../../ui/text';
-import { RADIUS, SPACING } from '../../../ui/tokens';
+import { CARD_PHOTO_STYLE, SPACING } from '../../../ui/tokens';
 import { willRequireReview, type FieldValues } from '../form-validation';
 
 interface PreviewCardProps {
@@ -60,4 +61,4 @@ export function ReviewWarning({ draft, photos }: { draft: ListingDraft; photos: 
   );
 }
 
-const styles = StyleSheet.create({ photo: { aspectRatio: 1.58, marginBottom: SPACING.sm, borderRadius: RADIUS.card } });
+const styles = StyleSheet.create({ photo: { ...CARD_PHOTO_STYLE, marginBottom: SPACING.sm } });

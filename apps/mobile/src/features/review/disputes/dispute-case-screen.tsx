@@ -17,7 +17,7 @@ import { UnlockedDetails } from '../../../components/booking/unlocked-details';
 import { useSchemaForm } from '../../../components/forms/use-schema-form';
 import { formatTypeAndArea } from '../../../components/listing/listing-labels';
 import { ListingTermsView } from '../../../components/listing/listing-terms-view';
-import { QueryFallbackScreen } from '../../../components/queries/query-screen';
+import { QueryFallbackScreen } from '../../../components/queries/query-fallback-screen';
 import { useAppNavigation, type ScreenProps } from '../../../components/routes';
 import { Screen, ScreenFooter, ScreenHeader } from '../../../components/screen/screen';
 import { RefreshableBody } from '../../../components/screen/screen-body';

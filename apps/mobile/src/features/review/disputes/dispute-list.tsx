@@ -5,7 +5,7 @@ import { usePagedQuery } from '../../../api/use-paged-query';
 import { useServerTime } from '../../../api/use-server-time';
 import { DISPUTE_REASON_LABELS } from '../../../components/booking/booking-labels';
 import { formatTimeAgo } from '../../../components/format-time';
-import { joinParts } from '../../../components/listing/listing-labels';
+import { joinParts } from '../../../components/join-parts';
 import { ListingRow } from '../../../components/listing/listing-row';
 import { QueryList } from '../../../components/queries/query-list';
 import { useAppNavigation } from '../../../components/routes';

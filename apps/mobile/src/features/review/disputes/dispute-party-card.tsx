@@ -8,7 +8,7 @@ import UserRoundXIcon from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useOpenUrl } from '../../../components/actions/use-open-url';
 import { DISPUTE_REASON_LABELS } from '../../../components/booking/booking-labels';
-import { joinParts } from '../../../components/listing/listing-labels';
+import { joinParts } from '../../../components/join-parts';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Divider, Row } from '../../../ui/layout';

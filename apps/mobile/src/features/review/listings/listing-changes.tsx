@@ -4,10 +4,10 @@ import { formatNumber } from '@house-hunting/domain/money/kes';
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { joinParts } from '../../../components/join-parts';
 import {
   AMENITY_APPEARANCE,
   formatSize,
-  joinParts,
   LISTING_TYPE_LABELS,
   NOT_STATED,
 } from '../../../components/listing/listing-labels';

@@ -7,14 +7,14 @@ import MapPinOffIcon from 'lucide-react-native/icons/map-pin-off';
 import PhoneOffIcon from 'lucide-react-native/icons/phone-off';
 import TrendingDownIcon from 'lucide-react-native/icons/trending-down';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { formatDistance, joinParts } from '../../../components/listing/listing-labels';
+import { joinParts } from '../../../components/join-parts';
+import { formatDistance } from '../../../components/listing/listing-labels';
 import { ListingPhoto } from '../../../components/listing/listing-photo';
 import { Field } from '../../../ui/field';
 import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { TextLink } from '../../../ui/text-link';
-import { RADIUS } from '../../../ui/tokens';
+import { CARD_PHOTO_STYLE } from '../../../ui/tokens';
 
 type DuplicatePhotoFlag = Extract<ReviewFlag, { kind: 'duplicate_photo' }>;
 
@@ -32,10 +32,10 @@ function DuplicatePhotoNotice({ flag, listing }: { flag: DuplicatePhotoFlag; lis
       {isComparing && (
         <Sheet title="Compare photos" onClose={() => setIsComparing(false)}>
           <Field label="This listing">
-            <ListingPhoto photos={listing} index={photoIndex} style={styles.photo} />
+            <ListingPhoto photos={listing} index={photoIndex} style={CARD_PHOTO_STYLE} />
           </Field>
           <Field label={otherListing.title} hint={joinParts([otherListing.areaName, formatKes(otherListing.rentKes)])}>
-            <ListingPhoto photos={otherListing} style={styles.photo} />
+            <ListingPhoto photos={otherListing} style={CARD_PHOTO_STYLE} />
           </Field>
         </Sheet>
       )}
@@ -76,5 +76,3 @@ export function ReviewFlagNotice({ flag, listing }: { flag: ReviewFlag; listing:
       );
   }
 }
-
-const styles = StyleSheet.create({ photo: { aspectRatio: 1.58, borderRadius: RADIUS.card } });

@@ -6,7 +6,7 @@ import FlagIcon from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useServerTime } from '../../../api/use-server-time';
 import { formatTimeAgo } from '../../../components/format-time';
-import { joinParts } from '../../../components/listing/listing-labels';
+import { joinParts } from '../../../components/join-parts';
 import { ListingRow } from '../../../components/listing/listing-row';
 import { QueryList } from '../../../components/queries/query-list';
 import { useAppNavigation } from '../../../components/routes';

@@ -7,7 +7,8 @@ import { useServerTime } from '../../../api/use-server-time';
 import { ActionButton } from '../../../components/actions/action-button';
 import { useToastAction } from '../../../components/actions/use-toast-action';
 import { formatTimeAgo } from '../../../components/format-time';
-import { joinParts, LISTING_REPORT_REASON_LABELS } from '../../../components/listing/listing-labels';
+import { joinParts } from '../../../components/join-parts';
+import { LISTING_REPORT_REASON_LABELS } from '../../../components/listing/listing-labels';
 import { ListingRow } from '../../../components/listing/listing-row';
 import { QueryList } from '../../../components/queries/query-list';
 import { useAppNavigation } from '../../../components/routes';
@@ -57,7 +58,7 @@ export function ListingReportList(): ReactElement {
       query={query}
       items={query.data?.flatMap((page) => page.listingReports)}
       getKey={(report) => report.id}
-      renderItem={(report) => <ListingReportCard report={report} />}
+      renderItem={(report) => <ListingReportCard key={report.id} report={report} />}
       emptyState={
         <EmptyState
           icon={FlagIcon}

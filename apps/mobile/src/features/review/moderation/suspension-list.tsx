@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useApiClient } from '../../../api/api-context';
 import { usePagedQuery } from '../../../api/use-paged-query';
-import { joinParts } from '../../../components/listing/listing-labels';
+import { joinParts } from '../../../components/join-parts';
 import { QueryList } from '../../../components/queries/query-list';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';

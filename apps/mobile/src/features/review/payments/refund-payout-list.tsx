@@ -8,7 +8,7 @@ import { useApiClient } from '../../../api/api-context';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { ActionSheet } from '../../../components/actions/action-sheet';
 import { useSchemaForm } from '../../../components/forms/use-schema-form';
-import { joinParts } from '../../../components/listing/listing-labels';
+import { joinParts } from '../../../components/join-parts';
 import { QueryList } from '../../../components/queries/query-list';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';

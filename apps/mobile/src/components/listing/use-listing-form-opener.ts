@@ -3,15 +3,13 @@ import { useApiClient } from '../../api/api-context';
 import type { ListingFormValues } from '../../api/storage/listing-drafts';
 import { useDevice } from '../../device/device-context';
 import { useAppNavigation } from '../routes';
-import { EMPTY_FORM_VALUES, toFormValues } from './listing-form-values';
+import { EMPTY_FORM_VALUES, STEP_INDEXES, toFormValues } from './listing-form-values';
 
 interface ListingFormOpener {
   addListing(): void;
   editListing(listingId: string): Promise<void>;
   duplicateListing(listingId: string): Promise<void>;
 }
-
-const DETAILS_STEP_INDEX = 1;
 
 export function useListingFormOpener(): ListingFormOpener {
   const apiClient = useApiClient();
@@ -29,19 +27,21 @@ export function useListingFormOpener(): ListingFormOpener {
   return {
     addListing() {
       navigation.navigate('ListingForm', {
-        draft: { listingId: device.createUuid(), stepIndex: 0, values: EMPTY_FORM_VALUES },
+        draft: { listingId: device.createUuid(), stepIndex: STEP_INDEXES.photos, values: EMPTY_FORM_VALUES },
       });
     },
     async editListing(listingId) {
       const original = await fetchFormValues(listingId);
-      navigation.navigate('ListingForm', { draft: { listingId, stepIndex: 0, values: original.values, original } });
+      navigation.navigate('ListingForm', {
+        draft: { listingId, stepIndex: STEP_INDEXES.photos, values: original.values, original },
+      });
     },
     async duplicateListing(listingId) {
       const { values } = await fetchFormValues(listingId);
       navigation.navigate('ListingForm', {
         draft: {
           listingId: device.createUuid(),
-          stepIndex: DETAILS_STEP_INDEX,
+          stepIndex: STEP_INDEXES.details,
           values: { ...values, vacantUnitCount: 1 },
         },
       });

@@ -1,0 +1,64 @@
+import type { BookingStatus } from '@house-hunting/domain/bookings/booking-enums';
+import type { Booking, BookingPage } from '@house-hunting/domain/bookings/booking-schemas';
+import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import { hasErrorCode } from './api-error';
+import { useApiQuery, type ApiQuery, type MutableQuery, type QueryOptions } from './use-api-query';
+import { usePagedQuery, type PagedQuery } from './use-paged-query';
+import { useHasPassed } from './use-server-time';
+
+export function useBookings(options?: QueryOptions<BookingPage[]>): PagedQuery<BookingPage> {
+  return usePagedQuery(['bookings'], (apiClient, cursor) => apiClient.listBookings(cursor), options);
+}
+
+function useListedBooking(bookingId: string): Booking | undefined {
+  const { data: pages } = useBookings({ revalidateIfStale: false });
+  return pages?.flatMap((page) => page.bookings).find((booking) => booking.id === bookingId);
+}
+
+/** A booking's status only moves forward in this order. */
+const STATUS_ORDER: BookingStatus[] = [
+  'initiated',
+  'awaiting_pin',
+  'failed',
+  'paid',
+  'expired',
+  'disputed',
+  'refunded',
+];
+
+function getStatusRank(booking: Pick<Booking, 'status'> | undefined): number {
+  return booking ? STATUS_ORDER.indexOf(booking.status) : -1;
+}
+
+/** Uses the copy in My Bookings when that is the only cached one, or the newer one. */
+export function useBooking(bookingId: string): MutableQuery<Booking> {
+  const query = useApiQuery(['booking', bookingId], (apiClient) => apiClient.getBooking(bookingId));
+  const listedBooking = useListedBooking(bookingId);
+  return { ...query, data: getStatusRank(listedBooking) > getStatusRank(query.data) ? listedBooking : query.data };
+}
+
+/** Corrects a `status` that was cached with a listing, using the copy in My Bookings and the server's time. */
+export function useLatestStatus(booking: Pick<Booking, 'id' | 'status'>): BookingStatus {
+  const listedBooking = useListedBooking(booking.id);
+  const hasExpired = useHasPassed(listedBooking?.expiresAt);
+  const { status } = listedBooking && getStatusRank(listedBooking) > getStatusRank(booking) ? listedBooking : booking;
+  return hasExpired && status === 'paid' ? 'expired' : status;
+}
+
+export function canViewContacts(status: BookingStatus): boolean {
+  return status === 'paid' || status === 'expired';
+}
+
+/** The contacts and pin that a booking unlocks. An expired booking has no pin, even if the cache still holds one. */
+export function useBookedDetails(booking: Pick<Booking, 'id' | 'listingId' | 'status'>): ApiQuery<UnlockedListing> {
+  const status = useLatestStatus(booking);
+  const query = useApiQuery(canViewContacts(status) ? ['bookedDetails', booking.id] : null, (apiClient) =>
+    // A refusal becomes data, so that it overwrites the contacts in the cache.
+    apiClient.getUnlockedListing(booking.listingId, booking.id).catch((error: unknown) => {
+      if (hasErrorCode(error, 'forbidden')) return { contacts: [] };
+      throw error;
+    }),
+  );
+
+  return status === 'expired' && query.data ? { ...query, data: { contacts: query.data.contacts } } : query;
+}
