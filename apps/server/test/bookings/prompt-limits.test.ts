@@ -34,6 +34,18 @@ it('limits an account to 15 unpaid prompts an hour', async ({ server }) => {
   expect(response).toMatchObject(createLimitResponse('unpaid_prompt_per_account', 3600));
 });
 
+it('gives the later retry time when two limits are reached', async ({ server }) => {
+  const [seeker, listing] = [await createUser(server), await createApprovedListing(server)];
+  await createCancelledBookings(server, 10, { seeker });
+  server.clock.advanceTime({ minutes: 50 });
+  await createCancelledBookings(server, 5, { seeker, listing });
+
+  const response = await sendBookingRequest(server, seeker, listing);
+
+  // The account's limit ends in 600 s.
+  expect(response).toMatchObject(createLimitResponse('unpaid_prompt_per_listing', 3600));
+});
+
 it('limits the prompts to a third party to 5 an hour, across accounts', async ({ server }) => {
   const listing = await createApprovedListing(server);
   await createCancelledBookings(server, 5, { listing, phone: '0712345678' });

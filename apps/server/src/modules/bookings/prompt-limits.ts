@@ -2,7 +2,7 @@ import { secondsInHour } from 'date-fns/constants';
 import { acquireAdvisoryLock } from '../../database/database.ts';
 import type { TransactionContext } from '../../dependencies.ts';
 import { findUnpaidPromptTimeByRank, type PromptFilter } from '../payments/payment-repository.ts';
-import { requireBelowLimit } from '../rate-limits/rate-limit-service.ts';
+import { requireBelowLimits, type WindowUsage } from '../rate-limits/rate-limit-service.ts';
 
 /** Limits unpaid prompts, which block a listing for two minutes and can be used to harass a third party's phone. */
 export async function checkPromptLimits(
@@ -19,12 +19,10 @@ export async function checkPromptLimits(
     limits.push({ action: 'unpaid_prompt_per_other_phone', maxCount: 5, filter: { payerPhone, isOwnPhone } });
   }
 
+  const usages: WindowUsage[] = [];
   for (const { action, maxCount, filter } of limits) {
-    const limitingPromptTime = await findUnpaidPromptTimeByRank(transaction, filter, maxCount);
-    requireBelowLimit(
-      { action, maxCount, windowSeconds: secondsInHour, errorCode: 'prompt_rate_limited' },
-      limitingPromptTime,
-      now,
-    );
+    const limitingEventTime = await findUnpaidPromptTimeByRank(transaction, filter, maxCount);
+    usages.push({ action, maxCount, windowSeconds: secondsInHour, limitingEventTime });
   }
+  requireBelowLimits('prompt_rate_limited', usages, now);
 }

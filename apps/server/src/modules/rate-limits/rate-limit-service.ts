@@ -17,22 +17,28 @@ export interface RateLimit {
   windows: RateWindow[];
 }
 
-/** `limitingEventTime` is the time of the `maxCount`-th newest event. The limit is reached while it is in the window. */
-function getRetryAfterSeconds(windowSeconds: number, limitingEventTime: Date | undefined, now: Date): number {
+export interface WindowUsage extends RateWindow {
+  action: string;
+  /** The time of the `maxCount`-th newest event. The window is full while it contains that event. */
+  limitingEventTime: Date | undefined;
+}
+
+function getRetryAfterSeconds({ windowSeconds, limitingEventTime }: WindowUsage, now: Date): number {
   return limitingEventTime ? windowSeconds - differenceInSeconds(now, limitingEventTime) : 0;
 }
 
-export function requireBelowLimit(
-  { action, errorCode, maxCount, windowSeconds }: Omit<RateLimit, 'windows'> & RateWindow,
-  limitingEventTime: Date | undefined,
-  now: Date,
-): void {
-  const retryAfterSeconds = getRetryAfterSeconds(windowSeconds, limitingEventTime, now);
-  if (retryAfterSeconds > 0) {
-    throw new HttpError(errorCode, `Limit of ${maxCount} per ${windowSeconds} s exceeded: action=${action}`, {
-      retryAfterSeconds,
-    });
-  }
+/** When several windows are full, the error names the one with the latest retry time. */
+export function requireBelowLimits(errorCode: ErrorCode, usages: WindowUsage[], now: Date): void {
+  const [fullWindow] = usages
+    .map((usage) => ({ ...usage, retryAfterSeconds: getRetryAfterSeconds(usage, now) }))
+    .filter(({ retryAfterSeconds }) => retryAfterSeconds > 0)
+    .toSorted((first, second) => second.retryAfterSeconds - first.retryAfterSeconds);
+  if (!fullWindow) return;
+
+  const { action, maxCount, windowSeconds, retryAfterSeconds } = fullWindow;
+  throw new HttpError(errorCode, `Limit of ${maxCount} per ${windowSeconds} s exceeded: action=${action}`, {
+    retryAfterSeconds,
+  });
 }
 
 /** Throws when `subject` has reached the limit. Concurrent checks of `subject` wait until the transaction ends. */
@@ -42,18 +48,12 @@ export async function checkRateLimit(
   subject: string,
 ): Promise<void> {
   await acquireAdvisoryLock(transaction, `${action}:${subject}`);
-  const windowStates = [];
+  const usages: WindowUsage[] = [];
   for (const window of windows) {
     const limitingEventTime = await findEventTimeByRank(transaction, { action, subject }, window.maxCount);
-    const retryAfterSeconds = getRetryAfterSeconds(window.windowSeconds, limitingEventTime, now);
-    windowStates.push({ window, limitingEventTime, retryAfterSeconds });
+    usages.push({ ...window, action, limitingEventTime });
   }
-
-  // Several windows can be full at once. The error must give the latest of their retry times.
-  windowStates.sort((first, second) => second.retryAfterSeconds - first.retryAfterSeconds);
-  for (const { window, limitingEventTime } of windowStates) {
-    requireBelowLimit({ action, errorCode, ...window }, limitingEventTime, now);
-  }
+  requireBelowLimits(errorCode, usages, now);
 }
 
 /** Checks the limit, counts one event and returns the event's id. */
