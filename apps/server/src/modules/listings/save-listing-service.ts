@@ -85,6 +85,7 @@ async function editListing(context: TransactionContext, listing: ListingRow, inp
   await replaceContacts(transaction, listing.id, input.contacts);
 
   if (isNewVersion) {
+    // The status changes first, because a CHECK constraint forbids `approved` with an unapproved version.
     if (listing.status !== 'let') await queueForReview(context, editedListing);
     await updateListing(transaction, listing.id, { version: listing.version + 1 });
   }

@@ -37,6 +37,7 @@ export async function listNotificationRows(
     const [lastId] = decodeCursor(cursor);
     query = query.where('notifications.id', '<', Math.trunc(lastId));
   }
+  // The sort value is the notification's id, which is unique. `userId` only fills the cursor's tie-breaker.
   return toRowPage(await query.execute(), limit, (row) => [row.id, row.userId]);
 }
 

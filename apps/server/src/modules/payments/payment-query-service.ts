@@ -54,9 +54,11 @@ export async function queryPayment(dependencies: Dependencies, bookingId: string
   const { createdAt, checkoutRequestId } = await getBookingRow(database, bookingId);
   if (!(await claimPaymentQuery(database, bookingId, now, getNextQueryTime(createdAt, now)))) return;
 
-  const resultCode = checkoutRequestId && (await fetchResultCode(dependencies, checkoutRequestId));
-  const isConclusive =
-    resultCode && (await applyPaymentResult(dependencies, bookingId, { resultCode, source: 'query', details: {} }));
+  // A push whose response was lost has no `checkoutRequestId`, so it cannot be queried.
+  const resultCode = checkoutRequestId ? await fetchResultCode(dependencies, checkoutRequestId) : undefined;
+  if (!resultCode) return failPayment(dependencies, bookingId, 'timeout');
+
+  const isConclusive = await applyPaymentResult(dependencies, bookingId, { resultCode, source: 'query', details: {} });
   if (!isConclusive) await failPayment(dependencies, bookingId, 'timeout');
 }
 

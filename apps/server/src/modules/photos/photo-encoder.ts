@@ -36,6 +36,7 @@ async function decodePhoto(bytes: Buffer): Promise<Sharp> {
   if (bytes.length === 0) throwInvalidPhoto();
   const { format, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(throwInvalidPhoto);
   if (!ACCEPTED_FORMATS.includes(format)) throwInvalidPhoto();
+  // Rounded down, because a nominal 64-megapixel camera produces 9248 × 6936 pixels, or 64.1 megapixels.
   if (Math.floor((width * height) / 1_000_000) > MAX_MEGAPIXELS) {
     throw new HttpError(
       'photo_too_large',

@@ -15,7 +15,7 @@ function listCellRanges(start: number, end: number, cellDegrees: number): [numbe
   ]);
 }
 
-/** Covers `bounds` with at most 10 × 10 cells of a fixed global grid, so that clusters stay put while the map pans. */
+/** Covers `bounds` with at most 10 × 10 cells of a fixed global grid, so that panning does not move a cluster. */
 export function listGridCells(bounds: Bounds): Bounds[] {
   const longSideDegrees = Math.max(bounds.north - bounds.south, bounds.east - bounds.west);
   let cellDegrees = COORDINATE_STEP_DEGREES;
