@@ -1,11 +1,8 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { ERROR_STATUSES } from '@house-hunting/domain/errors/error-codes';
-import Fastify, { type RouteOptions } from 'fastify';
+import Fastify from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { systemClock } from '../../src/clock.ts';
-import { createServer } from '../../src/create-server.ts';
-import type { Dependencies } from '../../src/dependencies.ts';
-import { createLogger } from '../../src/logger.ts';
+import { listRoutes } from './list-routes.ts';
 
 export const OPENAPI_FILE_URL = new URL('../../../../docs/openapi.json', import.meta.url);
 
@@ -34,18 +31,6 @@ const MEDIA_TYPES: Record<string, { consumes?: string[]; produces?: string[] }> 
   getLegalPage: { produces: ['text/html'] },
   getSharePage: { produces: ['text/html'] },
 };
-
-async function listRoutes(): Promise<RouteOptions[]> {
-  // No handler runs, so the database and the integrations are not needed.
-  const server = createServer({ config: {}, clock: systemClock, logger: createLogger('silent') } as Dependencies);
-  const routes: RouteOptions[] = [];
-  server.addHook('onRoute', ({ method, url, schema, config, handler }) => {
-    if (method !== 'HEAD') routes.push({ method, url, schema, config, handler });
-  });
-  await server.ready();
-  await server.close();
-  return routes;
-}
 
 const transformRoute: SwaggerTransform = (document) => {
   const { schema, url } = jsonSchemaTransform(document);

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { reportListing } from '../moderation/moderation-requests.ts';
 import { callApi, createApprovedListing, createDispute, createPaidBooking, createUser } from '../support/factories.ts';
+import { reportListing } from '../support/moderation-requests.ts';
 import { createRefundedBooking } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 

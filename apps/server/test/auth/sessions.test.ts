@@ -2,19 +2,24 @@ import { expect } from 'vitest';
 import { updateUser } from '../../src/modules/accounts/user-repository.ts';
 import { calculateHmac, hashToken } from '../../src/modules/auth/hashing.ts';
 import { deleteExpiredCredentials } from '../../src/modules/auth/session-service.ts';
-import { listTablesContaining } from '../accounts/search-tables.ts';
 import { callApi, createUser, createVerifier } from '../support/factories.ts';
+import { listTablesContaining } from '../support/list-tables-containing.ts';
 import { it } from '../support/server-test.ts';
-import { PHONE, sendCode, signIn } from './sign-in-requests.ts';
+import { PHONE, sendCode, signIn } from '../support/sign-in-requests.ts';
 
 async function getAccountStatus(server, user) {
   return (await server.sendRequest(user, 'GET', '/account')).status;
 }
 
-it('issues a 256-bit token and stores only its hash', async ({ server }) => {
+it('issues a 256-bit token', async ({ server }) => {
   const { token } = await signIn(server);
 
   expect(Buffer.from(token, 'base64url')).toHaveLength(32);
+});
+
+it("stores only the token's hash", async ({ server }) => {
+  const { token } = await signIn(server);
+
   expect(await listTablesContaining(server, token)).toEqual([]);
   expect(await listTablesContaining(server, hashToken(token))).toEqual(['sessions']);
 });

@@ -1,10 +1,17 @@
 import { createHmac } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { resetSignInLimits } from '../../src/modules/auth/sign-in-service.ts';
-import { listTablesContaining } from '../accounts/search-tables.ts';
 import { createUser } from '../support/factories.ts';
+import { listTablesContaining } from '../support/list-tables-containing.ts';
 import { it } from '../support/server-test.ts';
-import { PHONE, sendCode, signIn, verifyCode, verifyReceivedCode, verifyWrongCodes } from './sign-in-requests.ts';
+import {
+  PHONE,
+  sendCode,
+  signIn,
+  verifyCode,
+  verifyReceivedCode,
+  verifyWrongCodes,
+} from '../support/sign-in-requests.ts';
 
 describe('sign-in codes', () => {
   it('signs in to the same account however the number is typed', async ({ server }) => {

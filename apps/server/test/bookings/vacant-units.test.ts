@@ -2,10 +2,10 @@ import { describe, expect } from 'vitest';
 import { updateBooking } from '../../src/modules/bookings/booking-repository.ts';
 import {
   callApi,
+  callApiAsVerifier,
   createApprovedListing,
   createDispute,
   createPaidBooking,
-  createVerifier,
   getBooking,
   listNotificationTypes,
   resolveDispute,
@@ -142,7 +142,7 @@ describe('markUnitLet', () => {
 
     await markUnitLet(server, booking, false);
 
-    const { disputes } = await callApi(server, await createVerifier(server), 'GET', '/disputes');
+    const { disputes } = await callApiAsVerifier(server, 'GET', '/disputes');
     expect(disputes).toMatchObject([{ id: seekerDispute.id }]);
   });
 });

@@ -1,8 +1,9 @@
 import { expect } from 'vitest';
 import { createLogger } from '../../src/logger.ts';
-import { PHONE, sendCode, signIn } from '../auth/sign-in-requests.ts';
 import { callApi, createPaidBooking, createUser } from '../support/factories.ts';
+import { getCallbackToken } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
+import { PHONE, sendCode, signIn } from '../support/sign-in-requests.ts';
 
 /** Omits the generated fields, whose digits could match a code or a coordinate by chance. */
 function getLogText({ logLines }) {
@@ -28,7 +29,7 @@ it('logs a full booking without a number, token or pin', async ({ server }) => {
 
   const logText = getLogText(server);
   const phones = [seeker, bookedListing.owner, ...contacts].map(({ phone }) => phone.slice(-9));
-  const callbackToken = server.daraja.getPrompt(id).callbackUrl.split('/').at(-1);
+  const callbackToken = getCallbackToken(server, { id });
   expect(logText).toContain('/payments/callback/:token');
   expect([...phones, callbackToken, seeker.token, lat, lng].filter((secret) => logText.includes(secret))).toEqual([]);
 });

@@ -1,14 +1,7 @@
-import { createServer } from '../../src/create-server.ts';
-import { createLogger } from '../../src/logger.ts';
+import { listRoutes } from '../../dev/openapi/list-routes.ts';
 
-/** Maps `METHOD /path` to the route's schema. Registering routes uses neither the database nor an integration. */
+/** Maps `METHOD /path` to the route's schema. */
 export async function getRouteSchemas() {
-  const schemas = new Map();
-  const httpServer = createServer({ config: {}, logger: createLogger('silent') });
-  httpServer.addHook('onRoute', ({ method, url, schema }) => {
-    if (method !== 'HEAD') schemas.set(`${method} ${url}`, schema);
-  });
-  await httpServer.ready();
-  await httpServer.close();
-  return schemas;
+  const routes = await listRoutes();
+  return new Map(routes.map(({ method, url, schema }) => [`${method} ${url}`, schema]));
 }

@@ -1,10 +1,9 @@
 // Each function creates what a route acts on. It returns the resource's `owner`, the value of the route's path
 // `parameter`, and the request's `body` when that depends on the resource.
 import { createCallbackBody } from '../../dev/daraja-simulator/daraja-prompt.ts';
-import { PHONE, sendCode } from '../auth/sign-in-requests.ts';
-import { callApiAsVerifier, reportListing, suspendLister } from '../moderation/moderation-requests.ts';
 import {
   callApi,
+  callApiAsVerifier,
   createApprovedListing,
   createDispute,
   createPaidBooking,
@@ -12,8 +11,10 @@ import {
   createPhoto,
   createPhotoBytes,
   createUser,
-  resolveDispute,
 } from '../support/factories.ts';
+import { reportListing, suspendLister } from '../support/moderation-requests.ts';
+import { createRefundedBooking, getCallbackToken, listRefundPayouts } from '../support/payment-factories.ts';
+import { PHONE, sendCode } from '../support/sign-in-requests.ts';
 
 export async function arrangeUser(server) {
   const owner = await createUser(server);
@@ -91,8 +92,8 @@ export async function arrangeBookedUnit(server) {
 
 export async function arrangeCallback(server) {
   const { seeker, id } = await createPaidBooking(server);
-  const prompt = server.daraja.getPrompt(id);
-  return { owner: seeker, parameter: prompt.callbackUrl.split('/').at(-1), body: createCallbackBody(prompt) };
+  const body = createCallbackBody(server.daraja.getPrompt(id));
+  return { owner: seeker, parameter: getCallbackToken(server, { id }), body };
 }
 
 export async function arrangeDispute(server) {
@@ -101,8 +102,7 @@ export async function arrangeDispute(server) {
 }
 
 export async function arrangeRefundPayout(server) {
-  const { owner, parameter } = await arrangeDispute(server);
-  await resolveDispute(server, { id: parameter }, { refund: true });
-  const { refundPayouts } = await callApiAsVerifier(server, 'GET', '/refund-payouts');
-  return { owner, parameter: refundPayouts[0].id };
+  const { seeker } = await createRefundedBooking(server);
+  const [payout] = await listRefundPayouts(server);
+  return { owner: seeker, parameter: payout.id };
 }

@@ -1,9 +1,9 @@
 import { describe, expect } from 'vitest';
 import { settlePayment } from '../../src/modules/payments/settle-payment.ts';
 import { createPaidBooking, createPendingBooking, getBooking } from '../support/factories.ts';
-import { createRefundedBooking, listRefundPayouts } from '../support/payment-factories.ts';
+import { createRefundedBooking, listRefundPayouts, recordRefundPayout } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
-import { createPaymentRow, createWithdrawalRow, reconcileRows, recordPayout } from './statement-factories.ts';
+import { createPaymentRow, createWithdrawalRow, reconcileRows } from './statement-factories.ts';
 
 function readPaymentTables({ database }) {
   const tables = ['bookings', 'bookingEvents', 'extraPayments', 'disputes', 'refundPayouts', 'notifications'];
@@ -161,7 +161,7 @@ describe('a recorded payment', () => {
 describe('a withdrawal', () => {
   it.for(['Business Payment', 'Reversal'])('of type %s matches its recorded payout', async (reasonType, { server }) => {
     const booking = await createRefundedBooking(server);
-    await recordPayout(server);
+    await recordRefundPayout(server, 'SPAY0UT001');
     const payoutRow = createWithdrawalRow(reasonType, { linkedReceipt: booking.receiptCode });
 
     const { outcomes } = await reconcileRows(server, [createPaymentRow(booking), payoutRow]);
@@ -177,7 +177,7 @@ describe('a withdrawal', () => {
 
   it('is listed as missing when only its payout is recorded', async ({ server }) => {
     const booking = await createRefundedBooking(server);
-    await recordPayout(server);
+    await recordRefundPayout(server, 'SPAY0UT001');
 
     const { missingEntries } = await reconcileRows(server, [createPaymentRow(booking)]);
 

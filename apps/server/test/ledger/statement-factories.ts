@@ -1,8 +1,6 @@
 import { formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
 import { stringify } from 'csv-stringify/sync';
 import { reconcileStatement } from '../../src/modules/ledger/reconcile-statement.ts';
-import { callApi, createVerifier } from '../support/factories.ts';
-import { listRefundPayouts } from '../support/payment-factories.ts';
 
 const COLUMNS = {
   receipt: 'Receipt No.',
@@ -50,11 +48,4 @@ export function createWithdrawalRow(reasonType, overrides = {}) {
 export async function reconcileRows(server, rows) {
   const reconciliation = await reconcileStatement(server.dependencies, createStatementCsv(rows));
   return { ...reconciliation, outcomes: reconciliation.results.map((result) => result.outcome) };
-}
-
-/** Records the only unpaid refund as paid. */
-export async function recordPayout(server) {
-  const [payout] = await listRefundPayouts(server);
-  const verifier = await createVerifier(server);
-  await callApi(server, verifier, 'POST', `/refund-payouts/${payout.id}/record`, { payoutCode: 'SPAY0UT001' });
 }

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { callApi, createApprovedListing, createPaidBooking, createPendingListing } from '../support/factories.ts';
+import { markListingLet } from '../support/listing-requests.ts';
 import { it } from '../support/server-test.ts';
 
 function listOwnListings(server, owner, query = {}) {
@@ -24,6 +25,24 @@ it('filters by status', async ({ server }) => {
   await createPendingListing(server, { owner });
 
   expect((await listOwnListings(server, owner, { status: 'approved' })).listings).toMatchObject([{ id }]);
+});
+
+it("lists the user's listings confirmed 7 or more days ago for status=vacancy_due", async ({ server }) => {
+  const { owner, id: dueId } = await createApprovedListing(server);
+  await createApprovedListing(server);
+  server.clock.advanceTime({ seconds: 1 });
+  await createApprovedListing(server, { owner });
+  server.clock.advanceTime({ days: 7, seconds: -1 });
+
+  expect((await listOwnListings(server, owner, { status: 'vacancy_due' })).listings).toMatchObject([{ id: dueId }]);
+});
+
+it('omits pending and let listings for status=vacancy_due', async ({ server }) => {
+  const { owner } = await createPendingListing(server);
+  await markListingLet(server, await createApprovedListing(server, { owner }));
+  server.clock.advanceTime({ days: 7 });
+
+  expect((await listOwnListings(server, owner, { status: 'vacancy_due' })).listings).toEqual([]);
 });
 
 it('matches every search word against the title and area', async ({ server }) => {

@@ -1,5 +1,4 @@
 import { describe, expect } from 'vitest';
-import { takeDownListing } from '../moderation/moderation-requests.ts';
 import {
   callApi,
   createApprovedListing,
@@ -11,6 +10,7 @@ import {
   createVerifier,
   editListing,
 } from '../support/factories.ts';
+import { takeDownListing } from '../support/moderation-requests.ts';
 import { createCancelledBooking, createRefundedBooking } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 

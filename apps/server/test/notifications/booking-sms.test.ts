@@ -1,4 +1,6 @@
 import { expect } from 'vitest';
+import { runTransaction } from '../../src/dependencies.ts';
+import { enqueueSms } from '../../src/modules/notifications/sms-service.ts';
 import { callApi, createApprovedListing, createPaidBooking, createUser, getBooking } from '../support/factories.ts';
 import { it } from '../support/server-test.ts';
 
@@ -37,9 +39,34 @@ it('keeps the booking paid and schedules a retry when the gateway refuses the SM
 
   await server.runQueuedJobs();
 
+  expect(server.inbox.messages).toEqual([]);
   expect((await getBooking(server, booking)).status).toBe('paid');
   expect(await server.dependencies.jobQueue.findJobs('send-sms')).toMatchObject([
     { state: 'retry' },
     { state: 'retry' },
   ]);
+});
+
+it('delivers a refused SMS on the retry', async ({ server }) => {
+  server.inbox.isRejecting = true;
+  const { bookedListing } = await createPaidBooking(server);
+  await server.runQueuedJobs();
+  server.inbox.isRejecting = false;
+
+  await server.runQueuedJobs({ ignoreStartAfter: true });
+
+  expect(server.inbox.listTexts(bookedListing.input.contacts[0].phone)).toHaveLength(1);
+});
+
+it('sends no SMS that a rolled-back transaction enqueued', async ({ server }) => {
+  const { id: bookingId, seeker } = await createPaidBooking(server);
+  const transaction = runTransaction(server.dependencies, async (context) => {
+    await enqueueSms(context, { kind: 'booking_expiring', bookingId });
+    throw new Error('Rollback');
+  });
+  await expect(transaction).rejects.toThrow('Rollback');
+
+  await server.runQueuedJobs();
+
+  expect(server.inbox.listTexts(seeker.phone)).toEqual([]);
 });

@@ -1,5 +1,4 @@
 import { expect } from 'vitest';
-import { liftSuspension, rejectListing, suspendLister, takeDownListing } from '../moderation/moderation-requests.ts';
 import {
   callApi,
   createApprovedListing,
@@ -8,6 +7,7 @@ import {
   createUser,
   listNotificationTypes,
 } from '../support/factories.ts';
+import { liftSuspension, rejectListing, suspendLister, takeDownListing } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
 
 function getFeed(server, user, query = {}) {

@@ -1,8 +1,8 @@
 import { LEGAL_PAGE_TITLES } from '@house-hunting/domain/settings/settings-schemas';
 import { describe, expect } from 'vitest';
 import { updateBookingSettings } from '../../src/modules/settings/settings-repository.ts';
-import { markListingLet } from '../listings/listing-requests.ts';
 import { callApi, createApprovedListing, editListing } from '../support/factories.ts';
+import { markListingLet } from '../support/listing-requests.ts';
 import { it } from '../support/server-test.ts';
 
 async function getHtml(server, url) {

@@ -55,6 +55,7 @@ it.for([
 });
 
 it('does not repeat a push after a timeout', async ({ server }) => {
+  // The first push stores the access token, so that only the second push can time out.
   await sendPush(server);
   server.dependencies.config.daraja.requestTimeoutMs = 1000;
   server.daraja.onPrompt = () => new Promise(() => {});

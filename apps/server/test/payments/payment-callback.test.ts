@@ -8,12 +8,8 @@ import {
   createUser,
   getBooking,
 } from '../support/factories.ts';
-import { createSuccessCallback, sendBookingRequest } from '../support/payment-factories.ts';
+import { createSuccessCallback, getCallbackToken, sendBookingRequest } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
-
-function getCallbackToken(server, booking) {
-  return server.daraja.getPrompt(booking.id).callbackUrl.split('/').at(-1);
-}
 
 describe('the callback token', () => {
   it('is 128 bits in lowercase hexadecimal, and differs between bookings', async ({ server }) => {

@@ -1,15 +1,10 @@
 import { expect } from 'vitest';
-import { callApi, createPaidBooking, createVerifier } from '../support/factories.ts';
+import { callApiAsVerifier, createPaidBooking } from '../support/factories.ts';
 import { createSuccessCallback, createTimedOutBooking, queryPaymentsAfter } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 
 async function searchPayments(server, text) {
-  const { payments } = await callApi(
-    server,
-    await createVerifier(server),
-    'GET',
-    `/payments?${new URLSearchParams({ text })}`,
-  );
+  const { payments } = await callApiAsVerifier(server, 'GET', `/payments?${new URLSearchParams({ text })}`);
   return payments;
 }
 

@@ -6,10 +6,15 @@ import {
   listNotificationTypes,
   resolveDispute,
 } from '../support/factories.ts';
-import { createRefundedBooking, createSuccessCallback, listRefundPayouts } from '../support/payment-factories.ts';
+import {
+  createRefundedBooking,
+  createSuccessCallback,
+  listRefundPayouts,
+  recordRefundPayout,
+} from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 
-async function recordPayout(server, payout, payoutCode, verifier) {
+async function sendPayoutCode(server, payout, payoutCode, verifier) {
   const url = `/refund-payouts/${payout.id}/record`;
   return server.sendRequest(verifier ?? (await createVerifier(server)), 'POST', url, { payoutCode });
 }
@@ -36,19 +41,25 @@ it('removes a payout from the list when its code is recorded', async ({ server }
   await createRefundedBooking(server);
   const [payout] = await listRefundPayouts(server);
 
-  await recordPayout(server, payout, 'SBK7XY12AB');
+  await sendPayoutCode(server, payout, 'SBK7XY12AB');
 
   expect(await listRefundPayouts(server)).toEqual([]);
 });
 
-it('shows the normalized payout code to the seeker and notifies them', async ({ server }) => {
+it('shows the normalized payout code to the seeker', async ({ server }) => {
   const booking = await createRefundedBooking(server);
-  const [payout] = await listRefundPayouts(server);
 
-  await recordPayout(server, payout, ' sbk7 xy12ab');
+  await recordRefundPayout(server, ' sbk7 xy12ab');
 
   const { refundPayout } = await getBooking(server, booking);
   expect(refundPayout).toEqual({ amountKes: 200, payoutCode: 'SBK7XY12AB', paidAt: server.clock.now().toISOString() });
+});
+
+it('notifies the seeker of a recorded payout', async ({ server }) => {
+  const booking = await createRefundedBooking(server);
+
+  await recordRefundPayout(server, 'SBK7XY12AB');
+
   expect(await listNotificationTypes(server, booking.seeker)).toContain('refund_sent');
 });
 
@@ -57,8 +68,8 @@ it('records a payout once when two verifiers submit it concurrently', async ({ s
   const [payout] = await listRefundPayouts(server);
 
   const responses = await Promise.all([
-    recordPayout(server, payout, 'SBK7XY12AB'),
-    recordPayout(server, payout, 'SBK7XY12AC'),
+    sendPayoutCode(server, payout, 'SBK7XY12AB'),
+    sendPayoutCode(server, payout, 'SBK7XY12AC'),
   ]);
 
   expect(responses.map((response) => response.status).toSorted()).toEqual([204, 409]);
@@ -68,9 +79,9 @@ it("refuses another payout's code", async ({ server }) => {
   await createRefundedBooking(server);
   await createRefundedBooking(server);
   const [firstPayout, secondPayout] = await listRefundPayouts(server);
-  await recordPayout(server, firstPayout, 'SBK7XY12AB');
+  await sendPayoutCode(server, firstPayout, 'SBK7XY12AB');
 
-  const response = await recordPayout(server, secondPayout, 'SBK7XY12AB');
+  const response = await sendPayoutCode(server, secondPayout, 'SBK7XY12AB');
 
   expect(response).toMatchObject({ status: 409, body: { code: 'payout_code_used' } });
 });
@@ -79,7 +90,7 @@ it('refuses the receipt of the payment as the payout code', async ({ server }) =
   const booking = await createRefundedBooking(server);
   const [payout] = await listRefundPayouts(server);
 
-  const response = await recordPayout(server, payout, booking.receiptCode);
+  const response = await sendPayoutCode(server, payout, booking.receiptCode);
 
   expect(response).toMatchObject({ status: 409, body: { code: 'payout_code_used' } });
 });
@@ -89,7 +100,7 @@ it('refuses a verifier who is the recipient', async ({ server }) => {
   await createRefundedBooking(server, { seeker: verifier });
   const [payout] = await listRefundPayouts(server);
 
-  const response = await recordPayout(server, payout, 'SBK7XY12AB', verifier);
+  const response = await sendPayoutCode(server, payout, 'SBK7XY12AB', verifier);
 
   expect(response).toMatchObject({ status: 403, body: { code: 'conflict_of_interest' } });
 });

@@ -3,13 +3,14 @@ import { getListingRow } from '../../src/modules/listings/listing-repository.ts'
 import {
   approveListing,
   callApi,
+  callApiAsVerifier,
   createApprovedListing,
   createPaidBooking,
   createPendingBooking,
-  createVerifier,
   editListing,
   getBooking,
   listNotificationTypes,
+  requestDeletion,
   searchListingIds,
 } from '../support/factories.ts';
 import {
@@ -68,15 +69,25 @@ describe('a success', () => {
 describe('a success that cannot lock a unit', () => {
   async function payAndGetDisputeReason(server, booking) {
     await server.daraja.answerPrompt(booking.id, 0);
-    const { disputes } = await callApi(server, await createVerifier(server), 'GET', '/disputes');
+    const { disputes } = await callApiAsVerifier(server, 'GET', '/disputes');
     return disputes.find((dispute) => dispute.bookingId === booking.id)?.reason;
   }
 
-  it('becomes a system dispute, notifies the seeker and leaves the listing free', async ({ server }) => {
+  it('becomes a system dispute', async ({ server }) => {
     const booking = await createDisputedBooking(server);
 
     expect(booking).toMatchObject({ status: 'disputed', dispute: { origin: 'system', status: 'open' } });
+  });
+
+  it('notifies the seeker', async ({ server }) => {
+    const booking = await createDisputedBooking(server);
+
     expect(await listNotificationTypes(server, booking.seeker)).toEqual(['payment_disputed']);
+  });
+
+  it('leaves the listing in Browse', async ({ server }) => {
+    const booking = await createDisputedBooking(server);
+
     expect(await searchListingIds(server)).toEqual([booking.listingId]);
   });
 
@@ -119,7 +130,7 @@ describe('a success that cannot lock a unit', () => {
 
   it('is seeker_deleted when the seeker deleted their account', async ({ server }) => {
     const booking = await createPendingBooking(server);
-    await callApi(server, booking.seeker, 'POST', '/account/deletion-request');
+    await requestDeletion(server, booking.seeker);
 
     expect(await payAndGetDisputeReason(server, booking)).toBe('seeker_deleted');
   });

@@ -1,10 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { calculateHmac } from '../../src/modules/auth/hashing.ts';
-import { getListingRow } from '../../src/modules/listings/listing-repository.ts';
-import { sendCode, verifyReceivedCode, verifyWrongCodes } from '../auth/sign-in-requests.ts';
-import { callApi, createPendingListing, createPhotoBytes, createUser } from '../support/factories.ts';
+import {
+  callApi,
+  createPendingBooking,
+  createPendingListing,
+  createPhotoBytes,
+  createUser,
+} from '../support/factories.ts';
+import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { getCallbackToken } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
+import { sendCode, verifyReceivedCode, verifyWrongCodes } from '../support/sign-in-requests.ts';
 
 /** Runs `action` `count` times, and advances the clock by `interval` after each. */
 async function repeatAtInterval(server, count, interval, action) {
@@ -21,10 +28,11 @@ async function insertRateLimitEvents({ database, clock }, count, key) {
     .execute();
 }
 
-async function insertListingCopies({ database }, listingId, count) {
-  const { publicPoint, ...row } = await getListingRow(database, listingId);
-  const copies = Array.from({ length: count }, () => ({ ...row, id: randomUUID(), photos: '[]' }));
-  await database.insertInto('listings').values(copies).execute();
+/** Returns a user who has sent 600 requests in the current minute. */
+async function createUserAtRequestLimit(server) {
+  const user = await createUser(server);
+  await Promise.all(Array.from({ length: 600 }, () => callApi(server, user, 'GET', '/account')));
+  return user;
 }
 
 async function uploadPhoto(server, user) {
@@ -100,22 +108,43 @@ describe('sign-in limits', () => {
   });
 });
 
-describe('account limits', () => {
-  it('allows each account 600 requests a minute, photos excluded', async ({ server }) => {
-    const user = await createUser(server);
-    await Promise.all(Array.from({ length: 600 }, () => callApi(server, user, 'GET', '/account')));
+describe('the request limit', () => {
+  it('allows an account 600 requests a minute', async ({ server }) => {
+    const user = await createUserAtRequestLimit(server);
 
-    expect((await server.sendRequest(user, 'GET', '/bookings')).body).toMatchObject({
-      code: 'request_rate_limited',
-      retryAfterSeconds: expect.any(Number),
-    });
-    expect((await uploadPhoto(server, user)).status).toBe(201);
+    const { body } = await server.sendRequest(user, 'GET', '/bookings');
+
+    expect(body).toMatchObject({ code: 'request_rate_limited', retryAfterSeconds: expect.any(Number) });
+  });
+
+  it('counts each account separately', async ({ server }) => {
+    await createUserAtRequestLimit(server);
+
     expect((await server.sendRequest(await createUser(server), 'GET', '/account')).status).toBe(200);
   });
 
+  it('does not apply to a photo upload', async ({ server }) => {
+    const user = await createUserAtRequestLimit(server);
+
+    expect((await uploadPhoto(server, user)).status).toBe(201);
+  });
+
+  it('does not apply to M-Pesa callbacks', async ({ server }) => {
+    const url = `/payments/callback/${getCallbackToken(server, await createPendingBooking(server))}`;
+    const processingCallback = { Body: { stkCallback: { ResultCode: 4999 } } };
+
+    const responses = await Promise.all(
+      Array.from({ length: 601 }, () => server.sendRequest(null, 'POST', url, processingCallback)),
+    );
+
+    expect(responses.map((response) => response.status)).toEqual(Array(601).fill(200));
+  });
+});
+
+describe('account limits', () => {
   it('allows an account 1,000 listings', async ({ server }) => {
     const { id, owner, input } = await createPendingListing(server);
-    await insertListingCopies(server, id, 998);
+    await insertListingCopies(server, { id }, Array(998).fill({}));
     await createPendingListing(server, { owner });
 
     const response = await server.sendRequest(owner, 'PUT', `/listings/${randomUUID()}`, input);

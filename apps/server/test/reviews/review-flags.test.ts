@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
+import { findArea } from '@house-hunting/domain/gazetteer/areas';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
-import { callApiAsVerifier, listReviewQueue, takeDownListing } from '../moderation/moderation-requests.ts';
 import {
   approveListing,
+  callApiAsVerifier,
   createApprovedListing,
   createDispute,
   createPaidBooking,
@@ -12,6 +13,7 @@ import {
   createUser,
   resolveDispute,
 } from '../support/factories.ts';
+import { listReviewQueue, takeDownListing } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
 
 const PIN_IN_MOMBASA = { lat: -4.05, lng: 39.67 };
@@ -78,13 +80,19 @@ describe('low_rent', () => {
   it('flags a rent below half of the median nearby', async ({ server }) => {
     await createComparables(server, RENTS_KES);
 
-    const listingAtHalf = await createPendingListing(server, { rentKes: 12_000 });
-    const listingBelowHalf = await createPendingListing(server, { rentKes: 11_999 });
+    const listing = await createPendingListing(server, { rentKes: 11_999 });
 
-    expect(await listReviewFlags(server, listingAtHalf)).toEqual([]);
-    expect(await listReviewFlags(server, listingBelowHalf)).toEqual([
+    expect(await listReviewFlags(server, listing)).toEqual([
       { kind: 'low_rent', medianRentKes: 24_000, comparableCount: 5 },
     ]);
+  });
+
+  it('does not flag a rent of exactly half the median', async ({ server }) => {
+    await createComparables(server, RENTS_KES);
+
+    const listing = await createPendingListing(server, { rentKes: 12_000 });
+
+    expect(await listReviewFlags(server, listing)).toEqual([]);
   });
 
   it('needs 5 listings of that size nearby from other accounts', async ({ server }) => {
@@ -106,6 +114,25 @@ describe('distant_pin', () => {
       { kind: 'distant_pin', distanceKm: expect.closeTo(450, -1) },
     ]);
   });
+
+  it('flags a pin in another county than the named area', async ({ server }) => {
+    const listing = await createPendingListing(server, { areaName: 'Ruaka', county: 'Mombasa', ...PIN_IN_MOMBASA });
+
+    expect(await listReviewFlags(server, listing)).toMatchObject([
+      { kind: 'distant_pin', distanceKm: expect.closeTo(450, -1) },
+    ]);
+  });
+
+  it.for(['Kisumu', 'Nakuru'])(
+    'does not flag a pin in Milimani, %s, although another county has a Milimani',
+    async (county, { server }) => {
+      const { lat, lng } = findArea(`Milimani, ${county}`);
+
+      const listing = await createPendingListing(server, { areaName: 'Milimani', county, lat, lng });
+
+      expect(await listReviewFlags(server, listing)).toEqual([]);
+    },
+  );
 
   it('does not flag an area that is not in the gazetteer', async ({ server }) => {
     const listing = await createPendingListing(server, { areaName: 'Baraka Gardens Phase Nine' });

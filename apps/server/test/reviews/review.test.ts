@@ -1,9 +1,8 @@
 import { describe, expect } from 'vitest';
-import { getListing } from '../listings/listing-requests.ts';
-import { callApiAsVerifier, listReviewQueue, rejectListing, reportListing } from '../moderation/moderation-requests.ts';
 import {
   approveListing,
   callApi,
+  callApiAsVerifier,
   createApprovedListing,
   createDispute,
   createPaidBooking,
@@ -12,6 +11,8 @@ import {
   editListing,
   searchListingIds,
 } from '../support/factories.ts';
+import { getListing } from '../support/listing-requests.ts';
+import { listReviewQueue, rejectListing, reportListing } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
 
 function sendReview(server, verifier, { id, version }, decision = { approve: true }) {

@@ -1,7 +1,6 @@
 import { MAX_SAVED_LISTING_COUNT } from '@house-hunting/domain/search/saved-search-schemas';
 import { describe, expect } from 'vitest';
 import { expireBookings } from '../../src/modules/bookings/booking-expiry-service.ts';
-import { insertListingCopies, KILIMANI } from '../search/search-support.ts';
 import {
   callApi,
   createApprovedListing,
@@ -11,6 +10,8 @@ import {
   editListing,
   listNotificationTypes,
 } from '../support/factories.ts';
+import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { KILIMANI } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
 
 function addSavedListing(server, user, listingId) {

@@ -1,7 +1,6 @@
 import { MAX_SEARCH_ALERT_COUNT } from '@house-hunting/domain/search/saved-search-schemas';
 import { describe, expect } from 'vitest';
 import { deleteLapsedSearchAlerts, matchSearchAlerts } from '../../src/modules/search-alerts/search-alert-service.ts';
-import { MATCHING_CASES, NON_MATCHING_CASES } from '../search/search-support.ts';
 import {
   approveListing,
   callApi,
@@ -11,6 +10,7 @@ import {
   editListing,
   listNotificationTypes,
 } from '../support/factories.ts';
+import { MATCHING_CASES, NON_MATCHING_CASES } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
 
 function createSearchAlert(server, seeker, filters) {
@@ -179,7 +179,7 @@ describe('SMS', () => {
     expect(await listNotificationTypes(server, seeker)).toHaveLength(2);
   });
 
-  it('waits behind an SMS about a later booking', async ({ server }) => {
+  it('has a lower priority than an SMS about a later booking', async ({ server }) => {
     await createSeekerWithAlert(server);
     const listing = await createApprovedListing(server);
     await matchSearchAlerts(server.dependencies, listing.id);

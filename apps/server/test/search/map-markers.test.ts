@@ -3,8 +3,9 @@ import * as fc from 'fast-check';
 import { describe, expect } from 'vitest';
 import { listGridCells } from '../../src/modules/search/map-grid.ts';
 import { createApprovedListing, searchListingIds } from '../support/factories.ts';
+import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { getSearchResult, KILIMANI, NYALI } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
-import { getSearchResult, insertListingCopies, KILIMANI, NYALI } from './search-support.ts';
 
 const NAIROBI_BOUNDS = '-1.4,36.7,-1.15,36.95';
 

@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
 import { createApprovedListing } from '../support/factories.ts';
+import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { getSearchResult, KANGEMI, KILIMANI, WESTLANDS } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
-import { getSearchResult, insertListingCopies, KANGEMI, KILIMANI, WESTLANDS } from './search-support.ts';
 
 async function listNearbyAreas(server, query) {
   const { areas } = await getSearchResult(server, '/search/nearby-areas', query);

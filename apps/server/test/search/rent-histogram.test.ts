@@ -1,8 +1,9 @@
 import { RENT_BUCKET_BOUNDS_KES } from '@house-hunting/domain/search/search-schemas';
 import { expect } from 'vitest';
 import { createApprovedListing } from '../support/factories.ts';
+import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { getSearchResult } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
-import { getSearchResult, insertListingCopies } from './search-support.ts';
 
 /** Maps each non-empty bucket's lower bound to its count. */
 async function getBucketCounts(server, query) {

@@ -7,8 +7,9 @@ import {
   createUser,
   searchListingIds,
 } from '../support/factories.ts';
+import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { getSearchResult, MATCHING_CASES, NON_MATCHING_CASES } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
-import { getSearchResult, insertListingCopies, MATCHING_CASES, NON_MATCHING_CASES } from './search-support.ts';
 
 describe('filters', () => {
   it.for(MATCHING_CASES)('finds a listing with $name', async ({ filters, overrides }, { server }) => {

@@ -6,8 +6,9 @@ import {
   editListing,
   searchListingIds,
 } from '../support/factories.ts';
+import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { getSearchResult, KANGEMI, KILIMANI, NYALI } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
-import { getSearchResult, insertListingCopies, KANGEMI, KILIMANI, NYALI } from './search-support.ts';
 
 async function listIdsOfAllPages(server, query) {
   const { listings, nextCursor } = await getSearchResult(server, '/listings', query);

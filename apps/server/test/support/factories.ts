@@ -33,6 +33,14 @@ export function createVerifier(server) {
   return createUser(server, { role: 'verifier', displayName: 'Faith Njeri' });
 }
 
+export async function callApiAsVerifier(server, method, url, payload) {
+  return callApi(server, await createVerifier(server), method, url, payload);
+}
+
+export function requestDeletion(server, user) {
+  return callApi(server, user, 'POST', '/account/deletion-request');
+}
+
 /** Random pixels, so that no two photos match as duplicates. */
 export function createPhotoBytes() {
   return sharp(randomBytes(32 * 24 * 3), { raw: { width: 32, height: 24, channels: 3 } })
@@ -73,8 +81,7 @@ export async function createPendingListing(server, { owner, ...overrides } = {})
 }
 
 export async function approveListing(server, listing) {
-  const verifier = await createVerifier(server);
-  const approvedListing = await callApi(server, verifier, 'POST', `/listings/${listing.id}/review`, {
+  const approvedListing = await callApiAsVerifier(server, 'POST', `/listings/${listing.id}/review`, {
     version: listing.version,
     approve: true,
   });
@@ -117,8 +124,8 @@ export function createDispute(server, booking, overrides = {}) {
   return callApi(server, booking.seeker, 'POST', `/bookings/${booking.id}/disputes`, body);
 }
 
-export async function resolveDispute(server, dispute, decision) {
-  return callApi(server, await createVerifier(server), 'POST', `/disputes/${dispute.id}/resolve`, decision);
+export function resolveDispute(server, dispute, decision) {
+  return callApiAsVerifier(server, 'POST', `/disputes/${dispute.id}/resolve`, decision);
 }
 
 /** The ids that Browse shows to `viewer`, or to a new user. */

@@ -1,13 +1,13 @@
 import { queryUnresolvedPayments } from '../../src/modules/payments/payment-query-service.ts';
 import {
-  callApi,
+  callApiAsVerifier,
   createDispute,
   createPaidBooking,
   createPendingBooking,
-  createVerifier,
   getBooking,
   resolveDispute,
 } from './factories.ts';
+import { getListing } from './listing-requests.ts';
 
 /** Returns the response to `startBooking`, whether or not it succeeded. */
 export function sendBookingRequest(server, seeker, listing, overrides = {}) {
@@ -55,10 +55,20 @@ export function createSuccessCallback(values) {
 
 /** The booked listing as its owner sees it now. */
 export function getBookedListing(server, { bookedListing }) {
-  return callApi(server, bookedListing.owner, 'GET', `/listings/${bookedListing.id}`);
+  return getListing(server, bookedListing);
 }
 
 export async function listRefundPayouts(server) {
-  const { refundPayouts } = await callApi(server, await createVerifier(server), 'GET', '/refund-payouts');
+  const { refundPayouts } = await callApiAsVerifier(server, 'GET', '/refund-payouts');
   return refundPayouts;
+}
+
+export function getCallbackToken(server, booking) {
+  return server.daraja.getPrompt(booking.id).callbackUrl.split('/').at(-1);
+}
+
+/** Records the oldest unpaid refund as paid. */
+export async function recordRefundPayout(server, payoutCode) {
+  const [payout] = await listRefundPayouts(server);
+  await callApiAsVerifier(server, 'POST', `/refund-payouts/${payout.id}/record`, { payoutCode });
 }

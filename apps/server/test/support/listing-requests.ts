@@ -1,4 +1,4 @@
-import { callApi } from '../support/factories.ts';
+import { callApi } from './factories.ts';
 
 /** The listing as its owner sees it. */
 export function getListing(server, { id, owner }) {

@@ -1,8 +1,4 @@
-import { callApi, createVerifier } from '../support/factories.ts';
-
-export async function callApiAsVerifier(server, method, url, payload) {
-  return callApi(server, await createVerifier(server), method, url, payload);
-}
+import { callApi, callApiAsVerifier } from './factories.ts';
 
 export function rejectListing(server, { id, version }, reason = 'The photos are too dark.') {
   return callApiAsVerifier(server, 'POST', `/listings/${id}/review`, { version, approve: false, reason });

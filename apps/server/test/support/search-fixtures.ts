@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { callApi, createUser } from '../support/factories.ts';
+import { callApi, createUser } from './factories.ts';
 
 export const KILIMANI = { areaName: 'Kilimani', county: 'Nairobi', lat: -1.292, lng: 36.783 };
 export const WESTLANDS = { areaName: 'Westlands', county: 'Nairobi', lat: -1.266, lng: 36.804 };
@@ -49,21 +48,4 @@ export const NON_MATCHING_CASES = [
 
 export async function getSearchResult(server, path, query = {}) {
   return callApi(server, await createUser(server), 'GET', `${path}?${new URLSearchParams(query)}`);
-}
-
-/** Inserts one copy of `listing` for each element of `columnOverrides`, and returns the ids. */
-export async function insertListingCopies({ database }, listing, columnOverrides) {
-  const { publicPoint, ...row } = await database
-    .selectFrom('listings')
-    .selectAll()
-    .where('id', '=', listing.id)
-    .executeTakeFirstOrThrow();
-  const copies = columnOverrides.map((overrides) => ({
-    ...row,
-    id: randomUUID(),
-    photos: JSON.stringify(row.photos),
-    ...overrides,
-  }));
-  await database.insertInto('listings').values(copies).execute();
-  return copies.map((copy) => copy.id);
 }
