@@ -37,6 +37,7 @@ export function createFakeDevice() {
     copyText: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
     shareJsonFile: jest.fn().mockResolvedValue(undefined),
+    deleteSharedFiles: jest.fn(),
     triggerHaptic: jest.fn(),
     createUuid: jest.fn(() => randomUUID()),
   } satisfies Device;

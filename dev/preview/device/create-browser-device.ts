@@ -20,6 +20,8 @@ export function createBrowserDevice(): Device {
     copyText,
     shareText,
     shareJsonFile,
+    // A download leaves no copy in the app.
+    deleteSharedFiles: () => undefined,
     // Desktop browsers have no haptic feedback.
     triggerHaptic: () => undefined,
     createUuid: () => crypto.randomUUID(),

@@ -71,6 +71,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
 
     await Promise.all([device.secureStorage.removeItem(SESSION_STORAGE_KEY), clearCachedData(state.storage)]);
     if (endReason === 'deleted') await deleteAllDrafts(state.storage, device.photos);
+    device.deleteSharedFiles();
   }
 
   const handleHttpEvent = useEffectEvent((event: HttpEvent) => {

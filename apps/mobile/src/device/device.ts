@@ -71,6 +71,8 @@ export interface Device {
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;
   shareJsonFile(fileName: string, json: string): Promise<void>;
+  /** Deletes the copies that `shareJsonFile` left on the device. */
+  deleteSharedFiles(): void;
   triggerHaptic(kind: HapticKind): void;
   createUuid(): string;
 }

@@ -40,7 +40,7 @@ export function Stepper({ label, value, min, max, onChange, valueText = String(v
   }
 
   return (
-    <Row gap="xs">
+    <Row gap="xs" wrap>
       <Text variant="caption" weight="bold" style={styles.label}>
         {label}
       </Text>
@@ -54,7 +54,7 @@ export function Stepper({ label, value, min, max, onChange, valueText = String(v
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
   value: { minWidth: 40, paddingHorizontal: SPACING.xs },
   atLimit: { opacity: 0.4 },
 });

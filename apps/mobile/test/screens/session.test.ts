@@ -229,3 +229,12 @@ describe('ending a session', () => {
     expect(screen.getByText('No connection')).toBeOnTheScreen();
   });
 });
+
+it('deletes the exported data file on sign-out', async () => {
+  const { device } = await renderSignedInApp();
+  await openTab('Account');
+
+  await pressAndConfirm('Sign out');
+
+  expect(device.deleteSharedFiles).toHaveBeenCalled();
+});

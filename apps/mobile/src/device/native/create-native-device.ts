@@ -10,7 +10,7 @@ import { getCoordinates, getPermission, requestPermission } from './location';
 import { deletePhoto, getPhotoUri, readPhoto, storePhoto } from './photo-files';
 import { getPendingPhotos, pickPhotos } from './photo-picker';
 import { secureStorage } from './secure-storage';
-import { copyText, shareJsonFile, shareText } from './sharing';
+import { copyText, deleteSharedFiles, shareJsonFile, shareText } from './sharing';
 
 export function createNativeDevice(): Device {
   return {
@@ -25,6 +25,7 @@ export function createNativeDevice(): Device {
     copyText,
     shareText,
     shareJsonFile,
+    deleteSharedFiles,
     triggerHaptic,
     createUuid: randomUUID,
   };

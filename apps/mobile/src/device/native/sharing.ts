@@ -13,15 +13,18 @@ export async function shareText(text: string): Promise<void> {
   await Share.share({ message: text });
 }
 
+export function deleteSharedFiles(): void {
+  const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  if (exportDirectory.exists) exportDirectory.delete();
+}
+
 /**
  * Each export replaces the previous one. The file cannot be deleted after sharing, because on Android the
  * receiving app may read it after shareAsync resolves.
  */
 export async function shareJsonFile(fileName: string, json: string): Promise<void> {
+  deleteSharedFiles();
   const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  if (exportDirectory.exists) {
-    exportDirectory.delete();
-  }
   exportDirectory.create();
 
   const exportFile = new File(exportDirectory, fileName);
