@@ -56,6 +56,10 @@ demoTest('map and loading states', async ({ app, demo, captureScreen }) => {
   await app.tapButton('All of Kenya');
 
   await app.getText(/verified homes/).waitFor();
+  await app.page.route(/cursor=/, () => undefined);
+  await app.getByRole('progressbar', 'Loading more').evaluate((element) => element.scrollIntoView());
+  await captureScreen('browse-loading-more', 'Map');
+  await app.openTab('Browse');
   await app.page.context().setOffline(true);
   await captureScreen('browse-offline', 'Offline');
   await app.tapCheckbox('Bedsitter');

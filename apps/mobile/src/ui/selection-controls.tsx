@@ -56,7 +56,7 @@ const useStyles = createThemedStyles((colors) =>
       alignItems: 'center',
       gap: SPACING.md,
       minHeight: MIN_TOUCH_SIZE,
-      paddingVertical: SPACING.xs,
+      paddingVertical: SPACING.sm,
     },
     indicator: {
       width: 24,

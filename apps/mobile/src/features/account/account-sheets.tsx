@@ -27,7 +27,7 @@ export function DataSaverSheet({ onClose }: AccountSheetProps): ReactElement {
   return (
     <Sheet title="Data saver" onClose={onClose}>
       <Text color="textSecondary">
-        Photos load smaller and maps load only when you tap them, so your bundle lasts about twice as long.
+        Photos load smaller and maps load only when you tap them, so your bundle lasts longer.
       </Text>
       <SelectionRow
         role="checkbox"

@@ -51,7 +51,7 @@ export function SearchAlertsScreen({ navigation }: ScreenProps<'SearchAlerts'>):
               <SuggestionRow
                 icon={BellRingIcon}
                 title={formatAreaFilter(alert.filters.area)}
-                detail={joinParts([formatFilters(alert.filters), `Until ${formatDate(alert.expiresAt)}`])}
+                detail={`${formatFilters(alert.filters)}\nUntil ${formatDate(alert.expiresAt)}`}
                 isAccented
                 onPress={() => showResults(alert)}
               />

@@ -50,10 +50,8 @@ function ReviewContent({
           ])}
         </Text>
         <Caption>
-          {joinParts([
-            formatSubmission(approvedTerms !== null && listing.status === 'pending', review.submittedAt, now),
-            `${lister.displayName || 'The lister'} has ${lister.approvedCount} approved, ${lister.rejectedCount} rejected`,
-          ])}
+          {formatSubmission(approvedTerms !== null && listing.status === 'pending', review.submittedAt, now)}
+          {`\n${lister.displayName || 'The lister'} has ${lister.approvedCount} approved, ${lister.rejectedCount} rejected`}
         </Caption>
         {listing.status !== 'pending' && <Badge {...LISTING_STATUS_BADGES[listing.status]} />}
       </Column>

@@ -64,7 +64,7 @@ export function RefundPayoutList(): ReactElement {
                 {formatTransfer(payout)}
               </Text>
               <Caption selectable>
-                {joinParts([`Booking ${payout.bookingId}`, payout.receiptCode && `Receipt ${payout.receiptCode}`])}
+                {joinParts([`Booking ${payout.bookingId}`, payout.receiptCode && `Receipt\u00a0${payout.receiptCode}`])}
               </Caption>
               <Caption>
                 {joinParts([`Due since ${formatDateTime(payout.createdAt)}`, payout.isExtraPayment && 'Paid twice'])}
