@@ -29,9 +29,14 @@ export function useServerTime(tickIntervalMs?: number): Date {
 export function useHasPassed(deadline: Instant | null | undefined): boolean {
   const store = useConnectionStore();
   const deadlineMs = deadline ? new Date(deadline).getTime() : Infinity;
-  const hasPassed = (): boolean => Date.now() + store.getState().clockOffsetMs >= deadlineMs;
-  const needsTimer = deadlineMs !== Infinity && !hasPassed();
-  return useSyncExternalStore(needsTimer ? subscribeToSeconds : store.subscribe, hasPassed);
+  const hasPassed = useCallback(() => Date.now() + store.getState().clockOffsetMs >= deadlineMs, [store, deadlineMs]);
+  // Only a deadline in the future needs a timer.
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      deadlineMs === Infinity || hasPassed() ? store.subscribe(listener) : subscribeToSeconds(listener),
+    [store, deadlineMs, hasPassed],
+  );
+  return useSyncExternalStore(subscribe, hasPassed);
 }
 
 function subscribeToSeconds(listener: () => void): () => void {

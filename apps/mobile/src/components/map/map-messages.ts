@@ -5,8 +5,8 @@ import type { Bounds, Coordinates } from '@house-hunting/domain/geography/coordi
 export interface MapViewport {
   center: Coordinates;
   zoom: number;
-  /** Makes the map return to a position that it was given before and has been moved away from. */
-  requestedAtMs?: number;
+  /** Incrementing it makes the map return to a position that it was given before and has been moved away from. */
+  requestCount?: number;
 }
 
 export interface PriceMarker extends Coordinates {

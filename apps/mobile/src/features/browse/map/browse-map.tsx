@@ -72,7 +72,11 @@ function MarkerMap({ filters: { area, ...filters } }: { filters: SearchFilters }
   function selectMarker(marker: MapMarker | undefined): void {
     const shouldZoom = marker && marker.listingCount > 1 && zoom < CLUSTER_LIST_ZOOM;
     if (shouldZoom)
-      setViewport({ center: { lat: marker.lat, lng: marker.lng }, zoom: zoom + 1, requestedAtMs: Date.now() });
+      setViewport({
+        center: { lat: marker.lat, lng: marker.lng },
+        zoom: zoom + 1,
+        requestCount: (viewport.requestCount ?? 0) + 1,
+      });
     setSelectedMarker(shouldZoom ? undefined : marker);
   }
 

@@ -38,7 +38,7 @@ export const PinMap = memo(function PinMap({
     if ((await location.requestPermission()) !== 'granted') return setIsPermissionDenied(true);
     const coordinates = await location.getCoordinates('precise');
     if (!coordinates) throw new ApiError('location_unavailable');
-    onChangeViewport({ center: coordinates, zoom: PIN_ZOOM, requestedAtMs: Date.now() });
+    onChangeViewport({ center: coordinates, zoom: PIN_ZOOM, requestCount: (viewport.requestCount ?? 0) + 1 });
     return onMovePin(coordinates);
   });
 
