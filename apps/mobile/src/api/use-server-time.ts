@@ -1,6 +1,6 @@
 import type { Instant } from '@house-hunting/domain/time/nairobi-time';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useConnectionStore } from './api-context';
 
