@@ -10,6 +10,7 @@ interface IconTextProps {
   icon: LucideIcon;
   iconColor?: ColorName;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A line of small text after an icon. */
@@ -17,6 +18,7 @@ export function IconText({
   icon: Icon,
   color = 'text',
   iconColor = color,
+  maxFontSizeMultiplier,
   children,
 }: PropsWithChildren<IconTextProps>): ReactElement {
   const colors = useColors();
@@ -25,7 +27,7 @@ export function IconText({
       <View>
         <Icon size={18} color={colors[iconColor]} />
       </View>
-      <Caption color={color} style={styles.text}>
+      <Caption color={color} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.text}>
         {children}
       </Caption>
     </Row>

@@ -51,6 +51,8 @@ export type SpacingName = keyof typeof SPACING;
 export const RADIUS = { control: 14, card: 18, sheet: 24, pill: 999 };
 export const CONTROL_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 48;
+/** Limits the system's font scale for text in a space that cannot grow, such as a header or a photo tile. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;
 export const FLOATING_SHADOW = '0 2px 10px rgba(0, 0, 0, 0.14)';
 export const TRANSITION_MS = 200;
 

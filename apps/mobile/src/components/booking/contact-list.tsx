@@ -4,7 +4,7 @@ import CopyIcon from 'lucide-react-native/icons/copy';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../device/device-context';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
@@ -13,6 +13,9 @@ import { Caption, Text } from '../../ui/text';
 import { useOpenUrl } from '../actions/use-open-url';
 import { useSuccessToast, useToastAction } from '../actions/use-toast-action';
 import { CONTACT_ROLE_LABELS } from '../listing/listing-labels';
+
+// With less room than a phone number needs, the buttons move below the details.
+const MIN_DETAILS_WIDTH = 120;
 
 interface ContactListProps {
   contacts: Contact[];
@@ -26,6 +29,7 @@ export function formatBookingGreeting(listingTitle: string, bookingId: string): 
 
 export function ContactList({ contacts, greeting = '' }: ContactListProps): ReactElement | null {
   const device = useDevice();
+  const { fontScale } = useWindowDimensions();
   const openUrl = useOpenUrl();
   const showSuccess = useSuccessToast();
   const copyAction = useToastAction(async (phone: string) => {
@@ -40,7 +44,7 @@ export function ContactList({ contacts, greeting = '' }: ContactListProps): Reac
         <Fragment key={index}>
           {index > 0 && <Divider />}
           <Row gap="sm" wrap>
-            <View style={styles.details}>
+            <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
               <Caption>{CONTACT_ROLE_LABELS[role]}</Caption>
               <Text weight="bold">{name}</Text>
               <Caption color="text" selectable>
@@ -72,4 +76,4 @@ export function ContactList({ contacts, greeting = '' }: ContactListProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ details: { flexGrow: 1, flexBasis: 120 } });
+const styles = StyleSheet.create({ details: { flexGrow: 1 } });

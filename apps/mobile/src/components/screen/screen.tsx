@@ -7,7 +7,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { createThemedStyles, useColors } from '../../ui/theme';
-import { SPACING } from '../../ui/tokens';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../ui/tokens';
 import { useAppNavigation } from '../routes';
 import { OfflineBanner } from './offline-banner';
 
@@ -40,7 +40,13 @@ export function ScreenHeader({
         label={isClose ? 'Close' : 'Go back'}
         onPress={navigation.goBack}
       />
-      <Column fill>{title !== undefined && <Heading numberOfLines={1}>{title}</Heading>}</Column>
+      <Column fill>
+        {title !== undefined && (
+          <Heading numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {title}
+          </Heading>
+        )}
+      </Column>
       {children}
     </Row>
   );
@@ -53,7 +59,7 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
     <Row gap="xs" justify="space-between" wrap style={[styles.header, styles.tabHeader]}>
       <Heading
         variant={width < NARROW_SCREEN_WIDTH ? 'title' : 'display'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.tabTitle}
       >
         {title}

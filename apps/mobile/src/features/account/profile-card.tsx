@@ -9,7 +9,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
 import { useColors } from '../../ui/theme';
-import { RADIUS } from '../../ui/tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS } from '../../ui/tokens';
 
 function getInitials(displayName: string): string {
   return displayName
@@ -29,7 +29,7 @@ export function ProfileCard(): ReactElement {
       <Row gap="md">
         <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primaryContainer }]}>
           {displayName ? (
-            <Text variant="heading" color="primary" maxFontSizeMultiplier={1.3}>
+            <Text variant="heading" color="primary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {getInitials(displayName)}
             </Text>
           ) : (

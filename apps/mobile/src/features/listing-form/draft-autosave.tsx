@@ -9,6 +9,7 @@ import { EMPTY_FORM_VALUES } from '../../components/listing/listing-form-values'
 import { useDevice } from '../../device/device-context';
 import { useOnBackground } from '../../device/use-on-background';
 import { IconText } from '../../ui/icon-text';
+import { COMPACT_MAX_FONT_SCALE } from '../../ui/tokens';
 import type { FieldValues } from './form-validation';
 
 const AUTOSAVE_DELAY_MS = 400;
@@ -53,12 +54,12 @@ export function DraftAutosave({ draft, photos, isSubmitted }: DraftAutosaveProps
 
   if (status === 'failed')
     return (
-      <IconText icon={CircleAlertIcon} color="error">
+      <IconText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} icon={CircleAlertIcon} color="error">
         Draft not saved
       </IconText>
     );
   return status === 'saved' ? (
-    <IconText icon={CheckIcon} color="textSecondary">
+    <IconText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} icon={CheckIcon} color="textSecondary">
       Draft saved
     </IconText>
   ) : null;

@@ -94,7 +94,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
         <ReloadNotice query={query} />
         <ListingRow
           listing={preview}
-          subtitle={joinParts([preview.areaName, `${formatKes(preview.rentKes)}\u00a0/\u00a0month`])}
+          subtitle={joinParts([preview.areaName, `${formatKes(preview.rentKes)} /\u00a0month`])}
         />
         {settings && <FeeCard settings={settings} contactRoles={listing?.contactRoles} />}
         <PhoneField

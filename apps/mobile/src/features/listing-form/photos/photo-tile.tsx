@@ -11,7 +11,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { IconText } from '../../../ui/icon-text';
 import { Caption } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
-import { RADIUS, SPACING } from '../../../ui/tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import type { PhotoUploads } from './use-photo-uploads';
 
@@ -23,8 +23,8 @@ function UploadOverlay({ photo, uploads }: { photo: DraftPhoto; uploads: PhotoUp
   if (uploads.errorsById[photo.id] && !isOffline) {
     return (
       <Touchable onPress={() => uploads.retryUpload(photo.id)} style={[StyleSheet.absoluteFill, styles.overlay]}>
-        <IconText icon={RotateCwIcon} color="onScrim">
-          <Caption weight="bold" color="onScrim">
+        <IconText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} icon={RotateCwIcon} color="onScrim">
+          <Caption maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} weight="bold" color="onScrim">
             Not sent. Retry
           </Caption>
         </IconText>
@@ -33,7 +33,7 @@ function UploadOverlay({ photo, uploads }: { photo: DraftPhoto; uploads: PhotoUp
   }
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Caption weight="bold" color="onScrim" align="center">
+      <Caption maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} weight="bold" color="onScrim" align="center">
         {isOffline ? 'Sends when online' : 'Uploading'}
       </Caption>
       <View style={styles.track}>
