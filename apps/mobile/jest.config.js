@@ -1,3 +1,8 @@
+// jest-expo 59 warns unless React Native's preset has this older value, which it then replaces in any case.
+require('@react-native/jest-preset').transformIgnorePatterns = [
+  'node_modules/(?!((jest-)?react-native|@react-native(-community)?)/)',
+];
+
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
