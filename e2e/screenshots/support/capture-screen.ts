@@ -35,11 +35,13 @@ export async function createScreenCapturer(page) {
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE.insets });
 
-  return async (screenName) => {
+  return async (screenName, scrollTarget) => {
     for (const { name, colorScheme, viewport, insets } of VARIANTS) {
       await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize(viewport);
       await page.emulateMedia({ colorScheme });
+      await scrollTarget?.scrollIntoViewIfNeeded();
+      await scrollTarget?.evaluate((element) => element.scrollIntoView());
       await saveStableScreenshot(page, `${OUTPUT_DIRECTORY}/${name}/${screenName}.png`);
       if (name !== 'small') expect.soft(await listSeriousViolations(page), `${screenName} (${name})`).toEqual([]);
     }

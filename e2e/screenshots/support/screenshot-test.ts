@@ -14,9 +14,9 @@ export const test = appTest.extend({
     app.allowConsoleError(/^Failed to load resource/);
 
     const saveScreen = await createScreenCapturer(app.page);
-    await provideFixture(async (screenName, expectedText) => {
+    await provideFixture(async (screenName, expectedText, { scrollTarget } = {}) => {
       await app.getText(expectedText).waitFor();
-      await saveScreen(screenName);
+      await saveScreen(screenName, scrollTarget);
     });
   },
 });

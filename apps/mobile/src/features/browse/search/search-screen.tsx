@@ -69,7 +69,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
         <Column fill>
           <SearchField
             label="Area, size or budget"
-            placeholder="Try “bedsitter Ruaka 10k”"
+            placeholder="Try “1br Ruaka 25k”"
             autoFocus
             maxLength={MAX_AREA_TEXT_LENGTH}
             value={text}
