@@ -1,7 +1,7 @@
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 import waitOn from 'wait-on';
-import { createDatabaseIfMissing, getDatabaseName } from '../apps/server/dev/database-admin.ts';
 import { getDevelopmentConfig, type DevelopmentConfig } from '../apps/server/dev/development-config.ts';
+import { prepareDevelopmentDatabase } from '../apps/server/dev/development-database.ts';
 import { isLoopbackUrl } from '../apps/server/src/config/loopback.ts';
 import { CommandError, runCommand } from '../apps/server/src/run-command.ts';
 import { checkPortIsFree } from './check-port.ts';
@@ -42,7 +42,7 @@ await runCommand(async () => {
   // These checks precede the commands, so that their error is the only output.
   const config = getDevelopmentConfig();
   for (const [settingName, port] of Object.entries(config.ports)) await checkPortIsFree(settingName, port);
-  await createDatabaseIfMissing(getDatabaseName());
+  await prepareDevelopmentDatabase();
 
   terminateWithParent();
   void printBannerWhenReady(config);

@@ -5,16 +5,18 @@ import { CommandError } from '../src/run-command.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/rental_house_hunting';
 const ENV_FILE_URL = new URL('../../../.env', import.meta.url);
+const DATABASE_URL_PATTERN = /^postgres(ql)?:\/\//;
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 /** Returns `DATABASE_URL`, optionally for another database on the same server. */
 export function getDatabaseUrl(databaseName?: string): string {
   if (existsSync(ENV_FILE_URL)) process.loadEnvFile(ENV_FILE_URL);
   const url = URL.parse(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
-  if (!url?.protocol.startsWith('postgres')) {
+  // Without `//`, the assignment to `pathname` is ignored, and the URL would still select the named database.
+  if (!url || !DATABASE_URL_PATTERN.test(url.href)) {
     throw new CommandError('DATABASE_URL must be a URL such as postgres://USER:PASSWORD@HOST:5432/DATABASE.');
   }
-  if (databaseName) url.pathname = databaseName;
+  if (databaseName) url.pathname = encodeURI(databaseName);
   return url.href;
 }
 
@@ -24,10 +26,14 @@ export function getDatabaseName(): string {
   return databaseName;
 }
 
-async function runAdminQuery(statement: string, values: string[] = []): Promise<pg.QueryResult> {
-  const adminUrl = getDatabaseUrl('postgres');
-  await checkDatabaseConnection(adminUrl);
-  const client = new pg.Client(adminUrl);
+export async function runQuery(
+  databaseName: string,
+  statement: string,
+  values: string[] = [],
+): Promise<pg.QueryResult> {
+  const databaseUrl = getDatabaseUrl(databaseName);
+  await checkDatabaseConnection(databaseUrl);
+  const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
     return await client.query(statement, values);
@@ -37,6 +43,10 @@ async function runAdminQuery(statement: string, values: string[] = []): Promise<
   } finally {
     await client.end();
   }
+}
+
+export function runAdminQuery(statement: string, values: string[] = []): Promise<pg.QueryResult> {
+  return runQuery('postgres', statement, values);
 }
 
 export async function createDatabaseIfMissing(databaseName: string, templateName = 'template0'): Promise<void> {

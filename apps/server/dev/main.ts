@@ -6,18 +6,18 @@ import { createServer } from '../src/create-server.ts';
 import { startJobWorkers } from '../src/jobs/job-workers.ts';
 import { createLogger } from '../src/logger.ts';
 import { runCommand } from '../src/run-command.ts';
-import { createDatabaseIfMissing, getDatabaseName } from './database-admin.ts';
 import { refreshDemoVacancies } from './demo-data/refresh-demo-vacancies.ts';
 import { seedDemoData } from './demo-data/seed-demo-data.ts';
 import { seedIfEmpty } from './demo-data/seed-if-empty.ts';
 import { getDevelopmentConfig } from './development-config.ts';
+import { prepareDevelopmentDatabase } from './development-database.ts';
 import { startSimulatedServices } from './simulated-services.ts';
 import { createSimulatorPageServer } from './simulator-page/create-simulator-page-server.ts';
 import { startSimulatedPayer } from './simulator-page/simulated-payer.ts';
 
 await runCommand(async () => {
   const config = getDevelopmentConfig();
-  await createDatabaseIfMissing(getDatabaseName());
+  await prepareDevelopmentDatabase();
 
   const { daraja, inbox, config: serviceConfig } = await startSimulatedServices(systemClock);
   const dependencies = await createDependencies({ ...config, ...serviceConfig }, systemClock, createLogger('warn'));

@@ -1,12 +1,12 @@
 import { rm } from 'node:fs/promises';
 import { runCommand } from '../src/run-command.ts';
-import { dropDatabase, getDatabaseName } from './database-admin.ts';
+import { getDatabaseName } from './database-admin.ts';
 import { getDevelopmentConfig } from './development-config.ts';
+import { dropDevelopmentDatabase } from './development-database.ts';
 
 await runCommand(async () => {
   const { photoDirectory } = getDevelopmentConfig();
-  const databaseName = getDatabaseName();
-  await dropDatabase(databaseName);
+  await dropDevelopmentDatabase();
   await rm(photoDirectory, { recursive: true, force: true });
-  console.log(`Dropped the database ${databaseName} and deleted its photos.`);
+  console.log(`The database ${getDatabaseName()} has no data or photos now.`);
 });

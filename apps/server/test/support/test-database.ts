@@ -14,7 +14,7 @@ async function deleteAllRows(client) {
   await client.query(`WITH ${deletions.join(', ')} SELECT; INSERT INTO settings DEFAULT VALUES`);
 }
 
-/** A temporary database on the server at DATABASE_URL. */
+/** A temporary database on the server at DATABASE_URL. The database that DATABASE_URL names is never opened. */
 export async function createTestDatabase() {
   const name = `house_hunting_test_${randomUUID().replaceAll('-', '')}`;
   await createDatabaseIfMissing(name);
