@@ -7,8 +7,9 @@ import type { AppSettings } from '@house-hunting/domain/settings/settings-schema
 import { millisecondsInMinute } from 'date-fns/constants';
 import useSWR from 'swr';
 import { useApiClient } from './api-context';
+import { toCacheKey } from './query-key';
 import { useSignedInState } from './signed-in-provider';
-import { toCacheKey, useApiQuery, type ApiQuery, type MutableQuery } from './use-api-query';
+import { useApiQuery, type ApiQuery, type MutableQuery } from './use-api-query';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 
 // The queries that several features use. Those of bookings are in booking-queries.ts.

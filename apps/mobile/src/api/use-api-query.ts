@@ -3,11 +3,9 @@ import { useCallback, useEffect } from 'react';
 import useSWR, { useSWRConfig, type KeyedMutator, type SWRConfiguration } from 'swr';
 import type { ApiClient } from './api-client';
 import { useApiClient, useConnectionStore } from './api-context';
+import { toCacheKey, type QueryKey, type QueryName } from './query-key';
 
 const DEFAULT_STALE_AFTER_MS = 5000;
-
-/** The query's name, then its parameters. */
-export type QueryKey = [name: string, ...parameters: unknown[]];
 
 export interface ApiQuery<Data> {
   data: Data | undefined;
@@ -26,10 +24,6 @@ export interface QueryOptions<Data> extends Pick<
 > {
   /** Returning to the screen after this long reloads the data. */
   staleAfterMs?: number;
-}
-
-export function toCacheKey(key: QueryKey): string {
-  return JSON.stringify(key);
 }
 
 /** Reloads when the user returns to the screen, if the app changed anything meanwhile or enough time has passed. */
@@ -74,7 +68,7 @@ export function useApiQuery<Data>(
 }
 
 /** Returns a function that reloads every mounted query with one of the given names. */
-export function useReloadQueries(): (...queryNames: string[]) => Promise<unknown> {
+export function useReloadQueries(): (...queryNames: QueryName[]) => Promise<unknown> {
   const { mutate } = useSWRConfig();
   return useCallback(
     (...queryNames) =>

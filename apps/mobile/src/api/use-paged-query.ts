@@ -2,8 +2,9 @@ import type { Page } from '@house-hunting/domain/paging/page-schemas';
 import { useRef } from 'react';
 import type { ApiClient } from './api-client';
 import { useApiClient } from './api-context';
+import { toCacheKey, type QueryKey } from './query-key';
 import { useAction, type Action } from './use-action';
-import { toCacheKey, useApiQuery, type MutableQuery, type QueryKey, type QueryOptions } from './use-api-query';
+import { useApiQuery, type MutableQuery, type QueryOptions } from './use-api-query';
 
 export interface Paging {
   hasMore: boolean;

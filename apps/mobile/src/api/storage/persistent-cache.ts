@@ -11,6 +11,7 @@ import type { State as CacheEntry } from 'swr';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../device/device';
 import { ignoreError } from '../ignore-error';
+import type { QueryName } from '../query-key';
 import { parseJson } from './parse-json';
 
 const CACHE_FORMAT_VERSION = 1;
@@ -19,7 +20,7 @@ const MAX_STORED_PAGE_COUNT = 10;
 const WRITE_DELAY_MS = 500;
 
 /** The queries that work offline, by the first element of their key. When space runs out, earlier ones are kept. */
-const PERSISTED_QUERY_SCHEMAS = new Map<unknown, z.ZodType>([
+const PERSISTED_QUERY_SCHEMAS = new Map<QueryName, z.ZodType>([
   ['account', userSchema],
   ['settings', appSettingsSchema],
   ['bookings', z.array(bookingPageSchema)],
@@ -31,7 +32,7 @@ const PERSISTED_QUERY_SCHEMAS = new Map<unknown, z.ZodType>([
 ]);
 
 /** These queries have many keys. They share the remaining space, most recently used first. */
-const EVICTABLE_QUERY_SCHEMAS = new Map<unknown, z.ZodType>([
+const EVICTABLE_QUERY_SCHEMAS = new Map<QueryName, z.ZodType>([
   ['search', z.array(searchPageSchema.extend({ fetchedAtMs: z.number() }))],
   ['listing', listingSchema],
   ['ownListings', z.array(ownListingPageSchema)],
@@ -40,8 +41,9 @@ const EVICTABLE_QUERY_SCHEMAS = new Map<unknown, z.ZodType>([
 const storedLineSchema = z.object({ key: z.string(), data: z.unknown() });
 const queryKeySchema = z.array(z.unknown());
 
-function getQueryName(key: string): unknown {
-  return parseJson(key, queryKeySchema)?.[0];
+/** Returns undefined when `cacheKey` is not that of a query in `schemas`. */
+function findQuerySchema(schemas: Map<unknown, z.ZodType>, cacheKey: string): z.ZodType | undefined {
+  return schemas.get(parseJson(cacheKey, queryKeySchema)?.[0]);
 }
 
 /** An SWR cache that stores one JSON line for each entry, so that a corrupt entry loses only itself. */
@@ -84,10 +86,9 @@ export class PersistentCache {
       const stored = parseJson(line, storedLineSchema);
       if (!stored) continue;
 
-      const queryName = getQueryName(stored.key);
-      const result = (PERSISTED_QUERY_SCHEMAS.get(queryName) ?? EVICTABLE_QUERY_SCHEMAS.get(queryName))?.safeParse(
-        stored.data,
-      );
+      const schema =
+        findQuerySchema(PERSISTED_QUERY_SCHEMAS, stored.key) ?? findQuerySchema(EVICTABLE_QUERY_SCHEMAS, stored.key);
+      const result = schema?.safeParse(stored.data);
       if (result?.success) this.entries.set(stored.key, { data: result.data });
     }
   }
@@ -107,7 +108,7 @@ export class PersistentCache {
   private serializeEntries(): string {
     const newestEntries = [...this.entries].reverse().filter(([, entry]) => entry.data !== undefined);
     const orderedEntries = [PERSISTED_QUERY_SCHEMAS, EVICTABLE_QUERY_SCHEMAS].flatMap((schemas) =>
-      newestEntries.filter(([key]) => schemas.has(getQueryName(key))),
+      newestEntries.filter(([key]) => findQuerySchema(schemas, key)),
     );
 
     let text = '';

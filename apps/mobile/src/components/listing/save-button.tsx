@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import useSWR, { type KeyedMutator } from 'swr';
 import { useApiClient } from '../../api/api-context';
 import { getErrorMessage } from '../../api/error-messages';
-import { toCacheKey } from '../../api/use-api-query';
+import { toCacheKey } from '../../api/query-key';
 import { useDevice } from '../../device/device-context';
 import { IconButton, type IconButtonProps } from '../../ui/icon-button';
 import { useToast } from '../../ui/toast';

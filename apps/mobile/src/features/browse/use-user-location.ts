@@ -1,8 +1,8 @@
 import { roundCoordinates, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import useSWR, { useSWRConfig } from 'swr';
 import { ApiError } from '../../api/api-error';
+import { toCacheKey } from '../../api/query-key';
 import { useAction, type Action } from '../../api/use-action';
-import { toCacheKey } from '../../api/use-api-query';
 import { useSetPreferences } from '../../api/use-preferences';
 import type { DeviceLocation, PermissionStatus } from '../../device/device';
 import { useDevice } from '../../device/device-context';

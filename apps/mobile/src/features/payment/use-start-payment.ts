@@ -2,7 +2,8 @@ import type { StartBookingInput } from '@house-hunting/domain/bookings/booking-s
 import { useSWRConfig } from 'swr';
 import { useApiClient } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
-import { toCacheKey, useReloadQueries } from '../../api/use-api-query';
+import { toCacheKey } from '../../api/query-key';
+import { useReloadQueries } from '../../api/use-api-query';
 import { useAppNavigation } from '../../components/routes';
 
 /** Returns a function that starts a booking and replaces the current screen with its status. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import type { SearchParameters } from '../../../api/api-client';
+import type { SearchParameters } from '../../../api/endpoints/search-endpoints';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { useServerTime } from '../../../api/use-server-time';
 import { formatDaysAgo } from '../../../components/format-time';

@@ -1,0 +1,40 @@
+import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
+import type { ListingReportPage, SuspensionPage } from '@house-hunting/domain/reviews/moderation-schemas';
+import type {
+  ListingReview,
+  ReviewCounts,
+  ReviewListingInput,
+  ReviewQueuePage,
+} from '@house-hunting/domain/reviews/review-schemas';
+import type { HttpClient } from '../http-client';
+
+/** Listing review and moderation, for verifiers. */
+export interface ReviewEndpoints {
+  getReviewCounts(): Promise<ReviewCounts>;
+  listReviewQueue(cursor?: string): Promise<ReviewQueuePage>;
+  getListingReview(listingId: string): Promise<ListingReview>;
+  reviewListing(listingId: string, input: ReviewListingInput): Promise<Listing>;
+
+  listListingReports(cursor?: string): Promise<ListingReportPage>;
+  dismissListingReport(reportId: string): Promise<void>;
+  takeDownListing(listingId: string, reason: string): Promise<void>;
+  listSuspensions(cursor?: string): Promise<SuspensionPage>;
+  suspendLister(userId: string, reason: string): Promise<void>;
+  liftSuspension(userId: string, reason: string): Promise<void>;
+}
+
+export function createReviewEndpoints({ sendRequest }: HttpClient): ReviewEndpoints {
+  return {
+    getReviewCounts: () => sendRequest('GET', '/review/counts'),
+    listReviewQueue: (cursor) => sendRequest('GET', '/review/listings', { params: { cursor } }),
+    getListingReview: (id) => sendRequest('GET', `/review/listings/${id}`),
+    reviewListing: (id, data) => sendRequest('POST', `/listings/${id}/review`, { data }),
+
+    listListingReports: (cursor) => sendRequest('GET', '/listing-reports', { params: { cursor } }),
+    dismissListingReport: (id) => sendRequest('POST', `/listing-reports/${id}/dismiss`),
+    takeDownListing: (id, reason) => sendRequest('POST', `/listings/${id}/take-down`, { data: { reason } }),
+    listSuspensions: (cursor) => sendRequest('GET', '/suspensions', { params: { cursor } }),
+    suspendLister: (id, reason) => sendRequest('POST', `/users/${id}/suspend`, { data: { reason } }),
+    liftSuspension: (id, reason) => sendRequest('POST', `/users/${id}/lift-suspension`, { data: { reason } }),
+  };
+}

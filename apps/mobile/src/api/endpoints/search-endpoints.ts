@@ -1,0 +1,61 @@
+import { roundCoordinates, type Bounds, type Coordinates } from '@house-hunting/domain/geography/coordinates';
+import type { SavedListingList, SearchAlert, SearchAlertList } from '@house-hunting/domain/search/saved-search-schemas';
+import type {
+  ListingCount,
+  MapMarkerList,
+  NearbyAreaList,
+  RentHistogram,
+  SearchFilters,
+  SearchPage,
+  SearchSort,
+} from '@house-hunting/domain/search/search-schemas';
+import type { HttpClient } from '../http-client';
+
+export interface SearchParameters extends SearchFilters {
+  sort?: SearchSort;
+  near?: Coordinates;
+  bounds?: Bounds;
+}
+
+/** Search, saved listings and search alerts. */
+export interface SearchEndpoints {
+  searchListings(parameters: SearchParameters, cursor?: string): Promise<SearchPage>;
+  getListingCount(filters: SearchFilters): Promise<ListingCount>;
+  getRentHistogram(filters: SearchFilters): Promise<RentHistogram>;
+  listNearbyAreas(filters: SearchFilters): Promise<NearbyAreaList>;
+  listMapMarkers(parameters: SearchParameters): Promise<MapMarkerList>;
+  listSavedListings(): Promise<SavedListingList>;
+  addSavedListing(listingId: string): Promise<void>;
+  removeSavedListing(listingId: string): Promise<void>;
+  listSearchAlerts(): Promise<SearchAlertList>;
+  createSearchAlert(filters: SearchFilters): Promise<SearchAlert>;
+  deleteSearchAlert(alertId: string): Promise<void>;
+}
+
+function toQueryParameters({ amenities, near, bounds, ...parameters }: SearchParameters): object {
+  const roundedNear = near && roundCoordinates(near);
+  return {
+    ...parameters,
+    amenities: amenities?.join(',') || undefined,
+    near: roundedNear && `${roundedNear.lat},${roundedNear.lng}`,
+    bounds:
+      bounds && [bounds.south, bounds.west, bounds.north, bounds.east].map((degrees) => degrees.toFixed(4)).join(','),
+  };
+}
+
+export function createSearchEndpoints({ sendRequest }: HttpClient): SearchEndpoints {
+  return {
+    searchListings: (parameters, cursor) =>
+      sendRequest('GET', '/listings', { params: { ...toQueryParameters(parameters), cursor } }),
+    getListingCount: (filters) => sendRequest('GET', '/search/count', { params: toQueryParameters(filters) }),
+    getRentHistogram: (filters) => sendRequest('GET', '/search/rent-histogram', { params: toQueryParameters(filters) }),
+    listNearbyAreas: (filters) => sendRequest('GET', '/search/nearby-areas', { params: toQueryParameters(filters) }),
+    listMapMarkers: (filters) => sendRequest('GET', '/search/map-markers', { params: toQueryParameters(filters) }),
+    listSavedListings: () => sendRequest('GET', '/saved-listings'),
+    addSavedListing: (id) => sendRequest('PUT', `/saved-listings/${id}`),
+    removeSavedListing: (id) => sendRequest('DELETE', `/saved-listings/${id}`),
+    listSearchAlerts: () => sendRequest('GET', '/search-alerts'),
+    createSearchAlert: (data) => sendRequest('POST', '/search-alerts', { data }),
+    deleteSearchAlert: (id) => sendRequest('DELETE', `/search-alerts/${id}`),
+  };
+}

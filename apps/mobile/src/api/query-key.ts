@@ -1,0 +1,35 @@
+type AccountQueryName = 'account' | 'blockedUserCount' | 'notifications' | 'settings';
+
+type SearchQueryName =
+  | 'listingCount'
+  | 'location'
+  | 'mapMarkers'
+  | 'markerListings'
+  | 'nearbyAreas'
+  | 'rentHistogram'
+  | 'savedListings'
+  | 'search'
+  | 'searchAlerts';
+
+type ListingQueryName = 'currentDetails' | 'listing' | 'ownListings';
+
+type BookingQueryName =
+  | 'bookedDetails'
+  | 'booking'
+  | 'bookings'
+  | 'disputeCase'
+  | 'disputedDetails'
+  | 'disputes'
+  | 'payments'
+  | 'refundPayouts';
+
+type ReviewQueryName = 'listingReports' | 'listingReview' | 'reviewCounts' | 'reviewQueue' | 'suspensions';
+
+/** The names that `PersistentCache` stores are part of the stored format, so renaming one drops its entries. */
+export type QueryName = AccountQueryName | SearchQueryName | ListingQueryName | BookingQueryName | ReviewQueryName;
+
+export type QueryKey = [name: QueryName, ...parameters: unknown[]];
+
+export function toCacheKey(key: QueryKey): string {
+  return JSON.stringify(key);
+}

@@ -1,0 +1,31 @@
+import { listingSummarySchema } from '@house-hunting/domain/listings/listing-schemas';
+import { savedListingListSchema } from '@house-hunting/domain/search/saved-search-schemas';
+import type { SearchEndpoints } from '../../src/api/endpoints/search-endpoints';
+import { throwMissingResult, type InMemoryServer } from './in-memory-server';
+
+export function mockSearchEndpoints(server: InMemoryServer) {
+  const { state, mockRequest, mockWrite, mockEmptyWrite, getListing } = server;
+  return {
+    searchListings: mockRequest(() => ({
+      listings: state.listings.map((listing) => listingSummarySchema.parse(listing)),
+      listingCount: state.listings.length,
+      nextCursor: null,
+    })),
+    getListingCount: mockRequest(() => ({ listingCount: state.listings.length })),
+    getRentHistogram: mockRequest(() => ({ bucketCounts: [] })),
+    listNearbyAreas: mockRequest(() => ({ areas: [] })),
+    listMapMarkers: mockRequest(() => ({ markers: [] })),
+    listSavedListings: mockRequest(() =>
+      savedListingListSchema.parse({ savedListings: state.savedListingIds.map(getListing) }),
+    ),
+    addSavedListing: mockWrite((id: string) => {
+      state.savedListingIds = [id, ...state.savedListingIds];
+    }),
+    removeSavedListing: mockWrite((id: string) => {
+      state.savedListingIds = state.savedListingIds.filter((savedId) => savedId !== id);
+    }),
+    listSearchAlerts: mockRequest(() => ({ searchAlerts: [] })),
+    createSearchAlert: mockWrite(throwMissingResult),
+    deleteSearchAlert: mockEmptyWrite(),
+  } satisfies SearchEndpoints;
+}
