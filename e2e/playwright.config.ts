@@ -23,6 +23,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
+    { name: 'contract', testDir: 'contract' },
     { name: 'tests', testDir: 'tests' },
     { name: 'screenshots', testDir: 'screenshots', timeout: 600_000, use: { deviceScaleFactor: 1.5 } },
   ],

@@ -1,0 +1,79 @@
+import { expect } from '@playwright/test';
+import {
+  createApprovedListing,
+  createDispute,
+  createPaidBooking,
+  createUser,
+  createVerifier,
+  getBooking,
+} from '../../../apps/server/test/support/factories.ts';
+import { createRefundedBooking, listRefundPayouts } from '../../../apps/server/test/support/payment-factories.ts';
+
+async function createOpenDispute(server) {
+  return createDispute(server, await createPaidBooking(server));
+}
+
+export const BOOKING_CASES = {
+  async startBooking(server, callMethod) {
+    const seeker = await createUser(server);
+    const { id, version } = await createApprovedListing(server);
+    const input = { listingId: id, phone: seeker.phone, listingVersion: version, expectedFeeKes: 200 };
+    expect(await callMethod(seeker, input)).toMatchObject({ listingId: id, status: 'awaiting_pin' });
+  },
+
+  async getBooking(server, callMethod) {
+    const { id, seeker } = await createPaidBooking(server);
+    expect(await callMethod(seeker, id)).toMatchObject({ id, status: 'paid' });
+  },
+
+  async listBookings(server, callMethod) {
+    const { id, seeker } = await createPaidBooking(server);
+    expect(await callMethod(seeker)).toMatchObject({ bookings: [{ id }], nextCursor: null });
+  },
+
+  async releaseBooking(server, callMethod) {
+    const { id, seeker } = await createPaidBooking(server);
+    expect(await callMethod(seeker, id)).toMatchObject({ id, endReason: 'released' });
+  },
+
+  async openDispute(server, callMethod) {
+    const { id, seeker } = await createPaidBooking(server);
+    const input = { reason: 'wrong_contacts', note: 'The number is off.' };
+    expect(await callMethod(seeker, id, input)).toMatchObject({ ...input, bookingId: id, status: 'open' });
+  },
+
+  async listOpenDisputes(server, callMethod) {
+    const { id } = await createOpenDispute(server);
+    expect(await callMethod(await createVerifier(server))).toMatchObject({ disputes: [{ id }], nextCursor: null });
+  },
+
+  async getDisputeCase(server, callMethod) {
+    const dispute = await createOpenDispute(server);
+    const disputeCase = await callMethod(await createVerifier(server), dispute.id);
+    expect(disputeCase).toMatchObject({ dispute, booking: { id: dispute.bookingId } });
+  },
+
+  async resolveDispute(server, callMethod) {
+    const { id } = await createOpenDispute(server);
+    const dispute = await callMethod(await createVerifier(server), id, { refund: true, note: 'Confirmed.' });
+    expect(dispute).toMatchObject({ status: 'resolved_refund', resolutionNote: 'Confirmed.' });
+  },
+
+  async listRefundPayouts(server, callMethod) {
+    const { id } = await createRefundedBooking(server);
+    expect(await callMethod(await createVerifier(server))).toMatchObject({ refundPayouts: [{ bookingId: id }] });
+  },
+
+  async recordRefundPayout(server, callMethod) {
+    const booking = await createRefundedBooking(server);
+    const [payout] = await listRefundPayouts(server);
+    await callMethod(await createVerifier(server), payout.id, 'SBK7XY12AB');
+    expect(await getBooking(server, booking)).toMatchObject({ refundPayout: { payoutCode: 'SBK7XY12AB' } });
+  },
+
+  async searchPayments(server, callMethod) {
+    const { id, receiptCode } = await createPaidBooking(server);
+    const page = await callMethod(await createVerifier(server), receiptCode);
+    expect(page).toMatchObject({ payments: [{ booking: { id } }], nextCursor: null });
+  },
+};

@@ -1,0 +1,88 @@
+import { expect } from '@playwright/test';
+import { callApi, createApprovedListing, createUser } from '../../../apps/server/test/support/factories.ts';
+
+// The default listing of `createApprovedListing` matches these.
+const FILTERS = { area: 'Ruaka', min: 20_000, max: 25_000, beds: 1, amenities: ['water', 'wifi'] };
+const BOUNDS = { south: -1.3, west: 36.7, north: -1.1, east: 36.9 };
+
+/** Returns the listing that matches `FILTERS`. */
+async function createMatchingAndOtherListing(server) {
+  await createApprovedListing(server, { amenities: ['water'] });
+  return createApprovedListing(server);
+}
+
+async function createSavedListing(server) {
+  const user = await createUser(server);
+  const listing = await createApprovedListing(server);
+  await callApi(server, user, 'PUT', `/saved-listings/${listing.id}`);
+  return { user, listing };
+}
+
+async function createSearchAlert(server) {
+  const user = await createUser(server);
+  return { user, alert: await callApi(server, user, 'POST', '/search-alerts', FILTERS) };
+}
+
+export const SEARCH_CASES = {
+  async searchListings(server, callMethod) {
+    const { id } = await createMatchingAndOtherListing(server);
+    const parameters = { ...FILTERS, sort: 'nearest', near: { lat: -1.2, lng: 36.78 }, bounds: BOUNDS };
+    expect(await callMethod(await createUser(server), parameters)).toMatchObject({ listings: [{ id }] });
+  },
+
+  async getListingCount(server, callMethod) {
+    await createMatchingAndOtherListing(server);
+    expect(await callMethod(await createUser(server), FILTERS)).toEqual({ listingCount: 1 });
+  },
+
+  async getRentHistogram(server, callMethod) {
+    await createMatchingAndOtherListing(server);
+    const { bucketCounts } = await callMethod(await createUser(server), FILTERS);
+    expect(bucketCounts.filter(Boolean)).toEqual([1]);
+  },
+
+  async listNearbyAreas(server, callMethod) {
+    await createMatchingAndOtherListing(server);
+    const { areas } = await callMethod(await createUser(server), { ...FILTERS, area: 'Gachie' });
+    expect(areas).toContainEqual(expect.objectContaining({ name: 'Ruaka, Kiambu', listingCount: 1 }));
+  },
+
+  async listMapMarkers(server, callMethod) {
+    await createMatchingAndOtherListing(server);
+    const markerList = await callMethod(await createUser(server), { ...FILTERS, bounds: BOUNDS });
+    expect(markerList).toMatchObject({ markers: [{ listingCount: 1 }] });
+  },
+
+  async listSavedListings(server, callMethod) {
+    const { user, listing } = await createSavedListing(server);
+    expect(await callMethod(user)).toMatchObject({ savedListings: [{ id: listing.id }] });
+  },
+
+  async addSavedListing(server, callMethod) {
+    const user = await createUser(server);
+    const { id } = await createApprovedListing(server);
+    await callMethod(user, id);
+    expect(await callApi(server, user, 'GET', '/saved-listings')).toMatchObject({ savedListings: [{ id }] });
+  },
+
+  async removeSavedListing(server, callMethod) {
+    const { user, listing } = await createSavedListing(server);
+    await callMethod(user, listing.id);
+    expect(await callApi(server, user, 'GET', '/saved-listings')).toEqual({ savedListings: [] });
+  },
+
+  async listSearchAlerts(server, callMethod) {
+    const { user, alert } = await createSearchAlert(server);
+    expect(await callMethod(user)).toEqual({ searchAlerts: [alert] });
+  },
+
+  async createSearchAlert(server, callMethod) {
+    expect(await callMethod(await createUser(server), FILTERS)).toMatchObject({ filters: FILTERS });
+  },
+
+  async deleteSearchAlert(server, callMethod) {
+    const { user, alert } = await createSearchAlert(server);
+    await callMethod(user, alert.id);
+    expect(await callApi(server, user, 'GET', '/search-alerts')).toEqual({ searchAlerts: [] });
+  },
+};
