@@ -7,7 +7,35 @@ const APP_SOURCE = './apps/mobile/src';
 const featureNames = readdirSync(new URL(`${APP_SOURCE}/features`, import.meta.url));
 const toAppPaths = (directoryNames) => directoryNames.map((name) => `${APP_SOURCE}/${name}`);
 
+const SERVER_MODULE_DIRECTORY = './apps/server/src/modules';
+/** Lowest first. A module imports only from earlier layers. */
+const SERVER_LAYERS = [
+  ['users', 'settings', 'rate-limits', 'health'],
+  ['photos', 'notifications'],
+  ['listings', 'auth'],
+  ['listing-reports'],
+  ['bookings', 'search'],
+  ['listing-management', 'saved-listings'],
+  ['moderation', 'search-alerts'],
+  ['reviews'],
+  ['privacy', 'ledger', 'pages', 'sms'],
+];
+
+function createServerModuleZone(moduleName) {
+  const layerIndex = SERVER_LAYERS.findIndex((moduleNames) => moduleNames.includes(moduleName));
+  if (layerIndex === -1) throw new Error(`SERVER_LAYERS lacks a server module: moduleName=${moduleName}`);
+  const importableNames = [moduleName, ...SERVER_LAYERS.slice(0, layerIndex).flat()];
+  return {
+    target: `${SERVER_MODULE_DIRECTORY}/${moduleName}`,
+    from: SERVER_MODULE_DIRECTORY,
+    except: importableNames.map((name) => `./${name}`),
+    message: 'A server module imports only from lower layers. To cause something in a higher one, enqueue a job.',
+  };
+}
+
 const importZones = [
+  ...readdirSync(new URL(SERVER_MODULE_DIRECTORY, import.meta.url)).map(createServerModuleZone),
+  { target: ['./apps/server/src/database', './apps/server/src/integrations'], from: SERVER_MODULE_DIRECTORY },
   { target: toAppPaths(['features']), from: toAppPaths(['navigation']) },
   { target: toAppPaths(['components']), from: toAppPaths(['navigation', 'features']) },
   { target: toAppPaths(['api', 'ui', 'device']), from: toAppPaths(['navigation', 'features', 'components']) },

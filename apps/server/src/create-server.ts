@@ -8,22 +8,25 @@ import { registerAuthentication } from './http/authentication.ts';
 import { registerErrorHandlers, sendErrorResponse } from './http/error-handlers.ts';
 import { requireHttps } from './http/require-https.ts';
 import type { Server } from './http/server.ts';
-import { registerAccountRoutes } from './modules/accounts/account-routes.ts';
 import { registerAuthRoutes } from './modules/auth/auth-routes.ts';
 import { registerBookingRoutes } from './modules/bookings/booking-routes.ts';
-import { registerDisputeRoutes } from './modules/disputes/dispute-routes.ts';
+import { registerDisputeRoutes } from './modules/bookings/disputes/dispute-routes.ts';
+import { registerPaymentRoutes } from './modules/bookings/payments/payment-routes.ts';
+import { registerRefundRoutes } from './modules/bookings/refunds/refund-routes.ts';
 import { registerHealthRoutes } from './modules/health/health-routes.ts';
-import { registerListingRoutes } from './modules/listings/listing-routes.ts';
+import { registerListingRoutes } from './modules/listing-management/listing-routes.ts';
+import { registerListingReportRoutes } from './modules/listing-reports/listing-report-routes.ts';
 import { registerModerationRoutes } from './modules/moderation/moderation-routes.ts';
 import { registerNotificationRoutes } from './modules/notifications/notification-routes.ts';
 import { registerPageRoutes } from './modules/pages/page-routes.ts';
-import { registerPaymentRoutes } from './modules/payments/payment-routes.ts';
 import { registerPhotoRoutes } from './modules/photos/photo-routes.ts';
+import { registerPrivacyRoutes } from './modules/privacy/privacy-routes.ts';
 import { registerReviewRoutes } from './modules/reviews/review-routes.ts';
 import { registerSavedListingRoutes } from './modules/saved-listings/saved-listing-routes.ts';
 import { registerSearchAlertRoutes } from './modules/search-alerts/search-alert-routes.ts';
 import { registerSearchRoutes } from './modules/search/search-routes.ts';
 import { registerSettingsRoutes } from './modules/settings/settings-routes.ts';
+import { registerAccountRoutes } from './modules/users/account-routes.ts';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 // Covers a page of results. At this size a stream and the thread pool cost more than the compression itself.
@@ -35,12 +38,15 @@ const ROUTE_MODULES = [
   registerBookingRoutes,
   registerDisputeRoutes,
   registerHealthRoutes,
+  registerListingReportRoutes,
   registerListingRoutes,
   registerModerationRoutes,
   registerNotificationRoutes,
   registerPageRoutes,
   registerPaymentRoutes,
   registerPhotoRoutes,
+  registerPrivacyRoutes,
+  registerRefundRoutes,
   registerReviewRoutes,
   registerSavedListingRoutes,
   registerSearchAlertRoutes,

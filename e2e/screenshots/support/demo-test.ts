@@ -5,8 +5,8 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../../
 import { DEMO_ACCOUNTS } from '../../../apps/server/dev/demo-data/demo-accounts.ts';
 import { seedDemoData } from '../../../apps/server/dev/demo-data/seed-demo-data.ts';
 import { runTransaction } from '../../../apps/server/src/dependencies.ts';
-import { findUserByPhone } from '../../../apps/server/src/modules/accounts/user-repository.ts';
 import { createSession } from '../../../apps/server/src/modules/auth/session-service.ts';
+import { findUserByPhone } from '../../../apps/server/src/modules/users/user-repository.ts';
 import { createTestDatabase } from '../../../apps/server/test/support/test-database.ts';
 import { startPreviewServer } from '../../support/preview-server.ts';
 import { test } from './screenshot-test.ts';

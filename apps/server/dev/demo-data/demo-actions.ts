@@ -3,10 +3,10 @@ import { listingInputSchema, type ListingInput } from '@house-hunting/domain/lis
 import { formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
 import { addDays } from 'date-fns/addDays';
 import type { Dependencies } from '../../src/dependencies.ts';
+import { settlePayment } from '../../src/modules/bookings/payments/settle-payment.ts';
 import { startBooking } from '../../src/modules/bookings/start-booking-service.ts';
-import { saveListing } from '../../src/modules/listings/save-listing-service.ts';
+import { saveListing } from '../../src/modules/listing-management/save-listing-service.ts';
 import { listNotifications, markNotificationsRead } from '../../src/modules/notifications/notification-service.ts';
-import { settlePayment } from '../../src/modules/payments/settle-payment.ts';
 import { reviewListing } from '../../src/modules/reviews/review-service.ts';
 import { matchSearchAlerts } from '../../src/modules/search-alerts/search-alert-service.ts';
 import type { DarajaSimulator } from '../daraja-simulator/daraja-simulator.ts';

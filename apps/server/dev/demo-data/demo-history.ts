@@ -1,8 +1,8 @@
 import { expireBookings, warnExpiringBookings } from '../../src/modules/bookings/booking-expiry-service.ts';
-import { openDispute, resolveDispute } from '../../src/modules/disputes/dispute-service.ts';
-import { markListingLet } from '../../src/modules/listings/listing-status-service.ts';
-import { confirmVacancy, sendVacancyReminders } from '../../src/modules/listings/vacancy-service.ts';
-import { reportListing } from '../../src/modules/moderation/listing-report-service.ts';
+import { openDispute, resolveDispute } from '../../src/modules/bookings/disputes/dispute-service.ts';
+import { markListingLet } from '../../src/modules/listing-management/listing-status-service.ts';
+import { confirmVacancy, sendVacancyReminders } from '../../src/modules/listing-management/vacancy-service.ts';
+import { reportListing } from '../../src/modules/listing-reports/listing-report-service.ts';
 import { reviewListing } from '../../src/modules/reviews/review-service.ts';
 import { addSavedListing } from '../../src/modules/saved-listings/saved-listing-service.ts';
 import { createSearchAlert } from '../../src/modules/search-alerts/search-alert-service.ts';

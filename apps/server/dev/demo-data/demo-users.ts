@@ -1,6 +1,6 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { Dependencies } from '../../src/dependencies.ts';
-import { insertUser } from '../../src/modules/accounts/user-repository.ts';
+import { insertUser } from '../../src/modules/users/user-repository.ts';
 import { ACCOUNT_NAMES, SEEDED_ACCOUNTS, type AccountName } from './demo-accounts.ts';
 
 export type DemoUsers = Record<AccountName, User>;

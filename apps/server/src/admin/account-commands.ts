@@ -1,8 +1,8 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import { normalizePhone } from '@house-hunting/domain/phones/phone-number';
 import type { Dependencies } from '../dependencies.ts';
-import { findUserByPhone, updateUser } from '../modules/accounts/user-repository.ts';
 import { resetSignInLimits } from '../modules/auth/sign-in-service.ts';
+import { findUserByPhone, updateUser } from '../modules/users/user-repository.ts';
 import { CommandError } from '../run-command.ts';
 
 function parsePhone(phoneText: string): string {

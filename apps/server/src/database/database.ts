@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { storedJsonPlugin } from './stored-json.ts';
 import type { Tables } from './tables.ts';
 
 /** The connection pool or a transaction. */
@@ -26,7 +27,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
 
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true }), storedJsonPlugin],
   });
 }
 

@@ -4,12 +4,14 @@ import * as accounts from './migrations/001-accounts.ts';
 import * as listings from './migrations/002-listings.ts';
 import * as bookings from './migrations/003-bookings.ts';
 import * as notificationsAndSavedSearches from './migrations/004-notifications-and-saved-searches.ts';
+import * as listingEvents from './migrations/005-listing-events.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
   '002-listings': listings,
   '003-bookings': bookings,
   '004-notifications-and-saved-searches': notificationsAndSavedSearches,
+  '005-listing-events': listingEvents,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

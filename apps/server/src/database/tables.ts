@@ -2,7 +2,6 @@ import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { BookingStatus, EndReason, FailReason } from '@house-hunting/domain/bookings/booking-enums';
 import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
 import type { ListingStatus } from '@house-hunting/domain/listings/listing-enums';
-import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import type { Contact, PrivateDetails } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
 import type { BookingEvent } from '@house-hunting/domain/payments/payment-schemas';
@@ -10,14 +9,7 @@ import type { ListingReportReason } from '@house-hunting/domain/reviews/moderati
 import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import type { BookingSettings } from '@house-hunting/domain/settings/settings-schemas';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
-
-export interface StoredPhoto {
-  id: string;
-  thumbhash: string;
-}
-
-/** A copy of a listing's terms. It holds photo ids in place of URLs, because `PUBLIC_URL` can change. */
-export type StoredTerms = Omit<ListingTerms, 'photoUrls' | 'photoThumbhashes'> & { photos: StoredPhoto[] };
+import type { StoredPhoto, StoredTerms } from './stored-json.ts';
 
 interface UserTable {
   id: Generated<string>;
@@ -193,6 +185,7 @@ export interface Tables {
     listingId: string;
     kind: 'upheld_dispute' | 'takedown';
   };
+  listingEvents: { id: Generated<number>; listingId: string; type: string; createdAt: Date };
   moderationDecisions: ModerationDecisionTable;
   listingReports: ListingReportTable;
   darajaTokens: { isSingleton: Generated<boolean>; value: string; expiresAt: Date };

@@ -1,3 +1,4 @@
+import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
 import { secondsInDay } from 'date-fns/constants';
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
@@ -5,17 +6,22 @@ import type { Database } from '../database/database.ts';
 
 export type JobQueue = PgBoss;
 
-export type SmsJob =
-  | { kind: 'booking_expiring'; bookingId: string }
-  | { kind: 'listing_booked'; bookingId: string; recipientIndex: number }
-  | { kind: 'vacancy_due'; userId: string; listingCount: number }
-  | { kind: 'search_alert_matched'; userId: string; listingId: string };
+/** The ids of a notification. The text is composed when the job runs. */
+export interface SmsJob {
+  kind: Notification['type'];
+  userId?: string;
+  listingId?: string;
+  bookingId?: string;
+  /** 0 is the lister. A higher index is one of the booking's contacts. */
+  recipientIndex?: number;
+}
 
 /** Payloads hold ids only, so that no personal data remains in the job table after an account is erased. */
 export interface JobPayloads {
   'send-sms': SmsJob;
   'query-payment': { bookingId: string };
   'match-search-alerts': { listingId: string };
+  'notify-savers': { listingId: string; endedBookingId?: string };
 }
 
 interface Job<Name extends keyof JobPayloads> {
@@ -24,7 +30,7 @@ interface Job<Name extends keyof JobPayloads> {
   delaySeconds?: number;
 }
 
-export const QUEUE_NAMES: (keyof JobPayloads)[] = ['query-payment', 'match-search-alerts', 'send-sms'];
+export const QUEUE_NAMES: (keyof JobPayloads)[] = ['query-payment', 'match-search-alerts', 'notify-savers', 'send-sms'];
 
 const MAX_CONNECTION_COUNT = 4;
 const QUEUE_OPTIONS = {
@@ -49,4 +55,13 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   { name, payload, delaySeconds }: Job<Name>,
 ): Promise<void> {
   await jobQueue.send(name, payload, { db: fromKysely(transaction), startAfter: delaySeconds });
+}
+
+/** `enqueueJob` for many payloads, in one statement. */
+export async function enqueueJobs<Name extends keyof JobPayloads>(
+  { jobQueue, transaction }: { jobQueue: JobQueue; transaction: Database },
+  { name, payloads, priority }: { name: Name; payloads: JobPayloads[Name][]; priority?: number },
+): Promise<void> {
+  const jobs = payloads.map((data) => ({ data, priority }));
+  await jobQueue.insert(name, jobs, { db: fromKysely(transaction) });
 }

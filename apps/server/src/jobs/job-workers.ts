@@ -1,12 +1,13 @@
 import type { Dependencies } from '../dependencies.ts';
-import { eraseDeletedAccounts } from '../modules/accounts/erasure-service.ts';
 import { deleteExpiredCredentials } from '../modules/auth/session-service.ts';
 import { expireBookings, warnExpiringBookings } from '../modules/bookings/booking-expiry-service.ts';
-import { sendVacancyReminders } from '../modules/listings/vacancy-service.ts';
-import { sendQueuedSms } from '../modules/notifications/sms-service.ts';
-import { queryPayment, queryUnresolvedPayments } from '../modules/payments/payment-query-service.ts';
+import { queryPayment, queryUnresolvedPayments } from '../modules/bookings/payments/payment-query-service.ts';
+import { sendVacancyReminders } from '../modules/listing-management/vacancy-service.ts';
 import { deleteUnusedPhotos } from '../modules/photos/photo-service.ts';
+import { eraseDeletedAccounts } from '../modules/privacy/erasure-service.ts';
+import { notifySavers } from '../modules/saved-listings/saved-listing-service.ts';
 import { deleteLapsedSearchAlerts, matchSearchAlerts } from '../modules/search-alerts/search-alert-service.ts';
+import { sendQueuedSms } from '../modules/sms/sms-service.ts';
 import { QUEUE_NAMES, type JobPayloads } from './job-queue.ts';
 
 type JobHandlers = {
@@ -17,6 +18,7 @@ export const JOB_HANDLERS: JobHandlers = {
   'send-sms': sendQueuedSms,
   'query-payment': (dependencies, { bookingId }) => queryPayment(dependencies, bookingId),
   'match-search-alerts': (dependencies, { listingId }) => matchSearchAlerts(dependencies, listingId),
+  'notify-savers': notifySavers,
 };
 
 const SCHEDULED_JOBS = [

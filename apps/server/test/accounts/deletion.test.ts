@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
-import { eraseDeletedAccounts } from '../../src/modules/accounts/erasure-service.ts';
 import { getBookingRow } from '../../src/modules/bookings/booking-repository.ts';
+import { eraseDeletedAccounts } from '../../src/modules/privacy/erasure-service.ts';
 import {
   callApi,
   createApprovedListing,

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { updateUser } from '../../src/modules/accounts/user-repository.ts';
-import { calculateHmac, hashToken } from '../../src/modules/auth/hashing.ts';
+import { calculateHmac, hashToken } from '../../src/hashing.ts';
 import { deleteExpiredCredentials } from '../../src/modules/auth/session-service.ts';
+import { updateUser } from '../../src/modules/users/user-repository.ts';
 import { callApi, createUser, createVerifier } from '../support/factories.ts';
 import { listTablesContaining } from '../support/list-tables-containing.ts';
 import { it } from '../support/server-test.ts';

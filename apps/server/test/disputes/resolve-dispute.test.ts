@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { getDisputeRow } from '../../src/modules/disputes/dispute-repository.ts';
+import { getDisputeRow } from '../../src/modules/bookings/disputes/dispute-repository.ts';
 import { getListingRow } from '../../src/modules/listings/listing-repository.ts';
 import {
   callApi,

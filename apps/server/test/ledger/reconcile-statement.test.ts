@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { settlePayment } from '../../src/modules/payments/settle-payment.ts';
+import { settlePayment } from '../../src/modules/bookings/payments/settle-payment.ts';
 import { createPaidBooking, createPendingBooking, getBooking } from '../support/factories.ts';
 import { createRefundedBooking, listRefundPayouts, recordRefundPayout } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';

@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { sendVacancyReminders } from '../../src/modules/listings/vacancy-service.ts';
+import { sendVacancyReminders } from '../../src/modules/listing-management/vacancy-service.ts';
 import {
   callApi,
   createApprovedListing,

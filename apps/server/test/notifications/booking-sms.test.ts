@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { runTransaction } from '../../src/dependencies.ts';
-import { enqueueSms } from '../../src/modules/notifications/sms-service.ts';
+import { sendNotification } from '../../src/modules/notifications/send-notification.ts';
 import { callApi, createApprovedListing, createPaidBooking, createUser, getBooking } from '../support/factories.ts';
 import { it } from '../support/server-test.ts';
 
@@ -61,7 +61,7 @@ it('delivers a refused SMS on the retry', async ({ server }) => {
 it('sends no SMS that a rolled-back transaction enqueued', async ({ server }) => {
   const { id: bookingId, seeker } = await createPaidBooking(server);
   const transaction = runTransaction(server.dependencies, async (context) => {
-    await enqueueSms(context, { kind: 'booking_expiring', bookingId });
+    await sendNotification(context, { type: 'booking_expiring', userIds: [seeker.id], bookingId });
     throw new Error('Rollback');
   });
   await expect(transaction).rejects.toThrow('Rollback');

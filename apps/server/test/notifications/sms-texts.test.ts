@@ -1,11 +1,11 @@
 import { expect, it } from 'vitest';
+import { formatSignInCodeSms } from '../../src/modules/auth/sign-in-sms.ts';
 import {
   formatBookingExpiringSms,
   formatListingBookedSms,
   formatSearchAlertSms,
-  formatSignInCodeSms,
   formatVacancyDueSms,
-} from '../../src/modules/notifications/sms-texts.ts';
+} from '../../src/modules/sms/sms-texts.ts';
 
 // The ASCII characters that take one septet in the GSM 03.38 default alphabet.
 const SINGLE_SMS_PATTERN = /^[A-Za-z0-9 !"#$%&'()*+,./:;<=>?@_-]{1,160}$/;

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { DARAJA_FAULTS } from '../../dev/daraja-simulator/daraja-faults.ts';
-import { queryUnresolvedPayments } from '../../src/modules/payments/payment-query-service.ts';
+import { queryUnresolvedPayments } from '../../src/modules/bookings/payments/payment-query-service.ts';
 import { createPaidBooking, createPendingBooking, getBooking } from '../support/factories.ts';
 import { createCancelledBooking, createTimedOutBooking, queryPaymentsAfter } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { calculateHmac } from '../../src/modules/auth/hashing.ts';
+import { calculateHmac } from '../../src/hashing.ts';
 import {
   callApi,
   createPendingBooking,

@@ -119,6 +119,7 @@ describe('notification when a locked listing is bookable again', () => {
 
     await expireBookings(server.dependencies);
     await expireBookings(server.dependencies);
+    await server.runQueuedJobs();
 
     expect(await listNotificationTypes(server, seeker)).toEqual(['saved_listing_available']);
   });
@@ -128,6 +129,7 @@ describe('notification when a locked listing is bookable again', () => {
     const booking = await createPaidBooking(server, { listing });
 
     await callApi(server, booking.seeker, 'POST', `/bookings/${booking.id}/release`);
+    await server.runQueuedJobs();
 
     expect(await listNotificationTypes(server, seeker)).toEqual(['saved_listing_available']);
   });
@@ -137,6 +139,7 @@ describe('notification when a locked listing is bookable again', () => {
     const booking = await createPaidBooking(server, { listing, seeker });
 
     await callApi(server, seeker, 'POST', `/bookings/${booking.id}/release`);
+    await server.runQueuedJobs();
 
     expect(await listNotificationTypes(server, seeker)).not.toContain('saved_listing_available');
   });
@@ -146,6 +149,7 @@ describe('notification when a locked listing is bookable again', () => {
     await createPaidBooking(server, { listing });
 
     await callApi(server, listing.owner, 'POST', `/listings/${listing.id}/mark-let`, {});
+    await server.runQueuedJobs();
 
     expect(await listNotificationTypes(server, seeker)).toEqual([]);
   });

@@ -1,5 +1,5 @@
-import { requestDeletion } from '../../src/modules/accounts/deletion-service.ts';
-import { eraseDeletedAccounts } from '../../src/modules/accounts/erasure-service.ts';
+import { requestDeletion } from '../../src/modules/privacy/deletion-service.ts';
+import { eraseDeletedAccounts } from '../../src/modules/privacy/erasure-service.ts';
 import { createUser } from '../support/factories.ts';
 import { createLister, createListingModel } from './simulation-state.ts';
 

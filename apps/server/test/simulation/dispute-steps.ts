@@ -1,7 +1,7 @@
 import { releaseBooking } from '../../src/modules/bookings/booking-service.ts';
-import { listOpenDisputes } from '../../src/modules/disputes/dispute-case-service.ts';
-import { openDispute, resolveDispute } from '../../src/modules/disputes/dispute-service.ts';
-import { listRefundPayouts, recordRefundPayout } from '../../src/modules/payments/refund-payout-service.ts';
+import { listOpenDisputes } from '../../src/modules/bookings/disputes/dispute-case-service.ts';
+import { openDispute, resolveDispute } from '../../src/modules/bookings/disputes/dispute-service.ts';
+import { listRefundPayouts, recordRefundPayout } from '../../src/modules/bookings/refunds/refund-payout-service.ts';
 import { selectItem, selectRecentItem } from './simulation-state.ts';
 
 const FIRST_PAGE = { limit: 50 };

@@ -1,6 +1,6 @@
 import { searchQuerySchema } from '@house-hunting/domain/search/search-schemas';
 import { expect } from 'vitest';
-import { getUnlockedListing } from '../../src/modules/listings/listing-read-service.ts';
+import { getUnlockedListing } from '../../src/modules/listing-management/listing-read-service.ts';
 import { searchListings } from '../../src/modules/search/search-service.ts';
 import { listActiveBookings, listBookableIds } from './simulation-state.ts';
 

@@ -1,15 +1,15 @@
 // A service throws when it refuses a step, so the model changes only after an accepted one.
 import { listingInputSchema } from '@house-hunting/domain/listings/listing-input-schema';
-import { getListingRow } from '../../src/modules/listings/listing-repository.ts';
 import {
   deleteListing,
   markListingAvailable,
   markListingLet,
   markUnitLet,
   updateVacantUnitCount,
-} from '../../src/modules/listings/listing-status-service.ts';
-import { saveListing } from '../../src/modules/listings/save-listing-service.ts';
-import { confirmVacancy } from '../../src/modules/listings/vacancy-service.ts';
+} from '../../src/modules/listing-management/listing-status-service.ts';
+import { saveListing } from '../../src/modules/listing-management/save-listing-service.ts';
+import { confirmVacancy } from '../../src/modules/listing-management/vacancy-service.ts';
+import { getListingRow } from '../../src/modules/listings/listing-repository.ts';
 import { liftSuspension, suspendLister, takeDownListing } from '../../src/modules/moderation/moderation-service.ts';
 import { reviewListing } from '../../src/modules/reviews/review-service.ts';
 import { createListingModel, listActiveBookings, selectItem } from './simulation-state.ts';

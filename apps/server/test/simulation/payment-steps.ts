@@ -1,9 +1,9 @@
 import { expect } from 'vitest';
 import { DARAJA_FAULTS } from '../../dev/daraja-simulator/daraja-faults.ts';
 import { formatStatement } from '../../dev/daraja-simulator/daraja-statement.ts';
+import { queryUnresolvedPayments } from '../../src/modules/bookings/payments/payment-query-service.ts';
 import { startBooking } from '../../src/modules/bookings/start-booking-service.ts';
 import { reconcileStatement } from '../../src/modules/ledger/reconcile-statement.ts';
-import { queryUnresolvedPayments } from '../../src/modules/payments/payment-query-service.ts';
 import { selectItem, selectRecentItem } from './simulation-state.ts';
 
 const CANCELLED_RESULT_CODE = 1032;

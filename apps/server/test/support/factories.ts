@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { runTransaction } from '../../src/dependencies.ts';
-import { insertUser } from '../../src/modules/accounts/user-repository.ts';
 import { createSession } from '../../src/modules/auth/session-service.ts';
+import { insertUser } from '../../src/modules/users/user-repository.ts';
 
 let createdUserCount = 0;
 

@@ -1,4 +1,4 @@
-import { queryUnresolvedPayments } from '../../src/modules/payments/payment-query-service.ts';
+import { queryUnresolvedPayments } from '../../src/modules/bookings/payments/payment-query-service.ts';
 import {
   callApiAsVerifier,
   createDispute,

@@ -18,9 +18,16 @@ const PIN_OUTSIDE_MESSAGE = 'The pin must be in Kenya';
 const COUNTY_MESSAGE = "Choose one of Kenya's 47 counties";
 
 /** Blank text means "not stated", which differs from zero. */
-function createOptionalKesSchema(label: string, maxKes: number): z.ZodDefault<z.ZodType<number | null>> {
+function createOptionalKesSchema(label: string, maxKes: number): z.ZodOptional<z.ZodType<number | null>> {
   const toNullIfBlank = (value: unknown): unknown => (typeof value === 'string' && value.trim() === '' ? null : value);
-  return z.preprocess(toNullIfBlank, createKesSchema(label, 0, maxKes).nullable()).default(null);
+  return z.preprocess(toNullIfBlank, createKesSchema(label, 0, maxKes).nullable()).optional();
+}
+
+function createOptionalTextSchema(label: string, maxLength: number): z.ZodOptional<z.ZodType<string>> {
+  return createPublicTextSchema(label, maxLength)
+    .nullable()
+    .transform((text) => text ?? '')
+    .optional();
 }
 
 function createIntegerSchema(label: string, min: number, max: number): z.ZodInt {
@@ -36,7 +43,10 @@ const contactInputSchema = z.object({
   phone: phoneSchema,
 });
 
-/** Validates the Listing Form on the phone and `saveListing` on the server. */
+/**
+ * Validates the Listing Form on the phone and `saveListing` on the server. An optional field has no default: omitted
+ * means unchanged, and null clears it.
+ */
 export const listingInputSchema = z
   .object({
     photoIds: z
@@ -52,19 +62,21 @@ export const listingInputSchema = z
     rentKes: createKesSchema('Rent', 1000, MAX_RENT_KES),
     monthlyChargesKes: createOptionalKesSchema('Monthly extras', 200_000),
     depositKes: createOptionalKesSchema('Deposits', 6_000_000),
-    depositNote: createPublicTextSchema('Deposit note', 200).default(''),
+    depositNote: createOptionalTextSchema('Deposit note', 200),
     amenities: z
       .array(z.enum(AMENITIES))
       .overwrite((amenities) => AMENITIES.filter((amenity) => amenities.includes(amenity)))
-      .default([]),
-    description: createPublicTextSchema('Description', 1000).default(''),
+      .nullable()
+      .transform((amenities) => amenities ?? [])
+      .optional(),
+    description: createOptionalTextSchema('Description', 1000),
     vacantUnitCount: vacantUnitCountSchema.optional(),
-    waterDaysPerWeek: createIntegerSchema('Days of water', 0, 7).nullable().default(null),
-    floor: createIntegerSchema('Floor', 0, MAX_FLOOR).nullable().default(null),
-    hasLift: z.boolean().nullable().default(null),
-    toilet: z.enum(TOILET_TYPES).nullable().default(null),
-    stageWalkMinutes: createIntegerSchema('Minutes to the stage', 1, 120).nullable().default(null),
-    availableFrom: z.iso.date('Choose a valid date').nullable().default(null),
+    waterDaysPerWeek: createIntegerSchema('Days of water', 0, 7).nullish(),
+    floor: createIntegerSchema('Floor', 0, MAX_FLOOR).nullish(),
+    hasLift: z.boolean().nullish(),
+    toilet: z.enum(TOILET_TYPES).nullish(),
+    stageWalkMinutes: createIntegerSchema('Minutes to the stage', 1, 120).nullish(),
+    availableFrom: z.iso.date('Choose a valid date').nullish(),
     lat: z
       .number(PIN_MISSING_MESSAGE)
       .min(KENYA_BOUNDS.south, PIN_OUTSIDE_MESSAGE)
@@ -75,7 +87,7 @@ export const listingInputSchema = z
       .max(KENYA_BOUNDS.east, PIN_OUTSIDE_MESSAGE),
     areaName: createPublicTextSchema('Area', 60).min(2, 'Enter the estate or town'),
     county: z.string(COUNTY_MESSAGE).transform(findCounty).pipe(z.string(COUNTY_MESSAGE)),
-    arrivalNote: createPublicTextSchema('How to find it', 300).default(''),
+    arrivalNote: createOptionalTextSchema('How to find it', 300),
     contacts: z
       .array(contactInputSchema, 'Add at least 1 contact')
       .min(1, 'Add at least 1 contact')

@@ -1,18 +1,34 @@
 import type { ListingInput } from './listing-input-schema.ts';
 
-const REVIEWED_FIELDS = [
-  'rentKes',
-  'monthlyChargesKes',
-  'depositKes',
-  'depositNote',
-  'lat',
-  'lng',
-  'areaName',
-  'county',
-  'arrivalNote',
-  'type',
-  'bedrooms',
-] as const;
+/** Whether any change of a field needs a review. Photos and contacts have their own comparisons. */
+const IS_REVIEWED_BY_FIELD: Record<Exclude<keyof ListingInput, 'photoIds' | 'contacts'>, boolean> = {
+  rentKes: true,
+  monthlyChargesKes: true,
+  depositKes: true,
+  depositNote: true,
+  lat: true,
+  lng: true,
+  areaName: true,
+  county: true,
+  arrivalNote: true,
+  type: true,
+  bedrooms: true,
+  title: false,
+  description: false,
+  amenities: false,
+  waterDaysPerWeek: false,
+  floor: false,
+  hasLift: false,
+  toilet: false,
+  stageWalkMinutes: false,
+  availableFrom: false,
+  vacantUnitCount: false,
+  hasContactConsent: false,
+};
+
+const REVIEWED_FIELDS = Object.entries(IS_REVIEWED_BY_FIELD).flatMap(([field, isReviewed]) =>
+  isReviewed ? [field as keyof ListingInput] : [],
+);
 
 function serializeContacts({ contacts }: ListingInput): string {
   return JSON.stringify(contacts.map(({ name, role, phone }) => [name, role, phone]));

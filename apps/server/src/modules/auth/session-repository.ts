@@ -1,7 +1,7 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
-import { USER_COLUMNS } from '../accounts/user-repository.ts';
+import { USER_COLUMNS } from '../users/user-repository.ts';
 
 export async function insertSession(database: Database, session: Tables['sessions']): Promise<void> {
   await database.insertInto('sessions').values(session).execute();

@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import type { Session, User } from '@house-hunting/domain/accounts/account-schemas';
 import { subHours } from 'date-fns/subHours';
 import type { Dependencies, TransactionContext } from '../../dependencies.ts';
+import { hashToken } from '../../hashing.ts';
 import { HttpError } from '../../http/http-error.ts';
 import { deleteRateLimitEventsBefore } from '../rate-limits/rate-limit-repository.ts';
-import { hashToken } from './hashing.ts';
 import {
   deleteSession,
   deleteSessionsIdleSince,

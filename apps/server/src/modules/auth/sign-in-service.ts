@@ -9,12 +9,11 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
+import { calculateHmac } from '../../hashing.ts';
 import { HttpError } from '../../http/http-error.ts';
-import { findOrCreateUser } from '../accounts/account-service.ts';
-import { formatSignInCodeSms } from '../notifications/sms-texts.ts';
 import { deleteRateLimitEvents, deleteRateLimitEventsOfSubject } from '../rate-limits/rate-limit-repository.ts';
 import { checkRateLimit, consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit-service.ts';
-import { calculateHmac } from './hashing.ts';
+import { findOrCreateUser } from '../users/account-service.ts';
 import { createSession } from './session-service.ts';
 import {
   deleteSignInCode,
@@ -23,6 +22,7 @@ import {
   upsertSignInCode,
   type SignInCodeRow,
 } from './sign-in-repository.ts';
+import { formatSignInCodeSms } from './sign-in-sms.ts';
 
 const CODE_LIFETIME_MINUTES = 10;
 const LOCKOUT_MINUTES = 10;

@@ -1,10 +1,9 @@
 import { addHours } from 'date-fns/addHours';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { findListingForUpdate } from '../listings/listing-repository.ts';
-import { notifySeeker } from '../notifications/notification-service.ts';
-import { enqueueSms } from '../notifications/sms-service.ts';
+import { notifySeeker } from './booking-notifications.ts';
 import { listOverdueBookings, markExpiryWarned } from './booking-repository.ts';
-import { expireOverdueBookings, refreshListingLock } from './unit-locks.ts';
+import { expireOverdueBookings } from './unit-locks.ts';
 
 const EXPIRY_WARNING_HOURS = 2;
 
@@ -14,7 +13,6 @@ export async function expireBookings(dependencies: Dependencies): Promise<void> 
     await runTransaction(dependencies, async (context) => {
       await findListingForUpdate(context.transaction, listingId);
       await expireOverdueBookings(context, listingId);
-      await refreshListingLock(context, listingId);
     });
   }
 }
@@ -24,7 +22,6 @@ export async function warnExpiringBookings(dependencies: Dependencies): Promise<
     const { transaction, now } = context;
     for (const booking of await markExpiryWarned(transaction, now, addHours(now, EXPIRY_WARNING_HOURS))) {
       await notifySeeker(context, booking, 'booking_expiring');
-      await enqueueSms(context, { kind: 'booking_expiring', bookingId: booking.id });
     }
   });
 }

@@ -7,6 +7,9 @@ import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { BookingRow, Tables } from '../../database/tables.ts';
 import { HttpError } from '../../http/http-error.ts';
 
+/** Only `transitionBooking` changes `status`. */
+export type BookingChanges = Omit<Updateable<Tables['bookings']>, 'status'> & { status?: never };
+
 type BookingQuery = SelectQueryBuilder<Tables, 'bookings', BookingRow>;
 
 const HAS_LATER_ATTEMPT = sql<boolean>`EXISTS (
@@ -108,11 +111,7 @@ export function insertBooking(database: Database, booking: Insertable<Tables['bo
   return database.insertInto('bookings').values(booking).returningAll().executeTakeFirstOrThrow();
 }
 
-export function updateBooking(
-  database: Database,
-  bookingId: string,
-  changes: Updateable<Tables['bookings']>,
-): Promise<BookingRow> {
+export function updateBooking(database: Database, bookingId: string, changes: BookingChanges): Promise<BookingRow> {
   return database
     .updateTable('bookings')
     .set(changes)

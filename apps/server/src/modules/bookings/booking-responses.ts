@@ -2,10 +2,10 @@ import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
 import type { BookingRow, DisputeRow, RefundPayoutRow } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { toDispute } from '../disputes/dispute-mappers.ts';
-import { listBookingDisputes } from '../disputes/dispute-repository.ts';
 import { toListingPreview } from '../listings/listing-mappers.ts';
-import { listFeeRefundPayouts } from '../payments/refund-payout-repository.ts';
+import { toDispute } from './disputes/dispute-mappers.ts';
+import { listBookingDisputes } from './disputes/dispute-repository.ts';
+import { listFeeRefundPayouts } from './refunds/refund-payout-repository.ts';
 
 interface RefundRows {
   disputes: DisputeRow[];

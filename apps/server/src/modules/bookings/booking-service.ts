@@ -6,7 +6,8 @@ import type { BookingRow } from '../../database/tables.ts';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { createBookingNotFoundError, getBookingRow, listSeekerBookings } from './booking-repository.ts';
 import { toBooking, toBookings } from './booking-responses.ts';
-import { lockBooking, releaseActiveBooking, requireActiveBooking } from './booking-transitions.ts';
+import { releaseActiveBooking } from './end-booking.ts';
+import { lockBooking, requireActiveBooking } from './lock-booking.ts';
 
 const FAILED_BOOKING_LISTED_HOURS = 24;
 

@@ -1,8 +1,8 @@
 import { secondsInHour } from 'date-fns/constants';
 import { acquireAdvisoryLock } from '../../database/database.ts';
 import type { TransactionContext } from '../../dependencies.ts';
-import { findUnpaidPromptTimeByRank, type PromptFilter } from '../payments/payment-repository.ts';
 import { requireBelowLimits, type WindowUsage } from '../rate-limits/rate-limit-service.ts';
+import { findUnpaidPromptTimeByRank, type PromptFilter } from './payments/payment-repository.ts';
 
 /** Limits unpaid prompts, which block a listing for two minutes and can be used to harass a third party's phone. */
 export async function checkPromptLimits(

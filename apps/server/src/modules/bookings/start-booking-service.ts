@@ -6,17 +6,17 @@ import { BOOKING_ID_ALPHABET, BOOKING_ID_LENGTH } from '@house-hunting/domain/bo
 import type { Booking, StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
 import type { BookingRow, ListingRow } from '../../database/tables.ts';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
+import { hashToken } from '../../hashing.ts';
 import { HttpError } from '../../http/http-error.ts';
-import { lockCurrentUser } from '../accounts/account-service.ts';
-import { hashToken } from '../auth/hashing.ts';
 import { toStoredTerms } from '../listings/listing-mappers.ts';
 import { getListingAvailability, getListingForUpdate } from '../listings/listing-repository.ts';
-import { sendPaymentPrompt } from '../payments/payment-prompt-service.ts';
-import { scheduleFirstPaymentQuery } from '../payments/payment-query-service.ts';
 import { getBookingSettings } from '../settings/settings-repository.ts';
+import { lockCurrentUser } from '../users/account-service.ts';
 import { recordBookingEvent } from './booking-event-repository.ts';
 import { insertBooking, listPendingOrActiveBookings } from './booking-repository.ts';
 import { getBooking } from './booking-service.ts';
+import { sendPaymentPrompt } from './payments/payment-prompt-service.ts';
+import { scheduleFirstPaymentQuery } from './payments/payment-query-service.ts';
 import { checkPromptLimits } from './prompt-limits.ts';
 
 const CALLBACK_TOKEN_BYTE_COUNT = 16;

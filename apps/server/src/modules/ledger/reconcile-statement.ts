@@ -4,7 +4,7 @@ import { addHours } from 'date-fns/addHours';
 import { compareAsc } from 'date-fns/compareAsc';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { settlePayment } from '../payments/settle-payment.ts';
+import { settlePayment } from '../bookings/payments/settle-payment.ts';
 import {
   listAccountBookings,
   listLedgerEntriesByCode,

@@ -1,4 +1,4 @@
-import type { SettlementOutcome } from '../payments/settle-payment.ts';
+import type { SettlementOutcome } from '../bookings/payments/settle-payment.ts';
 import type { LedgerEntry, Period } from './ledger-repository.ts';
 import type { StatementTransaction } from './statement-times.ts';
 

@@ -1,7 +1,8 @@
 import type { ListingPreview, ListingSummary, ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import type { Contact, PrivateDetails } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { sql } from 'kysely';
-import type { ListingRow, StoredPhoto, StoredTerms } from '../../database/tables.ts';
+import type { StoredPhoto, StoredTerms } from '../../database/stored-json.ts';
+import type { ListingRow } from '../../database/tables.ts';
 import { toPhotoSet } from '../photos/photo-urls.ts';
 
 export type PreviewRow = Pick<ListingRow, 'title' | 'areaName' | 'rentKes' | 'photos'>;

@@ -6,31 +6,8 @@ import type { ListingRow, Tables } from '../../database/tables.ts';
 import { HttpError } from '../../http/http-error.ts';
 import { selectAvailability } from './bookable.ts';
 
-export type ListingChanges = Updateable<Tables['listings']>;
-
-/** What deleting a listing removes. Its title and area stay, for other users' saved listings and notifications. */
-export const DELETED_LISTING_COLUMNS: ListingChanges = {
-  status: 'deleted',
-  description: '',
-  depositNote: '',
-  arrivalNote: '',
-  exactLat: 0,
-  exactLng: 0,
-  photos: '[]',
-  approvedTerms: null,
-  approvedDetails: null,
-  rejectReason: null,
-};
-
-/** What erasing the owner's account removes. */
-export const ERASED_LISTING_COLUMNS: ListingChanges = {
-  ...DELETED_LISTING_COLUMNS,
-  title: '',
-  areaName: '',
-  areaKey: '',
-  publicLat: 0,
-  publicLng: 0,
-};
+/** Only `transitionListing` changes `status`. */
+export type ListingChanges = Omit<Updateable<Tables['listings']>, 'status'> & { status?: never };
 
 export function createListingNotFoundError(listingId: string): HttpError {
   return new HttpError('listing_not_found', `No such listing: listingId=${listingId}`);
@@ -84,6 +61,22 @@ export async function getListingAvailability(database: Database, listingId: stri
     .where('id', '=', listingId)
     .executeTakeFirstOrThrow();
   return availability;
+}
+
+/** One row for each active booking, ordered by expiry. */
+export function listUnitLocks(
+  database: Database,
+  listingId: string,
+  now: Date,
+): Promise<Pick<ListingRow, 'lockedUntil' | 'lockedBy'>[]> {
+  return database
+    .selectFrom('bookings')
+    .select(['expiresAt as lockedUntil', 'seekerId as lockedBy'])
+    .where('listingId', '=', listingId)
+    .where('status', '=', 'paid')
+    .where('expiresAt', '>', now)
+    .orderBy('expiresAt')
+    .execute();
 }
 
 export async function countOwnerListings(database: Database, ownerId: string): Promise<number> {

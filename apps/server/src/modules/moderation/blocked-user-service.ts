@@ -2,7 +2,7 @@ import type { BlockedUserCount, User } from '@house-hunting/domain/accounts/acco
 import type { Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
 import { getListingRow } from '../listings/listing-repository.ts';
-import { countBlockedUsers, deleteBlockedUsers, insertBlockedUser } from './blocked-user-repository.ts';
+import { countBlockedUsers, deleteBlockedUsers, insertBlockedUser } from '../users/blocked-user-repository.ts';
 
 /** Takes a listing id, because a client never learns who owns a listing. */
 export async function blockListingOwner({ database }: Dependencies, user: User, listingId: string): Promise<void> {

@@ -4,14 +4,14 @@ import type { Database } from '../../database/database.ts';
 import { decodeCursor, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { Tables } from '../../database/tables.ts';
 
-export type NewNotification = Omit<Insertable<Tables['notifications']>, 'userId'>;
+type NotificationColumns = Omit<Insertable<Tables['notifications']>, 'userId'>;
 type NotificationRow = Selectable<Tables['notifications']> & { listingTitle: string | null };
 
-/** Skips null ids and deleted users. */
+/** Skips deleted users. */
 export async function insertNotifications(
   database: Database,
-  userIds: (string | null)[],
-  { type, listingId = null, bookingId = null, note = null, createdAt }: NewNotification,
+  userIds: string[],
+  { type, listingId = null, bookingId = null, note = null, createdAt }: NotificationColumns,
 ): Promise<void> {
   await sql`
     INSERT INTO notifications (user_id, type, listing_id, booking_id, note, created_at)
@@ -58,5 +58,27 @@ export async function updateNotificationsRead(database: Database, userId: string
     .where('userId', '=', userId)
     .where('isRead', '=', false)
     .where('id', '<=', lastId)
+    .execute();
+}
+
+/** Returns those of `userIds` who have had no `daily_sms` since `cutoff`, and records one for each. */
+export function claimDailySms(
+  database: Database,
+  userIds: string[],
+  cutoff: Date,
+  now: Date,
+): Promise<{ id: string }[]> {
+  const dueUserIds = database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', sql<string>`ANY(${userIds})`)
+    .where((builder) => builder.or([builder('alertSmsSentAt', 'is', null), builder('alertSmsSentAt', '<=', cutoff)]))
+    .orderBy('id')
+    .forNoKeyUpdate();
+  return database
+    .updateTable('users')
+    .set({ alertSmsSentAt: now })
+    .where('id', 'in', dueUserIds)
+    .returning('id')
     .execute();
 }

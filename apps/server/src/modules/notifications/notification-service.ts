@@ -1,37 +1,8 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
-import type { Notification, NotificationPage } from '@house-hunting/domain/notifications/notification-schemas';
+import type { NotificationPage } from '@house-hunting/domain/notifications/notification-schemas';
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
-import type { BookingRow } from '../../database/tables.ts';
-import type { Dependencies, TransactionContext } from '../../dependencies.ts';
-import {
-  countUnreadNotifications,
-  insertNotifications,
-  listNotificationRows,
-  updateNotificationsRead,
-  type NewNotification,
-} from './notification-repository.ts';
-
-export async function notifyUsers(
-  { transaction, now }: TransactionContext,
-  userIds: (string | null)[],
-  notification: Omit<NewNotification, 'createdAt'>,
-): Promise<void> {
-  await insertNotifications(transaction, userIds, { ...notification, createdAt: now });
-}
-
-export async function notifySeeker(
-  context: TransactionContext,
-  booking: BookingRow,
-  type: Notification['type'],
-  note?: string,
-): Promise<void> {
-  await notifyUsers(context, [booking.seekerId], {
-    type,
-    listingId: booking.listingId,
-    bookingId: booking.id,
-    note: note || null,
-  });
-}
+import type { Dependencies } from '../../dependencies.ts';
+import { countUnreadNotifications, listNotificationRows, updateNotificationsRead } from './notification-repository.ts';
 
 export async function listNotifications(
   { database }: Dependencies,

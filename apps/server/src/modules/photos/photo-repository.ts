@@ -1,6 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import type { StoredPhoto, Tables } from '../../database/tables.ts';
+import type { StoredPhoto } from '../../database/stored-json.ts';
+import type { Tables } from '../../database/tables.ts';
 
 /** The right operand of `@>` for "this `photos` JSON array contains the current row of the `photos` table". */
 export const CURRENT_PHOTO_JSON = sql`jsonb_build_array(jsonb_build_object('id', photos.id))`;

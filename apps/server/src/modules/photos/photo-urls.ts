@@ -1,5 +1,5 @@
 import type { PhotoSet } from '@house-hunting/domain/photos/photo-schemas';
-import type { StoredPhoto } from '../../database/tables.ts';
+import type { StoredPhoto } from '../../database/stored-json.ts';
 
 export function getPhotoUrl(photoId: string, publicUrl: string): string {
   return `${publicUrl}/photos/${photoId}`;

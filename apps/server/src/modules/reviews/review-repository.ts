@@ -1,6 +1,6 @@
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
 import type { ListingReview, ReviewCounts } from '@house-hunting/domain/reviews/review-schemas';
-import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { ListingRow, Tables } from '../../database/tables.ts';
@@ -63,11 +63,4 @@ export function getListerRecord(database: Database, listerId: string): Promise<L
     .where('users.id', '=', listerId)
     .groupBy('users.id')
     .executeTakeFirstOrThrow();
-}
-
-export async function insertModerationDecision(
-  database: Database,
-  decision: Insertable<Tables['moderationDecisions']>,
-): Promise<void> {
-  await database.insertInto('moderationDecisions').values(decision).execute();
 }

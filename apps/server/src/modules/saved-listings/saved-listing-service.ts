@@ -6,14 +6,18 @@ import {
 } from '@house-hunting/domain/search/saved-search-schemas';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
-import { lockCurrentUser } from '../accounts/account-service.ts';
+import type { JobPayloads } from '../../jobs/job-queue.ts';
+import { getBookingRow } from '../bookings/booking-repository.ts';
 import { toListingSummary } from '../listings/listing-mappers.ts';
-import { createListingNotFoundError, getListingRow } from '../listings/listing-repository.ts';
+import { createListingNotFoundError, getListingAvailability, getListingRow } from '../listings/listing-repository.ts';
+import { sendNotification } from '../notifications/send-notification.ts';
+import { lockCurrentUser } from '../users/account-service.ts';
 import {
   countSavedListings,
   deleteSavedListing,
   insertSavedListing,
   listSavedListingRows,
+  listSaverIds,
   type SavedListingRow,
 } from './saved-listing-repository.ts';
 
@@ -47,4 +51,21 @@ export async function addSavedListing(dependencies: Dependencies, user: User, li
 
 export async function removeSavedListing({ database }: Dependencies, user: User, listingId: string): Promise<void> {
   await deleteSavedListing(database, user.id, listingId);
+}
+
+/** Tells the users who saved a listing that it is bookable again, unless that changed before the job ran. */
+export async function notifySavers(
+  dependencies: Dependencies,
+  { listingId, endedBookingId }: JobPayloads['notify-savers'],
+): Promise<void> {
+  await runTransaction(dependencies, async (context) => {
+    const { transaction, now } = context;
+    if ((await getListingAvailability(transaction, listingId, now)) !== 'bookable') return;
+
+    const { ownerId } = await getListingRow(transaction, listingId);
+    const endedBooking = endedBookingId ? await getBookingRow(transaction, endedBookingId) : undefined;
+    const saverIds = await listSaverIds(transaction, listingId);
+    const userIds = saverIds.filter((userId) => userId !== endedBooking?.seekerId && userId !== ownerId);
+    await sendNotification(context, { type: 'saved_listing_available', userIds, listingId });
+  });
 }

@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import { createAlertPredicate } from '../search/search-predicate.ts';
@@ -49,26 +49,4 @@ export async function listAlertedUserIds(database: Database, listingId: string, 
     .where(createAlertPredicate(now))
     .execute();
   return rows.map((row) => row.userId);
-}
-
-/** Returns those of `userIds` who have had no alert SMS since `cutoff`, and records one for each. */
-export function claimAlertSms(
-  database: Database,
-  userIds: string[],
-  cutoff: Date,
-  now: Date,
-): Promise<{ id: string }[]> {
-  const dueUserIds = database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', sql<string>`ANY(${userIds})`)
-    .where((builder) => builder.or([builder('alertSmsSentAt', 'is', null), builder('alertSmsSentAt', '<=', cutoff)]))
-    .orderBy('id')
-    .forNoKeyUpdate();
-  return database
-    .updateTable('users')
-    .set({ alertSmsSentAt: now })
-    .where('id', 'in', dueUserIds)
-    .returning('id')
-    .execute();
 }

@@ -9,9 +9,9 @@ import type { SearchFilters } from '@house-hunting/domain/search/search-schemas'
 import { addHours } from 'date-fns/addHours';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
-import { lockCurrentUser } from '../accounts/account-service.ts';
-import { notifyUsers } from '../notifications/notification-service.ts';
+import { sendNotification } from '../notifications/send-notification.ts';
 import { toSearchCriteria } from '../search/search-predicate.ts';
+import { lockCurrentUser } from '../users/account-service.ts';
 import {
   deleteSearchAlertRow,
   deleteSearchAlertsExpiredBy,
@@ -20,7 +20,6 @@ import {
   upsertSearchAlert,
   type SearchAlertRow,
 } from './search-alert-repository.ts';
-import { enqueueAlertSms } from './search-alert-sms.ts';
 
 function toSearchAlert(row: SearchAlertRow): SearchAlert {
   return { ...row, expiresAt: row.expiresAt.toISOString() };
@@ -67,7 +66,6 @@ export async function deleteLapsedSearchAlerts({ database, clock }: Dependencies
 export async function matchSearchAlerts(dependencies: Dependencies, listingId: string): Promise<void> {
   await runTransaction(dependencies, async (context) => {
     const userIds = await listAlertedUserIds(context.transaction, listingId, context.now);
-    await notifyUsers(context, userIds, { type: 'search_alert_matched', listingId });
-    await enqueueAlertSms(context, userIds, listingId);
+    await sendNotification(context, { type: 'search_alert_matched', userIds, listingId });
   });
 }

@@ -6,7 +6,7 @@ import { toBox, toCircle } from '../../database/geometry.ts';
 import { toContainsPattern } from '../../database/like-pattern.ts';
 import type { SearchCriteria } from '../../database/tables.ts';
 import { isBookable } from '../listings/bookable.ts';
-import { isOwnerNotBlockedBy } from '../moderation/blocked-user-repository.ts';
+import { isOwnerNotBlockedBy } from '../users/blocked-user-repository.ts';
 
 type SearchPredicate = RawBuilder<boolean>;
 type CriterionName = keyof SearchCriteria;

@@ -1,0 +1,92 @@
+import { MAX_PAGE_SIZE, type PageQuery } from '@house-hunting/domain/paging/page-schemas';
+import { sql, type Insertable, type Updateable } from 'kysely';
+import type { Database } from '../../../database/database.ts';
+import { pageByTime, toRowPage, type RowPage } from '../../../database/paging.ts';
+import type { BookingRow, DisputeRow, Tables } from '../../../database/tables.ts';
+import { HttpError } from '../../../http/http-error.ts';
+
+/**
+ * Returns undefined when the booking already has a dispute of this `origin`, or when a `seeker` and a `lister` dispute
+ * would both be open.
+ */
+export function insertDispute(
+  database: Database,
+  dispute: Insertable<Tables['disputes']>,
+): Promise<DisputeRow | undefined> {
+  return database
+    .insertInto('disputes')
+    .values(dispute)
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function getDisputeRow(database: Database, disputeId: string): Promise<DisputeRow> {
+  return database
+    .selectFrom('disputes')
+    .selectAll()
+    .where('id', '=', disputeId)
+    .executeTakeFirstOrThrow(() => new HttpError('not_found', `No such dispute: disputeId=${disputeId}`));
+}
+
+/** Oldest first. A booking's system dispute is always its last. */
+export function listBookingDisputes(database: Database, bookingIds: string[]): Promise<DisputeRow[]> {
+  return database
+    .selectFrom('disputes')
+    .selectAll()
+    .where('bookingId', '=', sql<string>`ANY(${bookingIds})`)
+    .orderBy('createdAt')
+    .orderBy(sql`origin = 'system'`)
+    .orderBy(sql`status = 'open'`)
+    .execute();
+}
+
+export async function listOpenDisputeRows(
+  database: Database,
+  pageQuery: PageQuery,
+): Promise<RowPage<DisputeRow & Pick<BookingRow, 'listingTerms'>>> {
+  const query = database
+    .selectFrom('disputes')
+    .innerJoin('bookings', 'bookings.id', 'disputes.bookingId')
+    .selectAll('disputes')
+    .select('listingTerms')
+    .where('disputes.status', '=', 'open');
+  const rows = await pageByTime(query, pageQuery, {
+    timeColumn: 'disputes.createdAt',
+    idColumn: 'disputes.id',
+    direction: 'asc',
+  }).execute();
+  return toRowPage(rows, pageQuery.limit, (row) => [row.createdAt.getTime(), row.id]);
+}
+
+/** The user's disputes in the role that `partyColumn` names, newest first, without `excludedDisputeId`. */
+export function listPartyDisputes(
+  database: Database,
+  partyColumn: 'seekerId' | 'ownerId',
+  userId: string,
+  excludedDisputeId: string,
+): Promise<DisputeRow[]> {
+  return database
+    .selectFrom('disputes')
+    .innerJoin('bookings', 'bookings.id', 'disputes.bookingId')
+    .innerJoin('listings', 'listings.id', 'bookings.listingId')
+    .selectAll('disputes')
+    .where(partyColumn, '=', userId)
+    .where('disputes.id', '<>', excludedDisputeId)
+    .orderBy('disputes.createdAt', 'desc')
+    .limit(MAX_PAGE_SIZE)
+    .execute();
+}
+
+export async function updateOpenDisputes(
+  database: Database,
+  bookingId: string,
+  changes: Updateable<Tables['disputes']>,
+): Promise<void> {
+  await database
+    .updateTable('disputes')
+    .set(changes)
+    .where('bookingId', '=', bookingId)
+    .where('status', '=', 'open')
+    .execute();
+}

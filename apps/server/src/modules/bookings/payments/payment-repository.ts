@@ -1,0 +1,97 @@
+import { normalizeBookingId } from '@house-hunting/domain/bookings/booking-id';
+import type { PaymentQuery } from '@house-hunting/domain/payments/payment-schemas';
+import { normalizePhone } from '@house-hunting/domain/phones/phone-number';
+import { sql } from 'kysely';
+import type { Database } from '../../../database/database.ts';
+import type { RowPage } from '../../../database/paging.ts';
+import type { BookingRow, Tables } from '../../../database/tables.ts';
+import { pageBookings, selectBookings } from '../booking-repository.ts';
+
+export interface PromptFilter {
+  seekerId?: string;
+  listingId?: string;
+  payerPhone?: string;
+  isOwnPhone?: boolean;
+}
+
+/** `rank` 1 is the newest prompt. A booking that failed because Daraja was unavailable sent no prompt. */
+export async function findUnpaidPromptTimeByRank(
+  database: Database,
+  filter: PromptFilter,
+  rank: number,
+): Promise<Date | undefined> {
+  const booking = await database
+    .selectFrom('bookings')
+    .select('createdAt')
+    .where((builder) => builder.and(filter))
+    .where('paidAt', 'is', null)
+    .where('failReason', 'is distinct from', 'provider_unavailable')
+    .orderBy('createdAt', 'desc')
+    .offset(rank - 1)
+    .limit(1)
+    .executeTakeFirst();
+  return booking?.createdAt;
+}
+
+export function findBookingByCallbackTokenHash(
+  database: Database,
+  callbackTokenHash: string,
+): Promise<BookingRow | undefined> {
+  return selectBookings(database).where('callbackTokenHash', '=', callbackTokenHash).executeTakeFirst();
+}
+
+/** Returns the id of the booking that the receipt is recorded on, as its fee or as an extra payment. */
+export async function findReceiptBookingId(database: Database, receiptCode: string): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('bookings')
+    .select('id')
+    .where('receiptCode', '=', receiptCode)
+    .unionAll(database.selectFrom('extraPayments').select('bookingId as id').where('receiptCode', '=', receiptCode))
+    .executeTakeFirst();
+  return row?.id;
+}
+
+export async function insertExtraPayment(database: Database, payment: Tables['extraPayments']): Promise<void> {
+  await database.insertInto('extraPayments').values(payment).execute();
+}
+
+/** Newest first, because a new pending booking blocks its listing. */
+export function listBookingsDueForQuery(database: Database, now: Date, limit: number): Promise<{ id: string }[]> {
+  return database
+    .selectFrom('bookings')
+    .select('id')
+    .where('nextQueryAt', '<=', now)
+    .orderBy('createdAt', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+/** Moves a due query to `nextQueryAt`. Returns false when it is not due, or another process claimed it first. */
+export async function claimPaymentQuery(
+  database: Database,
+  bookingId: string,
+  now: Date,
+  nextQueryAt: Date | null,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('bookings')
+    .set({ nextQueryAt })
+    .where('id', '=', bookingId)
+    .where('nextQueryAt', '<=', now)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export function listBookingsByReference(
+  database: Database,
+  { text, ...pageQuery }: PaymentQuery,
+): Promise<RowPage<BookingRow>> {
+  const phone = normalizePhone(text) ?? null;
+  const mpesaCode = text.replace(/\s/g, '').toUpperCase();
+  const matchingBookingIds = sql<string>`(
+    SELECT id FROM bookings WHERE id = ${normalizeBookingId(text)} OR receipt_code = ${mpesaCode} OR payer_phone = ${phone}
+    UNION SELECT id FROM bookings WHERE seeker_id = (SELECT id FROM users WHERE phone = ${phone} AND deleted_at IS NULL)
+    UNION SELECT booking_id FROM refund_payouts WHERE extra_receipt_code = ${mpesaCode} OR payout_code = ${mpesaCode}
+  )`;
+  return pageBookings(selectBookings(database).where('id', 'in', matchingBookingIds), pageQuery);
+}

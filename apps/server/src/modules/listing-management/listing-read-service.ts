@@ -1,0 +1,105 @@
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
+import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
+import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
+import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import type { BookingRow } from '../../database/tables.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { HttpError } from '../../http/http-error.ts';
+import {
+  findBookingRow,
+  listPendingOrActiveBookings,
+  listSeekerListingBookings,
+} from '../bookings/booking-repository.ts';
+import { applyContactVisibility, getContactVisibility } from '../bookings/contact-visibility.ts';
+import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
+import {
+  createListingNotFoundError,
+  getListingAvailability,
+  getListingIncludingDeleted,
+  listContacts,
+} from '../listings/listing-repository.ts';
+import { getBookingSettings } from '../settings/settings-repository.ts';
+
+/** `bookings` must be newest first. */
+function findUnlockingBooking(bookings: BookingRow[], now: Date): BookingRow | undefined {
+  return (
+    bookings.find((booking) => getBookingStatus(booking, now) === 'paid') ??
+    bookings.find((booking) => getBookingStatus(booking, now) === 'expired')
+  );
+}
+
+export async function getListing(
+  { database, clock, config }: Dependencies,
+  viewer: User,
+  listingId: string,
+): Promise<Listing> {
+  const listing = await getListingIncludingDeleted(database, listingId);
+  const isOwner = listing.ownerId === viewer.id;
+  const isVisible = listing.approvedVersion === listing.version || isOwner || viewer.role === 'verifier';
+  if (listing.status === 'deleted' || !isVisible) throw createListingNotFoundError(listingId);
+
+  const now = clock.now();
+  const [availability, contacts, settings, currentBookings, viewerBookings] = await Promise.all([
+    getListingAvailability(database, listingId, now),
+    listContacts(database, listingId),
+    getBookingSettings(database),
+    listPendingOrActiveBookings(database, listingId, now),
+    listSeekerListingBookings(database, viewer.id, listingId),
+  ]);
+  const viewerBooking =
+    currentBookings.find((booking) => booking.seekerId === viewer.id) ?? findUnlockingBooking(viewerBookings, now);
+
+  return {
+    ...toListingTerms(toStoredTerms(listing), config.publicUrl),
+    ...settings,
+    id: listing.id,
+    status: listing.status,
+    version: listing.version,
+    rejectReason: listing.rejectReason,
+    photoIds: listing.photos.map((photo) => photo.id),
+    contactRoles: [...new Set(contacts.map((contact) => contact.role))],
+    shareUrl: `${config.publicUrl}/homes/${listing.id}`,
+    availability,
+    hasPendingBooking: currentBookings.some((booking) => isPendingStatus(booking.status)),
+    lockedUntil: availability === 'locked' && listing.lockedUntil ? listing.lockedUntil.toISOString() : null,
+    vacantUnitCount: listing.vacantUnitCount,
+    lockedUnitCount: currentBookings.filter((booking) => booking.status === 'paid').length,
+    vacancyConfirmedAt: listing.vacancyConfirmedAt.toISOString(),
+    verifiedAt: listing.verifiedAt?.toISOString() ?? null,
+    createdAt: listing.createdAt.toISOString(),
+    updatedAt: listing.updatedAt.toISOString(),
+    isOwner,
+    viewerBooking: viewerBooking ? { id: viewerBooking.id, status: getBookingStatus(viewerBooking, now) } : null,
+  };
+}
+
+/** A seeker always gets their booking's copy. The owner and verifiers get a copy only when they pass `bookingId`. */
+export async function getUnlockedListing(
+  { database, clock }: Dependencies,
+  viewer: User,
+  listingId: string,
+  bookingId?: string,
+): Promise<UnlockedListing> {
+  const now = clock.now();
+  const listing = await getListingIncludingDeleted(database, listingId);
+  const isOwner = listing.ownerId === viewer.id;
+
+  if (bookingId === undefined && getContactVisibility({ viewer, isOwner, booking: undefined, now }) !== 'none') {
+    if (listing.status === 'deleted') throw createListingNotFoundError(listingId);
+    const currentDetails = toPrivateDetails(listing, await listContacts(database, listingId));
+    return { ...currentDetails, approvedDetails: listing.approvedDetails ?? undefined };
+  }
+
+  const booking = bookingId
+    ? await findBookingRow(database, bookingId)
+    : findUnlockingBooking(await listSeekerListingBookings(database, viewer.id, listingId), now);
+  const bookedDetails = booking?.listingId === listingId ? booking.privateDetails : null;
+  const unlockedListing = applyContactVisibility(
+    bookedDetails,
+    getContactVisibility({ viewer, isOwner, booking, now }),
+  );
+  if (!unlockedListing)
+    throw new HttpError('forbidden', `No booking unlocks this listing: listingId=${listingId}, userId=${viewer.id}`);
+  return unlockedListing;
+}

@@ -1,0 +1,56 @@
+import type { ListingStatus } from '@house-hunting/domain/listings/listing-enums';
+import type { OwnListingQuery } from '@house-hunting/domain/listings/own-listing-schemas';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { toContainsPattern } from '../../database/like-pattern.ts';
+import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
+import type { ListingRow } from '../../database/tables.ts';
+import { PREVIEW_COLUMNS, type PreviewRow } from '../listings/listing-mappers.ts';
+import { selectDueListings } from './vacancy-repository.ts';
+
+type OwnListingRow = PreviewRow &
+  Pick<ListingRow, 'id' | 'rejectReason' | 'vacantUnitCount' | 'vacancyConfirmedAt'> & { status: ListingStatus };
+
+interface BookedUnitRow {
+  listingId: string;
+  bookingId: string;
+  seekerName: string;
+  expiresAt: Date;
+}
+
+export async function listOwnListingRows(
+  database: Database,
+  ownerId: string,
+  { text, status, ...pageQuery }: OwnListingQuery,
+  now: Date,
+): Promise<RowPage<OwnListingRow>> {
+  const listings = status === 'vacancy_due' ? selectDueListings(database, now) : database.selectFrom('listings');
+  let query = listings
+    .select([...PREVIEW_COLUMNS, 'id', 'status', 'rejectReason', 'vacantUnitCount', 'vacancyConfirmedAt', 'createdAt'])
+    .where('ownerId', '=', ownerId)
+    .where('status', '<>', 'deleted')
+    .$narrowType<{ status: ListingStatus }>();
+  if (status && status !== 'vacancy_due') query = query.where('status', '=', status);
+  for (const word of text?.split(/\s+/) ?? [])
+    query = query.where(sql`title || ' ' || area_name`, 'ilike', toContainsPattern(word));
+
+  const rows = await pageByTime(query, pageQuery, {
+    timeColumn: 'createdAt',
+    idColumn: 'id',
+    direction: 'desc',
+  }).execute();
+  return toRowPage(rows, pageQuery.limit, (row) => [row.createdAt.getTime(), row.id]);
+}
+
+export function listBookedUnits(database: Database, listingIds: string[], now: Date): Promise<BookedUnitRow[]> {
+  return database
+    .selectFrom('bookings')
+    .innerJoin('users', 'users.id', 'bookings.seekerId')
+    .select(['listingId', 'bookings.id as bookingId', 'displayName as seekerName', 'expiresAt'])
+    .where('listingId', '=', sql<string>`ANY(${listingIds})`)
+    .where('status', '=', 'paid')
+    .where('expiresAt', '>', now)
+    .$narrowType<{ expiresAt: Date }>()
+    .orderBy('expiresAt')
+    .execute();
+}

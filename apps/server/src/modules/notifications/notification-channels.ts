@@ -1,0 +1,33 @@
+import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
+
+/** `daily_sms` is an SMS of low priority, of which a user gets at most one in 24 hours. */
+export type NotificationChannel = 'feed' | 'sms' | 'daily_sms';
+
+export const NOTIFICATION_CHANNELS = {
+  payment_confirmed: ['feed'],
+  payment_disputed: ['feed'],
+  booking_expiring: ['feed', 'sms'],
+  booking_ended: ['feed'],
+  dispute_opened: ['feed'],
+  refund_approved: ['feed'],
+  refund_declined: ['feed'],
+  refund_sent: ['feed'],
+  listing_approved: ['feed'],
+  listing_rejected: ['feed'],
+  listing_booked: ['feed', 'sms'],
+  listing_released: ['feed'],
+  listing_returned_to_review: ['feed'],
+  listing_taken_down: ['feed'],
+  vacancy_due: ['feed', 'sms'],
+  account_suspended: ['feed'],
+  suspension_lifted: ['feed'],
+  saved_listing_available: ['feed'],
+  search_alert_matched: ['feed', 'daily_sms'],
+} as const satisfies Record<Notification['type'], NotificationChannel[]>;
+
+type ChannelTable = typeof NOTIFICATION_CHANNELS;
+
+/** The types that have an SMS channel. */
+export type SmsNotificationType = {
+  [Type in keyof ChannelTable]: ChannelTable[Type][number] extends 'feed' ? never : Type;
+}[keyof ChannelTable];

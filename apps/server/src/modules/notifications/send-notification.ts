@@ -1,0 +1,49 @@
+import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
+import { subHours } from 'date-fns/subHours';
+import type { TransactionContext } from '../../dependencies.ts';
+import { enqueueJobs, type SmsJob } from '../../jobs/job-queue.ts';
+import { NOTIFICATION_CHANNELS, type NotificationChannel } from './notification-channels.ts';
+import { claimDailySms, insertNotifications } from './notification-repository.ts';
+
+interface NewNotification {
+  type: Notification['type'];
+  userIds: string[];
+  listingId?: string;
+  /** The recipient's own booking, which the feed links to. */
+  bookingId?: string;
+  note?: string | null;
+  /** The SMS goes to the lister of this booking and to this many of its contacts, who need no account. */
+  smsContacts?: { bookingId: string; contactCount: number };
+}
+
+const DAILY_SMS_INTERVAL_HOURS = 24;
+// Below the default of 0. One listing can alert thousands of seekers, which must not delay an SMS about a booking.
+const DAILY_SMS_PRIORITY = -1;
+
+/** One job for each recipient, so that a retry repeats no delivered message. */
+function listSmsJobs({ type, userIds, listingId, bookingId, smsContacts }: NewNotification): SmsJob[] {
+  if (smsContacts) {
+    const recipientIndexes = [...Array(1 + smsContacts.contactCount).keys()];
+    return recipientIndexes.map((recipientIndex) => ({ kind: type, bookingId: smsContacts.bookingId, recipientIndex }));
+  }
+  // A booking names its seeker, so the job needs no user id that would outlive the seeker's erasure.
+  if (bookingId) return [{ kind: type, bookingId }];
+  return userIds.map((userId) => ({ kind: type, userId, listingId }));
+}
+
+/** Delivers on the channels that `NOTIFICATION_CHANNELS` gives for the type, if the transaction commits. */
+export async function sendNotification(context: TransactionContext, notification: NewNotification): Promise<void> {
+  const { transaction, now } = context;
+  const { type, userIds, listingId, bookingId, note } = notification;
+  const channels: NotificationChannel[] = NOTIFICATION_CHANNELS[type];
+
+  if (channels.includes('feed')) {
+    await insertNotifications(transaction, userIds, { type, listingId, bookingId, note: note || null, createdAt: now });
+  }
+  if (channels.includes('sms')) await enqueueJobs(context, { name: 'send-sms', payloads: listSmsJobs(notification) });
+  if (channels.includes('daily_sms')) {
+    const dueUsers = await claimDailySms(transaction, userIds, subHours(now, DAILY_SMS_INTERVAL_HOURS), now);
+    const payloads = listSmsJobs({ ...notification, userIds: dueUsers.map((user) => user.id) });
+    await enqueueJobs(context, { name: 'send-sms', payloads, priority: DAILY_SMS_PRIORITY });
+  }
+}

@@ -1,0 +1,74 @@
+import { userSchema, type User } from '@house-hunting/domain/accounts/account-schemas';
+import { bookingSchema } from '@house-hunting/domain/bookings/booking-schemas';
+import { disputeSchema } from '@house-hunting/domain/disputes/dispute-schemas';
+import { listingTermsSchema } from '@house-hunting/domain/listings/listing-schemas';
+import { privateDetailsSchema, unlockedListingSchema } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import { notificationSchema } from '@house-hunting/domain/notifications/notification-schemas';
+import { searchAlertSchema } from '@house-hunting/domain/search/saved-search-schemas';
+import { z } from 'zod';
+import type { Dependencies } from '../../dependencies.ts';
+import { toBookings } from '../bookings/booking-responses.ts';
+import { applyContactVisibility, getContactVisibility } from '../bookings/contact-visibility.ts';
+import { toDispute } from '../bookings/disputes/dispute-mappers.ts';
+import { listBookingDisputes } from '../bookings/disputes/dispute-repository.ts';
+import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
+import { listSavedListings } from '../saved-listings/saved-listing-service.ts';
+import { listSearchAlerts } from '../search-alerts/search-alert-service.ts';
+import { countBlockedUsers } from '../users/blocked-user-repository.ts';
+import { getUserRows } from './data-export-repository.ts';
+
+export const userDataSchema = z.object({
+  exportedAt: z.date(),
+  user: userSchema.extend({ createdAt: z.date() }),
+  listings: z.array(
+    listingTermsSchema.extend({
+      ...privateDetailsSchema.shape,
+      id: z.string(),
+      status: z.string(),
+      vacantUnitCount: z.number(),
+      createdAt: z.date(),
+    }),
+  ),
+  bookings: z.array(bookingSchema.omit({ dispute: true })),
+  unlockedListings: z.array(unlockedListingSchema.extend({ bookingId: z.string() })),
+  disputes: z.array(disputeSchema),
+  notifications: z.array(notificationSchema.omit({ listingTitle: true }).extend({ createdAt: z.date() })),
+  savedListings: z.array(z.object({ id: z.string(), title: z.string() })),
+  searchAlerts: z.array(searchAlertSchema),
+  listingReports: z.array(
+    z.object({ listingId: z.string(), reason: z.string(), note: z.string(), createdAt: z.date() }),
+  ),
+  blockedUserCount: z.number(),
+});
+
+export async function exportUserData(dependencies: Dependencies, user: User): Promise<z.infer<typeof userDataSchema>> {
+  const { database, config, clock } = dependencies;
+  const now = clock.now();
+  const { createdAt, listings, bookings, notifications, listingReports } = await getUserRows(database, user.id);
+  const disputes = await listBookingDisputes(
+    database,
+    bookings.map((booking) => booking.id),
+  );
+
+  return {
+    exportedAt: now,
+    user: { ...user, createdAt },
+    listings: listings.map((listing) => ({
+      ...listing,
+      ...toListingTerms(toStoredTerms(listing), config.publicUrl),
+      ...toPrivateDetails(listing, listing.contacts),
+    })),
+    bookings: await toBookings(dependencies, bookings),
+    unlockedListings: bookings.flatMap((booking) => {
+      const visibility = getContactVisibility({ viewer: user, isOwner: false, booking, now });
+      const unlockedListing = applyContactVisibility(booking.privateDetails, visibility);
+      return unlockedListing ? [{ bookingId: booking.id, ...unlockedListing }] : [];
+    }),
+    disputes: disputes.map(toDispute),
+    notifications,
+    ...(await listSavedListings(dependencies, user)),
+    ...(await listSearchAlerts(dependencies, user)),
+    listingReports,
+    blockedUserCount: await countBlockedUsers(database, user.id),
+  };
+}

@@ -1,0 +1,95 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/database.ts';
+import { ERASED_LISTING_COLUMNS } from '../listings/erased-columns.ts';
+
+const LISTING_IDS_OF_DELETED_USERS = sql<string>`(
+  SELECT listings.id FROM listings JOIN deletion_requests ON deletion_requests.user_id = listings.owner_id
+)`;
+
+function hasOpenDisputeSince(cutoff: Date): RawBuilder<boolean> {
+  return sql`bookings.id IN (SELECT booking_id FROM disputes WHERE status = 'open' AND created_at > ${cutoff})`;
+}
+
+export async function eraseProfile(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({ phone: '', displayName: '', suspensionReason: null, suspendedAt: null })
+    .where('id', '=', userId)
+    .execute();
+  await transaction.updateTable('bookings').set({ seekerId: null }).where('seekerId', '=', userId).execute();
+  await transaction.updateTable('moderationDecisions').set({ reason: null }).where('listerId', '=', userId).execute();
+  await transaction.deleteFrom('listingReports').where('reporterId', '=', userId).execute();
+  await transaction.deleteFrom('blockedUsers').where('blockedUserId', '=', userId).execute();
+  for (const table of ['notifications', 'savedListings', 'searchAlerts', 'blockedUsers'] as const) {
+    await transaction.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}
+
+/** The emptied listing rows remain, because bookings refer to them. */
+export async function eraseListings(transaction: Database, ownerId: string, now: Date): Promise<void> {
+  const listingIds = transaction.selectFrom('listings').select('id').where('ownerId', '=', ownerId);
+  await transaction.updateTable('listings').set(ERASED_LISTING_COLUMNS).where('ownerId', '=', ownerId).execute();
+  await transaction.updateTable('photos').set({ cleanupAt: now }).where('ownerId', '=', ownerId).execute();
+  for (const table of ['contacts', 'contactIncidents', 'listingReports', 'savedListings'] as const) {
+    await transaction.deleteFrom(table).where('listingId', 'in', listingIds).execute();
+  }
+}
+
+/** A deleted seeker's number stays only while a payment or refund is unresolved. `checkoutRequestId` embeds it. */
+export async function erasePayerDetails(transaction: Database): Promise<void> {
+  await transaction
+    .updateTable('bookings')
+    .set({ payerPhone: null, checkoutRequestId: null })
+    .where('seekerId', 'is', null)
+    .where((builder) =>
+      builder.or([builder('payerPhone', 'is not', null), builder('checkoutRequestId', 'is not', null)]),
+    )
+    .where('nextQueryAt', 'is', null)
+    .where('id', 'not in', transaction.selectFrom('disputes').select('bookingId').where('status', '=', 'open'))
+    .where('id', 'not in', transaction.selectFrom('refundPayouts').select('bookingId').where('paidAt', 'is', null))
+    .execute();
+}
+
+/** A note can quote either party's number. An open dispute created after `evidenceCutoff` keeps its note. */
+export async function eraseDisputeNotes(transaction: Database, evidenceCutoff: Date): Promise<void> {
+  await transaction
+    .updateTable('disputes')
+    .from('bookings')
+    .set({ note: '', resolutionNote: '' })
+    .whereRef('bookings.id', '=', 'disputes.bookingId')
+    .where((builder) => builder.or([builder('note', '<>', ''), builder('resolutionNote', '<>', '')]))
+    .where((builder) =>
+      builder.or([builder('seekerId', 'is', null), builder('listingId', 'in', LISTING_IDS_OF_DELETED_USERS)]),
+    )
+    .where((builder) => builder.not(hasOpenDisputeSince(evidenceCutoff)))
+    .execute();
+  await transaction
+    .updateTable('notifications')
+    .set({ note: null })
+    .where('note', 'is not', null)
+    .where('listingId', 'in', LISTING_IDS_OF_DELETED_USERS)
+    .execute();
+}
+
+/** Erases the copies of deleted users' listings on bookings, and schedules the deletion of the photos in them. */
+export async function eraseListingCopies(transaction: Database, evidenceCutoff: Date, now: Date): Promise<void> {
+  await transaction
+    .with('erasedBookings', (query) =>
+      query
+        .updateTable('bookings')
+        .set({ listingTerms: null, privateDetails: null })
+        .where('listingTerms', 'is not', null)
+        .where('listingId', 'in', LISTING_IDS_OF_DELETED_USERS)
+        .where((builder) => builder.not(hasOpenDisputeSince(evidenceCutoff)))
+        .returning('listingId'),
+    )
+    .updateTable('photos')
+    .set({ cleanupAt: now })
+    .where('ownerId', 'in', (builder) =>
+      builder
+        .selectFrom('erasedBookings')
+        .innerJoin('listings', 'listings.id', 'erasedBookings.listingId')
+        .select('listings.ownerId'),
+    )
+    .execute();
+}

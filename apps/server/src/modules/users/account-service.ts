@@ -1,0 +1,31 @@
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import type { Database } from '../../database/database.ts';
+import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
+import { calculateHmac } from '../../hashing.ts';
+import { HttpError } from '../../http/http-error.ts';
+import { deleteSuspendedPhone, findUserByPhone, findUserForUpdate, insertUser, updateUser } from './user-repository.ts';
+
+const INHERITED_SUSPENSION_REASON = 'An earlier account with this number was suspended.';
+
+export async function findOrCreateUser({ transaction, config, now }: TransactionContext, phone: string): Promise<User> {
+  const user = await findUserByPhone(transaction, phone);
+  if (user) return user;
+
+  const wasSuspended = await deleteSuspendedPhone(transaction, calculateHmac(config.authSecret, phone));
+  const suspension = wasSuspended ? { suspendedAt: now, suspensionReason: INHERITED_SUSPENSION_REASON } : {};
+  return insertUser(transaction, { phone, createdAt: now, ...suspension });
+}
+
+/** Returns the signed-in user's current row, locked against a concurrent deletion or suspension. */
+export async function lockCurrentUser(transaction: Database, { id }: User): Promise<User> {
+  const user = await findUserForUpdate(transaction, id);
+  if (!user) throw new HttpError('unauthenticated', `Account was deleted: userId=${id}`);
+  return user;
+}
+
+export function updateDisplayName(dependencies: Dependencies, user: User, displayName: string): Promise<User> {
+  return runTransaction(dependencies, async ({ transaction }) => {
+    await lockCurrentUser(transaction, user);
+    return updateUser(transaction, user.id, { displayName });
+  });
+}

@@ -1,0 +1,19 @@
+import { expect } from 'vitest';
+import { eraseDeletedAccounts } from '../../src/modules/privacy/erasure-service.ts';
+import { createApprovedListing, requestDeletion } from '../support/factories.ts';
+import { it } from '../support/server-test.ts';
+
+it("erases the costs and facts of a deleted owner's listing", async ({ server }) => {
+  const listing = await createApprovedListing(server, {
+    depositKes: 9000,
+    floor: 3,
+    toilet: 'shared',
+    waterDaysPerWeek: 2,
+  });
+  await requestDeletion(server, listing.owner);
+
+  await eraseDeletedAccounts(server.dependencies);
+
+  const row = await server.database.selectFrom('listings').selectAll().executeTakeFirstOrThrow();
+  expect(row).toMatchObject({ rentKes: 0, depositKes: null, floor: null, toilet: null, waterDaysPerWeek: null });
+});
