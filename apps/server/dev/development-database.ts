@@ -1,10 +1,8 @@
 // Production reads the same `.env`, so DATABASE_URL can name real data. Development changes only a marked database.
 import pg from 'pg';
+import { DEVELOPMENT_COMMENT } from '../src/database/development-mark.ts';
 import { CommandError } from '../src/run-command.ts';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseName, runAdminQuery, runQuery } from './database-admin.ts';
-
-// A comment on the database is not part of a schema, so a dump of the demo data does not mark its destination.
-const DEVELOPMENT_COMMENT = 'house-hunting-development';
 
 type DatabaseState = 'missing' | 'marked' | 'unmarked_empty' | 'unmarked_with_tables';
 

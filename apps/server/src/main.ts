@@ -3,6 +3,7 @@ import { readConfig } from './config/read-config.ts';
 import { createDependencies } from './create-dependencies.ts';
 import { createServer } from './create-server.ts';
 import { checkDatabaseConnection } from './database/check-connection.ts';
+import { requireUnmarkedDatabase } from './database/development-mark.ts';
 import { registerGracefulShutdown } from './graceful-shutdown.ts';
 import { startJobWorkers } from './jobs/job-workers.ts';
 import { createLogger } from './logger.ts';
@@ -14,6 +15,7 @@ await runCommand(async () => {
 
   const logger = createLogger('info');
   const dependencies = await createDependencies(config, systemClock, logger);
+  await requireUnmarkedDatabase(dependencies.database);
   const server = createServer(dependencies);
   await startJobWorkers(dependencies);
 

@@ -5,6 +5,7 @@ import { get } from 'node:https';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { describe, expect, onTestFinished, vi } from 'vitest';
+import { runAdminQuery } from '../../dev/database-admin.ts';
 import { createApprovedListing, createUser } from '../support/factories.ts';
 import { it as serverTest } from '../support/server-test.ts';
 import { createTestDatabase } from '../support/test-database.ts';
@@ -48,6 +49,17 @@ async function startProductionServer(environment) {
 }
 
 describe('main.ts', () => {
+  it('refuses a database that is marked for development', async ({ environment, emptyDatabase }) => {
+    await runAdminQuery(`COMMENT ON DATABASE ${emptyDatabase.name} IS 'house-hunting-development'`);
+
+    const start = runScript(['main.ts'], { ...environment, DATABASE_URL: emptyDatabase.url });
+
+    await expect(start).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('Name another for production'),
+    });
+  });
+
   it('exits with the list of invalid settings', async () => {
     await expect(runScript(['main.ts'], createEnvironment({ AUTH_SECRET: '', SMTP_URL: '' }))).rejects.toMatchObject({
       code: 1,
