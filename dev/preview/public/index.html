@@ -34,6 +34,11 @@
         outline: none;
       }
 
+      /* Gesture Handler sets touch-action: none inline, which would stop a swipe between photos. */
+      [aria-label='Photos'] * {
+        touch-action: pan-x !important;
+      }
+
       @media (width > 500px) {
         html {
           display: flex;

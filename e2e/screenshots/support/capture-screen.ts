@@ -4,6 +4,8 @@ import { expect } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../../screenshots', import.meta.url));
 const MAX_CAPTURE_ATTEMPT_COUNT = 6;
+// These check the browser's tab order, which the phone app does not have.
+const BROWSER_ONLY_AXE_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
 
 const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } };
 // The flow continues in the last variant.
@@ -24,7 +26,7 @@ async function saveStableScreenshot(page, path) {
 }
 
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().disableRules(BROWSER_ONLY_AXE_RULES).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: nodeCount=${nodes.length}, firstNode=${nodes[0].html}`);

@@ -32,13 +32,7 @@ export function RootNavigator(): ReactElement | null {
   }
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      onReady={handleReady}
-      onStateChange={openPendingLink}
-    >
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady} onStateChange={openPendingLink}>
       {state.status === 'signed_in' ? (
         <SignedInProvider key={state.user.id} state={state}>
           <SignedInStack />

@@ -70,7 +70,7 @@ export function Sheet({
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
         <Pressable
           aria-hidden
-          tabIndex={-1}
+          focusable={false}
           testID="sheet-scrim"
           onPress={handleScrimPress}
           style={[styles.container, { minHeight: insets.top + SPACING.xl }]}

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/error-messages';
 import type { Action } from '../../api/use-action';
@@ -64,7 +64,6 @@ export function QueryList<Item>({
   return (
     <FlashList
       ref={listRef}
-      tabIndex={0}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={{ paddingBottom: SPACING[gap] }}>{renderItem(item)}</View>}
@@ -85,7 +84,7 @@ export function QueryList<Item>({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

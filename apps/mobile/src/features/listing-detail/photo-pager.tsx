@@ -48,7 +48,6 @@ export function PhotoPager({
         ref={scrollRef}
         aria-label="Photos"
         role="group"
-        tabIndex={0}
         horizontal
         pagingEnabled
         scrollEnabled={isScrollEnabled}

@@ -65,7 +65,7 @@ function ZoomableView({
   }));
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-x">
+    <GestureDetector gesture={gesture}>
       <View style={styles.page}>
         <Animated.View style={[styles.page, zoomStyle]}>{children}</Animated.View>
       </View>

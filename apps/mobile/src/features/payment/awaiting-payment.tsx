@@ -46,7 +46,7 @@ export function AwaitingPayment({ booking, isOverdue }: { booking: Booking; isOv
 
   return (
     <>
-      <ScreenBody tabIndex={0} contentContainerStyle={styles.content}>
+      <ScreenBody contentContainerStyle={styles.content}>
         <PhoneSpinner />
         <Column gap="sm" style={styles.text}>
           <Heading variant="title" align="center">
