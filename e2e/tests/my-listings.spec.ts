@@ -88,7 +88,7 @@ test('adding a vacant unit returns a reserved listing to Browse without a review
   await expectListingCards(app, [bookedListing]);
 });
 
-test('a unit let to someone else ends only its reservation and opens a dispute', async ({ app, server }) => {
+test('a unit let to someone else ends only its booking and opens a dispute', async ({ app, server }) => {
   const listing = await createApprovedListing(server, { vacantUnitCount: 3 });
   const keptBooking = await createPaidBooking(server, { listing });
   const endedBooking = await createPaidBooking(server, { listing });

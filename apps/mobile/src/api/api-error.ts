@@ -1,7 +1,7 @@
 import type { ErrorCode, ErrorDetails } from '@house-hunting/domain/errors/error-codes';
 
-/** The server's codes, and those of failures on the phone: no response, no response in time, no position. */
-export type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'location_unavailable';
+/** The server's codes, and those of a request that got no response, or none in time. */
+export type ApiErrorCode = ErrorCode | 'offline' | 'timeout';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

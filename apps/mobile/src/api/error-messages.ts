@@ -1,13 +1,14 @@
 import { MAX_SAVED_LISTING_COUNT, MAX_SEARCH_ALERT_COUNT } from '@house-hunting/domain/search/saved-search-schemas';
 import { formatCount } from '@house-hunting/domain/text/format-count';
+import { LocationUnavailableError } from '../device/location-unavailable-error';
 import { ApiError, type ApiErrorCode } from './api-error';
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+const LOCATION_UNAVAILABLE_MESSAGE = "We couldn't find your location. Check that location is turned on, and try again.";
 
 export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   offline: "You're offline.",
   timeout: 'This is taking too long. Check your connection and try again.',
-  location_unavailable: "We couldn't find your location. Check that location is turned on, and try again.",
   invalid_request: UNEXPECTED_ERROR_MESSAGE,
   https_required: UNEXPECTED_ERROR_MESSAGE,
   internal_error: UNEXPECTED_ERROR_MESSAGE,
@@ -59,6 +60,7 @@ function formatRetryDelay(seconds: number): string {
 }
 
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof LocationUnavailableError) return LOCATION_UNAVAILABLE_MESSAGE;
   // A newer server can send a code that this release does not know.
   if (!(error instanceof ApiError) || !(error.code in ERROR_MESSAGES)) return UNEXPECTED_ERROR_MESSAGE;
 

@@ -2,6 +2,7 @@ import { FAIL_REASONS } from '@house-hunting/domain/bookings/booking-enums';
 import { ApiError } from '../../src/api/api-error';
 import { getErrorMessage } from '../../src/api/error-messages';
 import { FAIL_REASON_TEXTS } from '../../src/components/booking/booking-labels';
+import { LocationUnavailableError } from '../../src/device/location-unavailable-error';
 
 it('has a distinct message for each payment failure', () => {
   const messages = FAIL_REASONS.map((failReason) => JSON.stringify(FAIL_REASON_TEXTS[failReason]));
@@ -18,6 +19,10 @@ describe('getErrorMessage', () => {
     const error = new ApiError('request_rate_limited', 'Limit exceeded', { retryAfterSeconds });
 
     expect(getErrorMessage(error)).toBe(`Too many requests. Try again in ${expectedDelay}.`);
+  });
+
+  it('explains a missing position', () => {
+    expect(getErrorMessage(new LocationUnavailableError())).toMatch(/^We couldn't find your location/);
   });
 
   it('prefers a field error', () => {

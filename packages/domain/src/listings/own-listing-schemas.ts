@@ -5,9 +5,9 @@ import { createTextSchema } from '../text/text-schemas.ts';
 import { LISTING_STATUSES } from './listing-enums.ts';
 import { listingPreviewSchema } from './listing-schemas.ts';
 
-const reservationSchema = z.object({ bookingId: z.string(), seekerName: z.string(), expiresAt: z.string() });
+const activeBookingSchema = z.object({ bookingId: z.string(), seekerName: z.string(), expiresAt: z.string() });
 /** An active booking, as the listing's owner sees it. */
-export type Reservation = z.infer<typeof reservationSchema>;
+export type ActiveBooking = z.infer<typeof activeBookingSchema>;
 
 const ownListingSchema = listingPreviewSchema.extend({
   id: z.string(),
@@ -15,7 +15,8 @@ const ownListingSchema = listingPreviewSchema.extend({
   rejectReason: z.string().nullable(),
   vacantUnitCount: z.number(),
   vacancyConfirmedAt: z.string(),
-  reservations: z.array(reservationSchema),
+  /** The released API gives the active bookings this name. */
+  reservations: z.array(activeBookingSchema),
 });
 export type OwnListing = z.infer<typeof ownListingSchema>;
 

@@ -1,11 +1,11 @@
 import { roundCoordinates, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import useSWR, { useSWRConfig } from 'swr';
-import { ApiError } from '../../api/api-error';
 import { toCacheKey } from '../../api/query-key';
 import { useAction, type Action } from '../../api/use-action';
 import { useSetPreferences } from '../../api/use-preferences';
 import type { DeviceLocation, PermissionStatus } from '../../device/device';
 import { useDevice } from '../../device/device-context';
+import { LocationUnavailableError } from '../../device/location-unavailable-error';
 
 interface UserLocation {
   permission: PermissionStatus;
@@ -39,7 +39,7 @@ export function useSortByDistance({ onSorted, onDenied }: { onSorted(): void; on
     const userLocation = await readLocation(location, await location.requestPermission());
     await mutate(LOCATION_CACHE_KEY, userLocation, { revalidate: false });
     if (userLocation.permission !== 'granted') return onDenied();
-    if (!userLocation.coordinates) throw new ApiError('location_unavailable');
+    if (!userLocation.coordinates) throw new LocationUnavailableError();
 
     setPreferences({ sort: 'nearest', near: userLocation.coordinates });
     return onSorted();

@@ -1,4 +1,4 @@
-import type { OwnListing, Reservation } from '@house-hunting/domain/listings/own-listing-schemas';
+import type { ActiveBooking, OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useApiClient } from '../../api/api-context';
@@ -15,24 +15,24 @@ const TENANT_CHOICES = [
 
 interface MarkLetSheetProps {
   listing: OwnListing;
-  /** Given when only this reservation's unit is let. */
-  reservation?: Reservation;
+  /** Given when only this booking's unit is let. */
+  booking?: ActiveBooking;
   onClose(): void;
 }
 
-export function MarkLetSheet({ listing, reservation, onClose }: MarkLetSheetProps): ReactElement {
+export function MarkLetSheet({ listing, booking, onClose }: MarkLetSheetProps): ReactElement {
   const apiClient = useApiClient();
   const applyChange = useApplyChange('ownListings');
-  const reservations = reservation ? [reservation] : listing.reservations;
-  const isOneOfSeveralUnits = reservation !== undefined && listing.vacantUnitCount > 1;
+  const bookings = booking ? [booking] : listing.reservations;
+  const isOneOfSeveralUnits = booking !== undefined && listing.vacantUnitCount > 1;
   const answersSchema = z.object(
-    Object.fromEntries(reservations.map(({ bookingId }) => [bookingId, z.boolean('Choose an answer')])),
+    Object.fromEntries(bookings.map(({ bookingId }) => [bookingId, z.boolean('Choose an answer')])),
   );
 
   const form = useSchemaForm<Record<string, boolean>, Record<string, boolean>>(answersSchema, {}, async (answers) => {
     const tenantBookingIds = Object.keys(answers).filter((bookingId) => answers[bookingId]);
-    const request = reservation
-      ? apiClient.markUnitLet(reservation.bookingId, tenantBookingIds.length > 0)
+    const request = booking
+      ? apiClient.markUnitLet(booking.bookingId, tenantBookingIds.length > 0)
       : apiClient.markListingLet(listing.id, { tenantBookingIds });
     await applyChange(request, 'Marked as let');
     onClose();
@@ -50,7 +50,7 @@ export function MarkLetSheet({ listing, reservation, onClose }: MarkLetSheetProp
       action={form.submitAction}
       onClose={onClose}
     >
-      {reservations.map(({ bookingId, seekerName }) => (
+      {bookings.map(({ bookingId, seekerName }) => (
         <Field
           key={bookingId}
           label={`Did ${seekerName || 'the person who booked'} take it? (${bookingId})`}

@@ -1,4 +1,4 @@
-import type { OwnListing, Reservation } from '@house-hunting/domain/listings/own-listing-schemas';
+import type { ActiveBooking, OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
 import { getVacancyDueCutoff, getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatDateTime, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
@@ -24,7 +24,7 @@ import { Caption } from '../../ui/text';
 import { MenuCard } from './menu-card';
 
 export type ListingSheet =
-  { kind: 'menu' | 'markLet' | 'unitCount' | 'delete' } | { kind: 'markUnitLet'; reservation: Reservation };
+  { kind: 'menu' | 'markLet' | 'unitCount' | 'delete' } | { kind: 'markUnitLet'; booking: ActiveBooking };
 
 interface OwnListingCardProps {
   listing: OwnListing;
@@ -32,14 +32,14 @@ interface OwnListingCardProps {
 }
 
 function getStatusBadge(
-  { status, reservations, vacantUnitCount, vacancyConfirmedAt }: OwnListing,
+  { status, reservations: bookings, vacantUnitCount, vacancyConfirmedAt }: OwnListing,
   now: Date,
 ): BadgeProps {
-  const [firstReservation] = reservations;
+  const [firstBooking] = bookings;
   if (status !== 'approved') return LISTING_STATUS_BADGES[status];
-  if (firstReservation && reservations.length >= vacantUnitCount) {
+  if (firstBooking && bookings.length >= vacantUnitCount) {
     return {
-      label: `Reserved until ${formatNairobiTime(firstReservation.expiresAt, 'EEE')}`,
+      label: `Reserved until ${formatNairobiTime(firstBooking.expiresAt, 'EEE')}`,
       tone: 'primary',
       icon: LockIcon,
     };
@@ -106,19 +106,19 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
         </ListingRow>
       }
     >
-      {listing.reservations.map((reservation) => (
-        <Row key={reservation.bookingId} gap="sm">
+      {listing.reservations.map((booking) => (
+        <Row key={booking.bookingId} gap="sm">
           <Column fill>
             <Caption weight="bold" color="text">
-              {joinParts([reservation.seekerName || 'A house hunter', reservation.bookingId])}
+              {joinParts([booking.seekerName || 'A house hunter', booking.bookingId])}
             </Caption>
-            <Caption>Until {formatDateTime(reservation.expiresAt)}</Caption>
+            <Caption>Until {formatDateTime(booking.expiresAt)}</Caption>
           </Column>
           <Button
             label={vacantUnitCount > 1 ? 'Unit let' : 'Mark let'}
             variant="secondary"
             isSmall
-            onPress={() => onOpenSheet({ kind: 'markUnitLet', reservation })}
+            onPress={() => onOpenSheet({ kind: 'markUnitLet', booking })}
           />
         </Row>
       ))}

@@ -164,7 +164,7 @@ export function OwnListingSheet({ sheet, ...sheetProps }: ListingSheetProps & { 
     case 'markLet':
       return <MarkLetSheet {...sheetProps} />;
     case 'markUnitLet':
-      return <MarkLetSheet {...sheetProps} reservation={sheet.reservation} />;
+      return <MarkLetSheet {...sheetProps} booking={sheet.booking} />;
     case 'unitCount':
       return <UnitCountSheet {...sheetProps} />;
     case 'delete':

@@ -3,12 +3,12 @@ import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { ApiError } from '../../../api/api-error';
 import { useToastAction } from '../../../components/actions/use-toast-action';
 import type { MapViewport } from '../../../components/map/map-messages';
 import { MapView } from '../../../components/map/map-view';
 import { PermissionSheet } from '../../../components/permission-sheet';
 import { useDevice } from '../../../device/device-context';
+import { LocationUnavailableError } from '../../../device/location-unavailable-error';
 import { Button } from '../../../ui/button';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 
@@ -37,7 +37,7 @@ export const PinMap = memo(function PinMap({
   const locateAction = useToastAction(async () => {
     if ((await location.requestPermission()) !== 'granted') return setIsPermissionDenied(true);
     const coordinates = await location.getCoordinates('precise');
-    if (!coordinates) throw new ApiError('location_unavailable');
+    if (!coordinates) throw new LocationUnavailableError();
     onChangeViewport({ center: coordinates, zoom: PIN_ZOOM, requestCount: (viewport.requestCount ?? 0) + 1 });
     return onMovePin(coordinates);
   });
