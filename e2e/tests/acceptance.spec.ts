@@ -40,6 +40,12 @@ async function payForListing(app, server, listing, resultCode) {
   return getBooking(server, { id: bookingId, seeker });
 }
 
+async function deleteUserData(app, user) {
+  await launchTab(app, user, 'Account');
+  await app.tapButton('Delete my data');
+  await tapSheetButton(app, 'Delete your data?', 'Delete my data');
+}
+
 test('Acceptance check 1: a valid number and code open Browse with approved listings only', async ({ app, server }) => {
   const approvedListing = await createApprovedListing(server);
   await createPendingListing(server, { title: 'Flat that awaits review' });
@@ -50,23 +56,28 @@ test('Acceptance check 1: a valid number and code open Browse with approved list
   await expectListingCards(app, [approvedListing]);
 });
 
-test('Acceptance check 2: a listing submitted with 2 photos is pending review and absent from Browse', async ({
-  app,
-  server,
-}) => {
-  const details = { title: 'Corner flat with a balcony' };
-  await openListingForm(app, await createUser(server));
+test.describe('Acceptance check 2', () => {
+  test('a listing submitted with 2 photos is pending review with both', async ({ app, server }) => {
+    const details = { title: 'Corner flat with a balcony' };
+    await openListingForm(app, await createUser(server));
 
-  await completePhotosStep(app, ['one-bedroom-1', 'one-bedroom-2']);
-  await completeDetailsStep(app, details);
-  await completeLocationStep(app);
-  await completeContactsStep(app);
+    await completePhotosStep(app, ['one-bedroom-1', 'one-bedroom-2']);
+    await completeDetailsStep(app, details);
+    await completeLocationStep(app);
+    await completeContactsStep(app);
 
-  await expect(getListingRow(app, details)).toContainText('Pending review');
-  const { photos } = await server.database.selectFrom('listings').select('photos').executeTakeFirstOrThrow();
-  expect(photos).toHaveLength(2);
-  await app.launchApp(await createUser(server));
-  await expectEmptyBrowse(app);
+    await expect(getListingRow(app, details)).toContainText('Pending review');
+    const { photos } = await server.database.selectFrom('listings').select('photos').executeTakeFirstOrThrow();
+    expect(photos).toHaveLength(2);
+  });
+
+  test('a listing that is pending review is absent from Browse', async ({ app, server }) => {
+    await createPendingListing(server);
+
+    await app.launchApp(await createUser(server));
+
+    await expectEmptyBrowse(app);
+  });
 });
 
 test('Acceptance check 3: an approved listing is in Browse as Verified, without its contacts', async ({
@@ -116,35 +127,45 @@ test('Acceptance check 5: a successful payment shows the receipt, contacts and e
   await expect(app.getText(`Reserved until ${expectedExpiry}`)).toBeVisible();
 });
 
-test('Acceptance check 6: a cancelled payment fails with its reason and Retry, and hides the contacts', async ({
-  app,
-  server,
-}) => {
-  const listing = await createApprovedListing(server);
+test.describe('Acceptance check 6', () => {
+  test('a cancelled payment fails with its reason and Retry', async ({ app, server }) => {
+    const listing = await createApprovedListing(server);
 
-  const booking = await payForListing(app, server, listing, RESULT_CODES.cancelledByUser);
+    const booking = await payForListing(app, server, listing, RESULT_CODES.cancelledByUser);
 
-  expect(booking.status).toBe('failed');
-  await expect(app.getByRole('heading', 'Payment cancelled')).toBeVisible();
-  await expect(app.getButton('Retry')).toBeEnabled();
-  await app.tapButton('Close');
-  await expect(app.getButton('Book')).toBeVisible();
-  await expect(app.page.getByText(CONTACT_PATTERN)).toHaveCount(0);
+    expect(booking.status).toBe('failed');
+    await expect(app.getByRole('heading', 'Payment cancelled')).toBeVisible();
+    await expect(app.getButton('Retry')).toBeEnabled();
+  });
+
+  test('closing a cancelled payment returns to the listing without its contacts', async ({ app, server }) => {
+    await payForListing(app, server, await createApprovedListing(server), RESULT_CODES.cancelledByUser);
+    await app.getByRole('heading', 'Payment cancelled').waitFor();
+
+    await app.tapButton('Close');
+
+    await expect(app.getButton('Book')).toBeVisible();
+    await expect(app.page.getByText(CONTACT_PATTERN)).toHaveCount(0);
+  });
 });
 
-test("Acceptance check 7: a locked listing is missing from another seeker's Browse and its link says Reserved", async ({
-  app,
-  server,
-}) => {
-  const { listingId } = await createPaidBooking(server);
-  const otherSeeker = await createUser(server);
+test.describe('Acceptance check 7', () => {
+  test("a locked listing is absent from another seeker's Browse", async ({ app, server }) => {
+    await createPaidBooking(server);
 
-  await app.launchApp(otherSeeker);
-  await expectEmptyBrowse(app);
+    await app.launchApp(await createUser(server));
 
-  await app.launchApp(otherSeeker, { listingId });
-  await expect(app.getText('Reserved — check back later.')).toBeVisible();
-  await expect(app.getButton('Book')).toBeHidden();
+    await expectEmptyBrowse(app);
+  });
+
+  test("a locked listing's link shows Reserved instead of Book", async ({ app, server }) => {
+    const { listingId } = await createPaidBooking(server);
+
+    await app.launchApp(await createUser(server), { listingId });
+
+    await expect(app.getText('Reserved — check back later.')).toBeVisible();
+    await expect(app.getButton('Book')).toBeHidden();
+  });
 });
 
 test('Acceptance check 8: Get Directions opens Google Maps with the exact coordinates', async ({ app, server }) => {
@@ -197,21 +218,32 @@ test('Acceptance check 10: offline, Browse shows cached listings under the banne
   await expect(app.getText("You're offline.")).toBeVisible();
 });
 
-test('Acceptance check 11: Delete my data signs out, removes the listings and records the request', async ({
-  app,
-  server,
-}) => {
-  const { owner } = await createApprovedListing(server);
-  await launchTab(app, owner, 'Account');
+test.describe('Acceptance check 11', () => {
+  test('Delete my data signs out', async ({ app, server }) => {
+    await deleteUserData(app, await createUser(server));
 
-  await app.tapButton('Delete my data');
-  await tapSheetButton(app, 'Delete your data?', 'Delete my data');
+    await expect(app.getButton('Send code')).toBeVisible();
+  });
 
-  await expect(app.getButton('Send code')).toBeVisible();
-  const deletionRequests = await server.database.selectFrom('deletionRequests').select('userId').execute();
-  expect(deletionRequests).toEqual([{ userId: owner.id }]);
-  await app.launchApp(await createUser(server));
-  await expectEmptyBrowse(app);
+  test('Delete my data records the request', async ({ app, server }) => {
+    const user = await createUser(server);
+
+    await deleteUserData(app, user);
+
+    await expect
+      .poll(() => server.database.selectFrom('deletionRequests').select('userId').execute())
+      .toEqual([{ userId: user.id }]);
+  });
+
+  test("Delete my data removes the user's listings from Browse", async ({ app, server }) => {
+    const { owner } = await createApprovedListing(server);
+    await deleteUserData(app, owner);
+    await app.getButton('Send code').waitFor();
+
+    await app.launchApp(await createUser(server));
+
+    await expectEmptyBrowse(app);
+  });
 });
 
 test('Acceptance check 12: a denied gallery permission shows an explanation and Open Settings', async ({

@@ -98,13 +98,24 @@ describe('Pay', () => {
 });
 
 describe('a pending payment', () => {
-  it('is polled every 3 s through the responses pending, 502 and paid', async () => {
+  it('is confirmed by a later poll after one that cannot reach the server', async () => {
     const { apiClient } = await renderPendingPayment();
 
     await advanceTime(3000);
     apiClient.state.isReachable = false;
     await advanceTime(3000);
     Object.assign(apiClient.state, { isReachable: true, bookings: [createPaidBooking()] });
+    await advanceTime(3000);
+
+    expect(screen.getByRole('heading', { name: 'Booking confirmed' })).toBeOnTheScreen();
+  });
+
+  it('is confirmed by a later poll after one that gets a 503', async () => {
+    const { apiClient } = await renderPendingPayment();
+    apiClient.getBooking.mockRejectedValueOnce(new ApiError('database_unavailable'));
+
+    await advanceTime(3000);
+    apiClient.state.bookings = [createPaidBooking()];
     await advanceTime(3000);
 
     expect(screen.getByRole('heading', { name: 'Booking confirmed' })).toBeOnTheScreen();
