@@ -1,3 +1,4 @@
+import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
 import { randomUUID } from 'node:crypto';
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { FailReason } from '@house-hunting/domain/bookings/booking-enums';
@@ -130,4 +131,19 @@ export function createPaidBooking(overrides: Partial<Booking> = {}) {
 
 export function createFailedBooking(failReason: FailReason) {
   return createPendingBooking({ status: 'failed', failReason });
+}
+
+export function createDispute(overrides: Partial<Dispute> = {}): Dispute {
+  return {
+    id: 'dispute-1',
+    bookingId: 'BK7Q2M9X4T',
+    origin: 'seeker',
+    reason: 'already_let',
+    note: '',
+    status: 'open',
+    resolutionNote: '',
+    createdAt: START_TIME,
+    resolvedAt: null,
+    ...overrides,
+  };
 }

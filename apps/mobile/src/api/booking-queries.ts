@@ -1,10 +1,11 @@
 import type { BookingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking, BookingPage } from '@house-hunting/domain/bookings/booking-schemas';
+import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
 import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { hasErrorCode } from './api-error';
 import { useApiQuery, type ApiQuery, type MutableQuery, type QueryOptions } from './use-api-query';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
-import { useHasPassed } from './use-server-time';
+import { useValueAtServerTime } from './use-server-time';
 
 export function useBookings(options?: QueryOptions<BookingPage[]>): PagedQuery<BookingPage> {
   return usePagedQuery(['bookings'], (apiClient, cursor) => apiClient.listBookings(cursor), options);
@@ -37,12 +38,16 @@ export function useBooking(bookingId: string): MutableQuery<Booking> {
   return { ...query, data: getStatusRank(listedBooking) > getStatusRank(query.data) ? listedBooking : query.data };
 }
 
+/** `getBookingStatus` at the server's time, also offline and while the booking is on screen. */
+export function useBookingStatus(booking: Pick<Booking, 'status' | 'expiresAt'>): BookingStatus {
+  return useValueAtServerTime(booking.expiresAt, (now) => getBookingStatus(booking, now));
+}
+
 /** Corrects a `status` that was cached with a listing, using the copy in My Bookings and the server's time. */
 export function useLatestStatus(booking: Pick<Booking, 'id' | 'status'>): BookingStatus {
   const listedBooking = useListedBooking(booking.id);
-  const hasExpired = useHasPassed(listedBooking?.expiresAt);
   const { status } = listedBooking && getStatusRank(listedBooking) > getStatusRank(booking) ? listedBooking : booking;
-  return hasExpired && status === 'paid' ? 'expired' : status;
+  return useBookingStatus({ status, expiresAt: listedBooking?.expiresAt ?? null });
 }
 
 export function canViewContacts(status: BookingStatus): boolean {

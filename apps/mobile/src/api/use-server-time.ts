@@ -25,18 +25,29 @@ export function useServerTime(tickIntervalMs?: number): Date {
   return new Date(useDeviceTimeMs(tickIntervalMs) + clockOffsetMs);
 }
 
-/** Whether the server's time has reached `deadline`. The component re-renders only when that changes. */
-export function useHasPassed(deadline: Instant | null | undefined): boolean {
+/**
+ * Returns `getValue` of the server's time, for a value that changes at `deadline`. The component re-renders only when
+ * the value changes.
+ */
+export function useValueAtServerTime<Value extends string | boolean>(
+  deadline: Instant | null | undefined,
+  getValue: (now: Date) => Value,
+): Value {
   const store = useConnectionStore();
-  const deadlineMs = deadline ? new Date(deadline).getTime() : Infinity;
-  const hasPassed = useCallback(() => Date.now() + store.getState().clockOffsetMs >= deadlineMs, [store, deadlineMs]);
+  const deadlineMs = deadline ? new Date(deadline).getTime() : 0;
+  const getServerTimeMs = useCallback(() => Date.now() + store.getState().clockOffsetMs, [store]);
   // Only a deadline in the future needs a timer.
   const subscribe = useCallback(
     (listener: () => void) =>
-      deadlineMs === Infinity || hasPassed() ? store.subscribe(listener) : subscribeToSeconds(listener),
-    [store, deadlineMs, hasPassed],
+      getServerTimeMs() < deadlineMs ? subscribeToSeconds(listener) : store.subscribe(listener),
+    [store, deadlineMs, getServerTimeMs],
   );
-  return useSyncExternalStore(subscribe, hasPassed);
+  return useSyncExternalStore(subscribe, () => getValue(new Date(getServerTimeMs())));
+}
+
+/** Whether the server's time has reached `deadline`. */
+export function useHasPassed(deadline: Instant | null | undefined): boolean {
+  return useValueAtServerTime(deadline, (now) => (deadline ? now >= new Date(deadline) : false));
 }
 
 function subscribeToSeconds(listener: () => void): () => void {

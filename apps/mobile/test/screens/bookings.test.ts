@@ -4,7 +4,14 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { Platform } from 'react-native';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import type { ServerState } from '../in-memory-api/in-memory-server';
-import { createListing, createPaidBooking, createPendingBooking, LISTING_TITLE } from '../factories';
+import {
+  createDispute,
+  createListing,
+  createPaidBooking,
+  createPendingBooking,
+  LISTING_TITLE,
+  START_TIME,
+} from '../factories';
 import { renderSignedInApp, restartApp } from '../render-app';
 import { advanceTime, dispatchEvent, openListItem, openTab, pressButton, pressElement } from '../user-actions';
 
@@ -122,6 +129,36 @@ describe('at expiresAt', () => {
 
     expect(screen.getByText('Reservation ended')).toBeOnTheScreen();
     expect(screen.getByText('Peter Kamau')).toBeOnTheScreen();
+  });
+});
+
+describe('Report problem', () => {
+  it('is shown after a declined lister dispute', async () => {
+    const dispute = createDispute({ origin: 'lister', status: 'resolved_no_refund', resolvedAt: START_TIME });
+
+    await renderBookingScreen({
+      bookings: [createPaidBooking({ status: 'expired', endReason: 'marked_let', dispute })],
+    });
+
+    expect(screen.getByRole('button', { name: 'Report problem' })).toBeOnTheScreen();
+  });
+
+  it("is hidden while the seeker's dispute is open", async () => {
+    await renderBookingScreen({ bookings: [createPaidBooking({ dispute: createDispute() })] });
+
+    expect(screen.getByText('Your report')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Report problem' })).toBeNull();
+  });
+
+  it('disappears at the expiresAt of a booking that ended early', async () => {
+    await renderBookingScreen({
+      bookings: [{ ...createExpiringBooking(2000), status: 'expired', endReason: 'released' }],
+    });
+    const reportButton = screen.getByRole('button', { name: 'Report problem' });
+
+    await advanceTime(2000);
+
+    expect(reportButton).not.toBeOnTheScreen();
   });
 });
 

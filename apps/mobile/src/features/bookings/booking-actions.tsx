@@ -1,4 +1,5 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import { findDisputeRefusal } from '@house-hunting/domain/disputes/dispute-eligibility';
 import { openDisputeSchema, SEEKER_DISPUTE_REASONS } from '@house-hunting/domain/disputes/dispute-schemas';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import HouseIcon from 'lucide-react-native/icons/house';
@@ -8,7 +9,7 @@ import { View } from 'react-native';
 import { useApiClient } from '../../api/api-context';
 import { useAction } from '../../api/use-action';
 import { useReloadQueries } from '../../api/use-api-query';
-import { useHasPassed } from '../../api/use-server-time';
+import { useValueAtServerTime } from '../../api/use-server-time';
 import { ActionSheet } from '../../components/actions/action-sheet';
 import { useSuccessToast } from '../../components/actions/use-toast-action';
 import { DISPUTE_REASON_LABELS } from '../../components/booking/booking-labels';
@@ -67,8 +68,9 @@ export function BookingActions({ booking }: { booking: Booking }): ReactElement 
   const reloadQueries = useReloadQueries();
   const showSuccess = useSuccessToast();
   const [openSheet, setOpenSheet] = useState<'report' | 'release'>();
-  const isWindowClosed = useHasPassed(booking.expiresAt);
-  const canReport = booking.dispute === null && !isWindowClosed;
+  // The API returns the latest dispute only, so the server can still refuse because of an earlier one.
+  const disputes = booking.dispute ? [booking.dispute] : [];
+  const canReport = useValueAtServerTime(booking.expiresAt, (now) => !findDisputeRefusal(booking, disputes, now));
 
   const sheetProps: BookingSheetProps = {
     bookingId: booking.id,

@@ -1,8 +1,7 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
-import { useHasPassed } from '../../api/use-server-time';
+import { useBookingStatus } from '../../api/booking-queries';
 
-/** Returns `booking` as `expired` from `expiresAt` on, also offline and while it is on screen. */
+/** Returns `booking` with its status at the server's time. */
 export function useCurrentBooking(booking: Booking): Booking {
-  const hasExpired = useHasPassed(booking.expiresAt);
-  return hasExpired && booking.status === 'paid' ? { ...booking, status: 'expired' } : booking;
+  return { ...booking, status: useBookingStatus(booking) };
 }
