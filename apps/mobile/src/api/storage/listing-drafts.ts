@@ -1,9 +1,10 @@
 import { LISTING_STATUSES } from '@house-hunting/domain/listings/listing-enums';
 import { listingTermsSchema } from '@house-hunting/domain/listings/listing-schemas';
-import { privateDetailsSchema } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import { privateDetailsSchema, type Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { uploadedPhotoSchema } from '@house-hunting/domain/photos/photo-schemas';
 import { z } from 'zod';
 import type { DevicePhotos } from '../../device/device';
+import { parseReadableItems, parseWithUnknownEnums } from './lenient-parsing';
 import type { PersistedStore } from './persisted-store';
 
 const draftPhotoSchema = z.object({
@@ -39,16 +40,44 @@ const listingDraftSchema = z.object({
 });
 export type ListingDraft = z.infer<typeof listingDraftSchema>;
 
-export const draftStateSchema = z.object({
-  drafts: z.array(listingDraftSchema),
+export interface DraftState {
+  drafts: ListingDraft[];
+  /** Stored drafts that fail `listingDraftSchema`. They stay in storage, and each launch parses them again. */
+  unreadableDrafts: unknown[];
   /** Set while the camera or gallery is open, so that the form can reopen if Android kills the app meanwhile. */
-  pickerListingId: z.string().optional(),
-  recentContacts: privateDetailsSchema.shape.contacts,
-});
-export type DraftState = z.infer<typeof draftStateSchema>;
+  pickerListingId?: string;
+  recentContacts: Contact[];
+}
 export type DraftStore = PersistedStore<DraftState>;
 
-export const EMPTY_DRAFT_STATE: DraftState = { drafts: [], recentContacts: [] };
+export const EMPTY_DRAFT_STATE: DraftState = { drafts: [], unreadableDrafts: [], recentContacts: [] };
+
+/** `storedDrafts` are newest first. Of two readable drafts of one listing, the newer one is kept. */
+function parseDrafts(storedDrafts: unknown[]): Pick<DraftState, 'drafts' | 'unreadableDrafts'> {
+  const drafts: ListingDraft[] = [];
+  const unreadableDrafts: unknown[] = [];
+  for (const storedDraft of storedDrafts) {
+    const draft = parseWithUnknownEnums(storedDraft, listingDraftSchema);
+    if (!draft) unreadableDrafts.push(storedDraft);
+    else if (!drafts.some(({ listingId }) => listingId === draft.listingId)) drafts.push(draft);
+  }
+  return { drafts, unreadableDrafts };
+}
+
+const storedListSchema = z.array(z.unknown()).catch([]);
+
+export const draftStateSchema: z.ZodType<DraftState> = z
+  .object({
+    drafts: storedListSchema,
+    unreadableDrafts: storedListSchema,
+    pickerListingId: z.string().optional(),
+    recentContacts: storedListSchema,
+  })
+  .transform(({ drafts, unreadableDrafts, pickerListingId, recentContacts }) => ({
+    ...parseDrafts([...drafts, ...unreadableDrafts]),
+    pickerListingId,
+    recentContacts: parseReadableItems(recentContacts, privateDetailsSchema.shape.contacts.element),
+  }));
 
 export function findDraft(store: DraftStore, listingId: string): ListingDraft | undefined {
   return store.getState().drafts.find((draft) => draft.listingId === listingId);
@@ -67,4 +96,13 @@ export async function deleteDraft(store: DraftStore, devicePhotos: DevicePhotos,
   const photoKeys = findDraft(store, listingId)?.values.photos.flatMap((photo) => photo.photoKey ?? []) ?? [];
   await store.saveState({ drafts: listOtherDrafts(store, listingId) });
   await Promise.all(photoKeys.map((photoKey) => devicePhotos.deletePhoto(photoKey)));
+}
+
+const draftPhotosSchema = z.object({ values: z.object({ photos: z.array(draftPhotoSchema) }) });
+
+/** The photo files of every draft, including an unreadable one whose photos can still be read. */
+export function listDraftPhotoKeys({ drafts, unreadableDrafts }: DraftState): string[] {
+  return parseReadableItems([...drafts, ...unreadableDrafts], draftPhotosSchema).flatMap(({ values }) =>
+    values.photos.flatMap((photo) => photo.photoKey ?? []),
+  );
 }

@@ -12,6 +12,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../../device/device';
 import { ignoreError } from '../ignore-error';
 import type { QueryName } from '../query-key';
+import { parseWithUnknownEnums } from './lenient-parsing';
 import { parseJson } from './parse-json';
 
 const CACHE_FORMAT_VERSION = 1;
@@ -88,8 +89,8 @@ export class PersistentCache {
 
       const schema =
         findQuerySchema(PERSISTED_QUERY_SCHEMAS, stored.key) ?? findQuerySchema(EVICTABLE_QUERY_SCHEMAS, stored.key);
-      const result = schema?.safeParse(stored.data);
-      if (result?.success) this.entries.set(stored.key, { data: result.data });
+      const data = schema && parseWithUnknownEnums(stored.data, schema);
+      if (data !== undefined) this.entries.set(stored.key, { data });
     }
   }
 

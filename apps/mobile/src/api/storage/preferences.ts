@@ -1,5 +1,6 @@
 import { SEARCH_SORTS, searchFiltersSchema } from '@house-hunting/domain/search/search-schemas';
 import { z } from 'zod';
+import { parseReadableItems } from './lenient-parsing';
 
 export const preferencesSchema = z.object({
   isDataSaverOn: z.boolean(),
@@ -8,7 +9,7 @@ export const preferencesSchema = z.object({
   sort: z.enum(SEARCH_SORTS),
   /** Rounded. Set while `sort` is `nearest`. */
   near: z.object({ lat: z.number(), lng: z.number() }).optional(),
-  recentSearches: z.array(searchFiltersSchema),
+  recentSearches: z.array(z.unknown()).transform((searches) => parseReadableItems(searches, searchFiltersSchema)),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

@@ -1,5 +1,5 @@
 import type { DevicePhotos, KeyValueStorage } from '../../device/device';
-import { deleteDraft, draftStateSchema, EMPTY_DRAFT_STATE, type DraftStore } from './listing-drafts';
+import { draftStateSchema, EMPTY_DRAFT_STATE, listDraftPhotoKeys, type DraftStore } from './listing-drafts';
 import { loadPersistedStore, type PersistedStore } from './persisted-store';
 import { PersistentCache } from './persistent-cache';
 import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from './preferences';
@@ -27,6 +27,8 @@ export async function clearCachedData({ cache, preferenceStore }: UserStorage): 
 }
 
 export async function deleteAllDrafts({ draftStore }: UserStorage, devicePhotos: DevicePhotos): Promise<void> {
-  for (const { listingId } of draftStore.getState().drafts) await deleteDraft(draftStore, devicePhotos, listingId);
+  const photoKeys = listDraftPhotoKeys(draftStore.getState());
+  draftStore.setState(EMPTY_DRAFT_STATE);
+  await Promise.all(photoKeys.map((photoKey) => devicePhotos.deletePhoto(photoKey)));
   await draftStore.deleteStoredState();
 }
