@@ -27,15 +27,17 @@ const STATUS_ORDER: BookingStatus[] = [
   'refunded',
 ];
 
-function getStatusRank(booking: Pick<Booking, 'status'> | undefined): number {
-  return booking ? STATUS_ORDER.indexOf(booking.status) : -1;
+/** False when either status is one that only a newer server knows. */
+function isLaterStatus(status: BookingStatus, otherStatus: BookingStatus): boolean {
+  return STATUS_ORDER.includes(otherStatus) && STATUS_ORDER.indexOf(status) > STATUS_ORDER.indexOf(otherStatus);
 }
 
 /** Uses the copy in My Bookings when that is the only cached one, or the newer one. */
 export function useBooking(bookingId: string): MutableQuery<Booking> {
   const query = useApiQuery(['booking', bookingId], (apiClient) => apiClient.getBooking(bookingId));
   const listedBooking = useListedBooking(bookingId);
-  return { ...query, data: getStatusRank(listedBooking) > getStatusRank(query.data) ? listedBooking : query.data };
+  const isListedCopyNewer = listedBooking && (!query.data || isLaterStatus(listedBooking.status, query.data.status));
+  return isListedCopyNewer ? { ...query, data: listedBooking } : query;
 }
 
 /** `getBookingStatus` at the server's time, also offline and while the booking is on screen. */
@@ -46,7 +48,7 @@ export function useBookingStatus(booking: Pick<Booking, 'status' | 'expiresAt'>)
 /** Corrects a `status` that was cached with a listing, using the copy in My Bookings and the server's time. */
 export function useLatestStatus(booking: Pick<Booking, 'id' | 'status'>): BookingStatus {
   const listedBooking = useListedBooking(booking.id);
-  const { status } = listedBooking && getStatusRank(listedBooking) > getStatusRank(booking) ? listedBooking : booking;
+  const { status } = listedBooking && isLaterStatus(listedBooking.status, booking.status) ? listedBooking : booking;
   return useBookingStatus({ status, expiresAt: listedBooking?.expiresAt ?? null });
 }
 

@@ -2,20 +2,25 @@ import type { BookingStatus, FailReason } from '@house-hunting/domain/bookings/b
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
 import type { BadgeProps } from '../../ui/badge';
+import { createEnumLookup } from '../create-enum-lookup';
+import { UNKNOWN_STATUS_BADGE } from '../listing/listing-labels';
 
-export const DISPUTE_REASON_LABELS: Record<Dispute['reason'], string> = {
-  wrong_contacts: 'Wrong contacts',
-  already_let: 'Already let',
-  not_as_listed: 'Not as listed',
-  other: 'Something else',
-  listing_unavailable: 'The home was taken before the payment arrived',
-  listing_changed: 'The listing changed before the payment arrived',
-  listing_removed: 'The listing was removed during the reservation',
-  amount_mismatch: 'The amount paid was not the booking fee',
-  late_payment: 'The payment arrived too late to reserve the home',
-  already_booked: 'This home was paid for twice',
-  seeker_deleted: 'The account was deleted before the payment arrived',
-};
+export const getDisputeReasonLabel = createEnumLookup<Dispute['reason']>(
+  {
+    wrong_contacts: 'Wrong contacts',
+    already_let: 'Already let',
+    not_as_listed: 'Not as listed',
+    other: 'Something else',
+    listing_unavailable: 'The home was taken before the payment arrived',
+    listing_changed: 'The listing changed before the payment arrived',
+    listing_removed: 'The listing was removed during the reservation',
+    amount_mismatch: 'The amount paid was not the booking fee',
+    late_payment: 'The payment arrived too late to reserve the home',
+    already_booked: 'This home was paid for twice',
+    seeker_deleted: 'The account was deleted before the payment arrived',
+  },
+  'Another reason',
+);
 
 const MPESA_UNREACHABLE_TITLE = 'M-Pesa is not responding, try later';
 const UNKNOWN_OUTCOME_ADVICE =
@@ -54,18 +59,21 @@ export const FAIL_REASON_TEXTS: Record<FailReason, { title: string; advice: stri
   timeout: { title: 'Payment timed out', advice: UNKNOWN_OUTCOME_ADVICE },
 };
 
-const BOOKING_STATUS_BADGES: Record<BookingStatus, BadgeProps> = {
-  initiated: { label: 'Waiting for payment', tone: 'warning' },
-  awaiting_pin: { label: 'Waiting for payment', tone: 'warning' },
-  paid: { label: 'Active', tone: 'primary' },
-  failed: { label: 'Payment failed', tone: 'error' },
-  expired: { label: 'Reservation ended', tone: 'neutral' },
-  disputed: { label: 'Disputed', tone: 'warning' },
-  refunded: { label: 'Refunded', tone: 'primary' },
-};
+const getBookingStatusBadge = createEnumLookup<BookingStatus, BadgeProps>(
+  {
+    initiated: { label: 'Waiting for payment', tone: 'warning' },
+    awaiting_pin: { label: 'Waiting for payment', tone: 'warning' },
+    paid: { label: 'Active', tone: 'primary' },
+    failed: { label: 'Payment failed', tone: 'error' },
+    expired: { label: 'Reservation ended', tone: 'neutral' },
+    disputed: { label: 'Disputed', tone: 'warning' },
+    refunded: { label: 'Refunded', tone: 'primary' },
+  },
+  UNKNOWN_STATUS_BADGE,
+);
 
 export function getBookingBadge({ status, dispute, refundPayout }: Booking): BadgeProps {
-  if (dispute?.status === 'open') return BOOKING_STATUS_BADGES.disputed;
+  if (dispute?.status === 'open') return getBookingStatusBadge('disputed');
   if (refundPayout?.paidAt === null) return { label: 'Refund approved', tone: 'primary' };
-  return BOOKING_STATUS_BADGES[status];
+  return getBookingStatusBadge(status);
 }

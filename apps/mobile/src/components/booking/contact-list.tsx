@@ -12,7 +12,7 @@ import { Divider, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useOpenUrl } from '../actions/use-open-url';
 import { useSuccessToast, useToastAction } from '../actions/use-toast-action';
-import { CONTACT_ROLE_LABELS } from '../listing/listing-labels';
+import { getContactRoleLabel } from '../listing/listing-labels';
 
 // With less room than a phone number needs, the buttons move below the details.
 const MIN_DETAILS_WIDTH = 120;
@@ -45,7 +45,7 @@ export function ContactList({ contacts, greeting = '' }: ContactListProps): Reac
           {index > 0 && <Divider />}
           <Row gap="sm" wrap>
             <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
-              <Caption>{CONTACT_ROLE_LABELS[role]}</Caption>
+              <Caption>{getContactRoleLabel(role)}</Caption>
               <Text weight="bold">{name}</Text>
               <Caption color="text" selectable>
                 {formatPhone(phone)}

@@ -2,7 +2,7 @@ import { AMENITIES, type Amenity } from '@house-hunting/domain/listings/listing-
 import type { ReactElement } from 'react';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
-import { AMENITY_APPEARANCE } from './listing-labels';
+import { getAmenityAppearance } from './listing-labels';
 
 export function AmenityChips({
   amenities,
@@ -15,7 +15,9 @@ export function AmenityChips({
     const nextAmenities = amenities.includes(toggledAmenity)
       ? amenities.filter((amenity) => amenity !== toggledAmenity)
       : [...amenities, toggledAmenity];
-    onChange(AMENITIES.filter((amenity) => nextAmenities.includes(amenity)));
+    // An amenity that only a newer server knows has no chip, and stays selected.
+    const unknownAmenities = amenities.filter((amenity) => !AMENITIES.includes(amenity));
+    onChange([...AMENITIES.filter((amenity) => nextAmenities.includes(amenity)), ...unknownAmenities]);
   }
 
   return (
@@ -23,7 +25,7 @@ export function AmenityChips({
       {AMENITIES.map((amenity) => (
         <Chip
           key={amenity}
-          {...AMENITY_APPEARANCE[amenity]}
+          {...getAmenityAppearance(amenity)}
           isSelected={amenities.includes(amenity)}
           onPress={() => toggleAmenity(amenity)}
         />

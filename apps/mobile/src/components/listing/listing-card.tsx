@@ -10,6 +10,7 @@ import { Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { CARD_PHOTO_STYLE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { createEnumLookup } from '../create-enum-lookup';
 import { formatDaysAgo } from '../format-time';
 import { joinParts } from '../join-parts';
 import { useAppNavigation } from '../routes';
@@ -18,11 +19,14 @@ import { ListingPhoto } from './listing-photo';
 import { RentText } from './rent-text';
 import { SaveButton } from './save-button';
 
-const AVAILABILITY_BADGES: Record<Availability, BadgeProps> = {
-  bookable: { label: 'Verified', tone: 'primary', icon: BadgeCheckIcon },
-  locked: { label: 'Reserved', tone: 'warning', icon: LockIcon },
-  unavailable: { label: 'No longer listed', tone: 'neutral' },
-};
+const getAvailabilityBadge = createEnumLookup<Availability, BadgeProps>(
+  {
+    bookable: { label: 'Verified', tone: 'primary', icon: BadgeCheckIcon },
+    locked: { label: 'Reserved', tone: 'warning', icon: LockIcon },
+    unavailable: { label: 'No longer listed', tone: 'neutral' },
+  },
+  { label: 'Not available', tone: 'neutral' },
+);
 
 interface ListingCardProps {
   listing: ListingSummary;
@@ -66,7 +70,7 @@ export const ListingCard = memo(function ListingCard({
           ])}
         </Caption>
         <View style={styles.badge}>
-          <Badge {...AVAILABILITY_BADGES[availability]} isOnPhoto />
+          <Badge {...getAvailabilityBadge(availability)} isOnPhoto />
         </View>
       </Touchable>
       <View style={styles.saveButton}>

@@ -1,6 +1,7 @@
 import { listingTermsSchema, type Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { Contact, UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { formatSubscriberNumber } from '@house-hunting/domain/phones/phone-number';
+import { parseWithUnknownEnums } from '../../api/storage/lenient-parsing';
 import type { ListingFormValues } from '../../api/storage/listing-drafts';
 import { formatAmountInput } from '../forms/format-amount-input';
 
@@ -41,7 +42,10 @@ export function toFormValues(
   listing: Listing,
   { contacts, lat, lng, arrivalNote = '' }: UnlockedListing,
 ): ListingFormValues {
-  const { photoUrls, photoThumbhashes, ...terms } = listingTermsSchema.parse(listing);
+  const listingTerms = parseWithUnknownEnums(listing, listingTermsSchema);
+  if (!listingTerms) throw new Error(`Listing does not match listingTermsSchema: listingId=${listing.id}`);
+
+  const { photoUrls, photoThumbhashes, ...terms } = listingTerms;
   return {
     ...terms,
     photos: listing.photoIds.map((id, index) => ({ id, upload: { id, url: photoUrls[index] ?? '' } })),

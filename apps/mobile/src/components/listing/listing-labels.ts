@@ -12,59 +12,77 @@ import type { ListingReportReason } from '@house-hunting/domain/reviews/moderati
 import { formatCount } from '@house-hunting/domain/text/format-count';
 import type { LucideIcon } from 'lucide-react-native';
 import CarIcon from 'lucide-react-native/icons/car';
+import CheckIcon from 'lucide-react-native/icons/check';
 import DropletsIcon from 'lucide-react-native/icons/droplets';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import WavesHorizontalIcon from 'lucide-react-native/icons/waves-horizontal';
 import WifiIcon from 'lucide-react-native/icons/wifi';
 import ZapIcon from 'lucide-react-native/icons/zap';
 import type { BadgeProps } from '../../ui/badge';
+import { createEnumLookup } from '../create-enum-lookup';
 
 export const NOT_STATED = 'Not stated';
 export const REMOVED_LISTING_TITLE = 'Removed listing';
+export const UNKNOWN_STATUS_BADGE: BadgeProps = { label: 'Update app for status', tone: 'neutral' };
 
-export const LISTING_TYPE_LABELS: Record<ListingType, string> = {
-  bedsitter: 'Bedsitter',
-  studio: 'Studio',
-  apartment: 'Apartment',
-  house: 'House',
-  room: 'Room',
-};
+export const getListingTypeLabel = createEnumLookup<ListingType>(
+  {
+    bedsitter: 'Bedsitter',
+    studio: 'Studio',
+    apartment: 'Apartment',
+    house: 'House',
+    room: 'Room',
+  },
+  'Home',
+);
 
-export const CONTACT_ROLE_LABELS: Record<ContactRole, string> = {
-  landlord: 'Landlord',
-  caretaker: 'Caretaker',
-  agent: 'Agent',
-};
+export const getContactRoleLabel = createEnumLookup<ContactRole>(
+  {
+    landlord: 'Landlord',
+    caretaker: 'Caretaker',
+    agent: 'Agent',
+  },
+  'Contact',
+);
 
-export const TOILET_LABELS: Record<ToiletType, string> = { private: 'Private', shared: 'Shared' };
+export const getToiletLabel = createEnumLookup<ToiletType>({ private: 'Private', shared: 'Shared' }, 'Other');
 
-export const AMENITY_APPEARANCE: Record<Amenity, { label: string; icon: LucideIcon }> = {
-  water: { label: 'Water', icon: DropletsIcon },
-  wifi: { label: 'Wi-Fi', icon: WifiIcon },
-  security: { label: 'Security', icon: ShieldCheckIcon },
-  parking: { label: 'Parking', icon: CarIcon },
-  electricity_token: { label: 'Token meter', icon: ZapIcon },
-  borehole: { label: 'Borehole', icon: WavesHorizontalIcon },
-};
+export const getAmenityAppearance = createEnumLookup<Amenity, { label: string; icon: LucideIcon }>(
+  {
+    water: { label: 'Water', icon: DropletsIcon },
+    wifi: { label: 'Wi-Fi', icon: WifiIcon },
+    security: { label: 'Security', icon: ShieldCheckIcon },
+    parking: { label: 'Parking', icon: CarIcon },
+    electricity_token: { label: 'Token meter', icon: ZapIcon },
+    borehole: { label: 'Borehole', icon: WavesHorizontalIcon },
+  },
+  { label: 'Other amenity', icon: CheckIcon },
+);
 
-export const LISTING_STATUS_BADGES: Record<ListingStatus, BadgeProps> = {
-  pending: { label: 'Pending review', tone: 'warning' },
-  approved: { label: 'Live', tone: 'primary' },
-  rejected: { label: 'Rejected', tone: 'error' },
-  let: { label: 'Let', tone: 'neutral' },
-};
+export const getListingStatusBadge = createEnumLookup<ListingStatus, BadgeProps>(
+  {
+    pending: { label: 'Pending review', tone: 'warning' },
+    approved: { label: 'Live', tone: 'primary' },
+    rejected: { label: 'Rejected', tone: 'error' },
+    let: { label: 'Let', tone: 'neutral' },
+  },
+  UNKNOWN_STATUS_BADGE,
+);
 
-export const LISTING_REPORT_REASON_LABELS: Record<ListingReportReason, string> = {
-  scam: 'It looks like a scam',
-  already_let: 'Already let',
-  copied_photos: 'The photos are of another home',
-  wrong_details: 'Wrong rent or details',
-  other: 'Something else',
-};
+export const getListingReportReasonLabel = createEnumLookup<ListingReportReason>(
+  {
+    scam: 'It looks like a scam',
+    already_let: 'Already let',
+    copied_photos: 'The photos are of another home',
+    wrong_details: 'Wrong rent or details',
+    other: 'Something else',
+  },
+  'Another reason',
+);
 
 /** `2 bedrooms`, `Bedsitter` */
 export function formatSize({ type, bedrooms }: Pick<ListingTerms, 'type' | 'bedrooms'>): string {
-  return bedrooms > 0 ? formatCount(bedrooms, 'bedroom') : LISTING_TYPE_LABELS[type];
+  return bedrooms > 0 ? formatCount(bedrooms, 'bedroom') : getListingTypeLabel(type);
 }
 
 /** `Apartment in Ruaka, Kiambu` */
@@ -74,7 +92,7 @@ export function formatTypeAndArea({
   county,
 }: Pick<ListingTerms, 'type' | 'areaName' | 'county'>): string {
   const countySuffix = areaName === county || areaName.endsWith(`, ${county}`) ? '' : `, ${county}`;
-  return `${LISTING_TYPE_LABELS[type]} in ${areaName}${countySuffix}`;
+  return `${getListingTypeLabel(type)} in ${areaName}${countySuffix}`;
 }
 
 export function formatWaterDays(daysPerWeek: number): string {
@@ -102,7 +120,7 @@ export function formatCostTotal({ amountKes, isComplete }: CostTotal): string {
 
 /** `Caretaker and landlord phone numbers` */
 export function formatContactRoles(roles: ContactRole[]): string {
-  const names = roles.map((role, index) => (index === 0 ? CONTACT_ROLE_LABELS[role] : role));
+  const names = roles.map(getContactRoleLabel).map((label, index) => (index === 0 ? label : label.toLowerCase()));
   return names.length > 1
     ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)} phone numbers`
     : `${names[0]}'s phone number`;

@@ -17,12 +17,12 @@ import { useColors } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { CostBreakdown } from './cost-breakdown';
 import {
-  AMENITY_APPEARANCE,
   formatFloor,
   formatSize,
   formatWaterDays,
-  LISTING_TYPE_LABELS,
-  TOILET_LABELS,
+  getAmenityAppearance,
+  getListingTypeLabel,
+  getToiletLabel,
 } from './listing-labels';
 
 const MIN_FACT_WIDTH = 100;
@@ -35,7 +35,7 @@ interface Fact {
 
 function listFacts(terms: ListingTerms, now: Date): Fact[] {
   const { floor, hasLift, waterDaysPerWeek, stageWalkMinutes, toilet, availableFrom } = terms;
-  const sizeDetail = terms.bedrooms > 0 ? LISTING_TYPE_LABELS[terms.type] : 'One room';
+  const sizeDetail = terms.bedrooms > 0 ? getListingTypeLabel(terms.type) : 'One room';
 
   const facts = [
     { icon: BedDoubleIcon, title: formatSize(terms), detail: floor === null ? sizeDetail : formatFloor(floor) },
@@ -44,7 +44,7 @@ function listFacts(terms: ListingTerms, now: Date): Fact[] {
     facts.push({ icon: DropletsIcon, title: 'Water', detail: formatWaterDays(waterDaysPerWeek) });
   if (stageWalkMinutes !== null)
     facts.push({ icon: BusFrontIcon, title: `${stageWalkMinutes} min walk`, detail: 'To the stage' });
-  if (toilet !== null) facts.push({ icon: ToiletIcon, title: 'Toilet', detail: TOILET_LABELS[toilet] });
+  if (toilet !== null) facts.push({ icon: ToiletIcon, title: 'Toilet', detail: getToiletLabel(toilet) });
   if (hasLift !== null)
     facts.push({
       icon: ArrowUpDownIcon,
@@ -86,7 +86,7 @@ export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactEleme
         <Section title="Amenities">
           <Row wrap style={styles.amenities}>
             {terms.amenities.map((amenity) => {
-              const { icon: Icon, label } = AMENITY_APPEARANCE[amenity];
+              const { icon: Icon, label } = getAmenityAppearance(amenity);
               return (
                 <Row key={amenity} gap="md" style={styles.amenity}>
                   <Icon size={20} color={colors.text} />

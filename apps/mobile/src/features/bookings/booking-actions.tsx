@@ -12,13 +12,13 @@ import { useReloadQueries } from '../../api/use-api-query';
 import { useValueAtServerTime } from '../../api/use-server-time';
 import { ActionSheet } from '../../components/actions/action-sheet';
 import { useSuccessToast } from '../../components/actions/use-toast-action';
-import { DISPUTE_REASON_LABELS } from '../../components/booking/booking-labels';
+import { getDisputeReasonLabel } from '../../components/booking/booking-labels';
 import { ReasonFields } from '../../components/forms/reason-fields';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
 import { useAppNavigation } from '../../components/routes';
 import { MenuRow } from '../../ui/menu-row';
 
-const REASON_CHOICES = SEEKER_DISPUTE_REASONS.map((value) => ({ value, label: DISPUTE_REASON_LABELS[value] }));
+const REASON_CHOICES = SEEKER_DISPUTE_REASONS.map((value) => ({ value, label: getDisputeReasonLabel(value) }));
 
 interface BookingSheetProps {
   bookingId: string;

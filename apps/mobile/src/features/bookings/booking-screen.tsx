@@ -14,6 +14,7 @@ import { formatBookingGreeting } from '../../components/booking/contact-list';
 import { getExactPin } from '../../components/booking/directions';
 import { ReceiptCard } from '../../components/booking/receipt-card';
 import { UnlockedDetails } from '../../components/booking/unlocked-details';
+import { createEnumLookup } from '../../components/create-enum-lookup';
 import { CostBreakdown } from '../../components/listing/cost-breakdown';
 import { REMOVED_LISTING_TITLE } from '../../components/listing/listing-labels';
 import { ReloadNotice } from '../../components/queries/error-state';
@@ -32,11 +33,14 @@ import { DisputeTimeline } from './dispute-timeline';
 import { TimeLeftNotice } from './time-left';
 import { useCurrentBooking } from './use-current-booking';
 
-const END_REASON_MESSAGES: Record<EndReason, string> = {
-  marked_let: 'The lister marked this home as let.',
-  let_to_seeker: 'The lister says you took this home. Congratulations!',
-  released: 'You released this home.',
-};
+const getEndReasonMessage = createEnumLookup<EndReason>(
+  {
+    marked_let: 'The lister marked this home as let.',
+    let_to_seeker: 'The lister says you took this home. Congratulations!',
+    released: 'You released this home.',
+  },
+  'It ended early.',
+);
 
 function BookingStatusNotice({
   booking: { status, expiresAt, endReason, paidAmountKes, feeKes },
@@ -52,14 +56,15 @@ function BookingStatusNotice({
         message={`We are sorry. You will get your ${formatKes(paidAmountKes ?? feeKes)} back.`}
       />
     );
-  if (status === 'refunded' || expiresAt === null) return null;
+  if (expiresAt === null) return null;
   if (status === 'paid') return <TimeLeftNotice expiresAt={expiresAt} />;
+  if (status !== 'expired') return null;
   return (
     <Notice
       tone="neutral"
       icon={ClockIcon}
       title="Reservation ended"
-      message={endReason ? END_REASON_MESSAGES[endReason] : `It expired on ${formatDateTime(expiresAt)}.`}
+      message={endReason ? getEndReasonMessage(endReason) : `It expired on ${formatDateTime(expiresAt)}.`}
     />
   );
 }

@@ -4,20 +4,32 @@ import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import type { ReactElement } from 'react';
-import { DISPUTE_REASON_LABELS, getBookingBadge } from '../../components/booking/booking-labels';
+import { getBookingBadge, getDisputeReasonLabel } from '../../components/booking/booking-labels';
+import { createEnumLookup } from '../../components/create-enum-lookup';
 import { Timeline, type TimelineStep } from '../../components/timeline';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 
-const OPENING_TITLES: Record<Dispute['origin'], string> = {
-  seeker: 'Problem reported',
-  lister: 'We asked for a refund for you',
-  system: 'We opened a refund for you',
-};
+const getOpeningTitle = createEnumLookup<Dispute['origin']>(
+  {
+    seeker: 'Problem reported',
+    lister: 'We asked for a refund for you',
+    system: 'We opened a refund for you',
+  },
+  'Refund requested',
+);
+
+const getDecisionAppearance = createEnumLookup<Exclude<Dispute['status'], 'open'>, TimelineStep>(
+  {
+    resolved_refund: { title: 'Refund approved', state: 'done' },
+    resolved_no_refund: { title: 'Refund declined', state: 'failed' },
+  },
+  { title: 'Decided', state: 'done' },
+);
 
 function getDecisionStep({ status, origin, resolvedAt, resolutionNote }: Dispute): TimelineStep {
-  if (resolvedAt === null) {
+  if (status === 'open' || resolvedAt === null) {
     return {
       title: origin === 'system' ? 'Waiting for approval' : 'Being reviewed',
       detail: origin === 'system' ? 'You do not need to do anything.' : 'A verifier may call you.',
@@ -25,9 +37,7 @@ function getDecisionStep({ status, origin, resolvedAt, resolutionNote }: Dispute
     };
   }
   const detail = [formatDateTime(resolvedAt), resolutionNote].join('\n').trim();
-  return status === 'resolved_refund'
-    ? { title: 'Refund approved', detail, state: 'done' }
-    : { title: 'Refund declined', detail, state: 'failed' };
+  return { ...getDecisionAppearance(status), detail };
 }
 
 function getPayoutStep({ refundPayout, payerPhone }: Booking): TimelineStep {
@@ -46,13 +56,13 @@ function getPayoutStep({ refundPayout, payerPhone }: Booking): TimelineStep {
 export function DisputeTimeline({ booking, dispute }: { booking: Booking; dispute: Dispute }): ReactElement {
   const steps: TimelineStep[] = [
     {
-      title: OPENING_TITLES[dispute.origin],
-      detail: `${formatDateTime(dispute.createdAt)}\n${DISPUTE_REASON_LABELS[dispute.reason]}`,
+      title: getOpeningTitle(dispute.origin),
+      detail: `${formatDateTime(dispute.createdAt)}\n${getDisputeReasonLabel(dispute.reason)}`,
       state: 'done',
     },
     getDecisionStep(dispute),
   ];
-  if (dispute.status !== 'resolved_no_refund') steps.push(getPayoutStep(booking));
+  if (dispute.resolvedAt === null || booking.refundPayout) steps.push(getPayoutStep(booking));
   return (
     <Timeline steps={steps}>
       <Row justify="space-between" wrap>

@@ -7,15 +7,19 @@ import {
   type SearchSort,
 } from '@house-hunting/domain/search/search-schemas';
 import { formatCount } from '@house-hunting/domain/text/format-count';
+import { createEnumLookup } from '../../components/create-enum-lookup';
 import { joinParts } from '../../components/join-parts';
-import { AMENITY_APPEARANCE } from '../../components/listing/listing-labels';
+import { getAmenityAppearance } from '../../components/listing/listing-labels';
 
-export const BEDROOM_FILTER_LABELS: Record<BedroomFilter, string> = {
-  0: 'Bedsitter',
-  1: '1 bedroom',
-  2: '2 bedrooms',
-  3: '3+ bedrooms',
-};
+export const getBedroomFilterLabel = createEnumLookup<BedroomFilter>(
+  {
+    0: 'Bedsitter',
+    1: '1 bedroom',
+    2: '2 bedrooms',
+    3: '3+ bedrooms',
+  },
+  'Other size',
+);
 export const SORT_LABELS: Record<SearchSort, string> = {
   newest: 'Newest first',
   cheapest: 'Cheapest first',
@@ -40,12 +44,12 @@ export function listFilterChips(activeFilters: SearchFilters): FilterChip[] {
 
   const chips: FilterChip[] = [];
   if (beds !== undefined)
-    chips.push({ label: BEDROOM_FILTER_LABELS[beds], removeFilter: (filters) => ({ ...filters, beds: undefined }) });
+    chips.push({ label: getBedroomFilterLabel(beds), removeFilter: (filters) => ({ ...filters, beds: undefined }) });
   if (rentLabel)
     chips.push({ label: rentLabel, removeFilter: (filters) => ({ ...filters, min: undefined, max: undefined }) });
   for (const amenity of amenities) {
     chips.push({
-      label: AMENITY_APPEARANCE[amenity].label,
+      label: getAmenityAppearance(amenity).label,
       removeFilter: (filters) => ({ ...filters, amenities: filters.amenities?.filter((other) => other !== amenity) }),
     });
   }

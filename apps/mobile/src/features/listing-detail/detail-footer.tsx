@@ -125,6 +125,7 @@ export function DetailFooter({
   if (availability === 'locked')
     return <FooterBar title={ERROR_MESSAGES.listing_locked} detail="Save it and we'll tell you when it is free." />;
   if (availability === 'unavailable') return <FooterBar title={ERROR_MESSAGES.listing_unavailable} />;
+  if (availability !== 'bookable') return <FooterBar title="This home can't be booked right now." />;
   if (listing.hasPendingBooking) return <FooterBar title={ERROR_MESSAGES.payment_in_progress} />;
   return <BookFooter summary={summary} listing={listing} />;
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
 import { formatDaysAgo } from '../../components/format-time';
 import { joinParts } from '../../components/join-parts';
-import { formatCostTotal, formatTypeAndArea, LISTING_STATUS_BADGES } from '../../components/listing/listing-labels';
+import { formatCostTotal, formatTypeAndArea, getListingStatusBadge } from '../../components/listing/listing-labels';
 import { RentText } from '../../components/listing/rent-text';
 import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
@@ -26,7 +26,7 @@ export function ListingHeading({
   return (
     <Column gap="md">
       {listing && listing.status !== 'approved' ? (
-        <Badge {...LISTING_STATUS_BADGES[listing.status]} />
+        <Badge {...getListingStatusBadge(listing.status)} />
       ) : (
         <Row gap="sm" wrap>
           <Badge label="Verified" tone="primary" icon={BadgeCheckIcon} />

@@ -5,11 +5,11 @@ import { ActionSheet } from '../../components/actions/action-sheet';
 import { useSuccessToast } from '../../components/actions/use-toast-action';
 import { ReasonFields } from '../../components/forms/reason-fields';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
-import { LISTING_REPORT_REASON_LABELS } from '../../components/listing/listing-labels';
+import { getListingReportReasonLabel } from '../../components/listing/listing-labels';
 import { useAppNavigation } from '../../components/routes';
 import { SelectionRow } from '../../ui/selection-controls';
 
-const REASON_CHOICES = LISTING_REPORT_REASONS.map((value) => ({ value, label: LISTING_REPORT_REASON_LABELS[value] }));
+const REASON_CHOICES = LISTING_REPORT_REASONS.map((value) => ({ value, label: getListingReportReasonLabel(value) }));
 
 export function ReportListingSheet({ listingId, onClose }: { listingId: string; onClose(): void }): ReactElement {
   const apiClient = useApiClient();

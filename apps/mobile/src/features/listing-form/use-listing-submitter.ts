@@ -1,4 +1,4 @@
-import { listingInputSchema, type ListingInput } from '@house-hunting/domain/listings/listing-input-schema';
+import type { ListingInput } from '@house-hunting/domain/listings/listing-input-schema';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { useRef } from 'react';
 import { useApiClient } from '../../api/api-context';
@@ -10,7 +10,7 @@ import { useSuccessToast } from '../../components/actions/use-toast-action';
 import { useAppNavigation } from '../../components/routes';
 import { useDevice } from '../../device/device-context';
 import { dedupeContacts } from './contacts/dedupe-contacts';
-import { toSchemaInput, type FieldValues } from './form-validation';
+import { parseFormValues, type FieldValues } from './form-validation';
 import type { PhotoUploads } from './photos/use-photo-uploads';
 
 const MAX_RECENT_CONTACT_COUNT = 5;
@@ -42,7 +42,7 @@ export function useListingSubmitter({ listingId, original }: ListingDraft, uploa
   }
 
   async function submitListing(fieldValues: FieldValues): Promise<void> {
-    const input = listingInputSchema.parse(toSchemaInput({ ...fieldValues, photos: uploads.photos }));
+    const input = parseFormValues({ ...fieldValues, photos: uploads.photos });
     // An unchanged count is omitted, because a unit may have been let since the form opened.
     if (input.vacantUnitCount === original?.values.vacantUnitCount) input.vacantUnitCount = undefined;
     const listing = await saveWithPhotos(input);

@@ -16,7 +16,7 @@ import { useSignedInState } from '../../api/signed-in-provider';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { useApplyChange } from '../../components/actions/use-apply-change';
 import { useToastAction } from '../../components/actions/use-toast-action';
-import { LISTING_STATUS_BADGES } from '../../components/listing/listing-labels';
+import { getListingStatusBadge } from '../../components/listing/listing-labels';
 import { useListingFormOpener } from '../../components/listing/use-listing-form-opener';
 import { QueryList } from '../../components/queries/query-list';
 import type { TabRoutes } from '../../components/routes';
@@ -120,7 +120,7 @@ function OwnListings({ initialSearchText }: { initialSearchText: string }): Reac
             {LISTING_STATUSES.map((value) => (
               <Chip
                 key={value}
-                label={LISTING_STATUS_BADGES[value].label}
+                label={getListingStatusBadge(value).label}
                 isSelected={status === value}
                 onPress={() => setStatus(value)}
               />

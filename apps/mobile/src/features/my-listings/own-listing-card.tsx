@@ -13,7 +13,7 @@ import { ActionButton } from '../../components/actions/action-button';
 import { useApplyChange } from '../../components/actions/use-apply-change';
 import { useToastAction } from '../../components/actions/use-toast-action';
 import { joinParts } from '../../components/join-parts';
-import { LISTING_STATUS_BADGES } from '../../components/listing/listing-labels';
+import { getListingStatusBadge } from '../../components/listing/listing-labels';
 import { ListingRow } from '../../components/listing/listing-row';
 import { useListingFormOpener } from '../../components/listing/use-listing-form-opener';
 import { useAppNavigation } from '../../components/routes';
@@ -36,7 +36,7 @@ function getStatusBadge(
   now: Date,
 ): BadgeProps {
   const [firstBooking] = bookings;
-  if (status !== 'approved') return LISTING_STATUS_BADGES[status];
+  if (status !== 'approved') return getListingStatusBadge(status);
   if (firstBooking && bookings.length >= vacantUnitCount) {
     return {
       label: `Reserved until ${formatNairobiTime(firstBooking.expiresAt, 'EEE')}`,
@@ -46,7 +46,7 @@ function getStatusBadge(
   }
   if (new Date(vacancyConfirmedAt) <= getVacancyStaleCutoff(now))
     return { label: 'Hidden until confirmed', tone: 'warning', icon: EyeOffIcon };
-  return LISTING_STATUS_BADGES.approved;
+  return getListingStatusBadge('approved');
 }
 
 function VacancyPrompt({ listing, onOpenSheet }: OwnListingCardProps): ReactElement {

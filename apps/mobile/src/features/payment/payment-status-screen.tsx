@@ -1,4 +1,4 @@
-import { isDefinitiveFailure } from '@house-hunting/domain/bookings/booking-enums';
+import { FAIL_REASONS, isDefinitiveFailure, type FailReason } from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { useEffect, type ReactElement } from 'react';
 import { useBooking } from '../../api/booking-queries';
@@ -16,9 +16,15 @@ const FAST_POLL_INTERVAL_MS = 3000;
 const FAST_POLL_DURATION_MS = 90_000;
 const SLOW_POLL_INTERVAL_MS = 10_000;
 
-function getPollIntervalMs(booking: Booking | undefined, isOverdue: boolean): number | undefined {
+/** A reason that only a newer server knows counts as inconclusive, because the payer may have been debited. */
+function findFailReason(booking: Booking | undefined): FailReason | undefined {
+  if (!booking?.failReason) return undefined;
+  return FAIL_REASONS.includes(booking.failReason) ? booking.failReason : 'unknown_result';
+}
+
+function getPollIntervalMs(failReason: FailReason | undefined, isOverdue: boolean): number | undefined {
   // After an inconclusive failure a late success can still arrive.
-  if (booking?.failReason) return isDefinitiveFailure(booking.failReason) ? undefined : SLOW_POLL_INTERVAL_MS;
+  if (failReason) return isDefinitiveFailure(failReason) ? undefined : SLOW_POLL_INTERVAL_MS;
   return isOverdue ? SLOW_POLL_INTERVAL_MS : FAST_POLL_INTERVAL_MS;
 }
 
@@ -30,7 +36,8 @@ export function PaymentStatusScreen({ navigation, route }: ScreenProps<'PaymentS
   const { data: booking } = query;
   const isOverdue = useHasPassed(booking && Date.parse(booking.createdAt) + FAST_POLL_DURATION_MS);
   const isDebited = Boolean(booking?.paidAt);
-  usePolling(query, getPollIntervalMs(booking, isOverdue));
+  const failReason = findFailReason(booking);
+  usePolling(query, getPollIntervalMs(failReason, isOverdue));
 
   useEffect(() => {
     if (!isDebited) return;
@@ -43,8 +50,8 @@ export function PaymentStatusScreen({ navigation, route }: ScreenProps<'PaymentS
   return (
     <Screen>
       <ScreenHeader isClose />
-      {booking.failReason ? (
-        <PaymentFailure booking={booking} failReason={booking.failReason} input={input} />
+      {failReason ? (
+        <PaymentFailure booking={booking} failReason={failReason} input={input} />
       ) : (
         <AwaitingPayment booking={booking} isOverdue={isOverdue} />
       )}

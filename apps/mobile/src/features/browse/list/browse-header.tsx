@@ -10,7 +10,7 @@ import { Chip, ChipBar, RemovableChip } from '../../../ui/chip';
 import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/tokens';
-import { BEDROOM_FILTER_LABELS, listFilterChips } from '../filter-labels';
+import { getBedroomFilterLabel, listFilterChips } from '../filter-labels';
 import { SearchPill } from '../search-pill';
 import { useSearchFilters } from '../use-search-filters';
 
@@ -38,7 +38,7 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
     return (
       <Chip
         key={beds}
-        label={BEDROOM_FILTER_LABELS[beds]}
+        label={getBedroomFilterLabel(beds)}
         isSelected={isSelected}
         onPress={() => setFilters({ ...filters, beds: isSelected ? undefined : beds })}
       />

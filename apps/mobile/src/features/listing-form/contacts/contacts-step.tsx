@@ -11,7 +11,7 @@ import { useCurrentUser } from '../../../api/shared-queries';
 import { useSignedInState } from '../../../api/signed-in-provider';
 import { PhoneField } from '../../../components/forms/phone-field';
 import { toFormContact } from '../../../components/listing/listing-form-values';
-import { CONTACT_ROLE_LABELS } from '../../../components/listing/listing-labels';
+import { getContactRoleLabel } from '../../../components/listing/listing-labels';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Chip, ChipGroup } from '../../../ui/chip';
@@ -24,7 +24,7 @@ import { FormField, FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
 import { dedupeContacts } from './dedupe-contacts';
 
-const ROLE_CHOICES = CONTACT_ROLES.map((value) => ({ value, label: CONTACT_ROLE_LABELS[value] }));
+const ROLE_CHOICES = CONTACT_ROLES.map((value) => ({ value, label: getContactRoleLabel(value) }));
 
 const ContactFields = memo(function ContactFields({
   index,

@@ -11,7 +11,7 @@ import type { ReactElement } from 'react';
 import { AmountField } from '../../../components/forms/amount-field';
 import { FieldPair } from '../../../components/forms/field-pair';
 import { AmenityChips } from '../../../components/listing/amenity-chips';
-import { LISTING_TYPE_LABELS } from '../../../components/listing/listing-labels';
+import { getListingTypeLabel } from '../../../components/listing/listing-labels';
 import { Chip, ChipGroup } from '../../../ui/chip';
 import { Field } from '../../../ui/field';
 import { Row } from '../../../ui/layout';
@@ -20,7 +20,7 @@ import { FormField, FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
 import { OptionalFacts } from './optional-facts';
 
-const TYPE_CHOICES = LISTING_TYPES.map((value) => ({ value, label: LISTING_TYPE_LABELS[value] }));
+const TYPE_CHOICES = LISTING_TYPES.map((value) => ({ value, label: getListingTypeLabel(value) }));
 
 function TypeField(): ReactElement {
   const { values, setValues } = useFormikContext<FieldValues>();
@@ -55,8 +55,8 @@ function TypeField(): ReactElement {
 
 /** `2-bedroom apartment in Ruaka` */
 function suggestTitle({ type, bedrooms, areaName }: FieldValues): string {
-  const singleRoomName = type === 'room' ? 'Single room' : LISTING_TYPE_LABELS[type];
-  return `${bedrooms > 0 ? `${bedrooms}-bedroom ${type}` : singleRoomName} ${areaName ? `in ${areaName}` : 'to let'}`;
+  const singleRoomName = type === 'room' ? 'Single room' : getListingTypeLabel(type);
+  return `${bedrooms > 0 ? `${bedrooms}-bedroom ${getListingTypeLabel(type).toLowerCase()}` : singleRoomName} ${areaName ? `in ${areaName}` : 'to let'}`;
 }
 
 function TitleSuggestion(): ReactElement | null {

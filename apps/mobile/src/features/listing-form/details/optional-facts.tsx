@@ -5,7 +5,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useServerTime } from '../../../api/use-server-time';
-import { formatFloor, formatWaterDays, NOT_STATED, TOILET_LABELS } from '../../../components/listing/listing-labels';
+import { formatFloor, formatWaterDays, getToiletLabel, NOT_STATED } from '../../../components/listing/listing-labels';
 import { Button } from '../../../ui/button';
 import { ChipGroup } from '../../../ui/chip';
 import { Field } from '../../../ui/field';
@@ -70,12 +70,7 @@ export function OptionalFacts(): ReactElement {
         options={[7, 6, 5, 4, 3, 2, 1, 0]}
         formatOption={(dayCount) => (dayCount === 7 || dayCount === 0 ? formatWaterDays(dayCount) : String(dayCount))}
       />
-      <OptionalChoice
-        name="toilet"
-        label="Toilet"
-        options={TOILET_TYPES}
-        formatOption={(toilet) => TOILET_LABELS[toilet]}
-      />
+      <OptionalChoice name="toilet" label="Toilet" options={TOILET_TYPES} formatOption={getToiletLabel} />
       <FormField<number | null> name="floor">
         {({ value, setValue }) => (
           <Stepper

@@ -11,9 +11,10 @@ import { useApiClient } from '../../../api/api-context';
 import { hasErrorCode } from '../../../api/api-error';
 import { useApiQuery } from '../../../api/use-api-query';
 import { ActionSheet } from '../../../components/actions/action-sheet';
-import { DISPUTE_REASON_LABELS } from '../../../components/booking/booking-labels';
+import { getDisputeReasonLabel } from '../../../components/booking/booking-labels';
 import { ReceiptCard } from '../../../components/booking/receipt-card';
 import { UnlockedDetails } from '../../../components/booking/unlocked-details';
+import { createEnumLookup } from '../../../components/create-enum-lookup';
 import { useSchemaForm } from '../../../components/forms/use-schema-form';
 import { formatTypeAndArea } from '../../../components/listing/listing-labels';
 import { ListingTermsView } from '../../../components/listing/listing-terms-view';
@@ -28,13 +29,16 @@ import { Caption, Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { PhotoStrip } from '../photo-strip';
 import { useApplyDecision } from '../review-queries';
-import { DISPUTE_STATUS_LABELS, DisputePartyCard } from './dispute-party-card';
+import { DisputePartyCard, getDisputeStatusLabel } from './dispute-party-card';
 
-const ORIGIN_LABELS: Record<Dispute['origin'], string> = {
-  seeker: 'Reported by the seeker',
-  lister: 'The lister said that someone else took it',
-  system: 'Opened automatically',
-};
+const getOriginLabel = createEnumLookup<Dispute['origin']>(
+  {
+    seeker: 'Reported by the seeker',
+    lister: 'The lister said that someone else took it',
+    system: 'Opened automatically',
+  },
+  'Opened',
+);
 
 function BookedListing({ booking, terms }: { booking: Booking; terms: ListingTerms }): ReactElement {
   const query = useApiQuery(['disputedDetails', booking.id], (apiClient) =>
@@ -106,8 +110,8 @@ export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactE
         <Notice
           tone="warning"
           icon={FlagIcon}
-          title={DISPUTE_REASON_LABELS[dispute.reason]}
-          message={`${ORIGIN_LABELS[dispute.origin]}, ${formatDateTime(dispute.createdAt)}`}
+          title={getDisputeReasonLabel(dispute.reason)}
+          message={`${getOriginLabel(dispute.origin)}, ${formatDateTime(dispute.createdAt)}`}
         />
         {dispute.note !== '' && <Text>“{dispute.note}”</Text>}
         <DisputePartyCard role="Seeker" party={seeker} />
@@ -124,7 +128,7 @@ export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactE
             <Button label="Refund" fill onPress={() => setDecision({ refund: true })} />
           </Row>
         ) : (
-          <Text weight="bold">Already decided: {DISPUTE_STATUS_LABELS[dispute.status].toLowerCase()}</Text>
+          <Text weight="bold">Already decided: {getDisputeStatusLabel(dispute.status).toLowerCase()}</Text>
         )}
       </ScreenFooter>
       {decision && (

@@ -3,7 +3,7 @@ import ScaleIcon from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { useServerTime } from '../../../api/use-server-time';
-import { DISPUTE_REASON_LABELS } from '../../../components/booking/booking-labels';
+import { getDisputeReasonLabel } from '../../../components/booking/booking-labels';
 import { formatTimeAgo } from '../../../components/format-time';
 import { joinParts } from '../../../components/join-parts';
 import { ListingRow } from '../../../components/listing/listing-row';
@@ -31,7 +31,7 @@ export function DisputeList(): ReactElement {
           {origin === 'system' ? (
             <Badge label="Refund due" tone="error" />
           ) : (
-            <Badge label={DISPUTE_REASON_LABELS[reason]} tone="warning" />
+            <Badge label={getDisputeReasonLabel(reason)} tone="warning" />
           )}
         </ListingRow>
       )}

@@ -7,7 +7,8 @@ import PhoneIcon from 'lucide-react-native/icons/phone';
 import UserRoundXIcon from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useOpenUrl } from '../../../components/actions/use-open-url';
-import { DISPUTE_REASON_LABELS } from '../../../components/booking/booking-labels';
+import { getDisputeReasonLabel } from '../../../components/booking/booking-labels';
+import { createEnumLookup } from '../../../components/create-enum-lookup';
 import { joinParts } from '../../../components/join-parts';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
@@ -15,11 +16,14 @@ import { Column, Divider, Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Caption, Text } from '../../../ui/text';
 
-export const DISPUTE_STATUS_LABELS: Record<Dispute['status'], string> = {
-  open: 'Open',
-  resolved_refund: 'Refunded',
-  resolved_no_refund: 'Not refunded',
-};
+export const getDisputeStatusLabel = createEnumLookup<Dispute['status']>(
+  {
+    open: 'Open',
+    resolved_refund: 'Refunded',
+    resolved_no_refund: 'Not refunded',
+  },
+  'Other outcome',
+);
 
 export function DisputePartyCard({
   role,
@@ -59,7 +63,7 @@ export function DisputePartyCard({
       </Caption>
       {party.earlierDisputes.map(({ id, createdAt, reason, status }) => (
         <Caption key={id}>
-          {joinParts([formatDate(createdAt), DISPUTE_REASON_LABELS[reason], DISPUTE_STATUS_LABELS[status]])}
+          {joinParts([formatDate(createdAt), getDisputeReasonLabel(reason), getDisputeStatusLabel(status)])}
         </Caption>
       ))}
     </Card>

@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinParts } from '../../../components/join-parts';
 import {
-  AMENITY_APPEARANCE,
   formatSize,
-  LISTING_TYPE_LABELS,
+  getAmenityAppearance,
+  getListingTypeLabel,
   NOT_STATED,
 } from '../../../components/listing/listing-labels';
 import { Card } from '../../../ui/card';
@@ -30,12 +30,12 @@ function formatOptionalKes(amountKes: number | null): string {
 function describeVersion({ terms, details }: ListingVersion): Record<string, string> {
   return {
     Title: terms.title,
-    Type: joinParts([LISTING_TYPE_LABELS[terms.type], terms.bedrooms > 0 && formatSize(terms)]),
+    Type: joinParts([getListingTypeLabel(terms.type), terms.bedrooms > 0 && formatSize(terms)]),
     Rent: formatNumber(terms.rentKes),
     'Monthly extras': formatOptionalKes(terms.monthlyChargesKes),
     Deposits: formatOptionalKes(terms.depositKes),
     'Deposit note': terms.depositNote,
-    Amenities: terms.amenities.map((amenity) => AMENITY_APPEARANCE[amenity].label).join(', '),
+    Amenities: terms.amenities.map((amenity) => getAmenityAppearance(amenity).label).join(', '),
     Description: terms.description,
     Area: `${terms.areaName}, ${terms.county}`,
     Pin: `${details.lat}, ${details.lng}`,

@@ -2,6 +2,7 @@ import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { ReviewFlag } from '@house-hunting/domain/reviews/review-schemas';
 import { formatCount } from '@house-hunting/domain/text/format-count';
+import FlagIcon from 'lucide-react-native/icons/flag';
 import ImagesIcon from 'lucide-react-native/icons/images';
 import MapPinOffIcon from 'lucide-react-native/icons/map-pin-off';
 import PhoneOffIcon from 'lucide-react-native/icons/phone-off';
@@ -74,5 +75,9 @@ export function ReviewFlagNotice({ flag, listing }: { flag: ReviewFlag; listing:
           message={`It is ${formatDistance(flag.distanceKm)} away, near ${flag.nearestAreaName}.`}
         />
       );
+    default:
+      // Only a newer server can send another kind.
+      flag satisfies never;
+      return <Notice tone="warning" icon={FlagIcon} title="Another warning" message="Update the app to read it." />;
   }
 }

@@ -8,7 +8,7 @@ import { useApiQuery, type ApiQuery } from '../../../api/use-api-query';
 import { useServerTime } from '../../../api/use-server-time';
 import { UnlockedDetails } from '../../../components/booking/unlocked-details';
 import { joinParts } from '../../../components/join-parts';
-import { formatTypeAndArea, LISTING_STATUS_BADGES } from '../../../components/listing/listing-labels';
+import { formatTypeAndArea, getListingStatusBadge } from '../../../components/listing/listing-labels';
 import { ListingTermsView } from '../../../components/listing/listing-terms-view';
 import { ReloadNotice } from '../../../components/queries/error-state';
 import { QueryFallbackScreen } from '../../../components/queries/query-fallback-screen';
@@ -53,7 +53,7 @@ function ReviewContent({
           {formatSubmission(approvedTerms !== null && listing.status === 'pending', review.submittedAt, now)}
           {`\n${lister.displayName || 'The lister'} has ${lister.approvedCount} approved, ${lister.rejectedCount} rejected`}
         </Caption>
-        {listing.status !== 'pending' && <Badge {...LISTING_STATUS_BADGES[listing.status]} />}
+        {listing.status !== 'pending' && <Badge {...getListingStatusBadge(listing.status)} />}
       </Column>
       {review.reviewFlags.map((flag, index) => (
         <ReviewFlagNotice key={index} flag={flag} listing={listing} />

@@ -8,7 +8,7 @@ import { ActionButton } from '../../../components/actions/action-button';
 import { useToastAction } from '../../../components/actions/use-toast-action';
 import { formatTimeAgo } from '../../../components/format-time';
 import { joinParts } from '../../../components/join-parts';
-import { LISTING_REPORT_REASON_LABELS } from '../../../components/listing/listing-labels';
+import { getListingReportReasonLabel } from '../../../components/listing/listing-labels';
 import { ListingRow } from '../../../components/listing/listing-row';
 import { QueryList } from '../../../components/queries/query-list';
 import { useAppNavigation } from '../../../components/routes';
@@ -35,7 +35,7 @@ function ListingReportCard({ report }: { report: ListingReport }): ReactElement 
         listing={report.listing}
         subtitle={joinParts([report.listing.areaName, formatTimeAgo(report.createdAt, now)])}
       >
-        <Badge label={LISTING_REPORT_REASON_LABELS[report.reason]} tone="warning" />
+        <Badge label={getListingReportReasonLabel(report.reason)} tone="warning" />
       </ListingRow>
       {report.note !== '' && <Text>“{report.note}”</Text>}
       <Row gap="sm" wrap>

@@ -1,4 +1,5 @@
 import { FAIL_REASONS, type EndReason } from '@house-hunting/domain/bookings/booking-enums';
+import { disputeSchema } from '@house-hunting/domain/disputes/dispute-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { BookingEvent, PaymentRecord, PaymentSource } from '@house-hunting/domain/payments/payment-schemas';
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
@@ -9,7 +10,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { usePagedQuery } from '../../../api/use-paged-query';
-import { DISPUTE_REASON_LABELS, FAIL_REASON_TEXTS, getBookingBadge } from '../../../components/booking/booking-labels';
+import { FAIL_REASON_TEXTS, getBookingBadge, getDisputeReasonLabel } from '../../../components/booking/booking-labels';
+import { createEnumLookup } from '../../../components/create-enum-lookup';
 import { ListingRow } from '../../../components/listing/listing-row';
 import { QueryList } from '../../../components/queries/query-list';
 import { Timeline, type TimelineStep } from '../../../components/timeline';
@@ -25,20 +27,23 @@ const SEARCH_DEBOUNCE_MS = 400;
 // The shortest reference is a phone number without its leading zero.
 const MIN_REFERENCE_LENGTH = 9;
 
-const EVENT_TITLES: Record<BookingEvent['type'], string> = {
-  started: 'Booking started',
-  prompt_sent: 'Prompt sent',
-  failed: 'Payment failed',
-  payment_received: 'Payment received',
-  receipt_added: 'Receipt added',
-  extra_payment_received: 'Paid again, refund due',
-  locked: 'Home reserved',
-  expired: 'Reservation ended',
-  dispute_opened: 'Dispute opened',
-  refund_approved: 'Refund approved',
-  refund_declined: 'Refund declined',
-  refund_sent: 'Refund sent',
-};
+const getEventTitle = createEnumLookup<BookingEvent['type']>(
+  {
+    started: 'Booking started',
+    prompt_sent: 'Prompt sent',
+    failed: 'Payment failed',
+    payment_received: 'Payment received',
+    receipt_added: 'Receipt added',
+    extra_payment_received: 'Paid again, refund due',
+    locked: 'Home reserved',
+    expired: 'Reservation ended',
+    dispute_opened: 'Dispute opened',
+    refund_approved: 'Refund approved',
+    refund_declined: 'Refund declined',
+    refund_sent: 'Refund sent',
+  },
+  'Other event',
+);
 
 const SOURCE_LABELS: Record<PaymentSource, string> = {
   callback: 'Reported by M-Pesa',
@@ -55,13 +60,13 @@ const END_REASON_LABELS: Record<EndReason, string> = {
 const DETAIL_LABELS: Record<string, string> = {
   ...SOURCE_LABELS,
   ...END_REASON_LABELS,
-  ...DISPUTE_REASON_LABELS,
+  ...Object.fromEntries(disputeSchema.shape.reason.options.map((reason) => [reason, getDisputeReasonLabel(reason)])),
   ...Object.fromEntries(FAIL_REASONS.map((failReason) => [failReason, FAIL_REASON_TEXTS[failReason].title])),
 };
 
 function toTimelineStep({ type, detail, createdAt }: BookingEvent): TimelineStep {
   return {
-    title: EVENT_TITLES[type],
+    title: getEventTitle(type),
     detail: [formatDateTime(createdAt), detail && (DETAIL_LABELS[detail] ?? detail)].join('\n').trim(),
     state: type === 'failed' ? 'failed' : 'done',
   };
