@@ -63,6 +63,18 @@ test('an edited listing shows what changed since its approval', async ({ app, se
   );
 });
 
+test('the changes since approval include water days, floor and toilet', async ({ app, server }) => {
+  const listing = await createApprovedListing(server, { rentKes: 24_000, waterDaysPerWeek: 7, toilet: 'private' });
+  await editListing(server, listing, { rentKes: 28_000, waterDaysPerWeek: 2, floor: 3, toilet: 'shared' });
+
+  await openReview(app, server, listing);
+
+  await expect(getDetailValue(app, 'Changed since approval')).toHaveText(
+    ['Rent 24,000 28,000', 'Water Every day 2 days a week', 'Floor Not stated 3rd floor', 'Toilet Private Shared'],
+    { useInnerText: true },
+  );
+});
+
 test("flags a photo from another account's listing and shows that listing", async ({ app, server }) => {
   const originalListing = await createApprovedListing(server, await uploadDemoPhoto(server, 'studio-1'));
   const copiedPhoto = await uploadDemoPhoto(server, 'studio-1');
