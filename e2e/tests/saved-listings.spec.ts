@@ -47,6 +47,7 @@ test('a seeker is notified when a saved home is free again', async ({ app, serve
   const listing = await createSavedListing(server, seeker);
   const booking = await createPaidBooking(server, { listing });
   await callApi(server, booking.seeker, 'POST', `/bookings/${booking.id}/release`);
+  await server.runQueuedJobs();
   await app.launchApp(seeker);
 
   await app.tapButton('Notifications, 1 unread');
