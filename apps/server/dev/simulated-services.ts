@@ -20,7 +20,7 @@ export async function startSimulatedServices(clock: Clock): Promise<SimulatedSer
     daraja,
     inbox,
     config: {
-      daraja: { ...SIMULATOR_CREDENTIALS, baseUrl: daraja.baseUrl, requestTimeoutMs: 20_000 },
+      daraja: { ...SIMULATOR_CREDENTIALS, baseUrl: daraja.baseUrl, requestTimeoutMs: 20_000, pushWaitMs: 7000 },
       sms: { smtpUrl: inbox.smtpUrl, fromAddress: 'sms@example.com', gatewayAddress: INBOX_GATEWAY_ADDRESS },
       authSecret: 'development-secret-that-protects-nothing',
       supportEmail: 'support@example.com',

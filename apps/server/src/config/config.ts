@@ -5,6 +5,8 @@ export interface DarajaConfig {
   shortcode: string;
   passkey: string;
   requestTimeoutMs: number;
+  /** How long `startBooking` waits for the response to an STK push before it answers. */
+  pushWaitMs: number;
 }
 
 export interface SmsConfig {

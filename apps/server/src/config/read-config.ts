@@ -5,6 +5,8 @@ import type { Config } from './config.ts';
 import { databaseEnvironmentSchema, environmentSchema } from './environment-schema.ts';
 
 const DARAJA_REQUEST_TIMEOUT_MS = 20_000;
+// `startBooking` must answer within 8 s, before the app's 10 s timeout, even if Daraja has not.
+const DARAJA_PUSH_WAIT_MS = 7000;
 
 function parseEnvironment<Settings>(schema: z.ZodType<Settings>, environment: NodeJS.ProcessEnv): Settings {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
@@ -40,6 +42,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
       shortcode: settings.DARAJA_SHORTCODE,
       passkey: settings.DARAJA_PASSKEY,
       requestTimeoutMs: DARAJA_REQUEST_TIMEOUT_MS,
+      pushWaitMs: DARAJA_PUSH_WAIT_MS,
     },
     tls:
       TLS_CERT_PATH && TLS_KEY_PATH

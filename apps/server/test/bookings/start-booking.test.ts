@@ -52,6 +52,7 @@ it('commits the booking as initiated before it calls Daraja', async ({ server })
 });
 
 it('responds while the push is in flight, and records the push response afterwards', async ({ server }) => {
+  server.dependencies.config.daraja.pushWaitMs = 0;
   const pushResponse = Promise.withResolvers();
   server.daraja.onPrompt = () => pushResponse.promise;
 

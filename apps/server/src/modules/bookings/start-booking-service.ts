@@ -20,8 +20,6 @@ import { scheduleFirstPaymentQuery } from './payments/payment-query-service.ts';
 import { checkPromptLimits } from './prompt-limits.ts';
 
 const CALLBACK_TOKEN_BYTE_COUNT = 16;
-// `startBooking` must answer within 8 s, before the app's 10 s timeout, even if Daraja has not.
-const RESPONSE_DEADLINE_MS = 7000;
 
 function createBookingId(): string {
   return Array.from(
@@ -103,7 +101,7 @@ export async function startBooking(
   seeker: User,
   input: StartBookingInput,
 ): Promise<Booking> {
-  const responseDeadline = setTimeout(RESPONSE_DEADLINE_MS, undefined, { ref: false });
+  const responseDeadline = setTimeout(dependencies.config.daraja.pushWaitMs, undefined, { ref: false });
   const callbackToken = randomBytes(CALLBACK_TOKEN_BYTE_COUNT).toString('hex');
   const { booking, isNew } = await runTransaction(dependencies, (context) =>
     findOrCreateBooking(context, seeker, input, callbackToken),
