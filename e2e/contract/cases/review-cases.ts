@@ -60,7 +60,7 @@ export const REVIEW_CASES = {
 
   async takeDownListing(server, callMethod) {
     const listing = await createApprovedListing(server);
-    await callMethod(await createVerifier(server), listing.id, REASON);
+    await callMethod(await createVerifier(server), listing.id, { reason: REASON });
     expect(await getListing(server, listing)).toMatchObject({ status: 'rejected', rejectReason: REASON });
   },
 
@@ -71,13 +71,13 @@ export const REVIEW_CASES = {
 
   async suspendLister(server, callMethod) {
     const lister = await createUser(server);
-    await callMethod(await createVerifier(server), lister.id, REASON);
+    await callMethod(await createVerifier(server), lister.id, { reason: REASON });
     expect(await callApi(server, lister, 'GET', '/account')).toMatchObject({ suspensionReason: REASON });
   },
 
   async liftSuspension(server, callMethod) {
     const lister = await createSuspendedLister(server);
-    await callMethod(await createVerifier(server), lister.id, 'Ownership was proven.');
+    await callMethod(await createVerifier(server), lister.id, { reason: 'Ownership was proven.' });
     expect(await callApi(server, lister, 'GET', '/account')).toMatchObject({ suspensionReason: null });
   },
 };

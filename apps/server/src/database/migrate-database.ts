@@ -5,6 +5,7 @@ import * as listings from './migrations/002-listings.ts';
 import * as bookings from './migrations/003-bookings.ts';
 import * as notificationsAndSavedSearches from './migrations/004-notifications-and-saved-searches.ts';
 import * as listingEvents from './migrations/005-listing-events.ts';
+import * as reasonCodes from './migrations/006-reason-codes.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -12,6 +13,7 @@ const MIGRATIONS = {
   '003-bookings': bookings,
   '004-notifications-and-saved-searches': notificationsAndSavedSearches,
   '005-listing-events': listingEvents,
+  '006-reason-codes': reasonCodes,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

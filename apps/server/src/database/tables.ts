@@ -5,6 +5,7 @@ import type { ListingStatus } from '@house-hunting/domain/listings/listing-enums
 import type { Contact, PrivateDetails } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
 import type { BookingEvent } from '@house-hunting/domain/payments/payment-schemas';
+import type { ReasonParts } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { ListingReportReason } from '@house-hunting/domain/reviews/moderation-schemas';
 import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import type { BookingSettings } from '@house-hunting/domain/settings/settings-schemas';
@@ -18,6 +19,7 @@ interface UserTable {
   displayName: Generated<string>;
   role: Generated<User['role']>;
   suspensionReason: string | null;
+  suspensionReasonParts: ReasonParts | null;
   suspendedAt: Date | null;
   alertSmsSentAt: Date | null;
   createdAt: Date;
@@ -63,6 +65,7 @@ interface ListingTable extends Omit<StoredTerms, 'photos' | 'lat' | 'lng'> {
   approvedTerms: StoredTerms | null;
   approvedDetails: PrivateDetails | null;
   rejectReason: string | null;
+  rejectReasonParts: ReasonParts | null;
   reviewFlagCount: Generated<number>;
   submittedAt: Date;
   /** The time of the first approval, which orders "Newest first". */
@@ -81,6 +84,7 @@ interface ModerationDecisionTable {
   listingId: string | null;
   action: 'approve' | 'reject' | 'take_down' | 'suspend' | 'lift_suspension';
   reason: string | null;
+  reasonParts: ReasonParts | null;
   createdAt: Date;
 }
 
@@ -150,6 +154,7 @@ interface RefundPayoutTable {
 interface NotificationTable extends Pick<Notification, 'type' | 'listingId' | 'bookingId' | 'note'> {
   id: Generated<number>;
   userId: string;
+  noteParts: ReasonParts | null;
   isRead: Generated<boolean>;
   createdAt: Date;
 }

@@ -72,13 +72,13 @@ export const LISTING_STEPS = {
   },
 
   async takeDownListing({ server, verifier }, { listing }) {
-    await takeDownListing(server.dependencies, verifier, listing.id, 'Copied photos');
+    await takeDownListing(server.dependencies, verifier, listing.id, { reason: 'Copied photos' });
     Object.assign(listing, { isApproved: false, isLet: false });
   },
 
   async suspendAndReinstateLister({ server, verifier, listings }, { listing: { owner } }) {
-    await suspendLister(server.dependencies, verifier, owner.id, 'Copied photos');
-    await liftSuspension(server.dependencies, verifier, owner.id, 'Ownership shown');
+    await suspendLister(server.dependencies, verifier, owner.id, { reason: 'Copied photos' });
+    await liftSuspension(server.dependencies, verifier, owner.id, { reason: 'Ownership shown' });
     for (const listing of listings) if (listing.owner === owner) listing.isApproved = false;
   },
 };

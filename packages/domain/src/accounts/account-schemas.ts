@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { phoneSchema } from '../phones/phone-number.ts';
+import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { createPublicTextSchema } from '../text/text-schemas.ts';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -23,6 +24,7 @@ export const userSchema = z.object({
   role: z.enum(['user', 'verifier']),
   /** Not null while the user is suspended from listing. */
   suspensionReason: z.string().nullable(),
+  suspensionReasonParts: reasonPartsSchema.nullish(),
 });
 export type User = z.infer<typeof userSchema>;
 

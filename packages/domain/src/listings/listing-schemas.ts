@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookings/booking-enums.ts';
 import { photoSetSchema } from '../photos/photo-schemas.ts';
+import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { bookingSettingsSchema } from '../settings/settings-schemas.ts';
 import { AMENITIES, CONTACT_ROLES, LISTING_STATUSES, LISTING_TYPES, TOILET_TYPES } from './listing-enums.ts';
 
@@ -56,6 +57,7 @@ export const listingSchema = listingTermsSchema.extend({
   status: z.enum(LISTING_STATUSES),
   version: z.number(),
   rejectReason: z.string().nullable(),
+  rejectReasonParts: reasonPartsSchema.nullish(),
   photoIds: z.array(z.string()),
   contactRoles: z.array(z.enum(CONTACT_ROLES)),
   shareUrl: z.string(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { bookingIdSchema } from '../bookings/booking-id.ts';
 import { pageQuerySchema, pageSchema } from '../paging/page-schemas.ts';
+import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { createTextSchema } from '../text/text-schemas.ts';
 import { LISTING_STATUSES } from './listing-enums.ts';
 import { listingPreviewSchema } from './listing-schemas.ts';
@@ -13,6 +14,7 @@ const ownListingSchema = listingPreviewSchema.extend({
   id: z.string(),
   status: z.enum(LISTING_STATUSES),
   rejectReason: z.string().nullable(),
+  rejectReasonParts: reasonPartsSchema.nullish(),
   vacantUnitCount: z.number(),
   vacancyConfirmedAt: z.string(),
   /** The released API gives the active bookings this name. */

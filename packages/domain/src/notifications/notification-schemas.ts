@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageSchema } from '../paging/page-schemas.ts';
+import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 
 export const notificationSchema = z.object({
   id: z.number(),
@@ -29,6 +30,8 @@ export const notificationSchema = z.object({
   bookingId: z.string().nullable(),
   /** A verifier's reason or note. */
   note: z.string().nullable(),
+  /** Set when `note` is the text of a moderation reason. */
+  noteParts: reasonPartsSchema.nullish(),
   isRead: z.boolean(),
   createdAt: z.string(),
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { listingPreviewSchema } from '../listings/listing-schemas.ts';
 import { pageSchema } from '../paging/page-schemas.ts';
 import { createTextSchema } from '../text/text-schemas.ts';
+import { PRESET_REASON_CODES, reasonPartsSchema } from './moderation-reasons.ts';
 
 export const LISTING_REPORT_REASONS = ['scam', 'already_let', 'copied_photos', 'wrong_details', 'other'] as const;
 export type ListingReportReason = (typeof LISTING_REPORT_REASONS)[number];
@@ -27,14 +28,28 @@ export type ListingReport = z.infer<typeof listingReportSchema>;
 export const listingReportPageSchema = pageSchema.extend({ listingReports: z.array(listingReportSchema) });
 export type ListingReportPage = z.infer<typeof listingReportPageSchema>;
 
+export const reasonFieldsSchema = z.object({
+  reasonCode: z.enum(PRESET_REASON_CODES).nullish(),
+  /** The verifier's own words, which follow the preset. */
+  reason: createTextSchema('Reason', 500).nullish(),
+});
+
 /** The body of a takedown, a suspension or the lifting of a suspension. */
-export const moderationReasonSchema = z.object({ reason: createTextSchema('Reason', 500).min(1, 'Give a reason') });
+export const moderationReasonSchema = reasonFieldsSchema.refine(
+  ({ reasonCode, reason }) => Boolean(reasonCode || reason),
+  {
+    path: ['reason'],
+    error: 'Give a reason',
+  },
+);
+export type ModerationReasonInput = z.infer<typeof moderationReasonSchema>;
 
 const suspensionSchema = z.object({
   userId: z.string(),
   displayName: z.string(),
   phone: z.string(),
   reason: z.string(),
+  reasonParts: reasonPartsSchema.nullable(),
   suspendedAt: z.string(),
 });
 export type Suspension = z.infer<typeof suspensionSchema>;

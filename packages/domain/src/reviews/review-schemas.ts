@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { listingPreviewSchema, listingSchema, listingTermsSchema } from '../listings/listing-schemas.ts';
 import { pageSchema } from '../paging/page-schemas.ts';
-import { createTextSchema } from '../text/text-schemas.ts';
+import { reasonFieldsSchema } from './moderation-schemas.ts';
 
-export const reviewListingSchema = z
-  .object({ version: z.int(), approve: z.boolean(), reason: createTextSchema('Reason', 500).nullish() })
-  .refine(({ approve, reason }) => approve || Boolean(reason), {
+export const reviewListingSchema = reasonFieldsSchema
+  .extend({ version: z.int(), approve: z.boolean() })
+  .refine(({ approve, reasonCode, reason }) => approve || Boolean(reasonCode || reason), {
     path: ['reason'],
     error: 'Give a reason for the rejection',
   });

@@ -1,5 +1,9 @@
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
-import type { ListingReportPage, SuspensionPage } from '@house-hunting/domain/reviews/moderation-schemas';
+import type {
+  ListingReportPage,
+  ModerationReasonInput,
+  SuspensionPage,
+} from '@house-hunting/domain/reviews/moderation-schemas';
 import type {
   ListingReview,
   ReviewCounts,
@@ -17,10 +21,10 @@ export interface ReviewEndpoints {
 
   listListingReports(cursor?: string): Promise<ListingReportPage>;
   dismissListingReport(reportId: string): Promise<void>;
-  takeDownListing(listingId: string, reason: string): Promise<void>;
+  takeDownListing(listingId: string, input: ModerationReasonInput): Promise<void>;
   listSuspensions(cursor?: string): Promise<SuspensionPage>;
-  suspendLister(userId: string, reason: string): Promise<void>;
-  liftSuspension(userId: string, reason: string): Promise<void>;
+  suspendLister(userId: string, input: ModerationReasonInput): Promise<void>;
+  liftSuspension(userId: string, input: ModerationReasonInput): Promise<void>;
 }
 
 export function createReviewEndpoints({ sendRequest }: HttpClient): ReviewEndpoints {
@@ -32,9 +36,9 @@ export function createReviewEndpoints({ sendRequest }: HttpClient): ReviewEndpoi
 
     listListingReports: (cursor) => sendRequest('GET', '/listing-reports', { params: { cursor } }),
     dismissListingReport: (id) => sendRequest('POST', `/listing-reports/${id}/dismiss`),
-    takeDownListing: (id, reason) => sendRequest('POST', `/listings/${id}/take-down`, { data: { reason } }),
+    takeDownListing: (id, data) => sendRequest('POST', `/listings/${id}/take-down`, { data }),
     listSuspensions: (cursor) => sendRequest('GET', '/suspensions', { params: { cursor } }),
-    suspendLister: (id, reason) => sendRequest('POST', `/users/${id}/suspend`, { data: { reason } }),
-    liftSuspension: (id, reason) => sendRequest('POST', `/users/${id}/lift-suspension`, { data: { reason } }),
+    suspendLister: (id, data) => sendRequest('POST', `/users/${id}/suspend`, { data }),
+    liftSuspension: (id, data) => sendRequest('POST', `/users/${id}/lift-suspension`, { data }),
   };
 }

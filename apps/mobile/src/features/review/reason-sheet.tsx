@@ -1,40 +1,50 @@
-import { moderationReasonSchema } from '@house-hunting/domain/reviews/moderation-schemas';
+import { REASON_TEXTS, type PresetReasonCode } from '@house-hunting/domain/reviews/moderation-reasons';
+import { moderationReasonSchema, type ModerationReasonInput } from '@house-hunting/domain/reviews/moderation-schemas';
 import type { ReactElement } from 'react';
 import { ActionSheet } from '../../components/actions/action-sheet';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
 import { RadioGroup } from '../../ui/selection-controls';
 import { TextField } from '../../ui/text-field';
 
+const INITIAL_VALUES: ModerationReasonInput = { reason: '' };
+
 interface ReasonSheetProps {
   title: string;
   message: string;
   actionLabel: string;
-  commonReasons?: string[];
+  presetCodes?: readonly PresetReasonCode[];
   isDestructive?: boolean;
-  onSubmit(reason: string): Promise<void>;
+  onSubmit(input: ModerationReasonInput): Promise<void>;
   onClose(): void;
 }
 
 /** Asks for the required reason of a rejection, takedown or suspension. */
 export function ReasonSheet({
-  commonReasons = [],
+  presetCodes = [],
   isDestructive = true,
   onSubmit,
   ...sheetProps
 }: ReasonSheetProps): ReactElement {
-  const form = useSchemaForm(moderationReasonSchema, { reason: '' }, ({ reason }) =>
-    onSubmit(reason).then(sheetProps.onClose),
+  const form = useSchemaForm(moderationReasonSchema, INITIAL_VALUES, (input) =>
+    onSubmit(input).then(sheetProps.onClose),
   );
   return (
     <ActionSheet {...sheetProps} isDestructive={isDestructive} action={form.submitAction}>
-      {commonReasons.length > 0 && (
+      {presetCodes.length > 0 && (
         <RadioGroup
-          choices={commonReasons.map((value) => ({ value, label: value }))}
-          selectedValue={commonReasons.find((reason) => form.values.reason.startsWith(reason))}
-          onSelect={(reason) => form.setValue('reason', reason)}
+          choices={[
+            ...presetCodes.map((code) => ({ value: code, label: REASON_TEXTS[code] })),
+            { value: null, label: 'Another reason' },
+          ]}
+          selectedValue={form.values.reasonCode}
+          onSelect={(code) => form.setValue('reasonCode', code)}
         />
       )}
-      <TextField label="Reason" multiline {...form.getTextProps('reason')} />
+      <TextField
+        label={form.values.reasonCode ? 'Note (optional)' : 'Reason'}
+        multiline
+        {...form.getTextProps('reason')}
+      />
     </ActionSheet>
   );
 }

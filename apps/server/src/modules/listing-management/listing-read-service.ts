@@ -57,6 +57,7 @@ export async function getListing(
     status: listing.status,
     version: listing.version,
     rejectReason: listing.rejectReason,
+    rejectReasonParts: listing.rejectReasonParts,
     photoIds: listing.photos.map((photo) => photo.id),
     contactRoles: [...new Set(contacts.map((contact) => contact.role))],
     shareUrl: `${config.publicUrl}/homes/${listing.id}`,

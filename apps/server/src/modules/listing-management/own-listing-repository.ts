@@ -9,7 +9,9 @@ import { PREVIEW_COLUMNS, type PreviewRow } from '../listings/listing-mappers.ts
 import { selectDueListings } from './vacancy-repository.ts';
 
 type OwnListingRow = PreviewRow &
-  Pick<ListingRow, 'id' | 'rejectReason' | 'vacantUnitCount' | 'vacancyConfirmedAt'> & { status: ListingStatus };
+  Pick<ListingRow, 'id' | 'rejectReason' | 'rejectReasonParts' | 'vacantUnitCount' | 'vacancyConfirmedAt'> & {
+    status: ListingStatus;
+  };
 
 interface BookedUnitRow {
   listingId: string;
@@ -26,7 +28,16 @@ export async function listOwnListingRows(
 ): Promise<RowPage<OwnListingRow>> {
   const listings = status === 'vacancy_due' ? selectDueListings(database, now) : database.selectFrom('listings');
   let query = listings
-    .select([...PREVIEW_COLUMNS, 'id', 'status', 'rejectReason', 'vacantUnitCount', 'vacancyConfirmedAt', 'createdAt'])
+    .select([
+      ...PREVIEW_COLUMNS,
+      'id',
+      'status',
+      'rejectReason',
+      'rejectReasonParts',
+      'vacantUnitCount',
+      'vacancyConfirmedAt',
+      'createdAt',
+    ])
     .where('ownerId', '=', ownerId)
     .where('status', '<>', 'deleted')
     .$narrowType<{ status: ListingStatus }>();

@@ -30,6 +30,7 @@ export const DELETED_LISTING_COLUMNS = {
   approvedTerms: null,
   approvedDetails: null,
   rejectReason: null,
+  rejectReasonParts: null,
 } satisfies ListingChanges;
 
 /** What erasing the owner's account removes. A new column must be added here or to `RetainedColumn`. */

@@ -14,6 +14,7 @@ export async function queueForReview(
   const reviewFlags = await detectReviewFlags(transaction, config, listing);
   await transitionListing(context, listing, event, {
     rejectReason: null,
+    rejectReasonParts: null,
     reviewFlagCount: reviewFlags.length,
     submittedAt: listing.status === 'pending' ? listing.submittedAt : now,
   });

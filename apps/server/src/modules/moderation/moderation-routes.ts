@@ -15,7 +15,7 @@ export function registerModerationRoutes(server: Server, dependencies: Dependenc
     '/listings/:id/take-down',
     { schema: { operationId: 'takeDownListing', ...decisionSchema } },
     async (request, reply) => {
-      await takeDownListing(dependencies, request.user, request.params.id, request.body.reason);
+      await takeDownListing(dependencies, request.user, request.params.id, request.body);
       return reply.code(204).send();
     },
   );
@@ -24,7 +24,7 @@ export function registerModerationRoutes(server: Server, dependencies: Dependenc
     '/users/:id/suspend',
     { schema: { operationId: 'suspendLister', ...decisionSchema } },
     async (request, reply) => {
-      await suspendLister(dependencies, request.user, request.params.id, request.body.reason);
+      await suspendLister(dependencies, request.user, request.params.id, request.body);
       return reply.code(204).send();
     },
   );
@@ -33,7 +33,7 @@ export function registerModerationRoutes(server: Server, dependencies: Dependenc
     '/users/:id/lift-suspension',
     { schema: { operationId: 'liftSuspension', ...decisionSchema } },
     async (request, reply) => {
-      await liftSuspension(dependencies, request.user, request.params.id, request.body.reason);
+      await liftSuspension(dependencies, request.user, request.params.id, request.body);
       return reply.code(204).send();
     },
   );

@@ -8,7 +8,14 @@ type SuspensionRow = Omit<Suspension, 'suspendedAt'> & { suspendedAt: Date };
 export async function listSuspensionRows(database: Database, pageQuery: PageQuery): Promise<RowPage<SuspensionRow>> {
   const query = database
     .selectFrom('users')
-    .select(['id as userId', 'displayName', 'phone', 'suspensionReason as reason', 'suspendedAt'])
+    .select([
+      'id as userId',
+      'displayName',
+      'phone',
+      'suspensionReason as reason',
+      'suspensionReasonParts as reasonParts',
+      'suspendedAt',
+    ])
     .where('suspendedAt', 'is not', null)
     .where('deletedAt', 'is', null)
     .$narrowType<{ reason: string; suspendedAt: Date }>();

@@ -11,11 +11,11 @@ type NotificationRow = Selectable<Tables['notifications']> & { listingTitle: str
 export async function insertNotifications(
   database: Database,
   userIds: string[],
-  { type, listingId = null, bookingId = null, note = null, createdAt }: NotificationColumns,
+  { type, listingId = null, bookingId = null, note = null, noteParts = null, createdAt }: NotificationColumns,
 ): Promise<void> {
   await sql`
-    INSERT INTO notifications (user_id, type, listing_id, booking_id, note, created_at)
-    SELECT id, ${type}, ${listingId}, ${bookingId}, ${note}, ${createdAt}
+    INSERT INTO notifications (user_id, type, listing_id, booking_id, note, note_parts, created_at)
+    SELECT id, ${type}, ${listingId}, ${bookingId}, ${note}, ${noteParts}, ${createdAt}
     FROM users WHERE id = ANY(${userIds}) AND deleted_at IS NULL
   `.execute(database);
 }

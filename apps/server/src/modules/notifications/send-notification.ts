@@ -1,4 +1,5 @@
 import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
+import { formatReason, type ReasonParts } from '@house-hunting/domain/reviews/moderation-reasons';
 import { subHours } from 'date-fns/subHours';
 import type { TransactionContext } from '../../dependencies.ts';
 import { enqueueJobs, type SmsJob } from '../../jobs/job-queue.ts';
@@ -12,6 +13,8 @@ interface NewNotification {
   /** The recipient's own booking, which the feed links to. */
   bookingId?: string;
   note?: string | null;
+  /** A moderation reason, whose text becomes the note. */
+  reasonParts?: ReasonParts;
   /** The SMS goes to the lister of this booking and to this many of its contacts, who need no account. */
   smsContacts?: { bookingId: string; contactCount: number };
 }
@@ -34,11 +37,19 @@ function listSmsJobs({ type, userIds, listingId, bookingId, smsContacts }: NewNo
 /** Delivers on the channels that `NOTIFICATION_CHANNELS` gives for the type, if the transaction commits. */
 export async function sendNotification(context: TransactionContext, notification: NewNotification): Promise<void> {
   const { transaction, now } = context;
-  const { type, userIds, listingId, bookingId, note } = notification;
+  const { type, userIds, listingId, bookingId, reasonParts } = notification;
+  const note = reasonParts ? formatReason(reasonParts) : notification.note;
   const channels: NotificationChannel[] = NOTIFICATION_CHANNELS[type];
 
   if (channels.includes('feed')) {
-    await insertNotifications(transaction, userIds, { type, listingId, bookingId, note: note || null, createdAt: now });
+    await insertNotifications(transaction, userIds, {
+      type,
+      listingId,
+      bookingId,
+      note: note || null,
+      noteParts: reasonParts,
+      createdAt: now,
+    });
   }
   if (channels.includes('sms')) await enqueueJobs(context, { name: 'send-sms', payloads: listSmsJobs(notification) });
   if (channels.includes('daily_sms')) {

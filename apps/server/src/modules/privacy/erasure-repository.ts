@@ -13,11 +13,15 @@ function hasOpenDisputeSince(cutoff: Date): RawBuilder<boolean> {
 export async function eraseProfile(transaction: Database, userId: string): Promise<void> {
   await transaction
     .updateTable('users')
-    .set({ phone: '', displayName: '', suspensionReason: null, suspendedAt: null })
+    .set({ phone: '', displayName: '', suspensionReason: null, suspensionReasonParts: null, suspendedAt: null })
     .where('id', '=', userId)
     .execute();
   await transaction.updateTable('bookings').set({ seekerId: null }).where('seekerId', '=', userId).execute();
-  await transaction.updateTable('moderationDecisions').set({ reason: null }).where('listerId', '=', userId).execute();
+  await transaction
+    .updateTable('moderationDecisions')
+    .set({ reason: null, reasonParts: null })
+    .where('listerId', '=', userId)
+    .execute();
   await transaction.deleteFrom('listingReports').where('reporterId', '=', userId).execute();
   await transaction.deleteFrom('blockedUsers').where('blockedUserId', '=', userId).execute();
   for (const table of ['notifications', 'savedListings', 'searchAlerts', 'blockedUsers'] as const) {
@@ -65,7 +69,7 @@ export async function eraseDisputeNotes(transaction: Database, evidenceCutoff: D
     .execute();
   await transaction
     .updateTable('notifications')
-    .set({ note: null })
+    .set({ note: null, noteParts: null })
     .where('note', 'is not', null)
     .where('listingId', 'in', LISTING_IDS_OF_DELETED_USERS)
     .execute();

@@ -1,6 +1,7 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
+import { formatReason, toReasonParts, type ReasonParts } from '@house-hunting/domain/reviews/moderation-reasons';
 import type {
   ListingReview,
   ReviewCounts,
@@ -77,13 +78,20 @@ async function approveListing(context: TransactionContext, listing: ListingRow):
     await enqueueJob(context, { name: 'match-search-alerts', payload: { listingId: listing.id } });
 }
 
-async function rejectListing(context: TransactionContext, listing: ListingRow, reason: string | null): Promise<void> {
-  await transitionListing(context, listing, 'rejected', { rejectReason: reason });
+async function rejectListing(
+  context: TransactionContext,
+  listing: ListingRow,
+  reasonParts: ReasonParts,
+): Promise<void> {
+  await transitionListing(context, listing, 'rejected', {
+    rejectReason: formatReason(reasonParts),
+    rejectReasonParts: reasonParts,
+  });
   await sendNotification(context, {
     type: 'listing_rejected',
     userIds: [listing.ownerId],
     listingId: listing.id,
-    note: reason,
+    reasonParts,
   });
 }
 
@@ -91,7 +99,7 @@ export async function reviewListing(
   dependencies: Dependencies,
   user: User,
   listingId: string,
-  { version, approve, reason = null }: ReviewListingInput,
+  { version, approve, ...reasonFields }: ReviewListingInput,
 ): Promise<Listing> {
   requireVerifier(user);
   await runTransaction(dependencies, async (context) => {
@@ -106,13 +114,14 @@ export async function reviewListing(
     if (listing.status !== 'pending')
       throw new HttpError('already_decided', `Listing is not pending: status=${listing.status}`);
 
-    await (approve ? approveListing(context, listing) : rejectListing(context, listing, reason));
+    const reasonParts = toReasonParts(reasonFields);
+    await (approve ? approveListing(context, listing) : rejectListing(context, listing, reasonParts));
     await insertModerationDecision(transaction, {
       verifierId: user.id,
       listerId: listing.ownerId,
       listingId,
       action: approve ? 'approve' : 'reject',
-      reason,
+      reasonParts: approve ? null : reasonParts,
       createdAt: now,
     });
   });

@@ -1,18 +1,21 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import { formatReason, type ReasonParts } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { Database } from '../../database/database.ts';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
 import { calculateHmac } from '../../hashing.ts';
 import { HttpError } from '../../http/http-error.ts';
 import { deleteSuspendedPhone, findUserByPhone, findUserForUpdate, insertUser, updateUser } from './user-repository.ts';
 
-const INHERITED_SUSPENSION_REASON = 'An earlier account with this number was suspended.';
+const INHERITED_REASON: ReasonParts = { code: 'inherited_suspension', note: '' };
 
 export async function findOrCreateUser({ transaction, config, now }: TransactionContext, phone: string): Promise<User> {
   const user = await findUserByPhone(transaction, phone);
   if (user) return user;
 
   const wasSuspended = await deleteSuspendedPhone(transaction, calculateHmac(config.authSecret, phone));
-  const suspension = wasSuspended ? { suspendedAt: now, suspensionReason: INHERITED_SUSPENSION_REASON } : {};
+  const suspension = wasSuspended
+    ? { suspendedAt: now, suspensionReason: formatReason(INHERITED_REASON), suspensionReasonParts: INHERITED_REASON }
+    : {};
   return insertUser(transaction, { phone, createdAt: now, ...suspension });
 }
 

@@ -3,7 +3,14 @@ import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 
-export const USER_COLUMNS = ['id', 'phone', 'displayName', 'role', 'suspensionReason'] as const;
+export const USER_COLUMNS = [
+  'id',
+  'phone',
+  'displayName',
+  'role',
+  'suspensionReason',
+  'suspensionReasonParts',
+] as const;
 
 function selectUndeletedUsers(database: Database): SelectQueryBuilder<Tables, 'users', User> {
   return database.selectFrom('users').select(USER_COLUMNS).where('deletedAt', 'is', null);

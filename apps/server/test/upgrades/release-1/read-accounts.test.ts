@@ -7,7 +7,13 @@ it.for([
   ['seeker', { displayName: 'Achieng Otieno', role: 'user', suspensionReason: null }],
   ['verifier', { displayName: 'Faith Njeri', role: 'verifier' }],
   ['unnamed', { displayName: '' }],
-  ['suspendedWithPreset', { suspensionReason: 'You asked for money before a viewing.' }],
+  [
+    'suspendedWithPreset',
+    {
+      suspensionReason: 'You asked for money before a viewing.',
+      suspensionReasonParts: { code: 'advance_payment', note: '' },
+    },
+  ],
   ['suspendedWithTypedReason', { suspensionReason: 'You used another person’s name.' }],
   ['reinstatedLister', { suspensionReason: null }],
 ])('returns the account for the session token of %s', async ([userName, expectedFields], { server }) => {

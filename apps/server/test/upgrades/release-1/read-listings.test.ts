@@ -52,8 +52,22 @@ describe('listings', () => {
     ['ofSuspendedLister', { status: 'pending' }],
     ['rejectedWithPreset', { status: 'rejected', rejectReason: 'Add clear photos of the inside of the home.' }],
     ['rejectedWithTypedReason', { status: 'rejected', rejectReason: 'The third photo shows a shop.' }],
-    ['takenDownWithPreset', { status: 'rejected', rejectReason: 'This listing appears to be a scam.' }],
-    ['takenDownWithTypedReason', { status: 'rejected', rejectReason: 'The building is condemned.' }],
+    [
+      'takenDownWithPreset',
+      {
+        status: 'rejected',
+        rejectReason: 'This listing appears to be a scam.',
+        rejectReasonParts: { code: 'scam', note: '' },
+      },
+    ],
+    [
+      'takenDownWithTypedReason',
+      {
+        status: 'rejected',
+        rejectReason: 'The building is condemned.',
+        rejectReasonParts: { code: null, note: 'The building is condemned.' },
+      },
+    ],
   ])('returns the state of the listing %s', async ([listingName, expectedFields], { server }) => {
     expect(await getAsVerifier(server, `/listings/${LISTING_IDS[listingName]}`)).toMatchObject(expectedFields);
   });

@@ -1,4 +1,6 @@
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
+import { REJECTION_REASON_CODES, TAKEDOWN_REASON_CODES } from '@house-hunting/domain/reviews/moderation-reasons';
+import type { ModerationReasonInput } from '@house-hunting/domain/reviews/moderation-schemas';
 import { useState, type ReactElement } from 'react';
 import { useApiClient, useIsOffline } from '../../../api/api-context';
 import { hasErrorCode } from '../../../api/api-error';
@@ -10,19 +12,6 @@ import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { ReasonSheet } from '../reason-sheet';
 import { useApplyDecision } from '../review-queries';
-
-const REJECTION_REASONS = [
-  'Add clear photos of the inside of the home.',
-  'Use your own photos of this home.',
-  'Check the rent and the deposits.',
-  'Move the pin to where the home is.',
-  'We could not confirm the contacts.',
-];
-const TAKEDOWN_REASONS = [
-  'This listing appears to be a scam.',
-  'This home is already let.',
-  'The photos are of another home.',
-];
 
 interface DecisionFooterProps {
   listing: Listing;
@@ -40,10 +29,10 @@ export function DecisionFooter({ listing, canApprove, onConflict, onDecided }: D
   const [openSheet, setOpenSheet] = useState<'reject' | 'takeDown'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
-  async function decideReview(approve: boolean, reason?: string): Promise<void> {
+  async function decideReview(approve: boolean, reason?: ModerationReasonInput): Promise<void> {
     try {
       await applyDecision(
-        apiClient.reviewListing(listing.id, { version: listing.version, approve, reason }),
+        apiClient.reviewListing(listing.id, { version: listing.version, approve, ...reason }),
         approve ? 'Approved' : 'Rejected',
       );
     } catch (error) {
@@ -82,7 +71,7 @@ export function DecisionFooter({ listing, canApprove, onConflict, onDecided }: D
           title="Reject listing"
           message="The lister sees this reason, and can fix the listing and submit it again."
           actionLabel="Reject"
-          commonReasons={REJECTION_REASONS}
+          presetCodes={REJECTION_REASON_CODES}
           onSubmit={(reason) => decideReview(false, reason)}
           onClose={closeSheet}
         />
@@ -92,7 +81,7 @@ export function DecisionFooter({ listing, canApprove, onConflict, onDecided }: D
           title="Take down listing"
           message="It leaves Browse at once, and anyone who has reserved it gets a refund."
           actionLabel="Take down"
-          commonReasons={TAKEDOWN_REASONS}
+          presetCodes={TAKEDOWN_REASON_CODES}
           onSubmit={(reason) =>
             applyDecision(apiClient.takeDownListing(listing.id, reason), 'Listing taken down').then(onDecided)
           }

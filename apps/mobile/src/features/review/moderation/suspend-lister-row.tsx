@@ -1,3 +1,4 @@
+import { SUSPENSION_REASON_CODES } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
 import BanIcon from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
@@ -7,12 +8,6 @@ import { MenuRow } from '../../../ui/menu-row';
 import { Notice } from '../../../ui/notice';
 import { ReasonSheet } from '../reason-sheet';
 import { useApplyDecision } from '../review-queries';
-
-const SUSPENSION_REASONS = [
-  'You posted listings that are not real.',
-  'You asked for money before a viewing.',
-  'Several reports about your listings were upheld.',
-];
 
 export function SuspendListerRow({ lister }: { lister: ListingReview['lister'] }): ReactElement {
   const apiClient = useApiClient();
@@ -29,7 +24,7 @@ export function SuspendListerRow({ lister }: { lister: ListingReview['lister'] }
           title="Suspend lister"
           message="All their listings leave Browse, and their reservations are refunded. You can lift this later under Suspended."
           actionLabel="Suspend"
-          commonReasons={SUSPENSION_REASONS}
+          presetCodes={SUSPENSION_REASON_CODES}
           onSubmit={(reason) =>
             applyDecision(apiClient.suspendLister(lister.id, reason), 'Lister suspended').then(navigation.goBack)
           }
