@@ -113,6 +113,7 @@ export function createPendingBooking(overrides: Partial<Booking> = {}): Booking 
     expiresAt: null,
     dispute: null,
     refundPayout: null,
+    paybill: null,
     ...overrides,
   };
 }

@@ -6,6 +6,7 @@ import * as bookings from './migrations/003-bookings.ts';
 import * as notificationsAndSavedSearches from './migrations/004-notifications-and-saved-searches.ts';
 import * as listingEvents from './migrations/005-listing-events.ts';
 import * as reasonCodes from './migrations/006-reason-codes.ts';
+import * as paymentRegistrations from './migrations/007-payment-registrations.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '004-notifications-and-saved-searches': notificationsAndSavedSearches,
   '005-listing-events': listingEvents,
   '006-reason-codes': reasonCodes,
+  '007-payment-registrations': paymentRegistrations,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -129,6 +129,16 @@ interface BookingTable {
   createdAt: Date;
 }
 
+interface PaymentRegistrationTable {
+  shortcode: string;
+  /** The last path segment of the URLs that are registered with Daraja. */
+  urlSecret: string;
+  /** Null until both C2B confirmations and Pull Transactions are registered. */
+  registeredAt: Date | null;
+  /** The end of the last period that Pull Transactions returned completely. */
+  pulledUntil: Date | null;
+}
+
 interface DisputeTable extends Pick<Dispute, 'bookingId' | 'origin' | 'reason'> {
   id: Generated<string>;
   note: Generated<string>;
@@ -194,6 +204,7 @@ export interface Tables {
   moderationDecisions: ModerationDecisionTable;
   listingReports: ListingReportTable;
   darajaTokens: { isSingleton: Generated<boolean>; value: string; expiresAt: Date };
+  paymentRegistrations: PaymentRegistrationTable;
   bookings: BookingTable;
   bookingEvents: Omit<BookingEvent, 'createdAt'> & { id: Generated<number>; bookingId: string; createdAt: Date };
   extraPayments: { receiptCode: string; bookingId: string; amountKes: number; debitedAt: Date };

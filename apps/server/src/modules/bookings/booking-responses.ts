@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { toListingPreview } from '../listings/listing-mappers.ts';
 import { toDispute } from './disputes/dispute-mappers.ts';
 import { listBookingDisputes } from './disputes/dispute-repository.ts';
+import { findPaybillInstructions } from './payments/paybill-instructions.ts';
 import { listFeeRefundPayouts } from './refunds/refund-payout-repository.ts';
 
 interface RefundRows {
@@ -21,7 +22,12 @@ async function getRefundRows({ database }: Dependencies, rows: BookingRow[]): Pr
   };
 }
 
-function mapBooking({ clock, config }: Dependencies, row: BookingRow, { disputes, payouts }: RefundRows): Booking {
+async function mapBooking(
+  dependencies: Dependencies,
+  row: BookingRow,
+  { disputes, payouts }: RefundRows,
+): Promise<Booking> {
+  const { clock, config } = dependencies;
   const dispute = disputes.findLast(({ bookingId }) => bookingId === row.id);
   const payout = payouts.find(({ bookingId }) => bookingId === row.id);
   return {
@@ -40,6 +46,7 @@ function mapBooking({ clock, config }: Dependencies, row: BookingRow, { disputes
     expiresAt: row.expiresAt?.toISOString() ?? null,
     dispute: dispute ? toDispute(dispute) : null,
     refundPayout: payout ? { ...payout, paidAt: payout.paidAt?.toISOString() ?? null } : null,
+    paybill: await findPaybillInstructions(dependencies, row),
   };
 }
 
@@ -49,5 +56,5 @@ export async function toBooking(dependencies: Dependencies, row: BookingRow): Pr
 
 export async function toBookings(dependencies: Dependencies, rows: BookingRow[]): Promise<Booking[]> {
   const refundRows = await getRefundRows(dependencies, rows);
-  return rows.map((row) => mapBooking(dependencies, row, refundRows));
+  return Promise.all(rows.map((row) => mapBooking(dependencies, row, refundRows)));
 }

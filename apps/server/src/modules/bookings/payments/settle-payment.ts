@@ -4,7 +4,7 @@ import { addHours } from 'date-fns/addHours';
 import type { BookingRow, ListingRow } from '../../../database/tables.ts';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../../dependencies.ts';
 import type { PaymentDetails } from '../../../integrations/daraja-results.ts';
-import { toPrivateDetails, toStoredTerms } from '../../listings/listing-mappers.ts';
+import { toPrivateDetails } from '../../listings/listing-mappers.ts';
 import { getListingAvailability, listContacts } from '../../listings/listing-repository.ts';
 import { findUser } from '../../users/user-repository.ts';
 import { recordBookingEvent } from '../booking-event-repository.ts';
@@ -28,8 +28,8 @@ type PaymentColumns = Pick<
 const MAX_BOOKING_AGE_HOURS = 1;
 
 /** Returns why the payment cannot lock a unit, or undefined when it can. */
-async function findDisputeReason(
-  { transaction, now }: TransactionContext,
+export async function findDisputeReason(
+  { transaction, now }: Pick<TransactionContext, 'transaction' | 'now'>,
   listing: ListingRow,
   booking: BookingRow,
   amountKes: number,
@@ -56,7 +56,6 @@ async function lockUnit(
     ...payment,
     expiresAt: addHours(now, booking.lockHours),
     unitNumber: getFreeUnitNumber(await listActiveBookings(transaction, listing.id, now), listing.vacantUnitCount),
-    listingTerms: toStoredTerms(listing),
     privateDetails: toPrivateDetails(listing, await listContacts(transaction, listing.id)),
   };
   const paidBooking = await transitionBooking(context, booking, 'locked', { changes });

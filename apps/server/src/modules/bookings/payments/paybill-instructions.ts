@@ -1,0 +1,44 @@
+import { isDefinitiveFailure, isPendingStatus, type FailReason } from '@house-hunting/domain/bookings/booking-enums';
+import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import { addMinutes } from 'date-fns/addMinutes';
+import type { BookingRow } from '../../../database/tables.ts';
+import type { Dependencies } from '../../../dependencies.ts';
+import { getListingIncludingDeleted } from '../../listings/listing-repository.ts';
+import { listSeekerListingBookings } from '../booking-repository.ts';
+import { findPaymentRegistration } from './payment-registration-repository.ts';
+import { findDisputeReason } from './settle-payment.ts';
+
+const UNDELIVERED_PROMPT_FAIL_REASONS: (FailReason | null)[] = [
+  'phone_busy',
+  'phone_unreachable',
+  'invalid_phone',
+  'provider_error',
+  'provider_unavailable',
+];
+// A booking can lock a unit for an hour. The remainder is the time to pay and for the server to learn of it.
+const OFFER_PERIOD_MINUTES = 45;
+
+function isUnresolved({ status, failReason }: BookingRow): boolean {
+  return isPendingStatus(status) || (failReason !== null && !isDefinitiveFailure(failReason));
+}
+
+/** Returns null unless a Paybill payment for `booking` would be detected, be the only debit, and lock a unit. */
+export async function findPaybillInstructions(
+  { database, config, clock }: Dependencies,
+  booking: BookingRow,
+): Promise<Booking['paybill']> {
+  const now = clock.now();
+  if (!UNDELIVERED_PROMPT_FAIL_REASONS.includes(booking.failReason) || booking.seekerId === null) return null;
+  if (now >= addMinutes(booking.createdAt, OFFER_PERIOD_MINUTES)) return null;
+
+  const registration = await findPaymentRegistration(database, config.daraja.shortcode);
+  if (!registration?.registeredAt) return null;
+
+  const attempts = await listSeekerListingBookings(database, booking.seekerId, booking.listingId);
+  if (attempts.some(isUnresolved)) return null;
+
+  const listing = await getListingIncludingDeleted(database, booking.listingId);
+  if (await findDisputeReason({ transaction: database, now }, listing, booking, booking.feeKes)) return null;
+
+  return { businessNumber: registration.shortcode, accountNumber: booking.id, amountKes: booking.feeKes };
+}
