@@ -7,6 +7,7 @@ import * as notificationsAndSavedSearches from './migrations/004-notifications-a
 import * as listingEvents from './migrations/005-listing-events.ts';
 import * as reasonCodes from './migrations/006-reason-codes.ts';
 import * as paymentRegistrations from './migrations/007-payment-registrations.ts';
+import * as mpesaTransactions from './migrations/008-mpesa-transactions.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '005-listing-events': listingEvents,
   '006-reason-codes': reasonCodes,
   '007-payment-registrations': paymentRegistrations,
+  '008-mpesa-transactions': mpesaTransactions,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

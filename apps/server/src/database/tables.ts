@@ -4,7 +4,7 @@ import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
 import type { ListingStatus } from '@house-hunting/domain/listings/listing-enums';
 import type { Contact, PrivateDetails } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
-import type { BookingEvent } from '@house-hunting/domain/payments/payment-schemas';
+import type { BookingEvent, MpesaTransactionType } from '@house-hunting/domain/payments/payment-schemas';
 import type { ReasonParts } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { ListingReportReason } from '@house-hunting/domain/reviews/moderation-schemas';
 import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
@@ -117,10 +117,9 @@ interface BookingTable {
   checkoutRequestId: string | null;
   /** Not null while the payment's outcome is unknown. */
   nextQueryAt: Date | null;
+  /** With `paidAmountKes`, a copy from the booking's `booking_fee` row in `mpesaTransactions`. */
   receiptCode: string | null;
   paidAmountKes: number | null;
-  /** M-Pesa's transaction time, which the ledger uses. `paidAt` is when this server learned of it. */
-  debitedAt: Date | null;
   failReason: FailReason | null;
   endReason: EndReason | null;
   paidAt: Date | null;
@@ -149,15 +148,40 @@ interface DisputeTable extends Pick<Dispute, 'bookingId' | 'origin' | 'reason'> 
   createdAt: Date;
 }
 
+/** One row for each movement of money on the Paybill. */
+interface MpesaTransactionTable {
+  id: Generated<string>;
+  /** Null for a fee that only an STK query confirmed. */
+  receiptCode: string | null;
+  type: MpesaTransactionType;
+  bookingId: string | null;
+  /** Negative for money that left the Paybill. */
+  amountKes: number;
+  /** M-Pesa's time. For a refund, the time at which a verifier recorded it. */
+  occurredAt: Date;
+  /** As the payer typed it. Only stored when it names no booking. */
+  accountNumber: string | null;
+  /** Not a foreign key, because a reversal can be reported before the transaction that it reverses. */
+  reversedReceiptCode: string | null;
+  refundedTransactionId: string | null;
+  /** The verifier who assigned an unmatched payment, or recorded with `note` that it is not a booking fee. */
+  decidedBy: string | null;
+  note: string | null;
+}
+
 interface RefundPayoutTable {
   id: Generated<string>;
-  bookingId: string;
-  /** Set when the payout returns an extra payment and not the booking's own fee. */
+  /** Null for an unmatched payment. */
+  bookingId: string | null;
+  /** Set when the payout returns an extra or unmatched payment and not a booking's own fee. */
   extraReceiptCode: string | null;
   amountKes: number;
   payoutCode: string | null;
   paidAt: Date | null;
   recordedBy: string | null;
+  /** The verifier who is sending the refund. */
+  claimedBy: string | null;
+  claimedAt: Date | null;
   createdAt: Date;
 }
 
@@ -207,7 +231,7 @@ export interface Tables {
   paymentRegistrations: PaymentRegistrationTable;
   bookings: BookingTable;
   bookingEvents: Omit<BookingEvent, 'createdAt'> & { id: Generated<number>; bookingId: string; createdAt: Date };
-  extraPayments: { receiptCode: string; bookingId: string; amountKes: number; debitedAt: Date };
+  mpesaTransactions: MpesaTransactionTable;
   disputes: DisputeTable;
   refundPayouts: RefundPayoutTable;
   notifications: NotificationTable;
@@ -219,4 +243,5 @@ export interface Tables {
 export type ListingRow = Selectable<ListingTable>;
 export type BookingRow = Selectable<BookingTable>;
 export type DisputeRow = Selectable<DisputeTable>;
+export type MpesaTransactionRow = Selectable<MpesaTransactionTable>;
 export type RefundPayoutRow = Selectable<RefundPayoutTable>;

@@ -6,7 +6,7 @@ import { it } from '../support/server-test.ts';
 import { createPaymentRow, createWithdrawalRow, reconcileRows } from './statement-factories.ts';
 
 function readPaymentTables({ database }) {
-  const tables = ['bookings', 'bookingEvents', 'extraPayments', 'disputes', 'refundPayouts', 'notifications'];
+  const tables = ['bookings', 'bookingEvents', 'mpesaTransactions', 'disputes', 'refundPayouts', 'notifications'];
   return Promise.all(tables.map((table) => database.selectFrom(table).selectAll().execute()));
 }
 

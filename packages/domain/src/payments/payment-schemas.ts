@@ -47,7 +47,12 @@ const bookingEventSchema = z.object({
 });
 export type BookingEvent = z.infer<typeof bookingEventSchema>;
 
-export type PaymentSource = 'callback' | 'query' | 'statement';
+/** `confirmation` is Daraja's C2B confirmation, `pull` its Pull Transactions, and `verifier` a manual assignment. */
+export type PaymentSource = 'callback' | 'query' | 'confirmation' | 'pull' | 'statement' | 'verifier';
+
+/** An `other_payment` is income of the business that is not a booking fee, and is not refunded. */
+export type MpesaTransactionType =
+  'booking_fee' | 'extra_payment' | 'unmatched_payment' | 'other_payment' | 'refund' | 'reversal';
 
 export const paymentQuerySchema = pageQuerySchema.extend({
   /** A receipt or payout code, a phone number or a booking id. */

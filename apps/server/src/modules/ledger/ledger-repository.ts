@@ -26,14 +26,10 @@ export type AccountBooking = Pick<BookingRow, 'id' | 'createdAt'>;
 
 async function listLedgerEntries(database: Database, condition: RawBuilder<unknown>): Promise<LedgerEntry[]> {
   const { rows } = await sql<LedgerEntry>`
-    WITH entries (type, mpesa_code, booking_id, amount_kes, occurred_at, refunded_receipt_code) AS (
-      SELECT 'booking_fee', receipt_code, id, paid_amount_kes, debited_at, NULL
-      FROM bookings WHERE debited_at IS NOT NULL
-      UNION ALL
-      SELECT 'extra_payment', receipt_code, booking_id, amount_kes, debited_at, NULL FROM extra_payments
-      UNION ALL
-      SELECT 'refund', payout_code, booking_id, -amount_kes, payouts.paid_at, coalesce(extra_receipt_code, receipt_code)
-      FROM refund_payouts AS payouts JOIN bookings ON bookings.id = booking_id WHERE payouts.paid_at IS NOT NULL
+    WITH entries AS (
+      SELECT own.type, own.receipt_code AS mpesa_code, own.booking_id, own.amount_kes, own.occurred_at,
+        refunded.receipt_code AS refunded_receipt_code
+      FROM mpesa_transactions AS own LEFT JOIN mpesa_transactions AS refunded ON refunded.id = own.refunded_transaction_id
     )
     SELECT entries.*, listings.title AS listing_title
     FROM entries JOIN bookings ON bookings.id = booking_id JOIN listings ON listings.id = listing_id

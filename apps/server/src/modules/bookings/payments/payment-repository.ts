@@ -4,7 +4,7 @@ import { normalizePhone } from '@house-hunting/domain/phones/phone-number';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
 import type { RowPage } from '../../../database/paging.ts';
-import type { BookingRow, Tables } from '../../../database/tables.ts';
+import type { BookingRow } from '../../../database/tables.ts';
 import { pageBookings, selectBookings } from '../booking-repository.ts';
 
 export interface PromptFilter {
@@ -38,21 +38,6 @@ export function findBookingByCallbackTokenHash(
   callbackTokenHash: string,
 ): Promise<BookingRow | undefined> {
   return selectBookings(database).where('callbackTokenHash', '=', callbackTokenHash).executeTakeFirst();
-}
-
-/** Returns the id of the booking that the receipt is recorded on, as its fee or as an extra payment. */
-export async function findReceiptBookingId(database: Database, receiptCode: string): Promise<string | undefined> {
-  const row = await database
-    .selectFrom('bookings')
-    .select('id')
-    .where('receiptCode', '=', receiptCode)
-    .unionAll(database.selectFrom('extraPayments').select('bookingId as id').where('receiptCode', '=', receiptCode))
-    .executeTakeFirst();
-  return row?.id;
-}
-
-export async function insertExtraPayment(database: Database, payment: Tables['extraPayments']): Promise<void> {
-  await database.insertInto('extraPayments').values(payment).execute();
 }
 
 /** Newest first, because a new pending booking blocks its listing. */

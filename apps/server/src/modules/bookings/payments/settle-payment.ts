@@ -13,17 +13,20 @@ import { listActiveBookings, updateBooking } from '../booking-repository.ts';
 import { openSystemDispute } from '../disputes/create-dispute.ts';
 import { lockBooking } from '../lock-booking.ts';
 import { insertRefundPayout } from '../refunds/refund-payout-repository.ts';
+import {
+  findMpesaTransaction,
+  getBookingFee,
+  insertMpesaTransaction,
+  lockReceipt,
+  updateMpesaTransaction,
+} from '../transactions/mpesa-transaction-repository.ts';
 import { transitionBooking } from '../transition-booking.ts';
 import { expireOverdueBookings, getFreeUnitNumber } from '../unit-locks.ts';
-import { findReceiptBookingId, insertExtraPayment } from './payment-repository.ts';
 
 export type SettlementOutcome =
   'locked' | 'disputed' | 'receipt_added' | 'extra_payment' | 'duplicate' | 'receipt_of_other_booking';
 
-type PaymentColumns = Pick<
-  BookingRow,
-  'receiptCode' | 'paidAmountKes' | 'debitedAt' | 'paidAt' | 'failReason' | 'nextQueryAt'
->;
+type PaymentColumns = Pick<BookingRow, 'receiptCode' | 'paidAmountKes' | 'paidAt' | 'failReason' | 'nextQueryAt'>;
 
 const MAX_BOOKING_AGE_HOURS = 1;
 
@@ -72,12 +75,18 @@ async function settleFirstPayment(
   const payment = {
     receiptCode: details.receiptCode ?? null,
     paidAmountKes: details.amountKes ?? booking.feeKes,
-    // A prompt expires within two minutes, so the booking's creation approximates an unreported transaction time.
-    debitedAt: details.debitedAt ?? booking.createdAt,
     paidAt: context.now,
     failReason: null,
     nextQueryAt: null,
   };
+  await insertMpesaTransaction(context.transaction, {
+    type: 'booking_fee',
+    bookingId: booking.id,
+    receiptCode: payment.receiptCode,
+    amountKes: payment.paidAmountKes,
+    // A prompt expires within two minutes, so the booking's creation approximates an unreported transaction time.
+    occurredAt: details.debitedAt ?? booking.createdAt,
+  });
 
   await expireOverdueBookings(context, listing.id);
   const disputeReason = await findDisputeReason(context, listing, booking, payment.paidAmountKes);
@@ -98,12 +107,20 @@ async function settleNewReceipt(
 ): Promise<SettlementOutcome> {
   const { transaction, now } = context;
   if (booking.receiptCode === null && amountKes === booking.paidAmountKes) {
-    await updateBooking(transaction, booking.id, { receiptCode, debitedAt });
+    const fee = await getBookingFee(transaction, booking.id);
+    await updateMpesaTransaction(transaction, fee.id, { receiptCode, occurredAt: debitedAt });
+    await updateBooking(transaction, booking.id, { receiptCode });
     await recordBookingEvent(context, booking.id, 'receipt_added', receiptCode);
     return 'receipt_added';
   }
 
-  await insertExtraPayment(transaction, { receiptCode, bookingId: booking.id, amountKes, debitedAt: debitedAt ?? now });
+  await insertMpesaTransaction(transaction, {
+    type: 'extra_payment',
+    receiptCode,
+    bookingId: booking.id,
+    amountKes,
+    occurredAt: debitedAt ?? now,
+  });
   await insertRefundPayout(transaction, {
     bookingId: booking.id,
     extraReceiptCode: receiptCode,
@@ -125,11 +142,12 @@ export function settlePayment(
   details: PaymentDetails,
 ): Promise<SettlementOutcome> {
   return runTransaction(dependencies, async (context) => {
-    const { listing, booking } = await lockBooking(context.transaction, bookingId);
     const { receiptCode } = details;
+    if (receiptCode) await lockReceipt(context.transaction, receiptCode);
+    const { listing, booking } = await lockBooking(context.transaction, bookingId);
 
-    const receiptBookingId = receiptCode && (await findReceiptBookingId(context.transaction, receiptCode));
-    if (receiptBookingId) return receiptBookingId === bookingId ? 'duplicate' : 'receipt_of_other_booking';
+    const recorded = receiptCode && (await findMpesaTransaction(context.transaction, receiptCode));
+    if (recorded) return recorded.bookingId === bookingId ? 'duplicate' : 'receipt_of_other_booking';
     if (booking.paidAt !== null)
       return receiptCode ? settleNewReceipt(context, booking, receiptCode, details) : 'duplicate';
 

@@ -49,15 +49,6 @@ export function getRefundPayoutForUpdate(transaction: Database, payoutId: string
     .executeTakeFirstOrThrow(() => new HttpError('not_found', `No such refund payout: payoutId=${payoutId}`));
 }
 
-export async function isPayoutCodeUsed(database: Database, payoutCode: string): Promise<boolean> {
-  const payout = await database
-    .selectFrom('refundPayouts')
-    .select('id')
-    .where('payoutCode', '=', payoutCode)
-    .executeTakeFirst();
-  return payout !== undefined;
-}
-
 export async function updateRefundPayout(
   database: Database,
   payoutId: string,

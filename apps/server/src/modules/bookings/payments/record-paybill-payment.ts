@@ -1,0 +1,52 @@
+import { normalizeBookingId } from '@house-hunting/domain/bookings/booking-id';
+import type { PaymentSource } from '@house-hunting/domain/payments/payment-schemas';
+import { runTransaction, type Dependencies } from '../../../dependencies.ts';
+import { selectBookings } from '../booking-repository.ts';
+import {
+  findMpesaTransaction,
+  insertMpesaTransaction,
+  lockReceipt,
+} from '../transactions/mpesa-transaction-repository.ts';
+import { settlePayment, type SettlementOutcome } from './settle-payment.ts';
+
+export interface PaybillPayment {
+  receiptCode: string;
+  /** As the payer typed it. */
+  accountNumber: string;
+  amountKes: number;
+  debitedAt: Date;
+  source: PaymentSource;
+}
+
+export type PaybillPaymentOutcome = SettlementOutcome | 'unmatched';
+
+function storeUnmatchedPayment(
+  dependencies: Dependencies,
+  { receiptCode, accountNumber, amountKes, debitedAt }: PaybillPayment,
+): Promise<PaybillPaymentOutcome> {
+  return runTransaction(dependencies, async ({ transaction }) => {
+    await lockReceipt(transaction, receiptCode);
+    if (await findMpesaTransaction(transaction, receiptCode)) return 'duplicate';
+
+    await insertMpesaTransaction(transaction, {
+      type: 'unmatched_payment',
+      receiptCode,
+      accountNumber,
+      amountKes,
+      occurredAt: debitedAt,
+    });
+    return 'unmatched';
+  });
+}
+
+/** Settles `payment` on the booking that its `accountNumber` names, or stores it as unmatched. Idempotent. */
+export async function recordPaybillPayment(
+  dependencies: Dependencies,
+  payment: PaybillPayment,
+): Promise<PaybillPaymentOutcome> {
+  const booking = await selectBookings(dependencies.database)
+    .where('id', '=', normalizeBookingId(payment.accountNumber))
+    .executeTakeFirst();
+  if (!booking) return storeUnmatchedPayment(dependencies, payment);
+  return settlePayment(dependencies, booking.id, payment.source, payment);
+}

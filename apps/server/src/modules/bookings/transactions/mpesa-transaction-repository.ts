@@ -1,0 +1,44 @@
+import type { Insertable, Updateable } from 'kysely';
+import { acquireAdvisoryLock, type Database } from '../../../database/database.ts';
+import type { MpesaTransactionRow, Tables } from '../../../database/tables.ts';
+
+/** Serializes the writes that concern `receiptCode`. It must be acquired before a listing's row lock. */
+export function lockReceipt(transaction: Database, receiptCode: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, `receipt:${receiptCode}`);
+}
+
+export function findMpesaTransaction(
+  database: Database,
+  receiptCode: string,
+): Promise<MpesaTransactionRow | undefined> {
+  return database.selectFrom('mpesaTransactions').selectAll().where('receiptCode', '=', receiptCode).executeTakeFirst();
+}
+
+export function getBookingFee(database: Database, bookingId: string): Promise<MpesaTransactionRow> {
+  return database
+    .selectFrom('mpesaTransactions')
+    .selectAll()
+    .where('bookingId', '=', bookingId)
+    .where('type', '=', 'booking_fee')
+    .executeTakeFirstOrThrow(() => new Error(`Booking has no fee transaction: bookingId=${bookingId}`));
+}
+
+export function insertMpesaTransaction(
+  database: Database,
+  values: Insertable<Tables['mpesaTransactions']>,
+): Promise<MpesaTransactionRow> {
+  return database.insertInto('mpesaTransactions').values(values).returningAll().executeTakeFirstOrThrow();
+}
+
+export function updateMpesaTransaction(
+  database: Database,
+  transactionId: string,
+  changes: Updateable<Tables['mpesaTransactions']>,
+): Promise<MpesaTransactionRow> {
+  return database
+    .updateTable('mpesaTransactions')
+    .set(changes)
+    .where('id', '=', transactionId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
