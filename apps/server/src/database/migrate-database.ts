@@ -8,6 +8,7 @@ import * as listingEvents from './migrations/005-listing-events.ts';
 import * as reasonCodes from './migrations/006-reason-codes.ts';
 import * as paymentRegistrations from './migrations/007-payment-registrations.ts';
 import * as mpesaTransactions from './migrations/008-mpesa-transactions.ts';
+import * as queueTimesAndFormerAccounts from './migrations/009-queue-times-and-former-accounts.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -18,6 +19,7 @@ const MIGRATIONS = {
   '006-reason-codes': reasonCodes,
   '007-payment-registrations': paymentRegistrations,
   '008-mpesa-transactions': mpesaTransactions,
+  '009-queue-times-and-former-accounts': queueTimesAndFormerAccounts,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -68,6 +68,8 @@ interface ListingTable extends Omit<StoredTerms, 'photos' | 'lat' | 'lng'> {
   rejectReasonParts: ReasonParts | null;
   reviewFlagCount: Generated<number>;
   submittedAt: Date;
+  /** See `calculateQueueTime`. */
+  queueTime: Date;
   /** The time of the first approval, which orders "Newest first". */
   publishedAt: Date | null;
   verifiedAt: Date | null;
@@ -93,6 +95,8 @@ interface ListingReportTable {
   listingId: string;
   reporterId: string;
   reason: ListingReportReason;
+  /** See `calculateQueueTime`. */
+  queueTime: Date;
   note: string;
   createdAt: Date;
   resolvedAt: Date | null;
@@ -108,6 +112,8 @@ interface BookingTable {
   /** From 1 to the listing's `vacantUnitCount` while the booking is `paid`. */
   unitNumber: number | null;
   seekerId: string | null;
+  /** The deleted seeker, while the booking is part of a former account's history. */
+  formerSeekerId: string | null;
   status: BookingStatus;
   feeKes: number;
   lockHours: number;
@@ -211,6 +217,8 @@ export interface Tables {
   settings: BookingSettings;
   users: UserTable;
   suspendedPhones: { phoneHmac: string };
+  /** Accounts deleted within the last year. `successorId` is the newest account with the same number. */
+  formerAccounts: { userId: string; phoneHmac: string; successorId: string | null };
   signInCodes: SignInCodeTable;
   sessions: { tokenHash: string; userId: string; lastUsedAt: Date };
   rateLimitEvents: { id: Generated<number>; action: string; subject: string; createdAt: Date };

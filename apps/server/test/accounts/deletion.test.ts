@@ -155,10 +155,11 @@ describe('the erasure', () => {
     await callApi(server, seeker, 'POST', '/search-alerts', { area: 'Ruaka' });
     await reportListing(server, seeker, bookedListing);
     await callApi(server, seeker, 'POST', `/listings/${bookedListing.id}/block-owner`);
+    server.clock.advanceTime({ days: 1 });
 
     await deleteAccount(server, seeker);
 
-    expect(await listTablesContaining(server, seeker.id)).toEqual(['deletion_requests', 'users']);
+    expect(await listTablesContaining(server, seeker.id)).toEqual(['deletion_requests', 'former_accounts', 'users']);
   });
 
   it("keeps a booking's amount, dates and receipt", async ({ server }) => {

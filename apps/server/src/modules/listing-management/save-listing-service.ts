@@ -19,7 +19,7 @@ import {
   replaceContacts,
   updateListing,
 } from '../listings/listing-repository.ts';
-import { queueForReview } from '../listings/queue-for-review.ts';
+import { getNextQueueTime, queueForReview } from '../listings/queue-for-review.ts';
 import { attachPhotos, detachPhotos } from '../photos/photo-service.ts';
 import { lockCurrentUser } from '../users/account-service.ts';
 import { requireNotSuspended, requireOwner } from '../users/authorization.ts';
@@ -36,7 +36,7 @@ const MAX_LISTINGS_PER_ACCOUNT = 1000;
 
 type ContentColumns = Omit<
   Insertable<Tables['listings']>,
-  'id' | 'ownerId' | 'status' | 'version' | 'vacantUnitCount' | 'submittedAt' | 'createdAt'
+  'id' | 'ownerId' | 'status' | 'version' | 'vacantUnitCount' | 'submittedAt' | 'queueTime' | 'createdAt'
 >;
 
 function toContentColumns(input: CompleteListingInput, photos: StoredPhoto[], now: Date): ContentColumns {
@@ -76,6 +76,7 @@ async function createListing(
     version: 1,
     vacantUnitCount: input.vacantUnitCount,
     submittedAt: now,
+    queueTime: await getNextQueueTime(context, owner.id),
     createdAt: now,
   });
   await replaceContacts(transaction, listingId, input.contacts);

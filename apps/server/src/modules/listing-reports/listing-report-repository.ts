@@ -25,6 +25,16 @@ export async function upsertListingReport(
     .execute();
 }
 
+export async function findLastQueueTime(database: Database, reporterId: string): Promise<Date | null> {
+  const { lastQueueTime } = await database
+    .selectFrom('listingReports')
+    .select(({ fn }) => fn.max<Date | null>('queueTime').as('lastQueueTime'))
+    .where('reporterId', '=', reporterId)
+    .where('resolvedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return lastQueueTime;
+}
+
 export async function listOpenListingReportRows(
   database: Database,
   pageQuery: PageQuery,
@@ -36,11 +46,11 @@ export async function listOpenListingReportRows(
     .select(PREVIEW_COLUMNS)
     .where('resolvedAt', 'is', null);
   const rows = await pageByTime(query, pageQuery, {
-    timeColumn: 'listingReports.createdAt',
+    timeColumn: 'listingReports.queueTime',
     idColumn: 'listingReports.id',
     direction: 'asc',
   }).execute();
-  return toRowPage(rows, pageQuery.limit, (row) => [row.createdAt.getTime(), row.id]);
+  return toRowPage(rows, pageQuery.limit, (row) => [row.queueTime.getTime(), row.id]);
 }
 
 export async function getReportedOwnerId(database: Database, reportId: string): Promise<string> {

@@ -1,12 +1,15 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
 import type { ListingReportPage, ReportListingInput } from '@house-hunting/domain/reviews/moderation-schemas';
-import type { Dependencies } from '../../dependencies.ts';
+import { calculateQueueTime } from '../../database/queue-time.ts';
+import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
 import { toListingPreview } from '../listings/listing-mappers.ts';
 import { getListingRow } from '../listings/listing-repository.ts';
+import { lockCurrentUser } from '../users/account-service.ts';
 import { requireNotParty, requireVerifier } from '../users/authorization.ts';
 import {
+  findLastQueueTime,
   getReportedOwnerId,
   listOpenListingReportRows,
   resolveListingReports,
@@ -14,15 +17,21 @@ import {
 } from './listing-report-repository.ts';
 
 export async function reportListing(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   user: User,
   listingId: string,
   input: ReportListingInput,
 ): Promise<void> {
-  const { ownerId } = await getListingRow(database, listingId);
+  const { ownerId } = await getListingRow(dependencies.database, listingId);
   if (ownerId === user.id)
     throw new HttpError('own_listing', `Owner cannot report the listing: listingId=${listingId}`);
-  await upsertListingReport(database, { ...input, listingId, reporterId: user.id, createdAt: clock.now() });
+
+  await runTransaction(dependencies, async ({ transaction, now }) => {
+    // The lock serializes the user's reports, which would otherwise share a queue time.
+    await lockCurrentUser(transaction, user);
+    const queueTime = calculateQueueTime(await findLastQueueTime(transaction, user.id), now);
+    await upsertListingReport(transaction, { ...input, listingId, reporterId: user.id, queueTime, createdAt: now });
+  });
 }
 
 export async function listListingReports(

@@ -12,6 +12,7 @@ type RetainedColumn =
   | 'lockedUntil'
   | 'lockedBy'
   | 'submittedAt'
+  | 'queueTime'
   | 'publishedAt'
   | 'verifiedAt'
   | 'vacancyConfirmedAt'

@@ -7,6 +7,7 @@ import { disputeActiveBookings, releaseActiveBooking } from '../bookings/end-boo
 import { transitionListing } from '../listings/transition-listing.ts';
 import { lockCurrentUser } from '../users/account-service.ts';
 import { insertSuspendedPhone, updateUser } from '../users/user-repository.ts';
+import { retainAccountHistory } from './account-history-repository.ts';
 import { insertDeletionRequest, listOwnedOrBookedListingsForUpdate } from './deletion-repository.ts';
 
 /** Signs the user out, removes their listings from Browse and ends their locks. `eraseDeletedAccounts` does the rest. */
@@ -26,10 +27,13 @@ export async function requestDeletion(dependencies: Dependencies, sessionUser: U
       }
     }
 
-    if (user.suspensionReason !== null)
-      await insertSuspendedPhone(transaction, calculateHmac(config.authSecret, user.phone));
+    const phoneHmac = calculateHmac(config.authSecret, user.phone);
+    await retainAccountHistory(transaction, user.id, phoneHmac, now);
+    if (user.suspensionReason !== null) await insertSuspendedPhone(transaction, phoneHmac);
     await deleteUserSessions(transaction, user.id);
     await updateUser(transaction, user.id, { deletedAt: now });
     await insertDeletionRequest(transaction, user.id, now);
   });
+  // The log outlives a database restore, after which `erase-accounts` takes these ids.
+  dependencies.logger.info({ deletedUserId: sessionUser.id }, 'Account deleted');
 }

@@ -34,13 +34,16 @@ export async function eraseListings(transaction: Database, ownerId: string, now:
   const listingIds = transaction.selectFrom('listings').select('id').where('ownerId', '=', ownerId);
   await transaction.updateTable('listings').set(ERASED_LISTING_COLUMNS).where('ownerId', '=', ownerId).execute();
   await transaction.updateTable('photos').set({ cleanupAt: now }).where('ownerId', '=', ownerId).execute();
-  for (const table of ['contacts', 'contactIncidents', 'listingReports', 'savedListings'] as const) {
+  for (const table of ['contacts', 'listingReports', 'savedListings'] as const) {
     await transaction.deleteFrom(table).where('listingId', 'in', listingIds).execute();
   }
 }
 
-/** A deleted seeker's number stays only while a payment or refund is unresolved. `checkoutRequestId` embeds it. */
-export async function erasePayerDetails(transaction: Database): Promise<void> {
+/**
+ * A deleted seeker's number stays only while a payment or refund is unresolved. `checkoutRequestId` embeds it. Another
+ * phone's number also stays if it was prompted after `promptCutoff`, because that phone's prompt limit counts by it.
+ */
+export async function erasePayerDetails(transaction: Database, promptCutoff: Date): Promise<void> {
   await transaction
     .updateTable('bookings')
     .set({ payerPhone: null, checkoutRequestId: null })
@@ -49,6 +52,7 @@ export async function erasePayerDetails(transaction: Database): Promise<void> {
       builder.or([builder('payerPhone', 'is not', null), builder('checkoutRequestId', 'is not', null)]),
     )
     .where('nextQueryAt', 'is', null)
+    .where((builder) => builder.or([builder('isOwnPhone', '=', true), builder('createdAt', '<=', promptCutoff)]))
     .where('id', 'not in', transaction.selectFrom('disputes').select('bookingId').where('status', '=', 'open'))
     .where('id', 'not in', transaction.selectFrom('refundPayouts').select('bookingId').where('paidAt', 'is', null))
     .execute();

@@ -5,8 +5,9 @@ import type { Database } from '../../database/database.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { ListingRow, Tables } from '../../database/tables.ts';
 import { PREVIEW_COLUMNS, type PreviewRow } from '../listings/listing-mappers.ts';
+import { isUserOrFormerAccount } from '../users/former-account-repository.ts';
 
-type QueueRow = PreviewRow & Pick<ListingRow, 'id' | 'submittedAt' | 'verifiedAt' | 'reviewFlagCount'>;
+type QueueRow = PreviewRow & Pick<ListingRow, 'id' | 'submittedAt' | 'queueTime' | 'verifiedAt' | 'reviewFlagCount'>;
 
 /** Excludes what the verifier cannot approve: their own listings and those of suspended listers. */
 function selectReviewQueue(database: Database, verifierId: string): SelectQueryBuilder<Tables, 'listings', object> {
@@ -27,15 +28,16 @@ export async function listReviewQueueRows(
     ...PREVIEW_COLUMNS,
     'id',
     'submittedAt',
+    'queueTime',
     'verifiedAt',
     'reviewFlagCount',
   ]);
   const rows = await pageByTime(query, pageQuery, {
-    timeColumn: 'submittedAt',
+    timeColumn: 'queueTime',
     idColumn: 'id',
     direction: 'asc',
   }).execute();
-  return toRowPage(rows, pageQuery.limit, (row) => [row.submittedAt.getTime(), row.id]);
+  return toRowPage(rows, pageQuery.limit, (row) => [row.queueTime.getTime(), row.id]);
 }
 
 export function countReviewItems(database: Database, verifierId: string): Promise<ReviewCounts> {
@@ -52,7 +54,7 @@ export function countReviewItems(database: Database, verifierId: string): Promis
 export function getListerRecord(database: Database, listerId: string): Promise<ListingReview['lister']> {
   return database
     .selectFrom('users')
-    .leftJoin('moderationDecisions', 'listerId', 'users.id')
+    .leftJoin('moderationDecisions', (join) => join.on(isUserOrFormerAccount('listerId', listerId)))
     .select(({ fn }) => [
       'users.id',
       'displayName',

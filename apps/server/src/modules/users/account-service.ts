@@ -4,6 +4,7 @@ import type { Database } from '../../database/database.ts';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
 import { calculateHmac } from '../../hashing.ts';
 import { HttpError } from '../../http/http-error.ts';
+import { linkFormerAccounts } from './former-account-repository.ts';
 import { deleteSuspendedPhone, findUserByPhone, findUserForUpdate, insertUser, updateUser } from './user-repository.ts';
 
 const INHERITED_REASON: ReasonParts = { code: 'inherited_suspension', note: '' };
@@ -12,11 +13,14 @@ export async function findOrCreateUser({ transaction, config, now }: Transaction
   const user = await findUserByPhone(transaction, phone);
   if (user) return user;
 
-  const wasSuspended = await deleteSuspendedPhone(transaction, calculateHmac(config.authSecret, phone));
+  const phoneHmac = calculateHmac(config.authSecret, phone);
+  const wasSuspended = await deleteSuspendedPhone(transaction, phoneHmac);
   const suspension = wasSuspended
     ? { suspendedAt: now, suspensionReason: formatReason(INHERITED_REASON), suspensionReasonParts: INHERITED_REASON }
     : {};
-  return insertUser(transaction, { phone, createdAt: now, ...suspension });
+  const newUser = await insertUser(transaction, { phone, createdAt: now, ...suspension });
+  await linkFormerAccounts(transaction, phoneHmac, newUser.id);
+  return newUser;
 }
 
 /** Returns the signed-in user's current row, locked against a concurrent deletion or suspension. */

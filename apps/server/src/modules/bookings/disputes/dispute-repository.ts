@@ -4,6 +4,7 @@ import type { Database } from '../../../database/database.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../../database/paging.ts';
 import type { BookingRow, DisputeRow, Tables } from '../../../database/tables.ts';
 import { HttpError } from '../../../http/http-error.ts';
+import { isBookedByUserOrFormerAccount, isUserOrFormerAccount } from '../../users/former-account-repository.ts';
 
 /**
  * Returns undefined when the booking already has a dispute of this `origin`, or when a `seeker` and a `lister` dispute
@@ -71,7 +72,9 @@ export function listPartyDisputes(
     .innerJoin('bookings', 'bookings.id', 'disputes.bookingId')
     .innerJoin('listings', 'listings.id', 'bookings.listingId')
     .selectAll('disputes')
-    .where(partyColumn, '=', userId)
+    .where(
+      partyColumn === 'seekerId' ? isBookedByUserOrFormerAccount(userId) : isUserOrFormerAccount('ownerId', userId),
+    )
     .where('disputes.id', '<>', excludedDisputeId)
     .orderBy('disputes.createdAt', 'desc')
     .limit(MAX_PAGE_SIZE)

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
 import type { RowPage } from '../../../database/paging.ts';
 import type { BookingRow } from '../../../database/tables.ts';
+import { isBookedByUserOrFormerAccount } from '../../users/former-account-repository.ts';
 import { pageBookings, selectBookings } from '../booking-repository.ts';
 
 export interface PromptFilter {
@@ -17,13 +18,14 @@ export interface PromptFilter {
 /** `rank` 1 is the newest prompt. A booking that failed because Daraja was unavailable sent no prompt. */
 export async function findUnpaidPromptTimeByRank(
   database: Database,
-  filter: PromptFilter,
+  { seekerId, ...filter }: PromptFilter,
   rank: number,
 ): Promise<Date | undefined> {
   const booking = await database
     .selectFrom('bookings')
     .select('createdAt')
     .where((builder) => builder.and(filter))
+    .where(seekerId === undefined ? sql<boolean>`true` : isBookedByUserOrFormerAccount(seekerId))
     .where('paidAt', 'is', null)
     .where('failReason', 'is distinct from', 'provider_unavailable')
     .orderBy('createdAt', 'desc')

@@ -2,17 +2,14 @@ import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-sc
 import type { ListingRow, Tables } from '../../../database/tables.ts';
 import type { TransactionContext } from '../../../dependencies.ts';
 import { calculateHmac } from '../../../hashing.ts';
-import { findUser } from '../../users/user-repository.ts';
 import { insertContactIncident } from './review-flag-repository.ts';
 
-/** Records nothing for a deleted owner, whose contacts must leave no trace. */
 export async function recordContactIncidents(
   { transaction, config }: TransactionContext,
   listing: ListingRow,
   contacts: Contact[],
   kind: Tables['contactIncidents']['kind'],
 ): Promise<void> {
-  if (!(await findUser(transaction, listing.ownerId))) return;
   for (const phone of new Set(contacts.map((contact) => contact.phone))) {
     await insertContactIncident(transaction, {
       phoneHmac: calculateHmac(config.authSecret, phone),
