@@ -1,4 +1,5 @@
 import { recordPaybillPayment } from '../../src/modules/bookings/payments/record-paybill-payment.ts';
+import { recordReversal } from '../../src/modules/bookings/transactions/record-reversal.ts';
 
 export function payByPaybill(server, overrides = {}) {
   return recordPaybillPayment(server.dependencies, {
@@ -13,4 +14,14 @@ export function payByPaybill(server, overrides = {}) {
 
 export function listMpesaTransactions({ database }) {
   return database.selectFrom('mpesaTransactions').selectAll().orderBy('occurredAt').orderBy('type').execute();
+}
+
+export function reverseTransaction(server, reversedReceiptCode, overrides = {}) {
+  return recordReversal(server.dependencies, {
+    receiptCode: 'SRV0000001',
+    reversedReceiptCode,
+    amountKes: -200,
+    occurredAt: server.clock.now(),
+    ...overrides,
+  });
 }

@@ -40,6 +40,9 @@ const bookingEventSchema = z.object({
     'refund_approved',
     'refund_declined',
     'refund_sent',
+    'payment_reversed',
+    'refunded_twice',
+    'refund_returned',
   ]),
   /** By `type`: a fail reason, payment source, receipt, end reason, dispute reason or payout code. */
   detail: z.string().nullable(),

@@ -14,6 +14,7 @@ const BOOKING_TRANSITIONS = {
   expired: { from: ['paid'], to: 'expired' },
   dispute_opened: { from: ['initiated', 'awaiting_pin', 'failed', 'paid'], to: 'disputed' },
   refund_approved: { from: ['paid', 'expired', 'disputed'], to: 'refunded' },
+  payment_reversed: { from: ['initiated', 'awaiting_pin', 'failed', 'paid', 'expired', 'disputed'], to: 'refunded' },
 } as const satisfies Partial<Record<BookingEvent['type'], { from: BookingStatus[]; to: BookingStatus }>>;
 
 /**

@@ -54,7 +54,15 @@ export async function erasePayerDetails(transaction: Database, promptCutoff: Dat
     .where('nextQueryAt', 'is', null)
     .where((builder) => builder.or([builder('isOwnPhone', '=', true), builder('createdAt', '<=', promptCutoff)]))
     .where('id', 'not in', transaction.selectFrom('disputes').select('bookingId').where('status', '=', 'open'))
-    .where('id', 'not in', transaction.selectFrom('refundPayouts').select('bookingId').where('paidAt', 'is', null))
+    .where(
+      'id',
+      'not in',
+      transaction
+        .selectFrom('refundPayouts')
+        .select('bookingId')
+        .where('bookingId', 'is not', null)
+        .where('paidAt', 'is', null),
+    )
     .execute();
 }
 

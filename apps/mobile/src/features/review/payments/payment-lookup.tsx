@@ -41,6 +41,9 @@ const getEventTitle = createEnumLookup<BookingEvent['type']>(
     refund_approved: 'Refund approved',
     refund_declined: 'Refund declined',
     refund_sent: 'Refund sent',
+    payment_reversed: 'Payment reversed by M-Pesa',
+    refunded_twice: 'Reversed after its refund, so paid back twice',
+    refund_returned: 'Refund returned by M-Pesa',
   },
   'Other event',
 );
@@ -48,7 +51,10 @@ const getEventTitle = createEnumLookup<BookingEvent['type']>(
 const SOURCE_LABELS: Record<PaymentSource, string> = {
   callback: 'Reported by M-Pesa',
   query: 'Found by asking M-Pesa',
+  confirmation: 'Reported by the Paybill',
+  pull: 'Found among the Paybill transactions',
   statement: 'Found on the statement',
+  verifier: 'Assigned by a verifier',
 };
 const END_REASON_LABELS: Record<EndReason, string> = {
   marked_let: 'Marked let',

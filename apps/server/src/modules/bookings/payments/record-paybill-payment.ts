@@ -2,6 +2,8 @@ import { normalizeBookingId } from '@house-hunting/domain/bookings/booking-id';
 import type { PaymentSource } from '@house-hunting/domain/payments/payment-schemas';
 import { runTransaction, type Dependencies } from '../../../dependencies.ts';
 import { selectBookings } from '../booking-repository.ts';
+import { insertRefundPayout } from '../refunds/refund-payout-repository.ts';
+import { applyReversal } from '../transactions/apply-reversal.ts';
 import {
   findMpesaTransaction,
   insertMpesaTransaction,
@@ -24,18 +26,20 @@ function storeUnmatchedPayment(
   dependencies: Dependencies,
   { receiptCode, accountNumber, amountKes, debitedAt }: PaybillPayment,
 ): Promise<PaybillPaymentOutcome> {
-  return runTransaction(dependencies, async ({ transaction }) => {
+  return runTransaction(dependencies, async (context) => {
+    const { transaction, now } = context;
     await lockReceipt(transaction, receiptCode);
     if (await findMpesaTransaction(transaction, receiptCode)) return 'duplicate';
 
-    await insertMpesaTransaction(transaction, {
+    const payment = await insertMpesaTransaction(transaction, {
       type: 'unmatched_payment',
       receiptCode,
       accountNumber,
       amountKes,
       occurredAt: debitedAt,
     });
-    return 'unmatched';
+    await insertRefundPayout(transaction, { extraReceiptCode: receiptCode, amountKes, createdAt: now });
+    return (await applyReversal(context, payment)) ? 'reversed' : 'unmatched';
   });
 }
 

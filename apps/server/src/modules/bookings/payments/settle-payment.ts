@@ -13,7 +13,9 @@ import { listActiveBookings, updateBooking } from '../booking-repository.ts';
 import { openSystemDispute } from '../disputes/create-dispute.ts';
 import { lockBooking } from '../lock-booking.ts';
 import { insertRefundPayout } from '../refunds/refund-payout-repository.ts';
+import { applyReversal } from '../transactions/apply-reversal.ts';
 import {
+  deleteUnmatchedPayment,
   findMpesaTransaction,
   getBookingFee,
   insertMpesaTransaction,
@@ -24,7 +26,7 @@ import { transitionBooking } from '../transition-booking.ts';
 import { expireOverdueBookings, getFreeUnitNumber } from '../unit-locks.ts';
 
 export type SettlementOutcome =
-  'locked' | 'disputed' | 'receipt_added' | 'extra_payment' | 'duplicate' | 'receipt_of_other_booking';
+  'locked' | 'disputed' | 'receipt_added' | 'extra_payment' | 'reversed' | 'duplicate' | 'receipt_of_other_booking';
 
 type PaymentColumns = Pick<BookingRow, 'receiptCode' | 'paidAmountKes' | 'paidAt' | 'failReason' | 'nextQueryAt'>;
 
@@ -79,7 +81,7 @@ async function settleFirstPayment(
     failReason: null,
     nextQueryAt: null,
   };
-  await insertMpesaTransaction(context.transaction, {
+  const fee = await insertMpesaTransaction(context.transaction, {
     type: 'booking_fee',
     bookingId: booking.id,
     receiptCode: payment.receiptCode,
@@ -87,6 +89,8 @@ async function settleFirstPayment(
     // A prompt expires within two minutes, so the booking's creation approximates an unreported transaction time.
     occurredAt: details.debitedAt ?? booking.createdAt,
   });
+
+  if (await applyReversal(context, fee, payment)) return 'reversed';
 
   await expireOverdueBookings(context, listing.id);
   const disputeReason = await findDisputeReason(context, listing, booking, payment.paidAmountKes);
@@ -107,14 +111,14 @@ async function settleNewReceipt(
 ): Promise<SettlementOutcome> {
   const { transaction, now } = context;
   if (booking.receiptCode === null && amountKes === booking.paidAmountKes) {
-    const fee = await getBookingFee(transaction, booking.id);
-    await updateMpesaTransaction(transaction, fee.id, { receiptCode, occurredAt: debitedAt });
+    const { id: feeId } = await getBookingFee(transaction, booking.id);
+    const fee = await updateMpesaTransaction(transaction, feeId, { receiptCode, occurredAt: debitedAt });
     await updateBooking(transaction, booking.id, { receiptCode });
     await recordBookingEvent(context, booking.id, 'receipt_added', receiptCode);
-    return 'receipt_added';
+    return (await applyReversal(context, fee)) ? 'reversed' : 'receipt_added';
   }
 
-  await insertMpesaTransaction(transaction, {
+  const extraPayment = await insertMpesaTransaction(transaction, {
     type: 'extra_payment',
     receiptCode,
     bookingId: booking.id,
@@ -128,7 +132,28 @@ async function settleNewReceipt(
     createdAt: now,
   });
   await recordBookingEvent(context, booking.id, 'extra_payment_received', receiptCode);
-  return 'extra_payment';
+  return (await applyReversal(context, extraPayment)) ? 'reversed' : 'extra_payment';
+}
+
+/** `settlePayment` within the caller's transaction. */
+export async function applyPayment(
+  context: TransactionContext,
+  bookingId: string,
+  source: PaymentSource,
+  details: PaymentDetails,
+): Promise<SettlementOutcome> {
+  const { receiptCode } = details;
+  if (receiptCode) await lockReceipt(context.transaction, receiptCode);
+  const { listing, booking } = await lockBooking(context.transaction, bookingId);
+
+  const recorded = receiptCode && (await findMpesaTransaction(context.transaction, receiptCode));
+  if (recorded && !(await deleteUnmatchedPayment(context.transaction, recorded)))
+    return recorded.bookingId === bookingId ? 'duplicate' : 'receipt_of_other_booking';
+  if (booking.paidAt !== null)
+    return receiptCode ? settleNewReceipt(context, booking, receiptCode, details) : 'duplicate';
+
+  await recordBookingEvent(context, bookingId, 'payment_received', source);
+  return settleFirstPayment(context, listing, booking, details);
 }
 
 /**
@@ -141,17 +166,5 @@ export function settlePayment(
   source: PaymentSource,
   details: PaymentDetails,
 ): Promise<SettlementOutcome> {
-  return runTransaction(dependencies, async (context) => {
-    const { receiptCode } = details;
-    if (receiptCode) await lockReceipt(context.transaction, receiptCode);
-    const { listing, booking } = await lockBooking(context.transaction, bookingId);
-
-    const recorded = receiptCode && (await findMpesaTransaction(context.transaction, receiptCode));
-    if (recorded) return recorded.bookingId === bookingId ? 'duplicate' : 'receipt_of_other_booking';
-    if (booking.paidAt !== null)
-      return receiptCode ? settleNewReceipt(context, booking, receiptCode, details) : 'duplicate';
-
-    await recordBookingEvent(context, bookingId, 'payment_received', source);
-    return settleFirstPayment(context, listing, booking, details);
-  });
+  return runTransaction(dependencies, (context) => applyPayment(context, bookingId, source, details));
 }

@@ -2,7 +2,7 @@ import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
 import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../../database/database.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../../database/paging.ts';
-import type { BookingRow, RefundPayoutRow, Tables } from '../../../database/tables.ts';
+import type { BookingRow, MpesaTransactionRow, RefundPayoutRow, Tables } from '../../../database/tables.ts';
 import { HttpError } from '../../../http/http-error.ts';
 
 export async function insertRefundPayout(
@@ -28,7 +28,7 @@ export async function listUnpaidRefundPayouts(
 ): Promise<RowPage<RefundPayoutRow & Pick<BookingRow, 'payerPhone' | 'receiptCode'>>> {
   const query = database
     .selectFrom('refundPayouts')
-    .innerJoin('bookings', 'bookings.id', 'refundPayouts.bookingId')
+    .leftJoin('bookings', 'bookings.id', 'refundPayouts.bookingId')
     .selectAll('refundPayouts')
     .select(['payerPhone', 'receiptCode'])
     .where('refundPayouts.paidAt', 'is', null);
@@ -47,6 +47,17 @@ export function getRefundPayoutForUpdate(transaction: Database, payoutId: string
     .where('id', '=', payoutId)
     .forUpdate()
     .executeTakeFirstOrThrow(() => new HttpError('not_found', `No such refund payout: payoutId=${payoutId}`));
+}
+
+/** Locks the row. */
+export function findPaymentPayout(
+  transaction: Database,
+  payment: MpesaTransactionRow,
+): Promise<RefundPayoutRow | undefined> {
+  const query = transaction.selectFrom('refundPayouts').selectAll().forUpdate();
+  return payment.type === 'booking_fee'
+    ? query.where('bookingId', '=', payment.bookingId).where('extraReceiptCode', 'is', null).executeTakeFirst()
+    : query.where('extraReceiptCode', '=', payment.receiptCode).executeTakeFirst();
 }
 
 export async function updateRefundPayout(

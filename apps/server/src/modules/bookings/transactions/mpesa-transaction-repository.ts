@@ -42,3 +42,32 @@ export function updateMpesaTransaction(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+export function getMpesaTransaction(database: Database, transactionId: string): Promise<MpesaTransactionRow> {
+  return database.selectFrom('mpesaTransactions').selectAll().where('id', '=', transactionId).executeTakeFirstOrThrow();
+}
+
+export function findReversal(
+  database: Database,
+  reversedReceiptCode: string,
+): Promise<MpesaTransactionRow | undefined> {
+  return database
+    .selectFrom('mpesaTransactions')
+    .selectAll()
+    .where('reversedReceiptCode', '=', reversedReceiptCode)
+    .executeTakeFirst();
+}
+
+/** Deletes an unmatched payment and its payout, so that it can be stored on a booking. Returns false once it is refunded. */
+export async function deleteUnmatchedPayment(transaction: Database, payment: MpesaTransactionRow): Promise<boolean> {
+  if (payment.type !== 'unmatched_payment') return false;
+  const { numDeletedRows } = await transaction
+    .deleteFrom('refundPayouts')
+    .where('extraReceiptCode', '=', payment.receiptCode)
+    .where('paidAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows === 0n) return false;
+
+  await transaction.deleteFrom('mpesaTransactions').where('id', '=', payment.id).execute();
+  return true;
+}
