@@ -92,10 +92,15 @@ export const LISTING_CASES = {
     expect(await getBooking(server, booking)).toMatchObject({ endReason: 'let_to_seeker' });
   },
 
+  async markUnbookedUnitLet(server, callMethod) {
+    const { id, owner } = await createApprovedListing(server, { vacantUnitCount: 3 });
+    expect(await callMethod(owner, id, 3)).toMatchObject({ vacantUnitCount: 2 });
+  },
+
   async markListingAvailable(server, callMethod) {
     const listing = await createApprovedListing(server);
     await markListingLet(server, listing);
-    expect(await callMethod(listing.owner, listing.id)).toMatchObject({ status: 'approved' });
+    expect(await callMethod(listing.owner, listing.id, 2)).toMatchObject({ status: 'approved', vacantUnitCount: 2 });
   },
 
   async updateVacantUnitCount(server, callMethod) {

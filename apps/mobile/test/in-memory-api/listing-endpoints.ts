@@ -27,6 +27,7 @@ export function mockListingEndpoints(server: InMemoryServer) {
     deleteListing: mockEmptyWrite(),
     markListingLet: mockWrite(getListing),
     markUnitLet: mockWrite(throwMissingResult),
+    markUnbookedUnitLet: mockWrite(getListing),
     markListingAvailable: mockWrite(getListing),
     updateVacantUnitCount: mockWrite(getListing),
     confirmVacancy: mockWrite(getListing),

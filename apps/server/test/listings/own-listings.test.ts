@@ -59,3 +59,12 @@ it("shows a reservation with the seeker's name and without their number", async 
 
   expect(listings[0].reservations).toEqual([{ bookingId: id, seekerName: seeker.displayName, expiresAt }]);
 });
+
+it('selects one listing by listingId', async ({ server }) => {
+  const { id, owner } = await createApprovedListing(server);
+  await createApprovedListing(server, { owner });
+
+  const { listings } = await callApi(server, owner, 'GET', `/account/listings?listingId=${id}`);
+
+  expect(listings).toMatchObject([{ id }]);
+});

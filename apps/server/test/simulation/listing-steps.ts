@@ -51,7 +51,7 @@ export const LISTING_STEPS = {
   },
 
   async markListingAvailable({ server }, { listing }) {
-    await markListingAvailable(server.dependencies, listing.owner, listing.id);
+    await markListingAvailable(server.dependencies, listing.owner, listing.id, listing.unitCount);
     Object.assign(listing, { isLet: false, confirmedAt: server.clock.now() });
   },
 

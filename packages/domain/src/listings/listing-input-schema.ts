@@ -43,6 +43,13 @@ const contactInputSchema = z.object({
   phone: phoneSchema,
 });
 
+function refuseRepeatedPhones(contacts: { phone: string }[], context: z.RefinementCtx): void {
+  for (const [index, { phone }] of contacts.entries()) {
+    if (contacts.findIndex((contact) => contact.phone === phone) < index)
+      context.addIssue({ code: 'custom', path: [index, 'phone'], message: 'Another contact has this number' });
+  }
+}
+
 /**
  * Validates the Listing Form on the phone and `saveListing` on the server. An optional field has no default: omitted
  * means unchanged, and null clears it.
@@ -91,7 +98,8 @@ export const listingInputSchema = z
     contacts: z
       .array(contactInputSchema, 'Add at least 1 contact')
       .min(1, 'Add at least 1 contact')
-      .max(MAX_CONTACT_COUNT, `Add ${MAX_CONTACT_COUNT} contacts or fewer`),
+      .max(MAX_CONTACT_COUNT, `Add ${MAX_CONTACT_COUNT} contacts or fewer`)
+      .superRefine(refuseRepeatedPhones),
     hasContactConsent: z.literal(true, 'Confirm that each contact agreed to be listed').optional(),
   })
   .refine(({ type, bedrooms }) => hasSeparateBedrooms(type) === bedrooms > 0, {
@@ -100,3 +108,9 @@ export const listingInputSchema = z
   });
 
 export type ListingInput = z.infer<typeof listingInputSchema>;
+
+export const saveListingSchema = listingInputSchema.safeExtend({
+  /** The `revision` that the edit is based on. When present, an edit of any other revision is refused. */
+  expectedRevision: z.string().max(100).optional(),
+});
+export type SaveListingInput = z.infer<typeof saveListingSchema>;

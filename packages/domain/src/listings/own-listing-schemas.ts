@@ -4,6 +4,7 @@ import { pageQuerySchema, pageSchema } from '../paging/page-schemas.ts';
 import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { createTextSchema } from '../text/text-schemas.ts';
 import { LISTING_STATUSES } from './listing-enums.ts';
+import { MAX_VACANT_UNIT_COUNT, vacantUnitCountSchema } from './listing-input-schema.ts';
 import { listingPreviewSchema } from './listing-schemas.ts';
 
 const activeBookingSchema = z.object({ bookingId: z.string(), seekerName: z.string(), expiresAt: z.string() });
@@ -23,6 +24,7 @@ const ownListingSchema = listingPreviewSchema.extend({
 export type OwnListing = z.infer<typeof ownListingSchema>;
 
 export const ownListingQuerySchema = pageQuerySchema.extend({
+  listingId: z.uuid().optional(),
   text: createTextSchema('Search', 80).optional(),
   /** `vacancy_due` selects the approved listings that need a new confirmation. */
   status: z.enum([...LISTING_STATUSES, 'vacancy_due']).optional(),
@@ -38,5 +40,12 @@ export type OwnListingPage = z.infer<typeof ownListingPageSchema>;
 export const markLetSchema = z.object({
   /** The active bookings whose seekers took a unit. When present, every other active booking gets a dispute. */
   tenantBookingIds: z.array(bookingIdSchema).optional(),
+  /** The active bookings that the lister saw. When present, the request is refused if they have changed. */
+  expectedBookingIds: z.array(bookingIdSchema).max(MAX_VACANT_UNIT_COUNT).optional(),
 });
 export type MarkLetInput = z.infer<typeof markLetSchema>;
+
+export const markAvailableSchema = z.object({
+  /** For a let listing the default is 1. Any other listing keeps its count. */
+  vacantUnitCount: vacantUnitCountSchema.optional(),
+});

@@ -17,5 +17,7 @@ export type PrivateDetails = z.infer<typeof privateDetailsSchema>;
 export const unlockedListingSchema = privateDetailsSchema.partial({ lat: true, lng: true, arrivalNote: true }).extend({
   /** The values at the last approval. Only the owner and verifiers receive them. */
   approvedDetails: privateDetailsSchema.optional(),
+  /** Changes with every editable field. Only the owner and verifiers receive it. */
+  revision: z.string().optional(),
 });
 export type UnlockedListing = z.infer<typeof unlockedListingSchema>;

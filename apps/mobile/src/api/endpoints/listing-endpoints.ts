@@ -1,5 +1,5 @@
 import type { BlockedUserCount } from '@house-hunting/domain/accounts/account-schemas';
-import type { ListingInput } from '@house-hunting/domain/listings/listing-input-schema';
+import type { SaveListingInput } from '@house-hunting/domain/listings/listing-input-schema';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { MarkLetInput, OwnListingPage, OwnListingQuery } from '@house-hunting/domain/listings/own-listing-schemas';
 import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
@@ -16,13 +16,17 @@ export interface ListingEndpoints {
   getBlockedUserCount(): Promise<BlockedUserCount>;
   unblockUsers(): Promise<void>;
 
-  listOwnListings(filters: Pick<OwnListingQuery, 'text' | 'status'>, cursor?: string): Promise<OwnListingPage>;
+  listOwnListings(
+    filters: Pick<OwnListingQuery, 'listingId' | 'text' | 'status'>,
+    cursor?: string,
+  ): Promise<OwnListingPage>;
   uploadPhoto(jpegBytes: ArrayBuffer, onProgress: (fraction: number) => void): Promise<UploadedPhoto>;
-  saveListing(listingId: string, input: ListingInput): Promise<Listing>;
+  saveListing(listingId: string, input: SaveListingInput): Promise<Listing>;
   deleteListing(listingId: string): Promise<void>;
   markListingLet(listingId: string, input: MarkLetInput): Promise<Listing>;
   markUnitLet(bookingId: string, isLetToSeeker: boolean): Promise<Listing>;
-  markListingAvailable(listingId: string): Promise<Listing>;
+  markUnbookedUnitLet(listingId: string, expectedVacantUnitCount: number): Promise<Listing>;
+  markListingAvailable(listingId: string, vacantUnitCount?: number): Promise<Listing>;
   updateVacantUnitCount(listingId: string, vacantUnitCount: number): Promise<Listing>;
   confirmVacancy(listingId: string): Promise<Listing>;
   confirmDueVacancies(): Promise<void>;
@@ -43,7 +47,10 @@ export function createListingEndpoints({ sendRequest }: HttpClient): ListingEndp
     deleteListing: (id) => sendRequest('DELETE', `/listings/${id}`),
     markListingLet: (id, data) => sendRequest('POST', `/listings/${id}/mark-let`, { data }),
     markUnitLet: (id, isLetToSeeker) => sendRequest('POST', `/bookings/${id}/mark-let`, { data: { isLetToSeeker } }),
-    markListingAvailable: (id) => sendRequest('POST', `/listings/${id}/mark-available`),
+    markUnbookedUnitLet: (id, expectedVacantUnitCount) =>
+      sendRequest('POST', `/listings/${id}/mark-unit-let`, { data: { expectedVacantUnitCount } }),
+    markListingAvailable: (id, vacantUnitCount) =>
+      sendRequest('POST', `/listings/${id}/mark-available`, { data: { vacantUnitCount } }),
     updateVacantUnitCount: (id, vacantUnitCount) =>
       sendRequest('PUT', `/listings/${id}/vacant-unit-count`, { data: { vacantUnitCount } }),
     confirmVacancy: (id) => sendRequest('POST', `/listings/${id}/confirm-vacancy`),

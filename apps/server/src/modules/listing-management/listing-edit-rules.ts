@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { ListingInput } from '@house-hunting/domain/listings/listing-input-schema';
 import { requiresReview } from '@house-hunting/domain/listings/requires-review';
@@ -25,6 +26,11 @@ export function toListingInput(listing: ListingRow, contacts: Contact[]): Comple
     vacantUnitCount: listing.vacantUnitCount,
     hasContactConsent: true,
   };
+}
+
+/** Unlike `version`, the revision changes with every editable field. */
+export function calculateRevision(input: CompleteListingInput): string {
+  return hash('sha256', JSON.stringify(input), 'base64url');
 }
 
 /** A field that `changes` omits keeps its value in `current`. */

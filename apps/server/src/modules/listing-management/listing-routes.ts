@@ -1,7 +1,8 @@
 import { bookingIdSchema } from '@house-hunting/domain/bookings/booking-id';
-import { listingInputSchema, vacantUnitCountSchema } from '@house-hunting/domain/listings/listing-input-schema';
+import { saveListingSchema, vacantUnitCountSchema } from '@house-hunting/domain/listings/listing-input-schema';
 import { listingSchema } from '@house-hunting/domain/listings/listing-schemas';
 import {
+  markAvailableSchema,
   markLetSchema,
   ownListingPageSchema,
   ownListingQuerySchema,
@@ -16,6 +17,7 @@ import {
   deleteListing,
   markListingAvailable,
   markListingLet,
+  markUnbookedUnitLet,
   markUnitLet,
   updateVacantUnitCount,
 } from './listing-status-service.ts';
@@ -45,7 +47,7 @@ export function registerListingRoutes(server: Server, dependencies: Dependencies
 
   server.put(
     '/listings/:id',
-    { schema: { operationId: 'saveListing', body: listingInputSchema, ...listingRouteSchema } },
+    { schema: { operationId: 'saveListing', body: saveListingSchema, ...listingRouteSchema } },
     (request) => saveListing(dependencies, request.user, request.params.id, request.body),
   );
 
@@ -65,6 +67,19 @@ export function registerListingRoutes(server: Server, dependencies: Dependencies
   );
 
   server.post(
+    '/listings/:id/mark-unit-let',
+    {
+      schema: {
+        operationId: 'markUnbookedUnitLet',
+        body: z.object({ expectedVacantUnitCount: vacantUnitCountSchema }),
+        ...listingRouteSchema,
+      },
+    },
+    (request) =>
+      markUnbookedUnitLet(dependencies, request.user, request.params.id, request.body.expectedVacantUnitCount),
+  );
+
+  server.post(
     '/bookings/:id/mark-let',
     {
       schema: {
@@ -79,8 +94,8 @@ export function registerListingRoutes(server: Server, dependencies: Dependencies
 
   server.post(
     '/listings/:id/mark-available',
-    { schema: { operationId: 'markListingAvailable', ...listingRouteSchema } },
-    (request) => markListingAvailable(dependencies, request.user, request.params.id),
+    { schema: { operationId: 'markListingAvailable', body: markAvailableSchema.nullish(), ...listingRouteSchema } },
+    (request) => markListingAvailable(dependencies, request.user, request.params.id, request.body?.vacantUnitCount),
   );
 
   server.put(

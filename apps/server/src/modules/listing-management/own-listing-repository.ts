@@ -23,7 +23,7 @@ interface BookedUnitRow {
 export async function listOwnListingRows(
   database: Database,
   ownerId: string,
-  { text, status, ...pageQuery }: OwnListingQuery,
+  { listingId, text, status, ...pageQuery }: OwnListingQuery,
   now: Date,
 ): Promise<RowPage<OwnListingRow>> {
   const listings = status === 'vacancy_due' ? selectDueListings(database, now) : database.selectFrom('listings');
@@ -41,6 +41,7 @@ export async function listOwnListingRows(
     .where('ownerId', '=', ownerId)
     .where('status', '<>', 'deleted')
     .$narrowType<{ status: ListingStatus }>();
+  if (listingId) query = query.where('id', '=', listingId);
   if (status && status !== 'vacancy_due') query = query.where('status', '=', status);
   for (const word of text?.split(/\s+/) ?? [])
     query = query.where(sql`title || ' ' || area_name`, 'ilike', toContainsPattern(word));
