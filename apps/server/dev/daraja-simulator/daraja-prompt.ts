@@ -33,7 +33,10 @@ export function createPrompt(push: StkPush, sequenceNumber: number, now: Date): 
   };
 }
 
-export function createDebit({ accountReference, amountKes }: Prompt, debitedAt: Date): Debit {
+export function createDebit(
+  { accountReference, amountKes }: Pick<Debit, 'accountReference' | 'amountKes'>,
+  debitedAt: Date,
+): Debit {
   return {
     receiptCode: `S${randomBytes(5).toString('hex').slice(1).toUpperCase()}`,
     accountReference,

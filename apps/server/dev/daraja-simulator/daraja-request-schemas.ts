@@ -14,6 +14,12 @@ const IP_ADDRESS_URL_PATTERN = /^http:\/\/[\d.]+[:/]/;
 const digitsSchema = z.union([z.string(), z.int()]).transform(String);
 const shortcodeSchema = digitsSchema.pipe(z.literal(SIMULATOR_CREDENTIALS.shortcode));
 const msisdnSchema = digitsSchema.pipe(z.string().regex(/^254[17]\d{8}$/));
+// Daraja requires public HTTPS. A development server has plain HTTP on loopback or its network address.
+const callbackUrlSchema = z
+  .url({ abort: true })
+  .refine((url) => url.startsWith('https://') || isLoopbackUrl(url) || IP_ADDRESS_URL_PATTERN.test(url))
+  .refine((url) => !FORBIDDEN_URL_WORD_PATTERN.test(url));
+const pullTimeSchema = z.string().regex(/^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/);
 
 const credentialsSchema = z.object({
   BusinessShortCode: shortcodeSchema,
@@ -27,17 +33,37 @@ export const stkPushSchema = credentialsSchema.extend({
   PhoneNumber: msisdnSchema,
   PartyA: msisdnSchema,
   PartyB: shortcodeSchema,
-  // Daraja requires public HTTPS. A development server has plain HTTP on loopback or its network address.
-  CallBackURL: z
-    .url({ abort: true })
-    .refine((url) => url.startsWith('https://') || isLoopbackUrl(url) || IP_ADDRESS_URL_PATTERN.test(url))
-    .refine((url) => !FORBIDDEN_URL_WORD_PATTERN.test(url)),
+  CallBackURL: callbackUrlSchema,
   AccountReference: z.string().regex(/^[A-Za-z0-9]{1,12}$/),
   TransactionDesc: z.string().min(1).max(13),
 });
 export type StkPush = z.infer<typeof stkPushSchema>;
 
 export const stkQuerySchema = credentialsSchema.extend({ CheckoutRequestID: z.string() });
+
+export const c2bRegistrationSchema = z.object({
+  ShortCode: shortcodeSchema,
+  ResponseType: z.literal('Completed'),
+  ConfirmationURL: callbackUrlSchema,
+  ValidationURL: callbackUrlSchema,
+});
+
+export const pullRegistrationSchema = z.object({
+  ShortCode: shortcodeSchema,
+  RequestType: z.literal('Pull'),
+  NominatedNumber: msisdnSchema,
+  CallBackURL: callbackUrlSchema,
+});
+
+export const pullQuerySchema = z.object({
+  ShortCode: shortcodeSchema,
+  StartDate: pullTimeSchema,
+  EndDate: pullTimeSchema,
+  OffSetValue: z.coerce.number().int().min(0),
+});
+export type PullQuery = z.infer<typeof pullQuerySchema>;
+
+export type StkQuery = z.infer<typeof stkQuerySchema>;
 
 export function hasValidPassword({ Password, Timestamp }: z.infer<typeof credentialsSchema>): boolean {
   return Password === btoa(SIMULATOR_CREDENTIALS.shortcode + SIMULATOR_CREDENTIALS.passkey + Timestamp);

@@ -3,10 +3,21 @@ import Fastify, { type FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Clock } from '../../src/clock.ts';
 import { createErrorReply, DARAJA_FAULTS, type DarajaReply } from './daraja-faults.ts';
+import { createConfirmationBody, PaybillRegistration } from './daraja-paybill.ts';
 import { createCallbackBody, createDebit, createPrompt, type Debit, type Prompt } from './daraja-prompt.ts';
-import { hasValidPassword, SIMULATOR_CREDENTIALS, stkPushSchema, stkQuerySchema } from './daraja-request-schemas.ts';
+import {
+  c2bRegistrationSchema,
+  hasValidPassword,
+  pullQuerySchema,
+  pullRegistrationSchema,
+  SIMULATOR_CREDENTIALS,
+  stkPushSchema,
+  stkQuerySchema,
+  type StkPush,
+  type StkQuery,
+} from './daraja-request-schemas.ts';
 
-type Endpoint = 'token' | 'push' | 'query';
+type Endpoint = 'token' | 'push' | 'query' | 'register' | 'pull';
 /** A reply replaces the handling of the request. With `lost_response` it is handled and the connection is dropped. */
 type Fault = DarajaReply | 'lost_response';
 
@@ -14,25 +25,47 @@ function createValidationReply(error: z.ZodError): DarajaReply {
   return createErrorReply(400, '400.002.02', `Bad Request - Invalid ${error.issues[0]?.path.join('.')}`);
 }
 
+/** Returns the HTTP status of the acknowledgement. */
+async function postJson(url: string, body: object): Promise<number> {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+  await response.text();
+  return response.status;
+}
+
 /** An HTTP server that speaks Daraja's protocol. Its methods play the payer, addressed by booking id. */
 export class DarajaSimulator {
   baseUrl = '';
   readonly prompts: Prompt[] = [];
-  readonly requestCounts: Record<Endpoint, number> = { token: 0, push: 0, query: 0 };
-  readonly queuedFaults: Record<Endpoint, Fault[]> = { token: [], push: [], query: [] };
+  readonly requestCounts: Record<Endpoint, number> = { token: 0, push: 0, query: 0, register: 0, pull: 0 };
+  readonly queuedFaults: Record<Endpoint, Fault[]> = { token: [], push: [], query: [], register: [], pull: [] };
+  readonly paybill = new PaybillRegistration();
   lastPushBody?: unknown;
   /** Runs before the push response is sent, so it can delay that response or send the callback first. */
   onPrompt?: (prompt: Prompt) => unknown;
+  /** Runs before the response to an STK query is sent, so it can delay that response. */
+  onQuery?: () => unknown;
 
   private readonly server = Fastify({ forceCloseConnections: true });
   private readonly clock: Clock;
+  private readonly paybillDebits: Debit[] = [];
   private accessToken = randomUUID();
 
   constructor(clock: Clock) {
     this.clock = clock;
     this.addEndpoint('token', '/oauth/v1/generate', (request) => this.handleTokenRequest(request));
-    this.addEndpoint('push', '/mpesa/stkpush/v1/processrequest', (request) => this.handlePush(request));
-    this.addEndpoint('query', '/mpesa/stkpushquery/v1/query', (request) => this.handleQuery(request));
+    this.addApi('push', '/mpesa/stkpush/v1/processrequest', stkPushSchema, (push) => this.handlePush(push));
+    this.addApi('query', '/mpesa/stkpushquery/v1/query', stkQuerySchema, (query) => this.handleQuery(query));
+    this.addApi('register', '/mpesa/c2b/v2/registerurl', c2bRegistrationSchema, ({ ConfirmationURL }) =>
+      this.paybill.registerUrls(ConfirmationURL),
+    );
+    this.addApi('register', '/pulltransactions/v1/register', pullRegistrationSchema, () => this.paybill.registerPull());
+    this.addApi('pull', '/pulltransactions/v1/query', pullQuerySchema, (query) =>
+      this.paybill.createPullReply(this.listDebits(), query, clock.now()),
+    );
   }
 
   async startServer(): Promise<void> {
@@ -54,8 +87,10 @@ export class DarajaSimulator {
     return prompt;
   }
 
+  /** Oldest first. */
   listDebits(): Debit[] {
-    return this.prompts.flatMap((prompt) => prompt.debit ?? []);
+    const debits = [...this.prompts.flatMap((prompt) => prompt.debit ?? []), ...this.paybillDebits];
+    return debits.toSorted((first, second) => first.debitedAt.getTime() - second.debitedAt.getTime());
   }
 
   /** The payer responds, once. `resultCode` 0 debits them. No callback is sent. */
@@ -66,15 +101,20 @@ export class DarajaSimulator {
     if (resultCode === 0) prompt.debit = createDebit(prompt, this.clock.now());
   }
 
-  /** Returns the HTTP status of the acknowledgement. */
-  async sendCallback(bookingId: string, body: object = createCallbackBody(this.getPrompt(bookingId))): Promise<number> {
-    const response = await fetch(this.getPrompt(bookingId).callbackUrl, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-    });
-    await response.text();
-    return response.status;
+  sendCallback(bookingId: string, body: object = createCallbackBody(this.getPrompt(bookingId))): Promise<number> {
+    return postJson(this.getPrompt(bookingId).callbackUrl, body);
+  }
+
+  /** A payer sends money from the M-Pesa menu. No confirmation is sent. */
+  payByPaybill(accountReference: string, amountKes: number): Debit {
+    const debit = createDebit({ accountReference, amountKes }, this.clock.now());
+    this.paybillDebits.push(debit);
+    return debit;
+  }
+
+  sendConfirmation(debit: Debit): Promise<number> {
+    if (!this.paybill.confirmationUrl) throw new Error('No ConfirmationURL is registered');
+    return postJson(this.paybill.confirmationUrl, createConfirmationBody(debit));
   }
 
   answerPrompt(bookingId: string, resultCode: number | string): Promise<number> {
@@ -100,6 +140,21 @@ export class DarajaSimulator {
     });
   }
 
+  /** Adds an endpoint that requires the access token and a body that matches `schema`. */
+  private addApi<Body>(
+    endpoint: Endpoint,
+    url: string,
+    schema: z.ZodType<Body>,
+    handleBody: (body: Body) => DarajaReply | Promise<DarajaReply>,
+  ): void {
+    this.addEndpoint(endpoint, url, ({ headers, body }) => {
+      if (endpoint === 'push') this.lastPushBody = body;
+      if (headers.authorization !== `Bearer ${this.accessToken}`) return DARAJA_FAULTS.expiredToken;
+      const result = schema.safeParse(body);
+      return result.success ? handleBody(result.data) : createValidationReply(result.error);
+    });
+  }
+
   private handleTokenRequest({ headers, url }: FastifyRequest): DarajaReply {
     const { consumerKey, consumerSecret } = SIMULATOR_CREDENTIALS;
     const isAuthorized = headers.authorization === `Basic ${btoa(`${consumerKey}:${consumerSecret}`)}`;
@@ -110,11 +165,7 @@ export class DarajaSimulator {
     return { status: 200, body: { access_token: this.accessToken, expires_in: '3599' } };
   }
 
-  private async handlePush({ headers, body }: FastifyRequest): Promise<DarajaReply> {
-    this.lastPushBody = body;
-    if (headers.authorization !== `Bearer ${this.accessToken}`) return DARAJA_FAULTS.expiredToken;
-    const { data: push, error } = stkPushSchema.safeParse(body);
-    if (error) return createValidationReply(error);
+  private async handlePush(push: StkPush): Promise<DarajaReply> {
     if (!hasValidPassword(push)) return DARAJA_FAULTS.wrongCredentials;
 
     const prompt = createPrompt(push, this.prompts.length, this.clock.now());
@@ -132,10 +183,8 @@ export class DarajaSimulator {
     };
   }
 
-  private handleQuery({ headers, body }: FastifyRequest): DarajaReply {
-    if (headers.authorization !== `Bearer ${this.accessToken}`) return DARAJA_FAULTS.expiredToken;
-    const { data: query, error } = stkQuerySchema.safeParse(body);
-    if (error) return createValidationReply(error);
+  private async handleQuery(query: StkQuery): Promise<DarajaReply> {
+    await this.onQuery?.();
     if (!hasValidPassword(query)) return DARAJA_FAULTS.wrongCredentials;
 
     const prompt = this.prompts.findLast(({ checkoutRequestId }) => checkoutRequestId === query.CheckoutRequestID);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FORBIDDEN_CALLBACK_WORDS, hasForbiddenCallbackWord, hasPublicHost } from './callback-url.ts';
 import { isCertificateFile, isKeyOfCertificate, isPrivateKeyFile, isWritableDirectory } from './file-checks.ts';
 import { isLoopbackUrl } from './loopback.ts';
 
@@ -33,10 +34,12 @@ export const environmentSchema = databaseEnvironmentSchema
       .refine((text) => /^\d+$/.test(text) && Number(text) <= 65_535, 'must be a port number')
       .transform(Number)
       .default(3000),
-    PUBLIC_URL: createUrlSchema(/^https$/, 'https://api.example.com').refine(
-      (url) => !/[?#]/.test(url),
-      'must have no query or fragment',
-    ),
+    PUBLIC_URL: createUrlSchema(/^https$/, 'https://api.example.com')
+      .refine((url) => !/[?#]/.test(url), 'must have no query or fragment')
+      .refine(
+        (url) => !hasForbiddenCallbackWord(url),
+        `must contain none of ${FORBIDDEN_CALLBACK_WORDS.join(', ')}, which Daraja refuses in a callback URL`,
+      ),
     AUTH_SECRET: settingSchema.min(32, 'must have at least 32 characters'),
     PHOTO_DIRECTORY: settingSchema.refine(isWritableDirectory, 'must be an existing, writable directory'),
     MAP_TILE_URL: createUrlSchema(/^https?$/, 'https://tiles.example.com/{z}/{x}/{y}.png')
@@ -80,4 +83,9 @@ export const environmentSchema = databaseEnvironmentSchema
       error: 'must be the key of the certificate at TLS_CERT_PATH',
       when: ({ issues }) => !issues.some(({ path }) => String(path?.[0]).startsWith('TLS_')),
     },
-  );
+  )
+  .refine(({ PUBLIC_URL, DARAJA_BASE_URL }) => hasPublicHost(PUBLIC_URL) || isLoopbackUrl(DARAJA_BASE_URL), {
+    path: ['PUBLIC_URL'],
+    error: 'must have a public host, so that Daraja can call it',
+    when: ({ issues }) => !issues.some(({ path }) => path?.[0] === 'PUBLIC_URL' || path?.[0] === 'DARAJA_BASE_URL'),
+  });

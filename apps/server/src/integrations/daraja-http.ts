@@ -11,6 +11,9 @@ const responseBodySchema = z
     ResponseCode: codeSchema,
     CheckoutRequestID: z.string(),
     ResultCode: codeSchema,
+    ResponseStatus: codeSchema,
+    'Response Status': codeSchema,
+    Response: z.unknown(),
     errorCode: z.string(),
     errorMessage: z.string(),
   })
@@ -20,6 +23,14 @@ export interface DarajaResponse {
   status: number;
   /** Empty when the body is not Daraja's JSON, as in a response from its firewall. */
   body: z.infer<typeof responseBodySchema>;
+}
+
+const MAX_LOGGED_MESSAGE_LENGTH = 200;
+
+/** For the log. Each word of `errorMessage` that has a digit is redacted, because it can be a number or a secret. */
+export function formatDiagnostic({ status, body }: DarajaResponse): string {
+  const errorMessage = body.errorMessage?.slice(0, MAX_LOGGED_MESSAGE_LENGTH).replace(/\S*\d\S*/g, '[redacted]');
+  return `status=${status}, errorCode=${body.errorCode}, errorMessage=${errorMessage}`;
 }
 
 function parseResponseBody(text: string): DarajaResponse['body'] {

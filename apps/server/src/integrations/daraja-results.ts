@@ -4,15 +4,18 @@ import { z } from 'zod';
 export const SUCCESS_RESULT_CODE = '0';
 export const PROCESSING_RESULT_CODE = '4999';
 
-const PROVIDER_RESULT_CODES = ['2', '3', '8', '1025', '2028', '2029', '9999', 'SFC_IC0003'];
+const PROVIDER_RESULT_CODES = ['2', '3', '8', '1025', '1101', '2028', '2029', '9999', 'SFC_IC0003'];
 
 export const FAIL_REASONS_BY_RESULT_CODE = new Map<string, FailReason>([
   ['1', 'insufficient_balance'],
   ['4', 'daily_limit'],
+  // The payer's account is inactive. Installed apps cannot show a new fail reason, and the remedy is the same.
+  ['11', 'invalid_phone'],
   ['17', 'repeated_payment'],
   ['1001', 'phone_busy'],
   ['1019', 'prompt_expired'],
   ['1032', 'cancelled'],
+  ['1036', 'phone_unreachable'],
   ['1037', 'phone_unreachable'],
   ['2001', 'wrong_pin'],
   ['8006', 'pin_locked'],
@@ -42,9 +45,9 @@ export interface PaymentDetails {
   debitedAt?: Date;
 }
 
-const receiptCodeSchema = z.string().regex(/^[A-Z0-9]{6,20}$/);
-const amountSchema = z.coerce.number().positive().max(1_000_000_000);
-const transactionDateSchema = z.coerce
+export const receiptCodeSchema = z.string().regex(/^[A-Z0-9]{6,20}$/);
+export const amountSchema = z.coerce.number().positive().max(1_000_000_000);
+export const transactionDateSchema = z.coerce
   .string()
   .regex(/^20\d{12}$/)
   .transform((digits) => new Date(digits.replace(/(....)(..)(..)(..)(..)(..)/, '$1-$2-$3T$4:$5:$6+03:00')))

@@ -78,6 +78,35 @@ it.for([
   expect(await sendPush(server, overrides)).toMatchObject({ failReason: 'provider_error' });
 });
 
+describe('the diagnostic for the log', () => {
+  it.for([
+    [400, '400.002.02', 'Bad Request - Invalid CallBackURL'],
+    [400, '400.002.02', 'Bad Request - Invalid Timestamp'],
+    [500, '500.001.1001', 'Wrong credentials'],
+    [500, '500.001.1001', 'Merchant does not exist'],
+  ])('has the errorMessage of HTTP %i, %s: %s', async ([status, errorCode, errorMessage], { server }) => {
+    server.daraja.queueFault('push', createErrorReply(status, errorCode, errorMessage));
+
+    const { diagnostic } = await sendPush(server);
+
+    expect(diagnostic).toBe(`status=${status}, errorCode=${errorCode}, errorMessage=${errorMessage}`);
+  });
+
+  it('omits a number that errorMessage repeats', async ({ server }) => {
+    server.daraja.queueFault('push', createErrorReply(400, '400.002.02', 'Invalid PhoneNumber +254 700000001'));
+
+    const { diagnostic } = await sendPush(server);
+
+    expect(diagnostic).toMatch(/Invalid PhoneNumber \[redacted\] \[redacted\]$/);
+  });
+
+  it('names the configuration error of an STK query', async ({ server }) => {
+    server.daraja.queueFault('query', DARAJA_FAULTS.unknownMerchant);
+
+    await expect(server.dependencies.darajaClient.queryStkPush('ws_CO_1')).rejects.toThrow('Merchant does not exist');
+  });
+});
+
 describe('the access token', () => {
   it('is shared by concurrent pushes', async ({ server }) => {
     await Promise.all([sendPush(server), sendPush(server), sendPush(server)]);

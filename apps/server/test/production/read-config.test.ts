@@ -41,6 +41,8 @@ it.for([
   ['MAP_TILE_URL', 'https://tiles.example.com', 'must contain {z}, {x} and {y}'],
   ['PUBLIC_URL', 'http://api.example.com', 'must be a URL such as https://'],
   ['PUBLIC_URL', 'https://api.example.com?a=1', 'must have no query'],
+  ['PUBLIC_URL', 'https://MPesa.example.com', 'must contain none of mpesa'],
+  ['PUBLIC_URL', 'https://example.com/executive-homes', 'must contain none of mpesa'],
   ['PORT', '70000', 'must be a port number'],
   ['AUTH_SECRET', 'secret', 'must have at least 32 characters'],
   ['PHOTO_DIRECTORY', 'absent-directory', 'must be an existing, writable directory'],
@@ -75,4 +77,19 @@ it.for(['postgres://127.0.0.1/app', 'postgres://[::1]/app', 'postgresql://db.exa
 
 it('removes the trailing slash of PUBLIC_URL', () => {
   expect(readConfig(createEnvironment({ PUBLIC_URL: 'https://localhost/' })).publicUrl).toBe('https://localhost');
+});
+
+const REMOTE_DARAJA = { DARAJA_BASE_URL: 'https://daraja.example.com' };
+
+it.for(['localhost', '127.0.0.1', '10.0.0.5:3000', '192.168.1.4', '[::1]', '[fd00::1]', 'api', 'api.internal'])(
+  'refuses the PUBLIC_URL host %s, which a remote Daraja cannot call',
+  (host) => {
+    expect(() => readConfig(createEnvironment({ ...REMOTE_DARAJA, PUBLIC_URL: `https://${host}` }))).toThrow(
+      'PUBLIC_URL must have a public host',
+    );
+  },
+);
+
+it.for(['https://api.example.com', 'https://203.0.113.7'])('accepts PUBLIC_URL=%s', (PUBLIC_URL) => {
+  expect(readConfig(createEnvironment({ ...REMOTE_DARAJA, PUBLIC_URL })).publicUrl).toBe(PUBLIC_URL);
 });
