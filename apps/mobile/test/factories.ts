@@ -112,7 +112,10 @@ export function createPendingBooking(overrides: Partial<Booking> = {}): Booking 
     paidAt: null,
     expiresAt: null,
     dispute: null,
+    disputes: [],
     refundPayout: null,
+    reversedAt: null,
+    extraPayments: [],
     paybill: null,
     ...overrides,
   };

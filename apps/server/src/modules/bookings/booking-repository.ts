@@ -1,4 +1,4 @@
-import { PENDING_BOOKING_STATUSES } from '@house-hunting/domain/bookings/booking-enums';
+import { INCONCLUSIVE_FAIL_REASONS, PENDING_BOOKING_STATUSES } from '@house-hunting/domain/bookings/booking-enums';
 import { bookingIdSchema } from '@house-hunting/domain/bookings/booking-id';
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
@@ -89,11 +89,14 @@ export async function pageBookings(query: BookingQuery, pageQuery: PageQuery): P
   return toRowPage(rows, pageQuery.limit, (row) => [row.createdAt.getTime(), row.id]);
 }
 
-/** A failed booking is included only when it is the seeker's latest attempt and was created after `failedCutoff`. */
+/**
+ * A failed booking is included when it is the latest attempt for its listing and was created after `failedCutoff`, or
+ * when its failure is inconclusive and it was created after `inconclusiveCutoff`.
+ */
 export function listSeekerBookings(
   database: Database,
   seekerId: string,
-  failedCutoff: Date,
+  { failedCutoff, inconclusiveCutoff }: { failedCutoff: Date; inconclusiveCutoff: Date },
   pageQuery: PageQuery,
 ): Promise<RowPage<BookingRow>> {
   const query = selectBookings(database)
@@ -102,6 +105,7 @@ export function listSeekerBookings(
       builder.or([
         builder('status', '<>', 'failed'),
         builder('createdAt', '>', failedCutoff).and(builder.not(HAS_LATER_ATTEMPT)),
+        builder('createdAt', '>', inconclusiveCutoff).and('failReason', 'in', INCONCLUSIVE_FAIL_REASONS),
       ]),
     );
   return pageBookings(query, pageQuery);

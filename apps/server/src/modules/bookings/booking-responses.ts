@@ -1,4 +1,4 @@
-import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import type { Booking, ExtraPayment } from '@house-hunting/domain/bookings/booking-schemas';
 import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
 import type { BookingRow, DisputeRow, RefundPayoutRow } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -7,29 +7,43 @@ import { toDispute } from './disputes/dispute-mappers.ts';
 import { listBookingDisputes } from './disputes/dispute-repository.ts';
 import { findPaybillInstructions } from './payments/paybill-instructions.ts';
 import { listFeeRefundPayouts } from './refunds/refund-payout-repository.ts';
+import { listBookingPayments, type BookingPaymentRow } from './transactions/booking-payment-repository.ts';
 
 interface RefundRows {
   disputes: DisputeRow[];
   payouts: RefundPayoutRow[];
+  payments: BookingPaymentRow[];
 }
 
 async function getRefundRows({ database }: Dependencies, rows: BookingRow[]): Promise<RefundRows> {
   const bookingIds = rows.filter((row) => row.paidAt !== null).map((row) => row.id);
-  if (bookingIds.length === 0) return { disputes: [], payouts: [] };
+  if (bookingIds.length === 0) return { disputes: [], payouts: [], payments: [] };
   return {
     disputes: await listBookingDisputes(database, bookingIds),
     payouts: await listFeeRefundPayouts(database, bookingIds),
+    payments: await listBookingPayments(database, bookingIds),
+  };
+}
+
+function toExtraPayment(payment: BookingPaymentRow): ExtraPayment {
+  return {
+    receiptCode: payment.receiptCode,
+    amountKes: payment.amountKes,
+    paidAt: payment.occurredAt.toISOString(),
+    returnedAt: (payment.refundedAt ?? payment.reversedAt)?.toISOString() ?? null,
+    payoutCode: payment.payoutCode,
   };
 }
 
 async function mapBooking(
   dependencies: Dependencies,
   row: BookingRow,
-  { disputes, payouts }: RefundRows,
+  { disputes, payouts, payments }: RefundRows,
 ): Promise<Booking> {
   const { clock, config } = dependencies;
-  const dispute = disputes.findLast(({ bookingId }) => bookingId === row.id);
+  const bookingDisputes = disputes.filter(({ bookingId }) => bookingId === row.id).map(toDispute);
   const payout = payouts.find(({ bookingId }) => bookingId === row.id);
+  const bookingPayments = payments.filter(({ bookingId }) => bookingId === row.id);
   return {
     id: row.id,
     listingId: row.listingId,
@@ -44,8 +58,11 @@ async function mapBooking(
     createdAt: row.createdAt.toISOString(),
     paidAt: row.paidAt?.toISOString() ?? null,
     expiresAt: row.expiresAt?.toISOString() ?? null,
-    dispute: dispute ? toDispute(dispute) : null,
+    dispute: bookingDisputes.at(-1) ?? null,
+    disputes: bookingDisputes,
     refundPayout: payout ? { ...payout, paidAt: payout.paidAt?.toISOString() ?? null } : null,
+    reversedAt: bookingPayments.find(({ type }) => type === 'booking_fee')?.reversedAt?.toISOString() ?? null,
+    extraPayments: bookingPayments.filter(({ type }) => type === 'extra_payment').map(toExtraPayment),
     paybill: await findPaybillInstructions(dependencies, row),
   };
 }

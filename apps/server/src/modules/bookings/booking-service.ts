@@ -1,6 +1,7 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { Booking, BookingPage } from '@house-hunting/domain/bookings/booking-schemas';
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
+import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import type { BookingRow } from '../../database/tables.ts';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
@@ -10,6 +11,8 @@ import { releaseActiveBooking } from './end-booking.ts';
 import { lockBooking, requireActiveBooking } from './lock-booking.ts';
 
 const FAILED_BOOKING_LISTED_HOURS = 24;
+// The payer may have been debited, and needs the booking's id to ask about it.
+const INCONCLUSIVE_BOOKING_LISTED_DAYS = 30;
 
 /** Answers 404 and not 403, so that a booking id cannot be probed. */
 export function requireSeeker(booking: BookingRow, user: User): void {
@@ -23,8 +26,12 @@ export async function getBooking(dependencies: Dependencies, user: User, booking
 }
 
 export async function listBookings(dependencies: Dependencies, user: User, pageQuery: PageQuery): Promise<BookingPage> {
-  const failedCutoff = subHours(dependencies.clock.now(), FAILED_BOOKING_LISTED_HOURS);
-  const { rows, nextCursor } = await listSeekerBookings(dependencies.database, user.id, failedCutoff, pageQuery);
+  const now = dependencies.clock.now();
+  const cutoffs = {
+    failedCutoff: subHours(now, FAILED_BOOKING_LISTED_HOURS),
+    inconclusiveCutoff: subDays(now, INCONCLUSIVE_BOOKING_LISTED_DAYS),
+  };
+  const { rows, nextCursor } = await listSeekerBookings(dependencies.database, user.id, cutoffs, pageQuery);
   return { bookings: await toBookings(dependencies, rows), nextCursor };
 }
 

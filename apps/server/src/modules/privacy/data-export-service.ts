@@ -29,7 +29,7 @@ export const userDataSchema = z.object({
       createdAt: z.date(),
     }),
   ),
-  bookings: z.array(bookingSchema.omit({ dispute: true })),
+  bookings: z.array(bookingSchema.omit({ dispute: true, disputes: true })),
   unlockedListings: z.array(unlockedListingSchema.extend({ bookingId: z.string() })),
   disputes: z.array(disputeSchema),
   notifications: z.array(notificationSchema.omit({ listingTitle: true }).extend({ createdAt: z.date() })),
