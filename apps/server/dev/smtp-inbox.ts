@@ -16,6 +16,8 @@ export class SmtpInbox {
   readonly messages: ReceivedSms[] = [];
   /** While true, every recipient is refused. */
   isRejecting = false;
+  /** While true, a message is received but never acknowledged. */
+  isWithholdingAcknowledgement = false;
   onMessage?: (message: ReceivedSms) => void;
 
   private readonly server = new SMTPServer({
@@ -30,7 +32,7 @@ export class SmtpInbox {
         const message = { phone: `+${envelope.rcptTo[0]?.address.split('@')[0]}`, text: mail.text?.trim() ?? '' };
         this.messages.push(message);
         this.onMessage?.(message);
-        callback();
+        if (!this.isWithholdingAcknowledgement) callback();
       }, callback);
     },
   });

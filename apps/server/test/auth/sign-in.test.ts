@@ -80,6 +80,43 @@ describe('sign-in codes', () => {
   });
 });
 
+describe('a slow or failing SMS gateway', () => {
+  it('leaves the previous code valid when it refuses a new one', async ({ server }) => {
+    await sendCode(server);
+    server.clock.advanceTime({ seconds: 30 });
+    server.inbox.isRejecting = true;
+    await sendCode(server);
+
+    expect((await verifyReceivedCode(server)).status).toBe(200);
+  });
+
+  it('leaves no valid code when it refuses the first one', async ({ server }) => {
+    server.inbox.isRejecting = true;
+    await sendCode(server);
+
+    expect((await verifyCode(server, '000000')).body.code).toBe('code_expired');
+  });
+
+  it('does not delay the validity of a code that has arrived', async ({ server }) => {
+    let verifyResponse;
+    server.dependencies.smsSender.sendSms = async (_phone, text) => {
+      verifyResponse = await verifyCode(server, text.slice(0, 6));
+    };
+
+    await sendCode(server);
+
+    expect(verifyResponse.status).toBe(200);
+  });
+
+  it('counts an unacknowledged code as sent', async ({ server }) => {
+    server.inbox.isWithholdingAcknowledgement = true;
+
+    const responses = [await sendCode(server), await sendCode(server)];
+
+    expect(responses.map((response) => response.status)).toEqual([204, 429]);
+  });
+});
+
 describe('lockout', () => {
   async function lockOutNumber(server) {
     await sendCode(server);

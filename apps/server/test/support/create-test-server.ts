@@ -63,6 +63,12 @@ export async function createTestServer(databaseUrl, { clock = createTestClock(),
       };
     },
 
+    /** A signed-out POST request that is injected with `remoteAddress` as its IP address. */
+    async sendRequestFrom(remoteAddress, url, payload) {
+      const response = await httpServer.inject({ method: 'POST', url, payload, remoteAddress });
+      return { status: response.statusCode, body: response.body === '' ? undefined : response.json() };
+    },
+
     async stopServer() {
       httpServer.server.closeAllConnections();
       await httpServer.close();

@@ -25,7 +25,7 @@ export function registerAuthRoutes(server: Server, dependencies: Dependencies): 
       config: { isPublic: true },
       schema: { operationId: 'verifyCode', body: verifyCodeSchema, response: { 200: sessionSchema } },
     },
-    (request) => verifyCode(dependencies, request.body),
+    (request) => verifyCode(dependencies, request.body, request.ip),
   );
 
   server.post(

@@ -1,20 +1,25 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
 import {
-  CODE_RESEND_INTERVAL_SECONDS,
   SIGN_IN_CODE_LENGTH,
   type Session,
   type VerifyCodeInput,
 } from '@house-hunting/domain/accounts/account-schemas';
 import { addMinutes } from 'date-fns/addMinutes';
-import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
 import { calculateHmac } from '../../hashing.ts';
 import { HttpError } from '../../http/http-error.ts';
-import { deleteRateLimitEvents, deleteRateLimitEventsOfSubject } from '../rate-limits/rate-limit-repository.ts';
-import { checkRateLimit, consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit-service.ts';
+import { deleteRateLimitEvents, deleteRateLimitEventsBySubjectPrefix } from '../rate-limits/rate-limit-repository.ts';
 import { findOrCreateUser } from '../users/account-service.ts';
+import { findUserByPhone } from '../users/user-repository.ts';
 import { createSession } from './session-service.ts';
+import {
+  checkWrongCodeLimits,
+  consumeCodeLimits,
+  consumeRegistrationBudget,
+  consumeWrongCodeLimits,
+  getSignInSubjects,
+} from './sign-in-limits.ts';
 import {
   deleteSignInCode,
   findSignInCodeForUpdate,
@@ -27,26 +32,8 @@ import { formatSignInCodeSms } from './sign-in-sms.ts';
 const CODE_LIFETIME_MINUTES = 10;
 const LOCKOUT_MINUTES = 10;
 const MAX_FAILED_ATTEMPT_COUNT = 5;
-
-const CODES_PER_PHONE: RateLimit = {
-  action: 'code_sent_to_phone',
-  errorCode: 'code_rate_limited',
-  windows: [
-    { maxCount: 15, windowSeconds: secondsInDay },
-    { maxCount: 5, windowSeconds: secondsInHour },
-    { maxCount: 1, windowSeconds: CODE_RESEND_INTERVAL_SECONDS },
-  ],
-};
-const CODES_PER_IP_ADDRESS: RateLimit = {
-  action: 'code_sent_for_ip_address',
-  errorCode: 'code_rate_limited',
-  windows: [{ maxCount: 3000, windowSeconds: secondsInHour }],
-};
-const WRONG_CODES_PER_PHONE: RateLimit = {
-  action: 'wrong_code',
-  errorCode: 'sign_in_locked',
-  windows: [{ maxCount: 20, windowSeconds: secondsInDay }],
-};
+// The response must follow within 7 s, well inside the app's timeout of 10 s.
+const SMS_TIMEOUT_MS = 6000;
 
 function createLockoutError(lockedUntil: Date, now: Date): HttpError {
   return new HttpError('sign_in_locked', `Number is locked out after ${MAX_FAILED_ATTEMPT_COUNT} failed attempts`, {
@@ -58,39 +45,46 @@ function requireNoLockout(storedCode: SignInCodeRow | undefined, now: Date): voi
   if (storedCode?.lockedUntil && storedCode.lockedUntil > now) throw createLockoutError(storedCode.lockedUntil, now);
 }
 
+/** Stores the code before it is sent, so that it works even if the SMS arrives before the gateway's acknowledgement. */
 export async function sendCode(dependencies: Dependencies, phone: string, ipAddress: string): Promise<void> {
-  const { database, config, clock, smsSender, logger } = dependencies;
-  const phoneHmac = calculateHmac(config.authSecret, phone);
+  const { config, smsSender, logger } = dependencies;
+  const subjects = getSignInSubjects(config.authSecret, phone, ipAddress);
+  const { phoneHmac } = subjects;
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const codeHmac = calculateHmac(config.authSecret, `${phone}:${code}`);
 
-  const rateLimitEventIds = await runTransaction(dependencies, async (context) => {
-    await checkRateLimit(context, WRONG_CODES_PER_PHONE, phoneHmac);
-    requireNoLockout(await findSignInCodeForUpdate(context.transaction, phoneHmac), context.now);
-    return [
-      await consumeRateLimit(context, CODES_PER_PHONE, phoneHmac),
-      await consumeRateLimit(context, CODES_PER_IP_ADDRESS, calculateHmac(config.authSecret, ipAddress)),
-    ];
+  const { previousCode, rateLimitEventIds } = await runTransaction(dependencies, async (context) => {
+    const { transaction, now } = context;
+    await checkWrongCodeLimits(context, subjects);
+    const storedCode = await findSignInCodeForUpdate(transaction, phoneHmac);
+    requireNoLockout(storedCode, now);
+
+    const eventIds = await consumeCodeLimits(context, subjects);
+    if (!(await findUserByPhone(transaction, phone))) eventIds.push(await consumeRegistrationBudget(context, logger));
+    await upsertSignInCode(transaction, { phoneHmac, codeHmac, expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES) });
+    return { previousCode: storedCode, rateLimitEventIds: eventIds };
   });
 
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   try {
-    await smsSender.sendSms(phone, formatSignInCodeSms(code, CODE_LIFETIME_MINUTES));
+    await smsSender.sendSms(phone, formatSignInCodeSms(code, CODE_LIFETIME_MINUTES), SMS_TIMEOUT_MS);
   } catch (error) {
     logger.error({ err: error }, 'Sign-in code was not sent');
-    await deleteRateLimitEvents(database, rateLimitEventIds);
+    // The user may hold the previous code. Without one, the unsent code expires and its failed attempts stay counted.
+    await runTransaction(dependencies, async ({ transaction, now }) => {
+      await updateSignInCode(transaction, phoneHmac, {
+        codeHmac: previousCode?.codeHmac ?? codeHmac,
+        expiresAt: previousCode?.expiresAt ?? now,
+      });
+      await deleteRateLimitEvents(transaction, rateLimitEventIds);
+    });
     throw new HttpError('code_send_failed', 'The SMS gateway did not accept the message');
   }
-
-  await upsertSignInCode(database, {
-    phoneHmac,
-    codeHmac: calculateHmac(config.authSecret, `${phone}:${code}`),
-    expiresAt: addMinutes(clock.now(), CODE_LIFETIME_MINUTES),
-  });
 }
 
-async function recordFailedAttempt(context: TransactionContext, storedCode: SignInCodeRow): Promise<HttpError> {
-  const { transaction, now } = context;
-  await consumeRateLimit(context, WRONG_CODES_PER_PHONE, storedCode.phoneHmac);
-
+async function recordFailedAttempt(
+  { transaction, now }: TransactionContext,
+  storedCode: SignInCodeRow,
+): Promise<HttpError> {
   const failedAttemptCount = storedCode.failedAttemptCount + 1;
   if (failedAttemptCount < MAX_FAILED_ATTEMPT_COUNT) {
     await updateSignInCode(transaction, storedCode.phoneHmac, { failedAttemptCount });
@@ -101,13 +95,18 @@ async function recordFailedAttempt(context: TransactionContext, storedCode: Sign
   return createLockoutError(lockedUntil, now);
 }
 
-export async function verifyCode(dependencies: Dependencies, { phone, code }: VerifyCodeInput): Promise<Session> {
+export async function verifyCode(
+  dependencies: Dependencies,
+  { phone, code }: VerifyCodeInput,
+  ipAddress: string,
+): Promise<Session> {
   const { authSecret } = dependencies.config;
-  const phoneHmac = calculateHmac(authSecret, phone);
+  const subjects = getSignInSubjects(authSecret, phone, ipAddress);
+  const { phoneHmac } = subjects;
 
   const result = await runTransaction(dependencies, async (context) => {
     const { transaction, now } = context;
-    await checkRateLimit(context, WRONG_CODES_PER_PHONE, phoneHmac);
+    await checkWrongCodeLimits(context, subjects);
     const storedCode = await findSignInCodeForUpdate(transaction, phoneHmac);
     requireNoLockout(storedCode, now);
     if (!storedCode || storedCode.expiresAt <= now)
@@ -115,8 +114,10 @@ export async function verifyCode(dependencies: Dependencies, { phone, code }: Ve
 
     const codeHmac = calculateHmac(authSecret, `${phone}:${code}`);
     // The error is returned and not thrown, so that the failed attempt is committed.
-    if (!timingSafeEqual(Buffer.from(codeHmac), Buffer.from(storedCode.codeHmac)))
+    if (!timingSafeEqual(Buffer.from(codeHmac), Buffer.from(storedCode.codeHmac))) {
+      await consumeWrongCodeLimits(context, subjects);
       return recordFailedAttempt(context, storedCode);
+    }
 
     await deleteSignInCode(transaction, phoneHmac);
     return createSession(context, await findOrCreateUser(context, phone));
@@ -129,5 +130,5 @@ export async function verifyCode(dependencies: Dependencies, { phone, code }: Ve
 export async function resetSignInLimits({ database, config }: Dependencies, phone: string): Promise<void> {
   const phoneHmac = calculateHmac(config.authSecret, phone);
   await deleteSignInCode(database, phoneHmac);
-  await deleteRateLimitEventsOfSubject(database, phoneHmac);
+  await deleteRateLimitEventsBySubjectPrefix(database, phoneHmac);
 }

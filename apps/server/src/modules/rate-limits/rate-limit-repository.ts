@@ -36,8 +36,8 @@ export async function deleteRateLimitEvents(database: Database, eventIds: number
   await database.deleteFrom('rateLimitEvents').where('id', 'in', eventIds).execute();
 }
 
-export async function deleteRateLimitEventsOfSubject(database: Database, subject: string): Promise<void> {
-  await database.deleteFrom('rateLimitEvents').where('subject', '=', subject).execute();
+export async function deleteRateLimitEventsBySubjectPrefix(database: Database, prefix: string): Promise<void> {
+  await database.deleteFrom('rateLimitEvents').where('subject', '^@', prefix).execute();
 }
 
 export async function deleteRateLimitEventsBefore(database: Database, cutoff: Date): Promise<void> {
