@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import cors from '@fastify/cors';
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import { systemClock } from '../src/clock.ts';
@@ -18,6 +19,7 @@ import { startSimulatedPayer } from './simulator-page/simulated-payer.ts';
 await runCommand(async () => {
   const config = getDevelopmentConfig();
   await prepareDevelopmentDatabase();
+  await mkdir(config.photoDirectory, { recursive: true });
 
   const { daraja, inbox, config: serviceConfig } = await startSimulatedServices(systemClock);
   const dependencies = await createDependencies({ ...config, ...serviceConfig }, systemClock, createLogger('warn'));

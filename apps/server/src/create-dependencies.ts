@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Config } from './config/config.ts';
-import { createDatabase } from './database/database.ts';
+import { createDatabase, type PoolLimits } from './database/database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import type { Dependencies } from './dependencies.ts';
 import { createDarajaClient } from './integrations/daraja-client.ts';
@@ -11,25 +11,49 @@ import { createSmtpSmsSender } from './integrations/smtp-sms-sender.ts';
 import { createBackgroundTasks } from './jobs/background-tasks.ts';
 import { startJobQueue } from './jobs/job-queue.ts';
 
+// Longer than a Daraja token request, for whose advisory lock another process may be waiting.
+const STATEMENT_TIMEOUT_MS = 30_000;
+const GENERAL_POOL_LIMITS: PoolLimits = {
+  maxConnectionCount: 10,
+  connectionTimeoutMs: 10_000,
+  statementTimeoutMs: STATEMENT_TIMEOUT_MS,
+};
+// Daraja does not retry a callback, so a payment waits longer for a connection.
+const PAYMENT_POOL_LIMITS: PoolLimits = {
+  maxConnectionCount: 6,
+  connectionTimeoutMs: 30_000,
+  statementTimeoutMs: STATEMENT_TIMEOUT_MS,
+};
+
 /** Migrates the database and connects the integrations to the addresses in `config`. */
 export async function createDependencies(config: Config, clock: Clock, logger: Logger): Promise<Dependencies> {
-  const database = createDatabase(config.databaseUrl, logger);
-  await migrateDatabase(database);
+  // This pool has no statement timeout, because a migration may rewrite a large table.
+  const migrationDatabase = createDatabase(config.databaseUrl, logger);
+  await migrateDatabase(migrationDatabase).finally(() => migrationDatabase.destroy());
+
+  const database = createDatabase(config.databaseUrl, logger, GENERAL_POOL_LIMITS);
+  const paymentDatabase = createDatabase(config.databaseUrl, logger, PAYMENT_POOL_LIMITS);
   return {
     config,
     clock,
     logger,
     database,
+    paymentDatabase,
     jobQueue: await startJobQueue(config.databaseUrl, logger),
     backgroundTasks: createBackgroundTasks(logger),
-    darajaClient: createDarajaClient(config.daraja, createDarajaTokenStore(config.daraja, database, clock), clock),
+    darajaClient: createDarajaClient(
+      config.daraja,
+      createDarajaTokenStore(config.daraja, paymentDatabase, clock),
+      clock,
+    ),
     smsSender: createSmtpSmsSender(config.sms),
     photoStorage: createDiskPhotoStorage(config.photoDirectory),
   };
 }
 
-export async function closeDependencies({ backgroundTasks, jobQueue, database }: Dependencies): Promise<void> {
+export async function closeDependencies(dependencies: Dependencies): Promise<void> {
+  const { backgroundTasks, jobQueue, database, paymentDatabase } = dependencies;
   await backgroundTasks.waitForAll();
   await jobQueue.stop();
-  await database.destroy();
+  await Promise.all([database.destroy(), paymentDatabase.destroy()]);
 }

@@ -6,6 +6,9 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fas
 import type { Dependencies } from './dependencies.ts';
 import { registerAuthentication } from './http/authentication.ts';
 import { registerErrorHandlers, sendErrorResponse } from './http/error-handlers.ts';
+import { limitBodyValues } from './http/limit-body-values.ts';
+import { registerLoadShedding } from './http/load-shedding.ts';
+import { trackRequestCompletion } from './http/request-completion.ts';
 import { requireHttps } from './http/require-https.ts';
 import type { Server } from './http/server.ts';
 import { registerAuthRoutes } from './modules/auth/auth-routes.ts';
@@ -31,6 +34,10 @@ import { registerAccountRoutes } from './modules/users/account-routes.ts';
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 // Covers a page of results. At this size a stream and the thread pool cost more than the compression itself.
 const MAX_SYNC_COMPRESSION_BYTES = 32 * 1024;
+// The time to receive a whole request. The app allows a photo upload 120 s.
+const REQUEST_TIMEOUT_MS = 120_000;
+// Closes a connection that transfers nothing during a request, such as an upload that withholds its last byte.
+const INACTIVITY_TIMEOUT_MS = 60_000;
 
 const ROUTE_MODULES = [
   registerAccountRoutes,
@@ -62,6 +69,8 @@ export function createServer(dependencies: Dependencies): Server {
     loggerInstance: logger as Server['log'],
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: INACTIVITY_TIMEOUT_MS,
     frameworkErrors: sendErrorResponse,
     // Daraja does not retry a callback, so one that arrives during shutdown must be served.
     return503OnClosing: false,
@@ -71,14 +80,19 @@ export function createServer(dependencies: Dependencies): Server {
   server.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(server);
 
-  // Photos are public, and other origins embed them in link previews.
-  server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  server.register(compress, { globalDecompression: false, syncThreshold: MAX_SYNC_COMPRESSION_BYTES });
   server.addHook('onRequest', async (request, reply) => {
     reply.headers({ 'x-request-id': request.id, 'x-server-time': clock.now().getTime(), 'cache-control': 'no-store' });
   });
+  // Before the other hooks, so that a shed request costs as little as possible.
+  registerLoadShedding(server);
+  trackRequestCompletion(server);
+
+  // Photos are public, and other origins embed them in link previews.
+  server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  server.register(compress, { globalDecompression: false, syncThreshold: MAX_SYNC_COMPRESSION_BYTES });
   if (config.trustedProxy) server.addHook('onRequest', requireHttps);
   registerAuthentication(server, dependencies);
+  server.addHook('preValidation', limitBodyValues);
 
   for (const registerRoutes of ROUTE_MODULES) {
     server.register(async (scope: Server) => registerRoutes(scope, dependencies));

@@ -13,11 +13,18 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   database: Database;
+  /** A second pool, which other work cannot exhaust. See `toPaymentDependencies`. */
+  paymentDatabase: Database;
   jobQueue: JobQueue;
   backgroundTasks: BackgroundTasks;
   darajaClient: DarajaClient;
   smsSender: SmsSender;
   photoStorage: PhotoStorage;
+}
+
+/** Routes and jobs that start, report or settle a payment call their services with the result. */
+export function toPaymentDependencies(dependencies: Dependencies): Dependencies {
+  return { ...dependencies, database: dependencies.paymentDatabase };
 }
 
 /** What one state transition needs. Daraja and SMTP are absent, because neither is called inside a transaction. */

@@ -13,6 +13,8 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   https_required: UNEXPECTED_ERROR_MESSAGE,
   internal_error: UNEXPECTED_ERROR_MESSAGE,
   database_unavailable: UNEXPECTED_ERROR_MESSAGE,
+  photo_storage_unavailable: UNEXPECTED_ERROR_MESSAGE,
+  server_busy: "We're very busy right now.",
   unauthenticated: 'Your session has ended. Sign in again.',
   forbidden: 'Not allowed',
   conflict_of_interest: 'This involves you, so another verifier must decide it.',
@@ -45,6 +47,8 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   code_send_failed: "Couldn't send code, try again",
   photo_invalid: "We couldn't read that photo. Choose another one.",
   photo_missing: 'A photo is no longer available. Remove it and add it again.',
+  photo_quota_reached:
+    'Your photo storage is full. Delete listings you no longer need; their space is free a week later.',
   listing_limit_reached: 'You have reached the limit of 1,000 listings. Delete some to add more.',
   saved_listing_limit_reached: `You can save ${MAX_SAVED_LISTING_COUNT} homes. Remove one to save another.`,
   search_alert_limit_reached: `You can have ${MAX_SEARCH_ALERT_COUNT} alerts. Remove one in Account to add another.`,
@@ -52,6 +56,7 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   code_rate_limited: 'Too many codes requested.',
   prompt_rate_limited: 'Too many unpaid M-Pesa prompts.',
   photo_rate_limited: "You have reached today's limit of photos.",
+  export_rate_limited: 'You have downloaded your data several times this hour.',
   request_rate_limited: 'Too many requests.',
 };
 

@@ -9,6 +9,7 @@ import * as reasonCodes from './migrations/006-reason-codes.ts';
 import * as paymentRegistrations from './migrations/007-payment-registrations.ts';
 import * as mpesaTransactions from './migrations/008-mpesa-transactions.ts';
 import * as queueTimesAndFormerAccounts from './migrations/009-queue-times-and-former-accounts.ts';
+import * as photoByteCounts from './migrations/010-photo-byte-counts.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -20,6 +21,7 @@ const MIGRATIONS = {
   '007-payment-registrations': paymentRegistrations,
   '008-mpesa-transactions': mpesaTransactions,
   '009-queue-times-and-former-accounts': queueTimesAndFormerAccounts,
+  '010-photo-byte-counts': photoByteCounts,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

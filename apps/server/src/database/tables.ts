@@ -38,6 +38,8 @@ interface PhotoTable extends StoredPhoto {
   ownerId: string;
   perceptualHash: string;
   hashBands: number[];
+  /** The total of its files. Null for an upload of release 1.0.0, which does not count towards the quota. */
+  byteCount: number | null;
   createdAt: Date;
   /** When to delete the photo, unless a listing or booking refers to it then. */
   cleanupAt: Date | null;

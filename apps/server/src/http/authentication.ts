@@ -2,7 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyRequest } from 'fastify';
-import type { Dependencies } from '../dependencies.ts';
+import { toPaymentDependencies, type Dependencies } from '../dependencies.ts';
 import { authenticateToken } from '../modules/auth/session-service.ts';
 import { HttpError } from './http-error.ts';
 import type { Server } from './server.ts';
@@ -32,9 +32,12 @@ function isPublicRoute(request: FastifyRequest): boolean {
 
 /** Resolves the session, then applies the per-account request limit, both before the body is read. */
 export function registerAuthentication(server: Server, dependencies: Dependencies): void {
+  const paymentDependencies = toPaymentDependencies(dependencies);
   server.decorateRequest('user');
   server.addHook('preParsing', async (request) => {
-    if (!isPublicRoute(request)) request.user = await authenticateToken(dependencies, getBearerToken(request));
+    if (isPublicRoute(request)) return;
+    const isPayment = request.routeOptions.config.workload === 'payment';
+    request.user = await authenticateToken(isPayment ? paymentDependencies : dependencies, getBearerToken(request));
   });
 
   server.register(rateLimit, {

@@ -1,18 +1,23 @@
 import type { ErrorBody } from '@house-hunting/domain/errors/error-codes';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError } from './http-error.ts';
+import { createServerBusyError } from './server-busy-error.ts';
 import type { Server } from './server.ts';
+
+// A message can quote the request, and a request can have an error in every value.
+const MAX_MESSAGE_LENGTH = 500;
+const MAX_FIELD_ERROR_COUNT = 30;
 
 function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
   if (error.validation) {
-    const entries = error.validation.map(({ instancePath, message }) => [
-      instancePath.slice(1).replaceAll('/', '.'),
-      message,
-    ]);
+    const entries = error.validation
+      .slice(0, MAX_FIELD_ERROR_COUNT)
+      .map(({ instancePath, message }) => [instancePath.slice(1).replaceAll('/', '.'), message]);
     // Reversed so that the first message of each field is the one that remains.
     return new HttpError('validation_failed', error.message, { fieldErrors: Object.fromEntries(entries.toReversed()) });
   }
+  if (error.code === 'FST_ERR_HANDLER_TIMEOUT') return createServerBusyError(error.message);
   if (error.statusCode === 413) {
     return new HttpError('body_too_large', `Request body exceeds the limit of ${request.routeOptions.bodyLimit} bytes`);
   }
@@ -26,7 +31,9 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
 export function sendErrorResponse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { statusCode, code, message, details } = toHttpError(error, request);
   if (details.retryAfterSeconds !== undefined) reply.header('retry-after', details.retryAfterSeconds);
-  return reply.code(statusCode).send({ code, message, ...details } satisfies ErrorBody);
+  return reply
+    .code(statusCode)
+    .send({ code, message: message.slice(0, MAX_MESSAGE_LENGTH), ...details } satisfies ErrorBody);
 }
 
 export function registerErrorHandlers(server: Server): void {

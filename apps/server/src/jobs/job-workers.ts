@@ -1,4 +1,4 @@
-import type { Dependencies } from '../dependencies.ts';
+import { toPaymentDependencies, type Dependencies } from '../dependencies.ts';
 import { deleteExpiredCredentials } from '../modules/auth/session-service.ts';
 import { expireBookings, warnExpiringBookings } from '../modules/bookings/booking-expiry-service.ts';
 import { queryPayment, queryUnresolvedPayments } from '../modules/bookings/payments/payment-query-service.ts';
@@ -16,13 +16,17 @@ type JobHandlers = {
 
 export const JOB_HANDLERS: JobHandlers = {
   'send-sms': sendQueuedSms,
-  'query-payment': (dependencies, { bookingId }) => queryPayment(dependencies, bookingId),
+  'query-payment': (dependencies, { bookingId }) => queryPayment(toPaymentDependencies(dependencies), bookingId),
   'match-search-alerts': (dependencies, { listingId }) => matchSearchAlerts(dependencies, listingId),
   'notify-savers': notifySavers,
 };
 
 const SCHEDULED_JOBS = [
-  { name: 'query-unresolved-payments', cron: '* * * * *', handler: queryUnresolvedPayments },
+  {
+    name: 'query-unresolved-payments',
+    cron: '* * * * *',
+    handler: (dependencies: Dependencies) => queryUnresolvedPayments(toPaymentDependencies(dependencies)),
+  },
   { name: 'expire-bookings', cron: '*/5 * * * *', handler: expireBookings },
   { name: 'warn-expiring-bookings', cron: '*/5 * * * *', handler: warnExpiringBookings },
   { name: 'erase-deleted-accounts', cron: '*/10 * * * *', handler: eraseDeletedAccounts },

@@ -33,6 +33,7 @@ export const ERROR_STATUSES = {
   code_expired: 422,
   photo_invalid: 422,
   photo_missing: 422,
+  photo_quota_reached: 422,
   listing_limit_reached: 422,
   saved_listing_limit_reached: 422,
   search_alert_limit_reached: 422,
@@ -40,10 +41,13 @@ export const ERROR_STATUSES = {
   code_rate_limited: 429,
   prompt_rate_limited: 429,
   photo_rate_limited: 429,
+  export_rate_limited: 429,
   request_rate_limited: 429,
   internal_error: 500,
   code_send_failed: 502,
   database_unavailable: 503,
+  photo_storage_unavailable: 503,
+  server_busy: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -24,6 +24,7 @@ export const SEARCH_SORTS = ['newest', 'cheapest', 'nearest'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];
 
 const MAX_RENT_FILTER_KES = 100_000_000;
+const MAX_LIST_PARAMETER_LENGTH = 300;
 
 export const searchFiltersSchema = z.object({
   /** A gazetteer name, or any other text to match against `areaName`. */
@@ -37,7 +38,10 @@ export type SearchFilters = z.infer<typeof searchFiltersSchema>;
 
 const latSchema = z.number().min(-90).max(90);
 const lngSchema = z.number().min(-180).max(180);
-const commaListSchema = z.string().transform((text) => text.split(',').filter(Boolean));
+const commaListSchema = z
+  .string()
+  .max(MAX_LIST_PARAMETER_LENGTH)
+  .transform((text) => text.split(',').filter(Boolean));
 const numberListSchema = commaListSchema.transform((items) => items.map(Number));
 
 /** `south,west,north,east` */

@@ -1,20 +1,20 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
-import { HttpError } from '../../http/http-error.ts';
 import type { Server } from '../../http/server.ts';
+import { createHealthCheck } from './health-service.ts';
 
-export function registerHealthRoutes(server: Server, { database }: Dependencies): void {
+export function registerHealthRoutes(server: Server, dependencies: Dependencies): void {
+  const checkHealth = createHealthCheck(dependencies);
+
   server.get(
     '/health',
     {
-      config: { isPublic: true },
+      // Never shed, because a load balancer would remove the busy processes and overload the others.
+      config: { isPublic: true, workload: 'unlimited' },
       schema: { operationId: 'getHealth', response: { 200: z.object({ status: z.string() }) } },
     },
     async () => {
-      await sql`SELECT 1`.execute(database).catch(() => {
-        throw new HttpError('database_unavailable', 'PostgreSQL did not answer');
-      });
+      await checkHealth();
       return { status: 'ok' };
     },
   );

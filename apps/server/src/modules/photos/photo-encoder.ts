@@ -1,7 +1,7 @@
 import { MAX_PHOTO_EDGE_PX } from '@house-hunting/domain/photos/photo-limits';
 import { PHOTO_SIZES, type PhotoSize } from '@house-hunting/domain/photos/photo-schemas';
 import pLimit from 'p-limit';
-import sharp, { type ResizeOptions, type Sharp } from 'sharp';
+import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { HttpError } from '../../http/http-error.ts';
 import { calculatePerceptualHash } from './perceptual-hash.ts';
@@ -13,6 +13,10 @@ interface EncodedPhoto {
 }
 
 const MAX_MEGAPIXELS = 64;
+// Interlaced PNG, progressive JPEG and lossless WebP decoders hold the whole image, at up to 8 bytes a pixel.
+const MAX_BUFFERED_MEGAPIXELS = 16;
+// The other decoders hold hundreds of rows, so their memory grows with the width.
+const MAX_EDGE_PX = 16_384;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
 // Cards and carousels crop to about 4:3, so the smaller sizes omit the pixels that would not be displayed.
@@ -31,18 +35,24 @@ function throwInvalidPhoto(): never {
   throw new HttpError('photo_invalid', 'Body is not a complete JPEG, PNG or WebP image');
 }
 
+function requireAcceptedDimensions({ format, isProgressive, width, height }: Metadata): void {
+  const maxMegapixels = isProgressive || format === 'webp' ? MAX_BUFFERED_MEGAPIXELS : MAX_MEGAPIXELS;
+  // Rounded down, because a nominal 64-megapixel camera produces 9248 × 6936 pixels, or 64.1 megapixels.
+  if (Math.floor((width * height) / 1_000_000) > maxMegapixels || Math.max(width, height) > MAX_EDGE_PX) {
+    throw new HttpError(
+      'photo_too_large',
+      `Photo exceeds the limit of ${maxMegapixels} megapixels or ${MAX_EDGE_PX} pixels a side: ` +
+        `format=${format}, isProgressive=${isProgressive}, width=${width}, height=${height}`,
+    );
+  }
+}
+
 /** Returns upright RGB pixels without metadata, which is where phones embed the GPS position. */
 async function decodePhoto(bytes: Buffer): Promise<Sharp> {
   if (bytes.length === 0) throwInvalidPhoto();
-  const { format, width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(throwInvalidPhoto);
-  if (!ACCEPTED_FORMATS.includes(format)) throwInvalidPhoto();
-  // Rounded down, because a nominal 64-megapixel camera produces 9248 × 6936 pixels, or 64.1 megapixels.
-  if (Math.floor((width * height) / 1_000_000) > MAX_MEGAPIXELS) {
-    throw new HttpError(
-      'photo_too_large',
-      `Photo exceeds the limit of ${MAX_MEGAPIXELS} megapixels: width=${width}, height=${height}`,
-    );
-  }
+  const metadata = await sharp(bytes, { limitInputPixels: false }).metadata().catch(throwInvalidPhoto);
+  if (!ACCEPTED_FORMATS.includes(metadata.format)) throwInvalidPhoto();
+  requireAcceptedDimensions(metadata);
 
   const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize({ ...ENCODINGS.large.resize, withoutEnlargement: true })

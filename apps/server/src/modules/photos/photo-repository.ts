@@ -15,6 +15,15 @@ export async function insertPhoto(database: Database, photo: Insertable<Tables['
   await database.insertInto('photos').values(photo).execute();
 }
 
+export async function sumPhotoBytes(database: Database, ownerId: string): Promise<number> {
+  const { byteCount } = await database
+    .selectFrom('photos')
+    .select((builder) => builder.fn.sum<number | null>('byteCount').as('byteCount'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  return byteCount ?? 0;
+}
+
 /** Returns those of `photoIds` that exist and belong to `ownerId`. */
 export function updatePhotoCleanupTime(
   database: Database,

@@ -4,10 +4,11 @@ import type { Dependencies } from '../../dependencies.ts';
 import { idParamsSchema } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
 import { getPhoto, uploadPhoto } from './photo-service.ts';
+import { createUploadLimiter, MAX_UPLOAD_BYTES } from './upload-limiter.ts';
 
-const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
-// A photo never changes. The 30 days match the deadline for erasing a deleted account's data.
-const PHOTO_CACHE_CONTROL = 'public, max-age=2592000, immutable';
+// A photo never changes, so a phone keeps it for 30 days. A shared cache keeps it for 30 minutes, which with the
+// erasure job's interval stays within the hour that the privacy page promises.
+const PHOTO_CACHE_CONTROL = 'public, max-age=2592000, s-maxage=1800, immutable';
 
 const bytesSchema = z
   .custom<Buffer>(Buffer.isBuffer, 'Expected image bytes')
@@ -23,6 +24,7 @@ export function registerPhotoRoutes(server: Server, dependencies: Dependencies):
     {
       bodyLimit: MAX_UPLOAD_BYTES,
       config: { rateLimit: false },
+      preParsing: createUploadLimiter(),
       schema: { operationId: 'uploadPhoto', body: bytesSchema, response: { 201: uploadedPhotoSchema } },
     },
     async (request, reply) => {
@@ -34,7 +36,7 @@ export function registerPhotoRoutes(server: Server, dependencies: Dependencies):
   server.get(
     '/photos/:id',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, workload: 'photo' },
       schema: {
         operationId: 'getPhoto',
         params: idParamsSchema,

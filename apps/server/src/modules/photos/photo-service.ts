@@ -10,11 +10,19 @@ import { HttpError } from '../../http/http-error.ts';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit-service.ts';
 import { getHashBands } from './perceptual-hash.ts';
 import { encodePhoto } from './photo-encoder.ts';
-import { deletePhotoRow, insertPhoto, listPhotosDueForCleanup, updatePhotoCleanupTime } from './photo-repository.ts';
+import {
+  deletePhotoRow,
+  insertPhoto,
+  listPhotosDueForCleanup,
+  sumPhotoBytes,
+  updatePhotoCleanupTime,
+} from './photo-repository.ts';
 import { getPhotoUrl } from './photo-urls.ts';
 
 const UNATTACHED_LIFETIME_HOURS = 7 * 24;
 const CLEANUP_BATCH_SIZE = 200;
+// Enough for 150 listings of 10 photos at 1 MB each, which is several times the usual size.
+const MAX_STORED_BYTES_PER_ACCOUNT = 1_500_000_000;
 const UPLOADS_PER_ACCOUNT: RateLimit = {
   action: 'photo_upload',
   errorCode: 'photo_rate_limited',
@@ -23,6 +31,10 @@ const UPLOADS_PER_ACCOUNT: RateLimit = {
 
 export async function uploadPhoto(dependencies: Dependencies, user: User, bytes: Buffer): Promise<UploadedPhoto> {
   const { database, photoStorage, clock, config } = dependencies;
+  // Concurrent uploads can pass together, and exceed the quota by a few photos.
+  if ((await sumPhotoBytes(database, user.id)) >= MAX_STORED_BYTES_PER_ACCOUNT) {
+    throw new HttpError('photo_quota_reached', `Photo quota of ${MAX_STORED_BYTES_PER_ACCOUNT} bytes reached`);
+  }
   await runTransaction(dependencies, (context) => consumeRateLimit(context, UPLOADS_PER_ACCOUNT, user.id));
   const { files, thumbhash, perceptualHash } = await encodePhoto(bytes);
 
@@ -35,6 +47,7 @@ export async function uploadPhoto(dependencies: Dependencies, user: User, bytes:
     thumbhash,
     perceptualHash,
     hashBands: getHashBands(perceptualHash),
+    byteCount: files.reduce((sum, file) => sum + file.bytes.length, 0),
     createdAt: now,
     cleanupAt: addHours(now, UNATTACHED_LIFETIME_HOURS),
   });

@@ -3,12 +3,13 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
 import { exportUserData, userDataSchema } from './data-export-service.ts';
 import { requestDeletion } from './deletion-service.ts';
+import { limitExport } from './export-limits.ts';
 
 export function registerPrivacyRoutes(server: Server, dependencies: Dependencies): void {
   server.get(
     '/account/data',
     { schema: { operationId: 'exportUserData', response: { 200: userDataSchema } } },
-    (request) => exportUserData(dependencies, request.user),
+    ({ user }) => limitExport(dependencies, user.id, () => exportUserData(dependencies, user)),
   );
 
   server.post(

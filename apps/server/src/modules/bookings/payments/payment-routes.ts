@@ -1,16 +1,20 @@
 import { paymentPageSchema, paymentQuerySchema } from '@house-hunting/domain/payments/payment-schemas';
 import { z } from 'zod';
-import type { Dependencies } from '../../../dependencies.ts';
+import { toPaymentDependencies, type Dependencies } from '../../../dependencies.ts';
 import type { Server } from '../../../http/server.ts';
 import { stkCallbackSchema } from '../../../integrations/daraja-results.ts';
+import { requireKnownCallbackToken } from './callback-token.ts';
 import { searchPayments } from './payment-lookup-service.ts';
 import { handleMpesaCallback } from './payment-result-service.ts';
 
 export function registerPaymentRoutes(server: Server, dependencies: Dependencies): void {
+  const paymentDependencies = toPaymentDependencies(dependencies);
+
   server.post(
     '/payments/callback/:token',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, workload: 'payment' },
+      preParsing: async (request) => requireKnownCallbackToken(paymentDependencies, request.params.token),
       schema: {
         operationId: 'handleMpesaCallback',
         params: z.object({ token: z.string() }),
@@ -19,7 +23,7 @@ export function registerPaymentRoutes(server: Server, dependencies: Dependencies
       },
     },
     async (request) => {
-      await handleMpesaCallback(dependencies, request.params.token, request.body);
+      await handleMpesaCallback(paymentDependencies, request.params.token, request.body);
       return { ResultCode: 0, ResultDesc: 'Accepted' };
     },
   );

@@ -1,0 +1,30 @@
+import { bulkhead, isBulkheadRejectedError } from 'cockatiel';
+import { secondsInHour } from 'date-fns/constants';
+import { runTransaction, type Dependencies } from '../../dependencies.ts';
+import { createServerBusyError } from '../../http/server-busy-error.ts';
+import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit-service.ts';
+
+const EXPORTS_PER_ACCOUNT: RateLimit = {
+  action: 'data_export',
+  errorCode: 'export_rate_limited',
+  windows: [{ maxCount: 5, windowSeconds: secondsInHour }],
+};
+const MAX_QUEUED_EXPORT_COUNT = 3;
+
+// An export holds all of an account's rows in memory, so a process runs one at a time.
+const exportBulkhead = bulkhead(1, MAX_QUEUED_EXPORT_COUNT);
+
+export async function limitExport<Result>(
+  dependencies: Dependencies,
+  userId: string,
+  runExport: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await exportBulkhead.execute(async () => {
+      await runTransaction(dependencies, (context) => consumeRateLimit(context, EXPORTS_PER_ACCOUNT, userId));
+      return runExport();
+    });
+  } catch (error) {
+    throw isBulkheadRejectedError(error) ? createServerBusyError('The export queue is full') : error;
+  }
+}
