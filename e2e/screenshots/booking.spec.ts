@@ -40,7 +40,7 @@ demoTest('payment failures', async ({ app, server, demo, captureScreen }) => {
   await app.tapButton('Retry');
   await app.getText(PIN_PROMPT).waitFor();
   await queryPaymentsAfter(server, { minutes: 2 });
-  await captureScreen('payment-timeout', 'Payment timed out');
+  await captureScreen('payment-timeout', /^Payment timed out/);
 });
 
 demoTest('payment and booking', async ({ app, server, demo, captureScreen }) => {

@@ -2,13 +2,28 @@ import type { BookingStatus } from '@house-hunting/domain/bookings/booking-enums
 import type { Booking, BookingPage } from '@house-hunting/domain/bookings/booking-schemas';
 import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
 import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import { useSWRConfig } from 'swr';
 import { hasErrorCode } from './api-error';
+import { toCacheKey } from './query-key';
 import { useApiQuery, type ApiQuery, type MutableQuery, type QueryOptions } from './use-api-query';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
 import { useValueAtServerTime } from './use-server-time';
 
 export function useBookings(options?: QueryOptions<BookingPage[]>): PagedQuery<BookingPage> {
   return usePagedQuery(['bookings'], (apiClient, cursor) => apiClient.listBookings(cursor), options);
+}
+
+/** Returns a function that caches a new booking, also in My Bookings, so that a failed reload cannot hide it. */
+export function useCacheBooking(): (booking: Booking) => Promise<void> {
+  const { mutate } = useSWRConfig();
+  return async (booking) => {
+    await mutate(toCacheKey(['booking', booking.id]), booking, { revalidate: false });
+    await mutate<BookingPage[]>(toCacheKey(['bookings']), (pages) => {
+      const isListed = pages?.some((page) => page.bookings.some(({ id }) => id === booking.id));
+      if (isListed) return pages;
+      return pages?.map((page, index) => (index === 0 ? { ...page, bookings: [booking, ...page.bookings] } : page));
+    });
+  };
 }
 
 function useListedBooking(bookingId: string): Booking | undefined {
@@ -32,11 +47,16 @@ function isLaterStatus(status: BookingStatus, otherStatus: BookingStatus): boole
   return STATUS_ORDER.includes(otherStatus) && STATUS_ORDER.indexOf(status) > STATUS_ORDER.indexOf(otherStatus);
 }
 
+function isNewerCopy(booking: Booking, otherCopy: Booking): boolean {
+  if (booking.status !== otherCopy.status) return isLaterStatus(booking.status, otherCopy.status);
+  return booking.receiptCode !== null && otherCopy.receiptCode === null;
+}
+
 /** Uses the copy in My Bookings when that is the only cached one, or the newer one. */
 export function useBooking(bookingId: string): MutableQuery<Booking> {
   const query = useApiQuery(['booking', bookingId], (apiClient) => apiClient.getBooking(bookingId));
   const listedBooking = useListedBooking(bookingId);
-  const isListedCopyNewer = listedBooking && (!query.data || isLaterStatus(listedBooking.status, query.data.status));
+  const isListedCopyNewer = listedBooking && (!query.data || isNewerCopy(listedBooking, query.data));
   return isListedCopyNewer ? { ...query, data: listedBooking } : query;
 }
 

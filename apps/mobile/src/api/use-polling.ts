@@ -4,25 +4,31 @@ import { useStore } from 'zustand';
 import { useConnectionStore } from './api-context';
 import { useReloadQueries, type ApiQuery } from './use-api-query';
 
+type PolledQuery = Pick<ApiQuery<unknown>, 'isValidating' | 'reloadData'>;
+
 /**
- * Reloads `query` and the notification feed every `intervalMs` while the screen is visible. SWR's `refreshInterval`
- * would stop after a failed request.
+ * Reloads `query` every `intervalMs` while the app is in the foreground. SWR's `refreshInterval` would stop after a
+ * failed request.
  */
-export function usePolling(query: ApiQuery<unknown>, intervalMs: number | undefined): void {
-  const isFocused = useIsFocused();
+export function useForegroundPolling(query: PolledQuery, intervalMs: number | undefined): void {
   const isForeground = useStore(useConnectionStore(), (state) => state.isForeground);
-  const reloadQueries = useReloadQueries();
 
   const pollServer = useEffectEvent(() => {
     // A new request would discard the response to the one in flight, so a slow network would never give a result.
-    if (query.isValidating) return;
-    query.reloadData();
-    reloadQueries('notifications');
+    if (!query.isValidating) query.reloadData();
   });
 
   useEffect(() => {
-    if (intervalMs === undefined || !isFocused || !isForeground) return undefined;
+    if (intervalMs === undefined || !isForeground) return undefined;
     const timer = setInterval(() => pollServer(), intervalMs);
     return () => clearInterval(timer);
-  }, [intervalMs, isFocused, isForeground]);
+  }, [intervalMs, isForeground]);
+}
+
+/** Reloads `query` and the notification feed every `intervalMs` while the screen is visible. */
+export function usePolling(query: PolledQuery, intervalMs: number | undefined): void {
+  const isFocused = useIsFocused();
+  const reloadQueries = useReloadQueries();
+  const reloadData = (): Promise<unknown> => Promise.all([query.reloadData(), reloadQueries('notifications')]);
+  useForegroundPolling({ isValidating: query.isValidating, reloadData }, isFocused ? intervalMs : undefined);
 }

@@ -24,7 +24,8 @@ export type StackRoutes = {
   /** `summary` lets the screen open before the listing has loaded, and offline. */
   ListingDetail: { listingId: string; summary?: ListingSummary };
   PhotoViewer: { photos: PhotoSet; initialIndex: number };
-  Pay: { listingId: string; preview?: ListingPreview; isPhoneBlank?: boolean };
+  /** `phone` defaults to the account's number. Null leaves the field blank. */
+  Pay: { listingId: string; preview?: ListingPreview; phone?: string | null };
   PaymentStatus: { bookingId: string; input?: StartBookingInput };
   Booking: { bookingId: string };
   /** A stored draft with the same `listingId` takes precedence over `draft`. */

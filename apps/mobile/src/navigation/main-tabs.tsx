@@ -7,6 +7,7 @@ import { MyBookingsScreen } from '../features/bookings/my-bookings-screen';
 import { BrowseScreen } from '../features/browse/browse-screen';
 import { useResumeInterruptedForm } from '../features/listing-form/use-resume-interrupted-form';
 import { MyListingsScreen } from '../features/my-listings/my-listings-screen';
+import { usePaymentTracking } from '../features/payment/use-payment-tracking';
 import { useResumePendingPayment } from '../features/payment/use-resume-pending-payment';
 import { ReviewScreen } from '../features/review/review-screen';
 import { TabBar } from './tab-bar';
@@ -16,6 +17,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function MainTabs(): ReactElement {
   const user = useCurrentUser();
   useResumePendingPayment();
+  usePaymentTracking();
   useResumeInterruptedForm();
 
   return (

@@ -4,14 +4,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { Platform } from 'react-native';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import type { ServerState } from '../in-memory-api/in-memory-server';
-import {
-  createDispute,
-  createListing,
-  createPaidBooking,
-  createPendingBooking,
-  LISTING_TITLE,
-  START_TIME,
-} from '../factories';
+import { createDispute, createListing, createPaidBooking, LISTING_TITLE, START_TIME } from '../factories';
 import { renderSignedInApp, restartApp } from '../render-app';
 import { advanceTime, dispatchEvent, openListItem, openTab, pressButton, pressElement } from '../user-actions';
 
@@ -178,17 +171,65 @@ it('requests no contacts for a payment that did not lock the listing', async () 
   expect(apiClient.getUnlockedListing).not.toHaveBeenCalled();
 });
 
-it.each([
-  { tabName: 'My Bookings', expectedPollCount: 1 },
-  { tabName: 'Browse', expectedPollCount: 0 },
-])('polls pending bookings $expectedPollCount times in 10 s on $tabName', async ({ tabName, expectedPollCount }) => {
-  const apiClient = createInMemoryApiClient({ bookings: [createPendingBooking()] });
-  await renderSignedInApp({ apiClient });
-  await pressButton('Close');
-  await openTab(tabName);
-  apiClient.listBookings.mockClear();
+it('shows a receipt that arrives while the booking is open', async () => {
+  const { apiClient } = await renderBookingScreen({ bookings: [createPaidBooking({ receiptCode: null })] });
+  apiClient.state.bookings = [createPaidBooking()];
 
   await advanceTime(10_000);
 
-  expect(apiClient.listBookings).toHaveBeenCalledTimes(expectedPollCount);
+  expect(screen.getByText('SBK7XY12AB')).toBeOnTheScreen();
+});
+
+it.each([
+  { returnedAt: null, payoutCode: null, expectedText: 'Returning it to the number that paid' },
+  { returnedAt: START_TIME, payoutCode: 'SRF0000001', expectedText: /M-Pesa code SRF0000001/ },
+])('shows an extra payment whose returnedAt is $returnedAt', async ({ expectedText, ...refund }) => {
+  const extraPayments = [{ receiptCode: 'SPB0000001', amountKes: 5000, paidAt: START_TIME, ...refund }];
+
+  await renderBookingScreen({ bookings: [createPaidBooking({ extraPayments })] });
+
+  expect(screen.getByText(/KES\s5,000 received/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('a declined report that a refund case follows', () => {
+  const report = createDispute({
+    note: 'Someone lives there.',
+    status: 'resolved_no_refund',
+    resolutionNote: 'It is vacant.',
+    resolvedAt: START_TIME,
+  });
+  const dispute = createDispute({ id: 'dispute-2', origin: 'system', reason: 'listing_removed' });
+  const bookings = [createPaidBooking({ status: 'disputed', dispute, disputes: [report, dispute] })];
+
+  it.each([/“Someone lives there.”/, /It is vacant./, 'Your refund'])('shows %s', async (expectedText) => {
+    await renderBookingScreen({ bookings });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows one payout', async () => {
+    await renderBookingScreen({ bookings });
+
+    expect(screen.getAllByText('Refund sent')).toHaveLength(1);
+  });
+});
+
+describe('a reversed payment', () => {
+  const dispute = createDispute({ status: 'resolved_refund', resolvedAt: START_TIME });
+  const refundPayout = { amountKes: 200, payoutCode: 'SRV0000001', paidAt: START_TIME };
+  const bookings = [createPaidBooking({ status: 'refunded', reversedAt: START_TIME, refundPayout, dispute })];
+
+  it('says that M-Pesa reversed it', async () => {
+    await renderBookingScreen({ bookings });
+
+    expect(screen.getByText('M-Pesa reversed this payment')).toBeOnTheScreen();
+  });
+
+  it('does not call the report that it closed approved', async () => {
+    await renderBookingScreen({ bookings });
+
+    expect(screen.getByText('Closed')).toBeOnTheScreen();
+    expect(screen.queryByText('Refund approved')).toBeNull();
+  });
 });

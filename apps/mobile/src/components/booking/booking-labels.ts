@@ -48,7 +48,10 @@ export const FAIL_REASON_TEXTS: Record<FailReason, { title: string; advice: stri
     title: 'Your M-Pesa PIN is locked',
     advice: 'Call Safaricom on 100 to unlock it, or pay from another number.',
   },
-  invalid_phone: { title: 'That number is not on M-Pesa', advice: 'Use a Safaricom M-Pesa number.' },
+  invalid_phone: {
+    title: 'That number is not on M-Pesa',
+    advice: 'Use a Safaricom number with an active M-Pesa account.',
+  },
   provider_error: {
     title: "M-Pesa couldn't take the payment",
     advice: 'The problem is not with your phone. Try again later.',
@@ -72,7 +75,8 @@ const getBookingStatusBadge = createEnumLookup<BookingStatus, BadgeProps>(
   UNKNOWN_STATUS_BADGE,
 );
 
-export function getBookingBadge({ status, dispute, refundPayout }: Booking): BadgeProps {
+export function getBookingBadge({ status, dispute, refundPayout, reversedAt }: Booking): BadgeProps {
+  if (reversedAt) return { label: 'Payment reversed', tone: 'neutral' };
   if (dispute?.status === 'open') return getBookingStatusBadge('disputed');
   if (refundPayout?.paidAt === null) return { label: 'Refund approved', tone: 'primary' };
   return getBookingStatusBadge(status);

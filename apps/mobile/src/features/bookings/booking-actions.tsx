@@ -17,6 +17,7 @@ import { ReasonFields } from '../../components/forms/reason-fields';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
 import { useAppNavigation } from '../../components/routes';
 import { MenuRow } from '../../ui/menu-row';
+import { listDisputes } from './list-disputes';
 
 const REASON_CHOICES = SEEKER_DISPUTE_REASONS.map((value) => ({ value, label: getDisputeReasonLabel(value) }));
 
@@ -68,8 +69,7 @@ export function BookingActions({ booking }: { booking: Booking }): ReactElement 
   const reloadQueries = useReloadQueries();
   const showSuccess = useSuccessToast();
   const [openSheet, setOpenSheet] = useState<'report' | 'release'>();
-  // The API returns the latest dispute only, so the server can still refuse because of an earlier one.
-  const disputes = booking.dispute ? [booking.dispute] : [];
+  const disputes = listDisputes(booking);
   const canReport = useValueAtServerTime(booking.expiresAt, (now) => !findDisputeRefusal(booking, disputes, now));
 
   const sheetProps: BookingSheetProps = {

@@ -2,14 +2,17 @@ import type { EndReason } from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
+import { millisecondsInMinute } from 'date-fns/constants';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
 import ClockIcon from 'lucide-react-native/icons/clock';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { canViewContacts, useBookedDetails, useBooking } from '../../api/booking-queries';
 import type { ApiQuery } from '../../api/use-api-query';
+import { usePolling } from '../../api/use-polling';
 import { formatBookingGreeting } from '../../components/booking/contact-list';
 import { getExactPin } from '../../components/booking/directions';
 import { ReceiptCard } from '../../components/booking/receipt-card';
@@ -30,8 +33,13 @@ import { SPACING } from '../../ui/tokens';
 import { BookingActions } from './booking-actions';
 import { DirectionsFooter } from './directions-footer';
 import { DisputeTimeline } from './dispute-timeline';
+import { ExtraPaymentTimeline } from './extra-payment-timeline';
+import { listDisputes } from './list-disputes';
 import { TimeLeftNotice } from './time-left';
 import { useCurrentBooking } from './use-current-booking';
+
+const RECEIPT_POLL_INTERVAL_MS = 10_000;
+const POLL_INTERVAL_MS = millisecondsInMinute;
 
 const getEndReasonMessage = createEnumLookup<EndReason>(
   {
@@ -43,17 +51,27 @@ const getEndReasonMessage = createEnumLookup<EndReason>(
 );
 
 function BookingStatusNotice({
-  booking: { status, expiresAt, endReason, paidAmountKes, feeKes },
+  booking: { status, expiresAt, endReason, paidAmountKes, feeKes, reversedAt },
 }: {
   booking: Booking;
 }): ReactElement | null {
+  const paidAmount = formatKes(paidAmountKes ?? feeKes);
+  if (reversedAt)
+    return (
+      <Notice
+        tone="neutral"
+        icon={UndoIcon}
+        title="M-Pesa reversed this payment"
+        message={`${paidAmount} went back to the number that paid on ${formatDateTime(reversedAt)}. The home is not reserved for you.`}
+      />
+    );
   if (status === 'disputed')
     return (
       <Notice
         tone="warning"
         icon={BanknoteIcon}
         title="You paid, but the home is not reserved"
-        message={`We are sorry. You will get your ${formatKes(paidAmountKes ?? feeKes)} back.`}
+        message={`We are sorry. You will get your ${paidAmount} back.`}
       />
     );
   if (expiresAt === null) return null;
@@ -77,6 +95,7 @@ function BookingView({ storedBooking, query }: { storedBooking: Booking; query: 
   const pin = getExactPin(detailsQuery.data);
   const { status, listing, dispute } = booking;
   const listingTitle = listing?.title ?? REMOVED_LISTING_TITLE;
+  usePolling(query, booking.receiptCode === null ? RECEIPT_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
 
   return (
     <Screen>
@@ -94,11 +113,16 @@ function BookingView({ storedBooking, query }: { storedBooking: Booking; query: 
         <ReloadNotice query={query} />
         <BookingStatusNotice booking={booking} />
 
-        {dispute && <DisputeTimeline booking={booking} dispute={dispute} />}
+        {listDisputes(booking).map((listedDispute, index) => (
+          <DisputeTimeline key={listedDispute.id} booking={booking} dispute={listedDispute} isLatest={index === 0} />
+        ))}
         {canViewContacts(status) && (
           <UnlockedDetails query={detailsQuery} greeting={formatBookingGreeting(listingTitle, booking.id)} />
         )}
         <ReceiptCard booking={booking} />
+        {booking.extraPayments.map((payment) => (
+          <ExtraPaymentTimeline key={payment.receiptCode} payment={payment} />
+        ))}
         <BookingActions booking={booking} />
         {listing && (
           <Section title="Costs when you booked">

@@ -28,7 +28,13 @@ const getDecisionAppearance = createEnumLookup<Exclude<Dispute['status'], 'open'
   { title: 'Decided', state: 'done' },
 );
 
-function getDecisionStep({ status, origin, resolvedAt, resolutionNote }: Dispute): TimelineStep {
+function getOpeningStep({ origin, reason, note, createdAt }: Dispute): TimelineStep {
+  const lines = [formatDateTime(createdAt), getDisputeReasonLabel(reason)];
+  if (origin === 'seeker' && note !== '') lines.push(`“${note}”`);
+  return { title: getOpeningTitle(origin), detail: lines.join('\n'), state: 'done' };
+}
+
+function getDecisionStep({ status, origin, resolvedAt, resolutionNote }: Dispute, booking: Booking): TimelineStep {
   if (status === 'open' || resolvedAt === null) {
     return {
       title: origin === 'system' ? 'Waiting for approval' : 'Being reviewed',
@@ -37,14 +43,18 @@ function getDecisionStep({ status, origin, resolvedAt, resolutionNote }: Dispute
     };
   }
   const detail = [formatDateTime(resolvedAt), resolutionNote].join('\n').trim();
+  // A reversal closes the open disputes and records the payout at one instant. No verifier approved those.
+  if (booking.reversedAt && resolvedAt === booking.refundPayout?.paidAt)
+    return { title: 'Closed', detail, state: 'done' };
   return { ...getDecisionAppearance(status), detail };
 }
 
-function getPayoutStep({ refundPayout, payerPhone }: Booking): TimelineStep {
+function getPayoutStep({ refundPayout, payerPhone, reversedAt }: Booking): TimelineStep {
   if (!refundPayout) return { title: 'Refund sent', state: 'upcoming' };
 
   const { amountKes, paidAt, payoutCode } = refundPayout;
-  const transfer = `${formatKes(amountKes)} to ${payerPhone ? formatPhone(payerPhone) : 'your phone'}`;
+  const recipient = payerPhone && !reversedAt ? formatPhone(payerPhone) : 'the number that paid';
+  const transfer = `${formatKes(amountKes)} to ${recipient}`;
   if (paidAt === null) return { title: 'Sending your refund', detail: transfer, state: 'current' };
   return {
     title: 'Refund sent',
@@ -53,16 +63,17 @@ function getPayoutStep({ refundPayout, payerPhone }: Booking): TimelineStep {
   };
 }
 
-export function DisputeTimeline({ booking, dispute }: { booking: Booking; dispute: Dispute }): ReactElement {
-  const steps: TimelineStep[] = [
-    {
-      title: getOpeningTitle(dispute.origin),
-      detail: `${formatDateTime(dispute.createdAt)}\n${getDisputeReasonLabel(dispute.reason)}`,
-      state: 'done',
-    },
-    getDecisionStep(dispute),
-  ];
-  if (dispute.resolvedAt === null || booking.refundPayout) steps.push(getPayoutStep(booking));
+interface DisputeTimelineProps {
+  booking: Booking;
+  dispute: Dispute;
+  /** A fee is refunded once, so only the latest dispute shows the payout. */
+  isLatest: boolean;
+}
+
+export function DisputeTimeline({ booking, dispute, isLatest }: DisputeTimelineProps): ReactElement {
+  const steps = [getOpeningStep(dispute), getDecisionStep(dispute, booking)];
+  if (isLatest && (dispute.status === 'open' || dispute.status === 'resolved_refund'))
+    steps.push(getPayoutStep(booking));
   return (
     <Timeline steps={steps}>
       <Row justify="space-between" wrap>

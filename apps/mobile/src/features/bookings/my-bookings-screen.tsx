@@ -1,36 +1,43 @@
-import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { formatDate } from '@house-hunting/domain/time/nairobi-time';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useBookings } from '../../api/booking-queries';
-import { usePolling } from '../../api/use-polling';
+import { useServerTime } from '../../api/use-server-time';
 import { getBookingBadge } from '../../components/booking/booking-labels';
+import { getPaymentState, isAwaitingResult, type PaymentState } from '../../components/booking/payment-attempts';
+import { usePaymentState } from '../../components/booking/use-payment-state';
 import { BrowseButton } from '../../components/browse-button';
 import { joinParts } from '../../components/join-parts';
 import { ListingRow } from '../../components/listing/listing-row';
 import { QueryList } from '../../components/queries/query-list';
 import { useAppNavigation } from '../../components/routes';
 import { Screen, TabHeader } from '../../components/screen/screen';
-import { Badge } from '../../ui/badge';
+import { Badge, type BadgeProps } from '../../ui/badge';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { ActiveBookingCard } from './active-booking-card';
 import { useCurrentBooking } from './use-current-booking';
 
-const PENDING_POLL_INTERVAL_MS = 10_000;
+/** These states share the status `failed`, whose badge would say that nothing was paid. */
+const PAYMENT_STATE_BADGES: Partial<Record<PaymentState, BadgeProps>> = {
+  confirming: { label: 'Still confirming', tone: 'warning' },
+  unconfirmed: { label: 'Not confirmed', tone: 'neutral' },
+  awaiting_paybill: { label: 'Waiting for Paybill payment', tone: 'warning' },
+};
 
 function BookingRow({ booking: storedBooking }: { booking: Booking }): ReactElement {
   const navigation = useAppNavigation();
   const booking = useCurrentBooking(storedBooking);
+  const badge = PAYMENT_STATE_BADGES[usePaymentState(booking)] ?? getBookingBadge(booking);
   return (
     <ListingRow
       listing={booking.listing}
       subtitle={joinParts([booking.listing?.areaName, formatDate(booking.createdAt)])}
       onPress={() => navigation.navigate(booking.paidAt ? 'Booking' : 'PaymentStatus', { bookingId: booking.id })}
     >
-      <Badge {...getBookingBadge(booking)} />
+      <Badge {...badge} />
     </ListingRow>
   );
 }
@@ -44,19 +51,16 @@ function CurrentBookingItem({ booking: storedBooking }: { booking: Booking }): R
   );
 }
 
-function isCurrentBooking({ status }: Booking): boolean {
-  return status === 'paid' || isPendingStatus(status);
+function isCurrentBooking(booking: Booking, now: Date): boolean {
+  return booking.status === 'paid' || isAwaitingResult(getPaymentState(booking, now));
 }
 
 export function MyBookingsScreen(): ReactElement {
   const query = useBookings();
+  const now = useServerTime();
   const bookings = query.data?.flatMap((page) => page.bookings);
-  const currentBookings = bookings?.filter(isCurrentBooking) ?? [];
-  const earlierBookings = bookings?.filter((booking) => !isCurrentBooking(booking));
-  usePolling(
-    query,
-    currentBookings.some(({ status }) => isPendingStatus(status)) ? PENDING_POLL_INTERVAL_MS : undefined,
-  );
+  const currentBookings = bookings?.filter((booking) => isCurrentBooking(booking, now)) ?? [];
+  const earlierBookings = bookings?.filter((booking) => !isCurrentBooking(booking, now));
 
   // The header is never virtualized, so every active booking loads and caches its contacts.
   const header = currentBookings.length > 0 && (

@@ -37,11 +37,24 @@ function PhoneSpinner(): ReactElement {
   );
 }
 
+function getWaitingTexts(booking: Booking, isOverdue: boolean): { title: string; message: string } {
+  if (isOverdue)
+    return {
+      title: 'Still confirming',
+      message: 'M-Pesa is slower than usual. If you entered your PIN, do not pay again.',
+    };
+
+  const recipient = booking.payerPhone ? formatPhone(booking.payerPhone) : 'your phone';
+  const prompt = `a ${formatKes(booking.feeKes)} M-Pesa prompt to ${recipient}`;
+  return booking.status === 'initiated'
+    ? { title: 'Contacting M-Pesa', message: `We are sending ${prompt}. Enter your PIN when it appears.` }
+    : { title: 'Check your phone and enter your PIN', message: `We sent ${prompt}.` };
+}
+
 export function AwaitingPayment({ booking, isOverdue }: { booking: Booking; isOverdue: boolean }): ReactElement {
   const styles = useStyles();
   const isPromptSent = booking.status !== 'initiated';
-  const title = isOverdue ? 'Still confirming' : 'Check your phone and enter your PIN';
-  const recipient = booking.payerPhone ? formatPhone(booking.payerPhone) : 'your phone';
+  const { title, message } = getWaitingTexts(booking, isOverdue);
   useAnnouncement(title);
 
   return (
@@ -53,9 +66,7 @@ export function AwaitingPayment({ booking, isOverdue }: { booking: Booking; isOv
             {title}
           </Heading>
           <Text color="textSecondary" align="center">
-            {isOverdue
-              ? 'M-Pesa is slower than usual. If you entered your PIN, do not pay again.'
-              : `We sent a ${formatKes(booking.feeKes)} M-Pesa prompt to ${recipient}.`}
+            {message}
           </Text>
         </Column>
         <Timeline

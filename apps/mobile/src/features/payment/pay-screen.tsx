@@ -1,4 +1,4 @@
-import { startBookingSchema } from '@house-hunting/domain/bookings/booking-schemas';
+import { startBookingSchema, type Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import type { ContactRole } from '@house-hunting/domain/listings/listing-enums';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatSubscriberNumber } from '@house-hunting/domain/phones/phone-number';
@@ -26,6 +26,9 @@ import { Card } from '../../ui/card';
 import { IconText } from '../../ui/icon-text';
 import { Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { EarlierPaymentNotice } from './earlier-payment-notice';
+import { PaymentGuard } from './payment-guard';
+import { useOtherAttempts } from './use-other-attempts';
 import { useStartPayment } from './use-start-payment';
 
 const payFormSchema = startBookingSchema.pick({ phone: true });
@@ -57,10 +60,17 @@ function FeeCard({
   );
 }
 
+/** A number that M-Pesa has just refused is not offered again. */
+function getInitialPhoneText(phone: string | null, attempts: Booking[] = []): string {
+  const latestAttempt = attempts.find(({ payerPhone }) => payerPhone === phone);
+  return phone === null || latestAttempt?.failReason === 'invalid_phone' ? '' : formatSubscriberNumber(phone);
+}
+
 export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
-  const { listingId, isPhoneBlank } = route.params;
-  const startPayment = useStartPayment();
   const user = useCurrentUser();
+  const { listingId, phone: initialPhone = user.phone } = route.params;
+  const { startPayment, isOutcomeUnknown } = useStartPayment();
+  const attempts = useOtherAttempts();
   const appSettings = useAppSettings();
   const query = useListing(listingId);
   const { data: listing } = query;
@@ -69,7 +79,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
 
   const { getTextProps, submitAction } = useSchemaForm(
     payFormSchema,
-    { phone: isPhoneBlank ? '' : formatSubscriberNumber(user.phone) },
+    { phone: getInitialPhoneText(initialPhone, attempts) },
     ({ phone }) =>
       startPayment({ listingId, phone, listingVersion: listing?.version, expectedFeeKes: listing?.bookingFeeKes }),
   );
@@ -78,12 +88,14 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
 
   const footer = (
     <ScreenFooter>
-      <ActionStatus error={submitAction.error} />
-      <ActionButton
-        label={settings ? `Pay ${formatKes(settings.bookingFeeKes)}` : 'Pay'}
-        action={submitAction}
-        isDisabled={!listing}
-      />
+      <PaymentGuard listingId={listingId} isOutcomeUnknown={isOutcomeUnknown}>
+        <ActionStatus error={submitAction.error} />
+        <ActionButton
+          label={settings ? `Pay ${formatKes(settings.bookingFeeKes)}` : 'Pay'}
+          action={submitAction}
+          isDisabled={!listing}
+        />
+      </PaymentGuard>
     </ScreenFooter>
   );
 
@@ -92,6 +104,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
       <ScreenHeader title="Pay booking fee" />
       <FormBody footer={footer}>
         <ReloadNotice query={query} />
+        <EarlierPaymentNotice listingId={listingId} attempts={attempts} />
         <ListingRow
           listing={preview}
           subtitle={joinParts([preview.areaName, `${formatKes(preview.rentKes)} /\u00a0month`])}
@@ -100,7 +113,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
         <PhoneField
           label="M-Pesa number"
           hint="The payment prompt goes to this phone."
-          autoFocus={isPhoneBlank}
+          autoFocus={initialPhone === null}
           {...getTextProps('phone')}
         />
         <DepositWarning />

@@ -1,68 +1,63 @@
-import { isDefinitiveFailure, type FailReason } from '@house-hunting/domain/bookings/booking-enums';
+import { UNDELIVERED_PROMPT_FAIL_REASONS } from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking, StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
+import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { hasErrorCode } from '../../api/api-error';
-import { ERROR_MESSAGES } from '../../api/error-messages';
-import { useAction } from '../../api/use-action';
-import { ActionButton } from '../../components/actions/action-button';
-import { ActionStatus } from '../../components/actions/action-status';
+import { useServerTime } from '../../api/use-server-time';
 import { FAIL_REASON_TEXTS } from '../../components/booking/booking-labels';
-import { useAppNavigation } from '../../components/routes';
-import { ScreenFooter } from '../../components/screen/screen';
+import { getFailReason, getPaymentState } from '../../components/booking/payment-attempts';
 import { ScreenBody } from '../../components/screen/screen-body';
 import { useDevice } from '../../device/device-context';
-import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { useToast } from '../../ui/toast';
+import { Notice } from '../../ui/notice';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { useStartPayment } from './use-start-payment';
+import { EarlierPaymentNotice } from './earlier-payment-notice';
+import { RetryFooter } from './retry-footer';
+import { useOtherAttempts } from './use-other-attempts';
 
 interface PaymentFailureProps {
   booking: Booking;
-  failReason: FailReason;
-  /** The request of the failed attempt. Without it, Retry shows the terms again first. */
   input: StartBookingInput | undefined;
+  wasPaybillShown: boolean;
 }
 
-export function PaymentFailure({ booking: { listingId }, failReason, input }: PaymentFailureProps): ReactElement {
-  const navigation = useAppNavigation();
+/** False when a Paybill payment or another attempt may have debited the seeker, or her attempts have not loaded. */
+function isCertainlyUncharged(booking: Booking, otherAttempts: Booking[] | undefined, now: Date): boolean {
+  if (!otherAttempts || UNDELIVERED_PROMPT_FAIL_REASONS.includes(booking.failReason)) return false;
+  return otherAttempts.every((attempt) => {
+    const state = getPaymentState(attempt, now);
+    return attempt.listingId === booking.listingId ? state === 'failed' : state !== 'confirming';
+  });
+}
+
+/** A definitive failure. */
+export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailureProps): ReactElement {
   const device = useDevice();
-  const startPayment = useStartPayment();
-  const { title, advice } = FAIL_REASON_TEXTS[failReason];
+  const now = useServerTime();
+  const otherAttempts = useOtherAttempts(booking.id);
+  const { title, advice } = FAIL_REASON_TEXTS[getFailReason(booking)];
+  const chargeText = isCertainlyUncharged(booking, otherAttempts, now)
+    ? 'You have not been charged.'
+    : 'This request took no money.';
   useAnnouncement(title);
   useEffect(() => device.triggerHaptic('error'), [device]);
-
-  const showToast = useToast();
-  const retryAction = useAction(async () => {
-    if (!input) return navigation.replace('Pay', { listingId });
-    return startPayment(input).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'terms_changed')) throw error;
-      showToast(ERROR_MESSAGES.terms_changed);
-      navigation.replace('Pay', { listingId });
-    });
-  });
 
   return (
     <>
       <ScreenBody contentContainerStyle={styles.content}>
-        <EmptyState
-          icon={CircleXIcon}
-          tone="error"
-          title={title}
-          message={isDefinitiveFailure(failReason) ? `${advice}\nYou have not been charged.` : advice}
-        />
+        <EmptyState icon={CircleXIcon} tone="error" title={title} message={`${advice}\n${chargeText}`} />
+        {wasPaybillShown && (
+          <Notice
+            tone="warning"
+            icon={HourglassIcon}
+            title="Do not pay by Paybill now"
+            message="If you already have, do not pay again. We will reserve the home or refund you."
+          />
+        )}
+        <EarlierPaymentNotice listingId={booking.listingId} attempts={otherAttempts} />
       </ScreenBody>
-      <ScreenFooter isPlain>
-        <ActionStatus error={retryAction.error} />
-        <ActionButton label="Retry" action={retryAction} />
-        <Button
-          label="Use another number"
-          variant="plain"
-          onPress={() => navigation.replace('Pay', { listingId, isPhoneBlank: true })}
-        />
-      </ScreenFooter>
+      <RetryFooter booking={booking} input={input} />
     </>
   );
 }

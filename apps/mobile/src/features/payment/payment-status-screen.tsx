@@ -1,60 +1,72 @@
-import { FAIL_REASONS, isDefinitiveFailure, type FailReason } from '@house-hunting/domain/bookings/booking-enums';
-import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
-import { useEffect, type ReactElement } from 'react';
+import type { Booking, StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useBooking } from '../../api/booking-queries';
-import { useReloadQueries } from '../../api/use-api-query';
+import { useReloadQueries, type ApiQuery } from '../../api/use-api-query';
 import { usePolling } from '../../api/use-polling';
 import { useHasPassed } from '../../api/use-server-time';
+import { isAwaitingResult } from '../../components/booking/payment-attempts';
+import { usePaymentState } from '../../components/booking/use-payment-state';
 import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
-import type { ScreenProps } from '../../components/routes';
+import { useAppNavigation, type ScreenProps } from '../../components/routes';
 import { Screen, ScreenHeader } from '../../components/screen/screen';
 import { useDevice } from '../../device/device-context';
 import { AwaitingPayment } from './awaiting-payment';
+import { InconclusivePayment } from './inconclusive-payment';
+import { PaybillPayment } from './paybill-payment';
 import { PaymentFailure } from './payment-failure';
 
 const FAST_POLL_INTERVAL_MS = 3000;
 const FAST_POLL_DURATION_MS = 90_000;
 const SLOW_POLL_INTERVAL_MS = 10_000;
 
-/** A reason that only a newer server knows counts as inconclusive, because the payer may have been debited. */
-function findFailReason(booking: Booking | undefined): FailReason | undefined {
-  if (!booking?.failReason) return undefined;
-  return FAIL_REASONS.includes(booking.failReason) ? booking.failReason : 'unknown_result';
+interface PaymentStatusProps {
+  booking: Booking;
+  query: ApiQuery<Booking>;
+  input: StartBookingInput | undefined;
 }
 
-function getPollIntervalMs(failReason: FailReason | undefined, isOverdue: boolean): number | undefined {
-  // After an inconclusive failure a late success can still arrive.
-  if (failReason) return isDefinitiveFailure(failReason) ? undefined : SLOW_POLL_INTERVAL_MS;
-  return isOverdue ? SLOW_POLL_INTERVAL_MS : FAST_POLL_INTERVAL_MS;
-}
-
-export function PaymentStatusScreen({ navigation, route }: ScreenProps<'PaymentStatus'>): ReactElement {
-  const { bookingId, input } = route.params;
+function PaymentStatus({ booking, query, input }: PaymentStatusProps): ReactElement {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const device = useDevice();
   const reloadQueries = useReloadQueries();
-  const query = useBooking(bookingId);
-  const { data: booking } = query;
-  const isOverdue = useHasPassed(booking && Date.parse(booking.createdAt) + FAST_POLL_DURATION_MS);
-  const isDebited = Boolean(booking?.paidAt);
-  const failReason = findFailReason(booking);
-  usePolling(query, getPollIntervalMs(failReason, isOverdue));
+  const state = usePaymentState(booking);
+  const isOverdue = useHasPassed(Date.parse(booking.createdAt) + FAST_POLL_DURATION_MS);
+  // The offer can end while the seeker's Paybill payment is on its way.
+  const [wasPaybillShown, setWasPaybillShown] = useState(false);
+  if (state === 'awaiting_paybill' && !wasPaybillShown) setWasPaybillShown(true);
+
+  const pollIntervalMs = state === 'pending' && !isOverdue ? FAST_POLL_INTERVAL_MS : SLOW_POLL_INTERVAL_MS;
+  usePolling(query, isAwaitingResult(state) || wasPaybillShown ? pollIntervalMs : undefined);
 
   useEffect(() => {
-    if (!isDebited) return;
-    device.triggerHaptic('success');
-    reloadQueries('bookings', 'notifications', 'listing');
-    navigation.replace('Booking', { bookingId });
-  }, [isDebited, bookingId, device, navigation, reloadQueries]);
+    if (state !== 'pending') reloadQueries('bookings', 'notifications', 'listing');
+  }, [state, reloadQueries]);
 
-  if (!booking) return <QueryFallbackScreen query={query} />;
+  useEffect(() => {
+    if (state !== 'debited' || !isFocused) return;
+    device.triggerHaptic('success');
+    navigation.replace('Booking', { bookingId: booking.id });
+  }, [state, isFocused, booking.id, device, navigation]);
+
+  if (state === 'confirming' || state === 'unconfirmed')
+    return <InconclusivePayment booking={booking} isConfirming={state === 'confirming'} />;
+  if (state === 'awaiting_paybill' && booking.paybill)
+    return <PaybillPayment booking={booking} paybill={booking.paybill} />;
+  if (state === 'failed') return <PaymentFailure booking={booking} input={input} wasPaybillShown={wasPaybillShown} />;
+  return <AwaitingPayment booking={booking} isOverdue={isOverdue} />;
+}
+
+export function PaymentStatusScreen({ route }: ScreenProps<'PaymentStatus'>): ReactElement {
+  const { bookingId, input } = route.params;
+  const query = useBooking(bookingId);
+
+  if (!query.data) return <QueryFallbackScreen query={query} />;
   return (
     <Screen>
       <ScreenHeader isClose />
-      {failReason ? (
-        <PaymentFailure booking={booking} failReason={failReason} input={input} />
-      ) : (
-        <AwaitingPayment booking={booking} isOverdue={isOverdue} />
-      )}
+      <PaymentStatus key={bookingId} booking={query.data} query={query} input={input} />
     </Screen>
   );
 }

@@ -1,4 +1,9 @@
-import { isDefinitiveFailure, isPendingStatus, type FailReason } from '@house-hunting/domain/bookings/booking-enums';
+import {
+  isDefinitiveFailure,
+  isPendingStatus,
+  PAYBILL_OFFER_MINUTES,
+  UNDELIVERED_PROMPT_FAIL_REASONS,
+} from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { BookingRow } from '../../../database/tables.ts';
@@ -7,16 +12,6 @@ import { getListingIncludingDeleted } from '../../listings/listing-repository.ts
 import { listSeekerListingBookings } from '../booking-repository.ts';
 import { findPaymentRegistration } from './payment-registration-repository.ts';
 import { findDisputeReason } from './settle-payment.ts';
-
-const UNDELIVERED_PROMPT_FAIL_REASONS: (FailReason | null)[] = [
-  'phone_busy',
-  'phone_unreachable',
-  'invalid_phone',
-  'provider_error',
-  'provider_unavailable',
-];
-// A booking can lock a unit for an hour. The remainder is the time to pay and for the server to learn of it.
-const OFFER_PERIOD_MINUTES = 45;
 
 function isUnresolved({ status, failReason }: BookingRow): boolean {
   return isPendingStatus(status) || (failReason !== null && !isDefinitiveFailure(failReason));
@@ -29,7 +24,7 @@ export async function findPaybillInstructions(
 ): Promise<Booking['paybill']> {
   const now = clock.now();
   if (!UNDELIVERED_PROMPT_FAIL_REASONS.includes(booking.failReason) || booking.seekerId === null) return null;
-  if (now >= addMinutes(booking.createdAt, OFFER_PERIOD_MINUTES)) return null;
+  if (now >= addMinutes(booking.createdAt, PAYBILL_OFFER_MINUTES)) return null;
 
   const registration = await findPaymentRegistration(database, config.daraja.shortcode);
   if (!registration?.registeredAt) return null;

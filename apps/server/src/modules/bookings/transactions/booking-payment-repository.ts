@@ -6,6 +6,7 @@ export interface BookingPaymentRow extends Pick<
   MpesaTransactionRow,
   'bookingId' | 'type' | 'receiptCode' | 'amountKes' | 'occurredAt'
 > {
+  /** Null after a partial reversal, which has no effect on the booking. */
   reversedAt: Date | null;
   /** The payout's code and time are set only for an extra payment. */
   payoutCode: string | null;
@@ -16,7 +17,11 @@ export interface BookingPaymentRow extends Pick<
 export function listBookingPayments(database: Database, bookingIds: string[]): Promise<BookingPaymentRow[]> {
   return database
     .selectFrom('mpesaTransactions as payments')
-    .leftJoin('mpesaTransactions as reversals', 'reversals.reversedReceiptCode', 'payments.receiptCode')
+    .leftJoin('mpesaTransactions as reversals', (join) =>
+      join
+        .onRef('reversals.reversedReceiptCode', '=', 'payments.receiptCode')
+        .on(sql<boolean>`reversals.amount_kes = -payments.amount_kes`),
+    )
     .leftJoin('refundPayouts as payouts', 'payouts.extraReceiptCode', 'payments.receiptCode')
     .select([
       'payments.bookingId',

@@ -1,0 +1,68 @@
+import type { Booking, StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
+import type { ReactElement } from 'react';
+import { hasErrorCode } from '../../api/api-error';
+import { ERROR_MESSAGES } from '../../api/error-messages';
+import { useAction } from '../../api/use-action';
+import { ActionButton } from '../../components/actions/action-button';
+import { ActionStatus } from '../../components/actions/action-status';
+import { useAppNavigation } from '../../components/routes';
+import { ScreenFooter } from '../../components/screen/screen';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { useToast } from '../../ui/toast';
+import { PaymentGuard } from './payment-guard';
+import { useStartPayment } from './use-start-payment';
+
+interface RetryFooterProps {
+  booking: Booking;
+  /** The request of the failed attempt. Without it, Retry shows the terms again first. */
+  input?: StartBookingInput;
+  /** For an attempt that can still be paid, where waiting is the main action. */
+  isSecondary?: boolean;
+}
+
+export function RetryFooter({ booking, input, isSecondary = false }: RetryFooterProps): ReactElement {
+  const { listingId, payerPhone } = booking;
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { startPayment, isOutcomeUnknown } = useStartPayment();
+
+  const openPayScreen = (): void => navigation.replace('Pay', { listingId, phone: payerPhone ?? undefined });
+  const retryAction = useAction(async () => {
+    if (!input) return openPayScreen();
+    return startPayment(input).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'terms_changed')) throw error;
+      showToast(ERROR_MESSAGES.terms_changed);
+      openPayScreen();
+    });
+  });
+
+  const canRetry = booking.failReason !== 'invalid_phone';
+  const firstVariant = isSecondary ? 'secondary' : 'primary';
+  const buttons = (
+    <>
+      {canRetry && <ActionButton label="Retry" variant={firstVariant} fill={isSecondary} action={retryAction} />}
+      <Button
+        label="Use another number"
+        variant={canRetry && !isSecondary ? 'plain' : firstVariant}
+        fill={isSecondary}
+        onPress={() => navigation.replace('Pay', { listingId, phone: null })}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFooter isPlain={!isSecondary}>
+      <PaymentGuard listingId={listingId} isOutcomeUnknown={isOutcomeUnknown}>
+        <ActionStatus error={retryAction.error} />
+        {isSecondary ? (
+          <Row gap="sm" wrap>
+            {buttons}
+          </Row>
+        ) : (
+          buttons
+        )}
+      </PaymentGuard>
+    </ScreenFooter>
+  );
+}
