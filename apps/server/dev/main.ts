@@ -6,6 +6,7 @@ import { createDependencies } from '../src/create-dependencies.ts';
 import { createServer } from '../src/create-server.ts';
 import { startJobWorkers } from '../src/jobs/job-workers.ts';
 import { createLogger } from '../src/logger.ts';
+import { registerPaymentUrls } from '../src/modules/bookings/payments/payment-registration-service.ts';
 import { runCommand } from '../src/run-command.ts';
 import { refreshDemoVacancies } from './demo-data/refresh-demo-vacancies.ts';
 import { seedDemoData } from './demo-data/seed-demo-data.ts';
@@ -15,6 +16,8 @@ import { prepareDevelopmentDatabase } from './development-database.ts';
 import { startSimulatedServices } from './simulated-services.ts';
 import { createSimulatorPageServer } from './simulator-page/create-simulator-page-server.ts';
 import { startSimulatedPayer } from './simulator-page/simulated-payer.ts';
+
+const ORGANIZATION_PHONE = '+254700000100';
 
 await runCommand(async () => {
   const config = getDevelopmentConfig();
@@ -28,6 +31,8 @@ await runCommand(async () => {
     return seedDemoData(dependencies, daraja);
   });
   await refreshDemoVacancies(dependencies);
+  // The simulator forgets its registrations when it stops.
+  await registerPaymentUrls(dependencies, ORGANIZATION_PHONE);
 
   inbox.onMessage = ({ phone, text }) => console.log(`SMS to ${formatPhone(phone)}: ${text}`);
   const payer = startSimulatedPayer(daraja, dependencies.backgroundTasks);

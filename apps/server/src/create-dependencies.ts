@@ -10,6 +10,7 @@ import { createDiskPhotoStorage } from './integrations/disk-photo-storage.ts';
 import { createSmtpSmsSender } from './integrations/smtp-sms-sender.ts';
 import { createBackgroundTasks } from './jobs/background-tasks.ts';
 import { startJobQueue } from './jobs/job-queue.ts';
+import { createRetryQueue } from './jobs/retry-queue.ts';
 
 // Longer than a Daraja token request, for whose advisory lock another process may be waiting.
 const STATEMENT_TIMEOUT_MS = 30_000;
@@ -41,6 +42,7 @@ export async function createDependencies(config: Config, clock: Clock, logger: L
     paymentDatabase,
     jobQueue: await startJobQueue(config.databaseUrl, logger),
     backgroundTasks: createBackgroundTasks(logger),
+    retryQueues: { pushResponses: createRetryQueue(clock, logger), callbacks: createRetryQueue(clock, logger) },
     darajaClient: createDarajaClient(
       config.daraja,
       createDarajaTokenStore(config.daraja, paymentDatabase, clock),
@@ -52,8 +54,9 @@ export async function createDependencies(config: Config, clock: Clock, logger: L
 }
 
 export async function closeDependencies(dependencies: Dependencies): Promise<void> {
-  const { backgroundTasks, jobQueue, database, paymentDatabase } = dependencies;
+  const { backgroundTasks, retryQueues, jobQueue, database, paymentDatabase } = dependencies;
   await backgroundTasks.waitForAll();
+  await Promise.all(Object.values(retryQueues).map((retryQueue) => retryQueue.closeQueue()));
   await jobQueue.stop();
   await Promise.all([database.destroy(), paymentDatabase.destroy()]);
 }

@@ -14,6 +14,7 @@ import type { Server } from './http/server.ts';
 import { registerAuthRoutes } from './modules/auth/auth-routes.ts';
 import { registerBookingRoutes } from './modules/bookings/booking-routes.ts';
 import { registerDisputeRoutes } from './modules/bookings/disputes/dispute-routes.ts';
+import { registerPaybillRoutes } from './modules/bookings/payments/paybill-routes.ts';
 import { registerPaymentRoutes } from './modules/bookings/payments/payment-routes.ts';
 import { registerRefundRoutes } from './modules/bookings/refunds/refund-routes.ts';
 import { registerHealthRoutes } from './modules/health/health-routes.ts';
@@ -50,6 +51,7 @@ const ROUTE_MODULES = [
   registerModerationRoutes,
   registerNotificationRoutes,
   registerPageRoutes,
+  registerPaybillRoutes,
   registerPaymentRoutes,
   registerPhotoRoutes,
   registerPrivacyRoutes,

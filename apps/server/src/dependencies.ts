@@ -7,6 +7,7 @@ import type { PhotoStorage } from './integrations/disk-photo-storage.ts';
 import type { SmsSender } from './integrations/smtp-sms-sender.ts';
 import type { BackgroundTasks } from './jobs/background-tasks.ts';
 import type { JobQueue } from './jobs/job-queue.ts';
+import type { RetryQueue } from './jobs/retry-queue.ts';
 
 export interface Dependencies {
   config: Config;
@@ -17,6 +18,8 @@ export interface Dependencies {
   paymentDatabase: Database;
   jobQueue: JobQueue;
   backgroundTasks: BackgroundTasks;
+  /** Separate, because a callback is unauthenticated during an outage, and forged ones could fill a shared queue. */
+  retryQueues: { pushResponses: RetryQueue; callbacks: RetryQueue };
   darajaClient: DarajaClient;
   smsSender: SmsSender;
   photoStorage: PhotoStorage;

@@ -14,7 +14,12 @@ const PAGE_FILES = [
 
 const outcomeSchema = z.object({ outcomeName: z.enum(Object.keys(PAYMENT_OUTCOMES) as OutcomeName[]) });
 const answerSchema = z.object({ bookingId: z.string(), resultCode: z.int() });
-const faultSchema = z.object({ endpoint: z.enum(['token', 'push', 'query']), faultName: z.enum(FAULT_NAMES) });
+const paybillPaymentSchema = z.object({
+  accountNumber: z.string().max(20),
+  amountKes: z.int().min(1).max(250_000),
+  isConfirmed: z.boolean(),
+});
+const faultSchema = z.object({ endpoint: z.enum(['token', 'push', 'query', 'pull']), faultName: z.enum(FAULT_NAMES) });
 
 /** The page displays sign-in codes, so this server must listen on loopback only. */
 export function createSimulatorPageServer(simulators: Simulators): FastifyInstance {
@@ -42,6 +47,12 @@ export function createSimulatorPageServer(simulators: Simulators): FastifyInstan
 
   server.post('/answer-prompt', { schema: { body: answerSchema } }, async ({ body }) => {
     await daraja.answerPrompt(body.bookingId, body.resultCode);
+    return getSimulatorState(simulators);
+  });
+
+  server.post('/pay-by-paybill', { schema: { body: paybillPaymentSchema } }, async ({ body }) => {
+    const debit = daraja.payByPaybill(body.accountNumber, body.amountKes);
+    if (body.isConfirmed) await daraja.sendConfirmation(debit);
     return getSimulatorState(simulators);
   });
 

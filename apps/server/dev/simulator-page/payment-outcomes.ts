@@ -6,6 +6,8 @@ export interface PaymentOutcome {
   answerDelayMs: number;
   /** One callback is sent after each delay, in sequence. */
   callbackDelaysMs: number[];
+  /** Whether a C2B confirmation follows the callbacks of a payment. */
+  isConfirmed: boolean;
 }
 
 const ANSWER_DELAY_MS = 4000;
@@ -13,7 +15,7 @@ const ANSWER_DELAY_MS = 4000;
 const LATE_DELAY_MS = 150_000;
 
 function createOutcome(label: string, resultCode?: number, overrides: Partial<PaymentOutcome> = {}): PaymentOutcome {
-  return { label, resultCode, answerDelayMs: ANSWER_DELAY_MS, callbackDelaysMs: [0], ...overrides };
+  return { label, resultCode, answerDelayMs: ANSWER_DELAY_MS, callbackDelaysMs: [0], isConfirmed: true, ...overrides };
 }
 
 export const PAYMENT_OUTCOMES = {
@@ -29,7 +31,9 @@ export const PAYMENT_OUTCOMES = {
   phoneUnreachable: createOutcome('Phone unreachable', 1037),
   pinLocked: createOutcome('PIN locked', 8006),
   providerError: createOutcome('M-Pesa error', 9999),
-  lostCallback: createOutcome('Pays, callback lost', 0, { callbackDelaysMs: [] }),
+  accountInactive: createOutcome('Account inactive', 11),
+  confirmationOnly: createOutcome('Pays, only the confirmation arrives', 0, { callbackDelaysMs: [] }),
+  lostCallback: createOutcome('Pays, callback and confirmation lost', 0, { callbackDelaysMs: [], isConfirmed: false }),
   lateCallback: createOutcome('Pays, callback 150 s late', 0, { callbackDelaysMs: [LATE_DELAY_MS] }),
   earlyCallback: createOutcome('Pays, callback before push response', 0, { answerDelayMs: 0 }),
   duplicateCallback: createOutcome('Pays, callback sent twice', 0, { callbackDelaysMs: [0, 1000] }),

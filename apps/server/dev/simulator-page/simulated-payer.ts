@@ -30,6 +30,9 @@ export function startSimulatedPayer(
       await waitForDelay(delayMs);
       await daraja.sendCallback(bookingId);
     }
+
+    const { debit } = daraja.getPrompt(bookingId);
+    if (debit && outcome.isConfirmed && daraja.paybill.confirmationUrl) await daraja.sendConfirmation(debit);
   }
 
   daraja.onPrompt = async ({ accountReference }) => {

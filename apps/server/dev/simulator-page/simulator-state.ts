@@ -16,6 +16,8 @@ interface SimulatorState {
   /** Newest first. */
   messages: ReceivedSms[];
   pendingPrompts: { bookingId: string; phone: string; amount: string }[];
+  /** Newest first. */
+  debits: { receiptCode: string; accountNumber: string; amount: string }[];
   outcomes: { name: string; label: string }[];
   nextOutcomeName: string;
   faultNames: string[];
@@ -23,6 +25,7 @@ interface SimulatorState {
 }
 
 const MAX_MESSAGE_COUNT = 50;
+const MAX_DEBIT_COUNT = 3;
 
 export const FAULTS = { lostResponse: 'lost_response', ...DARAJA_FAULTS } as const;
 export const FAULT_NAMES = Object.keys(FAULTS) as (keyof typeof FAULTS)[];
@@ -39,6 +42,15 @@ export function getSimulatorState({ daraja, inbox, payer }: Simulators): Simulat
         bookingId: prompt.accountReference,
         phone: formatPhone(`+${prompt.msisdn}`),
         amount: formatKes(prompt.amountKes),
+      })),
+    debits: daraja
+      .listDebits()
+      .slice(-MAX_DEBIT_COUNT)
+      .toReversed()
+      .map(({ receiptCode, accountReference, amountKes }) => ({
+        receiptCode,
+        accountNumber: accountReference,
+        amount: formatKes(amountKes),
       })),
     outcomes: Object.entries(PAYMENT_OUTCOMES).map(([name, { label }]) => ({ name, label })),
     nextOutcomeName: payer.nextOutcomeName,

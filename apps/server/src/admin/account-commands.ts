@@ -5,7 +5,7 @@ import { resetSignInLimits } from '../modules/auth/sign-in-service.ts';
 import { findUserByPhone, updateUser } from '../modules/users/user-repository.ts';
 import { CommandError } from '../run-command.ts';
 
-function parsePhone(phoneText: string): string {
+export function parsePhone(phoneText: string): string {
   const phone = normalizePhone(phoneText);
   if (!phone) throw new CommandError(`PHONE must be a Kenyan mobile number such as 0712345678, not "${phoneText}".`);
   return phone;

@@ -3,6 +3,7 @@ import type { Dependencies } from '../dependencies.ts';
 import { CommandError } from '../run-command.ts';
 import { runResetSignInLimits, runSetRole } from './account-commands.ts';
 import { runExportLedger, runReconcileStatement } from './ledger-commands.ts';
+import { runRegisterPaymentUrls } from './payment-commands.ts';
 import { runSetBookingFee, runSetLockHours } from './settings-commands.ts';
 
 /** Every command takes one argument and at most one option, and returns the text to print. */
@@ -23,6 +24,7 @@ export const ADMIN_USAGE = `Usage: npm run admin -- COMMAND
   reset-sign-in-limits PHONE  Clear a number's lockout and code limits
   set-booking-fee KES         Set the fee of new bookings
   set-lock-hours HOURS        Set how long new bookings lock their listing
+  register-payment-urls PHONE Register with Daraja for Paybill payments; PHONE is the organization's
   export-ledger MONTH         Write the collections and refunds of a month (2027-01) to ledger-MONTH.csv
     --output FILE             Write to FILE instead
   reconcile-statement FILE    Settle and compare the transactions of an M-Pesa statement (CSV)
@@ -34,6 +36,7 @@ const ADMIN_COMMANDS = new Map<string, AdminCommand>([
   ['reset-sign-in-limits', { handler: runResetSignInLimits }],
   ['set-booking-fee', { handler: runSetBookingFee }],
   ['set-lock-hours', { handler: runSetLockHours }],
+  ['register-payment-urls', { handler: runRegisterPaymentUrls }],
   ['export-ledger', { handler: runExportLedger, optionName: 'output' }],
   ['reconcile-statement', { handler: runReconcileStatement, optionName: 'date-order' }],
 ]);

@@ -20,6 +20,7 @@ export interface SmsJob {
 export interface JobPayloads {
   'send-sms': SmsJob;
   'query-payment': { bookingId: string };
+  'time-out-payment': { bookingId: string };
   'match-search-alerts': { listingId: string };
   'notify-savers': { listingId: string; endedBookingId?: string };
 }
@@ -30,7 +31,13 @@ interface Job<Name extends keyof JobPayloads> {
   delaySeconds?: number;
 }
 
-export const QUEUE_NAMES: (keyof JobPayloads)[] = ['query-payment', 'match-search-alerts', 'notify-savers', 'send-sms'];
+export const QUEUE_NAMES: (keyof JobPayloads)[] = [
+  'query-payment',
+  'time-out-payment',
+  'match-search-alerts',
+  'notify-savers',
+  'send-sms',
+];
 
 const MAX_CONNECTION_COUNT = 4;
 const QUEUE_OPTIONS = {

@@ -1,7 +1,9 @@
 import { toPaymentDependencies, type Dependencies } from '../dependencies.ts';
 import { deleteExpiredCredentials } from '../modules/auth/session-service.ts';
 import { expireBookings, warnExpiringBookings } from '../modules/bookings/booking-expiry-service.ts';
+import { pullPayments } from '../modules/bookings/payments/paybill-report-service.ts';
 import { queryPayment, queryUnresolvedPayments } from '../modules/bookings/payments/payment-query-service.ts';
+import { timeOutPayment } from '../modules/bookings/payments/payment-timeout.ts';
 import { sendVacancyReminders } from '../modules/listing-management/vacancy-service.ts';
 import { deleteUnusedPhotos } from '../modules/photos/photo-service.ts';
 import { eraseDeletedAccounts } from '../modules/privacy/erasure-service.ts';
@@ -17,6 +19,7 @@ type JobHandlers = {
 export const JOB_HANDLERS: JobHandlers = {
   'send-sms': sendQueuedSms,
   'query-payment': (dependencies, { bookingId }) => queryPayment(toPaymentDependencies(dependencies), bookingId),
+  'time-out-payment': (dependencies, { bookingId }) => timeOutPayment(toPaymentDependencies(dependencies), bookingId),
   'match-search-alerts': (dependencies, { listingId }) => matchSearchAlerts(dependencies, listingId),
   'notify-savers': notifySavers,
 };
@@ -26,6 +29,11 @@ const SCHEDULED_JOBS = [
     name: 'query-unresolved-payments',
     cron: '* * * * *',
     handler: (dependencies: Dependencies) => queryUnresolvedPayments(toPaymentDependencies(dependencies)),
+  },
+  {
+    name: 'pull-payments',
+    cron: '*/2 * * * *',
+    handler: (dependencies: Dependencies) => pullPayments(toPaymentDependencies(dependencies)),
   },
   { name: 'expire-bookings', cron: '*/5 * * * *', handler: expireBookings },
   { name: 'warn-expiring-bookings', cron: '*/5 * * * *', handler: warnExpiringBookings },

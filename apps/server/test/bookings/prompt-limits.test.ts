@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { DARAJA_FAULTS } from '../../dev/daraja-simulator/daraja-faults.ts';
 import { createApprovedListing, createPaidBooking, createUser } from '../support/factories.ts';
-import { createCancelledBooking, sendBookingRequest } from '../support/payment-factories.ts';
+import { createCancelledBooking, createTimedOutBooking, sendBookingRequest } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 
 async function createCancelledBookings(server, bookingCount, options) {
@@ -84,13 +84,26 @@ it('does not count a paid prompt', async ({ server }) => {
   expect(response.status).toBe(201);
 });
 
-it('does not count an attempt while Daraja was unavailable', async ({ server }) => {
+it.for(['firewallUnavailable', 'gatewayTimeout', 'wrongCredentials'])(
+  'does not count an attempt that failed with the Daraja fault %s',
+  async (faultName, { server }) => {
+    const [seeker, listing] = [await createUser(server), await createApprovedListing(server)];
+    await createCancelledBookings(server, 4, { seeker, listing });
+    server.daraja.queueFault('push', DARAJA_FAULTS[faultName]);
+    await sendBookingRequest(server, seeker, listing);
+
+    const response = await sendBookingRequest(server, seeker, listing);
+
+    expect(response.status).toBe(201);
+  },
+);
+
+it('counts a prompt that was sent and never answered', async ({ server }) => {
   const [seeker, listing] = [await createUser(server), await createApprovedListing(server)];
   await createCancelledBookings(server, 4, { seeker, listing });
-  server.daraja.queueFault('push', DARAJA_FAULTS.firewallUnavailable);
-  await sendBookingRequest(server, seeker, listing);
+  await createTimedOutBooking(server, { seeker, listing });
 
   const response = await sendBookingRequest(server, seeker, listing);
 
-  expect(response.status).toBe(201);
+  expect(response.status).toBe(429);
 });

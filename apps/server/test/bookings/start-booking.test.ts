@@ -136,11 +136,11 @@ it('accepts the current listingVersion and expectedFeeKes', async ({ server }) =
   expect(response.status).toBe(201);
 });
 
-it('enforces one pending booking per listing in the database', async ({ server }) => {
+it('has a unique index against two pending bookings of one seeker and listing', async ({ server }) => {
   const cancelledBooking = await createCancelledBooking(server);
-  await createPendingBooking(server, { listing: cancelledBooking.bookedListing });
+  await createPendingBooking(server, { listing: cancelledBooking.bookedListing, seeker: cancelledBooking.seeker });
 
   const update = updateBooking(server.database, cancelledBooking.id, { status: 'initiated' });
 
-  await expect(update).rejects.toMatchObject({ constraint: 'bookings_one_pending' });
+  await expect(update).rejects.toMatchObject({ constraint: 'bookings_one_pending_per_seeker' });
 });

@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { createSimulatorPageServer } from '../../dev/simulator-page/create-simulator-page-server.ts';
 import { startSimulatedPayer } from '../../dev/simulator-page/simulated-payer.ts';
 import { createPendingBooking, getBooking } from '../support/factories.ts';
+import { registerPaybill } from '../support/paybill-factories.ts';
 import { it as serverTest } from '../support/server-test.ts';
 
 const it = serverTest.extend('page', ({ server }) => {
@@ -45,6 +46,23 @@ it('debits the payer without telling the server when the callback is lost', asyn
 
   expect(booking.status).toBe('awaiting_pin');
   expect(server.daraja.listDebits()).toMatchObject([{ accountReference: booking.id }]);
+});
+
+it('confirms a payment whose callback is lost', async ({ server, page }) => {
+  await registerPaybill(server);
+  await page.sendAction('/select-outcome', { outcomeName: 'confirmationOnly' });
+
+  expect(await attemptPayment(server)).toMatchObject({ status: 'paid' });
+});
+
+it('pays a booking by Paybill', async ({ server, page }) => {
+  await registerPaybill(server);
+  await page.sendAction('/select-outcome', { outcomeName: 'phoneUnreachable' });
+  const booking = await attemptPayment(server);
+
+  await page.sendAction('/pay-by-paybill', { ...booking.paybill, isConfirmed: true });
+
+  expect(await getBooking(server, booking)).toMatchObject({ status: 'paid' });
 });
 
 it('answers a listed pending prompt', async ({ server, page }) => {

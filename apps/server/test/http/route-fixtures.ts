@@ -1,5 +1,6 @@
 // Each function creates what a route acts on. It returns the resource's `owner`, the value of the route's path
 // `parameter`, and the request's `body` when that depends on the resource.
+import { createConfirmationBody } from '../../dev/daraja-simulator/daraja-paybill.ts';
 import { createCallbackBody } from '../../dev/daraja-simulator/daraja-prompt.ts';
 import {
   callApi,
@@ -13,6 +14,7 @@ import {
   createUser,
 } from '../support/factories.ts';
 import { reportListing, suspendLister } from '../support/moderation-requests.ts';
+import { registerPaybill } from '../support/paybill-factories.ts';
 import { createRefundedBooking, getCallbackToken, listRefundPayouts } from '../support/payment-factories.ts';
 import { PHONE, sendCode } from '../support/sign-in-requests.ts';
 
@@ -94,6 +96,15 @@ export async function arrangeCallback(server) {
   const { seeker, id } = await createPaidBooking(server);
   const body = createCallbackBody(server.daraja.getPrompt(id));
   return { owner: seeker, parameter: getCallbackToken(server, { id }), body };
+}
+
+export async function arrangeConfirmation(server) {
+  await registerPaybill(server);
+  return {
+    owner: await createUser(server),
+    parameter: server.daraja.paybill.confirmationUrl.split('/').at(-1),
+    body: createConfirmationBody(server.daraja.payByPaybill('RENT', 200)),
+  };
 }
 
 export async function arrangeDispute(server) {

@@ -3,6 +3,7 @@ import {
   arrangeBooking,
   arrangeBookingStart,
   arrangeCallback,
+  arrangeConfirmation,
   arrangeDispute,
   arrangeLegalPage,
   arrangeListing,
@@ -88,6 +89,8 @@ export const ROUTE_TABLE = [
   ['POST /bookings/:id/disputes', allowSeeker(201), arrangeBooking, { reason: 'already_let' }],
   ['POST /bookings/:id/mark-let', allowLister(200), arrangeBookedUnit, { isLetToSeeker: true }],
   ['POST /payments/callback/:token', allowAnyone(200), arrangeCallback],
+  ['POST /payments/confirmation/:secret', allowAnyone(200), arrangeConfirmation],
+  ['POST /payments/validation/:secret', allowAnyone(200), arrangeConfirmation],
 
   ['GET /review/counts', allowVerifier(200), arrangeUser],
   ['GET /review/listings', allowVerifier(200), arrangeUser],

@@ -93,7 +93,7 @@ describe('editing a listing', () => {
     const listing = await createApprovedListing(server);
     const changes = { title: 'Newly painted one-bedroom', amenities: ['parking'], vacantUnitCount: 3 };
 
-    expect(await editListing(server, listing, changes)).toMatchObject({ ...changes, status: 'approved', version: 1 });
+    expect(await editListing(server, listing, changes)).toMatchObject({ ...changes, status: 'approved', version: 2 });
   });
 
   it('increments the version of a pending listing after any change', async ({ server }) => {

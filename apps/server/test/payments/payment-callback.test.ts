@@ -76,6 +76,9 @@ it.for([undefined, { Item: 'malformed' }])(
 it.for([
   [1, 'insufficient_balance'],
   [4, 'daily_limit'],
+  [11, 'invalid_phone'],
+  [1036, 'phone_unreachable'],
+  [1101, 'provider_error'],
   [17, 'repeated_payment'],
   [1001, 'phone_busy'],
   [1019, 'prompt_expired'],

@@ -39,6 +39,22 @@
         </section>
 
         <section>
+          <h2>Pay by Paybill</h2>
+          <p class="caption">
+            Without a confirmation, the server finds the payment at its next pull, within 2 minutes.
+          </p>
+          <form id="paybill-form">
+            <label>Account number <input name="accountNumber" maxlength="20" autocomplete="off" required /></label>
+            <label
+              >Amount (KES) <input name="amountKes" type="number" min="1" max="250000" value="200" required
+            /></label>
+            <button class="primary" value="confirmed">Send</button>
+            <button>Send, confirmation lost</button>
+          </form>
+          <ul id="debits" data-empty-text="No payment yet." aria-live="polite"></ul>
+        </section>
+
+        <section>
           <h2>Daraja faults</h2>
           <p class="caption">Each fault applies to one request.</p>
           <form id="fault-form">
@@ -47,6 +63,7 @@
               <select name="endpoint">
                 <option value="push">STK push</option>
                 <option value="query">STK query</option>
+                <option value="pull">Pull Transactions</option>
                 <option value="token">OAuth token</option>
               </select></label
             >
@@ -79,6 +96,13 @@
           <button value="2001">Wrong PIN</button>
           <button value="1">Insufficient balance</button>
         </form>
+      </li>
+    </template>
+
+    <template id="debit-template">
+      <li>
+        <b data-field="amount"></b> to account <span data-field="accountNumber"></span>, receipt
+        <span data-field="receiptCode"></span>
       </li>
     </template>
 

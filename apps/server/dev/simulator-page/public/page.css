@@ -136,6 +136,7 @@ form label {
 
 button,
 select,
+form input,
 #outcomes label {
   min-height: 44px;
   padding: 0 12px;
@@ -146,6 +147,10 @@ select,
   font: inherit;
   font-size: 14px;
   cursor: pointer;
+}
+
+form input {
+  cursor: text;
 }
 
 button {

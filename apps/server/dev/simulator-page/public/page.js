@@ -40,6 +40,7 @@ function createOutcomeItem(outcome) {
 function renderState(state) {
   renderList('messages', state.messages, (message) => fillTemplate('message-template', message));
   renderList('prompts', state.pendingPrompts, createPromptItem);
+  renderList('debits', state.debits, (debit) => fillTemplate('debit-template', debit));
   renderList('outcomes', state.outcomes, createOutcomeItem);
   document.getElementById(state.nextOutcomeName).checked = true;
   renderList('fault-names', state.faultNames, (faultName) => new Option(formatFaultName(faultName), faultName));
@@ -77,6 +78,15 @@ async function pollState() {
   setTimeout(pollState, POLL_INTERVAL_MS);
 }
 
+document.getElementById('paybill-form').addEventListener('submit', (event) => {
+  event.preventDefault();
+  const { accountNumber, amountKes } = event.target.elements;
+  sendAction('/pay-by-paybill', {
+    accountNumber: accountNumber.value,
+    amountKes: amountKes.valueAsNumber,
+    isConfirmed: event.submitter.value === 'confirmed',
+  });
+});
 document.getElementById('fault-form').addEventListener('submit', (event) => {
   event.preventDefault();
   sendAction('/queue-fault', Object.fromEntries(new FormData(event.target)));

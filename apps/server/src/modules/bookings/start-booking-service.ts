@@ -1,7 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
-import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import { BOOKING_ID_ALPHABET, BOOKING_ID_LENGTH } from '@house-hunting/domain/bookings/booking-id';
 import type { Booking, StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
 import type { BookingRow, ListingRow } from '../../database/tables.ts';
@@ -17,6 +16,7 @@ import { insertBooking, listPendingOrActiveBookings } from './booking-repository
 import { getBooking } from './booking-service.ts';
 import { sendPaymentPrompt } from './payments/payment-prompt-service.ts';
 import { scheduleFirstPaymentQuery } from './payments/payment-query-service.ts';
+import { isEveryFreeUnitPending, schedulePaymentTimeout } from './payments/payment-timeout.ts';
 import { checkPromptLimits } from './prompt-limits.ts';
 
 const CALLBACK_TOKEN_BYTE_COUNT = 16;
@@ -30,15 +30,16 @@ function createBookingId(): string {
 
 async function requireBookable(
   { transaction, now }: TransactionContext,
-  listingId: string,
+  listing: ListingRow,
   currentBookings: BookingRow[],
 ): Promise<void> {
+  const listingId = listing.id;
   const availability = await getListingAvailability(transaction, listingId, now);
   if (availability === 'locked') throw new HttpError('listing_locked', `Every unit is locked: listingId=${listingId}`);
   if (availability === 'unavailable')
     throw new HttpError('listing_unavailable', `Listing is not bookable: listingId=${listingId}`);
-  if (currentBookings.some((booking) => isPendingStatus(booking.status))) {
-    throw new HttpError('payment_in_progress', `Listing has a pending booking: listingId=${listingId}`);
+  if (isEveryFreeUnitPending(listing, currentBookings, now)) {
+    throw new HttpError('payment_in_progress', `Every free unit has a pending booking: listingId=${listingId}`);
   }
 }
 
@@ -75,7 +76,7 @@ async function findOrCreateBooking(
     payerPhone: input.phone,
     isOwnPhone: input.phone === seeker.phone,
   };
-  await requireBookable(context, listing.id, currentBookings);
+  await requireBookable(context, listing, currentBookings);
   requireDisplayedTerms(input, listing, bookingFeeKes);
   await checkPromptLimits(context, prompt);
 
@@ -92,6 +93,7 @@ async function findOrCreateBooking(
   });
   await recordBookingEvent(context, booking.id, 'started');
   await scheduleFirstPaymentQuery(context, booking.id);
+  await schedulePaymentTimeout(context, booking.id);
   return { booking, isNew: true };
 }
 

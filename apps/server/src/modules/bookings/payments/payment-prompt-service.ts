@@ -29,18 +29,21 @@ export async function sendPaymentPrompt(
   dependencies: Dependencies,
   { booking, phone, callbackToken }: PaymentPrompt,
 ): Promise<void> {
-  const { darajaClient, config, logger } = dependencies;
+  const { darajaClient, config, logger, retryQueues } = dependencies;
   const result = await darajaClient.sendStkPush({
     phone,
     amountKes: booking.feeKes,
     accountReference: booking.id,
     callbackUrl: `${config.publicUrl}/payments/callback/${callbackToken}`,
   });
-  if (result.isAccepted) return recordAcceptedPush(dependencies, booking.id, result.checkoutRequestId);
+  if (result.isAccepted)
+    return retryQueues.pushResponses.runWrite(() =>
+      recordAcceptedPush(dependencies, booking.id, result.checkoutRequestId),
+    );
 
   logger.error(
     { bookingId: booking.id, failReason: result.failReason, diagnostic: result.diagnostic },
     'STK push was not accepted',
   );
-  return failPayment(dependencies, booking.id, result.failReason);
+  return retryQueues.pushResponses.runWrite(() => failPayment(dependencies, booking.id, result.failReason));
 }

@@ -8,8 +8,8 @@ import { getBookingRow, updateBooking } from '../booking-repository.ts';
 import { failPayment } from './fail-payment.ts';
 import { claimPaymentQuery, listBookingsDueForQuery } from './payment-repository.ts';
 import { applyPaymentResult } from './payment-result-service.ts';
+import { PAYMENT_TIMEOUT_SECONDS } from './payment-timeout.ts';
 
-const CALLBACK_TIMEOUT_SECONDS = 120;
 const QUERY_PERIOD_SECONDS = secondsInDay;
 // The job queue runs on the database's clock. The margin keeps a job from starting before its query is due.
 const JOB_DELAY_MARGIN_SECONDS = 1;
@@ -18,12 +18,12 @@ const QUERY_CONCURRENCY = 4;
 
 export async function scheduleFirstPaymentQuery(context: TransactionContext, bookingId: string): Promise<void> {
   await updateBooking(context.transaction, bookingId, {
-    nextQueryAt: addSeconds(context.now, CALLBACK_TIMEOUT_SECONDS),
+    nextQueryAt: addSeconds(context.now, PAYMENT_TIMEOUT_SECONDS),
   });
   await enqueueJob(context, {
     name: 'query-payment',
     payload: { bookingId },
-    delaySeconds: CALLBACK_TIMEOUT_SECONDS + JOB_DELAY_MARGIN_SECONDS,
+    delaySeconds: PAYMENT_TIMEOUT_SECONDS + JOB_DELAY_MARGIN_SECONDS,
   });
 }
 

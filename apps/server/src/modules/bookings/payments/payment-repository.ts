@@ -15,7 +15,13 @@ export interface PromptFilter {
   isOwnPhone?: boolean;
 }
 
-/** `rank` 1 is the newest prompt. A booking that failed because Daraja was unavailable sent no prompt. */
+/** Daraja or this server caused the failure. A `timeout` without a `CheckoutRequestID` had no accepted push. */
+const IS_OUTAGE_FAILURE = sql<boolean>`(
+  fail_reason IN ('provider_unavailable', 'provider_error', 'push_unanswered')
+  OR (fail_reason = 'timeout' AND checkout_request_id IS NULL)
+)`;
+
+/** `rank` 1 is the newest prompt. An attempt that failed in an outage does not count. */
 export async function findUnpaidPromptTimeByRank(
   database: Database,
   { seekerId, ...filter }: PromptFilter,
@@ -27,7 +33,7 @@ export async function findUnpaidPromptTimeByRank(
     .where((builder) => builder.and(filter))
     .where(seekerId === undefined ? sql<boolean>`true` : isBookedByUserOrFormerAccount(seekerId))
     .where('paidAt', 'is', null)
-    .where('failReason', 'is distinct from', 'provider_unavailable')
+    .where(IS_OUTAGE_FAILURE, 'is not', true)
     .orderBy('createdAt', 'desc')
     .offset(rank - 1)
     .limit(1)
@@ -42,7 +48,7 @@ export function findBookingByCallbackTokenHash(
   return selectBookings(database).where('callbackTokenHash', '=', callbackTokenHash).executeTakeFirst();
 }
 
-/** Newest first, because a new pending booking blocks its listing. */
+/** Newest first, because the seeker of a new booking is waiting for its result. */
 export function listBookingsDueForQuery(database: Database, now: Date, limit: number): Promise<{ id: string }[]> {
   return database
     .selectFrom('bookings')

@@ -41,23 +41,36 @@ export async function applyPaymentResult(
   return true;
 }
 
-/** Daraja does not sign callbacks. The secret `callbackToken` in the URL authenticates one and names its booking. */
-export async function handleMpesaCallback(
+async function recordCallback(
   dependencies: Dependencies,
-  callbackToken: string,
-  callback: StkCallback,
+  callbackTokenHash: string,
+  result: PaymentResult,
 ): Promise<void> {
-  const booking = await findBookingByCallbackTokenHash(dependencies.database, hashToken(callbackToken));
+  const booking = await findBookingByCallbackTokenHash(dependencies.database, callbackTokenHash);
   if (!booking) throw new HttpError('not_found', 'Callback token matches no booking');
 
-  const resultCode = String(callback.Body.stkCallback.ResultCode);
-  const isConclusive = await applyPaymentResult(dependencies, booking.id, {
-    resultCode,
-    source: 'callback',
-    details: getPaymentDetails(callback),
-  });
+  const { resultCode } = result;
+  const isConclusive = await applyPaymentResult(dependencies, booking.id, result);
   if (isConclusive || resultCode === PROCESSING_RESULT_CODE) return;
 
   dependencies.logger.error({ bookingId: booking.id, resultCode }, 'Callback has an undocumented ResultCode');
   await failPayment(dependencies, booking.id, 'unknown_result');
+}
+
+/**
+ * Daraja does not sign callbacks. The secret `callbackToken` in the URL authenticates one and names its booking. Daraja
+ * does not repeat one either, so a callback that cannot be stored is retried in the background.
+ */
+export function handleMpesaCallback(
+  dependencies: Dependencies,
+  callbackToken: string,
+  callback: StkCallback,
+): Promise<void> {
+  const callbackTokenHash = hashToken(callbackToken);
+  const result: PaymentResult = {
+    resultCode: String(callback.Body.stkCallback.ResultCode),
+    source: 'callback',
+    details: getPaymentDetails(callback),
+  };
+  return dependencies.retryQueues.callbacks.runWrite(() => recordCallback(dependencies, callbackTokenHash, result));
 }
