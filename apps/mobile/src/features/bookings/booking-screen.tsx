@@ -62,7 +62,7 @@ function BookingStatusNotice({
         tone="neutral"
         icon={UndoIcon}
         title="M-Pesa reversed this payment"
-        message={`${paidAmount} went back to the number that paid on ${formatDateTime(reversedAt)}. The home is not reserved for you.`}
+        message={`On ${formatDateTime(reversedAt)}, ${paidAmount} went back to the number that paid. The home is not reserved for you.`}
       />
     );
   if (status === 'disputed')

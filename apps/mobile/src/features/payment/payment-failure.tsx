@@ -6,7 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
 import { FAIL_REASON_TEXTS } from '../../components/booking/booking-labels';
-import { getFailReason, getPaymentState } from '../../components/booking/payment-attempts';
+import { getFailReason, getPaymentState, isAwaitingResult } from '../../components/booking/payment-attempts';
 import { ScreenBody } from '../../components/screen/screen-body';
 import { useDevice } from '../../device/device-context';
 import { EmptyState } from '../../ui/empty-state';
@@ -15,6 +15,7 @@ import { useAnnouncement } from '../../ui/use-announcement';
 import { EarlierPaymentNotice } from './earlier-payment-notice';
 import { RetryFooter } from './retry-footer';
 import { useOtherAttempts } from './use-other-attempts';
+import { usePaymentRestriction } from './use-payment-restriction';
 
 interface PaymentFailureProps {
   booking: Booking;
@@ -27,7 +28,7 @@ function isCertainlyUncharged(booking: Booking, otherAttempts: Booking[] | undef
   if (!otherAttempts || UNDELIVERED_PROMPT_FAIL_REASONS.includes(booking.failReason)) return false;
   return otherAttempts.every((attempt) => {
     const state = getPaymentState(attempt, now);
-    return attempt.listingId === booking.listingId ? state === 'failed' : state !== 'confirming';
+    return attempt.listingId === booking.listingId ? state === 'failed' : !isAwaitingResult(state);
   });
 }
 
@@ -40,13 +41,15 @@ export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailu
   const chargeText = isCertainlyUncharged(booking, otherAttempts, now)
     ? 'You have not been charged.'
     : 'This request took no money.';
+  // The advice says how to pay again.
+  const message = usePaymentRestriction(booking.listingId) ? chargeText : `${advice}\n${chargeText}`;
   useAnnouncement(title);
   useEffect(() => device.triggerHaptic('error'), [device]);
 
   return (
     <>
       <ScreenBody contentContainerStyle={styles.content}>
-        <EmptyState icon={CircleXIcon} tone="error" title={title} message={`${advice}\n${chargeText}`} />
+        <EmptyState icon={CircleXIcon} tone="error" title={title} message={message} />
         {wasPaybillShown && (
           <Notice
             tone="warning"

@@ -1,21 +1,13 @@
-import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
-import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
-import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { hasErrorCode } from '../../api/api-error';
-import { ERROR_MESSAGES } from '../../api/error-messages';
-import { useListing } from '../../api/shared-queries';
-import type { ApiQuery } from '../../api/use-api-query';
-import { useServerTime } from '../../api/use-server-time';
 import { BrowseButton } from '../../components/browse-button';
 import { useAppNavigation } from '../../components/routes';
 import { Button } from '../../ui/button';
 import { IconText } from '../../ui/icon-text';
 import { Notice } from '../../ui/notice';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { useOtherAttempts } from './use-other-attempts';
+import { usePaymentRestriction } from './use-payment-restriction';
 
 const UNKNOWN_OUTCOME_TITLE = 'Checking your payment';
 
@@ -31,12 +23,6 @@ function UnknownOutcomeNotice(): ReactElement {
   );
 }
 
-function findUnbookableMessage({ data: listing, error }: ApiQuery<Listing>): string | undefined {
-  if (hasErrorCode(error, 'listing_not_found')) return ERROR_MESSAGES.listing_not_found;
-  if (listing?.availability === 'locked') return 'This home is now reserved. Check back later.';
-  return listing?.availability === 'unavailable' ? ERROR_MESSAGES.listing_unavailable : undefined;
-}
-
 interface PaymentGuardProps {
   listingId: string;
   isOutcomeUnknown: boolean;
@@ -49,28 +35,20 @@ export function PaymentGuard({
   children,
 }: PropsWithChildren<PaymentGuardProps>): ReactElement {
   const navigation = useAppNavigation();
-  const now = useServerTime();
-  const activeBooking = useOtherAttempts()?.find(
-    (booking) => booking.listingId === listingId && getBookingStatus(booking, now) === 'paid',
-  );
-  const unbookableMessage = findUnbookableMessage(useListing(listingId));
+  const restriction = usePaymentRestriction(listingId);
 
   if (isOutcomeUnknown) return <UnknownOutcomeNotice />;
-  if (activeBooking)
-    return (
-      <>
-        <IconText icon={KeyRoundIcon} iconColor="primary">
-          You have already paid, and this home is reserved for you.
-        </IconText>
-        <Button label="Your booking" onPress={() => navigation.replace('Booking', { bookingId: activeBooking.id })} />
-      </>
-    );
-  if (unbookableMessage)
-    return (
-      <>
-        <IconText icon={LockIcon}>{unbookableMessage}</IconText>
+  if (!restriction) return <>{children}</>;
+
+  const { message, activeBookingId } = restriction;
+  return (
+    <>
+      <IconText icon={LockIcon}>{message}</IconText>
+      {activeBookingId ? (
+        <Button label="Your booking" onPress={() => navigation.replace('Booking', { bookingId: activeBookingId })} />
+      ) : (
         <BrowseButton />
-      </>
-    );
-  return <>{children}</>;
+      )}
+    </>
+  );
 }
