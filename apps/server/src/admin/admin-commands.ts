@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import type { Dependencies } from '../dependencies.ts';
 import { CommandError } from '../run-command.ts';
-import { runResetSignInLimits, runSetRole } from './account-commands.ts';
+import { runEraseAccounts, runResetSignInLimits, runSetRole } from './account-commands.ts';
 import { runExportLedger, runReconcileStatement } from './ledger-commands.ts';
 import { runRegisterPaymentUrls } from './payment-commands.ts';
 import { runSetBookingFee, runSetLockHours } from './settings-commands.ts';
@@ -22,6 +22,7 @@ export const ADMIN_USAGE = `Usage: npm run admin -- COMMAND
   grant-verifier PHONE        Make an existing account a verifier
   revoke-verifier PHONE       Make a verifier an ordinary user
   reset-sign-in-limits PHONE  Clear a number's lockout and code limits
+  erase-accounts FILE         After a restore, erase the accounts whose ids FILE lists, one a line
   set-booking-fee KES         Set the fee of new bookings
   set-lock-hours HOURS        Set how long new bookings lock their listing
   register-payment-urls PHONE Register with Daraja for Paybill payments; PHONE is the organization's
@@ -34,6 +35,7 @@ const ADMIN_COMMANDS = new Map<string, AdminCommand>([
   ['grant-verifier', { handler: (dependencies, phone) => runSetRole(dependencies, phone, 'verifier') }],
   ['revoke-verifier', { handler: (dependencies, phone) => runSetRole(dependencies, phone, 'user') }],
   ['reset-sign-in-limits', { handler: runResetSignInLimits }],
+  ['erase-accounts', { handler: runEraseAccounts }],
   ['set-booking-fee', { handler: runSetBookingFee }],
   ['set-lock-hours', { handler: runSetLockHours }],
   ['register-payment-urls', { handler: runRegisterPaymentUrls }],

@@ -12,9 +12,13 @@ import { renderPage } from './page-layout.ts';
 const RETENTION_HTML = `<h2>What stays after you delete your data</h2>
 <ul>
 <li>The amount, dates and M-Pesa receipt of each payment, without your name or number, for our accounts.</li>
-<li>The number that paid, until an unconfirmed payment or a refund is settled.</li>
+<li>The number that paid, until an unconfirmed payment or a refund is settled. If it was not your own number, it also stays for about an hour after the payment request.</li>
 <li>The evidence in an open dispute, until it is decided and for 30 days at most.</li>
-<li>A scrambled form of your number: for about a day to limit sign-in attempts, and for as long as it is suspended.</li>
+<li>For one year, a scrambled form of your number, linked to your last payment requests, the outcomes of your disputes and
+our decisions about your listings. If the number registers again, its limits still apply and our verifiers see that history.</li>
+<li>For one year, a scrambled form of the contact numbers on a listing of yours that was taken down or refunded.</li>
+<li>A scrambled form of your number for as long as it is suspended.</li>
+<li>Our backups, for less than 30 days. If we restore one, we erase your data again.</li>
 </ul>
 <p>If someone else named you as a contact on their listing, write to us and we will have it removed.</p>`;
 
@@ -23,9 +27,9 @@ const PRIVACY_HTML = `<h2>What we keep</h2>
 <li>Your phone number, and your name if you give it.</li>
 <li>Your listings, with their photos, pins and contacts. We remove the hidden location data from every photo.</li>
 <li>Your bookings, the M-Pesa number and receipt of each payment, and the problems and listings that you report.</li>
-<li>Your saved homes, search alerts, hidden listers and notifications.</li>
+<li>Your saved homes, search alerts, hidden listers and, for 180 days, your notifications.</li>
 <li>Our verifiers' decisions about your listings, with a scrambled form of the contact numbers after a takedown or refund.</li>
-<li>A scrambled form of your IP address, for about a day after you ask for a sign-in code.</li>
+<li>A scrambled form of your IP address, for about a day after you ask for a sign-in code or enter a wrong one.</li>
 </ul>
 <p>We collect no analytics and show no adverts. Everything travels encrypted between your phone and our server.</p>
 <h2>Your location</h2>
