@@ -1,5 +1,6 @@
+import { PAYMENT_QUERY_PERIOD_HOURS } from '@house-hunting/domain/bookings/booking-enums';
 import { addSeconds } from 'date-fns/addSeconds';
-import { secondsInDay } from 'date-fns/constants';
+import { secondsInHour } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import pLimit from 'p-limit';
 import type { Dependencies, TransactionContext } from '../../../dependencies.ts';
@@ -10,7 +11,7 @@ import { claimPaymentQuery, listBookingsDueForQuery } from './payment-repository
 import { applyPaymentResult } from './payment-result-service.ts';
 import { PAYMENT_TIMEOUT_SECONDS } from './payment-timeout.ts';
 
-const QUERY_PERIOD_SECONDS = secondsInDay;
+const QUERY_PERIOD_SECONDS = PAYMENT_QUERY_PERIOD_HOURS * secondsInHour;
 // The job queue runs on the database's clock. The margin keeps a job from starting before its query is due.
 const JOB_DELAY_MARGIN_SECONDS = 1;
 const MAX_QUERIES_PER_RUN = 200;
