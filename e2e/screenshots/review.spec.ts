@@ -60,8 +60,8 @@ demoTest('disputes, reports and payments', async ({ app, demo, captureScreen }) 
   await app.tapButton('Go back');
 
   await app.tapCheckbox(/^Refunds to pay/);
-  await captureScreen('review-refunds', 'Enter M-Pesa code');
-  await app.tapButton('Enter M-Pesa code');
+  await captureScreen('review-refunds', 'Pay refund');
+  await app.tapButton('Pay refund');
   await captureScreen('review-record-refund', 'M-Pesa code');
   await app.tapButton('Cancel');
   await app.tapCheckbox('Payments');

@@ -22,7 +22,7 @@ async function approveRefund(app, booking) {
 
 async function recordPayout(app, payoutCode) {
   await app.tapCheckbox('Refunds to pay · 1');
-  await app.tapButton('Enter M-Pesa code');
+  await app.tapButton('Pay refund');
   await app.fillField('M-Pesa code', payoutCode);
   await app.tapButton('Record refund');
   await app.getText('No refunds to pay.').waitFor();

@@ -38,6 +38,8 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   already_decided: 'This has already been decided.',
   refund_required: 'The seeker has no reservation, so this must be refunded.',
   payout_already_recorded: 'This refund is already recorded as paid. Do not send it again.',
+  payout_claimed: 'Another verifier is paying this refund. Do not pay it too.',
+  payment_reversed: 'M-Pesa has already reversed this payment. Do not refund it.',
   payout_code_used: 'That M-Pesa code belongs to another payment. Check it again.',
   body_too_large: 'That is too large to send.',
   photo_too_large: 'That photo is too large. Choose another one.',

@@ -19,7 +19,11 @@ export function mockBookingEndpoints(server: InMemoryServer) {
     getDisputeCase: mockRequest(throwMissingResult),
     resolveDispute: mockWrite(throwMissingResult),
     listRefundPayouts: mockRequest(() => ({ refundPayouts: [], nextCursor: null })),
+    claimRefundPayout: mockWrite(throwMissingResult),
+    releaseRefundPayout: mockEmptyWrite(),
+    assignUnmatchedPayment: mockWrite(throwMissingResult),
+    dismissUnmatchedPayment: mockEmptyWrite(),
     recordRefundPayout: mockEmptyWrite(),
-    searchPayments: mockRequest(() => ({ payments: [], nextCursor: null })),
+    searchPayments: mockRequest(() => ({ payments: [], unmatchedTransactions: [], nextCursor: null })),
   } satisfies BookingEndpoints;
 }

@@ -232,6 +232,7 @@ describe('Review', () => {
     const events = [{ type: UNKNOWN, detail: null, createdAt: START_TIME }];
     apiClient.searchPayments.mockResolvedValue({
       payments: [{ booking: createPaidBooking(), events }],
+      unmatchedTransactions: [],
       nextCursor: null,
     });
     await renderReviewTab(apiClient);

@@ -6,17 +6,22 @@ import type { Reconciliation, TransactionOutcome, TransactionResult } from '../m
 const OUTCOME_HEADINGS: Record<TransactionOutcome, string> = {
   matched: 'Matched',
   charge: 'M-Pesa charges',
+  internal_transfer: "Transfers between the business's own accounts",
   receipt_added: 'Changed: receipt filled in',
   locked: 'Changed: unrecorded payment, now a reservation',
   disputed: 'Changed: unrecorded payment, now a dispute to refund',
   extra_payment: 'Changed: second payment for one booking, now in Refunds to pay',
+  unmatched: 'Changed: the account number is not a booking id, now in Refunds to pay',
+  reversed: 'Changed: reversal or reversed payment, no reservation and nothing to refund',
+  refund_returned: 'Changed: reversed refund, in Refunds to pay again',
   incomplete: 'Skipped: not completed',
-  reversed: 'Skipped: reversed and never recorded',
-  unknown_account: 'TO REFUND: the account number is not a booking id',
+  no_amount: 'Skipped: no amount',
   amount_mismatch: 'TO CHECK: the recorded amount differs',
   receipt_of_other_booking: 'TO CHECK: the code is recorded on another booking',
   recorded_but_incomplete: 'TO CHECK: recorded, but not completed on the statement',
-  recorded_but_reversed: 'TO CHECK: reversal of a recorded transaction',
+  refunded_twice: 'TO CHECK: reversal of a payment that was already refunded',
+  reversal_mismatch: 'TO CHECK: partial or repeated reversal, not applied',
+  unlinked_reversal: 'TO CHECK: reversal that does not identify its payment, not applied',
   unrecorded_withdrawal: 'TO CHECK: withdrawal that is not a recorded refund',
 };
 const MISSING_ENTRIES_HEADING = 'TO CHECK: recorded in this period, but not on the statement';
@@ -31,7 +36,7 @@ function formatTime(time: Date): string {
 }
 
 function formatEntry({ mpesaCode, occurredAt, amountKes, type, bookingId }: LedgerEntry): string {
-  return `${mpesaCode ?? 'no receipt'}, ${formatTime(occurredAt)}, ${formatAmount(amountKes)}, ${type} of booking ${bookingId}`;
+  return `${mpesaCode ?? 'no receipt'}, ${formatTime(occurredAt)}, ${formatAmount(amountKes)}, ${type}${bookingId ? ` of booking ${bookingId}` : ''}`;
 }
 
 function formatResult({ transaction, entry }: TransactionResult): string {

@@ -26,6 +26,7 @@ import {
 } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 import { signIn } from '../support/sign-in-requests.ts';
+import { payByPaybill } from '../support/transaction-factories.ts';
 
 async function deleteAccount(server, user) {
   await requestDeletion(server, user);
@@ -277,4 +278,22 @@ describe('retention after the erasure', () => {
       'An earlier account with this number was suspended.',
     );
   });
+});
+
+it('erases a number that was typed as the account number of an unmatched payment', async ({ server }) => {
+  const user = await createUser(server);
+  await payByPaybill(server, { accountNumber: user.phone.replace('+254', '0') });
+
+  await deleteAccount(server, user);
+
+  expect(await listRefundPayouts(server)).toMatchObject([{ accountNumber: null }]);
+});
+
+it("erases the payer's number while an unmatched payment awaits its refund", async ({ server }) => {
+  const booking = await createCancelledBooking(server);
+  await payByPaybill(server);
+
+  await deleteAccount(server, booking.seeker);
+
+  expect((await getBookingRow(server.database, booking.id)).payerPhone).toBeNull();
 });

@@ -89,7 +89,7 @@ it('reports matches and the mismatches in both directions', async ({ server, csv
     '',
     'Matched (1, KES 200.00)',
     '',
-    'TO REFUND: the account number is not a booking id (1, KES 1,500.00)',
+    'Changed: the account number is not a booking id, now in Refunds to pay (1, KES 1,500.00)',
     '  Line 3: SBK7XY12AB, 9 Jan 2027 09:41, KES 1,500.00, Completed, account "house 4", 2547****001 - TEST PAYER',
     '',
     'TO CHECK: recorded in this period, but not on the statement (1, KES 200.00)',

@@ -8,6 +8,7 @@ import {
   createApprovedListing,
   createDispute,
   createPaidBooking,
+  createPendingBooking,
   createPendingListing,
   createPhoto,
   createPhotoBytes,
@@ -17,6 +18,7 @@ import { reportListing, suspendLister } from '../support/moderation-requests.ts'
 import { registerPaybill } from '../support/paybill-factories.ts';
 import { createRefundedBooking, getCallbackToken, listRefundPayouts } from '../support/payment-factories.ts';
 import { PHONE, sendCode } from '../support/sign-in-requests.ts';
+import { payByPaybill } from '../support/transaction-factories.ts';
 
 export async function arrangeUser(server) {
   const owner = await createUser(server);
@@ -116,4 +118,11 @@ export async function arrangeRefundPayout(server) {
   const { seeker } = await createRefundedBooking(server);
   const [payout] = await listRefundPayouts(server);
   return { owner: seeker, parameter: payout.id };
+}
+
+export async function arrangeUnmatchedPayout(server) {
+  const booking = await createPendingBooking(server);
+  await payByPaybill(server, { receiptCode: booking.id });
+  const payout = (await listRefundPayouts(server)).find(({ receiptCode }) => receiptCode === booking.id);
+  return { owner: booking.seeker, parameter: payout.id, body: { bookingId: booking.id, note: 'Advertising' } };
 }

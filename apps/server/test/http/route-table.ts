@@ -16,6 +16,7 @@ import {
   arrangeSearchAlert,
   arrangeSignInCode,
   arrangeSuspendedUser,
+  arrangeUnmatchedPayout,
   arrangeUser,
 } from './route-fixtures.ts';
 
@@ -107,6 +108,10 @@ export const ROUTE_TABLE = [
   ['POST /disputes/:id/resolve', allowVerifier(200), arrangeDispute, { refund: true }],
   ['GET /payments?text=0712345678', allowVerifier(200), arrangeUser],
   ['GET /refund-payouts', allowVerifier(200), arrangeUser],
+  ['POST /refund-payouts/:id/claim', allowVerifier(200), arrangeRefundPayout, { isTakeover: false }],
+  ['POST /refund-payouts/:id/release', allowVerifier(204), arrangeRefundPayout],
+  ['POST /refund-payouts/:id/assign', allowVerifier(200), arrangeUnmatchedPayout],
+  ['POST /refund-payouts/:id/dismiss', allowVerifier(204), arrangeUnmatchedPayout],
   ['POST /refund-payouts/:id/record', allowVerifier(204), arrangeRefundPayout, { payoutCode: 'SBK7XY12AB' }],
 ];
 

@@ -4,6 +4,7 @@ import { exportLedger } from '../../src/modules/ledger/export-ledger.ts';
 import { createApprovedListing, createPaidBooking, createPendingBooking } from '../support/factories.ts';
 import { createRefundedBooking, recordRefundPayout } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
+import { payByPaybill, reverseTransaction } from '../support/transaction-factories.ts';
 import { createPaymentRow, reconcileRows } from './statement-factories.ts';
 
 async function readLedger(server, month) {
@@ -36,6 +37,16 @@ it('lists an extra payment, but not its unpaid refund', async ({ server }) => {
   await reconcileRows(server, [createPaymentRow(booking, { receipt: 'SBK7XY12AC' })]);
 
   expect(await readLedger(server, '2027-01')).toMatchObject([{ Type: 'booking_fee' }, { Type: 'extra_payment' }]);
+});
+
+it('lists an unmatched payment and its reversal', async ({ server }) => {
+  await payByPaybill(server);
+  await reverseTransaction(server, 'SPB0000001');
+
+  expect(await readLedger(server, '2027-01')).toMatchObject([
+    { Type: 'unmatched_payment', 'Collected KES': '200.00', Booking: '' },
+    { Type: 'reversal', 'Refunded KES': '200.00', 'Refunded receipt': 'SPB0000001' },
+  ]);
 });
 
 it('omits an unpaid booking', async ({ server }) => {

@@ -25,3 +25,8 @@ export function reverseTransaction(server, reversedReceiptCode, overrides = {}) 
     ...overrides,
   });
 }
+
+/** `action` is the last segment of the route, such as `claim`. */
+export function sendPayoutAction(server, verifier, payout, action, body) {
+  return server.sendRequest(verifier, 'POST', `/refund-payouts/${payout.id}/${action}`, body);
+}

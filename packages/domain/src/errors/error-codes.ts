@@ -26,6 +26,8 @@ export const ERROR_STATUSES = {
   refund_required: 409,
   payout_already_recorded: 409,
   payout_code_used: 409,
+  payout_claimed: 409,
+  payment_reversed: 409,
   body_too_large: 413,
   photo_too_large: 413,
   validation_failed: 422,

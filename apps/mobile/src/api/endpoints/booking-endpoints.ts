@@ -1,7 +1,12 @@
 import type { Booking, BookingPage, StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
 import type { DisputeCase, DisputePage } from '@house-hunting/domain/disputes/dispute-case-schemas';
 import type { Dispute, OpenDisputeInput, ResolveDisputeInput } from '@house-hunting/domain/disputes/dispute-schemas';
-import type { PaymentPage, RefundPayoutPage } from '@house-hunting/domain/payments/payment-schemas';
+import type {
+  PaymentAssignment,
+  PaymentPage,
+  RefundPayout,
+  RefundPayoutPage,
+} from '@house-hunting/domain/payments/payment-schemas';
 import type { HttpClient } from '../http-client';
 
 /** Bookings, with their payments, disputes and refunds. */
@@ -16,6 +21,10 @@ export interface BookingEndpoints {
   getDisputeCase(disputeId: string): Promise<DisputeCase>;
   resolveDispute(disputeId: string, input: ResolveDisputeInput): Promise<Dispute>;
   listRefundPayouts(cursor?: string): Promise<RefundPayoutPage>;
+  claimRefundPayout(payoutId: string, isTakeover: boolean): Promise<RefundPayout>;
+  releaseRefundPayout(payoutId: string): Promise<void>;
+  assignUnmatchedPayment(payoutId: string, bookingId: string): Promise<PaymentAssignment>;
+  dismissUnmatchedPayment(payoutId: string, note: string): Promise<void>;
   recordRefundPayout(payoutId: string, payoutCode: string): Promise<void>;
   searchPayments(text: string, cursor?: string): Promise<PaymentPage>;
 }
@@ -32,6 +41,11 @@ export function createBookingEndpoints({ sendRequest }: HttpClient): BookingEndp
     getDisputeCase: (id) => sendRequest('GET', `/disputes/${id}`),
     resolveDispute: (id, data) => sendRequest('POST', `/disputes/${id}/resolve`, { data }),
     listRefundPayouts: (cursor) => sendRequest('GET', '/refund-payouts', { params: { cursor } }),
+    claimRefundPayout: (id, isTakeover) => sendRequest('POST', `/refund-payouts/${id}/claim`, { data: { isTakeover } }),
+    releaseRefundPayout: (id) => sendRequest('POST', `/refund-payouts/${id}/release`),
+    assignUnmatchedPayment: (id, bookingId) =>
+      sendRequest('POST', `/refund-payouts/${id}/assign`, { data: { bookingId } }),
+    dismissUnmatchedPayment: (id, note) => sendRequest('POST', `/refund-payouts/${id}/dismiss`, { data: { note } }),
     recordRefundPayout: (id, payoutCode) =>
       sendRequest('POST', `/refund-payouts/${id}/record`, { data: { payoutCode } }),
     searchPayments: (text, cursor) => sendRequest('GET', '/payments', { params: { text, cursor } }),

@@ -29,15 +29,15 @@ function toLedgerRecord(entry: LedgerEntry): Record<(typeof COLUMN_NAMES)[number
     Type: entry.type,
     'M-Pesa code': entry.mpesaCode,
     // Two unsigned columns, because formula escaping would turn a negative amount into text.
-    'Collected KES': entry.type === 'refund' ? null : amountText,
-    'Refunded KES': entry.type === 'refund' ? amountText : null,
+    'Collected KES': entry.amountKes < 0 ? null : amountText,
+    'Refunded KES': entry.amountKes < 0 ? amountText : null,
     'Refunded receipt': entry.refundedReceiptCode,
     Booking: entry.bookingId,
     Listing: entry.listingTitle,
   };
 }
 
-/** Returns the collections and paid refunds of `month` (`YYYY-MM`, Nairobi time) as CSV. */
+/** Returns the payments, paid refunds and reversals of `month` (`YYYY-MM`, Nairobi time) as CSV. */
 export async function exportLedger({ database }: Dependencies, month: string): Promise<string> {
   const entries = await listLedgerEntriesInPeriod(database, getNairobiMonthPeriod(month));
   return stringify(entries.map(toLedgerRecord), {

@@ -1,18 +1,19 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import type { BookingRow } from '../../database/tables.ts';
+import type { BookingRow, MpesaTransactionRow } from '../../database/tables.ts';
 
 /** A recorded movement of money. */
 export interface LedgerEntry {
-  type: 'booking_fee' | 'extra_payment' | 'refund';
+  type: MpesaTransactionRow['type'];
   /** Null for a fee that only an STK query confirmed. */
   mpesaCode: string | null;
-  bookingId: string;
-  listingTitle: string;
-  /** Negative for a refund. */
+  bookingId: string | null;
+  listingTitle: string | null;
+  /** Negative for money that left the Paybill. */
   amountKes: number;
   /** M-Pesa's time for a payment. For a refund, the time at which a verifier recorded the payout. */
   occurredAt: Date;
+  /** The transaction that a refund or reversal returns. */
   refundedReceiptCode: string | null;
 }
 
@@ -28,13 +29,13 @@ async function listLedgerEntries(database: Database, condition: RawBuilder<unkno
   const { rows } = await sql<LedgerEntry>`
     WITH entries AS (
       SELECT own.type, own.receipt_code AS mpesa_code, own.booking_id, own.amount_kes, own.occurred_at,
-        refunded.receipt_code AS refunded_receipt_code
+        coalesce(refunded.receipt_code, own.reversed_receipt_code) AS refunded_receipt_code
       FROM mpesa_transactions AS own LEFT JOIN mpesa_transactions AS refunded ON refunded.id = own.refunded_transaction_id
     )
     SELECT entries.*, listings.title AS listing_title
-    FROM entries JOIN bookings ON bookings.id = booking_id JOIN listings ON listings.id = listing_id
+    FROM entries LEFT JOIN bookings ON bookings.id = booking_id LEFT JOIN listings ON listings.id = listing_id
     WHERE ${condition}
-    ORDER BY occurred_at, entries.type, booking_id, mpesa_code
+    ORDER BY occurred_at, amount_kes < 0, entries.type, booking_id, mpesa_code
   `.execute(database);
   return rows;
 }
@@ -52,5 +53,24 @@ export function listAccountBookings(database: Database, bookingIds: string[]): P
     .selectFrom('bookings')
     .select(['id', 'createdAt'])
     .where('id', '=', sql<string>`ANY(${bookingIds})`)
+    .execute();
+}
+
+/** The payments of `amountKes` up to `time` that are on `bookingId` or on no booking. */
+export function listPaymentsBefore(
+  database: Database,
+  amountKes: number,
+  time: Date,
+  bookingId: string,
+): Promise<{ receiptCode: string; accountNumber: string }[]> {
+  return database
+    .selectFrom('mpesaTransactions')
+    .select(['receiptCode', sql<string>`coalesce(booking_id, account_number, '')`.as('accountNumber')])
+    .where((builder) => builder.or([builder('bookingId', '=', bookingId), builder('bookingId', 'is', null)]))
+    .where('type', 'not in', ['refund', 'reversal'])
+    .where('amountKes', '=', amountKes)
+    .where('occurredAt', '<=', time)
+    .where('receiptCode', 'is not', null)
+    .$narrowType<{ receiptCode: string }>()
     .execute();
 }

@@ -2,9 +2,8 @@ import { normalizeBookingId } from '@house-hunting/domain/bookings/booking-id';
 import { formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
 import { addHours } from 'date-fns/addHours';
 import { compareAsc } from 'date-fns/compareAsc';
-import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { settlePayment } from '../bookings/payments/settle-payment.ts';
+import { recordPaybillPayment } from '../bookings/payments/record-paybill-payment.ts';
 import {
   listAccountBookings,
   listLedgerEntriesByCode,
@@ -13,32 +12,19 @@ import {
   type Period,
 } from './ledger-repository.ts';
 import { isCompleted, parseStatement } from './parse-statement.ts';
+import { reconcileReversal } from './reconcile-reversal.ts';
 import type { Reconciliation, TransactionOutcome, TransactionResult } from './reconciliation.ts';
+import { getRowKind } from './statement-row-kinds.ts';
 import { resolveCompletionTimes, type StatementTransaction } from './statement-times.ts';
 import type { DateOrder } from './statement-values.ts';
 
-interface StatementIndex {
-  entriesByCode: Map<string | null, LedgerEntry>;
-  /** The codes that the statement reverses. A reversal that is a recorded refund payout does not count. */
-  reversedCodes: Set<string>;
-}
-
-function isCharge({ amountKes, reasonType, details }: StatementTransaction): boolean {
-  return amountKes < 0 && /\bcharge\b/i.test(`${reasonType} ${details}`);
-}
-
-function isReversal(transaction: StatementTransaction): boolean {
-  const { linkedReceiptCode, reasonType, details } = transaction;
-  return linkedReceiptCode !== '' && !isCharge(transaction) && /\brevers/i.test(`${reasonType} ${details}`);
-}
-
 /** Oldest first, so that a booking's earliest payment is its fee. */
 async function readTransactions(
-  { database, clock }: Dependencies,
+  { database, clock, config }: Dependencies,
   csvText: string,
   dateOrder?: DateOrder,
 ): Promise<StatementTransaction[]> {
-  const rows = parseStatement(csvText);
+  const rows = parseStatement(csvText, config.daraja.shortcode);
   const bookingIds = rows.map((row) => normalizeBookingId(row.accountNumber));
   const bookings = await listAccountBookings(database, bookingIds);
   const bookingsById = new Map(bookings.map((booking) => [booking.id, booking]));
@@ -51,46 +37,66 @@ async function readTransactions(
   return transactions.toSorted((first, second) => compareAsc(first.completedAt, second.completedAt));
 }
 
-async function createStatementIndex(database: Database, transactions: StatementTransaction[]): Promise<StatementIndex> {
-  const mpesaCodes = transactions.flatMap(({ receiptCode, linkedReceiptCode }) => [receiptCode, linkedReceiptCode]);
-  const entries = await listLedgerEntriesByCode(database, mpesaCodes);
-  const entriesByCode = new Map(entries.map((entry) => [entry.mpesaCode, entry]));
-  const reversals = transactions.filter(
-    (transaction) => isCompleted(transaction) && isReversal(transaction) && !entriesByCode.has(transaction.receiptCode),
-  );
-  return { entriesByCode, reversedCodes: new Set(reversals.map((reversal) => reversal.linkedReceiptCode)) };
-}
-
 function compareWithEntry(transaction: StatementTransaction, entry: LedgerEntry): TransactionOutcome {
   if (!isCompleted(transaction)) return 'recorded_but_incomplete';
   if (transaction.amountKes !== entry.amountKes) return 'amount_mismatch';
-  if (transaction.booking && transaction.booking.id !== entry.bookingId) return 'receipt_of_other_booking';
+  if (transaction.booking && entry.bookingId && transaction.booking.id !== entry.bookingId)
+    return 'receipt_of_other_booking';
   return 'matched';
+}
+
+async function reconcilePayment(
+  dependencies: Dependencies,
+  payment: StatementTransaction,
+): Promise<TransactionOutcome> {
+  const { receiptCode, accountNumber, amountKes, completedAt } = payment;
+  const outcome = await recordPaybillPayment(dependencies, {
+    receiptCode,
+    accountNumber,
+    amountKes,
+    debitedAt: completedAt,
+    source: 'statement',
+  });
+  return outcome === 'duplicate' ? 'matched' : outcome;
 }
 
 async function reconcileTransaction(
   dependencies: Dependencies,
   transaction: StatementTransaction,
-  { entriesByCode, reversedCodes }: StatementIndex,
+  transactions: StatementTransaction[],
+  entry: LedgerEntry | undefined,
 ): Promise<Omit<TransactionResult, 'transaction'>> {
-  const { receiptCode, linkedReceiptCode, amountKes, completedAt, booking } = transaction;
+  const kind = getRowKind(transaction);
   // A charge has the receipt of the transaction that incurred it, so it must not be compared with that entry.
-  if (isCharge(transaction)) return { outcome: isCompleted(transaction) ? 'charge' : 'incomplete' };
+  if (kind === 'charge') return { outcome: isCompleted(transaction) ? 'charge' : 'incomplete' };
 
-  const entry = entriesByCode.get(receiptCode);
-  if (entry) return { outcome: compareWithEntry(transaction, entry), entry };
+  const isBookingNowKnown = entry?.type === 'unmatched_payment' && transaction.booking && isCompleted(transaction);
+  if (entry && !isBookingNowKnown) return { outcome: compareWithEntry(transaction, entry), entry };
   if (!isCompleted(transaction)) return { outcome: 'incomplete' };
-  if (isReversal(transaction)) {
-    const reversedEntry = entriesByCode.get(linkedReceiptCode);
-    return { outcome: reversedEntry ? 'recorded_but_reversed' : 'reversed', entry: reversedEntry };
-  }
-  if (reversedCodes.has(receiptCode)) return { outcome: 'reversed' };
-  if (amountKes < 0) return { outcome: 'unrecorded_withdrawal' };
-  if (!booking) return { outcome: 'unknown_account' };
+  if (kind === 'payment') return { outcome: await reconcilePayment(dependencies, transaction) };
+  if (kind === 'reversal') return { outcome: await reconcileReversal(dependencies, transaction, transactions) };
+  return { outcome: kind === 'withdrawal' ? 'unrecorded_withdrawal' : kind };
+}
 
-  const details = { receiptCode, amountKes, debitedAt: completedAt };
-  const outcome = await settlePayment(dependencies, booking.id, 'statement', details);
-  return { outcome: outcome === 'duplicate' ? 'matched' : outcome };
+/** Reversals come first, so that a reversed payment never reserves a home. */
+async function reconcileTransactions(
+  dependencies: Dependencies,
+  transactions: StatementTransaction[],
+): Promise<TransactionResult[]> {
+  const entries = await listLedgerEntriesByCode(
+    dependencies.database,
+    transactions.map((transaction) => transaction.receiptCode),
+  );
+  const entriesByCode = new Map(entries.map((entry) => [entry.mpesaCode, entry]));
+  const reversals = transactions.filter((transaction) => getRowKind(transaction) === 'reversal');
+  const otherTransactions = transactions.filter((transaction) => getRowKind(transaction) !== 'reversal');
+
+  const results = [];
+  for (const transaction of [...reversals, ...otherTransactions]) {
+    const entry = entriesByCode.get(transaction.receiptCode);
+    results.push({ transaction, ...(await reconcileTransaction(dependencies, transaction, transactions, entry)) });
+  }
+  return results;
 }
 
 function getNairobiDayStart(time: Date): Date {
@@ -104,7 +110,7 @@ function getStatementPeriod(transactions: StatementTransaction[]): Period | unde
 }
 
 /**
- * Settles the statement's unrecorded payments, and compares everything else with the ledger in both directions. The
+ * Records the statement's new payments and reversals, and compares the rest with the ledger in both directions. The
  * whole statement is validated before the first change, and a second run changes nothing.
  */
 export async function reconcileStatement(
@@ -113,17 +119,14 @@ export async function reconcileStatement(
   dateOrder?: DateOrder,
 ): Promise<Reconciliation> {
   const transactions = await readTransactions(dependencies, csvText, dateOrder);
-  const statementIndex = await createStatementIndex(dependencies.database, transactions);
-
-  const results = [];
-  for (const transaction of transactions) {
-    results.push({ transaction, ...(await reconcileTransaction(dependencies, transaction, statementIndex)) });
-  }
+  const results = await reconcileTransactions(dependencies, transactions);
 
   const period = getStatementPeriod(transactions);
   const periodEntries = period ? await listLedgerEntriesInPeriod(dependencies.database, period) : [];
   const statementCodes = new Set<string | null>(
-    transactions.filter((transaction) => !isCharge(transaction)).map((transaction) => transaction.receiptCode),
+    transactions
+      .filter((transaction) => getRowKind(transaction) !== 'charge')
+      .map((transaction) => transaction.receiptCode),
   );
   return { period, results, missingEntries: periodEntries.filter((entry) => !statementCodes.has(entry.mpesaCode)) };
 }

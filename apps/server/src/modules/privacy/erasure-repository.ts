@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { hasPhoneAsAccountNumber } from '../bookings/transactions/mpesa-transaction-repository.ts';
 import { ERASED_LISTING_COLUMNS } from '../listings/erased-columns.ts';
 
 const LISTING_IDS_OF_DELETED_USERS = sql<string>`(
@@ -11,6 +12,11 @@ function hasOpenDisputeSince(cutoff: Date): RawBuilder<boolean> {
 }
 
 export async function eraseProfile(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .updateTable('mpesaTransactions')
+    .set({ accountNumber: null })
+    .where(hasPhoneAsAccountNumber(sql`(SELECT phone FROM users WHERE id = ${userId})`))
+    .execute();
   await transaction
     .updateTable('users')
     .set({ phone: '', displayName: '', suspensionReason: null, suspensionReasonParts: null, suspendedAt: null })

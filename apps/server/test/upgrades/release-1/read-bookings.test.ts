@@ -167,7 +167,7 @@ describe('payments', () => {
       },
       {
         bookingId: BOOKINGS.paidByStatement.id,
-        phone: USERS.unnamed.phone,
+        phone: null,
         receiptCode: 'SEX0000002',
         isExtraPayment: true,
       },

@@ -1,7 +1,12 @@
 import { FAIL_REASONS, type EndReason } from '@house-hunting/domain/bookings/booking-enums';
 import { disputeSchema } from '@house-hunting/domain/disputes/dispute-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
-import type { BookingEvent, PaymentRecord, PaymentSource } from '@house-hunting/domain/payments/payment-schemas';
+import {
+  MAX_PAYMENT_SEARCH_LENGTH,
+  type BookingEvent,
+  type PaymentRecord,
+  type PaymentSource,
+} from '@house-hunting/domain/payments/payment-schemas';
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
@@ -22,6 +27,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { Column } from '../../../ui/layout';
 import { SearchField } from '../../../ui/search-field';
 import { SPACING } from '../../../ui/tokens';
+import { UnmatchedTransactionsCard } from './unmatched-transactions-card';
 
 const SEARCH_DEBOUNCE_MS = 400;
 // The shortest reference is a phone number without its leading zero.
@@ -74,7 +80,7 @@ function toTimelineStep({ type, detail, createdAt }: BookingEvent): TimelineStep
   return {
     title: getEventTitle(type),
     detail: [formatDateTime(createdAt), detail && (DETAIL_LABELS[detail] ?? detail)].join('\n').trim(),
-    state: type === 'failed' ? 'failed' : 'done',
+    state: type === 'failed' || type === 'refunded_twice' ? 'failed' : 'done',
   };
 }
 
@@ -104,6 +110,8 @@ export function PaymentLookup(): ReactElement {
   const query = usePagedQuery(isSearching ? ['payments', text] : null, (apiClient, cursor) =>
     apiClient.searchPayments(text, cursor),
   );
+  const unmatchedTransactions = (isSearching && query.data?.[0]?.unmatchedTransactions) || [];
+  const hasUnmatched = unmatchedTransactions.length > 0;
 
   return (
     <>
@@ -112,7 +120,7 @@ export function PaymentLookup(): ReactElement {
           label="Receipt, phone or booking number"
           placeholder="Receipt, phone or booking"
           autoCapitalize="characters"
-          maxLength={40}
+          maxLength={MAX_PAYMENT_SEARCH_LENGTH}
           value={typedText}
           onChangeText={setTypedText}
         />
@@ -122,8 +130,9 @@ export function PaymentLookup(): ReactElement {
         items={isSearching ? query.data?.flatMap((page) => page.payments) : []}
         getKey={(record) => record.booking.id}
         renderItem={(record) => <PaymentRecordCard record={record} />}
+        header={hasUnmatched && <UnmatchedTransactionsCard transactions={unmatchedTransactions} />}
         emptyState={
-          isSearching ? (
+          hasUnmatched ? null : isSearching ? (
             <EmptyState
               icon={SearchIcon}
               tone="neutral"
@@ -134,7 +143,7 @@ export function PaymentLookup(): ReactElement {
             <EmptyState
               icon={ReceiptIcon}
               title="Find a payment"
-              message="Enter an M-Pesa receipt, a phone number or a booking number to see what happened to it."
+              message="Paste an M-Pesa message, or enter a receipt, a phone number or a booking number, to see what happened to it."
             />
           )
         }

@@ -1,4 +1,4 @@
-import type { Insertable, Updateable } from 'kysely';
+import { sql, type Expression, type Insertable, type RawBuilder, type Updateable } from 'kysely';
 import { acquireAdvisoryLock, type Database } from '../../../database/database.ts';
 import type { MpesaTransactionRow, Tables } from '../../../database/tables.ts';
 
@@ -70,4 +70,13 @@ export async function deleteUnmatchedPayment(transaction: Database, payment: Mpe
 
   await transaction.deleteFrom('mpesaTransactions').where('id', '=', payment.id).execute();
   return true;
+}
+
+/** Many payers type their own number as the account number. `phone` is in E.164 form. */
+export function hasPhoneAsAccountNumber(phone: Expression<string | null>): RawBuilder<boolean> {
+  return sql`'+254' || right(regexp_replace(account_number, '[^0-9]', '', 'g'), 9) = ${phone}`;
+}
+
+export async function setDecidingVerifier(database: Database, receiptCode: string, decidedBy: string): Promise<void> {
+  await database.updateTable('mpesaTransactions').set({ decidedBy }).where('receiptCode', '=', receiptCode).execute();
 }

@@ -1,0 +1,39 @@
+import CopyIcon from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { useDevice } from '../device/device-context';
+import { IconButton } from '../ui/icon-button';
+import { Column, Row } from '../ui/layout';
+import { Caption, Text } from '../ui/text';
+import { useSuccessToast, useToastAction } from './actions/use-toast-action';
+
+interface CopyableRowProps {
+  label: string;
+  value: string;
+  /** `value` as M-Pesa's fields accept it, without spaces or a currency. */
+  copiedText?: string;
+}
+
+export function CopyableRow({ label, value, copiedText = value }: CopyableRowProps): ReactElement {
+  const device = useDevice();
+  const showSuccess = useSuccessToast();
+  const copyAction = useToastAction(async () => {
+    await device.copyText(copiedText);
+    showSuccess(`${label} copied`);
+  });
+  return (
+    <Row gap="md">
+      <Column fill>
+        <Caption>{label}</Caption>
+        <Text variant="title" selectable>
+          {value}
+        </Text>
+      </Column>
+      <IconButton
+        icon={CopyIcon}
+        label={`Copy ${label.toLowerCase()}`}
+
+        onPress={copyAction.runAction}
+      />
+    </Row>
+  );
+}

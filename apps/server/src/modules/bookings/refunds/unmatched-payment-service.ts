@@ -1,0 +1,69 @@
+import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import type { PaymentAssignment } from '@house-hunting/domain/payments/payment-schemas';
+import type { Database } from '../../../database/database.ts';
+import type { MpesaTransactionRow } from '../../../database/tables.ts';
+import { runTransaction, type Dependencies } from '../../../dependencies.ts';
+import { HttpError } from '../../../http/http-error.ts';
+import { requireNotParty, requireVerifier } from '../../users/authorization.ts';
+import { selectBookings } from '../booking-repository.ts';
+import { lockBooking } from '../lock-booking.ts';
+import { applyPayment } from '../payments/settle-payment.ts';
+import { setDecidingVerifier, updateMpesaTransaction } from '../transactions/mpesa-transaction-repository.ts';
+import { lockRefundPayout, requireNoOtherClaim, requireUnpaid } from './lock-refund-payout.ts';
+import { deleteRefundPayout } from './refund-payout-repository.ts';
+
+async function lockUnmatchedPayment(
+  transaction: Database,
+  verifier: User,
+  payoutId: string,
+): Promise<MpesaTransactionRow & { receiptCode: string }> {
+  const { payout, payment } = await lockRefundPayout(transaction, verifier, payoutId);
+  if (payment.type !== 'unmatched_payment' || payment.receiptCode === null)
+    throw new HttpError('already_decided', `Payment already has a booking: payoutId=${payoutId}`);
+  requireUnpaid(payout);
+  requireNoOtherClaim(payout, verifier);
+  return { ...payment, receiptCode: payment.receiptCode };
+}
+
+/** Settles the payout's unmatched payment on `bookingId`, by the rules of any other payment. */
+export function assignUnmatchedPayment(
+  dependencies: Dependencies,
+  user: User,
+  payoutId: string,
+  bookingId: string,
+): Promise<PaymentAssignment> {
+  requireVerifier(user);
+  return runTransaction(dependencies, async (context) => {
+    const { transaction } = context;
+    const { receiptCode, amountKes, occurredAt } = await lockUnmatchedPayment(transaction, user, payoutId);
+    if (!(await selectBookings(transaction).where('id', '=', bookingId).executeTakeFirst())) {
+      throw new HttpError('validation_failed', `No such booking: bookingId=${bookingId}`, {
+        fieldErrors: { bookingId: 'No booking has this number' },
+      });
+    }
+    const { listing, booking } = await lockBooking(transaction, bookingId);
+    requireNotParty(user, [booking.seekerId, listing.ownerId]);
+
+    const details = { receiptCode, amountKes, debitedAt: occurredAt };
+    const outcome = await applyPayment(context, bookingId, 'verifier', details);
+    if (outcome === 'reversed' || outcome === 'duplicate' || outcome === 'receipt_of_other_booking')
+      throw new Error(`Unmatched payment was not settled: payoutId=${payoutId}, outcome=${outcome}`);
+    await setDecidingVerifier(transaction, receiptCode, user.id);
+    return { outcome };
+  });
+}
+
+/** Records that the payout's unmatched payment is not a booking fee, so that it stays in the ledger and is not refunded. */
+export async function dismissUnmatchedPayment(
+  dependencies: Dependencies,
+  user: User,
+  payoutId: string,
+  note: string,
+): Promise<void> {
+  requireVerifier(user);
+  await runTransaction(dependencies, async ({ transaction }) => {
+    const payment = await lockUnmatchedPayment(transaction, user, payoutId);
+    await deleteRefundPayout(transaction, payoutId);
+    await updateMpesaTransaction(transaction, payment.id, { type: 'other_payment', decidedBy: user.id, note });
+  });
+}
