@@ -1,50 +1,20 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
-import CopyIcon from 'lucide-react-native/icons/copy';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
-import { useSuccessToast, useToastAction } from '../../components/actions/use-toast-action';
 import { FAIL_REASON_TEXTS } from '../../components/booking/booking-labels';
 import { getFailReason, getPaybillDeadline } from '../../components/booking/payment-attempts';
+import { CopyableRow } from '../../components/copyable-row';
 import { ScreenBody } from '../../components/screen/screen-body';
-import { useDevice } from '../../device/device-context';
 import { Card } from '../../ui/card';
-import { IconButton } from '../../ui/icon-button';
-import { Column, Divider, Row } from '../../ui/layout';
+import { Column, Divider } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Caption, Heading, Text } from '../../ui/text';
+import { Heading, Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { RetryFooter } from './retry-footer';
 
 const TITLE = 'Pay by Paybill instead';
-
-interface CopyableRowProps {
-  label: string;
-  value: string;
-  /** What M-Pesa's field accepts, when that differs from `value`. */
-  copiedText?: string;
-}
-
-function CopyableRow({ label, value, copiedText = value }: CopyableRowProps): ReactElement {
-  const device = useDevice();
-  const showSuccess = useSuccessToast();
-  const copyAction = useToastAction(async () => {
-    await device.copyText(copiedText);
-    showSuccess(`${label} copied`);
-  });
-  return (
-    <Row gap="sm">
-      <Column fill>
-        <Caption>{label}</Caption>
-        <Text variant="title" selectable>
-          {value}
-        </Text>
-      </Column>
-      <IconButton icon={CopyIcon} label={`Copy ${label.toLowerCase()}`} onPress={copyAction.runAction} />
-    </Row>
-  );
-}
 
 interface PaybillPaymentProps {
   booking: Booking;

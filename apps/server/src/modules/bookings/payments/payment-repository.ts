@@ -1,12 +1,8 @@
-import { normalizeBookingId } from '@house-hunting/domain/bookings/booking-id';
-import type { PaymentQuery } from '@house-hunting/domain/payments/payment-schemas';
-import { normalizePhone } from '@house-hunting/domain/phones/phone-number';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
-import type { RowPage } from '../../../database/paging.ts';
 import type { BookingRow } from '../../../database/tables.ts';
 import { isBookedByUserOrFormerAccount } from '../../users/former-account-repository.ts';
-import { pageBookings, selectBookings } from '../booking-repository.ts';
+import { selectBookings } from '../booking-repository.ts';
 
 export interface PromptFilter {
   seekerId?: string;
@@ -73,18 +69,4 @@ export async function claimPaymentQuery(
     .where('nextQueryAt', '<=', now)
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
-}
-
-export function listBookingsByReference(
-  database: Database,
-  { text, ...pageQuery }: PaymentQuery,
-): Promise<RowPage<BookingRow>> {
-  const phone = normalizePhone(text) ?? null;
-  const mpesaCode = text.replace(/\s/g, '').toUpperCase();
-  const matchingBookingIds = sql<string>`(
-    SELECT id FROM bookings WHERE id = ${normalizeBookingId(text)} OR receipt_code = ${mpesaCode} OR payer_phone = ${phone}
-    UNION SELECT id FROM bookings WHERE seeker_id = (SELECT id FROM users WHERE phone = ${phone} AND deleted_at IS NULL)
-    UNION SELECT booking_id FROM refund_payouts WHERE extra_receipt_code = ${mpesaCode} OR payout_code = ${mpesaCode}
-  )`;
-  return pageBookings(selectBookings(database).where('id', 'in', matchingBookingIds), pageQuery);
 }
