@@ -25,7 +25,8 @@ export type StackRoutes = {
   ListingDetail: { listingId: string; summary?: ListingSummary };
   PhotoViewer: { photos: PhotoSet; initialIndex: number };
   /** `phone` defaults to the account's number. Null leaves the field blank. */
-  Pay: { listingId: string; preview?: ListingPreview; phone?: string | null };
+  /** `seenVersion` is the listing's version in the attempt that this one follows. */
+  Pay: { listingId: string; preview?: ListingPreview; phone?: string | null; seenVersion?: number };
   PaymentStatus: { bookingId: string; input?: StartBookingInput };
   Booking: { bookingId: string };
   /** A stored draft with the same `listingId` takes precedence over `draft`. */

@@ -31,6 +31,8 @@ export const bookingSchema = z.object({
   listing: listingPreviewSchema
     .extend(listingTermsSchema.pick({ monthlyChargesKes: true, depositKes: true, depositNote: true }).shape)
     .nullable(),
+  /** The listing's version when the booking started. */
+  listingVersion: z.number().optional(),
   status: z.enum(BOOKING_STATUSES),
   feeKes: z.number(),
   paidAmountKes: z.number().nullable(),

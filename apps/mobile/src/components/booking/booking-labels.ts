@@ -49,7 +49,7 @@ export const FAIL_REASON_TEXTS: Record<FailReason, { title: string; advice: stri
     advice: 'Call Safaricom on 100 to unlock it, or pay from another number.',
   },
   invalid_phone: {
-    title: 'That number is not on M-Pesa',
+    title: 'That number is not active on M-Pesa',
     advice: 'Use a Safaricom number with an active M-Pesa account.',
   },
   provider_error: {

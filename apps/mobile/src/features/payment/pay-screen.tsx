@@ -7,7 +7,7 @@ import { formatCount } from '@house-hunting/domain/text/format-count';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import PhoneIcon from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAppSettings, useCurrentUser, useListing } from '../../api/shared-queries';
 import { ActionButton } from '../../components/actions/action-button';
 import { ActionStatus } from '../../components/actions/action-status';
@@ -26,6 +26,7 @@ import { Card } from '../../ui/card';
 import { IconText } from '../../ui/icon-text';
 import { Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { ChangedTerms } from './changed-terms';
 import { EarlierPaymentNotice } from './earlier-payment-notice';
 import { PaymentGuard } from './payment-guard';
 import { useOtherAttempts } from './use-other-attempts';
@@ -77,6 +78,12 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
   const preview = listing ?? route.params.preview;
   const settings = listing ?? appSettings;
 
+  // A reload can replace the listing that the seeker saw. Pay sends the new version, so the changes must be shown.
+  const [firstListing, setFirstListing] = useState(listing);
+  if (listing && !firstListing) setFirstListing(listing);
+  const seenVersion = route.params.seenVersion ?? firstListing?.version;
+  const seenListing = firstListing?.version === seenVersion ? firstListing : undefined;
+
   const { getTextProps, submitAction } = useSchemaForm(
     payFormSchema,
     { phone: getInitialPhoneText(initialPhone, attempts) },
@@ -104,6 +111,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
       <ScreenHeader title="Pay booking fee" />
       <FormBody footer={footer}>
         <ReloadNotice query={query} />
+        {listing && listing.version !== seenVersion && <ChangedTerms listing={listing} seenListing={seenListing} />}
         <EarlierPaymentNotice listingId={listingId} attempts={attempts} />
         <ListingRow
           listing={preview}

@@ -22,12 +22,13 @@ interface RetryFooterProps {
 }
 
 export function RetryFooter({ booking, input, isSecondary = false }: RetryFooterProps): ReactElement {
-  const { listingId, payerPhone } = booking;
+  const { listingId, payerPhone, listingVersion: seenVersion } = booking;
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { startPayment, isOutcomeUnknown } = useStartPayment();
 
-  const openPayScreen = (): void => navigation.replace('Pay', { listingId, phone: payerPhone ?? undefined });
+  const openPayScreen = (): void =>
+    navigation.replace('Pay', { listingId, phone: payerPhone ?? undefined, seenVersion });
   const retryAction = useAction(async () => {
     if (!input) return openPayScreen();
     return startPayment(input).catch((error: unknown) => {
@@ -46,7 +47,7 @@ export function RetryFooter({ booking, input, isSecondary = false }: RetryFooter
         label="Use another number"
         variant={canRetry && !isSecondary ? 'plain' : firstVariant}
         fill={isSecondary}
-        onPress={() => navigation.replace('Pay', { listingId, phone: null })}
+        onPress={() => navigation.replace('Pay', { listingId, phone: null, seenVersion })}
       />
     </>
   );

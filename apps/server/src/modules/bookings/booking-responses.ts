@@ -48,6 +48,7 @@ async function mapBooking(
     id: row.id,
     listingId: row.listingId,
     listing: row.listingTerms && { ...row.listingTerms, ...toListingPreview(row.listingTerms, config.publicUrl) },
+    listingVersion: row.listingVersion,
     status: getBookingStatus(row, clock.now()),
     feeKes: row.feeKes,
     paidAmountKes: row.paidAmountKes,

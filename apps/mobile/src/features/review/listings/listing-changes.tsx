@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ChangedFieldRow } from '../../../components/listing/changed-field-row';
 import { Card } from '../../../ui/card';
 import { DetailRow } from '../../../ui/detail-row';
-import { Row } from '../../../ui/layout';
-import { Caption, Text } from '../../../ui/text';
-import { SPACING } from '../../../ui/tokens';
+import { Caption } from '../../../ui/text';
 import { listChangedFields, type ListingVersion } from './changed-fields';
 
 export function ListingChanges({
@@ -26,26 +24,9 @@ export function ListingChanges({
         {hasChanges ? 'Changed since approval' : 'No reviewed field has changed since approval'}
       </Caption>
       {newPhotoNumbers.length > 0 && <DetailRow label="New photos" value={`Photo ${newPhotoNumbers.join(', ')}`} />}
-      {changes.map(({ label, approvedText, currentText }) => (
-        <Row key={label} wrap style={styles.change}>
-          <Text color="textSecondary" style={styles.label}>
-            {label}
-          </Text>
-          <Text color="textSecondary" style={[styles.value, styles.replaced]}>
-            {approvedText}
-          </Text>
-          <Text weight="bold" style={styles.value}>
-            {currentText || 'Removed'}
-          </Text>
-        </Row>
+      {changes.map((change) => (
+        <ChangedFieldRow key={change.label} change={change} />
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  change: { columnGap: SPACING.sm },
-  label: { flexGrow: 1 },
-  value: { flexShrink: 1 },
-  replaced: { textDecorationLine: 'line-through' },
-});
