@@ -1,6 +1,7 @@
+import { hasAddedFindings } from '../text/text-findings.ts';
 import type { ListingInput } from './listing-input-schema.ts';
 
-/** Whether any change of a field needs a review. Photos and contacts have their own comparisons. */
+/** Whether any change of a field needs a review. Photos, contacts and free text have their own comparisons. */
 const IS_REVIEWED_BY_FIELD: Record<Exclude<keyof ListingInput, 'photoIds' | 'contacts'>, boolean> = {
   rentKes: true,
   monthlyChargesKes: true,
@@ -38,6 +39,8 @@ function serializeContacts({ contacts }: ListingInput): string {
 export function requiresReview(current: ListingInput, edited: ListingInput): boolean {
   return (
     REVIEWED_FIELDS.some((field) => current[field] !== edited[field]) ||
+    hasAddedFindings(current.title, edited.title) ||
+    hasAddedFindings(current.description ?? '', edited.description ?? '') ||
     serializeContacts(current) !== serializeContacts(edited) ||
     edited.photoIds.some((photoId) => !current.photoIds.includes(photoId))
   );

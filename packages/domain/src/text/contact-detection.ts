@@ -1,7 +1,7 @@
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]|\ufe0f|\u20e3/g;
 
 // English, then Swahili. A word's index modulo 10 is its digit.
-const DIGIT_WORDS = [
+export const DIGIT_WORDS = [
   ...['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'],
   ...['sifuri', 'moja', 'mbili', 'tatu', 'nne', 'tano', 'sita', 'saba', 'nane', 'tisa'],
 ];
@@ -23,6 +23,10 @@ const ORDINARY_NUMBER_PATTERNS = [
 const PHONE_PATTERNS = [
   // A mobile number with a country code or leading zero, in any grouping and with any punctuation.
   /(?<!\d)(?:(?:00)?254[\s().-]*0?|0)[^a-z\d]{0,4}[17](?:[^a-z\d]{0,4}\d){8}(?!\d)/,
+  // The same with up to two digits too many.
+  /(?<![\d,.])(?:254[ -]?|0)[17]\d{2}[ .-]?\d{3}[ .-]?\d{3}[ .-]?\d{1,2}(?!\d)/,
+  // The same with a letter between the groups: `0712x345x678`.
+  /(?<![\d,.])(?:254|0)[17](?:(?: ?[a-z] ?|[ .-])?\d){8}(?!\d)/,
   // A mobile number without a prefix.
   /(?<!\d[,.]?)[17]\d{8}(?!\d)/,
   // The same in groups of three. A `000` group is part of a price, and three round groups are a list of sizes.
@@ -44,7 +48,33 @@ const LINK_PATTERNS = [
   /(?:@|\bat\b)[)\] ]*(?:gmail|yahoo|hotmail)\b/,
 ];
 
-function normalizeText(text: string): string {
+const SOCIAL_NETWORK = '(?:insta(?:gram)?|ig|facebook|fb|tik ?tok|twitter|telegram|snapchat|youtube)';
+
+const SOCIAL_HANDLE_PATTERNS = [
+  // `IG: @homes` and `Instagram grace_homes`
+  new RegExp(String.raw`\b${SOCIAL_NETWORK}\b\W*(?:(?:handle|page|at|is)\W+)?(?:@ ?[a-z_]|[a-z\d]+_\w)`),
+  // `@homes on TikTok`
+  new RegExp(String.raw`@[a-z_][\w.]* on ${SOCIAL_NETWORK}\b`),
+  // `DM @homes`
+  /\b(?:dm|follow|inbox)(?: me| us)?(?: on| at)? @[a-z_]/,
+];
+
+// Till and paybill numbers have 5 to 7 digits. `Till` also means until, so a round amount after it is allowed.
+const PAYMENT_NUMBER_PATTERN =
+  /\b(?:till|pay ?bill|buy goods|pochi(?: la biashara)?|m-?pesa|a\/c|acc(?:ount|t)?)(?![a-z])\W{0,3}(?:(?:number|no|namba|is)\W{1,3}){0,2}(?!\d{1,3} ?000\b)\d(?:[ -]?\d){4,}/;
+
+const MAP_PIN_PATTERNS = [
+  // -1.292173, 36.783461
+  /(?<![\d,.])[0-5]\.\d{3,}[^\d]{1,16}(?:3[3-9]|4[01])\.\d{3,}/,
+  // 1°17'31.8"S
+  /\d ?° ?\d{1,2} ?['\u2019\u2032]/,
+  // A plus code: PQ5M+49
+  /\b(?=\d*[a-z])(?:6[gh][2-9cfghjmpqrvwx]{2})?[2-9cfghjmpqrvwx]{4}\+[2-9cfghjmpqrvwx]{2,3}\b/,
+  // A what3words address
+  /\/\/\/[a-z]+\.[a-z]+\.[a-z]+/,
+];
+
+export function normalizeText(text: string): string {
   return text.normalize('NFKC').replace(INVISIBLE_CHARACTER_PATTERN, '').toLowerCase();
 }
 
@@ -67,4 +97,18 @@ export function containsPhoneNumber(text: string): boolean {
 export function containsLink(text: string): boolean {
   const candidateText = normalizeText(text);
   return LINK_PATTERNS.some((pattern) => pattern.test(candidateText));
+}
+
+export function containsSocialHandle(text: string): boolean {
+  const candidateText = normalizeText(text);
+  return SOCIAL_HANDLE_PATTERNS.some((pattern) => pattern.test(candidateText));
+}
+
+export function containsPaymentNumber(text: string): boolean {
+  return PAYMENT_NUMBER_PATTERN.test(restoreDigits(removeOrdinaryNumbers(normalizeText(text))));
+}
+
+export function containsMapPin(text: string): boolean {
+  const candidateText = normalizeText(text);
+  return MAP_PIN_PATTERNS.some((pattern) => pattern.test(candidateText));
 }

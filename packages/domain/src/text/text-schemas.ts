@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { formatNumber } from '../money/kes.ts';
-import { containsLink, containsPhoneNumber } from './contact-detection.ts';
+import {
+  containsLink,
+  containsMapPin,
+  containsPaymentNumber,
+  containsPhoneNumber,
+  containsSocialHandle,
+} from './contact-detection.ts';
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
@@ -18,5 +24,8 @@ export function createTextSchema(label: string, maxLength: number): z.ZodString 
 export function createPublicTextSchema(label: string, maxLength: number): z.ZodString {
   return createTextSchema(label, maxLength)
     .refine((text) => !containsPhoneNumber(text), `${label} can't include a phone number`)
-    .refine((text) => !containsLink(text), `${label} can't include a link or email address`);
+    .refine((text) => !containsLink(text), `${label} can't include a link or email address`)
+    .refine((text) => !containsSocialHandle(text), `${label} can't include a social media handle`)
+    .refine((text) => !containsPaymentNumber(text), `${label} can't include a till, paybill or account number`)
+    .refine((text) => !containsMapPin(text), `${label} can't include map coordinates or a plus code`);
 }

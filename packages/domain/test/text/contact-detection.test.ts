@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { containsLink, containsPhoneNumber } from '../../src/text/contact-detection.ts';
+import {
+  containsLink,
+  containsMapPin,
+  containsPaymentNumber,
+  containsPhoneNumber,
+  containsSocialHandle,
+} from '../../src/text/contact-detection.ts';
 
 describe('containsPhoneNumber', () => {
   it.for([
@@ -13,6 +19,10 @@ describe('containsPhoneNumber', () => {
     '0712,345,600',
     '0712 • 345 • 678',
     '0712|345|678',
+    '0712x345x678',
+    '0712 x 345 x 678',
+    '07123456789',
+    '+254 712 345 6789',
     '0712\n345678',
     '0712\u200b345\u200b678',
     '0️⃣7️⃣1️⃣2️⃣3️⃣4️⃣5️⃣6️⃣7️⃣8️⃣',
@@ -44,6 +54,7 @@ describe('containsPhoneNumber', () => {
     '01/07/2027-31/12/2027',
     '2027-01-15 120000',
     'Viewing 07.00-18.00, 24/7 security',
+    'Plots of 100x100x150',
     'LR 209/12345/678',
     'One, two and three bedrooms with a 10000l tank',
   ])('allows %j', (text) => {
@@ -79,5 +90,58 @@ describe('containsLink', () => {
     'Polka dot curtains',
   ])('allows %j', (text) => {
     expect(containsLink(text)).toBe(false);
+  });
+});
+
+describe('containsSocialHandle', () => {
+  it.for(['IG: @gracehomes', 'Instagram grace_homes', 'See @gracehomes on TikTok', 'DM @gracehomes'])(
+    'detects %j',
+    (text) => {
+      expect(containsSocialHandle(text)).toBe(true);
+    },
+  );
+
+  it.for(['Instagram-worthy views', 'Flats @Kilimani', 'Big @ 15k'])('allows %j', (text) => {
+    expect(containsSocialHandle(text)).toBe(false);
+  });
+});
+
+describe('containsPaymentNumber', () => {
+  it.for([
+    'Send deposit to Till 5123456',
+    'Till no. 512 3456',
+    'Paybill: 247247',
+    'Buy Goods 5123456',
+    'A/C 0123456789012',
+    'till five one two three four',
+  ])('detects %j', (text) => {
+    expect(containsPaymentNumber(text)).toBe(true);
+  });
+
+  it.for([
+    'Open till 2027',
+    'Available till 01-07-2027',
+    'From 10000 till 15000',
+    'Rent by M-Pesa 15,500',
+    'Pay by paybill',
+  ])('allows %j', (text) => {
+    expect(containsPaymentNumber(text)).toBe(false);
+  });
+});
+
+describe('containsMapPin', () => {
+  it.for([
+    'Pin -1.292173, 36.783461',
+    'lat 1.2921 S long 36.7834 E',
+    '1°17\'31.8"S 36°47\'00.5"E',
+    'PQ5M+49 Nairobi',
+    '6GCRPQ5M+49',
+    '///filled.count.soap',
+  ])('detects %j', (text) => {
+    expect(containsMapPin(text)).toBe(true);
+  });
+
+  it.for(['0.125 acre at 35.5m', 'Rent 7500+250', '3br+dsq', '360° views'])('allows %j', (text) => {
+    expect(containsMapPin(text)).toBe(false);
   });
 });
