@@ -2,6 +2,7 @@ import { MAX_SAVED_LISTING_COUNT } from '@house-hunting/domain/search/saved-sear
 import { describe, expect } from 'vitest';
 import { expireBookings } from '../../src/modules/bookings/booking-expiry-service.ts';
 import {
+  approveListing,
   callApi,
   createApprovedListing,
   createPaidBooking,
@@ -149,6 +150,45 @@ describe('notification when a locked listing is bookable again', () => {
     await createPaidBooking(server, { listing });
 
     await callApi(server, listing.owner, 'POST', `/listings/${listing.id}/mark-let`, {});
+    await server.runQueuedJobs();
+
+    expect(await listNotificationTypes(server, seeker)).toEqual([]);
+  });
+});
+
+describe('a saved listing under review', () => {
+  it('has isUnderReview', async ({ server }) => {
+    const { listing, seeker } = await createSavedListing(server);
+
+    await editListing(server, listing, { rentKes: 20_000 });
+
+    expect(await listSavedListings(server, seeker)).toMatchObject([{ isUnderReview: true }]);
+  });
+
+  it('notifies the saver once when it is approved', async ({ server }) => {
+    const { listing, seeker } = await createSavedListing(server);
+
+    await approveListing(server, await editListing(server, listing, { rentKes: 20_000 }));
+    await server.runQueuedJobs();
+
+    expect(await listNotificationTypes(server, seeker)).toEqual(['saved_listing_available']);
+  });
+});
+
+describe('a saved listing of a blocked owner', () => {
+  it('is omitted', async ({ server }) => {
+    const { listing, seeker } = await createSavedListing(server);
+
+    await callApi(server, seeker, 'POST', `/listings/${listing.id}/block-owner`);
+
+    expect(await listSavedListings(server, seeker)).toEqual([]);
+  });
+
+  it('causes no notification', async ({ server }) => {
+    const { listing, seeker } = await createSavedListing(server);
+    await callApi(server, seeker, 'POST', `/listings/${listing.id}/block-owner`);
+
+    await approveListing(server, await editListing(server, listing, { rentKes: 20_000 }));
     await server.runQueuedJobs();
 
     expect(await listNotificationTypes(server, seeker)).toEqual([]);

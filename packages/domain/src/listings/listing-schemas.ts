@@ -71,6 +71,8 @@ export const listingSchema = listingTermsSchema.extend({
   createdAt: z.string(),
   updatedAt: z.string(),
   isOwner: z.boolean(),
+  /** Present when the terms are the copy on the viewer's booking. */
+  hasChangedSinceBooking: z.boolean().optional(),
   /** The viewer's active or pending booking, otherwise their latest expired one. */
   viewerBooking: z.object({ id: z.string(), status: z.enum(BOOKING_STATUSES) }).nullable(),
 });

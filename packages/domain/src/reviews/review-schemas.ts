@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { listingPreviewSchema, listingSchema, listingTermsSchema } from '../listings/listing-schemas.ts';
 import { pageSchema } from '../paging/page-schemas.ts';
 import { reasonFieldsSchema } from './moderation-schemas.ts';
+import { TEXT_FINDING_TYPES } from '../text/text-findings.ts';
 
 export const reviewListingSchema = reasonFieldsSchema
   .extend({ version: z.int(), approve: z.boolean() })
@@ -10,6 +11,8 @@ export const reviewListingSchema = reasonFieldsSchema
     error: 'Give a reason for the rejection',
   });
 export type ReviewListingInput = z.infer<typeof reviewListingSchema>;
+
+export const FLAGGED_TEXT_FIELDS = ['title', 'description', 'depositNote', 'areaName', 'arrivalNote'] as const;
 
 const reviewFlagSchema = z.discriminatedUnion('kind', [
   /** `otherListing` carries the matching photo in place of its cover. */
@@ -26,6 +29,12 @@ const reviewFlagSchema = z.discriminatedUnion('kind', [
     contactIndex: z.number(),
     upheldDisputeCount: z.number(),
     takedownCount: z.number(),
+  }),
+  z.object({
+    kind: z.literal('suspicious_text'),
+    field: z.enum(FLAGGED_TEXT_FIELDS),
+    finding: z.enum(TEXT_FINDING_TYPES),
+    excerpts: z.array(z.string()),
   }),
 ]);
 export type ReviewFlag = z.infer<typeof reviewFlagSchema>;

@@ -6,7 +6,10 @@ export const MAX_SAVED_LISTING_COUNT = 50;
 export const MAX_SEARCH_ALERT_COUNT = 10;
 export const SEARCH_ALERT_LIFETIME_DAYS = 30;
 
-const savedListingSchema = listingSummarySchema.extend({ availability: availabilitySchema });
+const savedListingSchema = listingSummarySchema.extend({
+  availability: availabilitySchema,
+  isUnderReview: z.boolean().optional(),
+});
 export type SavedListing = z.infer<typeof savedListingSchema>;
 
 export const savedListingListSchema = z.object({ savedListings: z.array(savedListingSchema) });

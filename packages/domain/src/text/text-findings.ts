@@ -2,7 +2,7 @@
 import { DIGIT_WORDS, normalizeText } from './contact-detection.ts';
 
 export const TEXT_FINDING_TYPES = ['number', 'handle', 'viewing_fee'] as const;
-export type TextFindingType = (typeof TEXT_FINDING_TYPES)[number];
+type TextFindingType = (typeof TEXT_FINDING_TYPES)[number];
 
 const DIGIT_WORD = `(?:${DIGIT_WORDS.join('|')})`;
 const VIEWING = '(?:view(?:ing)?|site visit|inspection|registration)';

@@ -20,6 +20,7 @@ import {
   listContacts,
 } from '../listings/listing-repository.ts';
 import { getBookingSettings } from '../settings/settings-repository.ts';
+import { findBookedFields } from './booked-listing.ts';
 
 /** `bookings` must be newest first. */
 function findUnlockingBooking(bookings: BookingRow[], now: Date): BookingRow | undefined {
@@ -36,8 +37,8 @@ export async function getListing(
 ): Promise<Listing> {
   const listing = await getListingIncludingDeleted(database, listingId);
   const isOwner = listing.ownerId === viewer.id;
-  const isVisible = listing.approvedVersion === listing.version || isOwner || viewer.role === 'verifier';
-  if (listing.status === 'deleted' || !isVisible) throw createListingNotFoundError(listingId);
+  const isSeeker = !isOwner && viewer.role !== 'verifier';
+  const isVisible = listing.status !== 'deleted' && (listing.approvedVersion === listing.version || !isSeeker);
 
   const now = clock.now();
   const [availability, contacts, settings, currentBookings, viewerBookings] = await Promise.all([
@@ -47,14 +48,19 @@ export async function getListing(
     listPendingOrActiveBookings(database, listingId, now),
     listSeekerListingBookings(database, viewer.id, listingId),
   ]);
-  const viewerBooking =
-    currentBookings.find((booking) => booking.seekerId === viewer.id) ?? findUnlockingBooking(viewerBookings, now);
+  const currentBooking = currentBookings.find((booking) => booking.seekerId === viewer.id);
+  const viewerBooking = currentBooking ?? findUnlockingBooking(viewerBookings, now);
+
+  // After a booking ends, a visible listing shows its current terms, because the seeker can book those.
+  const copySource = isVisible ? currentBooking : (currentBooking ?? viewerBookings.find(({ paidAt }) => paidAt));
+  const bookedFields = isSeeker && copySource ? findBookedFields(listing, copySource, config.publicUrl) : undefined;
+  if (!isVisible && !bookedFields) throw createListingNotFoundError(listingId);
 
   return {
     ...toListingTerms(toStoredTerms(listing), config.publicUrl),
     ...settings,
     id: listing.id,
-    status: listing.status,
+    status: listing.status === 'deleted' ? 'let' : listing.status,
     version: listing.version,
     rejectReason: listing.rejectReason,
     rejectReasonParts: listing.rejectReasonParts,
@@ -72,6 +78,7 @@ export async function getListing(
     updatedAt: listing.updatedAt.toISOString(),
     isOwner,
     viewerBooking: viewerBooking ? { id: viewerBooking.id, status: getBookingStatus(viewerBooking, now) } : null,
+    ...bookedFields,
   };
 }
 

@@ -1,7 +1,7 @@
 import { getVacancyDueCutoff } from '@house-hunting/domain/listings/vacancy';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import type { Tables } from '../../database/tables.ts';
+import type { ListingRow, Tables } from '../../database/tables.ts';
 
 type ListingQuery = SelectQueryBuilder<Tables, 'listings', object>;
 
@@ -21,20 +21,6 @@ function selectUnremindedListings(database: Database, now: Date): ListingQuery {
   );
 }
 
-/** Locks the rows in id order, as every transaction that locks several listings does. */
-async function updateListings(
-  database: Database,
-  listings: ListingQuery,
-  changes: { vacancyConfirmedAt?: Date; vacancyRemindedAt?: Date },
-): Promise<number> {
-  const { numUpdatedRows } = await database
-    .updateTable('listings')
-    .set(changes)
-    .where('id', 'in', listings.select('id').orderBy('id').forNoKeyUpdate())
-    .executeTakeFirstOrThrow();
-  return Number(numUpdatedRows);
-}
-
 export async function countDueListings(database: Database, ownerId: string, now: Date): Promise<number> {
   const { dueCount } = await selectDueListings(database, now)
     .select(database.fn.countAll<number>().as('dueCount'))
@@ -47,15 +33,22 @@ export function listOwnersToRemind(database: Database, now: Date): Promise<{ own
   return selectUnremindedListings(database, now).select('ownerId').distinct().execute();
 }
 
-/** Returns the number of listings that had no reminder yet. */
-export function markListingsReminded(database: Database, ownerId: string, now: Date): Promise<number> {
-  return updateListings(database, selectUnremindedListings(database, now).where('ownerId', '=', ownerId), {
-    vacancyRemindedAt: now,
-  });
+/** Returns the number of listings that had no reminder yet. Locks them in id order, which prevents a deadlock. */
+export async function markListingsReminded(database: Database, ownerId: string, now: Date): Promise<number> {
+  const listings = selectUnremindedListings(database, now).where('ownerId', '=', ownerId);
+  const { numUpdatedRows } = await database
+    .updateTable('listings')
+    .set({ vacancyRemindedAt: now })
+    .where('id', 'in', listings.select('id').orderBy('id').forNoKeyUpdate())
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
 }
 
-export async function confirmDueListings(database: Database, ownerId: string, now: Date): Promise<void> {
-  await updateListings(database, selectDueListings(database, now).where('ownerId', '=', ownerId), {
-    vacancyConfirmedAt: now,
-  });
+export function listDueListingsForUpdate(transaction: Database, ownerId: string, now: Date): Promise<ListingRow[]> {
+  return selectDueListings(transaction, now)
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }

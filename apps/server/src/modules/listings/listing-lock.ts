@@ -1,22 +1,7 @@
 // Every function in this module requires that the transaction holds the listing's row lock.
 import type { TransactionContext } from '../../dependencies.ts';
-import { enqueueJob } from '../../jobs/job-queue.ts';
-import {
-  getListingAvailability,
-  getListingIncludingDeleted,
-  listUnitLocks,
-  updateListing,
-} from './listing-repository.ts';
-
-/** The seeker of `endedBookingId` is not notified. */
-export async function notifyIfBookableAgain(
-  context: TransactionContext,
-  listingId: string,
-  endedBookingId?: string,
-): Promise<void> {
-  if ((await getListingAvailability(context.transaction, listingId, context.now)) !== 'bookable') return;
-  await enqueueJob(context, { name: 'notify-savers', payload: { listingId, endedBookingId } });
-}
+import { announceIfBookable } from './listing-announcements.ts';
+import { getListingIncludingDeleted, listUnitLocks, updateListing } from './listing-repository.ts';
 
 /** Derives `lockedUntil` and `lockedBy` from the active bookings and the unit count. */
 export async function refreshListingLock(
@@ -33,6 +18,6 @@ export async function refreshListingLock(
     await updateListing(transaction, listingId, firstToExpire);
   } else if (listing.lockedUntil !== null) {
     await updateListing(transaction, listingId, { lockedUntil: null, lockedBy: null });
-    await notifyIfBookableAgain(context, listingId, changedBookingId);
+    await announceIfBookable(context, listingId, { endedBookingId: changedBookingId });
   }
 }

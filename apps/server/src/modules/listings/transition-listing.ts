@@ -1,6 +1,7 @@
 import { LISTING_STATUSES } from '@house-hunting/domain/listings/listing-enums';
 import type { ListingRow } from '../../database/tables.ts';
 import type { TransactionContext } from '../../dependencies.ts';
+import { announceIfRelisted } from './listing-announcements.ts';
 import { refreshListingLock } from './listing-lock.ts';
 import type { ListingChanges } from './listing-repository.ts';
 
@@ -20,8 +21,8 @@ const LISTING_TRANSITIONS = {
 type ListingEvent = keyof typeof LISTING_TRANSITIONS;
 
 /**
- * The only function that changes a listing's status. It checks the stored status, records `event` and refreshes the
- * lock. The transaction must hold the listing's row lock.
+ * The only function that changes a listing's status. It checks the stored status, records `event`, refreshes the
+ * lock and announces a listing that became bookable. The transaction must hold the listing's row lock.
  */
 export async function transitionListing(
   context: TransactionContext,
@@ -33,7 +34,7 @@ export async function transitionListing(
   const { from, to } = LISTING_TRANSITIONS[event];
   await transaction
     .updateTable('listings')
-    .set({ ...changes, status: to })
+    .set({ ...changes, status: to, pausedAt: event === 'submitted' ? listing.pausedAt : null })
     .where('id', '=', listing.id)
     .where('status', 'in', from)
     .returning('id')
@@ -45,4 +46,5 @@ export async function transitionListing(
     .values({ listingId: listing.id, type: event, createdAt: now })
     .execute();
   await refreshListingLock(context, listing.id);
+  await announceIfRelisted(context, listing);
 }

@@ -7,6 +7,14 @@ import type { Tables } from '../../database/tables.ts';
 type NotificationColumns = Omit<Insertable<Tables['notifications']>, 'userId'>;
 type NotificationRow = Selectable<Tables['notifications']> & { listingTitle: string | null };
 
+/** Only the owner reads a title that awaits review. A booker reads the title that they booked. */
+const LISTING_TITLE = sql<string | null>`CASE
+  WHEN listings.owner_id = notifications.user_id THEN listings.title
+  WHEN bookings.listing_terms IS NOT NULL THEN bookings.listing_terms ->> 'title'
+  WHEN listings.approved_version = listings.version THEN listings.title
+  ELSE listings.approved_terms ->> 'title'
+END`;
+
 /** Skips deleted users. */
 export async function insertNotifications(
   database: Database,
@@ -28,8 +36,9 @@ export async function listNotificationRows(
   let query = database
     .selectFrom('notifications')
     .leftJoin('listings', 'listings.id', 'notifications.listingId')
+    .leftJoin('bookings', 'bookings.id', 'notifications.bookingId')
     .selectAll('notifications')
-    .select('listings.title as listingTitle')
+    .select(LISTING_TITLE.as('listingTitle'))
     .where('userId', '=', userId)
     .orderBy('notifications.id', 'desc')
     .limit(limit + 1);

@@ -1,38 +1,51 @@
 import type { Availability } from '@house-hunting/domain/listings/listing-schemas';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { ListingRow, Tables } from '../../database/tables.ts';
 import { selectAvailability } from '../listings/bookable.ts';
 import { SUMMARY_COLUMNS, type SummaryRow } from '../listings/listing-mappers.ts';
+import { isOwnerNotBlockedBy } from '../users/blocked-user-repository.ts';
 
 export type SavedListingRow = SummaryRow &
-  Pick<ListingRow, 'version' | 'approvedVersion' | 'approvedTerms'> & { availability: Availability };
+  Pick<ListingRow, 'status' | 'version' | 'approvedVersion' | 'approvedTerms'> & { availability: Availability };
 
+/** The listings of a hidden lister stay saved, and return when the user unhides that lister. */
 export function listSavedListingRows(database: Database, userId: string, now: Date): Promise<SavedListingRow[]> {
   return database
     .selectFrom('savedListings')
     .innerJoin('listings', 'listings.id', 'savedListings.listingId')
     .select([
       ...SUMMARY_COLUMNS,
+      'status',
       'version',
       'approvedVersion',
       'approvedTerms',
       selectAvailability(now).as('availability'),
     ])
     .where('userId', '=', userId)
+    .where(isOwnerNotBlockedBy(userId))
     .orderBy('savedListings.createdAt', 'desc')
     .execute();
 }
 
 export async function listSaverIds(database: Database, listingId: string): Promise<string[]> {
-  const rows = await database.selectFrom('savedListings').select('userId').where('listingId', '=', listingId).execute();
+  const rows = await database
+    .selectFrom('savedListings')
+    .innerJoin('listings', 'listings.id', 'savedListings.listingId')
+    .select('userId')
+    .where('listingId', '=', listingId)
+    .where(isOwnerNotBlockedBy(sql.ref('savedListings.userId')))
+    .execute();
   return rows.map((row) => row.userId);
 }
 
 export async function countSavedListings(database: Database, userId: string): Promise<number> {
   const { savedCount } = await database
     .selectFrom('savedListings')
+    .innerJoin('listings', 'listings.id', 'savedListings.listingId')
     .select(database.fn.countAll<number>().as('savedCount'))
     .where('userId', '=', userId)
+    .where(isOwnerNotBlockedBy(userId))
     .executeTakeFirstOrThrow();
   return savedCount;
 }

@@ -25,7 +25,11 @@ import {
 function toSavedListing(row: SavedListingRow, publicUrl: string): SavedListing {
   const terms = row.approvedVersion === row.version ? null : row.approvedTerms;
   const reviewedRow = terms ? { ...row, ...terms, publicLat: terms.lat, publicLng: terms.lng } : row;
-  return { ...toListingSummary(reviewedRow, publicUrl), availability: row.availability };
+  return {
+    ...toListingSummary(reviewedRow, publicUrl),
+    availability: row.availability,
+    isUnderReview: row.status === 'pending',
+  };
 }
 
 export async function listSavedListings(

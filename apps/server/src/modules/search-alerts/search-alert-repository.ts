@@ -1,10 +1,15 @@
-import type { Insertable, Selectable } from 'kysely';
+import { SEARCH_ALERT_LIFETIME_DAYS } from '@house-hunting/domain/search/saved-search-schemas';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
+import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
+import type { PreviousOffer } from '../../jobs/job-queue.ts';
 import { createAlertPredicate } from '../search/search-predicate.ts';
 
 export type SearchAlertRow = Pick<Selectable<Tables['searchAlerts']>, 'id' | 'filters' | 'expiresAt'>;
 
+const REPEAT_INTERVAL_DAYS = 30;
 const ALERT_COLUMNS = ['id', 'filters', 'expiresAt'] as const;
 
 export function listSearchAlertRows(database: Database, userId: string, now: Date): Promise<SearchAlertRow[]> {
@@ -38,8 +43,46 @@ export async function deleteSearchAlertsExpiredBy(database: Database, now: Date)
   await database.deleteFrom('searchAlerts').where('expiresAt', '<=', now).execute();
 }
 
-export async function listAlertedUserIds(database: Database, listingId: string, now: Date): Promise<string[]> {
-  const rows = await database
+/** Serializes the matching jobs of one listing. The listing's row lock would also block its bookings. */
+export async function lockAlertMatching(transaction: Database, listingId: string): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`match-search-alerts:${listingId}`}, 0))`.execute(
+    transaction,
+  );
+}
+
+/** True for an alert that existed while Browse showed `offer`, and matched it. */
+function hasMatchedOffer({ rentKes, bedrooms, amenities, listedUntil }: PreviousOffer, now: Date): RawBuilder<boolean> {
+  const previousColumns = JSON.stringify({ rent_kes: rentKes, bedrooms, amenities });
+  return sql`(
+    search_alerts.expires_at <= ${addHours(listedUntil, SEARCH_ALERT_LIFETIME_DAYS * 24)}
+    AND EXISTS (
+      SELECT FROM jsonb_populate_record(listings, ${previousColumns}::jsonb) AS listings WHERE ${createAlertPredicate(now)}
+    )
+  )`;
+}
+
+/** Omits the users who were alerted to the listing, or paid for it, within `REPEAT_INTERVAL_DAYS`. */
+export async function listAlertedUserIds(
+  database: Database,
+  listingId: string,
+  now: Date,
+  previousOffer: PreviousOffer | undefined,
+): Promise<string[]> {
+  const cutoff = subHours(now, REPEAT_INTERVAL_DAYS * 24);
+  const recentAlerts = database
+    .selectFrom('notifications')
+    .select('userId')
+    .where('listingId', '=', listingId)
+    .where('type', '=', 'search_alert_matched')
+    .where('createdAt', '>', cutoff);
+  const recentBookings = database
+    .selectFrom('bookings')
+    .select('seekerId')
+    .where('listingId', '=', listingId)
+    .where('seekerId', 'is not', null)
+    .where('paidAt', '>', cutoff);
+
+  let query = database
     .selectFrom(['listings', 'searchAlerts'])
     .select('userId')
     .distinct()
@@ -47,6 +90,8 @@ export async function listAlertedUserIds(database: Database, listingId: string, 
     .where('expiresAt', '>', now)
     .whereRef('userId', '<>', 'ownerId')
     .where(createAlertPredicate(now))
-    .execute();
-  return rows.map((row) => row.userId);
+    .where('userId', 'not in', recentAlerts)
+    .where('userId', 'not in', recentBookings);
+  if (previousOffer) query = query.where((builder) => builder.not(hasMatchedOffer(previousOffer, now)));
+  return (await query.execute()).map((row) => row.userId);
 }

@@ -9,6 +9,7 @@ import type { SearchFilters } from '@house-hunting/domain/search/search-schemas'
 import { addHours } from 'date-fns/addHours';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
+import type { PreviousOffer } from '../../jobs/job-queue.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { toSearchCriteria } from '../search/search-predicate.ts';
 import { lockCurrentUser } from '../users/account-service.ts';
@@ -17,6 +18,7 @@ import {
   deleteSearchAlertsExpiredBy,
   listAlertedUserIds,
   listSearchAlertRows,
+  lockAlertMatching,
   upsertSearchAlert,
   type SearchAlertRow,
 } from './search-alert-repository.ts';
@@ -62,10 +64,15 @@ export async function deleteLapsedSearchAlerts({ database, clock }: Dependencies
   await deleteSearchAlertsExpiredBy(database, clock.now());
 }
 
-/** Runs as a job after a listing's first approval, so that the number of alerts does not slow the verifier down. */
-export async function matchSearchAlerts(dependencies: Dependencies, listingId: string): Promise<void> {
+/** Runs as a job when a listing can newly match, so that the number of alerts slows no request down. */
+export async function matchSearchAlerts(
+  dependencies: Dependencies,
+  listingId: string,
+  previousOffer?: PreviousOffer,
+): Promise<void> {
   await runTransaction(dependencies, async (context) => {
-    const userIds = await listAlertedUserIds(context.transaction, listingId, context.now);
+    await lockAlertMatching(context.transaction, listingId);
+    const userIds = await listAlertedUserIds(context.transaction, listingId, context.now, previousOffer);
     await sendNotification(context, { type: 'search_alert_matched', userIds, listingId });
   });
 }

@@ -9,6 +9,7 @@ import { calculateHmac } from '../../../hashing.ts';
 import { toListingPreview } from '../listing-mappers.ts';
 import { listContacts } from '../listing-repository.ts';
 import { countContactIncidents, findMatchingPhoto, getComparableRents } from './review-flag-repository.ts';
+import { detectSuspiciousText } from './text-flags.ts';
 
 const MIN_COMPARABLE_COUNT = 5;
 const LOW_RENT_RATIO = 0.5;
@@ -66,6 +67,7 @@ export async function detectReviewFlags(
   return [
     ...(await detectDuplicatePhotos(database, config, listing)),
     ...(await detectContactHistory(database, config, listing)),
+    ...detectSuspiciousText(listing),
     ...(await detectLowRent(database, listing)),
     ...detectDistantPin(listing),
   ];

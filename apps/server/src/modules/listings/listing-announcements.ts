@@ -1,0 +1,63 @@
+// Every function in this module requires that the transaction holds the listing's row lock.
+import { getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
+import type { ListingRow } from '../../database/tables.ts';
+import type { TransactionContext } from '../../dependencies.ts';
+import { enqueueJob, type PreviousOffer } from '../../jobs/job-queue.ts';
+import { getListingAvailability, getListingRow, updateListing } from './listing-repository.ts';
+
+interface AnnouncementOptions {
+  hasSavers?: boolean;
+  endedBookingId?: string;
+  previousOffer?: PreviousOffer;
+}
+
+function isListed({ status, vacancyConfirmedAt }: ListingRow, now: Date): boolean {
+  return status === 'approved' && vacancyConfirmedAt > getVacancyStaleCutoff(now);
+}
+
+/** What Browse showed before the edit that `listing` is in review for, unless that edit moved the home. */
+function findPausedOffer(listing: ListingRow): PreviousOffer | undefined {
+  const { approvedTerms: terms, pausedAt } = listing;
+  if (!terms || !pausedAt) return undefined;
+
+  const hasSamePin = terms.lat === listing.publicLat && terms.lng === listing.publicLng;
+  if (!hasSamePin || terms.areaName !== listing.areaName || terms.county !== listing.county) return undefined;
+  const { rentKes, bedrooms, amenities } = terms;
+  return { rentKes, bedrooms, amenities, listedUntil: pausedAt.toISOString() };
+}
+
+/** Tells savers, apart from the seeker of `endedBookingId`, and the users whose alerts newly match. */
+export async function announceIfBookable(
+  context: TransactionContext,
+  listingId: string,
+  { hasSavers = true, endedBookingId, previousOffer }: AnnouncementOptions,
+): Promise<void> {
+  if ((await getListingAvailability(context.transaction, listingId, context.now)) !== 'bookable') return;
+  if (hasSavers) await enqueueJob(context, { name: 'notify-savers', payload: { listingId, endedBookingId } });
+  await enqueueJob(context, { name: 'match-search-alerts', payload: { listingId, previousOffer } });
+}
+
+/** Call after a change of `status` or `vacancyConfirmedAt`. `previous` is the row before that change. */
+export async function announceIfRelisted(context: TransactionContext, previous: ListingRow): Promise<void> {
+  // `refreshListingLock` announces the end of a lock.
+  if (isListed(previous, context.now) || previous.lockedUntil !== null) return;
+  // Nobody can have saved a listing before its first approval.
+  const hasSavers = previous.publishedAt !== null;
+  await announceIfBookable(context, previous.id, { hasSavers, previousOffer: findPausedOffer(previous) });
+}
+
+/** Call after an edit. `previous` is the row before it. */
+export async function announceListingEdit(context: TransactionContext, previous: ListingRow): Promise<void> {
+  const { transaction, now } = context;
+  const listing = await getListingRow(transaction, previous.id);
+  if (!isListed(previous, now) || previous.lockedUntil !== null) return announceIfRelisted(context, previous);
+
+  if (listing.status === 'pending') {
+    await updateListing(transaction, listing.id, { pausedAt: now });
+  } else if (listing.amenities.some((amenity) => !previous.amenities.includes(amenity))) {
+    // Amenities are the only searchable field that changes without a review.
+    const { rentKes, bedrooms, amenities } = previous;
+    const previousOffer = { rentKes, bedrooms, amenities, listedUntil: now.toISOString() };
+    await enqueueJob(context, { name: 'match-search-alerts', payload: { listingId: listing.id, previousOffer } });
+  }
+}
