@@ -8,7 +8,7 @@ import { useApiClient } from './api-context';
 import type { HttpEvent } from './http-client';
 import { ignoreError } from './ignore-error';
 import { parseJson } from './storage/parse-json';
-import { clearCachedData, deleteAllDrafts, loadUserStorage, type UserStorage } from './storage/user-storage';
+import { clearCachedData, deleteRetainedData, loadUserStorage, type UserStorage } from './storage/user-storage';
 
 const SESSION_STORAGE_KEY = 'session.v1';
 
@@ -70,7 +70,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
     setState({ status: 'signed_out', endReason });
 
     await Promise.all([device.secureStorage.removeItem(SESSION_STORAGE_KEY), clearCachedData(state.storage)]);
-    if (endReason === 'deleted') await deleteAllDrafts(state.storage, device.photos);
+    if (endReason === 'deleted') await deleteRetainedData(state.storage, device.photos);
     device.deleteSharedFiles();
   }
 

@@ -9,6 +9,8 @@ export const preferencesSchema = z.object({
   sort: z.enum(SEARCH_SORTS),
   /** Rounded. Set while `sort` is `nearest`. */
   near: z.object({ lat: z.number(), lng: z.number() }).optional(),
+  /** The newest notification that the user has seen on this phone. */
+  lastSeenNotificationId: z.number().optional(),
   recentSearches: z.array(z.unknown()).transform((searches) => parseReadableItems(searches, searchFiltersSchema)),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

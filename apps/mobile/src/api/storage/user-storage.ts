@@ -21,14 +21,26 @@ export async function loadUserStorage(storage: KeyValueStorage, userId: string):
   return { cache, preferenceStore, draftStore };
 }
 
-/** Drafts remain, because they are the user's unsaved work. */
-export async function clearCachedData({ cache, preferenceStore }: UserStorage): Promise<void> {
-  await Promise.all([cache.deleteStoredEntries(), preferenceStore.deleteStoredState()]);
+async function resetPreferences(preferenceStore: UserStorage['preferenceStore']): Promise<void> {
+  const { isDataSaverOn } = preferenceStore.getState();
+  if (!isDataSaverOn) return preferenceStore.deleteStoredState();
+
+  preferenceStore.setState(DEFAULT_PREFERENCES, true);
+  return preferenceStore.saveState({ isDataSaverOn });
 }
 
-export async function deleteAllDrafts({ draftStore }: UserStorage, devicePhotos: DevicePhotos): Promise<void> {
+/** Drafts remain, because they are the user's unsaved work. So does Data saver, which reveals nothing about them. */
+export async function clearCachedData({ cache, preferenceStore }: UserStorage): Promise<void> {
+  await Promise.all([cache.deleteStoredEntries(), resetPreferences(preferenceStore)]);
+}
+
+/** Deletes what `clearCachedData` keeps. */
+export async function deleteRetainedData(
+  { draftStore, preferenceStore }: UserStorage,
+  devicePhotos: DevicePhotos,
+): Promise<void> {
   const photoKeys = listDraftPhotoKeys(draftStore.getState());
   draftStore.setState(EMPTY_DRAFT_STATE);
   await Promise.all(photoKeys.map((photoKey) => devicePhotos.deletePhoto(photoKey)));
-  await draftStore.deleteStoredState();
+  await Promise.all([draftStore.deleteStoredState(), preferenceStore.deleteStoredState()]);
 }

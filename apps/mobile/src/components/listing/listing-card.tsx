@@ -1,6 +1,7 @@
 import { calculateDistanceKm, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import type { Availability, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
+import ClockIcon from 'lucide-react-native/icons/clock';
 import LockIcon from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,9 +29,12 @@ const getAvailabilityBadge = createEnumLookup<Availability, BadgeProps>(
   { label: 'Not available', tone: 'neutral' },
 );
 
+const UNDER_REVIEW_BADGE: BadgeProps = { label: 'Under review', tone: 'warning', icon: ClockIcon };
+
 interface ListingCardProps {
   listing: ListingSummary;
   availability?: Availability;
+  isUnderReview?: boolean;
   /** The user's position, for the distance. */
   origin?: Coordinates;
 }
@@ -38,6 +42,7 @@ interface ListingCardProps {
 export const ListingCard = memo(function ListingCard({
   listing,
   availability = 'bookable',
+  isUnderReview,
   origin,
 }: ListingCardProps): ReactElement {
   const navigation = useAppNavigation();
@@ -58,6 +63,7 @@ export const ListingCard = memo(function ListingCard({
               Confirmed {formatDaysAgo(listing.vacancyConfirmedAt, now)}
             </Caption>
           )}
+          {isUnderReview && <Caption weight="bold">We'll tell you when it is back</Caption>}
         </Row>
         <Text weight="semibold" numberOfLines={2}>
           {listing.title}
@@ -70,7 +76,7 @@ export const ListingCard = memo(function ListingCard({
           ])}
         </Caption>
         <View style={styles.badge}>
-          <Badge {...getAvailabilityBadge(availability)} isOnPhoto />
+          <Badge {...(isUnderReview ? UNDER_REVIEW_BADGE : getAvailabilityBadge(availability))} isOnPhoto />
         </View>
       </Touchable>
       <View style={styles.saveButton}>

@@ -18,21 +18,31 @@ interface ListingPhotoProps {
   style: StyleProp<ViewStyle>;
 }
 
+/** The sizes of cards and the carousel, which the image cache holds for a photo that the user has seen. */
+const FALLBACK_SIZES: PhotoSize[] = ['medium', 'small'];
+
+function listCandidateUris(photoUrl: string | undefined, size: PhotoSize): string[] {
+  if (photoUrl === undefined) return [];
+  const sizes = size === 'large' || size === 'medium' ? [size, ...FALLBACK_SIZES] : [size];
+  return sizes.map((candidateSize) => getSizedPhotoUrl(photoUrl, candidateSize));
+}
+
 export function ListingPhoto({ photos, index = 0, size, isUncropped, style }: ListingPhotoProps): ReactElement {
   const colors = useColors();
   const defaultSize = usePreference('isDataSaverOn') ? 'small' : 'medium';
   const photoUrl = photos?.photoUrls[index];
   const thumbhash = photos?.photoThumbhashes[index];
-  const uri = photoUrl && getSizedPhotoUrl(photoUrl, size ?? defaultSize);
   const contentFit = isUncropped ? 'contain' : 'cover';
 
-  // The attempt includes the connection state, so that a photo that failed offline loads after reconnecting.
-  const attemptKey = `${uri} ${useIsOffline()}`;
-  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+  // A failure counts only in its connection state, so that a photo that failed offline loads after reconnecting.
+  const isOffline = useIsOffline();
+  const [failures, setFailures] = useState<{ isOffline: boolean; uris: string[] }>();
+  const failedUris = failures?.isOffline === isOffline ? failures.uris : [];
+  const uri = listCandidateUris(photoUrl, size ?? defaultSize).find((candidate) => !failedUris.includes(candidate));
 
   return (
     <View style={[styles.frame, !isUncropped && { backgroundColor: colors.surface }, style]}>
-      {uri && failedAttemptKey !== attemptKey ? (
+      {uri ? (
         <Image
           source={{ uri }}
           placeholder={thumbhash ? { thumbhash } : undefined}
@@ -41,7 +51,7 @@ export function ListingPhoto({ photos, index = 0, size, isUncropped, style }: Li
           recyclingKey={uri}
           transition={TRANSITION_MS}
           accessibilityLabel=""
-          onError={() => setFailedAttemptKey(attemptKey)}
+          onError={() => setFailures({ isOffline, uris: [...failedUris, uri] })}
           style={StyleSheet.absoluteFill}
         />
       ) : (

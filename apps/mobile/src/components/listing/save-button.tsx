@@ -20,6 +20,16 @@ interface SaveToggleProps extends SaveButtonProps {
   mutate: KeyedMutator<SavedListingList>;
 }
 
+// Concurrent requests can reach the server in either order, so each waits for the last one for its listing.
+const lastRequestsByListingId = new Map<string, Promise<unknown>>();
+
+function sendInOrder(listingId: string, sendRequest: () => Promise<unknown>): Promise<unknown> {
+  const lastRequest = lastRequestsByListingId.get(listingId) ?? Promise.resolve();
+  const request = lastRequest.then(sendRequest, sendRequest);
+  lastRequestsByListingId.set(listingId, request);
+  return request;
+}
+
 // Memoized, so that a change to the list re-renders only the button whose state changed.
 const SaveToggle = memo(function SaveToggle({
   listing,
@@ -37,7 +47,9 @@ const SaveToggle = memo(function SaveToggle({
   }
 
   async function sendToggle(): Promise<undefined> {
-    await (isSaved ? apiClient.removeSavedListing(listing.id) : apiClient.addSavedListing(listing.id));
+    await sendInOrder(listing.id, () =>
+      isSaved ? apiClient.removeSavedListing(listing.id) : apiClient.addSavedListing(listing.id),
+    );
   }
 
   function toggleSaved(): void {

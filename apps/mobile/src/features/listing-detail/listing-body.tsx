@@ -5,6 +5,7 @@ import { formatDate } from '@house-hunting/domain/time/nairobi-time';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import FlagIcon from 'lucide-react-native/icons/flag';
+import HistoryIcon from 'lucide-react-native/icons/history';
 import LockIcon from 'lucide-react-native/icons/lock';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
@@ -82,6 +83,14 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
     <Column gap="xl">
       {rejectReason !== null && (
         <Notice tone="error" icon={CircleXIcon} title="Why it was rejected" message={rejectReason} />
+      )}
+      {listing.hasChangedSinceBooking && (
+        <Notice
+          tone="neutral"
+          icon={HistoryIcon}
+          title="As you booked it"
+          message="The lister has changed this listing since. Your booking keeps the details shown here."
+        />
       )}
       {viewerBooking && <BookedContacts listing={listing} booking={viewerBooking} />}
       <ListingTermsView terms={listing} />

@@ -1,23 +1,17 @@
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
-import HouseIcon from 'lucide-react-native/icons/house';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasErrorCode } from '../../api/api-error';
-import { ERROR_MESSAGES } from '../../api/error-messages';
 import { useListing } from '../../api/shared-queries';
 import { useReloadQueries, type ApiQuery } from '../../api/use-api-query';
 import { usePolling } from '../../api/use-polling';
-import { BrowseButton } from '../../components/browse-button';
 import { ListingPhoto } from '../../components/listing/listing-photo';
 import { QueryFallback, ReloadNotice } from '../../components/queries/error-state';
 import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
 import { DetailSkeleton } from '../../components/queries/skeletons';
 import { useAppNavigation, type ScreenProps } from '../../components/routes';
 import { usePullToRefresh } from '../../components/screen/use-pull-to-refresh';
-import { Screen, ScreenHeader } from '../../components/screen/screen';
-import { ScreenBody } from '../../components/screen/screen-body';
-import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
@@ -26,6 +20,7 @@ import { DetailFooter } from './detail-footer';
 import { DetailHeader } from './detail-header';
 import { ListingBody } from './listing-body';
 import { ListingHeading } from './listing-heading';
+import { MissingListingScreen } from './missing-listing-screen';
 import { PhotoPager } from './photo-pager';
 
 const PHOTO_ASPECT_RATIO = 1.18;
@@ -46,23 +41,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
     if (isCardStale) reloadQueries('search', 'mapMarkers', 'markerListings', 'savedListings');
   }, [isCardStale, reloadQueries]);
 
-  if (isRemoved) {
-    return (
-      <Screen>
-        <ScreenHeader />
-        <ScreenBody>
-          <EmptyState
-            icon={HouseIcon}
-            tone="neutral"
-            title={ERROR_MESSAGES.listing_not_found}
-            message="It may have been let, or its lister is updating it."
-          >
-            <BrowseButton />
-          </EmptyState>
-        </ScreenBody>
-      </Screen>
-    );
-  }
+  if (isRemoved) return <MissingListingScreen listingId={route.params.listingId} />;
   return summary ? <ListingDetail summary={summary} query={query} /> : <QueryFallbackScreen query={query} />;
 }
 

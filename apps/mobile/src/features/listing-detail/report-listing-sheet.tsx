@@ -1,6 +1,7 @@
 import { LISTING_REPORT_REASONS, reportListingSchema } from '@house-hunting/domain/reviews/moderation-schemas';
 import { useState, type ReactElement } from 'react';
 import { useApiClient } from '../../api/api-context';
+import { useReloadQueries } from '../../api/use-api-query';
 import { ActionSheet } from '../../components/actions/action-sheet';
 import { useSuccessToast } from '../../components/actions/use-toast-action';
 import { ReasonFields } from '../../components/forms/reason-fields';
@@ -14,12 +15,16 @@ const REASON_CHOICES = LISTING_REPORT_REASONS.map((value) => ({ value, label: ge
 export function ReportListingSheet({ listingId, onClose }: { listingId: string; onClose(): void }): ReactElement {
   const apiClient = useApiClient();
   const navigation = useAppNavigation();
+  const reloadQueries = useReloadQueries();
   const showSuccess = useSuccessToast();
   const [shouldBlockOwner, setShouldBlockOwner] = useState(false);
 
   const form = useSchemaForm(reportListingSchema, { reason: '', note: '' }, async (input) => {
     await apiClient.reportListing(listingId, input);
-    if (shouldBlockOwner) await apiClient.blockListingOwner(listingId);
+    if (shouldBlockOwner) {
+      await apiClient.blockListingOwner(listingId);
+      reloadQueries('savedListings');
+    }
     onClose();
     showSuccess('Thank you. We will check this listing.');
     if (shouldBlockOwner) navigation.goBack();

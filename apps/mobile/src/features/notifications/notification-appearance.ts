@@ -53,6 +53,6 @@ export const NOTIFICATION_APPEARANCE: Record<Notification['type'], NotificationA
   },
   account_suspended: { icon: BanIcon, tone: 'error', title: 'You are suspended from listing', isForLister: true },
   suspension_lifted: { icon: CircleCheckIcon, tone: 'primary', title: 'You can list homes again', isForLister: true },
-  saved_listing_available: { icon: HeartIcon, tone: 'primary', title: 'A saved home is free again' },
+  saved_listing_available: { icon: HeartIcon, tone: 'primary', title: 'A saved home is available again' },
   search_alert_matched: { icon: BellRingIcon, tone: 'primary', title: 'A new home matches your alert' },
 };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
 import { formatTimeAgo } from '../../components/format-time';
+import { joinParts } from '../../components/join-parts';
 import { useAppNavigation } from '../../components/routes';
 import { Badge } from '../../ui/badge';
 import { Column } from '../../ui/layout';
@@ -12,12 +13,24 @@ import { RADIUS, SPACING, TONES } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { NOTIFICATION_APPEARANCE } from './notification-appearance';
 
+/** A listing has no title once its lister's data is erased. */
+function formatSubject({ listingId, listingTitle, bookingId }: Notification): string | null {
+  if (listingTitle !== null || listingId === null) return listingTitle;
+  return joinParts([bookingId !== null && `Booking ${bookingId}`, 'A home that is no longer listed']);
+}
+
 export function NotificationRow({ notification, isNew }: { notification: Notification; isNew: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
   const now = useServerTime();
   const { listingId, bookingId, listingTitle, note, createdAt } = notification;
-  const { icon: Icon, tone, title, detail = listingTitle, isForLister } = NOTIFICATION_APPEARANCE[notification.type];
+  const {
+    icon: Icon,
+    tone,
+    title,
+    detail = formatSubject(notification),
+    isForLister,
+  } = NOTIFICATION_APPEARANCE[notification.type];
 
   function openSubject(): void {
     if (bookingId) navigation.navigate('Booking', { bookingId });

@@ -1,33 +1,20 @@
 import BellIcon from 'lucide-react-native/icons/bell';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useApiClient } from '../../api/api-context';
-import { ignoreError } from '../../api/ignore-error';
-import { useNotifications } from '../../api/shared-queries';
-import { useReloadQueries } from '../../api/use-api-query';
+import type { ReactElement } from 'react';
+import { usePolledNotifications } from '../../api/notification-queries';
 import { BrowseButton } from '../../components/browse-button';
 import { QueryList } from '../../components/queries/query-list';
 import { Screen, ScreenHeader } from '../../components/screen/screen';
 import { EmptyState } from '../../ui/empty-state';
 import { NOTIFICATION_APPEARANCE } from './notification-appearance';
 import { NotificationRow } from './notification-row';
+import { useMarkSeen } from './use-mark-seen';
 
 export function NotificationsScreen(): ReactElement {
-  const apiClient = useApiClient();
-  const reloadQueries = useReloadQueries();
-  const query = useNotifications();
-  const firstPage = query.data?.[0];
+  const query = usePolledNotifications();
+  const allNotifications = query.data?.flatMap((page) => page.notifications);
+  const newIds = useMarkSeen(allNotifications ?? []);
   // A newer server can send a type that this release does not know.
-  const notifications = query.data
-    ?.flatMap((page) => page.notifications)
-    .filter(({ type }) => type in NOTIFICATION_APPEARANCE);
-
-  // Marking happens on leaving, so that new items stay highlighted while the screen is open.
-  const markAllRead = useEffectEvent(() => {
-    const newestId = firstPage?.notifications[0]?.id;
-    if (newestId === undefined || firstPage?.unreadCount === 0) return;
-    apiClient.markNotificationsRead(newestId).then(() => reloadQueries('notifications'), ignoreError);
-  });
-  useEffect(() => () => markAllRead(), []);
+  const notifications = allNotifications?.filter(({ type }) => type in NOTIFICATION_APPEARANCE);
 
   return (
     <Screen>
@@ -36,7 +23,9 @@ export function NotificationsScreen(): ReactElement {
         query={query}
         items={notifications}
         getKey={(notification) => String(notification.id)}
-        renderItem={(notification) => <NotificationRow notification={notification} isNew={!notification.isRead} />}
+        renderItem={(notification) => (
+          <NotificationRow notification={notification} isNew={newIds.includes(notification.id)} />
+        )}
         gap="screen"
         emptyState={
           <EmptyState

@@ -4,7 +4,7 @@ import HeartIcon from 'lucide-react-native/icons/heart';
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNotifications } from '../../../api/shared-queries';
+import { useUnreadNotificationCount } from '../../../api/notification-queries';
 import { useAppNavigation } from '../../../components/routes';
 import { Chip, ChipBar, RemovableChip } from '../../../ui/chip';
 import { IconButton } from '../../../ui/icon-button';
@@ -16,7 +16,7 @@ import { useSearchFilters } from '../use-search-filters';
 
 function NotificationsButton(): ReactElement {
   const navigation = useAppNavigation();
-  const unreadCount = useNotifications().data?.[0]?.unreadCount ?? 0;
+  const unreadCount = useUnreadNotificationCount();
   return (
     <IconButton
       icon={BellIcon}

@@ -17,14 +17,16 @@ export function SavedListingsScreen(): ReactElement {
         query={query}
         items={query.data?.savedListings}
         getKey={(listing) => listing.id}
-        renderItem={(listing) => <ListingCard listing={listing} availability={listing.availability} />}
+        renderItem={(listing) => (
+          <ListingCard listing={listing} availability={listing.availability} isUnderReview={listing.isUnderReview} />
+        )}
         gap="screen"
         skeleton={<CardListSkeleton />}
         emptyState={
           <EmptyState
             icon={HeartIcon}
             title="No saved homes yet."
-            message="Tap the heart on a home to keep it here. If it is reserved, we tell you when it is free again."
+            message="Tap the heart on a home to keep it here. If it is reserved or under review, we tell you when it is back."
           >
             <BrowseButton />
           </EmptyState>

@@ -16,6 +16,7 @@ import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { TextLink } from '../../../ui/text-link';
 import { CARD_PHOTO_STYLE } from '../../../ui/tokens';
+import { TextFlagNotice } from './text-flag-notice';
 
 type DuplicatePhotoFlag = Extract<ReviewFlag, { kind: 'duplicate_photo' }>;
 
@@ -57,6 +58,8 @@ export function ReviewFlagNotice({ flag, listing }: { flag: ReviewFlag; listing:
           message={`This number is tied to ${formatCount(flag.upheldDisputeCount, 'upheld dispute')} and ${formatCount(flag.takedownCount, 'takedown')}.`}
         />
       );
+    case 'suspicious_text':
+      return <TextFlagNotice flag={flag} />;
     case 'low_rent':
       return (
         <Notice

@@ -1,0 +1,30 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createInMemoryApiClient } from '../create-in-memory-api-client';
+import { createListing, LISTING_TITLE } from '../factories';
+import { renderSignedInApp } from '../render-app';
+import { openListItem, pressButton } from '../user-actions';
+
+async function openListing(overrides = {}) {
+  await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [createListing(overrides)] }) });
+  await openListItem(LISTING_TITLE);
+}
+
+/** Photos are decorative, so they have no role or name to query by. */
+function getViewerPhoto() {
+  return screen.container.queryAll(({ props }) => props.recyclingKey && props.contentFit === 'contain')[0];
+}
+
+it('tells a booker that the listing has changed since the booking', async () => {
+  await openListing({ hasChangedSinceBooking: true });
+
+  expect(screen.getByText('As you booked it')).toBeOnTheScreen();
+});
+
+it("shows the carousel's size in the photo viewer when the large one fails", async () => {
+  await openListing();
+  await pressButton('Open photo 1');
+
+  await fireEvent(getViewerPhoto(), 'error', { nativeEvent: { error: 'offline' } });
+
+  expect(getViewerPhoto().props.source[0].uri).toContain('medium');
+});
