@@ -51,7 +51,7 @@ test('a seeker is notified when a saved home is free again', async ({ app, serve
   await app.launchApp(seeker);
 
   await app.tapButton('Notifications, 1 unread');
-  await app.tapButton(/^A saved home is free again/);
+  await app.tapButton(/^A saved home is available again/);
 
   await expect(app.getByRole('heading', listing.title)).toBeVisible();
   await expect(app.getButton('Book')).toBeEnabled();

@@ -1,11 +1,12 @@
 import type { Notification, NotificationPage } from '@house-hunting/domain/notifications/notification-schemas';
+import { useIsFocused } from '@react-navigation/native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 import { useApiClient, useIsOffline } from './api-context';
 import { ignoreError } from './ignore-error';
 import { useNotifications } from './shared-queries';
 import type { PagedQuery } from './use-paged-query';
-import { usePolling } from './use-polling';
+import { useForegroundPolling } from './use-polling';
 import { usePreference } from './use-preferences';
 
 const POLL_INTERVAL_MS = millisecondsInMinute;
@@ -21,7 +22,9 @@ function listUnreadNotifications(pages: NotificationPage[] = []): Notification[]
 /** Polls while the screen is visible, unless older pages are loaded, which a reload would drop. */
 export function usePolledNotifications(): PagedQuery<NotificationPage> {
   const query = useNotifications();
-  usePolling(query, (query.data?.length ?? 0) > 1 ? undefined : POLL_INTERVAL_MS);
+  const isFocused = useIsFocused();
+  const hasOlderPages = (query.data?.length ?? 0) > 1;
+  useForegroundPolling(query, isFocused && !hasOlderPages ? POLL_INTERVAL_MS : undefined);
   return query;
 }
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useSendReadState } from '../api/notification-queries';
 import { useCurrentUser } from '../api/shared-queries';
 import type { TabRoutes } from '../components/routes';
 import { AccountScreen } from '../features/account/account-screen';
@@ -19,6 +20,7 @@ export function MainTabs(): ReactElement {
   useResumePendingPayment();
   usePaymentTracking();
   useResumeInterruptedForm();
+  useSendReadState();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>

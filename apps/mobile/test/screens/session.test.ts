@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ApiError } from '../../src/api/api-error';
+import { DEFAULT_PREFERENCES } from '../../src/api/storage/preferences';
 import { createFakeDevice } from '../create-fake-device';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, createPaidBooking, createUser, LISTING_ID, LISTING_TITLE } from '../factories';
@@ -162,8 +163,8 @@ describe('a link to a listing', () => {
 
 describe('ending a session', () => {
   it.each([
-    { cause: 'sign-out', endSession: signOut, expectedKeys: ['drafts.v1.user-1'] },
-    { cause: 'a 401', endSession: rejectSession, expectedKeys: ['drafts.v1.user-1'] },
+    { cause: 'sign-out', endSession: signOut, expectedKeys: ['drafts.v1.user-1', 'preferences.v1.user-1'] },
+    { cause: 'a 401', endSession: rejectSession, expectedKeys: ['drafts.v1.user-1', 'preferences.v1.user-1'] },
     { cause: 'deletion', endSession: deleteAccount, expectedKeys: [] },
   ])('leaves only $expectedKeys in storage after $cause', async ({ endSession, expectedKeys }) => {
     const app = await renderApp({ device: createDeviceWithStorageV1() });
@@ -172,7 +173,16 @@ describe('ending a session', () => {
     await advanceTime(1000);
 
     expect(app.device.secureStorage.valuesByKey).toEqual(new Map());
-    expect([...app.device.storage.valuesByKey.keys()]).toEqual(expectedKeys);
+    expect([...app.device.storage.valuesByKey.keys()].sort()).toEqual(expectedKeys);
+  });
+
+  it('keeps Data saver and no other preference after sign-out', async () => {
+    const { device } = await renderApp({ device: createDeviceWithStorageV1() });
+
+    await signOut();
+
+    const storedPreferences = JSON.parse(device.storage.valuesByKey.get('preferences.v1.user-1'));
+    expect(storedPreferences).toEqual({ ...DEFAULT_PREFERENCES, isDataSaverOn: true });
   });
 
   it("deletes the drafts' photo files on deletion", async () => {

@@ -1,5 +1,5 @@
 import { saveDraft } from '../../src/api/storage/listing-drafts';
-import { deleteAllDrafts, loadUserStorage } from '../../src/api/storage/user-storage';
+import { deleteRetainedData, loadUserStorage } from '../../src/api/storage/user-storage';
 import { createFakeDevice } from '../create-fake-device';
 import storedValues from '../fixtures/storage-v1-values.json';
 
@@ -52,7 +52,7 @@ describe('an unreadable draft', () => {
   it('loses its photo files when the account is deleted', async () => {
     const { device, ...userStorage } = await loadDraftState({ drafts: [UNREADABLE_DRAFT] });
 
-    await deleteAllDrafts(userStorage, device.photos);
+    await deleteRetainedData(userStorage, device.photos);
 
     expect(device.photos.deletePhoto.mock.calls).toEqual([['unreadable.jpg']]);
   });

@@ -48,7 +48,7 @@ export function BlockedUsersSheet({
   const unblockAction = useAction(async () => {
     await apiClient.unblockUsers();
     onClose();
-    await reloadQueries('blockedUserCount');
+    await reloadQueries('blockedUserCount', 'savedListings');
   });
   return (
     <ActionSheet
