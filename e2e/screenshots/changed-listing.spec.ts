@@ -1,4 +1,11 @@
-import { callApi, createApprovedListing, createPaidBooking, createUser, createVerifier, editListing } from '../../apps/server/test/support/factories.ts';
+import {
+  callApi,
+  createApprovedListing,
+  createPaidBooking,
+  createUser,
+  createVerifier,
+  editListing,
+} from '../../apps/server/test/support/factories.ts';
 import { scrollToText, test } from './support/screenshot-test.ts';
 
 test('a listing that its lister changed', async ({ app, server, captureScreen }) => {
@@ -6,7 +13,10 @@ test('a listing that its lister changed', async ({ app, server, captureScreen })
   const saver = await createUser(server);
   await callApi(server, saver, 'PUT', `/saved-listings/${listing.id}`);
   const booking = await createPaidBooking(server, { listing });
-  await editListing(server, listing, { rentKes: 26_000, description: 'Viewing fee applies. Ask @gracehomes for 5123456.' });
+  await editListing(server, listing, {
+    rentKes: 26_000,
+    description: 'Viewing fee applies. Ask @gracehomes for 5123456.',
+  });
 
   await app.launchApp(booking.seeker, { listingId: listing.id });
   await scrollToText(app, 'As you booked it');

@@ -10,6 +10,7 @@ import * as paymentRegistrations from './migrations/007-payment-registrations.ts
 import * as mpesaTransactions from './migrations/008-mpesa-transactions.ts';
 import * as queueTimesAndFormerAccounts from './migrations/009-queue-times-and-former-accounts.ts';
 import * as photoByteCounts from './migrations/010-photo-byte-counts.ts';
+import * as repeatedAlertsAndReports from './migrations/011-repeated-alerts-and-reports.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '008-mpesa-transactions': mpesaTransactions,
   '009-queue-times-and-former-accounts': queueTimesAndFormerAccounts,
   '010-photo-byte-counts': photoByteCounts,
+  '011-repeated-alerts-and-reports': repeatedAlertsAndReports,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -74,6 +74,8 @@ interface ListingTable extends Omit<StoredTerms, 'photos' | 'lat' | 'lng'> {
   queueTime: Date;
   /** The time of the first approval, which orders "Newest first". */
   publishedAt: Date | null;
+  /** When an edit took the listing out of Browse. Set only while that edit awaits review. */
+  pausedAt: Date | null;
   verifiedAt: Date | null;
   vacancyConfirmedAt: Date;
   vacancyRemindedAt: Date | null;

@@ -16,12 +16,20 @@ export interface SmsJob {
   recipientIndex?: number;
 }
 
-/** Payloads hold ids only, so that no personal data remains in the job table after an account is erased. */
+/** A listing's searchable values before a change, which Browse showed until `listedUntil`. */
+export interface PreviousOffer {
+  rentKes: number;
+  bedrooms: number;
+  amenities: string[];
+  listedUntil: string;
+}
+
+/** Payloads hold no personal data, so that none remains in the job table after an account is erased. */
 export interface JobPayloads {
   'send-sms': SmsJob;
   'query-payment': { bookingId: string };
   'time-out-payment': { bookingId: string };
-  'match-search-alerts': { listingId: string };
+  'match-search-alerts': { listingId: string; previousOffer?: PreviousOffer };
   'notify-savers': { listingId: string; endedBookingId?: string };
 }
 

@@ -21,7 +21,8 @@ export const JOB_HANDLERS: JobHandlers = {
   'send-sms': sendQueuedSms,
   'query-payment': (dependencies, { bookingId }) => queryPayment(toPaymentDependencies(dependencies), bookingId),
   'time-out-payment': (dependencies, { bookingId }) => timeOutPayment(toPaymentDependencies(dependencies), bookingId),
-  'match-search-alerts': (dependencies, { listingId }) => matchSearchAlerts(dependencies, listingId),
+  'match-search-alerts': (dependencies, { listingId, previousOffer }) =>
+    matchSearchAlerts(dependencies, listingId, previousOffer),
   'notify-savers': notifySavers,
 };
 

@@ -11,7 +11,6 @@ import { lockBooking, requireActiveBooking } from '../bookings/lock-booking.ts';
 import { setVacantUnitCount } from '../bookings/unit-locks.ts';
 import { resolveListingReports } from '../listing-reports/listing-report-repository.ts';
 import { DELETED_LISTING_COLUMNS } from '../listings/erased-columns.ts';
-import { notifyIfBookableAgain } from '../listings/listing-lock.ts';
 import { deleteContacts, getListingForUpdate, updateListing } from '../listings/listing-repository.ts';
 import { queueForReview } from '../listings/queue-for-review.ts';
 import { transitionListing } from '../listings/transition-listing.ts';
@@ -106,7 +105,6 @@ export async function markListingAvailable(
     if (listing.approvedVersion !== listing.version) return queueForReview(context, listing);
 
     await transitionListing(context, listing, 'marked_available');
-    if (listing.status === 'let') await notifyIfBookableAgain(context, listingId);
   });
   return getListing(dependencies, user, listingId);
 }

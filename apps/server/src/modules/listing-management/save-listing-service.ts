@@ -11,6 +11,7 @@ import type { ListingRow, Tables } from '../../database/tables.ts';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
 import { setVacantUnitCount } from '../bookings/unit-locks.ts';
+import { announceListingEdit } from '../listings/listing-announcements.ts';
 import { toStoredTerms } from '../listings/listing-mappers.ts';
 import {
   countOwnerListings,
@@ -121,6 +122,7 @@ async function editListing(
     });
   }
   await setVacantUnitCount(context, listing.id, input.vacantUnitCount);
+  await announceListingEdit(context, listing);
 }
 
 export async function saveListing(

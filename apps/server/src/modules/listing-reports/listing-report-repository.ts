@@ -1,5 +1,5 @@
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
-import type { Insertable, Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { Tables } from '../../database/tables.ts';
@@ -8,7 +8,9 @@ import { PREVIEW_COLUMNS, type PreviewRow } from '../listings/listing-mappers.ts
 
 type ReportRow = Selectable<Tables['listingReports']>;
 
-/** A user has one open report of a listing. Another replaces its reason and note. */
+const MAX_COMBINED_NOTE_LENGTH = 2000;
+
+/** A user has one open report of a listing for each reason. Another appends its note, unless the report has it. */
 export async function upsertListingReport(
   database: Database,
   report: Insertable<Tables['listingReports']>,
@@ -18,9 +20,14 @@ export async function upsertListingReport(
     .values(report)
     .onConflict((conflict) =>
       conflict
-        .columns(['listingId', 'reporterId'])
+        .columns(['listingId', 'reporterId', 'reason'])
         .where('resolvedAt', 'is', null)
-        .doUpdateSet({ reason: report.reason, note: report.note }),
+        .doUpdateSet({
+          note: sql`left(
+            concat_ws(chr(10) || chr(10), nullif(listing_reports.note, ''), excluded.note), ${MAX_COMBINED_NOTE_LENGTH}
+          )`,
+        })
+        .where(sql<boolean>`strpos(listing_reports.note, excluded.note) = 0`),
     )
     .execute();
 }

@@ -14,6 +14,7 @@ type RetainedColumn =
   | 'submittedAt'
   | 'queueTime'
   | 'publishedAt'
+  | 'pausedAt'
   | 'verifiedAt'
   | 'vacancyConfirmedAt'
   | 'vacancyRemindedAt'

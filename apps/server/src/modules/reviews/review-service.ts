@@ -1,5 +1,6 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
+import { getVacancyDueCutoff } from '@house-hunting/domain/listings/vacancy';
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
 import { formatReason, toReasonParts, type ReasonParts } from '@house-hunting/domain/reviews/moderation-reasons';
 import type {
@@ -8,10 +9,10 @@ import type {
   ReviewListingInput,
   ReviewQueuePage,
 } from '@house-hunting/domain/reviews/review-schemas';
+import { max } from 'date-fns/max';
 import type { ListingRow } from '../../database/tables.ts';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
-import { enqueueJob } from '../../jobs/job-queue.ts';
 import { getListing } from '../listing-management/listing-read-service.ts';
 import { toListingPreview, toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import { getListingForUpdate, getListingRow, listContacts } from '../listings/listing-repository.ts';
@@ -71,11 +72,11 @@ async function approveListing(context: TransactionContext, listing: ListingRow):
     approvedTerms: toStoredTerms(listing),
     approvedDetails: toPrivateDetails(listing, await listContacts(transaction, listing.id)),
     verifiedAt: now,
+    // A long review must not hide the listing. It goes live as due, so the lister has 7 days to confirm it.
+    vacancyConfirmedAt: max([listing.vacancyConfirmedAt, getVacancyDueCutoff(now)]),
     publishedAt: listing.publishedAt ?? now,
   });
   await sendNotification(context, { type: 'listing_approved', userIds: [listing.ownerId], listingId: listing.id });
-  if (listing.publishedAt === null)
-    await enqueueJob(context, { name: 'match-search-alerts', payload: { listingId: listing.id } });
 }
 
 async function rejectListing(
