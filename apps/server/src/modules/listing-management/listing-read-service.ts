@@ -1,5 +1,4 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
-import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
@@ -12,6 +11,7 @@ import {
   listSeekerListingBookings,
 } from '../bookings/booking-repository.ts';
 import { applyContactVisibility, getContactVisibility } from '../bookings/contact-visibility.ts';
+import { isEveryFreeUnitPending } from '../bookings/payments/payment-timeout.ts';
 import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import {
   createListingNotFoundError,
@@ -68,7 +68,7 @@ export async function getListing(
     contactRoles: [...new Set(contacts.map((contact) => contact.role))],
     shareUrl: `${config.publicUrl}/homes/${listing.id}`,
     availability,
-    hasPendingBooking: currentBookings.some((booking) => isPendingStatus(booking.status)),
+    hasPendingBooking: isEveryFreeUnitPending(listing, currentBookings, now),
     lockedUntil: availability === 'locked' && listing.lockedUntil ? listing.lockedUntil.toISOString() : null,
     vacantUnitCount: listing.vacantUnitCount,
     lockedUnitCount: currentBookings.filter((booking) => booking.status === 'paid').length,
