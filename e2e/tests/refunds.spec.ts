@@ -39,7 +39,7 @@ test("a reported problem, its refund and the payout appear on the seeker's timel
   await recordPayout(app, 'SBK7XY12AB');
 
   await openBooking(app, booking);
-  await expect(app.getText(/KES\s200 to 0711\s222\s333\sM-Pesa code SBK7XY12AB/)).toBeVisible();
+  await expect(app.getText(/KES\s200 to the number that paid\sM-Pesa code SBK7XY12AB/)).toBeVisible();
   await expect(app.getText('Problem reported')).toBeVisible();
   await expect(app.getText('Refund approved')).toBeVisible();
   await expect(app.getText('Refund sent')).toBeVisible();

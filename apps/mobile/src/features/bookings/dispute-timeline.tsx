@@ -1,7 +1,6 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
-import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import type { ReactElement } from 'react';
 import { getBookingBadge, getDisputeReasonLabel } from '../../components/booking/booking-labels';
@@ -49,12 +48,12 @@ function getDecisionStep({ status, origin, resolvedAt, resolutionNote }: Dispute
   return { ...getDecisionAppearance(status), detail };
 }
 
-function getPayoutStep({ refundPayout, payerPhone, reversedAt }: Booking): TimelineStep {
+function getPayoutStep({ refundPayout }: Booking): TimelineStep {
   if (!refundPayout) return { title: 'Refund sent', state: 'upcoming' };
 
   const { amountKes, paidAt, payoutCode } = refundPayout;
-  const recipient = payerPhone && !reversedAt ? formatPhone(payerPhone) : 'the number that paid';
-  const transfer = `${formatKes(amountKes)} to ${recipient}`;
+  // `payerPhone` received the prompt, but any number can pay by Paybill.
+  const transfer = `${formatKes(amountKes)} to the number that paid`;
   if (paidAt === null) return { title: 'Sending your refund', detail: transfer, state: 'current' };
   return {
     title: 'Refund sent',
