@@ -43,8 +43,8 @@ export const DISPUTE_STEPS = {
 
   async recordRefundPayouts({ server, verifier }) {
     const { refundPayouts } = await listRefundPayouts(server.dependencies, verifier, FIRST_PAGE);
-    for (const { id, bookingId } of refundPayouts) {
-      await recordRefundPayout(server.dependencies, verifier, id, `R${bookingId.slice(1)}`);
+    for (const { id } of refundPayouts) {
+      await recordRefundPayout(server.dependencies, verifier, id, `R${id.slice(-9).toUpperCase()}`);
     }
   },
 };

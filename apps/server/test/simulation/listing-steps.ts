@@ -1,5 +1,7 @@
 // A service throws when it refuses a step, so the model changes only after an accepted one.
 import { listingInputSchema } from '@house-hunting/domain/listings/listing-input-schema';
+import { max } from 'date-fns/max';
+import { subHours } from 'date-fns/subHours';
 import {
   deleteListing,
   markListingAvailable,
@@ -33,6 +35,7 @@ export const LISTING_STEPS = {
     const { version } = await getListingRow(server.database, listing.id);
     await reviewListing(server.dependencies, verifier, listing.id, { version, approve: true });
     listing.isApproved = true;
+    listing.confirmedAt = max([listing.confirmedAt, subHours(server.clock.now(), 7 * 24)]);
   },
 
   async markListingLet(state, { listing, index }) {

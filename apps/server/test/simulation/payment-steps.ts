@@ -7,13 +7,14 @@ import { reconcileStatement } from '../../src/modules/ledger/reconcile-statement
 import { selectItem, selectRecentItem } from './simulation-state.ts';
 
 const CANCELLED_RESULT_CODE = 1032;
+const UNREACHABLE_RESULT_CODE = 1037;
 
-function startSeekerBooking({ dependencies }, { seeker, listing }) {
+export function startSeekerBooking({ dependencies }, { seeker, listing }) {
   return startBooking(dependencies, seeker, { listingId: listing.id, phone: seeker.phone });
 }
 
 /** Returns the booking id, or undefined when the recent prompts are all answered. */
-function completeRecentPrompt({ daraja }, index, resultCode) {
+export function completeRecentPrompt({ daraja }, index, resultCode) {
   const unansweredPrompts = daraja.prompts.slice(-2).filter((prompt) => prompt.resultCode === undefined);
   const bookingId = selectItem(unansweredPrompts, index)?.accountReference;
   if (bookingId) daraja.completePrompt(bookingId, resultCode);
@@ -52,6 +53,9 @@ export const PAYMENT_STEPS = {
 
   cancelPrompt: ({ server }, { index }) =>
     sendCallback(server, completeRecentPrompt(server, index, CANCELLED_RESULT_CODE)),
+
+  failToReachPhone: ({ server }, { index }) =>
+    sendCallback(server, completeRecentPrompt(server, index, UNREACHABLE_RESULT_CODE)),
 
   sendLateCallback: ({ server }, { index }) => sendCallback(server, selectAnsweredBookingId(server, index)),
 

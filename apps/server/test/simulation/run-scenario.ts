@@ -5,20 +5,34 @@ import { DISPUTE_STEPS } from './dispute-steps.ts';
 import {
   checkBookingCounts,
   checkContactVisibility,
-  checkDebitsAreAccountedFor,
+  checkNewBookingHadFreeUnit,
   checkNewLocksWereBookable,
   checkOtherBookingUnlocksNothing,
-  checkPaymentsHaveDebits,
   checkSearchEqualsBookableSet,
 } from './invariants.ts';
 import { LISTING_STEPS } from './listing-steps.ts';
+import {
+  checkDebitsAreAccountedFor,
+  checkPaymentsHaveDebits,
+  checkReversedFeesAreRefunded,
+} from './money-invariants.ts';
+import { OUTAGE_STEPS } from './outage-steps.ts';
+import { PAYBILL_STEPS } from './paybill-steps.ts';
 import { PAYMENT_STEPS } from './payment-steps.ts';
 import { createSimulationState, listBookableIds, listBookingRows, selectItem } from './simulation-state.ts';
 import { TIME_STEPS } from './time-steps.ts';
 
 export const STEPS_PER_SCENARIO = 250;
 
-const STEPS = { ...PAYMENT_STEPS, ...LISTING_STEPS, ...DISPUTE_STEPS, ...ACCOUNT_STEPS, ...TIME_STEPS };
+const STEPS = {
+  ...PAYMENT_STEPS,
+  ...PAYBILL_STEPS,
+  ...OUTAGE_STEPS,
+  ...LISTING_STEPS,
+  ...DISPUTE_STEPS,
+  ...ACCOUNT_STEPS,
+  ...TIME_STEPS,
+};
 
 /** Other steps have weight 1. These weights keep listings bookable often enough for payments to occur. */
 const STEP_WEIGHTS = {
@@ -26,7 +40,13 @@ const STEP_WEIGHTS = {
   startBookingWithEarlyCallback: 7,
   payPrompt: 12,
   payPromptAndLoseCallback: 5,
-  cancelPrompt: 3,
+  cancelPrompt: 2,
+  failToReachPhone: 4,
+  followPaybillInstructions: 6,
+  sendConfirmation: 3,
+  pullPayments: 2,
+  payRecentBookingByPaybill: 2,
+  startBookingIntoOutage: 2,
   sendLateCallback: 3,
   sendConcurrentCallbacks: 3,
   queryUnresolvedPayments: 7,
@@ -58,7 +78,8 @@ export const scenarioArbitrary = fc.record({
   steps: fc.array(stepArbitrary, { minLength: STEPS_PER_SCENARIO, maxLength: STEPS_PER_SCENARIO }),
 });
 
-const FINAL_STEP = { name: 'reconcileStatement', seekerIndex: 0, listingIndex: 0, index: 0 };
+// A pull and not a statement, so that every debit must settle without the operator.
+const FINAL_STEP = { name: 'pullPayments', seekerIndex: 0, listingIndex: 0, index: 0 };
 
 /** Returns false when a service refused the step with a conflict or a rate limit. */
 async function applyStep(state, name, targets) {
@@ -82,17 +103,21 @@ async function runStep(state, { name, seekerIndex, listingIndex, index }) {
 
   state.bookings = await listBookingRows(state.server);
   checkBookingCounts(state);
+  checkNewBookingHadFreeUnit(state, previous);
   checkPaymentsHaveDebits(state);
+  checkReversedFeesAreRefunded(state);
   checkNewLocksWereBookable(state, previous);
+  if (['pullPayments', 'reconcileStatement'].includes(name)) await checkDebitsAreAccountedFor(state);
+  // These reads are most of a step's cost, and a refused step was rolled back.
+  if (!isAccepted) return;
   await checkSearchEqualsBookableSet(state, seeker);
-  await checkContactVisibility(state, listing);
+  await checkContactVisibility(state, seeker, listing);
   await checkOtherBookingUnlocksNothing(state, seeker);
-  if (name === 'reconcileStatement') await checkDebitsAreAccountedFor(state);
 }
 
 /** Checks the invariants after every step, and returns the final state. */
 export async function runScenario(server, { isExpiryJobEnabled, steps }) {
-  const state = { ...(await createSimulationState(server)), isExpiryJobEnabled, refusedStepCount: 0 };
+  const state = { ...(await createSimulationState(server)), isExpiryJobEnabled, refusedStepCount: 0, outageCount: 0 };
   for (const [stepIndex, step] of [...steps, FINAL_STEP].entries()) {
     await runStep(state, step).catch((cause) => {
       throw new Error(`Step failed: stepIndex=${stepIndex}, name=${step.name}`, { cause });

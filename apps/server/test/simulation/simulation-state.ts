@@ -1,5 +1,7 @@
 import { subHours } from 'date-fns/subHours';
+import { sql } from 'kysely';
 import { createApprovedListing, createPhoto, createUser, createVerifier } from '../support/factories.ts';
+import { registerPaybill } from '../support/paybill-factories.ts';
 
 const SEEKER_COUNT = 4;
 const INITIAL_UNIT_COUNTS = [1, 1, 3];
@@ -30,8 +32,17 @@ export async function createListingModel(server, owner, unitCount) {
 }
 
 export async function createSimulationState(server) {
+  await registerPaybill(server);
   const listers = [await createLister(server), await createLister(server)];
-  const state = { server, verifier: await createVerifier(server), seekers: [], listings: [], bookings: [] };
+  const state = {
+    server,
+    verifier: await createVerifier(server),
+    seekers: [],
+    listings: [],
+    bookings: [],
+    paybillBookingIds: new Map(),
+    reversedReceiptCodes: new Set(),
+  };
   while (state.seekers.length < SEEKER_COUNT) state.seekers.push(await createUser(server));
   for (const [index, unitCount] of INITIAL_UNIT_COUNTS.entries()) {
     state.listings.push(await createListingModel(server, selectItem(listers, index), unitCount));
@@ -44,6 +55,7 @@ export function listBookingRows({ database }) {
   return database
     .selectFrom('bookings')
     .select(['id', 'listingId', 'seekerId', 'status', 'unitNumber', 'receiptCode', 'paidAmountKes', 'expiresAt'])
+    .select(['createdAt', sql`listing_terms -> 'amenities'`.as('amenities')])
     .orderBy('createdAt')
     .execute();
 }
