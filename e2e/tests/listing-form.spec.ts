@@ -12,6 +12,7 @@ import {
   completePhotosStep,
   getMapPin,
   openListingForm,
+  tapMap,
 } from './support/listing-form.ts';
 import { LOCATIONS } from './support/locations.ts';
 import { getListingRow } from './support/screens.ts';
@@ -32,6 +33,7 @@ test('dragging the pin sets the coordinates and suggests the area', async ({ app
   await openListingForm(app, await createUser(server));
   await completePhotosStep(app);
   await completeDetailsStep(app);
+  await tapMap(app);
   const { lat, lng } = LOCATIONS.kilimani;
 
   await dragElement(getMapPin(app), {
@@ -46,6 +48,18 @@ test('dragging the pin sets the coordinates and suggests the area', async ({ app
     exactLat: expect.closeTo(lat, 2),
     exactLng: expect.closeTo(lng, 2),
   });
+});
+
+test('Next scrolls to the first invalid field and focuses it', async ({ app, server }) => {
+  await openListingForm(app, await createUser(server));
+  await completePhotosStep(app);
+  await app.tapButton('Add water, floor and more');
+  await app.getText('Available from').scrollIntoViewIfNeeded();
+
+  await app.tapButton('Next');
+
+  await expect(app.getByRole('textbox', 'Title')).toBeFocused();
+  await expect(app.getText('Title must be at least 5 characters')).toBeInViewport();
 });
 
 test('the chosen cover is the first photo of the submitted listing', async ({ app, server }) => {

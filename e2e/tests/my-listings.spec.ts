@@ -41,6 +41,7 @@ test('Mark available returns a let listing to Browse', async ({ app, server }) =
   await launchTab(app, listing.owner, 'My Listings');
 
   await selectListingAction(app, listing, 'Mark available');
+  await tapSheetButton(app, 'How many are vacant?', 'Mark available');
 
   await expect(getListingRow(app, listing)).toContainText('Live');
   await app.openTab('Browse');

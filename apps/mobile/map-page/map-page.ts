@@ -50,9 +50,7 @@ map.on('moveend', () => {
     bounds: { south: bounds.getSouth(), west: bounds.getWest(), north: bounds.getNorth(), east: bounds.getEast() },
   });
 });
-map.on('click', ({ latlng }) =>
-  postEvent(currentState?.pin?.isDraggable ? { type: 'pinMoved', coordinates: latlng } : { type: 'backgroundPressed' }),
-);
+map.on('click', ({ latlng }) => postEvent({ type: 'backgroundPressed', coordinates: latlng }));
 
 // A WebView can get its size after the page has loaded. Leaflet then draws no tiles until it measures again.
 new ResizeObserver(() => map.invalidateSize()).observe(map.getContainer());

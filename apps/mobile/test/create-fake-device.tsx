@@ -93,6 +93,7 @@ function createFakePhotos() {
       storedPhotoCount += 1;
       return `photo-${storedPhotoCount}.jpg`;
     }),
+    downloadPhoto: jest.fn().mockResolvedValue('downloaded.jpg'),
     getPhotoUri: jest.fn((photoKey: string) => `file:///photos/${photoKey}`),
     readPhoto: jest.fn().mockResolvedValue(new ArrayBuffer(8)),
     deletePhoto: jest.fn().mockResolvedValue(undefined),

@@ -10,6 +10,7 @@ export const photos: DevicePhotos = {
   pickPhotos,
   getPendingPhotos: async () => [],
   storePhoto: createResizedDataUrl,
+  downloadPhoto: async (url) => createResizedDataUrl(URL.createObjectURL(await (await fetch(url)).blob())),
   getPhotoUri: (photoKey) => photoKey,
   readPhoto: async (photoKey) => (await fetch(photoKey)).arrayBuffer(),
   deletePhoto: async () => undefined,

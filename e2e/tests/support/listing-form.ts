@@ -29,13 +29,15 @@ export function getMapPin(app) {
   return app.getMap().locator('.pin');
 }
 
+/** Taps the map's center when `position` is omitted. */
+export async function tapMap(app, position?) {
+  await app.getMap().locator('.leaflet-control-scale-line').waitFor();
+  await app.getMap().locator('#map').click({ position });
+}
+
 /** Sets the pin with a tap on the map. */
 export async function completeLocationStep(app) {
-  await getMapPin(app).waitFor();
-  await app
-    .getMap()
-    .locator('#map')
-    .click({ position: { x: 80, y: 80 } });
+  await tapMap(app, { x: 80, y: 80 });
   await expect(app.getByRole('textbox', 'Area')).not.toBeEmpty();
   await app.tapButton('Next');
 }

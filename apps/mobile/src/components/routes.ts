@@ -8,7 +8,7 @@ import type { ListingDraft } from '../api/storage/listing-drafts';
 export type TabRoutes = {
   Browse: undefined;
   MyBookings: undefined;
-  MyListings: { searchText: string } | undefined;
+  MyListings: { listingId?: string } | undefined;
   Review: undefined;
   Account: undefined;
 };

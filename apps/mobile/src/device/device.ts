@@ -20,6 +20,8 @@ export interface DevicePhotos {
   getPendingPhotos(): Promise<string[]>;
   /** Writes a resized JPEG copy that survives a restart, and returns its key. */
   storePhoto(uri: string): Promise<string>;
+  /** Like `storePhoto`, for a photo on the server. */
+  downloadPhoto(url: string): Promise<string>;
   getPhotoUri(photoKey: string): string;
   readPhoto(photoKey: string): Promise<ArrayBuffer>;
   deletePhoto(photoKey: string): Promise<void>;

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { Row } from './layout';
@@ -6,9 +6,14 @@ import { Text } from './text';
 import { createThemedStyles, useColors } from './theme';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
 
+export interface TextFieldHandle {
+  focus(): void;
+}
+
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   label: string;
   prefix?: string;
+  ref?: Ref<TextFieldHandle>;
 }
 
 export function TextField({
@@ -16,6 +21,7 @@ export function TextField({
   hint,
   error,
   prefix,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
@@ -24,6 +30,7 @@ export function TextField({
   const styles = useStyles();
   const inputRef = useRef<TextInputInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   return (
     <Field label={label} hint={hint} error={error}>

@@ -1,6 +1,13 @@
 import { calculateDistanceKm, type Coordinates } from '../geography/coordinates.ts';
 import { AREAS, type Area } from './areas.ts';
 
+/** A margin for the gazetteer's approximate centers. */
+const AREA_TOLERANCE_KM = 2;
+
+export function isNearArea(coordinates: Coordinates, area: Area): boolean {
+  return calculateDistanceKm(coordinates, area) <= area.radiusKm + AREA_TOLERANCE_KM;
+}
+
 /**
  * Returns the area that a lister would name for a pin: the nearest estate or town whose radius covers `coordinates`.
  * If none covers them, returns the nearest estate, town or ward.

@@ -31,10 +31,20 @@ const listingFormValuesSchema = listingTermsSchema.omit({ photoUrls: true, photo
 });
 export type ListingFormValues = z.infer<typeof listingFormValuesSchema>;
 
+const draftOriginalSchema = z.object({
+  values: listingFormValuesSchema,
+  status: z.enum(LISTING_STATUSES),
+  revision: z.string().optional(),
+  rejectReason: z.string().optional(),
+  activeBookingCount: z.number().optional(),
+});
+/** The listing as the server had it when the draft was last based on it. */
+export type DraftOriginal = z.infer<typeof draftOriginalSchema>;
+
 const listingDraftSchema = z.object({
   listingId: z.string(),
   /** Present when the draft holds unsaved changes to an existing listing. */
-  original: z.object({ values: listingFormValuesSchema, status: z.enum(LISTING_STATUSES) }).optional(),
+  original: draftOriginalSchema.optional(),
   stepIndex: z.number(),
   values: listingFormValuesSchema,
 });
@@ -44,7 +54,7 @@ export interface DraftState {
   drafts: ListingDraft[];
   /** Stored drafts that fail `listingDraftSchema`. They stay in storage, and each launch parses them again. */
   unreadableDrafts: unknown[];
-  /** Set while the camera or gallery is open, so that the form can reopen if Android kills the app meanwhile. */
+  /** Set while photos are being picked and stored, so that the form can reopen if Android kills the app meanwhile. */
   pickerListingId?: string;
   recentContacts: Contact[];
 }

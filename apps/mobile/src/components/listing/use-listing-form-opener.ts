@@ -1,9 +1,8 @@
-import type { ListingStatus } from '@house-hunting/domain/listings/listing-enums';
 import { useApiClient } from '../../api/api-context';
-import type { ListingFormValues } from '../../api/storage/listing-drafts';
 import { useDevice } from '../../device/device-context';
 import { useAppNavigation } from '../routes';
-import { EMPTY_FORM_VALUES, STEP_INDEXES, toFormValues } from './listing-form-values';
+import { fetchDraftOriginal } from './fetch-draft-original';
+import { EMPTY_FORM_VALUES, STEP_INDEXES } from './listing-form-values';
 
 interface ListingFormOpener {
   addListing(): void;
@@ -16,14 +15,6 @@ export function useListingFormOpener(): ListingFormOpener {
   const device = useDevice();
   const navigation = useAppNavigation();
 
-  async function fetchFormValues(listingId: string): Promise<{ values: ListingFormValues; status: ListingStatus }> {
-    const [listing, details] = await Promise.all([
-      apiClient.getListing(listingId),
-      apiClient.getUnlockedListing(listingId),
-    ]);
-    return { values: toFormValues(listing, details), status: listing.status };
-  }
-
   return {
     addListing() {
       navigation.navigate('ListingForm', {
@@ -31,13 +22,13 @@ export function useListingFormOpener(): ListingFormOpener {
       });
     },
     async editListing(listingId) {
-      const original = await fetchFormValues(listingId);
+      const original = await fetchDraftOriginal(apiClient, listingId);
       navigation.navigate('ListingForm', {
         draft: { listingId, stepIndex: STEP_INDEXES.photos, values: original.values, original },
       });
     },
     async duplicateListing(listingId) {
-      const { values } = await fetchFormValues(listingId);
+      const { values } = await fetchDraftOriginal(apiClient, listingId);
       navigation.navigate('ListingForm', {
         draft: {
           listingId: device.createUuid(),

@@ -37,4 +37,4 @@ export type MapEvent =
   | ({ type: 'moved'; bounds: Bounds } & MapViewport)
   | { type: 'pinMoved'; coordinates: Coordinates }
   | { type: 'markerPressed'; markerId: string }
-  | { type: 'backgroundPressed' };
+  | { type: 'backgroundPressed'; coordinates: Coordinates };

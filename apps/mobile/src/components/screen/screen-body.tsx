@@ -1,6 +1,10 @@
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
 import { usePullToRefresh } from './use-pull-to-refresh';
@@ -26,16 +30,23 @@ export function RefreshableBody({
 
 interface FormBodyProps {
   footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
 /** Keeps the focused field and `footer` above the keyboard. */
-export function FormBody({ footer, contentStyle, children }: PropsWithChildren<FormBodyProps>): ReactElement {
+export function FormBody({
+  footer,
+  scrollRef,
+  contentStyle,
+  children,
+}: PropsWithChildren<FormBodyProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight - insets.bottom + MIN_TOUCH_SIZE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}

@@ -7,7 +7,7 @@ import { triggerHaptic } from './haptics';
 import { HtmlView } from './html-view';
 import { createLinks } from './links';
 import { getCoordinates, getPermission, requestPermission } from './location';
-import { deletePhoto, getPhotoUri, readPhoto, storePhoto } from './photo-files';
+import { deletePhoto, downloadPhoto, getPhotoUri, readPhoto, storePhoto } from './photo-files';
 import { getPendingPhotos, pickPhotos } from './photo-picker';
 import { secureStorage } from './secure-storage';
 import { copyText, deleteSharedFiles, shareJsonFile, shareText } from './sharing';
@@ -16,7 +16,7 @@ export function createNativeDevice(): Device {
   return {
     storage: AsyncStorage,
     secureStorage,
-    photos: { pickPhotos, getPendingPhotos, storePhoto, getPhotoUri, readPhoto, deletePhoto },
+    photos: { pickPhotos, getPendingPhotos, storePhoto, downloadPhoto, getPhotoUri, readPhoto, deletePhoto },
     location: { getPermission, requestPermission, getCoordinates },
     links: createLinks(),
     HtmlView,

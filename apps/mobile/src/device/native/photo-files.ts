@@ -15,6 +15,11 @@ export async function storePhoto(uri: string): Promise<string> {
   return photoFile.name;
 }
 
+export async function downloadPhoto(url: string): Promise<string> {
+  const downloadedFile = await File.downloadFileAsync(url, new File(Paths.cache, `${randomUUID()}.webp`));
+  return storePhoto(downloadedFile.uri).finally(() => downloadedFile.delete());
+}
+
 export function getPhotoUri(photoKey: string): string {
   return getPhotoFile(photoKey).uri;
 }

@@ -4,26 +4,27 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
 import { useSignedInState } from '../../api/signed-in-provider';
-import { deleteDraft, saveDraft, type DraftPhoto, type ListingDraft } from '../../api/storage/listing-drafts';
+import { deleteDraft, saveDraft, type ListingDraft } from '../../api/storage/listing-drafts';
 import { EMPTY_FORM_VALUES } from '../../components/listing/listing-form-values';
 import { useDevice } from '../../device/device-context';
 import { useOnBackground } from '../../device/use-on-background';
 import { IconText } from '../../ui/icon-text';
 import { COMPACT_MAX_FONT_SCALE } from '../../ui/tokens';
 import type { FieldValues } from './form-validation';
+import type { DraftPhotos } from './photos/use-draft-photos';
 
 const AUTOSAVE_DELAY_MS = 400;
 
 interface DraftAutosaveProps {
   /** Everything except the values that Formik holds. */
   draft: Omit<ListingDraft, 'values'>;
-  photos: DraftPhoto[];
+  draftPhotos: DraftPhotos;
   /** Returns true once the listing is saved on the server, after which no draft may be written. */
   isSubmitted(): boolean;
 }
 
 /** Stores the form as a draft whenever it changes and when it closes, and shows whether that worked. */
-export function DraftAutosave({ draft, photos, isSubmitted }: DraftAutosaveProps): ReactElement | null {
+export function DraftAutosave({ draft, draftPhotos, isSubmitted }: DraftAutosaveProps): ReactElement | null {
   const device = useDevice();
   const { draftStore } = useSignedInState().storage;
   const { values: fieldValues } = useFormikContext<FieldValues>();
@@ -31,7 +32,7 @@ export function DraftAutosave({ draft, photos, isSubmitted }: DraftAutosaveProps
 
   async function writeDraft(): Promise<void> {
     if (isSubmitted()) return;
-    const values = { ...fieldValues, photos };
+    const values = { ...fieldValues, photos: draftPhotos.getPhotos() };
     const isPickerOpen = draftStore.getState().pickerListingId === draft.listingId;
     const isUnchanged = !isPickerOpen && isEqual(values, draft.original?.values ?? EMPTY_FORM_VALUES);
     try {
@@ -48,7 +49,7 @@ export function DraftAutosave({ draft, photos, isSubmitted }: DraftAutosaveProps
   useEffect(() => {
     const timer = setTimeout(() => writeLatestDraft(), AUTOSAVE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [fieldValues, photos, draft.stepIndex]);
+  }, [fieldValues, draftPhotos.photos, draft.stepIndex, draft.original]);
   useEffect(() => () => void writeLatestDraft(), []);
   useOnBackground(writeDraft);
 

@@ -1,6 +1,7 @@
 import { FastField, type FastFieldProps } from 'formik';
-import type { ReactElement } from 'react';
-import { TextField, type TextFieldProps } from '../../ui/text-field';
+import { useRef, type ReactElement } from 'react';
+import { TextField, type TextFieldHandle, type TextFieldProps } from '../../ui/text-field';
+import { ErrorAnchor } from './error-focus';
 
 interface FieldControl<Value> {
   value: Value;
@@ -11,32 +12,40 @@ interface FieldControl<Value> {
 
 interface FormFieldProps<Value> {
   name: string;
+  /** Called when this is the first invalid field. */
+  onFocusError?(): void;
   children(control: FieldControl<Value>): ReactElement;
 }
 
 /** Re-renders only when its own field changes, so `children` must not depend on anything else that changes. */
-export function FormField<Value>({ name, children }: FormFieldProps<Value>): ReactElement {
+export function FormField<Value>({ name, onFocusError, children }: FormFieldProps<Value>): ReactElement {
   return (
-    <FastField name={name}>
-      {({ field, meta, form }: FastFieldProps<Value>) =>
-        children({
-          value: field.value,
-          error: meta.touched ? meta.error : undefined,
-          setValue: (value) => form.setFieldValue(name, value),
-        })
-      }
-    </FastField>
+    <ErrorAnchor fieldName={name} onFocus={onFocusError}>
+      <FastField name={name}>
+        {({ field, meta, form }: FastFieldProps<Value>) =>
+          children({
+            value: field.value,
+            error: meta.touched ? meta.error : undefined,
+            setValue: (value) => form.setFieldValue(name, value),
+          })
+        }
+      </FastField>
+    </ErrorAnchor>
   );
 }
 
 export function FormTextField({
   name,
   component: Input = TextField,
+  onChangeText,
   ...fieldProps
 }: TextFieldProps & { name: string; component?: typeof TextField }): ReactElement {
+  const inputRef = useRef<TextFieldHandle>(null);
   return (
-    <FormField<string> name={name}>
-      {({ value, error, setValue }) => <Input {...fieldProps} value={value} error={error} onChangeText={setValue} />}
+    <FormField<string> name={name} onFocusError={() => inputRef.current?.focus()}>
+      {({ value, error, setValue }) => (
+        <Input {...fieldProps} ref={inputRef} value={value} error={error} onChangeText={onChangeText ?? setValue} />
+      )}
     </FormField>
   );
 }

@@ -1,25 +1,39 @@
 import { AMENITIES, TOILET_TYPES } from '@house-hunting/domain/listings/listing-enums';
-import { listingInputSchema, type ListingInput } from '@house-hunting/domain/listings/listing-input-schema';
+import {
+  listingInputSchema,
+  MAX_CONTACT_COUNT,
+  type ListingInput,
+} from '@house-hunting/domain/listings/listing-input-schema';
 import { requiresReview } from '@house-hunting/domain/listings/requires-review';
+import { getIn, type FormikErrors } from 'formik';
 import type { ListingDraft, ListingFormValues } from '../../api/storage/listing-drafts';
 import { STEP_INDEXES } from '../../components/listing/listing-form-values';
+import { toComparableInput } from '../../components/listing/rebase-draft';
 
 /** The values that Formik holds. Photos are kept apart, because uploads change them concurrently. */
 export type FieldValues = Omit<ListingFormValues, 'photos'>;
 
-const STEP_INDEXES_BY_FIELD: Record<string, number> = {
-  photoIds: STEP_INDEXES.photos,
-  lat: STEP_INDEXES.location,
-  lng: STEP_INDEXES.location,
-  areaName: STEP_INDEXES.location,
-  county: STEP_INDEXES.location,
-  arrivalNote: STEP_INDEXES.location,
-  contacts: STEP_INDEXES.contacts,
-  hasContactConsent: STEP_INDEXES.contacts,
-};
+const CONTACT_FIELD_NAMES = Array.from({ length: MAX_CONTACT_COUNT }, (_, index) =>
+  ['role', 'name', 'phone'].map((name) => `contacts.${index}.${name}`),
+).flat();
+
+/** For each step, the fields that can be invalid, from the top of the screen down. */
+const FIELD_NAMES_BY_STEP = [
+  ['photoIds'],
+  ['type', 'bedrooms', 'title', 'rentKes', 'monthlyChargesKes', 'depositKes', 'description', 'depositNote'],
+  ['lat', 'lng', 'areaName', 'county', 'arrivalNote'],
+  [...CONTACT_FIELD_NAMES, 'hasContactConsent'],
+];
 
 export function getFieldStepIndex(fieldName: string): number {
-  return STEP_INDEXES_BY_FIELD[fieldName] ?? STEP_INDEXES.details;
+  const stepIndex = FIELD_NAMES_BY_STEP.findIndex((fieldNames) => fieldNames.includes(fieldName));
+  return stepIndex === -1 ? STEP_INDEXES.details : stepIndex;
+}
+
+/** Returns dotted paths in the order of the form, then any invalid field that `FIELD_NAMES_BY_STEP` lacks. */
+export function listInvalidFields(errors: FormikErrors<FieldValues>): string[] {
+  const fieldNames = new Set([...FIELD_NAMES_BY_STEP.flat(), ...Object.keys(errors)]);
+  return [...fieldNames].filter((name) => typeof getIn(errors, name) === 'string');
 }
 
 /**
@@ -43,7 +57,5 @@ export function parseFormValues(values: ListingFormValues): ListingInput {
 /** Whether saving `values` takes an approved listing out of Browse until it is reviewed. */
 export function willRequireReview({ original }: ListingDraft, values: ListingFormValues): boolean {
   if (original?.status !== 'approved') return false;
-  const current = listingInputSchema.safeParse(toSchemaInput(original.values)).data;
-  const edited = listingInputSchema.safeParse(toSchemaInput({ ...values, hasContactConsent: true })).data;
-  return current !== undefined && edited !== undefined && requiresReview(current, edited);
+  return requiresReview(toComparableInput(original.values), toComparableInput(values));
 }

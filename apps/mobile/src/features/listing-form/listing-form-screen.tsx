@@ -1,8 +1,10 @@
 import { listingInputSchema } from '@house-hunting/domain/listings/listing-input-schema';
 import { MAX_PHOTO_COUNT } from '@house-hunting/domain/photos/photo-limits';
-import { Formik, setNestedObjectValues, type FormikProps } from 'formik';
-import { useRef, useState, type ReactElement } from 'react';
+import { Formik, type FormikProps } from 'formik';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useIsOffline } from '../../api/api-context';
 import { ignoreError } from '../../api/ignore-error';
 import { useSignedInState } from '../../api/signed-in-provider';
 import { findDraft, saveDraft, type ListingFormValues } from '../../api/storage/listing-drafts';
@@ -11,6 +13,7 @@ import { ActionButton } from '../../components/actions/action-button';
 import { ActionStatus } from '../../components/actions/action-status';
 import { getSchemaErrors } from '../../components/forms/schema-errors';
 import { STEP_INDEXES } from '../../components/listing/listing-form-values';
+import { RejectionNotice } from '../../components/listing/rejection-notice';
 import type { ScreenProps } from '../../components/routes';
 import { Screen, ScreenFooter, ScreenHeader } from '../../components/screen/screen';
 import { FormBody } from '../../components/screen/screen-body';
@@ -20,17 +23,23 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { ConflictSheet } from './conflict-sheet';
 import { ContactsStep } from './contacts/contacts-step';
 import { ReviewWarning, SubmissionPreview } from './contacts/submission-preview';
 import { DetailsStep } from './details/details-step';
 import { DraftAutosave } from './draft-autosave';
+import { ErrorFocusArea } from './error-focus';
 import { ErrorSummary } from './error-summary';
-import { getFieldStepIndex, toSchemaInput, type FieldValues } from './form-validation';
+import { toSchemaInput, type FieldValues } from './form-validation';
 import { LocationStep } from './location/location-step';
 import { PhotosStep } from './photos/photos-step';
+import { useDraftPhotos } from './photos/use-draft-photos';
+import { usePhotoDownloads } from './photos/use-photo-downloads';
 import { usePhotoPicker } from './photos/use-photo-picker';
 import { usePhotoUploads } from './photos/use-photo-uploads';
 import { StepProgress } from './step-progress';
+import { useDraftOriginal } from './use-draft-original';
+import { useFormSteps } from './use-form-steps';
 import { useListingSubmitter } from './use-listing-submitter';
 
 const STEP_HEADINGS = [
@@ -42,47 +51,65 @@ const STEP_HEADINGS = [
 
 export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingForm'>): ReactElement {
   const device = useDevice();
+  const isOffline = useIsOffline();
   const { draftStore } = useSignedInState().storage;
-  const [draft] = useState(() => findDraft(draftStore, route.params.draft.listingId) ?? route.params.draft);
-  const [stepIndex, setStepIndex] = useState(draft.stepIndex);
+  const [initialDraft] = useState(() => findDraft(draftStore, route.params.draft.listingId) ?? route.params.draft);
   const formikRef = useRef<FormikProps<FieldValues>>(null);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { stepIndex, focusRequest, openStep, validateSteps } = useFormSteps(initialDraft.stepIndex, formikRef);
+  const isLastStep = stepIndex === STEP_INDEXES.contacts;
 
-  const uploads = usePhotoUploads(draft.values.photos);
-  const { photos } = uploads;
-  const getValues = (): ListingFormValues => ({ ...draft.values, ...formikRef.current?.values, photos });
-  const picker = usePhotoPicker(draft.listingId, uploads, () =>
-    saveDraft(draftStore, { ...draft, stepIndex, values: getValues() }).catch(ignoreError),
-  );
-  const { submitListing, isSubmitted } = useListingSubmitter(draft, uploads);
+  const uploads = usePhotoUploads(useDraftPhotos(initialDraft));
+  const { photos, getPhotos, setPhotos } = uploads;
 
-  /** Shows the errors of this and earlier steps, on the first step that has one. Returns whether there are none. */
-  async function validateSteps(): Promise<boolean> {
-    const errors = Object.entries((await formikRef.current?.validateForm()) ?? {}).filter(
-      ([name]) => getFieldStepIndex(name) <= stepIndex,
-    );
-    if (errors.length === 0) return true;
-
-    formikRef.current?.setTouched(setNestedObjectValues(Object.fromEntries(errors), true), false);
-    setStepIndex(Math.min(...errors.map(([name]) => getFieldStepIndex(name))));
-    device.triggerHaptic('error');
-    return false;
+  function getValues(): ListingFormValues {
+    return { ...initialDraft.values, ...formikRef.current?.values, photos: getPhotos() };
   }
 
-  const nextAction = useAction(async () => {
-    if (await validateSteps()) setStepIndex(stepIndex + 1);
-  });
+  function setValues(values: ListingFormValues): void {
+    for (const { photoKey } of getPhotos()) {
+      const isKept = values.photos.some((photo) => photo.photoKey === photoKey);
+      if (photoKey && !isKept) device.photos.deletePhoto(photoKey).catch(ignoreError);
+    }
+    setPhotos(() => values.photos);
+    formikRef.current?.setValues(values);
+  }
+
+  const { original, conflict, refreshOriginal, resolveConflict, dismissConflict } = useDraftOriginal(
+    initialDraft,
+    getValues,
+    setValues,
+  );
+  const draft = { ...initialDraft, stepIndex, original };
+  const storeDraft = (): Promise<void> => saveDraft(draftStore, { ...draft, values: getValues() }).catch(ignoreError);
+  const picker = usePhotoPicker(draft.listingId, uploads, storeDraft);
+  usePhotoDownloads(draft, uploads, storeDraft);
+
+  // Submit refreshes too, and shows its failure.
+  const refreshInBackground = useEffectEvent(() => refreshOriginal().catch(ignoreError));
+  useEffect(() => {
+    if (!isOffline) refreshInBackground();
+  }, [isOffline, isLastStep]);
+
+  const { submitListing, isSubmitted } = useListingSubmitter(draft.listingId, uploads);
   const submitAction = useAction(async () => {
-    if (await validateSteps()) await submitListing(getValues());
+    if (!(await validateSteps())) return;
+    const values = getValues();
+    await storeDraft();
+    const latestOriginal = await refreshOriginal();
+    const hasConflict = original !== undefined && latestOriginal === undefined;
+    if (!hasConflict) await submitListing(values, latestOriginal);
+  });
+  const nextAction = useAction(async () => {
+    if (await validateSteps()) openStep(stepIndex + 1);
   });
 
   function goBack(): void {
-    if (stepIndex === 0) return navigation.goBack();
-    formikRef.current?.setTouched({}, false);
-    return setStepIndex(stepIndex - 1);
+    if (stepIndex === 0) navigation.goBack();
+    else openStep(stepIndex - 1);
   }
   useAndroidBack(goBack);
 
-  const isLastStep = stepIndex === STEP_INDEXES.contacts;
   const footer = (
     <ScreenFooter>
       <ErrorSummary />
@@ -105,24 +132,28 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
       innerRef={formikRef}
       initialValues={draft.values}
       validate={(values) => getSchemaErrors(listingInputSchema, toSchemaInput({ ...values, photos }))}
-      onSubmit={submitListing}
+      onSubmit={() => submitAction.runAction()}
     >
       <Screen>
         <ScreenHeader title={draft.original ? 'Edit listing' : 'Add listing'} isClose>
-          <DraftAutosave draft={{ ...draft, stepIndex }} photos={photos} isSubmitted={isSubmitted} />
+          <DraftAutosave draft={draft} draftPhotos={uploads} isSubmitted={isSubmitted} />
         </ScreenHeader>
         <StepProgress stepIndex={stepIndex} stepCount={STEP_HEADINGS.length} />
-        <FormBody key={stepIndex} footer={footer}>
-          <View>
-            <Heading variant="title">{heading?.title}</Heading>
-            {heading?.subtitle !== undefined && <Text color="textSecondary">{heading.subtitle}</Text>}
-          </View>
-          {stepIndex === STEP_INDEXES.photos && <PhotosStep uploads={uploads} picker={picker} />}
-          {stepIndex === STEP_INDEXES.details && <DetailsStep />}
-          {stepIndex === STEP_INDEXES.location && <LocationStep />}
-          {isLastStep && <ContactsStep />}
-          {isLastStep && <SubmissionPreview photos={photos} />}
+        <FormBody key={stepIndex} footer={footer} scrollRef={scrollRef}>
+          <ErrorFocusArea request={focusRequest} onScrollTo={(y) => scrollRef.current?.scrollTo({ y })}>
+            <RejectionNotice reason={original?.rejectReason} />
+            <View>
+              <Heading variant="title">{heading?.title}</Heading>
+              {heading?.subtitle !== undefined && <Text color="textSecondary">{heading.subtitle}</Text>}
+            </View>
+            {stepIndex === STEP_INDEXES.photos && <PhotosStep uploads={uploads} picker={picker} />}
+            {stepIndex === STEP_INDEXES.details && <DetailsStep />}
+            {stepIndex === STEP_INDEXES.location && <LocationStep />}
+            {isLastStep && <ContactsStep />}
+            {isLastStep && <SubmissionPreview photos={photos} />}
+          </ErrorFocusArea>
         </FormBody>
+        {conflict && <ConflictSheet conflict={conflict} onResolve={resolveConflict} onClose={dismissConflict} />}
       </Screen>
     </Formik>
   );

@@ -1,34 +1,52 @@
-import type { ListingInput } from '@house-hunting/domain/listings/listing-input-schema';
+import type { SaveListingInput } from '@house-hunting/domain/listings/listing-input-schema';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
-import { useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import isEqual from 'react-fast-compare';
 import { useApiClient } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
 import { ignoreError } from '../../api/ignore-error';
 import { useSignedInState } from '../../api/signed-in-provider';
-import { deleteDraft, type ListingDraft } from '../../api/storage/listing-drafts';
+import { deleteDraft, findDraft, type DraftOriginal, type ListingFormValues } from '../../api/storage/listing-drafts';
+import { useReloadQueries } from '../../api/use-api-query';
 import { useSuccessToast } from '../../components/actions/use-toast-action';
 import { useAppNavigation } from '../../components/routes';
 import { useDevice } from '../../device/device-context';
 import { dedupeContacts } from './contacts/dedupe-contacts';
-import { parseFormValues, type FieldValues } from './form-validation';
+import { parseFormValues } from './form-validation';
 import type { PhotoUploads } from './photos/use-photo-uploads';
 
 const MAX_RECENT_CONTACT_COUNT = 5;
 
 interface ListingSubmitter {
-  submitListing(fieldValues: FieldValues): Promise<void>;
+  submitListing(values: ListingFormValues, original: DraftOriginal | undefined): Promise<void>;
   isSubmitted(): boolean;
 }
 
-export function useListingSubmitter({ listingId, original }: ListingDraft, uploads: PhotoUploads): ListingSubmitter {
+/** Compares photos by their draft ids, which an upload does not change. */
+function hasSameContent(first: ListingFormValues, second: ListingFormValues): boolean {
+  const toContent = (values: ListingFormValues): object => ({ ...values, photos: values.photos.map(({ id }) => id) });
+  return isEqual(toContent(first), toContent(second));
+}
+
+export function useListingSubmitter(listingId: string, uploads: PhotoUploads): ListingSubmitter {
   const apiClient = useApiClient();
   const device = useDevice();
   const navigation = useAppNavigation();
   const showSuccess = useSuccessToast();
   const { draftStore } = useSignedInState().storage;
+  const reloadQueries = useReloadQueries();
+  // The ref stops an autosave that runs before the next render.
   const isSubmittedRef = useRef(false);
+  const [shouldClose, setShouldClose] = useState(false);
 
-  async function saveWithPhotos(input: ListingInput): Promise<Listing> {
+  // The response can arrive when another screen is in front, which must stay open.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (shouldClose && isFocused) navigation.goBack();
+  }, [shouldClose, isFocused, navigation]);
+
+  async function saveWithPhotos(input: SaveListingInput): Promise<Listing> {
     try {
       return await apiClient.saveListing(listingId, {
         ...input,
@@ -41,23 +59,23 @@ export function useListingSubmitter({ listingId, original }: ListingDraft, uploa
     }
   }
 
-  async function submitListing(fieldValues: FieldValues): Promise<void> {
-    const input = parseFormValues({ ...fieldValues, photos: uploads.photos });
-    // An unchanged count is omitted, because a unit may have been let since the form opened.
-    if (input.vacantUnitCount === original?.values.vacantUnitCount) input.vacantUnitCount = undefined;
-    const listing = await saveWithPhotos(input);
+  async function submitListing(values: ListingFormValues, original: DraftOriginal | undefined): Promise<void> {
+    const input = { ...parseFormValues(values), expectedRevision: original?.revision };
+    const listing = await saveWithPhotos(input).finally(() => void reloadQueries('ownListings'));
 
     isSubmittedRef.current = true;
     const recentContacts = dedupeContacts([...input.contacts, ...draftStore.getState().recentContacts]).slice(
       0,
       MAX_RECENT_CONTACT_COUNT,
     );
+    // A draft that the user changed while the request was running is kept.
+    const storedValues = findDraft(draftStore, listingId)?.values ?? values;
     await Promise.all([
       draftStore.saveState({ recentContacts }),
-      deleteDraft(draftStore, device.photos, listingId),
+      hasSameContent(storedValues, values) && deleteDraft(draftStore, device.photos, listingId),
     ]).catch(ignoreError);
     showSuccess(listing.status === 'pending' ? 'Sent for review. We will tell you when it is live.' : 'Changes saved');
-    navigation.goBack();
+    setShouldClose(true);
   }
 
   return { submitListing, isSubmitted: () => isSubmittedRef.current };

@@ -1,3 +1,4 @@
+import type { OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -43,10 +44,13 @@ function DraftCard({ draft, onDiscard }: { draft: ListingDraft; onDiscard(): voi
   );
 }
 
-export function DraftList(): ReactElement {
+/** A new draft whose listing is in `listings` was submitted after all, so only the listing shows. */
+export function DraftList({ listings = [] }: { listings: OwnListing[] | undefined }): ReactElement {
   const device = useDevice();
   const { draftStore } = useSignedInState().storage;
-  const drafts = useStore(draftStore, (state) => state.drafts);
+  const drafts = useStore(draftStore, (state) => state.drafts).filter(
+    (draft) => draft.original || !listings.some(({ id }) => id === draft.listingId),
+  );
   const [listingIdToDiscard, setListingIdToDiscard] = useState<string>();
   const discardAction = useAction(async () => {
     if (listingIdToDiscard) await deleteDraft(draftStore, device.photos, listingIdToDiscard);

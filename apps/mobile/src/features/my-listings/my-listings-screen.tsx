@@ -6,7 +6,8 @@ import BuildingComplexIcon from 'lucide-react-native/icons/building-complex';
 import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import SearchIcon from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import XIcon from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
@@ -31,6 +32,7 @@ import { SPACING } from '../../ui/tokens';
 import { DraftList } from './draft-list';
 import { OwnListingSheet } from './own-listing-sheet';
 import { OwnListingCard, type ListingSheet } from './own-listing-card';
+import { useDraftReconciliation } from './use-draft-reconciliation';
 
 const SEARCH_DEBOUNCE_MS = 300;
 const MIN_LISTING_COUNT_FOR_FILTERS = 6;
@@ -56,25 +58,39 @@ function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactElement {
   );
 }
 
-function OwnListings({ initialSearchText }: { initialSearchText: string }): ReactElement {
+export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'MyListings'>): ReactElement {
   const { suspensionReason } = useCurrentUser();
-  const { addListing } = useListingFormOpener();
+  const formOpener = useListingFormOpener();
   const hasDrafts = useStore(useSignedInState().storage.draftStore, (state) => state.drafts.length > 0);
-  const [searchText, setSearchText] = useState(initialSearchText);
+  const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<OwnListingQuery['status']>();
   const [openSheet, setOpenSheet] = useState<{ listing: OwnListing; sheet: ListingSheet }>();
 
   const [text] = useDebounce(searchText.trim() || undefined, SEARCH_DEBOUNCE_MS);
+  // A notification selects one listing, until the user leaves the tab.
+  const listingId = route.params?.listingId;
+  useEffect(() => navigation.addListener('blur', () => navigation.setParams({ listingId: undefined })), [navigation]);
+
+  const filters = listingId ? { listingId } : { text, status };
   const query = usePagedQuery(
-    ['ownListings', { text, status }],
-    (apiClient, cursor) => apiClient.listOwnListings({ text, status }, cursor),
+    ['ownListings', filters],
+    (apiClient, cursor) => apiClient.listOwnListings(filters, cursor),
     { keepPreviousData: true },
   );
   const listings = query.data?.flatMap((page) => page.listings);
   const dueCount = query.data?.[0]?.vacancyDueCount ?? 0;
   const isFiltered = searchText !== '' || text !== undefined || status !== undefined;
+  useDraftReconciliation(listings);
+
+  /** Clears the filters, which could hide the new listing. */
+  function addListing(): void {
+    setSearchText('');
+    setStatus(undefined);
+    formOpener.addListing();
+  }
 
   function renderEmptyState(): ReactElement | null {
+    if (listingId) return <EmptyState icon={BuildingComplexIcon} tone="neutral" title="This listing was deleted." />;
     if (isFiltered)
       return (
         <EmptyState
@@ -101,7 +117,7 @@ function OwnListings({ initialSearchText }: { initialSearchText: string }): Reac
       <TabHeader title="My Listings">
         {suspensionReason === null && <Button label="Add listing" icon={PlusIcon} isSmall onPress={addListing} />}
       </TabHeader>
-      {(isFiltered || (listings?.length ?? 0) >= MIN_LISTING_COUNT_FOR_FILTERS) && (
+      {!listingId && (isFiltered || (listings?.length ?? 0) >= MIN_LISTING_COUNT_FOR_FILTERS) && (
         <>
           <View style={styles.search}>
             <SearchField
@@ -128,6 +144,11 @@ function OwnListings({ initialSearchText }: { initialSearchText: string }): Reac
           </ChipBar>
         </>
       )}
+      {listingId !== undefined && (
+        <ChipBar>
+          <Chip label="Show all listings" icon={XIcon} onPress={() => navigation.setParams({ listingId: undefined })} />
+        </ChipBar>
+      )}
       <QueryList
         query={query}
         items={listings}
@@ -145,26 +166,25 @@ function OwnListings({ initialSearchText }: { initialSearchText: string }): Reac
                 message={`${suspensionReason} To appeal, email us from Help in Account.`}
               />
             )}
-            {dueCount > 1 && (!isFiltered || status === 'vacancy_due') && <ConfirmAllNotice dueCount={dueCount} />}
-            {!isFiltered && <DraftList />}
+            {dueCount > 1 && !listingId && (!isFiltered || status === 'vacancy_due') && (
+              <ConfirmAllNotice dueCount={dueCount} />
+            )}
+            <DraftList listings={listings} />
           </>
         }
         emptyState={renderEmptyState()}
       />
       {openSheet && (
         <OwnListingSheet
-          {...openSheet}
+          sheet={openSheet.sheet}
+          listing={listings?.find(({ id }) => id === openSheet.listing.id) ?? openSheet.listing}
           onOpenSheet={(sheet) => setOpenSheet({ ...openSheet, sheet })}
-          onClose={() => setOpenSheet(undefined)}
+          // A late response must not close a sheet that was opened since.
+          onClose={() => setOpenSheet((current) => (current === openSheet ? undefined : current))}
         />
       )}
     </Screen>
   );
-}
-
-export function MyListingsScreen({ route }: BottomTabScreenProps<TabRoutes, 'MyListings'>): ReactElement {
-  const searchText = route.params?.searchText ?? '';
-  return <OwnListings key={searchText} initialSearchText={searchText} />;
 }
 
 const styles = StyleSheet.create({ search: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.xs } });

@@ -24,7 +24,8 @@ import { Caption } from '../../ui/text';
 import { MenuCard } from './menu-card';
 
 export type ListingSheet =
-  { kind: 'menu' | 'markLet' | 'unitCount' | 'delete' } | { kind: 'markUnitLet'; booking: ActiveBooking };
+  | { kind: 'menu' | 'markLet' | 'markAvailable' | 'unitCount' | 'delete' }
+  | { kind: 'markUnitLet'; booking: ActiveBooking };
 
 interface OwnListingCardProps {
   listing: OwnListing;
@@ -72,7 +73,10 @@ function RejectionPrompt({ listing }: { listing: OwnListing }): ReactElement {
   return (
     <Row gap="sm">
       <Column fill>
-        <Caption color="text">{listing.rejectReason}</Caption>
+        <Caption color="text">
+          {listing.status === 'let' && 'Rejected earlier: '}
+          {listing.rejectReason}
+        </Caption>
       </Column>
       <ActionButton label="Edit" variant="secondary" isSmall action={editAction} />
     </Row>
@@ -123,7 +127,7 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
         </Row>
       ))}
       {isVacancyDue && <VacancyPrompt key={listing.id} listing={listing} onOpenSheet={onOpenSheet} />}
-      {status === 'rejected' && <RejectionPrompt key={listing.id} listing={listing} />}
+      {listing.rejectReason !== null && <RejectionPrompt key={listing.id} listing={listing} />}
     </MenuCard>
   );
 }

@@ -26,6 +26,7 @@ import { MenuRow } from '../../ui/menu-row';
 import { Sheet } from '../../ui/sheet';
 import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
+import { MarkAvailableSheet } from './mark-available-sheet';
 import { MarkLetSheet } from './mark-let-sheet';
 import type { ListingSheet } from './own-listing-card';
 
@@ -36,8 +37,6 @@ interface ListingSheetProps {
 }
 
 function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactElement {
-  const apiClient = useApiClient();
-  const applyChange = useApplyChange('ownListings');
   const { editListing, duplicateListing } = useListingFormOpener();
   const { runAction, isRunning, error } = useAction((performAction: () => Promise<void>) =>
     performAction().then(onClose),
@@ -60,9 +59,7 @@ function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactE
             icon={DoorOpenIcon}
             label="Mark available"
             isDisabled={isDisabled}
-            onPress={() =>
-              runAction(() => applyChange(apiClient.markListingAvailable(listing.id), 'Marked as available'))
-            }
+            onPress={() => onOpenSheet({ kind: 'markAvailable' })}
           />
         ) : (
           <MenuRow
@@ -72,13 +69,15 @@ function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactE
             onPress={() => onOpenSheet({ kind: 'markLet' })}
           />
         )}
-        <MenuRow
-          icon={BuildingComplexIcon}
-          label="Vacant units"
-          value={String(listing.vacantUnitCount)}
-          isDisabled={isDisabled}
-          onPress={() => onOpenSheet({ kind: 'unitCount' })}
-        />
+        {listing.status !== 'let' && (
+          <MenuRow
+            icon={BuildingComplexIcon}
+            label="Vacant units"
+            value={String(listing.vacantUnitCount)}
+            isDisabled={isDisabled}
+            onPress={() => onOpenSheet({ kind: 'unitCount' })}
+          />
+        )}
         <MenuRow
           icon={CopyIcon}
           label="Duplicate"
@@ -148,7 +147,7 @@ function DeleteSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): Reac
   return (
     <ActionSheet
       title="Delete this listing?"
-      message={`“${listing.title}” and its photos will be removed. This cannot be undone.`}
+      message={`“${listing.title}”, its photos and any unsaved changes will be removed. This cannot be undone.`}
       actionLabel="Delete"
       isDestructive
       action={deleteAction}
@@ -165,6 +164,8 @@ export function OwnListingSheet({ sheet, ...sheetProps }: ListingSheetProps & { 
       return <MarkLetSheet {...sheetProps} />;
     case 'markUnitLet':
       return <MarkLetSheet {...sheetProps} booking={sheet.booking} />;
+    case 'markAvailable':
+      return <MarkAvailableSheet {...sheetProps} />;
     case 'unitCount':
       return <UnitCountSheet {...sheetProps} />;
     case 'delete':

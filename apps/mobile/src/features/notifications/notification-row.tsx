@@ -35,7 +35,7 @@ export function NotificationRow({ notification, isNew }: { notification: Notific
   function openSubject(): void {
     if (bookingId) navigation.navigate('Booking', { bookingId });
     else if (listingId && !isForLister) navigation.navigate('ListingDetail', { listingId });
-    else navigation.popTo('Tabs', { screen: 'MyListings', params: { searchText: listingTitle ?? '' } });
+    else navigation.popTo('Tabs', { screen: 'MyListings', params: { listingId: listingId ?? undefined } });
   }
 
   return (

@@ -40,7 +40,11 @@ const ContactFields = memo(function ContactFields({
         {onRemove && <TextLink label="Remove" variant="caption" color="error" onPress={() => onRemove(index)} />}
       </Row>
       <FormField<ContactRole> name={`contacts.${index}.role`}>
-        {({ value, setValue }) => <ChipGroup choices={ROLE_CHOICES} selectedValue={value} onSelect={setValue} />}
+        {({ value, error, setValue }) => (
+          <Field error={error}>
+            <ChipGroup choices={ROLE_CHOICES} selectedValue={value} onSelect={setValue} />
+          </Field>
+        )}
       </FormField>
       <FormTextField name={`contacts.${index}.name`} label="Name" autoCapitalize="words" autoComplete="name" />
       <FormTextField name={`contacts.${index}.phone`} label="Phone number" component={PhoneField} />

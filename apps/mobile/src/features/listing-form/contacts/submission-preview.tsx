@@ -1,4 +1,5 @@
 import { parseKes } from '@house-hunting/domain/money/kes';
+import { formatCount } from '@house-hunting/domain/text/format-count';
 import { useFormikContext } from 'formik';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
@@ -54,9 +55,11 @@ export function SubmissionPreview({ photos }: { photos: DraftPhoto[] }): ReactEl
 export function ReviewWarning({ draft, photos }: { draft: ListingDraft; photos: DraftPhoto[] }): ReactElement | null {
   const { values } = useFormikContext<FieldValues>();
   if (!willRequireReview(draft, { ...values, photos })) return null;
+  const bookingCount = draft.original?.activeBookingCount ?? 0;
   return (
     <IconText icon={TriangleAlertIcon} color="warning">
       This change needs a review. The listing leaves Browse until it is approved.
+      {bookingCount > 0 && ` The old details still apply to ${formatCount(bookingCount, 'active reservation')}.`}
     </IconText>
   );
 }

@@ -18,6 +18,7 @@ import { Row } from '../../../ui/layout';
 import { Stepper } from '../../../ui/stepper';
 import { FormField, FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
+import { applyChangesWithTitle, suggestTitle } from '../suggested-title';
 import { OptionalFacts } from './optional-facts';
 
 const TYPE_CHOICES = LISTING_TYPES.map((value) => ({ value, label: getListingTypeLabel(value) }));
@@ -26,37 +27,33 @@ function TypeField(): ReactElement {
   const { values, setValues } = useFormikContext<FieldValues>();
 
   function selectType(type: ListingType): void {
-    setValues((current) => ({
-      ...current,
-      type,
-      bedrooms: hasSeparateBedrooms(type) ? Math.max(1, current.bedrooms) : 0,
-    }));
+    setValues((current) =>
+      applyChangesWithTitle(current, { type, bedrooms: hasSeparateBedrooms(type) ? Math.max(1, current.bedrooms) : 0 }),
+    );
+  }
+
+  function selectBedrooms(bedrooms: number): void {
+    setValues((current) => applyChangesWithTitle(current, { bedrooms }));
   }
 
   return (
     <>
       <FormField<ListingType> name="type">
-        {({ value }) => (
-          <Field label="Type">
+        {({ value, error }) => (
+          <Field label="Type" error={error}>
             <ChipGroup choices={TYPE_CHOICES} selectedValue={value} onSelect={selectType} />
           </Field>
         )}
       </FormField>
       {hasSeparateBedrooms(values.type) && (
         <FormField<number> name="bedrooms">
-          {({ value, setValue }) => (
-            <Stepper label="Bedrooms" value={value} min={1} max={MAX_BEDROOM_COUNT} onChange={setValue} />
+          {({ value }) => (
+            <Stepper label="Bedrooms" value={value} min={1} max={MAX_BEDROOM_COUNT} onChange={selectBedrooms} />
           )}
         </FormField>
       )}
     </>
   );
-}
-
-/** `2-bedroom apartment in Ruaka` */
-function suggestTitle({ type, bedrooms, areaName }: FieldValues): string {
-  const singleRoomName = type === 'room' ? 'Single room' : getListingTypeLabel(type);
-  return `${bedrooms > 0 ? `${bedrooms}-bedroom ${getListingTypeLabel(type).toLowerCase()}` : singleRoomName} ${areaName ? `in ${areaName}` : 'to let'}`;
 }
 
 function TitleSuggestion(): ReactElement | null {

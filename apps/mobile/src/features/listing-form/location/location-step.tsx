@@ -1,5 +1,5 @@
 import { getAreaLabel, type Area } from '@house-hunting/domain/gazetteer/areas';
-import { findNearestArea } from '@house-hunting/domain/gazetteer/nearby-areas';
+import { findNearestArea, isNearArea } from '@house-hunting/domain/gazetteer/nearby-areas';
 import { suggestAreas } from '@house-hunting/domain/gazetteer/suggest-areas';
 import { NAIROBI_CENTER, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import { useFormikContext } from 'formik';
@@ -11,30 +11,29 @@ import type { MapViewport } from '../../../components/map/map-messages';
 import { Chip } from '../../../ui/chip';
 import { Field } from '../../../ui/field';
 import { Row } from '../../../ui/layout';
+import { ErrorAnchor } from '../error-focus';
 import { FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
+import { applyChangesWithTitle } from '../suggested-title';
+import { findNamedArea, getAreaChanges, getPin, getPinChanges } from './location-changes';
 import { PIN_ZOOM, PinMap } from './pin-map';
 
 const UNSET_PIN_VIEWPORT: MapViewport = { center: NAIROBI_CENTER, zoom: 12 };
 const AREA_ZOOM = 15;
 const MAX_SUGGESTION_COUNT = 3;
 
-function getPin({ lat, lng }: FieldValues): Coordinates | undefined {
-  return lat === null || lng === null ? undefined : { lat, lng };
+function getInitialViewport(values: FieldValues): MapViewport {
+  const pin = getPin(values);
+  if (pin) return { center: pin, zoom: PIN_ZOOM };
+  const area = findNamedArea(values);
+  return area ? { center: { lat: area.lat, lng: area.lng }, zoom: AREA_ZOOM } : UNSET_PIN_VIEWPORT;
 }
 
-function toAreaFields(area: Area): Pick<FieldValues, 'areaName' | 'county'> {
-  return { areaName: getAreaLabel(area), county: area.county };
-}
-
-/** The area follows the pin until the user names another one. */
-function applyPin(values: FieldValues, { lat, lng }: Coordinates): FieldValues {
-  const previousPin = getPin(values);
-  const isAreaSuggested =
-    values.areaName === '' || (previousPin && values.areaName === getAreaLabel(findNearestArea(previousPin)));
-  const suggestedFields = toAreaFields(findNearestArea({ lat, lng }));
-  const areaFields = isAreaSuggested ? suggestedFields : { county: values.county || suggestedFields.county };
-  return { ...values, ...areaFields, lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) };
+function getDistantPinHint(values: FieldValues): string | undefined {
+  const pin = getPin(values);
+  const area = findNamedArea(values);
+  if (!pin || !area || isNearArea(pin, area)) return undefined;
+  return `The pin is near ${getAreaLabel(findNearestArea(pin))}, far from ${getAreaLabel(area)}. Check both.`;
 }
 
 function AreaChips({ areaText, onSelect }: { areaText: string; onSelect(area: Area): void }): ReactElement {
@@ -50,32 +49,41 @@ function AreaChips({ areaText, onSelect }: { areaText: string; onSelect(area: Ar
 
 export function LocationStep(): ReactElement {
   const { values, errors, touched, setValues } = useFormikContext<FieldValues>();
-  const pin = getPin(values);
-  const [viewport, setViewport] = useState(pin ? { center: pin, zoom: PIN_ZOOM } : UNSET_PIN_VIEWPORT);
+  const [viewport, setViewport] = useState(() => getInitialViewport(values));
   const [isEditingArea, setIsEditingArea] = useState(false);
   const movePin = useCallback(
-    (coordinates: Coordinates) => setValues((current) => applyPin(current, coordinates)),
+    (coordinates: Coordinates) =>
+      setValues((current) => applyChangesWithTitle(current, getPinChanges(current, coordinates))),
     [setValues],
   );
 
   function selectArea(area: Area): void {
-    setValues((current) => ({ ...current, ...toAreaFields(area) }));
-    if (!pin) setViewport({ center: { lat: area.lat, lng: area.lng }, zoom: AREA_ZOOM });
+    const changes = getAreaChanges(values, area);
+    setValues((current) => applyChangesWithTitle(current, changes));
+    if (!getPin(changes)) {
+      const center = { lat: area.lat, lng: area.lng };
+      setViewport({ center, zoom: AREA_ZOOM, requestCount: (viewport.requestCount ?? 0) + 1 });
+    }
     setIsEditingArea(false);
     Keyboard.dismiss();
   }
 
   return (
     <>
-      <Field error={touched.lat || touched.lng ? (errors.lat ?? errors.lng) : undefined}>
-        <PinMap
-          viewport={viewport}
-          lat={values.lat}
-          lng={values.lng}
-          onMovePin={movePin}
-          onChangeViewport={setViewport}
-        />
-      </Field>
+      <ErrorAnchor fieldName={errors.lat ? 'lat' : 'lng'}>
+        <Field
+          hint={getDistantPinHint(values)}
+          error={touched.lat || touched.lng ? (errors.lat ?? errors.lng) : undefined}
+        >
+          <PinMap
+            viewport={viewport}
+            lat={values.lat}
+            lng={values.lng}
+            onMovePin={movePin}
+            onChangeViewport={setViewport}
+          />
+        </Field>
+      </ErrorAnchor>
       <FieldPair>
         <FormTextField
           name="areaName"
@@ -84,6 +92,7 @@ export function LocationStep(): ReactElement {
           autoCapitalize="words"
           autoCorrect={false}
           onFocus={() => setIsEditingArea(true)}
+          onChangeText={(areaName) => setValues((current) => applyChangesWithTitle(current, { areaName }))}
         />
         <FormTextField name="county" label="County" autoCapitalize="words" autoCorrect={false} />
       </FieldPair>

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -9,6 +10,7 @@ import { MapView } from '../../../components/map/map-view';
 import { PermissionSheet } from '../../../components/permission-sheet';
 import { useDevice } from '../../../device/device-context';
 import { LocationUnavailableError } from '../../../device/location-unavailable-error';
+import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { RADIUS, SPACING } from '../../../ui/tokens';
 
@@ -16,7 +18,7 @@ export const PIN_ZOOM = 16;
 
 interface PinMapProps {
   viewport: MapViewport;
-  /** Null until the user has set the pin. It is then drawn at the center of `viewport`. */
+  /** Null until the user has set the pin. */
   lat: number | null;
   lng: number | null;
   onMovePin(coordinates: Coordinates): void;
@@ -33,6 +35,7 @@ export const PinMap = memo(function PinMap({
   const { location } = useDevice();
   const { height: windowHeight } = useSafeAreaFrame();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const hasPin = lat !== null && lng !== null;
 
   const locateAction = useToastAction(async () => {
     if ((await location.requestPermission()) !== 'granted') return setIsPermissionDenied(true);
@@ -45,11 +48,18 @@ export const PinMap = memo(function PinMap({
   return (
     <View style={[styles.frame, { height: Math.max(200, windowHeight * 0.34) }]}>
       <MapView
-        label="Map. Drag the pin, or tap where the home is."
+        label={hasPin ? 'Map. Drag the pin, or tap where the home is.' : 'Map. Tap where the home is.'}
         viewport={viewport}
-        pin={{ lat: lat ?? viewport.center.lat, lng: lng ?? viewport.center.lng, isDraggable: true }}
-        onEvent={(event) => event.type === 'pinMoved' && onMovePin(event.coordinates)}
+        pin={hasPin ? { lat, lng, isDraggable: true } : undefined}
+        onEvent={(event) =>
+          (event.type === 'pinMoved' || event.type === 'backgroundPressed') && onMovePin(event.coordinates)
+        }
       />
+      {!hasPin && (
+        <View style={styles.hint}>
+          <Badge label="Tap the map to set the pin" tone="neutral" icon={MapPinIcon} isOnPhoto />
+        </View>
+      )}
       <Button
         label="Use my location"
         icon={LocateFixedIcon}
@@ -66,5 +76,6 @@ export const PinMap = memo(function PinMap({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  hint: { position: 'absolute', top: '45%', alignSelf: 'center', pointerEvents: 'none' },
   locateButton: { position: 'absolute', top: SPACING.md, right: SPACING.md },
 });

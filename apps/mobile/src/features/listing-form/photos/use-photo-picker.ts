@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { ERROR_MESSAGES } from '../../../api/error-messages';
 import { ignoreError } from '../../../api/ignore-error';
 import { useSignedInState } from '../../../api/signed-in-provider';
+import { findDraft } from '../../../api/storage/listing-drafts';
 import type { Action } from '../../../api/use-action';
 import { useToastAction } from '../../../components/actions/use-toast-action';
 import type { PhotoSource } from '../../../device/device';
@@ -34,6 +35,8 @@ export function usePhotoPicker(
     for (const uri of uris.slice(0, freeSlotCount)) {
       try {
         const photo = { id: device.createUuid(), photoKey: await device.photos.storePhoto(uri) };
+        const isDraftDiscarded = findDraft(draftStore, listingId) === undefined;
+        if (isDraftDiscarded) return await device.photos.deletePhoto(photo.photoKey);
         setPhotos((current) => [...current, photo]);
       } catch {
         showToast(ERROR_MESSAGES.photo_invalid);
@@ -41,21 +44,30 @@ export function usePhotoPicker(
     }
   }
 
-  function setPickerOpen(isOpen: boolean): Promise<void> {
-    return draftStore.saveState({ pickerListingId: isOpen ? listingId : undefined }).catch(ignoreError);
+  function setPickerListingId(pickerListingId: string | undefined): Promise<void> {
+    return draftStore.saveState({ pickerListingId }).catch(ignoreError);
+  }
+
+  /** Another form may have opened its picker while this one's photos were being stored. */
+  async function finishPicking(): Promise<void> {
+    if (draftStore.getState().pickerListingId === listingId) await setPickerListingId(undefined);
+  }
+
+  async function pickAndAddPhotos(source: PhotoSource): Promise<void> {
+    const result = await device.photos.pickPhotos(source, freeSlotCount);
+    if (result.status === 'denied') setDeniedSource(source);
+    else await addPhotos(result.uris);
   }
 
   const pickAction = useToastAction(async (source: PhotoSource) => {
-    await Promise.all([storeDraft(), setPickerOpen(true)]);
-    const result = await device.photos.pickPhotos(source, freeSlotCount).finally(() => setPickerOpen(false));
-    if (result.status === 'denied') setDeniedSource(source);
-    else await addPhotos(result.uris);
+    await Promise.all([storeDraft(), setPickerListingId(listingId)]);
+    await pickAndAddPhotos(source).finally(finishPicking);
   });
 
   const recoverPendingPhotos = useEffectEvent(async () => {
     if (draftStore.getState().pickerListingId !== listingId) return;
-    await setPickerOpen(false);
     await device.photos.getPendingPhotos().then(addPhotos, ignoreError);
+    await finishPicking();
   });
   useEffect(() => {
     recoverPendingPhotos();

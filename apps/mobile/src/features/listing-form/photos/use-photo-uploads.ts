@@ -6,12 +6,11 @@ import { hasErrorCode } from '../../../api/api-error';
 import { ignoreError } from '../../../api/ignore-error';
 import type { DraftPhoto } from '../../../api/storage/listing-drafts';
 import { useDevice } from '../../../device/device-context';
+import type { DraftPhotos } from './use-draft-photos';
 
 const RETRY_DELAY_MS = 8000;
 
-export interface PhotoUploads {
-  photos: DraftPhoto[];
-  setPhotos(update: (photos: DraftPhoto[]) => DraftPhoto[]): void;
+export interface PhotoUploads extends DraftPhotos {
   /** From 0 to 1, by photo id. It is a store, so that progress re-renders one tile and not the form. */
   progressStore: StoreApi<Record<string, number>>;
   errorsById: Record<string, unknown>;
@@ -25,11 +24,10 @@ export function isTransientError(error: unknown): boolean {
 }
 
 /** Uploads one photo at a time in the background. A failure affects only its own photo, which is retried later. */
-export function usePhotoUploads(initialPhotos: DraftPhoto[]): PhotoUploads {
+export function usePhotoUploads({ photos, getPhotos, setPhotos }: DraftPhotos): PhotoUploads {
   const apiClient = useApiClient();
   const device = useDevice();
   const isOffline = useIsOffline();
-  const [photos, setPhotos] = useState(initialPhotos);
   const [progressStore] = useState(() => createStore<Record<string, number>>(() => ({})));
   const [errorsById, setErrorsById] = useState<Record<string, unknown>>({});
   const runningUploadsRef = useRef(new Map<string, Promise<UploadedPhoto>>());
@@ -71,13 +69,14 @@ export function usePhotoUploads(initialPhotos: DraftPhoto[]): PhotoUploads {
 
   return {
     photos,
+    getPhotos,
     setPhotos,
     progressStore,
     errorsById,
     retryUpload: (photoId) => setErrorsById((current) => ({ ...current, [photoId]: undefined })),
     async getUploadedIds(needsUpload) {
       const uploadedIds = [];
-      for (const photo of photos) {
+      for (const photo of getPhotos()) {
         const upload =
           photo.photoKey && needsUpload(photo) ? await uploadPhoto(photo.id, photo.photoKey) : photo.upload;
         if (upload) uploadedIds.push(upload.id);
