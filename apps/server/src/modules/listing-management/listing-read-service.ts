@@ -20,6 +20,7 @@ import {
   listContacts,
 } from '../listings/listing-repository.ts';
 import { getBookingSettings } from '../settings/settings-repository.ts';
+import { calculateRevision, toListingInput } from './listing-edit-rules.ts';
 import { findBookedFields } from './booked-listing.ts';
 
 /** `bookings` must be newest first. */
@@ -95,8 +96,12 @@ export async function getUnlockedListing(
 
   if (bookingId === undefined && getContactVisibility({ viewer, isOwner, booking: undefined, now }) !== 'none') {
     if (listing.status === 'deleted') throw createListingNotFoundError(listingId);
-    const currentDetails = toPrivateDetails(listing, await listContacts(database, listingId));
-    return { ...currentDetails, approvedDetails: listing.approvedDetails ?? undefined };
+    const contacts = await listContacts(database, listingId);
+    return {
+      ...toPrivateDetails(listing, contacts),
+      approvedDetails: listing.approvedDetails ?? undefined,
+      revision: calculateRevision(toListingInput(listing, contacts)),
+    };
   }
 
   const booking = bookingId
