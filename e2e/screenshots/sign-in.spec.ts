@@ -58,3 +58,19 @@ test('lockout', async ({ app, captureScreen }) => {
   }
   await captureScreen('code-locked-out', /Try again in/);
 });
+
+test('a code that the user already has', async ({ app, server, captureScreen }) => {
+  await server.sendRequest(null, 'POST', '/auth/send-code', { phone: PHONE });
+  await app.launchApp();
+  await app.fillField('Phone number', '712 000 111');
+  await app.tapButton('Send code');
+  await captureScreen('sign-in-rate-limited', /Too many codes requested/);
+  await app.tapButton('I already have a code');
+  await captureScreen('code-already-held', /Use the newest code/);
+
+  await app.page.context().setOffline(true);
+  await app.fillField('6-digit code', server.inbox.getSignInCode(PHONE));
+  await captureScreen('code-offline', /when you're back online/);
+  await app.page.context().setOffline(false);
+  await app.getButton('Skip for now').waitFor();
+});

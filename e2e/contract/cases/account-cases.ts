@@ -31,7 +31,7 @@ export const ACCOUNT_CASES = {
 
   async signOut(server, callMethod) {
     const user = await createUser(server);
-    await callMethod(user);
+    await callMethod(null, user.token);
     expect(await server.sendRequest(user, 'GET', '/account')).toMatchObject({ status: 401 });
   },
 

@@ -12,6 +12,8 @@ export type HttpEvent =
 interface RequestOptions {
   /** Query parameters. Undefined values are omitted. */
   params?: object;
+  /** Replaces the current session's token for this request. */
+  token?: string;
   /** The JSON body. */
   data?: object;
   upload?: { jpegBytes: ArrayBuffer; onProgress(fraction: number): void };
@@ -74,7 +76,7 @@ export function createHttpClient(baseUrl: string): HttpClient {
     },
 
     async sendRequest(method, path, options = {}) {
-      const token = currentToken;
+      const token = options.token ?? currentToken;
       const response = await sendXhr(toXhrRequest(method, baseUrl + path, options, token)).catch(throwTransportError);
 
       // Every response of the server has this header. One without it comes from a proxy or a captive portal.

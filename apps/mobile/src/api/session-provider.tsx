@@ -6,9 +6,9 @@ import { useRequiredContext } from '../ui/use-required-context';
 import type { ApiClient } from './api-client';
 import { useApiClient } from './api-context';
 import type { HttpEvent } from './http-client';
-import { ignoreError } from './ignore-error';
 import { parseJson } from './storage/parse-json';
 import { clearCachedData, deleteRetainedData, loadUserStorage, type UserStorage } from './storage/user-storage';
+import { useRevocationQueue } from './token-revocation';
 
 const SESSION_STORAGE_KEY = 'session.v1';
 
@@ -16,6 +16,7 @@ export type SessionEndReason = 'signed_out' | 'expired' | 'deleted';
 
 export interface SignedInState {
   status: 'signed_in';
+  token: string;
   user: User;
   storage: UserStorage;
   /** False when the session was restored at launch. */
@@ -44,7 +45,7 @@ async function openSession(
 ): Promise<SessionState> {
   const storage = await loadUserStorage(device.storage, user.id);
   apiClient.setToken(token);
-  return { status: 'signed_in', user, storage, isNew };
+  return { status: 'signed_in', token, user, storage, isNew };
 }
 
 async function restoreSession(device: Device, apiClient: ApiClient): Promise<SessionState> {
@@ -55,6 +56,7 @@ async function restoreSession(device: Device, apiClient: ApiClient): Promise<Ses
 export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   const device = useDevice();
   const apiClient = useApiClient();
+  const revocationQueue = useRevocationQueue();
   const [state, setState] = useState<SessionState>({ status: 'loading' });
 
   async function startSession(session: Session): Promise<void> {
@@ -64,11 +66,10 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
 
   async function endSession(endReason: SessionEndReason): Promise<void> {
     if (state.status !== 'signed_in') return;
-    // Signing out must work offline, so it does not wait for the server to revoke the token.
-    if (endReason === 'signed_out') apiClient.signOut().catch(ignoreError);
     apiClient.setToken(undefined);
     setState({ status: 'signed_out', endReason });
 
+    if (endReason === 'signed_out') await revocationQueue.enqueueToken(state.token);
     await Promise.all([device.secureStorage.removeItem(SESSION_STORAGE_KEY), clearCachedData(state.storage)]);
     if (endReason === 'deleted') await deleteRetainedData(state.storage, device.photos);
     device.deleteSharedFiles();

@@ -15,7 +15,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   SignIn: undefined;
-  EnterCode: { phone: string };
+  EnterCode: { phone: string; isCodeSent: boolean };
   EditName: { isFirstSignIn: boolean };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Search: undefined;

@@ -32,8 +32,14 @@ describe('a request', () => {
     expect(getLastRequest().requestHeaders.authorization).toBe('Bearer secret');
   });
 
+  it('carries the token to revoke in place of the current one', async () => {
+    await createObservedClient('secret').apiClient.signOut('earlier-secret');
+
+    expect(getLastRequest().requestHeaders.authorization).toBe('Bearer earlier-secret');
+  });
+
   it('has no content type when it has no body', async () => {
-    await createObservedClient().apiClient.signOut();
+    await createObservedClient().apiClient.requestDeletion();
 
     expect(getLastRequest().requestHeaders).toEqual({});
   });

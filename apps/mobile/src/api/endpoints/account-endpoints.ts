@@ -11,7 +11,7 @@ export interface AccountEndpoints {
 
   sendCode(phone: string): Promise<void>;
   verifyCode(input: VerifyCodeInput): Promise<Session>;
-  signOut(): Promise<void>;
+  signOut(token: string): Promise<void>;
   getAccount(): Promise<User>;
   updateAccount(input: { displayName: string }): Promise<User>;
   exportUserData(): Promise<unknown>;
@@ -28,7 +28,7 @@ export function createAccountEndpoints({ sendRequest }: HttpClient, baseUrl: str
 
     sendCode: (phone) => sendRequest('POST', '/auth/send-code', { data: { phone } }),
     verifyCode: (data) => sendRequest('POST', '/auth/verify', { data }),
-    signOut: () => sendRequest('POST', '/auth/sign-out'),
+    signOut: (token) => sendRequest('POST', '/auth/sign-out', { token }),
     getAccount: () => sendRequest('GET', '/account'),
     updateAccount: (data) => sendRequest('PATCH', '/account', { data }),
     exportUserData: () => sendRequest('GET', '/account/data'),

@@ -119,7 +119,7 @@ export function DeletionSheet({ onClose }: AccountSheetProps): ReactElement {
         tone="neutral"
         icon={ReceiptIcon}
         title="What we keep"
-        message="The amount, date and receipt of each payment, without your name or number. If a payment, dispute or refund is still open, we keep what we need until it is settled."
+        message="The amount, date and receipt of each payment, without your name or number. If a payment, dispute or refund is still open, we keep what we need until it is settled. For a year, a scrambled form of your number stays linked to past disputes and listing decisions."
       />
     </ActionSheet>
   );

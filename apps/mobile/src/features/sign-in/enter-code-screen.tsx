@@ -1,8 +1,9 @@
 import { CODE_RESEND_INTERVAL_SECONDS, SIGN_IN_CODE_LENGTH } from '@house-hunting/domain/accounts/account-schemas';
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
-import { useState, type ReactElement } from 'react';
-import { useApiClient } from '../../api/api-context';
+import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useApiClient, useIsOffline } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
 import { ERROR_MESSAGES, getErrorMessage } from '../../api/error-messages';
 import { useSession } from '../../api/session-provider';
@@ -14,6 +15,7 @@ import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
 import { IconText } from '../../ui/icon-text';
 import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Caption, Heading, Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
 import { useToast } from '../../ui/toast';
@@ -22,48 +24,72 @@ import { CodeInput } from './code-input';
 import { Countdown, useDelay } from './countdown';
 import { sendCode } from './send-code';
 
+const OFFLINE_MESSAGE = "We'll check your code when you're back online.";
+
 export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>): ReactElement {
-  const { phone } = route.params;
+  const { phone, isCodeSent } = route.params;
   const apiClient = useApiClient();
   const device = useDevice();
   const showToast = useToast();
+  const isOffline = useIsOffline();
   const { startSession } = useSession();
   const [code, setCode] = useState('');
-  const [failureMessage, setFailureMessage] = useState<string>();
-  const resendDelay = useDelay(CODE_RESEND_INTERVAL_SECONDS);
+  const [failure, setFailure] = useState<{ step: 'verify' | 'resend'; error: unknown }>();
+  const resendDelay = useDelay(isCodeSent ? CODE_RESEND_INTERVAL_SECONDS : 0);
   const lockout = useDelay(0);
 
-  function handleFailure(error: unknown): void {
+  function handleFailure(step: 'verify' | 'resend', error: unknown): void {
     device.triggerHaptic('error');
     if (hasErrorCode(error, 'sign_in_locked')) lockout.startDelay(error.details.retryAfterSeconds ?? 0);
-    else setFailureMessage(getErrorMessage(error));
+    else setFailure({ step, error });
   }
 
   const verifyAction = useAction((enteredCode: string) =>
-    apiClient.verifyCode({ phone, code: enteredCode }).then(startSession).catch(handleFailure),
+    apiClient
+      .verifyCode({ phone, code: enteredCode })
+      .then(startSession)
+      .catch((error) => handleFailure('verify', error)),
   );
 
   function changeCode(enteredCode: string): void {
     setCode(enteredCode);
-    setFailureMessage(undefined);
+    setFailure(undefined);
     if (enteredCode.length === SIGN_IN_CODE_LENGTH) verifyAction.runAction(enteredCode);
   }
 
   const resendAction = useAction(() =>
-    sendCode(apiClient, phone).then(() => {
-      changeCode('');
-      resendDelay.startDelay(CODE_RESEND_INTERVAL_SECONDS);
-      showToast('We sent a new code');
-    }, handleFailure),
+    sendCode(apiClient, phone).then(
+      () => {
+        changeCode('');
+        resendDelay.startDelay(CODE_RESEND_INTERVAL_SECONDS);
+        navigation.setParams({ isCodeSent: true });
+        showToast('We sent a new code');
+      },
+      (error) => handleFailure('resend', error),
+    ),
   );
 
   const isLockedOut = lockout.isRunning;
+  const isCodeRejected = hasErrorCode(failure?.error, 'code_incorrect', 'code_expired');
+  const isCodeUnchecked = failure?.step === 'verify' && !isCodeRejected;
+  const isAwaitingConnection = isCodeUnchecked && isOffline;
+  const failureMessage = failure && !isAwaitingConnection ? getErrorMessage(failure.error) : undefined;
   const errorMessage = isLockedOut ? ERROR_MESSAGES.sign_in_locked : failureMessage;
-  useAnnouncement(errorMessage);
+  useAnnouncement(isAwaitingConnection ? OFFLINE_MESSAGE : errorMessage);
+
+  const handleReconnection = useEffectEvent(() => {
+    if (isCodeUnchecked) changeCode(code);
+  });
+  useEffect(() => {
+    if (!isOffline) handleReconnection();
+  }, [isOffline]);
 
   function renderNextStep(): ReactElement {
     if (verifyAction.isRunning) return <Text color="textSecondary">Checking your code…</Text>;
     if (isLockedOut) return <Countdown key={lockout.deadlineMs} label="Try again in" deadlineMs={lockout.deadlineMs} />;
+    if (isAwaitingConnection)
+      return <Notice tone="neutral" icon={WifiOffIcon} title={ERROR_MESSAGES.offline} message={OFFLINE_MESSAGE} />;
+    if (isCodeUnchecked) return <Button label="Try again" onPress={() => changeCode(code)} />;
     if (resendDelay.isRunning)
       return <Countdown key={resendDelay.deadlineMs} label="Send a new code in" deadlineMs={resendDelay.deadlineMs} />;
     return (
@@ -83,11 +109,18 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
         <Column gap="sm">
           <Heading variant="display">Enter your code</Heading>
           <Row gap="xs" wrap>
-            <Text color="textSecondary">Sent to {formatPhone(phone)}.</Text>
+            <Text color="textSecondary">
+              {isCodeSent ? 'Sent to' : 'Use the newest code for'} {formatPhone(phone)}.
+            </Text>
             <TextLink label="Change" onPress={navigation.goBack} />
           </Row>
         </Column>
-        <CodeInput code={code} isInvalid={errorMessage !== undefined} isEditable={!isLockedOut} onChange={changeCode} />
+        <CodeInput
+          code={code}
+          isInvalid={isLockedOut || isCodeRejected}
+          isEditable={!isLockedOut}
+          onChange={changeCode}
+        />
         {errorMessage !== undefined && (
           <IconText icon={CircleAlertIcon} color="error">
             <Caption weight="bold" color="error">

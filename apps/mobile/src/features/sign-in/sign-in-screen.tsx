@@ -3,12 +3,11 @@ import type { LegalPageName } from '@house-hunting/domain/settings/settings-sche
 import { Image } from 'expo-image';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import ClockIcon from 'lucide-react-native/icons/clock';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import signInPhoto from '../../../assets/sign-in.webp';
 import { useApiClient } from '../../api/api-context';
-import { hasErrorCode } from '../../api/api-error';
 import { ERROR_MESSAGES, getErrorMessage } from '../../api/error-messages';
 import { useSession, type SessionEndReason } from '../../api/session-provider';
 import { useOpenUrl } from '../../components/actions/use-open-url';
@@ -19,9 +18,10 @@ import { ScreenFooter } from '../../components/screen/screen';
 import { FormBody } from '../../components/screen/screen-body';
 import { StatusBarScrim } from '../../components/screen/status-bar-scrim';
 import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Notice, type NoticeProps } from '../../ui/notice';
 import { Caption, Heading, Text } from '../../ui/text';
+import { TextLink } from '../../ui/text-link';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { sendCode } from './send-code';
@@ -37,19 +37,21 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   const { state } = useSession();
-  const [lastRecipientPhone, setLastRecipientPhone] = useState<string>();
   const notice = state.status === 'signed_out' && state.endReason && END_REASON_NOTICES[state.endReason];
 
-  const { getTextProps, submitAction } = useSchemaForm(sendCodeSchema, { phone: '' }, async ({ phone }) => {
-    await sendCode(apiClient, phone).catch((error: unknown) => {
-      // A user who came back from the code screen can still enter the code that they already have.
-      if (phone !== lastRecipientPhone || !hasErrorCode(error, 'code_rate_limited')) throw error;
-    });
-    setLastRecipientPhone(phone);
-    navigation.navigate('EnterCode', { phone });
+  const { values, getTextProps, submitAction } = useSchemaForm(sendCodeSchema, { phone: '' }, async ({ phone }) => {
+    await sendCode(apiClient, phone);
+    navigation.navigate('EnterCode', { phone, isCodeSent: true });
   });
   const phoneProps = getTextProps('phone');
   const sendError = submitAction.error ? getErrorMessage(submitAction.error) : undefined;
+
+  function enterExistingCode(): void {
+    const { data } = sendCodeSchema.safeParse(values);
+    // Submitting an invalid number sends nothing and shows the field's error.
+    if (data) navigation.navigate('EnterCode', { phone: data.phone, isCodeSent: false });
+    else submitAction.runAction();
+  }
 
   function renderLink(pageName: LegalPageName, label: string): ReactElement {
     return (
@@ -89,6 +91,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           error={phoneProps.error ?? sendError}
           onSubmitEditing={() => submitAction.runAction()}
         />
+        <Row>
+          <TextLink label="I already have a code" onPress={enterExistingCode} />
+        </Row>
       </Column>
     </FormBody>
   );
