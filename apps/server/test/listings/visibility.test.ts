@@ -106,7 +106,7 @@ describe('getUnlockedListing', () => {
 
     const { body } = await getUnlockedListing(server, await createVerifier(server), listingId);
 
-    expect(body).toEqual({ ...EDITED_DETAILS, approvedDetails: BOOKED_DETAILS });
+    expect(body).toEqual({ ...EDITED_DETAILS, approvedDetails: BOOKED_DETAILS, revision: expect.any(String) });
   });
 
   it("returns a booking's copy to a verifier who passes bookingId", async ({ server }) => {

@@ -1,5 +1,5 @@
 import { findArea, findAreaInCounty } from '@house-hunting/domain/gazetteer/areas';
-import { findNearestArea } from '@house-hunting/domain/gazetteer/nearby-areas';
+import { findNearestArea, isNearArea } from '@house-hunting/domain/gazetteer/nearby-areas';
 import { calculateDistanceKm } from '@house-hunting/domain/geography/coordinates';
 import type { ReviewFlag } from '@house-hunting/domain/reviews/review-schemas';
 import type { Config } from '../../../config/config.ts';
@@ -13,8 +13,6 @@ import { detectSuspiciousText } from './text-flags.ts';
 
 const MIN_COMPARABLE_COUNT = 5;
 const LOW_RENT_RATIO = 0.5;
-// Gazetteer centers are approximate, so a pin is flagged only this far beyond the area's radius.
-const PIN_TOLERANCE_KM = 2;
 
 async function detectDuplicatePhotos(database: Database, config: Config, listing: ListingRow): Promise<ReviewFlag[]> {
   const flags: ReviewFlag[] = [];
@@ -43,9 +41,10 @@ function detectDistantPin({ areaName, county, publicLat, publicLng }: ListingRow
   if (!namedArea) return [];
 
   const pin = { lat: publicLat, lng: publicLng };
+  if (isNearArea(pin, namedArea)) return [];
+
   const distanceKm = calculateDistanceKm(pin, namedArea);
-  const isDistant = distanceKm > namedArea.radiusKm + PIN_TOLERANCE_KM;
-  return isDistant ? [{ kind: 'distant_pin', distanceKm, nearestAreaName: findNearestArea(pin).name }] : [];
+  return [{ kind: 'distant_pin', distanceKm, nearestAreaName: findNearestArea(pin).name }];
 }
 
 async function detectContactHistory(database: Database, config: Config, listing: ListingRow): Promise<ReviewFlag[]> {
