@@ -3,8 +3,9 @@ import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useApiClient, useIsOffline } from '../../api/api-context';
+import { useApiClient, useConnectionStore, useIsOffline } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
+import { isOfflineState } from '../../api/connection-store';
 import { ERROR_MESSAGES, getErrorMessage } from '../../api/error-messages';
 import { useSession } from '../../api/session-provider';
 import { useAction } from '../../api/use-action';
@@ -31,6 +32,7 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
   const apiClient = useApiClient();
   const device = useDevice();
   const showToast = useToast();
+  const connectionStore = useConnectionStore();
   const isOffline = useIsOffline();
   const { startSession } = useSession();
   const [code, setCode] = useState('');
@@ -80,9 +82,13 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
   const handleReconnection = useEffectEvent(() => {
     if (isCodeUnchecked) changeCode(code);
   });
-  useEffect(() => {
-    if (!isOffline) handleReconnection();
-  }, [isOffline]);
+  useEffect(
+    () =>
+      connectionStore.subscribe((state, previousState) => {
+        if (isOfflineState(previousState) && !isOfflineState(state)) handleReconnection();
+      }),
+    [connectionStore],
+  );
 
   function renderNextStep(): ReactElement {
     if (verifyAction.isRunning) return <Text color="textSecondary">Checking your code…</Text>;
