@@ -63,7 +63,7 @@ export const ListingCard = memo(function ListingCard({
               Confirmed {formatDaysAgo(listing.vacancyConfirmedAt, now)}
             </Caption>
           )}
-          {isUnderReview && <Caption weight="bold">We'll tell you when it is back</Caption>}
+          {isUnderReview && <Caption weight="bold">We&apos;ll tell you when it is back</Caption>}
         </Row>
         <Text weight="semibold" numberOfLines={2}>
           {listing.title}

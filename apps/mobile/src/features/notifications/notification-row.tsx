@@ -23,7 +23,7 @@ export function NotificationRow({ notification, isNew }: { notification: Notific
   const navigation = useAppNavigation();
   const colors = useColors();
   const now = useServerTime();
-  const { listingId, bookingId, listingTitle, note, createdAt } = notification;
+  const { listingId, bookingId, note, createdAt } = notification;
   const {
     icon: Icon,
     tone,
