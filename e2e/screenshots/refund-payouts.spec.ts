@@ -4,7 +4,6 @@ import { payByPaybill, sendPayoutAction } from '../../apps/server/test/support/t
 import { demoTest } from './support/demo-test.ts';
 
 demoTest('unmatched payments', async ({ app, server, demo, captureScreen }) => {
-  await payByPaybill(server, { accountNumber: 'Nyumba ya Ruaka no 4', amountKes: 5000 });
   const feePayout = (await listRefundPayouts(server)).find((payout) => !payout.isUnmatched);
   await sendPayoutAction(server, await createVerifier(server), feePayout, 'claim', {});
   await app.launchApp(demo.verifier);
@@ -23,6 +22,14 @@ demoTest('unmatched payments', async ({ app, server, demo, captureScreen }) => {
   await captureScreen('review-reverse-payment', 'Reverse payment');
   await app.tapButton('Cancel');
   await captureScreen('review-refunds-claimed', 'You are paying this');
+});
+
+demoTest('the refund of a fee', async ({ app, demo, captureScreen }) => {
+  await app.launchApp(demo.verifier);
+  await app.openTab('Review');
+  await app.tapCheckbox(/^Refunds to pay/);
+  await app.page.getByRole('button', { name: 'Pay refund' }).first().click();
+  await captureScreen('review-send-refund', 'Send refund');
 });
 
 demoTest('an unmatched payment in the search', async ({ app, server, demo, captureScreen }) => {

@@ -1,5 +1,6 @@
 import { expireBookings, warnExpiringBookings } from '../../src/modules/bookings/booking-expiry-service.ts';
 import { openDispute, resolveDispute } from '../../src/modules/bookings/disputes/dispute-service.ts';
+import { recordPaybillPayment } from '../../src/modules/bookings/payments/record-paybill-payment.ts';
 import { markListingLet } from '../../src/modules/listing-management/listing-status-service.ts';
 import { confirmVacancy, sendVacancyReminders } from '../../src/modules/listing-management/vacancy-service.ts';
 import { reportListing } from '../../src/modules/listing-reports/listing-report-service.ts';
@@ -115,6 +116,17 @@ const LISTER_EVENTS: DemoEvent[] = [
 ];
 
 const REVIEW_QUEUE_EVENTS: DemoEvent[] = [
+  {
+    hoursAgo: 12,
+    applyEvent: (context) =>
+      recordPaybillPayment(context, {
+        receiptCode: 'UAD7K2M9XT',
+        accountNumber: 'Ruaka house',
+        amountKes: 200,
+        debitedAt: context.clock.now(),
+        source: 'confirmation',
+      }),
+  },
   {
     hoursAgo: 9,
     applyEvent: (context) =>

@@ -148,7 +148,7 @@ describe('the verifier', () => {
     expect(await getResource(verifier, '/review/counts')).toMatchObject({
       disputeCount: 1,
       listingReportCount: 1,
-      refundPayoutCount: 1,
+      refundPayoutCount: 2,
     });
   });
 

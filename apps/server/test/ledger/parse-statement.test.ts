@@ -53,6 +53,7 @@ describe('refuses the file and names the line', () => {
   it.for([
     [{ paidIn: '1.200' }, 'Paid In must be an amount such as 1,200.00, not "1.200"'],
     [{ paidIn: '#VALUE!' }, 'Paid In must be an amount'],
+    [{ paidIn: '', account: 'BK7Q2M9X4T' }, 'a completed row with an account number must have an amount'],
     [{ withdrawn: '-5.00' }, 'only one of Paid In and Withdrawn'],
     [{ receipt: 'Total' }, 'Receipt No. must be an M-Pesa code'],
     [{ status: '' }, 'Transaction Status must be a status'],

@@ -57,6 +57,8 @@ function toStatementRow(csvRecord: CsvRecord): StatementRow {
   if (row.status === '') throw createCellError(csvRecord, 'Transaction Status', 'a status such as Completed');
   if (isCompleted(row) && paidInKes !== 0 && withdrawnKes !== 0)
     throw new StatementError(row.lineNumber, 'only one of Paid In and Withdrawn can have an amount.');
+  if (isCompleted(row) && row.amountKes === 0 && row.accountNumber !== '')
+    throw new StatementError(row.lineNumber, 'a completed row with an account number must have an amount.');
   return row;
 }
 
