@@ -7,6 +7,8 @@ demoTest('review queue', async ({ app, server, demo, captureScreen }) => {
   const extremeListing = await createExtremeListing(server, demo.lister);
   await app.launchApp(demo.verifier);
   await app.openTab('Review');
+  await captureScreen('review-overview', 'Last 7 days');
+  await app.tapButton(/^Listings/);
   await captureScreen('review-queue', /\d flags/);
   await app.tapButton(/quick deal/);
   await captureScreen('review-flags', 'Compare');
@@ -17,12 +19,16 @@ demoTest('review queue', async ({ app, server, demo, captureScreen }) => {
   await app.tapRadio('Use your own photos of this home.');
   await captureScreen('review-reject', 'Reject listing');
   await app.tapButton('Cancel');
+  await app.tapButton('View lister');
   await app.tapButton('Suspend this lister');
   await app.tapRadio('You posted listings that are not real.');
   await captureScreen('review-suspend', 'Suspend lister');
   await app.tapButton('Suspend');
   await app.getText('Lister suspended').waitFor();
   await app.getText('Lister suspended').waitFor({ state: 'hidden' });
+  await captureScreen('review-lister-suspended', 'This lister is suspended');
+  await app.tapButton('Go back');
+  await app.tapButton('Go back');
 
   await app.tapButton(new RegExp(getDemoListing('edited').title));
   await captureScreen('review-edit', 'Changed since approval');
@@ -33,14 +39,15 @@ demoTest('review queue', async ({ app, server, demo, captureScreen }) => {
   await app.tapButton('Approve');
   await captureScreen('review-changed-meanwhile', /The lister changed this listing/);
   await app.tapButton('Go back');
-  await app.tapCheckbox('Suspended');
-  await captureScreen('review-suspended', 'Lift suspension');
+  await app.tapButton('Go back');
+  await app.tapButton(/^Suspended listers/);
+  await captureScreen('review-suspended', 'View lister');
 });
 
 demoTest('disputes, reports and payments', async ({ app, demo, captureScreen }) => {
   await app.launchApp(demo.verifier);
   await app.openTab('Review');
-  await app.tapCheckbox(/^Disputes/);
+  await app.tapButton(/^Disputes/);
   await captureScreen('review-disputes', 'Not as listed');
   await app.tapButton(/Not as listed/);
   await captureScreen('review-dispute', 'Seeker');
@@ -51,7 +58,8 @@ demoTest('disputes, reports and payments', async ({ app, demo, captureScreen }) 
   await app.tapButton('Cancel');
   await app.tapButton('Go back');
 
-  await app.tapCheckbox(/^Reports/);
+  await app.tapButton('Go back');
+  await app.tapButton(/^Reports/);
   await captureScreen('review-reports', 'Check listing');
   await app.tapButton('Check listing');
   await app.tapButton('Take down');
@@ -59,13 +67,15 @@ demoTest('disputes, reports and payments', async ({ app, demo, captureScreen }) 
   await app.tapButton('Cancel');
   await app.tapButton('Go back');
 
-  await app.tapCheckbox(/^Refunds to pay/);
+  await app.tapButton('Go back');
+  await app.tapButton(/^Refunds to pay/);
   await captureScreen('review-refunds', 'Pay refund');
   await app.tapButton('Pay refund');
   await captureScreen('review-record-refund', 'M-Pesa code');
   await app.tapButton('Cancel');
-  await app.tapCheckbox('Payments');
-  await captureScreen('review-payments-empty', 'Find a payment');
+  await app.tapButton('Go back');
+  await app.tapButton('Find a payment or lister');
+  await captureScreen('review-payments-empty', 'What are you looking for?');
   await app.fillField('Receipt, phone or booking number', '0712 345 678');
   await captureScreen('review-payments', 'Payment received');
 });

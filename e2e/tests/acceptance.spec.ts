@@ -86,6 +86,7 @@ test('Acceptance check 3: an approved listing is in Browse as Verified, without 
 }) => {
   const listing = await createPendingListing(server);
   await launchTab(app, await createVerifier(server), 'Review');
+  await app.tapButton(/^Listings/);
 
   await getListingRow(app, listing).click();
   await app.tapButton('Approve');

@@ -17,7 +17,7 @@ async function openReportedListing(app, server, listing) {
     note: '',
   });
   await launchTab(app, await createVerifier(server), 'Review');
-  await app.tapCheckbox('Reports · 1');
+  await app.tapButton(/^Reports, 1 /);
   await app.tapButton('Check listing');
 }
 
@@ -28,7 +28,10 @@ test('a takedown closes the report and removes the listing from Browse', async (
   await app.tapRadio('This listing appears to be a scam.');
   await tapSheetButton(app, 'Take down listing', 'Take down');
 
+  await app.getByRole('heading', 'Lister').waitFor();
+  await app.tapButton('Go back');
   await expect(app.getText('No open reports.')).toBeVisible();
+  await app.tapButton('Go back');
   await app.openTab('Browse');
   await expectEmptyBrowse(app);
 });
@@ -37,10 +40,11 @@ test('a suspended lister sees the reason and cannot add a listing', async ({ app
   const listing = await createApprovedListing(server);
   await openReportedListing(app, server, listing);
 
+  await app.tapButton('View lister');
   await app.tapButton('Suspend this lister');
   await app.tapRadio('You posted listings that are not real.');
   await app.tapButton('Suspend');
-  await app.getByRole('heading', 'Review').waitFor();
+  await app.getText('This lister is suspended').waitFor();
 
   expect(await searchListingIds(server)).toEqual([]);
   await launchTab(app, listing.owner, 'My Listings');
@@ -54,12 +58,16 @@ test("lifting a suspension returns the lister's listings to the review queue", a
   await callApi(server, verifier, 'POST', `/users/${listing.owner.id}/suspend`, { reason: 'Listings are not real.' });
   await launchTab(app, verifier, 'Review');
 
-  await app.tapCheckbox('Suspended');
+  await app.tapButton(/^Suspended listers/);
+  await app.tapButton('View lister');
   await app.tapButton('Lift suspension');
   await app.fillField('Reason', 'The lister proved ownership.');
   await tapSheetButton(app, 'Lift suspension', 'Lift suspension');
 
+  await app.getButton('Suspend this lister').waitFor();
+  await app.tapButton('Go back');
   await expect(app.getText('Nobody is suspended.')).toBeVisible();
-  await app.tapCheckbox('Listings · 1');
+  await app.tapButton('Go back');
+  await app.tapButton(/^Listings, 1 /);
   await expect(getListingRow(app, listing)).toBeVisible();
 });

@@ -13,15 +13,17 @@ async function reportProblem(app, booking) {
 }
 
 async function approveRefund(app, booking) {
-  await app.tapCheckbox('Disputes · 1');
+  await app.tapButton(/^Disputes, 1 /);
   await getListingRow(app, booking.bookedListing).click();
   await app.getText('“Someone moved in last week.”').waitFor();
   await app.tapButton('Refund');
   await app.tapButton('Approve refund');
+  await app.getText('No open disputes.').waitFor();
+  await app.tapButton('Go back');
 }
 
 async function recordPayout(app, payoutCode) {
-  await app.tapCheckbox('Refunds to pay · 1');
+  await app.tapButton(/^Refunds to pay, 1 /);
   await app.tapButton('Pay refund');
   await app.fillField('M-Pesa code', payoutCode);
   await app.tapButton('Record refund');
@@ -50,7 +52,7 @@ test('a verifier finds a payment by its receipt and sees its history', async ({ 
   const otherBooking = await createPaidBooking(server);
   await launchTab(app, await createVerifier(server), 'Review');
 
-  await app.tapCheckbox('Payments');
+  await app.tapButton('Find a payment or lister');
   await app.fillField('Receipt, phone or booking number', booking.receiptCode);
 
   await expect(app.getText(`Booking ${booking.id}`)).toBeVisible();

@@ -15,6 +15,7 @@ import { getDetailValue, getListingRow, launchTab, tapSheetButton } from './supp
 
 async function openReview(app, server, listing) {
   await launchTab(app, await createVerifier(server), 'Review');
+  await app.tapButton(/^Listings/);
   await getListingRow(app, listing).click();
 }
 

@@ -83,6 +83,9 @@ export function createListingReview(): ListingReview {
     submittedAt: START_TIME,
     approvedTerms: null,
     reviewFlags: [],
+    queueReason: 'new',
+    decisions: [],
+    openReports: [],
     lister: { id: 'lister-1', displayName: 'Grace Wanjiru', isSuspended: false, approvedCount: 0, rejectedCount: 0 },
   };
 }

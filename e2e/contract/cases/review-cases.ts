@@ -25,6 +25,11 @@ async function createSuspendedLister(server) {
 }
 
 export const REVIEW_CASES = {
+  async getOverview(server, callMethod) {
+    await createPendingListing(server);
+    expect(await callMethod(await createVerifier(server))).toMatchObject({ queues: { listings: { count: 1 } } });
+  },
+
   async getReviewCounts(server, callMethod) {
     await createPendingListing(server);
     expect(await callMethod(await createVerifier(server))).toMatchObject({ listingCount: 1, disputeCount: 0 });
@@ -45,6 +50,22 @@ export const REVIEW_CASES = {
     const { id, version } = await createPendingListing(server);
     const listing = await callMethod(await createVerifier(server), id, { version, approve: false, reason: REASON });
     expect(listing).toMatchObject({ status: 'rejected', rejectReason: REASON });
+  },
+
+  async searchListers(server, callMethod) {
+    const { owner } = await createPendingListing(server);
+    expect(await callMethod(await createVerifier(server), owner.phone)).toMatchObject({ listers: [{ id: owner.id }] });
+  },
+
+  async getListerHistory(server, callMethod) {
+    const { owner } = await createApprovedListing(server);
+    const history = await callMethod(await createVerifier(server), owner.id);
+    expect(history).toMatchObject({ lister: { id: owner.id }, approvedCount: 1 });
+  },
+
+  async listListerListings(server, callMethod) {
+    const { id, owner } = await createPendingListing(server);
+    expect(await callMethod(await createVerifier(server), owner.id)).toMatchObject({ listings: [{ id }] });
   },
 
   async listListingReports(server, callMethod) {

@@ -23,7 +23,16 @@ type BookingQueryName =
   | 'payments'
   | 'refundPayouts';
 
-type ReviewQueryName = 'listingReports' | 'listingReview' | 'reviewCounts' | 'reviewQueue' | 'suspensions';
+type ReviewQueryName =
+  | 'listerHistory'
+  | 'listerListings'
+  | 'listers'
+  | 'listingReports'
+  | 'listingReview'
+  | 'overview'
+  | 'reviewCounts'
+  | 'reviewQueue'
+  | 'suspensions';
 
 /** The names that `PersistentCache` stores are part of the stored format, so renaming one drops its entries. */
 export type QueryName = AccountQueryName | SearchQueryName | ListingQueryName | BookingQueryName | ReviewQueryName;

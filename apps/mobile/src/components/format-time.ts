@@ -16,6 +16,14 @@ export function formatTimeAgo(instant: Instant, now: Date): string {
   return minuteCount < 24 * 60 ? `${Math.floor(minuteCount / 60)} h ago` : formatDaysAgo(instant, now);
 }
 
+/** `5 min`, `20 h`, `3 days` */
+export function formatAge(instant: Instant, now: Date): string {
+  const minuteCount = Math.max(1, Math.floor((now.getTime() - new Date(instant).getTime()) / millisecondsInMinute));
+  const hourCount = Math.floor(minuteCount / 60);
+  if (hourCount < 1) return `${minuteCount} min`;
+  return hourCount < 48 ? `${hourCount} h` : `${Math.floor(hourCount / 24)} days`;
+}
+
 /** `47 h 59 min left`, `12 min left` */
 export function formatTimeLeft(deadline: Instant, now: Date): string {
   const minuteCount = Math.max(1, Math.floor((new Date(deadline).getTime() - now.getTime()) / millisecondsInMinute));

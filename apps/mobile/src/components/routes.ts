@@ -31,7 +31,15 @@ export type StackRoutes = {
   Booking: { bookingId: string };
   /** A stored draft with the same `listingId` takes precedence over `draft`. */
   ListingForm: { draft: ListingDraft };
-  ReviewListing: { listingId: string };
+  ReviewQueue: undefined;
+  Disputes: undefined;
+  ListingReports: undefined;
+  RefundPayouts: undefined;
+  Suspensions: undefined;
+  ReviewSearch: undefined;
+  /** With `isFromQueue`, a decision opens the queue's next listing. */
+  ReviewListing: { listingId: string; isFromQueue?: boolean };
+  Lister: { listerId: string };
   DisputeCase: { disputeId: string };
   Notifications: undefined;
   Help: undefined;

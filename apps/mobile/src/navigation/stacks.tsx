@@ -15,6 +15,15 @@ import { NotificationsScreen } from '../features/notifications/notifications-scr
 import { PayScreen } from '../features/payment/pay-screen';
 import { PaymentStatusScreen } from '../features/payment/payment-status-screen';
 import { DisputeCaseScreen } from '../features/review/disputes/dispute-case-screen';
+import {
+  DisputesScreen,
+  ListingReportsScreen,
+  RefundPayoutsScreen,
+  ReviewQueueScreen,
+  ReviewSearchScreen,
+  SuspensionsScreen,
+} from '../features/review/list-screens';
+import { ListerScreen } from '../features/review/listers/lister-screen';
 import { ReviewListingScreen } from '../features/review/listings/review-listing-screen';
 import { EnterCodeScreen } from '../features/sign-in/enter-code-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
@@ -56,6 +65,13 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="PaymentStatus" component={PaymentStatusScreen} />
       <Stack.Screen name="Booking" component={BookingScreen} />
       <Stack.Screen name="ListingForm" component={ListingFormScreen} options={EDGE_SWIPE_OPTIONS} />
+      <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+      <Stack.Screen name="Disputes" component={DisputesScreen} />
+      <Stack.Screen name="ListingReports" component={ListingReportsScreen} />
+      <Stack.Screen name="RefundPayouts" component={RefundPayoutsScreen} />
+      <Stack.Screen name="Suspensions" component={SuspensionsScreen} />
+      <Stack.Screen name="ReviewSearch" component={ReviewSearchScreen} />
+      <Stack.Screen name="Lister" component={ListerScreen} />
       <Stack.Screen name="ReviewListing" component={ReviewListingScreen} />
       <Stack.Screen name="DisputeCase" component={DisputeCaseScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />

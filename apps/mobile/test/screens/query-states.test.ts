@@ -124,6 +124,7 @@ it('disables Approve offline', async () => {
   apiClient.getListingReview.mockResolvedValue(review);
   const { device } = await renderSignedInApp({ apiClient });
   await openTab('Review');
+  await pressButton(/^Listings/);
   await openListItem(LISTING_TITLE);
   expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
 

@@ -4,7 +4,7 @@ import { ApiError } from '../../src/api/api-error';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createUser, START_TIME } from '../factories';
 import { renderSignedInApp } from '../render-app';
-import { advanceTime, enterText, openTab, pressButton, pressElement } from '../user-actions';
+import { advanceTime, enterText, openTab, pressButton } from '../user-actions';
 
 const FEE_PAYOUT: RefundPayout = {
   id: 'payout-1',
@@ -28,7 +28,7 @@ async function renderRefunds(payout: RefundPayout) {
   apiClient.claimRefundPayout.mockResolvedValue(payout);
   const app = await renderSignedInApp({ apiClient });
   await openTab('Review');
-  await pressElement('checkbox', /^Refunds to pay/);
+  await pressButton(/^Refunds to pay/);
   await advanceTime(100);
   return app;
 }

@@ -186,6 +186,7 @@ describe('Review', () => {
     apiClient.listReviewQueue.mockResolvedValue({ listings: [queueItem], nextCursor: null });
     apiClient.getListingReview.mockResolvedValue({ ...createListingReview(), reviewFlags: [{ kind: UNKNOWN }] });
     await renderReviewTab(apiClient);
+    await pressButton(/^Listings/);
 
     await openListItem(LISTING_TITLE);
 
@@ -195,14 +196,21 @@ describe('Review', () => {
   it('opens a dispute with an unknown reason, origin and status', async () => {
     const apiClient = createVerifierClient();
     const dispute = createDispute({ reason: UNKNOWN, origin: UNKNOWN, status: UNKNOWN });
-    const disputeCase = { dispute, booking: createPaidBooking(), bookedTerms: null, seeker: null, lister: null };
+    const disputeCase = {
+      dispute,
+      booking: createPaidBooking(),
+      bookedTerms: null,
+      isListingDeleted: false,
+      seeker: null,
+      lister: null,
+    };
     apiClient.listOpenDisputes.mockResolvedValue({
-      disputes: [{ ...dispute, listing: createListing() }],
+      disputes: [{ ...dispute, listing: createListing(), isRefundDue: false }],
       nextCursor: null,
     });
     apiClient.getDisputeCase.mockResolvedValue(disputeCase);
     await renderReviewTab(apiClient);
-    await pressElement('checkbox', /^Disputes/);
+    await pressButton(/^Disputes/);
 
     await openListItem(LISTING_TITLE);
 
@@ -222,7 +230,7 @@ describe('Review', () => {
     apiClient.listListingReports.mockResolvedValue({ listingReports: [report], nextCursor: null });
     await renderReviewTab(apiClient);
 
-    await pressElement('checkbox', /^Reports/);
+    await pressButton(/^Reports/);
 
     expect(screen.getByText('Another reason')).toBeOnTheScreen();
   });
@@ -236,7 +244,7 @@ describe('Review', () => {
       nextCursor: null,
     });
     await renderReviewTab(apiClient);
-    await pressElement('checkbox', /^Payments/);
+    await pressButton('Find a payment or lister');
 
     await enterText('Receipt, phone or booking number', 'SBK7XY12AB');
     await advanceTime(2000);

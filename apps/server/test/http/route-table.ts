@@ -94,6 +94,10 @@ export const ROUTE_TABLE = [
   ['POST /payments/validation/:secret', allowAnyone(200), arrangeConfirmation],
 
   ['GET /review/counts', allowVerifier(200), arrangeUser],
+  ['GET /review/overview', allowVerifier(200), arrangeUser],
+  ['GET /review/listers?phone=0712345678', allowVerifier(200), arrangeUser],
+  ['GET /review/listers/:id', allowVerifier(200), arrangeUser],
+  ['GET /review/listers/:id/listings', allowVerifier(200), arrangeUser],
   ['GET /review/listings', allowVerifier(200), arrangeUser],
   ['GET /review/listings/:id', allowVerifier(200), arrangeListing],
   ['POST /listings/:id/review', allowVerifier(200), arrangeListingReview],

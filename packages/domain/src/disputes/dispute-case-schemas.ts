@@ -4,12 +4,17 @@ import { listingPreviewSchema, listingTermsSchema } from '../listings/listing-sc
 import { pageSchema } from '../paging/page-schemas.ts';
 import { disputeSchema } from './dispute-schemas.ts';
 
-const openDisputeItemSchema = disputeSchema.extend({ listing: listingPreviewSchema.nullable() });
+const openDisputeItemSchema = disputeSchema.extend({
+  listing: listingPreviewSchema.nullable(),
+  /** The booking has a system dispute, so it can only be refunded. */
+  isRefundDue: z.boolean(),
+});
 
 export const disputePageSchema = pageSchema.extend({ disputes: z.array(openDisputeItemSchema) });
 export type DisputePage = z.infer<typeof disputePageSchema>;
 
 const disputePartySchema = z.object({
+  id: z.string(),
   displayName: z.string(),
   phone: z.string(),
   earlierDisputes: z.array(disputeSchema),
@@ -21,6 +26,7 @@ export const disputeCaseSchema = z.object({
   dispute: disputeSchema,
   booking: bookingSchema,
   bookedTerms: listingTermsSchema.nullable(),
+  isListingDeleted: z.boolean(),
   seeker: disputePartySchema.nullable(),
   lister: disputePartySchema.nullable(),
 });

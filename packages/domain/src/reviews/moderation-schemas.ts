@@ -15,7 +15,7 @@ export const reportListingSchema = z
   .refine(({ reason, note }) => reason !== 'other' || note !== '', { path: ['note'], error: 'Tell us what is wrong' });
 export type ReportListingInput = z.infer<typeof reportListingSchema>;
 
-const listingReportSchema = z.object({
+export const listingReportSchema = z.object({
   id: z.string(),
   listingId: z.string(),
   listing: listingPreviewSchema,

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { listingPreviewSchema, listingSchema, listingTermsSchema } from '../listings/listing-schemas.ts';
 import { pageSchema } from '../paging/page-schemas.ts';
-import { reasonFieldsSchema } from './moderation-schemas.ts';
+import { moderationDecisionSchema } from './decision-schemas.ts';
+import { listingReportSchema, reasonFieldsSchema } from './moderation-schemas.ts';
 import { TEXT_FINDING_TYPES } from '../text/text-findings.ts';
 
 export const reviewListingSchema = reasonFieldsSchema
@@ -50,11 +51,19 @@ const reviewQueueItemSchema = listingPreviewSchema.extend({
 export const reviewQueuePageSchema = pageSchema.extend({ listings: z.array(reviewQueueItemSchema) });
 export type ReviewQueuePage = z.infer<typeof reviewQueuePageSchema>;
 
+/** What last happened to a pending listing before it entered the queue. */
+const queueReasonSchema = z.enum(['new', 'edited', 'rejected', 'taken_down', 'dispute_upheld', 'lister_suspended']);
+export type QueueReason = z.infer<typeof queueReasonSchema>;
+
 export const listingReviewSchema = z.object({
   listing: listingSchema,
   submittedAt: z.string(),
   approvedTerms: listingTermsSchema.nullable(),
   reviewFlags: z.array(reviewFlagSchema),
+  queueReason: queueReasonSchema.nullable(),
+  /** The latest ones, newest first. */
+  decisions: z.array(moderationDecisionSchema),
+  openReports: z.array(listingReportSchema.omit({ listingId: true, listing: true })),
   lister: z.object({
     id: z.string(),
     displayName: z.string(),

@@ -2,6 +2,7 @@ import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { startOfDay } from 'date-fns/startOfDay';
 
 export type Instant = Date | string | number;
 
@@ -25,6 +26,10 @@ export function formatDateTime(instant: Instant): string {
 /** `11 Jan` */
 export function formatDate(instant: Instant): string {
   return formatNairobiTime(instant, 'd MMM');
+}
+
+export function getNairobiDayStart(instant: Instant): Date {
+  return new Date(startOfDay(toNairobiWallTime(instant)).getTime() - NAIROBI_OFFSET_MS);
 }
 
 export function countCalendarDays(from: Instant, to: Instant): number {

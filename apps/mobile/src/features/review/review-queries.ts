@@ -1,14 +1,18 @@
-import type { ReviewCounts, ReviewQueuePage } from '@house-hunting/domain/reviews/review-schemas';
+import type { ReviewQueuePage } from '@house-hunting/domain/reviews/review-schemas';
 import { useApiQuery } from '../../api/use-api-query';
 import { usePagedQuery, type PagedQuery } from '../../api/use-paged-query';
 import { useApplyChange, type ApplyChange } from '../../components/actions/use-apply-change';
 
-export function useReviewCounts(): ReviewCounts | undefined {
-  return useApiQuery(['reviewCounts'], (apiClient) => apiClient.getReviewCounts()).data;
+export function useReviewQueue(isEnabled = true): PagedQuery<ReviewQueuePage> {
+  return usePagedQuery(isEnabled ? ['reviewQueue'] : null, (apiClient, cursor) => apiClient.listReviewQueue(cursor));
 }
 
-export function useReviewQueue(): PagedQuery<ReviewQueuePage> {
-  return usePagedQuery(['reviewQueue'], (apiClient, cursor) => apiClient.listReviewQueue(cursor));
+/** The ids of the queue's loaded pages, and the length of the whole queue. */
+export function useReviewQueueIds(isEnabled: boolean): { queueIds: string[]; queueLength: number } {
+  const { data: pages, paging } = useReviewQueue(isEnabled);
+  const queueIds = pages?.flatMap((page) => page.listings.map(({ id }) => id)) ?? [];
+  const countsQuery = useApiQuery(paging.hasMore ? ['reviewCounts'] : null, (apiClient) => apiClient.getReviewCounts());
+  return { queueIds, queueLength: Math.max(queueIds.length, countsQuery.data?.listingCount ?? 0) };
 }
 
 /** A decision in one of the verifier's lists can add to or remove from any of the others. */
@@ -21,5 +25,7 @@ export function useApplyDecision(): ApplyChange {
     'listingReports',
     'refundPayouts',
     'suspensions',
+    'listerHistory',
+    'listerListings',
   );
 }

@@ -1,46 +1,27 @@
-import type { ReviewCounts } from '@house-hunting/domain/reviews/review-schemas';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../api/use-api-query';
+import { QueryFallback, ReloadNotice } from '../../components/queries/error-state';
+import { DetailSkeleton } from '../../components/queries/skeletons';
 import { Screen, TabHeader } from '../../components/screen/screen';
-import { Chip, ChipBar } from '../../ui/chip';
-import { DisputeList } from './disputes/dispute-list';
-import { ReviewQueueList } from './listings/review-queue-list';
-import { ListingReportList } from './moderation/listing-report-list';
-import { SuspensionList } from './moderation/suspension-list';
-import { PaymentLookup } from './payments/payment-lookup';
-import { RefundPayoutList } from './payments/refund-payout-list';
-import { useReviewCounts } from './review-queries';
-
-const SECTIONS: { label: string; countName?: keyof ReviewCounts; component(): ReactElement }[] = [
-  { label: 'Listings', countName: 'listingCount', component: ReviewQueueList },
-  { label: 'Disputes', countName: 'disputeCount', component: DisputeList },
-  { label: 'Reports', countName: 'listingReportCount', component: ListingReportList },
-  { label: 'Refunds to pay', countName: 'refundPayoutCount', component: RefundPayoutList },
-  { label: 'Payments', component: PaymentLookup },
-  { label: 'Suspended', component: SuspensionList },
-];
+import { RefreshableBody } from '../../components/screen/screen-body';
+import { ActivitySection } from './overview/activity-section';
+import { QueueMenu } from './overview/queue-menu';
 
 export function ReviewScreen(): ReactElement {
-  const [sectionIndex, setSectionIndex] = useState(0);
-  const counts = useReviewCounts();
-  const SelectedSection = SECTIONS[sectionIndex]?.component ?? ReviewQueueList;
-
+  // Every return reloads the counts, because the list that the verifier just saw may be newer than they are.
+  const query = useApiQuery(['overview'], (apiClient) => apiClient.getOverview(), { staleAfterMs: 0 });
   return (
     <Screen>
       <TabHeader title="Review" />
-      <ChipBar>
-        {SECTIONS.map(({ label, countName }, index) => {
-          const count = countName && counts?.[countName];
-          return (
-            <Chip
-              key={label}
-              label={count ? `${label} · ${count}` : label}
-              isSelected={index === sectionIndex}
-              onPress={() => setSectionIndex(index)}
-            />
-          );
-        })}
-      </ChipBar>
-      <SelectedSection />
+      <RefreshableBody onRefresh={query.reloadData}>
+        {query.data && <ReloadNotice query={query} />}
+        <QueueMenu overview={query.data} />
+        {query.data ? (
+          <ActivitySection activity={query.data.activity} />
+        ) : (
+          <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        )}
+      </RefreshableBody>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
-import type { ListingReview, ReviewCounts } from '@house-hunting/domain/reviews/review-schemas';
+import { MAX_PAGE_SIZE, type PageQuery } from '@house-hunting/domain/paging/page-schemas';
+import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
@@ -10,7 +10,10 @@ import { isUserOrFormerAccount } from '../users/former-account-repository.ts';
 type QueueRow = PreviewRow & Pick<ListingRow, 'id' | 'submittedAt' | 'queueTime' | 'verifiedAt' | 'reviewFlagCount'>;
 
 /** Excludes what the verifier cannot approve: their own listings and those of suspended listers. */
-function selectReviewQueue(database: Database, verifierId: string): SelectQueryBuilder<Tables, 'listings', object> {
+export function selectReviewQueue(
+  database: Database,
+  verifierId: string,
+): SelectQueryBuilder<Tables, 'listings', object> {
   const suspendedUserIds = database.selectFrom('users').select('id').where('suspendedAt', 'is not', null);
   return database
     .selectFrom('listings')
@@ -40,15 +43,17 @@ export async function listReviewQueueRows(
   return toRowPage(rows, pageQuery.limit, (row) => [row.queueTime.getTime(), row.id]);
 }
 
-export function countReviewItems(database: Database, verifierId: string): Promise<ReviewCounts> {
-  return selectReviewQueue(database, verifierId)
-    .select([
-      sql<number>`count(*)`.as('listingCount'),
-      sql<number>`(SELECT count(*) FROM disputes WHERE status = 'open')`.as('disputeCount'),
-      sql<number>`(SELECT count(*) FROM listing_reports WHERE resolved_at IS NULL)`.as('listingReportCount'),
-      sql<number>`(SELECT count(*) FROM refund_payouts WHERE paid_at IS NULL)`.as('refundPayoutCount'),
-    ])
-    .executeTakeFirstOrThrow();
+/** The latest ones, newest first. */
+export async function listOpenReports(database: Database, listingId: string): Promise<ListingReview['openReports']> {
+  const rows = await database
+    .selectFrom('listingReports')
+    .select(['id', 'reason', 'note', 'createdAt'])
+    .where('listingId', '=', listingId)
+    .where('resolvedAt', 'is', null)
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_PAGE_SIZE)
+    .execute();
+  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
 export function getListerRecord(database: Database, listerId: string): Promise<ListingReview['lister']> {

@@ -2,21 +2,19 @@ import { listingSchema } from '@house-hunting/domain/listings/listing-schemas';
 import { pageQuerySchema } from '@house-hunting/domain/paging/page-schemas';
 import {
   listingReviewSchema,
-  reviewCountsSchema,
   reviewListingSchema,
   reviewQueuePageSchema,
 } from '@house-hunting/domain/reviews/review-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import { idParamsSchema } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
-import { getListingReview, getReviewCounts, listReviewQueue, reviewListing } from './review-service.ts';
+import { registerListerRoutes } from './listers/lister-routes.ts';
+import { registerOverviewRoutes } from './overview/overview-routes.ts';
+import { getListingReview, listReviewQueue, reviewListing } from './review-service.ts';
 
 export function registerReviewRoutes(server: Server, dependencies: Dependencies): void {
-  server.get(
-    '/review/counts',
-    { schema: { operationId: 'getReviewCounts', response: { 200: reviewCountsSchema } } },
-    (request) => getReviewCounts(dependencies, request.user),
-  );
+  registerListerRoutes(server, dependencies);
+  registerOverviewRoutes(server, dependencies);
 
   server.get(
     '/review/listings',

@@ -3,30 +3,22 @@ import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { getVacancyDueCutoff } from '@house-hunting/domain/listings/vacancy';
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
 import { formatReason, toReasonParts, type ReasonParts } from '@house-hunting/domain/reviews/moderation-reasons';
-import type {
-  ListingReview,
-  ReviewCounts,
-  ReviewListingInput,
-  ReviewQueuePage,
-} from '@house-hunting/domain/reviews/review-schemas';
+import type { ListingReview, ReviewListingInput, ReviewQueuePage } from '@house-hunting/domain/reviews/review-schemas';
 import { max } from 'date-fns/max';
 import type { ListingRow } from '../../database/tables.ts';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
+import { disputeActiveBookings } from '../bookings/end-booking.ts';
 import { getListing } from '../listing-management/listing-read-service.ts';
 import { toListingPreview, toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import { getListingForUpdate, getListingRow, listContacts } from '../listings/listing-repository.ts';
 import { detectReviewFlags } from '../listings/review-flags/review-flags.ts';
 import { transitionListing } from '../listings/transition-listing.ts';
-import { insertModerationDecision } from '../moderation/moderation-decision-repository.ts';
+import { insertModerationDecision, listListingDecisions } from '../moderation/moderation-decision-repository.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { requireNotParty, requireVerifier } from '../users/authorization.ts';
-import { countReviewItems, getListerRecord, listReviewQueueRows } from './review-repository.ts';
-
-export function getReviewCounts({ database }: Dependencies, user: User): Promise<ReviewCounts> {
-  requireVerifier(user);
-  return countReviewItems(database, user.id);
-}
+import { findQueueReason } from './queue-reason.ts';
+import { getListerRecord, listOpenReports, listReviewQueueRows } from './review-repository.ts';
 
 export async function listReviewQueue(
   { database, config }: Dependencies,
@@ -53,11 +45,15 @@ export async function getListingReview(
   const { database, config } = dependencies;
   const listing = await getListing(dependencies, user, listingId);
   const row = await getListingRow(database, listingId);
+  const decisions = await listListingDecisions(database, listingId);
   return {
     listing,
     submittedAt: row.submittedAt.toISOString(),
     approvedTerms: row.approvedTerms && toListingTerms(row.approvedTerms, config.publicUrl),
     reviewFlags: await detectReviewFlags(database, config, row),
+    queueReason: await findQueueReason(database, row, decisions[0]),
+    decisions,
+    openReports: await listOpenReports(database, listingId),
     lister: await getListerRecord(database, row.ownerId),
   };
 }
@@ -88,6 +84,9 @@ async function rejectListing(
     rejectReason: formatReason(reasonParts),
     rejectReasonParts: reasonParts,
   });
+  // A rejected edit leaves the booked version valid, unless a report also puts the listing in doubt.
+  const openReports = await listOpenReports(context.transaction, listing.id);
+  if (openReports.length > 0) await disputeActiveBookings(context, listing.id);
   await sendNotification(context, {
     type: 'listing_rejected',
     userIds: [listing.ownerId],

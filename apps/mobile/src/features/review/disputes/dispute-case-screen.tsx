@@ -4,7 +4,10 @@ import { resolveDisputeSchema, type Dispute } from '@house-hunting/domain/disput
 import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
+import BanknoteIcon from 'lucide-react-native/icons/banknote';
 import FlagIcon from 'lucide-react-native/icons/flag';
+import HouseIcon from 'lucide-react-native/icons/house';
+import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useApiClient } from '../../../api/api-context';
@@ -24,6 +27,7 @@ import { Screen, ScreenFooter, ScreenHeader } from '../../../components/screen/s
 import { RefreshableBody } from '../../../components/screen/screen-body';
 import { Button } from '../../../ui/button';
 import { Row, Section } from '../../../ui/layout';
+import { MenuRow } from '../../../ui/menu-row';
 import { Notice } from '../../../ui/notice';
 import { Caption, Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
@@ -98,11 +102,12 @@ function ResolutionSheet({
 
 export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactElement {
   const { disputeId } = route.params;
+  const navigation = useAppNavigation();
   const query = useApiQuery(['disputeCase', disputeId], (apiClient) => apiClient.getDisputeCase(disputeId));
   const [decision, setDecision] = useState<{ refund: boolean }>();
   if (!query.data) return <QueryFallbackScreen title="Dispute" query={query} />;
 
-  const { dispute, booking, bookedTerms, seeker, lister } = query.data;
+  const { dispute, booking, bookedTerms, isListingDeleted, seeker, lister } = query.data;
   return (
     <Screen>
       <ScreenHeader title="Dispute" />
@@ -114,8 +119,32 @@ export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactE
           message={`${getOriginLabel(dispute.origin)}, ${formatDateTime(dispute.createdAt)}`}
         />
         {dispute.note !== '' && <Text>“{dispute.note}”</Text>}
+        {dispute.origin !== 'system' && dispute.status === 'open' && booking.status === 'disputed' && (
+          <Notice
+            tone="error"
+            icon={BanknoteIcon}
+            title="Refund due"
+            message="The listing was removed during the reservation."
+          />
+        )}
         <DisputePartyCard role="Seeker" party={seeker} />
         <DisputePartyCard role="Lister" party={lister} />
+        {lister && (
+          <View>
+            {!isListingDeleted && (
+              <MenuRow
+                icon={HouseIcon}
+                label="Check listing"
+                onPress={() => navigation.navigate('ReviewListing', { listingId: booking.listingId })}
+              />
+            )}
+            <MenuRow
+              icon={UserRoundIcon}
+              label="View lister"
+              onPress={() => navigation.navigate('Lister', { listerId: lister.id })}
+            />
+          </View>
+        )}
         <ReceiptCard booking={booking} />
         {bookedTerms && <BookedListing booking={booking} terms={bookedTerms} />}
       </RefreshableBody>

@@ -11,6 +11,7 @@ import { QueryList } from '../../../components/queries/query-list';
 import { useAppNavigation } from '../../../components/routes';
 import { Badge } from '../../../ui/badge';
 import { EmptyState } from '../../../ui/empty-state';
+import { Row } from '../../../ui/layout';
 
 export function DisputeList(): ReactElement {
   const navigation = useAppNavigation();
@@ -22,17 +23,16 @@ export function DisputeList(): ReactElement {
       items={query.data?.flatMap((page) => page.disputes)}
       getKey={(dispute) => dispute.id}
       gap="lg"
-      renderItem={({ id, listing, bookingId, origin, reason, createdAt }) => (
+      renderItem={({ id, listing, bookingId, origin, reason, isRefundDue, createdAt }) => (
         <ListingRow
           listing={listing}
           subtitle={joinParts([bookingId, formatTimeAgo(createdAt, now)])}
           onPress={() => navigation.navigate('DisputeCase', { disputeId: id })}
         >
-          {origin === 'system' ? (
-            <Badge label="Refund due" tone="error" />
-          ) : (
-            <Badge label={getDisputeReasonLabel(reason)} tone="warning" />
-          )}
+          <Row gap="xs" wrap>
+            {origin !== 'system' && <Badge label={getDisputeReasonLabel(reason)} tone="warning" />}
+            {isRefundDue && <Badge label="Refund due" tone="error" />}
+          </Row>
         </ListingRow>
       )}
       emptyState={

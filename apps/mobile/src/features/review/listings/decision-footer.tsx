@@ -1,6 +1,6 @@
-import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
-import { REJECTION_REASON_CODES, TAKEDOWN_REASON_CODES } from '@house-hunting/domain/reviews/moderation-reasons';
+import { REJECTION_REASON_CODES } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { ModerationReasonInput } from '@house-hunting/domain/reviews/moderation-schemas';
+import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
 import { useState, type ReactElement } from 'react';
 import { useApiClient, useIsOffline } from '../../../api/api-context';
 import { hasErrorCode } from '../../../api/api-error';
@@ -10,11 +10,21 @@ import { ActionStatus } from '../../../components/actions/action-status';
 import { ScreenFooter } from '../../../components/screen/screen';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
 import { ReasonSheet } from '../reason-sheet';
 import { useApplyDecision } from '../review-queries';
+import { TakeDownSheet } from './take-down-sheet';
+
+function getRejectionMessage({ listing, openReports }: ListingReview): string {
+  const message = 'The lister sees this reason, and can fix the listing and submit it again.';
+  if (listing.lockedUnitCount === 0) return message;
+  return openReports.length > 0
+    ? `${message} It has been reported, so anyone who has reserved it gets a refund.`
+    : `${message} Anyone who has reserved it keeps the reservation. To refund them, take it down instead.`;
+}
 
 interface DecisionFooterProps {
-  listing: Listing;
+  review: ListingReview;
   /** False until the contacts and pin are on screen. */
   canApprove: boolean;
   /** Called when the listing has changed since it was loaded. */
@@ -22,7 +32,8 @@ interface DecisionFooterProps {
   onDecided(): void;
 }
 
-export function DecisionFooter({ listing, canApprove, onConflict, onDecided }: DecisionFooterProps): ReactElement {
+export function DecisionFooter({ review, canApprove, onConflict, onDecided }: DecisionFooterProps): ReactElement {
+  const { listing } = review;
   const apiClient = useApiClient();
   const applyDecision = useApplyDecision();
   const isOffline = useIsOffline();
@@ -44,10 +55,13 @@ export function DecisionFooter({ listing, canApprove, onConflict, onDecided }: D
 
   const approveAction = useAction(() => decideReview(true));
 
+  const isPending = listing.status === 'pending';
+  const isTakenDown = listing.status === 'rejected' && review.decisions[0]?.action === 'take_down';
+
   return (
     <ScreenFooter>
       <ActionStatus error={approveAction.error} />
-      {listing.status === 'pending' ? (
+      {isPending && (
         <Row gap="md">
           <Button
             label="Reject"
@@ -58,10 +72,14 @@ export function DecisionFooter({ listing, canApprove, onConflict, onDecided }: D
           />
           <ActionButton label="Approve" fill action={approveAction} isDisabled={!canApprove} />
         </Row>
+      )}
+      {isTakenDown ? (
+        <Text weight="bold">Already taken down</Text>
       ) : (
         <Button
           label="Take down"
-          variant="destructive"
+          variant={isPending ? 'secondary' : 'destructive'}
+          isSmall={isPending}
           isDisabled={isOffline}
           onPress={() => setOpenSheet('takeDown')}
         />
@@ -69,25 +87,14 @@ export function DecisionFooter({ listing, canApprove, onConflict, onDecided }: D
       {openSheet === 'reject' && (
         <ReasonSheet
           title="Reject listing"
-          message="The lister sees this reason, and can fix the listing and submit it again."
+          message={getRejectionMessage(review)}
           actionLabel="Reject"
           presetCodes={REJECTION_REASON_CODES}
           onSubmit={(reason) => decideReview(false, reason)}
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'takeDown' && (
-        <ReasonSheet
-          title="Take down listing"
-          message="It leaves Browse at once, and anyone who has reserved it gets a refund."
-          actionLabel="Take down"
-          presetCodes={TAKEDOWN_REASON_CODES}
-          onSubmit={(reason) =>
-            applyDecision(apiClient.takeDownListing(listing.id, reason), 'Listing taken down').then(onDecided)
-          }
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'takeDown' && <TakeDownSheet review={review} onConflict={onConflict} onClose={closeSheet} />}
     </ScreenFooter>
   );
 }

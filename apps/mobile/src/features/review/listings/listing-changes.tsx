@@ -20,9 +20,7 @@ export function ListingChanges({
 
   return (
     <Card gap="sm">
-      <Caption weight="bold">
-        {hasChanges ? 'Changed since approval' : 'No reviewed field has changed since approval'}
-      </Caption>
+      <Caption weight="bold">{hasChanges ? 'Changed since approval' : 'Same as when it was last approved'}</Caption>
       {newPhotoNumbers.length > 0 && <DetailRow label="New photos" value={`Photo ${newPhotoNumbers.join(', ')}`} />}
       {changes.map((change) => (
         <ChangedFieldRow key={change.label} change={change} />

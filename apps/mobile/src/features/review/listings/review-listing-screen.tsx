@@ -2,9 +2,10 @@ import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-li
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
 import { formatCount } from '@house-hunting/domain/text/format-count';
+import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useCurrentDetails } from '../../../api/shared-queries';
-import { useApiQuery, type ApiQuery } from '../../../api/use-api-query';
+import { useApiQuery, type ApiQuery, type MutableQuery } from '../../../api/use-api-query';
 import { useServerTime } from '../../../api/use-server-time';
 import { UnlockedDetails } from '../../../components/booking/unlocked-details';
 import { joinParts } from '../../../components/join-parts';
@@ -16,23 +17,29 @@ import { useAppNavigation, type ScreenProps } from '../../../components/routes';
 import { Screen, ScreenHeader } from '../../../components/screen/screen';
 import { RefreshableBody } from '../../../components/screen/screen-body';
 import { Badge } from '../../../ui/badge';
-import { Column } from '../../../ui/layout';
+import { Column, Section } from '../../../ui/layout';
+import { MenuRow } from '../../../ui/menu-row';
 import { Caption, Heading, Text } from '../../../ui/text';
-import { SuspendListerRow } from '../moderation/suspend-lister-row';
+import { DecisionList } from '../moderation/decision-list';
 import { PhotoStrip } from '../photo-strip';
-import { useReviewCounts, useReviewQueue } from '../review-queries';
+import { useReviewQueueIds } from '../review-queries';
 import { DecisionFooter } from './decision-footer';
 import { ListingChanges } from './listing-changes';
+import { OpenReportNotice } from './open-report-notice';
+import { QueueReasonNotice } from './queue-reason-notice';
 import { ReviewFlagNotice } from './review-flag-notice';
 import { formatSubmission } from './review-queue-list';
 
 function ReviewContent({
   review,
   detailsQuery,
+  onReportDismissed,
 }: {
   review: ListingReview;
   detailsQuery: ApiQuery<UnlockedListing>;
+  onReportDismissed(reportId: string): void;
 }): ReactElement {
+  const navigation = useAppNavigation();
   const now = useServerTime();
   const { listing, lister, approvedTerms } = review;
   const { data: details } = detailsQuery;
@@ -55,6 +62,10 @@ function ReviewContent({
         </Caption>
         {listing.status !== 'pending' && <Badge {...getListingStatusBadge(listing.status)} />}
       </Column>
+      <QueueReasonNotice review={review} />
+      {review.openReports.map((report) => (
+        <OpenReportNotice key={report.id} report={report} onDismissed={() => onReportDismissed(report.id)} />
+      ))}
       {review.reviewFlags.map((flag, index) => (
         <ReviewFlagNotice key={index} flag={flag} listing={listing} />
       ))}
@@ -64,25 +75,48 @@ function ReviewContent({
           current={{ terms: listing, details }}
         />
       )}
+      {review.decisions.length > 0 && (
+        <Section title="Earlier decisions">
+          <DecisionList decisions={review.decisions} />
+        </Section>
+      )}
+      <MenuRow
+        icon={UserRoundIcon}
+        label="View lister"
+        value={lister.isSuspended ? 'Suspended' : undefined}
+        onPress={() => navigation.navigate('Lister', { listerId: lister.id })}
+      />
       <UnlockedDetails query={detailsQuery} />
       <ListingTermsView terms={listing} />
-      <SuspendListerRow lister={lister} />
     </>
   );
 }
 
-function LoadedReview({ review, query }: { review: ListingReview; query: ApiQuery<ListingReview> }): ReactElement {
+interface LoadedReviewProps {
+  review: ListingReview;
+  query: MutableQuery<ListingReview>;
+  isFromQueue: boolean;
+}
+
+function LoadedReview({ review, query, isFromQueue }: LoadedReviewProps): ReactElement {
   const navigation = useAppNavigation();
   const detailsQuery = useCurrentDetails(review.listing);
-  const queueIds = useReviewQueue().data?.flatMap((page) => page.listings.map(({ id }) => id)) ?? [];
-  const queueLength = useReviewCounts()?.listingCount ?? queueIds.length;
+  const { queueIds, queueLength } = useReviewQueueIds(isFromQueue);
   const queueIndex = queueIds.indexOf(review.listing.id);
 
   function openNextListing(): void {
     const nextListingId =
       queueIndex === -1 ? undefined : (queueIds[queueIndex + 1] ?? queueIds.find((id) => id !== review.listing.id));
-    if (nextListingId) navigation.replace('ReviewListing', { listingId: nextListingId });
+    if (nextListingId) navigation.replace('ReviewListing', { listingId: nextListingId, isFromQueue });
     else navigation.goBack();
+  }
+
+  // No reload, which could replace the version under review.
+  function removeReport(reportId: string): void {
+    query.mutate(
+      (current) => current && { ...current, openReports: current.openReports.filter(({ id }) => id !== reportId) },
+      { revalidate: false },
+    );
   }
 
   return (
@@ -90,10 +124,10 @@ function LoadedReview({ review, query }: { review: ListingReview; query: ApiQuer
       <ScreenHeader title={queueIndex === -1 ? 'Listing' : `Review · ${queueIndex + 1} of ${queueLength}`} />
       <RefreshableBody onRefresh={query.reloadData}>
         <ReloadNotice query={query} />
-        <ReviewContent review={review} detailsQuery={detailsQuery} />
+        <ReviewContent review={review} detailsQuery={detailsQuery} onReportDismissed={removeReport} />
       </RefreshableBody>
       <DecisionFooter
-        listing={review.listing}
+        review={review}
         canApprove={detailsQuery.data !== undefined}
         onConflict={query.reloadData}
         onDecided={openNextListing}
@@ -103,14 +137,14 @@ function LoadedReview({ review, query }: { review: ListingReview; query: ApiQuer
 }
 
 export function ReviewListingScreen({ route }: ScreenProps<'ReviewListing'>): ReactElement {
-  const { listingId } = route.params;
+  const { listingId, isFromQueue = false } = route.params;
   // No reload on returning from a phone call: it could replace the version under review without the verifier noticing.
   const query = useApiQuery(['listingReview', listingId], (apiClient) => apiClient.getListingReview(listingId), {
     revalidateOnFocus: false,
     staleAfterMs: Infinity,
   });
   return query.data ? (
-    <LoadedReview review={query.data} query={query} />
+    <LoadedReview review={query.data} query={query} isFromQueue={isFromQueue} />
   ) : (
     <QueryFallbackScreen title="Review" query={query} />
   );

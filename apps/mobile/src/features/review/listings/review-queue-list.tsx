@@ -33,7 +33,7 @@ export function ReviewQueueList(): ReactElement {
         <ListingRow
           listing={listing}
           subtitle={joinParts([formatKes(listing.rentKes), listing.areaName])}
-          onPress={() => navigation.navigate('ReviewListing', { listingId: listing.id })}
+          onPress={() => navigation.navigate('ReviewListing', { listingId: listing.id, isFromQueue: true })}
         >
           <Row gap="xs" wrap>
             <Badge label={formatSubmission(listing.wasApproved, listing.submittedAt, now)} tone="neutral" />

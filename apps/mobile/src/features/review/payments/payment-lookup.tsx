@@ -7,7 +7,7 @@ import {
   type PaymentRecord,
   type PaymentSource,
 } from '@house-hunting/domain/payments/payment-schemas';
-import { formatPhone } from '@house-hunting/domain/phones/phone-number';
+import { formatPhone, normalizePhone } from '@house-hunting/domain/phones/phone-number';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import SearchIcon from 'lucide-react-native/icons/search';
@@ -27,6 +27,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { Column } from '../../../ui/layout';
 import { SearchField } from '../../../ui/search-field';
 import { SPACING } from '../../../ui/tokens';
+import { ListerMatches } from '../listers/lister-matches';
 import { UnmatchedTransactionsCard } from './unmatched-transactions-card';
 
 const SEARCH_DEBOUNCE_MS = 400;
@@ -107,6 +108,7 @@ export function PaymentLookup(): ReactElement {
   const [typedText, setTypedText] = useState('');
   const [text] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
   const isSearching = text.length >= MIN_REFERENCE_LENGTH;
+  const phone = normalizePhone(text);
   const query = usePagedQuery(isSearching ? ['payments', text] : null, (apiClient, cursor) =>
     apiClient.searchPayments(text, cursor),
   );
@@ -130,7 +132,12 @@ export function PaymentLookup(): ReactElement {
         items={isSearching ? query.data?.flatMap((page) => page.payments) : []}
         getKey={(record) => record.booking.id}
         renderItem={(record) => <PaymentRecordCard record={record} />}
-        header={hasUnmatched && <UnmatchedTransactionsCard transactions={unmatchedTransactions} />}
+        header={
+          <>
+            {phone !== undefined && <ListerMatches phone={phone} />}
+            {hasUnmatched && <UnmatchedTransactionsCard transactions={unmatchedTransactions} />}
+          </>
+        }
         emptyState={
           hasUnmatched ? null : isSearching ? (
             <EmptyState
@@ -142,8 +149,8 @@ export function PaymentLookup(): ReactElement {
           ) : (
             <EmptyState
               icon={ReceiptIcon}
-              title="Find a payment"
-              message="Paste an M-Pesa message, or enter a receipt, a phone number or a booking number, to see what happened to it."
+              title="What are you looking for?"
+              message="Paste an M-Pesa message, or enter a receipt, a phone number or a booking number, to see what happened to a payment. A phone number also finds its lister."
             />
           )
         }

@@ -37,9 +37,7 @@ export function RefundPayoutList(): ReactElement {
   const closeSheet = (): void => setSheet(undefined);
 
   async function claimPayout({ id }: RefundPayout, isTakeover: boolean): Promise<void> {
-    const payout = await apiClient
-      .claimRefundPayout(id, isTakeover)
-      .finally(() => reloadQueries('refundPayouts', 'reviewCounts'));
+    const payout = await apiClient.claimRefundPayout(id, isTakeover).finally(() => reloadQueries('refundPayouts'));
     setSheet({ name: 'pay', payout });
   }
 

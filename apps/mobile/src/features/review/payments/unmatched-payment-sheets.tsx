@@ -32,7 +32,7 @@ export function AssignPaymentSheet({ payout, onClose }: PayoutSheetProps): React
   const form = useSchemaForm(assignPaymentSchema, { bookingId: '' }, async ({ bookingId }) => {
     const { outcome } = await apiClient
       .assignUnmatchedPayment(payout.id, bookingId)
-      .finally(() => reloadQueries('refundPayouts', 'reviewCounts', 'disputes'));
+      .finally(() => reloadQueries('refundPayouts', 'disputes'));
     showSuccess(getAssignmentMessage(outcome));
     onClose();
   });

@@ -10,7 +10,7 @@ import { findUser } from '../../users/user-repository.ts';
 import { getBookingRow } from '../booking-repository.ts';
 import { toBooking } from '../booking-responses.ts';
 import { toDispute } from './dispute-mappers.ts';
-import { getDisputeRow, listOpenDisputeRows, listPartyDisputes } from './dispute-repository.ts';
+import { getCaseDisputeRow, listOpenDisputeRows, listPartyDisputes } from './dispute-repository.ts';
 
 export async function listOpenDisputes(
   { database, config }: Dependencies,
@@ -19,8 +19,9 @@ export async function listOpenDisputes(
 ): Promise<DisputePage> {
   requireVerifier(user);
   const { rows, nextCursor } = await listOpenDisputeRows(database, pageQuery);
-  const disputes = rows.map(({ listingTerms, ...row }) => ({
+  const disputes = rows.map(({ listingTerms, bookingStatus, ...row }) => ({
     ...toDispute(row),
+    isRefundDue: bookingStatus === 'disputed',
     listing: listingTerms && toListingPreview(listingTerms, config.publicUrl),
   }));
   return { disputes, nextCursor };
@@ -34,21 +35,23 @@ async function findParty(
 ): Promise<DisputeParty | null> {
   const user = await findUser(database, userId);
   if (!user) return null;
-  const earlierDisputes = await listPartyDisputes(database, partyColumn, user.id, disputeId);
-  return { displayName: user.displayName, phone: user.phone, earlierDisputes: earlierDisputes.map(toDispute) };
+  const disputes = await listPartyDisputes(database, partyColumn, user.id);
+  const earlierDisputes = disputes.filter(({ id }) => id !== disputeId).map(toDispute);
+  return { id: user.id, displayName: user.displayName, phone: user.phone, earlierDisputes };
 }
 
 export async function getDisputeCase(dependencies: Dependencies, user: User, disputeId: string): Promise<DisputeCase> {
   requireVerifier(user);
   const { database, config } = dependencies;
-  const dispute = await getDisputeRow(database, disputeId);
+  const dispute = await getCaseDisputeRow(database, disputeId);
   const booking = await getBookingRow(database, dispute.bookingId);
-  const { ownerId } = await getListingIncludingDeleted(database, booking.listingId);
+  const { ownerId, status: listingStatus } = await getListingIncludingDeleted(database, booking.listingId);
   return {
     dispute: toDispute(dispute),
     booking: await toBooking(dependencies, booking),
     bookedTerms: booking.listingTerms && toListingTerms(booking.listingTerms, config.publicUrl),
-    seeker: await findParty(database, 'seekerId', booking.seekerId, disputeId),
-    lister: await findParty(database, 'ownerId', ownerId, disputeId),
+    isListingDeleted: listingStatus === 'deleted',
+    seeker: await findParty(database, 'seekerId', booking.seekerId, dispute.id),
+    lister: await findParty(database, 'ownerId', ownerId, dispute.id),
   };
 }

@@ -16,7 +16,7 @@ import { insertRefundPayout } from '../refunds/refund-payout-repository.ts';
 import { transitionBooking } from '../transition-booking.ts';
 import { createDispute } from './create-dispute.ts';
 import { toDispute } from './dispute-mappers.ts';
-import { getDisputeRow, listBookingDisputes, updateOpenDisputes } from './dispute-repository.ts';
+import { getCaseDisputeRow, getDisputeRow, listBookingDisputes, updateOpenDisputes } from './dispute-repository.ts';
 
 export function openDispute(
   dependencies: Dependencies,
@@ -81,7 +81,7 @@ export function resolveDispute(
     const { listing, booking } = await lockBooking(transaction, bookingId);
     requireNotParty(user, [booking.seekerId, listing.ownerId]);
 
-    const dispute = await getDisputeRow(transaction, disputeId);
+    const dispute = await getCaseDisputeRow(transaction, disputeId);
     if (dispute.status !== 'open')
       throw new HttpError('already_decided', `Dispute is resolved: disputeId=${disputeId}`);
     if (!refund && booking.status === 'disputed') {

@@ -1,0 +1,35 @@
+import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useApiClient } from '../../../api/api-context';
+import { useServerTime } from '../../../api/use-server-time';
+import { useToastAction } from '../../../components/actions/use-toast-action';
+import { formatTimeAgo } from '../../../components/format-time';
+import { getListingReportReasonLabel } from '../../../components/listing/listing-labels';
+import { Notice } from '../../../ui/notice';
+import { TextLink } from '../../../ui/text-link';
+import { useApplyDecision } from '../review-queries';
+
+interface OpenReportNoticeProps {
+  report: ListingReview['openReports'][number];
+  onDismissed(): void;
+}
+
+export function OpenReportNotice({ report, onDismissed }: OpenReportNoticeProps): ReactElement {
+  const apiClient = useApiClient();
+  const now = useServerTime();
+  const applyDecision = useApplyDecision();
+  const dismissAction = useToastAction(() =>
+    applyDecision(apiClient.dismissListingReport(report.id), 'Report dismissed').then(onDismissed),
+  );
+  return (
+    <Notice
+      tone="warning"
+      icon={FlagIcon}
+      title={`Reported ${formatTimeAgo(report.createdAt, now)}: ${getListingReportReasonLabel(report.reason)}`}
+      message={report.note && `“${report.note}”`}
+    >
+      <TextLink label="Dismiss report" variant="caption" color="warning" onPress={dismissAction.runAction} />
+    </Notice>
+  );
+}

@@ -1,0 +1,195 @@
+import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ApiError } from '../../src/api/api-error';
+import { createInMemoryApiClient } from '../create-in-memory-api-client';
+import {
+  createDispute,
+  createListing,
+  createListingReview,
+  createPaidBooking,
+  createUser,
+  LISTING_ID,
+  LISTING_TITLE,
+  START_TIME,
+} from '../factories';
+import { renderSignedInApp } from '../render-app';
+import { createListerHistory, createOverview, createTakedownDecision } from '../review-factories';
+import {
+  advanceFrame,
+  advanceTime,
+  enterText,
+  openListItem,
+  openTab,
+  pressButton,
+  pressElement,
+} from '../user-actions';
+
+const OPEN_REPORT = {
+  id: 'report-1',
+  reason: 'scam',
+  note: 'They want a viewing fee.',
+  createdAt: START_TIME,
+} as const;
+
+function createVerifierClient() {
+  const apiClient = createInMemoryApiClient({ user: createUser({ role: 'verifier' }) });
+  apiClient.getListerHistory.mockResolvedValue(createListerHistory());
+  apiClient.getListingReview.mockResolvedValue(createListingReview());
+  return apiClient;
+}
+
+async function renderOverview(apiClient = createVerifierClient()) {
+  await renderSignedInApp({ apiClient });
+  await openTab('Review');
+  return apiClient;
+}
+
+async function renderListingReview(overrides: Partial<ListingReview> = {}) {
+  const apiClient = createVerifierClient();
+  const queueItem = { ...createListing(), submittedAt: START_TIME, wasApproved: false, reviewFlagCount: 0 };
+  apiClient.listReviewQueue.mockResolvedValue({ listings: [queueItem], nextCursor: null });
+  apiClient.getListingReview.mockResolvedValue({ ...createListingReview(), ...overrides });
+  await renderOverview(apiClient);
+  await pressButton(/^Listings/);
+  await openListItem(LISTING_TITLE);
+  return apiClient;
+}
+
+async function pressSheetButton(name: string) {
+  await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceFrame();
+}
+
+describe('the overview', () => {
+  it("shows a queue's count and the age of its oldest item", async () => {
+    const apiClient = createVerifierClient();
+    apiClient.getOverview.mockResolvedValue(
+      createOverview({ listings: { count: 8, oldestAt: '2027-01-08T10:00:00Z' } }),
+    );
+
+    await renderOverview(apiClient);
+
+    expect(screen.getByRole('button', { name: 'Listings, 8 · oldest 20 h' })).toBeOnTheScreen();
+  });
+
+  it('sums the fees of the 7 days', async () => {
+    await renderOverview();
+
+    expect(screen.getByText(/^KES\s2,800$/)).toBeOnTheScreen();
+    expect(screen.getByText('14 booking fees')).toBeOnTheScreen();
+  });
+
+  it('reloads the counts on return from a list', async () => {
+    const apiClient = await renderOverview();
+    await pressButton(/^Disputes/);
+    apiClient.getOverview.mockResolvedValue(createOverview({ disputes: { count: 2, oldestAt: START_TIME } }));
+
+    await pressButton('Go back');
+
+    expect(screen.getByRole('button', { name: /^Disputes, 2 / })).toBeOnTheScreen();
+  });
+
+  it('opens a queue after its own request failed', async () => {
+    const apiClient = createVerifierClient();
+    apiClient.getOverview.mockRejectedValue(new ApiError('internal_error'));
+    await renderOverview(apiClient);
+
+    await pressButton('Reports');
+
+    expect(screen.getByText('No open reports.')).toBeOnTheScreen();
+  });
+});
+
+describe('a pending listing', () => {
+  it('shows that it returned after a takedown, with that decision', async () => {
+    await renderListingReview({ queueReason: 'taken_down', decisions: [createTakedownDecision()] });
+
+    expect(screen.getByText('Submitted again after a takedown')).toBeOnTheScreen();
+    expect(screen.getByText(/appears to be a scam.*Faith Njeri/s)).toBeOnTheScreen();
+  });
+
+  it('shows an open report until it is dismissed', async () => {
+    await renderListingReview({ openReports: [OPEN_REPORT] });
+    expect(screen.getByText('“They want a viewing fee.”')).toBeOnTheScreen();
+
+    await pressButton('Dismiss report');
+
+    expect(screen.queryByText('“They want a viewing fee.”')).toBeNull();
+  });
+
+  it('leads from its takedown to Suspend', async () => {
+    await renderListingReview();
+    await pressButton('Take down');
+    await pressElement('radio', 'This listing appears to be a scam.');
+
+    await pressSheetButton('Take down');
+
+    expect(screen.getByRole('button', { name: 'Suspend this lister' })).toBeOnTheScreen();
+  });
+
+  it('sends the typed text beside a preset that was chosen after it', async () => {
+    const apiClient = await renderListingReview();
+    await pressButton('Take down');
+    await enterText('Reason', 'No such building.');
+    await pressElement('radio', 'This listing appears to be a scam.');
+
+    await pressSheetButton('Take down');
+
+    expect(apiClient.takeDownListing).toHaveBeenCalledWith(LISTING_ID, {
+      reasonCode: 'scam',
+      reason: 'No such building.',
+    });
+  });
+
+  it.each([
+    { openReports: [], expectedText: /keeps the reservation/ },
+    { openReports: [OPEN_REPORT], expectedText: /gets a refund/ },
+  ])('says on Reject that its seeker $expectedText', async ({ openReports, expectedText }) => {
+    await renderListingReview({ listing: createListing({ status: 'pending', lockedUnitCount: 1 }), openReports });
+
+    await pressButton('Reject');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['Check listing', 'Take down'],
+  ['View lister', 'Suspend this lister'],
+])('leads from a dispute through %s to %s', async (linkName, actionName) => {
+  const apiClient = createVerifierClient();
+  const dispute = createDispute();
+  apiClient.listOpenDisputes.mockResolvedValue({
+    disputes: [{ ...dispute, listing: createListing(), isRefundDue: false }],
+    nextCursor: null,
+  });
+  apiClient.getDisputeCase.mockResolvedValue({
+    dispute,
+    booking: createPaidBooking(),
+    bookedTerms: null,
+    isListingDeleted: false,
+    seeker: null,
+    lister: { ...createListerHistory().lister, earlierDisputes: [] },
+  });
+  await renderOverview(apiClient);
+  await pressButton(/^Disputes/);
+  await openListItem(LISTING_TITLE);
+
+  await pressButton(linkName);
+
+  expect(screen.getByRole('button', { name: actionName })).toBeOnTheScreen();
+});
+
+it('opens a lister from a search by phone number', async () => {
+  const apiClient = createVerifierClient();
+  apiClient.searchListers.mockResolvedValue({ listers: [createListerHistory().lister] });
+  await renderOverview(apiClient);
+  await pressButton('Find a payment or lister');
+  await enterText('Receipt, phone or booking number', '0711 222 333');
+  await advanceTime(2000);
+
+  await openListItem('Grace Wanjiru');
+
+  expect(apiClient.searchListers).toHaveBeenCalledWith('+254711222333');
+  expect(screen.getByRole('button', { name: 'Suspend this lister' })).toBeOnTheScreen();
+});
