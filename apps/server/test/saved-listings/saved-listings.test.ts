@@ -184,6 +184,15 @@ describe('a saved listing of a blocked owner', () => {
     expect(await listSavedListings(server, seeker)).toEqual([]);
   });
 
+  it('stays in the data export', async ({ server }) => {
+    const { listing, seeker } = await createSavedListing(server);
+    await callApi(server, seeker, 'POST', `/listings/${listing.id}/block-owner`);
+
+    const { savedListings } = await callApi(server, seeker, 'GET', '/account/data');
+
+    expect(savedListings).toEqual([{ id: listing.id, title: listing.title }]);
+  });
+
   it('causes no notification', async ({ server }) => {
     const { listing, seeker } = await createSavedListing(server);
     await callApi(server, seeker, 'POST', `/listings/${listing.id}/block-owner`);

@@ -1,5 +1,5 @@
 import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import type { BookingRow, ListingRow, Tables } from '../../database/tables.ts';
@@ -9,6 +9,7 @@ interface UserRows {
   listings: (ListingRow & { contacts: Contact[] })[];
   bookings: BookingRow[];
   notifications: Selectable<Tables['notifications']>[];
+  savedListings: { id: string; title: string }[];
   listingReports: Selectable<Tables['listingReports']>[];
 }
 
@@ -47,6 +48,19 @@ export async function getUserRows(database: Database, userId: string): Promise<U
       .selectAll()
       .where('userId', '=', userId)
       .orderBy('id')
+      .execute(),
+    // Includes the listings of hidden listers, which Saved homes omits. A title that awaits review stays private.
+    savedListings: await database
+      .selectFrom('savedListings')
+      .innerJoin('listings', 'listings.id', 'savedListings.listingId')
+      .select([
+        'id',
+        sql<string>`CASE WHEN approved_version = version THEN title ELSE coalesce(approved_terms ->> 'title', title) END`.as(
+          'title',
+        ),
+      ])
+      .where('userId', '=', userId)
+      .orderBy('savedListings.createdAt', 'desc')
       .execute(),
     listingReports: await database
       .selectFrom('listingReports')

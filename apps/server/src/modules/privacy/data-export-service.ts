@@ -12,7 +12,6 @@ import { applyContactVisibility, getContactVisibility } from '../bookings/contac
 import { toDispute } from '../bookings/disputes/dispute-mappers.ts';
 import { listBookingDisputes } from '../bookings/disputes/dispute-repository.ts';
 import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
-import { listSavedListings } from '../saved-listings/saved-listing-service.ts';
 import { listSearchAlerts } from '../search-alerts/search-alert-service.ts';
 import { countBlockedUsers } from '../users/blocked-user-repository.ts';
 import { getUserRows } from './data-export-repository.ts';
@@ -44,7 +43,10 @@ export const userDataSchema = z.object({
 export async function exportUserData(dependencies: Dependencies, user: User): Promise<z.infer<typeof userDataSchema>> {
   const { database, config, clock } = dependencies;
   const now = clock.now();
-  const { createdAt, listings, bookings, notifications, listingReports } = await getUserRows(database, user.id);
+  const { createdAt, listings, bookings, notifications, savedListings, listingReports } = await getUserRows(
+    database,
+    user.id,
+  );
   const disputes = await listBookingDisputes(
     database,
     bookings.map((booking) => booking.id),
@@ -66,7 +68,7 @@ export async function exportUserData(dependencies: Dependencies, user: User): Pr
     }),
     disputes: disputes.map(toDispute),
     notifications,
-    ...(await listSavedListings(dependencies, user)),
+    savedListings,
     ...(await listSearchAlerts(dependencies, user)),
     listingReports,
     blockedUserCount: await countBlockedUsers(database, user.id),
