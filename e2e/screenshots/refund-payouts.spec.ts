@@ -8,7 +8,7 @@ demoTest('unmatched payments', async ({ app, server, demo, captureScreen }) => {
   await sendPayoutAction(server, await createVerifier(server), feePayout, 'claim', {});
   await app.launchApp(demo.verifier);
   await app.openTab('Review');
-  await app.tapCheckbox(/^Refunds to pay/);
+  await app.tapButton(/^Refunds to pay/);
   await captureScreen('review-refunds-unmatched', 'No booking');
   await app.tapButton('Assign to a booking');
   await app.fillField('Booking number', 'BK7Q2');
@@ -27,7 +27,7 @@ demoTest('unmatched payments', async ({ app, server, demo, captureScreen }) => {
 demoTest('the refund of a fee', async ({ app, demo, captureScreen }) => {
   await app.launchApp(demo.verifier);
   await app.openTab('Review');
-  await app.tapCheckbox(/^Refunds to pay/);
+  await app.tapButton(/^Refunds to pay/);
   await app.page.getByRole('button', { name: 'Pay refund' }).first().click();
   await captureScreen('review-send-refund', 'Send refund');
 });
@@ -36,7 +36,7 @@ demoTest('an unmatched payment in the search', async ({ app, server, demo, captu
   await payByPaybill(server);
   await app.launchApp(demo.verifier);
   await app.openTab('Review');
-  await app.tapCheckbox('Payments');
+  await app.tapButton('Find a payment or lister');
   await app.fillField(
     'Receipt, phone or booking number',
     'SPB0000001 Confirmed. Ksh200.00 sent to HOUSE HUNTING for account RENT on 9/1/27 at 9:41 AM',

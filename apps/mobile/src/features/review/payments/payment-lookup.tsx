@@ -104,6 +104,23 @@ function PaymentRecordCard({ record: { booking, events } }: { record: PaymentRec
   );
 }
 
+function LookupEmptyState({ isSearching }: { isSearching: boolean }): ReactElement {
+  return isSearching ? (
+    <EmptyState
+      icon={SearchIcon}
+      tone="neutral"
+      title="No payment found."
+      message="Try the phone number. A payment that M-Pesa never reported appears once the statement is reconciled."
+    />
+  ) : (
+    <EmptyState
+      icon={ReceiptIcon}
+      title="What are you looking for?"
+      message="Paste an M-Pesa message, or enter a receipt, a phone number or a booking number, to see what happened to a payment. A phone number also finds its lister."
+    />
+  );
+}
+
 export function PaymentLookup(): ReactElement {
   const [typedText, setTypedText] = useState('');
   const [text] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
@@ -138,22 +155,7 @@ export function PaymentLookup(): ReactElement {
             {hasUnmatched && <UnmatchedTransactionsCard transactions={unmatchedTransactions} />}
           </>
         }
-        emptyState={
-          hasUnmatched ? null : isSearching ? (
-            <EmptyState
-              icon={SearchIcon}
-              tone="neutral"
-              title="No payment found."
-              message="Try the phone number. A payment that M-Pesa never reported appears once the statement is reconciled."
-            />
-          ) : (
-            <EmptyState
-              icon={ReceiptIcon}
-              title="What are you looking for?"
-              message="Paste an M-Pesa message, or enter a receipt, a phone number or a booking number, to see what happened to a payment. A phone number also finds its lister."
-            />
-          )
-        }
+        emptyState={hasUnmatched ? null : <LookupEmptyState isSearching={isSearching} />}
       />
     </>
   );
