@@ -30,6 +30,7 @@ test('a listing that its lister changed', async ({ app, server, captureScreen })
 
   await app.launchApp(await createVerifier(server));
   await app.openTab('Review');
+  await app.tapButton(/^Listings/);
   await app.tapButton(new RegExp(listing.title));
   await captureScreen('review-text-flags', 'New digits in the description');
 });
