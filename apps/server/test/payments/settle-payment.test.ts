@@ -173,7 +173,10 @@ describe('a duplicate success', () => {
     expect(await listRefundPayouts(server)).toMatchObject([
       { receiptCode: 'SBK7XY12AB', amountKes: 200, isExtraPayment: true },
     ]);
-    expect(await getBooking(server, booking)).toEqual(booking);
+    expect(await getBooking(server, booking)).toEqual({
+      ...booking,
+      extraPayments: [expect.objectContaining({ receiptCode: 'SBK7XY12AB' })],
+    });
   });
 
   it('does not pay a second booking with the same receipt', async ({ server }) => {
