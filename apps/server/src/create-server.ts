@@ -11,6 +11,7 @@ import { registerLoadShedding } from './http/load-shedding.ts';
 import { trackRequestCompletion } from './http/request-completion.ts';
 import { requireHttps } from './http/require-https.ts';
 import type { Server } from './http/server.ts';
+import { UrlOmittingLogController } from './logger.ts';
 import { registerAuthRoutes } from './modules/auth/auth-routes.ts';
 import { registerBookingRoutes } from './modules/bookings/booking-routes.ts';
 import { registerDisputeRoutes } from './modules/bookings/disputes/dispute-routes.ts';
@@ -69,6 +70,7 @@ export function createServer(dependencies: Dependencies): Server {
     https: config.tls ?? null,
     trustProxy: config.trustedProxy,
     loggerInstance: logger as Server['log'],
+    logController: new UrlOmittingLogController(),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

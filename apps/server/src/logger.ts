@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 const PHONE_NUMBER_PATTERN = /\d{9,}/g;
@@ -15,6 +15,13 @@ function serializeError(error: Error & { code?: string }): object {
     code: error.code,
     stack: String(error.stack ?? error.message).replace(PHONE_NUMBER_PATTERN, '[redacted]'),
   };
+}
+
+export class UrlOmittingLogController extends LogController {
+  /** Called when a handler returns after its timeout. Fastify's own message quotes the URL. */
+  override replyAlreadySent(_error: Error, request: FastifyRequest): void {
+    request.log.warn({ req: request }, 'Reply was already sent');
+  }
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {

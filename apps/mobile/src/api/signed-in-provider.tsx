@@ -3,6 +3,7 @@ import { SWRConfig, type SWRConfiguration } from 'swr';
 import { useOnBackground } from '../device/use-on-background';
 import { useRequiredContext } from '../ui/use-required-context';
 import { useConnectionStore } from './api-context';
+import { BUSY_BACKOFF_CONFIGURATION } from './busy-backoff';
 import { isOfflineState, type ConnectionStore } from './connection-store';
 import type { SignedInState } from './session-provider';
 import { PersistentCache } from './storage/persistent-cache';
@@ -26,8 +27,7 @@ function createSwrConfiguration(cache: PersistentCache, store: ConnectionStore):
       store.subscribe((state, previousState) => {
         if (!isOfflineState(state) && isOfflineState(previousState)) revalidate();
       }),
-    // A failed request shows Retry, and reconnecting revalidates, so automatic retries would only spend data.
-    shouldRetryOnError: false,
+    ...BUSY_BACKOFF_CONFIGURATION,
     loadingTimeout: 0,
   };
 }

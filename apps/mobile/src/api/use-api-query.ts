@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 import useSWR, { useSWRConfig, type KeyedMutator, type SWRConfiguration } from 'swr';
 import type { ApiClient } from './api-client';
 import { useApiClient, useConnectionStore } from './api-context';
+import { isServerBusyError } from './busy-backoff';
 import { toCacheKey, type QueryKey, type QueryName } from './query-key';
 
 const DEFAULT_STALE_AFTER_MS = 5000;
@@ -67,12 +68,17 @@ export function useApiQuery<Data>(
   return { data, error, isValidating, mutate, reloadData };
 }
 
-/** Returns a function that reloads every mounted query with one of the given names. */
+/** Returns a function that reloads every mounted query with one of the given names, unless it awaits a retry. */
 export function useReloadQueries(): (...queryNames: QueryName[]) => Promise<unknown> {
-  const { mutate } = useSWRConfig();
+  const { cache, mutate } = useSWRConfig();
   return useCallback(
     (...queryNames) =>
-      mutate((cacheKey) => typeof cacheKey === 'string' && queryNames.includes(JSON.parse(cacheKey)[0])),
-    [mutate],
+      mutate(
+        (cacheKey) =>
+          typeof cacheKey === 'string' &&
+          queryNames.includes(JSON.parse(cacheKey)[0]) &&
+          !isServerBusyError(cache.get(cacheKey)?.error),
+      ),
+    [cache, mutate],
   );
 }

@@ -1,5 +1,6 @@
 import { bulkhead, type BulkheadPolicy } from 'cockatiel';
 import type { FastifyRequest } from 'fastify';
+import { monitorAcceptQueue } from './accept-queue.ts';
 import { waitForCompletion } from './request-completion.ts';
 import { createServerBusyError } from './server-busy-error.ts';
 import type { Server } from './server.ts';
@@ -34,6 +35,7 @@ function getDefaultWorkload(method: string | string[]): Workload {
 
 /** Runs a few reads at a time, queues some more, and answers the rest with 503 before any database work. */
 export function registerLoadShedding(server: Server): void {
+  const waitForEmptyAcceptQueue = monitorAcceptQueue(server);
   const readBulkhead = bulkhead(READ_LIMITS.concurrency, READ_LIMITS.queueLength);
   const bulkheads: Partial<Record<Workload, BulkheadPolicy>> = {
     read: readBulkhead,
@@ -57,6 +59,7 @@ export function registerLoadShedding(server: Server): void {
     if (workload === 'read' && isShedAsSignedOut(request)) return done(QUEUE_FULL_ERROR);
 
     async function runRequest(): Promise<void> {
+      await waitForEmptyAcceptQueue();
       // The request timed out, or its client disconnected, while it was queued.
       if (reply.sent || request.socket.destroyed) return;
       const completion = waitForCompletion(request);

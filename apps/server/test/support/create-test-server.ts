@@ -74,7 +74,7 @@ export async function createTestServer(databaseUrl, { clock = createTestClock(),
       await httpServer.close();
       await stopServices();
       await closeDependencies(dependencies);
-      await rm(photoDirectory, { recursive: true });
+      await rm(photoDirectory, { recursive: true, force: true });
     },
   };
 }

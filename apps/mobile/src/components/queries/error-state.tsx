@@ -5,6 +5,7 @@ import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '../../api/api-error';
+import { isServerBusyError } from '../../api/busy-backoff';
 import { getErrorMessage } from '../../api/error-messages';
 import type { ApiQuery } from '../../api/use-api-query';
 import { Button } from '../../ui/button';
@@ -17,6 +18,8 @@ function getErrorContent(error: unknown): { icon: LucideIcon; title: string; mes
     return { icon: WifiOffIcon, title: 'No connection', message: 'This will load as soon as you are back online.' };
   if (hasErrorCode(error, 'timeout'))
     return { icon: HourglassIcon, title: 'This is taking too long', message: 'Check your connection and try again.' };
+  if (isServerBusyError(error))
+    return { icon: HourglassIcon, title: "We're very busy", message: 'This will load by itself in a moment.' };
   return { icon: CircleAlertIcon, title: "Couldn't load this", message: getErrorMessage(error) };
 }
 
@@ -35,6 +38,9 @@ export function QueryFallback({ query, skeleton }: { query: ApiQuery<unknown>; s
 
 /** Goes above cached data that could not be reloaded. The offline banner covers a missing connection. */
 export function ReloadNotice({ query }: { query: ApiQuery<unknown> }): ReactElement | null {
+  // It stays during the automatic retries, so that the content below does not jump.
+  if (isServerBusyError(query.error))
+    return <Notice tone="warning" {...getErrorContent(query.error)} message="What you see will update in a moment." />;
   if (!query.error || query.isValidating || hasErrorCode(query.error, 'offline')) return null;
   return (
     <Notice tone="warning" {...getErrorContent(query.error)} message="What you see may be out of date.">

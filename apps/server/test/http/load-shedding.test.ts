@@ -1,0 +1,108 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { sql } from 'kysely';
+import { describe, expect } from 'vitest';
+import { READ_LIMITS } from '../../src/http/load-shedding.ts';
+import { JOB_HANDLERS } from '../../src/jobs/job-workers.ts';
+import { createApprovedListing, createPendingBooking, createUser, getBooking } from '../support/factories.ts';
+import { holdGeneralConnections } from '../support/hold-connections.ts';
+import { sendBookingRequest } from '../support/payment-factories.ts';
+import { it } from '../support/server-test.ts';
+
+const READ_CAPACITY = READ_LIMITS.concurrency + READ_LIMITS.queueLength;
+
+function sendReads(server, user, count) {
+  return Array.from({ length: count }, () => server.sendRequest(user, 'GET', '/account'));
+}
+
+function countReceivedReads(server) {
+  return server.logLines.filter((line) => line.includes('"route":"/account"')).length;
+}
+
+/** Exhausts the general pool and keeps `readCount` reads waiting, until the result is disposed. */
+async function overloadServer(server, readCount = READ_CAPACITY) {
+  const user = await createUser(server);
+  const connections = await holdGeneralConnections(server);
+  const responses = Promise.all(sendReads(server, user, readCount));
+  await expect.poll(() => countReceivedReads(server), { timeout: 5000 }).toBe(readCount);
+  return {
+    user,
+    responses,
+    async [Symbol.asyncDispose]() {
+      await connections[Symbol.asyncDispose]();
+      await responses;
+    },
+  };
+}
+
+describe('with the read queue full and the general pool exhausted', () => {
+  it('answers a read with 503, Retry-After and the server time', async ({ server }) => {
+    await using overload = await overloadServer(server);
+
+    expect(await server.sendRequest(overload.user, 'GET', '/listings')).toMatchObject({
+      status: 503,
+      headers: { 'retry-after': '3', 'x-server-time': expect.any(String) },
+      body: { code: 'server_busy', retryAfterSeconds: 3 },
+    });
+  });
+
+  it('starts a booking', async ({ server }) => {
+    const listing = await createApprovedListing(server);
+    await using overload = await overloadServer(server);
+
+    expect((await sendBookingRequest(server, overload.user, listing)).body.status).toBe('awaiting_pin');
+  });
+
+  it('settles a callback and answers the status poll', async ({ server }) => {
+    const booking = await createPendingBooking(server);
+    await using _overload = await overloadServer(server);
+
+    await server.daraja.answerPrompt(booking.id, 0);
+
+    expect(await getBooking(server, booking)).toMatchObject({ status: 'paid' });
+  });
+
+  it('settles a payment by a status query', async ({ server }) => {
+    const booking = await createPendingBooking(server);
+    server.daraja.completePrompt(booking.id, 0);
+    server.clock.advanceTime({ minutes: 2 });
+    await using _overload = await overloadServer(server);
+
+    await JOB_HANDLERS['query-payment'](server.dependencies, { bookingId: booking.id });
+
+    expect(await getBooking(server, booking)).toMatchObject({ status: 'paid' });
+  });
+});
+
+it('serves every queued read once connections are free', async ({ server }) => {
+  const overload = await overloadServer(server);
+
+  await overload[Symbol.asyncDispose]();
+
+  expect((await overload.responses).map(({ status }) => status)).toEqual(Array(READ_CAPACITY).fill(200));
+});
+
+it('sheds a signed-out read while the queue still admits signed-in ones', async ({ server }) => {
+  await using _overload = await overloadServer(server, READ_CAPACITY - READ_LIMITS.signedInSlotCount);
+
+  expect((await server.sendRequest(null, 'GET', '/legal/privacy')).status).toBe(503);
+});
+
+it('frees the slots of clients that disconnect', async ({ server }) => {
+  const user = await createUser(server);
+  const connections = await holdGeneralConnections(server);
+  const headers = { authorization: `Bearer ${user.token}` };
+  const requests = Array.from({ length: 20 }, () => get(`${server.url}/account`, { headers }));
+  await expect.poll(() => countReceivedReads(server), { timeout: 5000 }).toBe(requests.length);
+
+  await Promise.all(requests.map((request) => once(request.destroy(), 'error')));
+  await connections[Symbol.asyncDispose]();
+
+  expect((await server.sendRequest(user, 'GET', '/account')).status).toBe(200);
+});
+
+it.for(['database', 'paymentDatabase'])('sets a statement timeout on %s', async (poolName, { server }) => {
+  const { rows } = await sql`SHOW statement_timeout`.execute(server.dependencies[poolName]);
+
+  expect(rows).toEqual([{ statementTimeout: '30s' }]);
+});
