@@ -2,7 +2,7 @@ import { setImmediate as waitForNextIteration } from 'node:timers/promises';
 import type { Server } from './server.ts';
 
 // Reads still start under an endless stream of connections.
-const MAX_WAIT_ITERATION_COUNT = 100;
+const MAX_WAIT_MS = 50;
 
 /**
  * Node accepts one connection in each iteration of the event loop, and running reads make iterations long. Excess
@@ -18,8 +18,7 @@ export function monitorAcceptQueue(server: Server): () => Promise<void> {
   });
 
   return async function waitForEmptyAcceptQueue() {
-    for (let index = 0; recentConnectionCount > 0 && index < MAX_WAIT_ITERATION_COUNT; index += 1) {
-      await waitForNextIteration();
-    }
+    const deadlineMs = performance.now() + MAX_WAIT_MS;
+    while (recentConnectionCount > 0 && performance.now() < deadlineMs) await waitForNextIteration();
   };
 }

@@ -1,5 +1,7 @@
+import type { OutgoingHttpHeaders } from 'node:http';
+import type { ErrorBody } from '@house-hunting/domain/errors/error-codes';
 import { bulkhead, type BulkheadPolicy } from 'cockatiel';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { monitorAcceptQueue } from './accept-queue.ts';
 import { waitForCompletion } from './request-completion.ts';
 import { createServerBusyError } from './server-busy-error.ts';
@@ -26,8 +28,14 @@ export const READ_LIMITS = {
 const PHOTO_LIMITS = { concurrency: 8, queueLength: 500 };
 const READ_TIMEOUT_MS = 15_000;
 
-// One instance, because capturing a stack trace is a large part of the cost of shedding a request.
-const QUEUE_FULL_ERROR = createServerBusyError('The request queue is full');
+const { statusCode, code, message, details } = createServerBusyError('The request queue is full');
+const BUSY_BODY = JSON.stringify({ code, message, ...details } satisfies ErrorBody);
+
+/** Bypasses the error handler and the hooks, because under overload most requests end here. */
+function sendBusyResponse(reply: FastifyReply): void {
+  reply.headers({ 'content-type': 'application/json', 'retry-after': details.retryAfterSeconds }).hijack();
+  reply.raw.writeHead(statusCode, reply.getHeaders() as OutgoingHttpHeaders).end(BUSY_BODY);
+}
 
 function getDefaultWorkload(method: string | string[]): Workload {
   return method === 'GET' || method === 'HEAD' ? 'read' : 'unlimited';
@@ -42,8 +50,9 @@ export function registerLoadShedding(server: Server): void {
     photo: bulkhead(PHOTO_LIMITS.concurrency, PHOTO_LIMITS.queueLength),
   };
 
-  function isShedAsSignedOut({ headers }: FastifyRequest): boolean {
-    return !headers.authorization && readBulkhead.queueSlots <= READ_LIMITS.signedInSlotCount;
+  function hasQueueSlot(policy: BulkheadPolicy, { headers }: FastifyRequest): boolean {
+    const isSignedOutRead = policy === readBulkhead && !headers.authorization;
+    return policy.queueSlots > (isSignedOutRead ? READ_LIMITS.signedInSlotCount : 0);
   }
 
   server.addHook('onRoute', (route) => {
@@ -56,7 +65,7 @@ export function registerLoadShedding(server: Server): void {
     const { workload = 'unlimited' } = request.routeOptions.config;
     const policy = bulkheads[workload];
     if (!policy) return done();
-    if (workload === 'read' && isShedAsSignedOut(request)) return done(QUEUE_FULL_ERROR);
+    if (!hasQueueSlot(policy, request)) return sendBusyResponse(reply);
 
     async function runRequest(): Promise<void> {
       await waitForEmptyAcceptQueue();
@@ -66,6 +75,6 @@ export function registerLoadShedding(server: Server): void {
       done();
       await completion;
     }
-    policy.execute(runRequest).catch(() => done(QUEUE_FULL_ERROR));
+    policy.execute(runRequest).catch(() => sendBusyResponse(reply));
   });
 }

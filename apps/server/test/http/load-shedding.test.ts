@@ -62,6 +62,13 @@ describe('with the read queue full and the general pool exhausted', () => {
     expect(await getBooking(server, booking)).toMatchObject({ status: 'paid' });
   });
 
+  it('lists a pending booking', async ({ server }) => {
+    const booking = await createPendingBooking(server);
+    await using _overload = await overloadServer(server);
+
+    expect((await server.sendRequest(booking.seeker, 'GET', '/bookings')).body.bookings).toHaveLength(1);
+  });
+
   it('settles a payment by a status query', async ({ server }) => {
     const booking = await createPendingBooking(server);
     server.daraja.completePrompt(booking.id, 0);

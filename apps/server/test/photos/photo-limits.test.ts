@@ -80,6 +80,7 @@ describe('dimensions', () => {
       413,
     ],
     ['a progressive JPEG of 17 megapixels', createImage(4250, 4000).jpeg({ progressive: true }), 413],
+    ['a plain PNG of 17 megapixels', createImage(4250, 4000).png({ compressionLevel: 1 }), 413],
     ['a WebP of 17 megapixels', createImage(4250, 4000).webp({ effort: 0 }), 413],
     ['a PNG that is 16,385 px wide', createImage(16_385, 100).png(), 413],
     ['a baseline JPEG of 17 megapixels', createImage(4250, 4000).jpeg(), 201],

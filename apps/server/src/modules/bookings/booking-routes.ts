@@ -23,8 +23,12 @@ export function registerBookingRoutes(server: Server, dependencies: Dependencies
 
   server.get(
     '/bookings',
-    { schema: { operationId: 'listBookings', querystring: pageQuerySchema, response: { 200: bookingPageSchema } } },
-    (request) => listBookings(dependencies, request.user, request.query),
+    {
+      // The app polls this list for a payment whose screen is closed, or whose response was lost.
+      config: { workload: 'payment' },
+      schema: { operationId: 'listBookings', querystring: pageQuerySchema, response: { 200: bookingPageSchema } },
+    },
+    (request) => listBookings(paymentDependencies, request.user, request.query),
   );
 
   server.get(

@@ -13,9 +13,9 @@ interface EncodedPhoto {
 }
 
 const MAX_MEGAPIXELS = 64;
-// Interlaced PNG, progressive JPEG and lossless WebP decoders hold the whole image, at up to 8 bytes a pixel.
+// Only a baseline JPEG shrinks as it is decoded. The other decoders hold up to the whole image, at 8 bytes a pixel.
 const MAX_BUFFERED_MEGAPIXELS = 16;
-// The other decoders hold hundreds of rows, so their memory grows with the width.
+// A decoder holds hundreds of rows, so its memory grows with the width.
 const MAX_EDGE_PX = 16_384;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
@@ -36,7 +36,7 @@ function throwInvalidPhoto(): never {
 }
 
 function requireAcceptedDimensions({ format, isProgressive, width, height }: Metadata): void {
-  const maxMegapixels = isProgressive || format === 'webp' ? MAX_BUFFERED_MEGAPIXELS : MAX_MEGAPIXELS;
+  const maxMegapixels = format === 'jpeg' && !isProgressive ? MAX_MEGAPIXELS : MAX_BUFFERED_MEGAPIXELS;
   // Rounded down, because a nominal 64-megapixel camera produces 9248 × 6936 pixels, or 64.1 megapixels.
   if (Math.floor((width * height) / 1_000_000) > maxMegapixels || Math.max(width, height) > MAX_EDGE_PX) {
     throw new HttpError(

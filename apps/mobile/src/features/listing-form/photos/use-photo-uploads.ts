@@ -20,7 +20,7 @@ export interface PhotoUploads extends DraftPhotos {
 }
 
 export function isTransientError(error: unknown): boolean {
-  return hasErrorCode(error, 'offline', 'timeout', 'internal_error');
+  return hasErrorCode(error, 'offline', 'timeout', 'internal_error', 'server_busy', 'request_rate_limited');
 }
 
 /** Uploads one photo at a time in the background. A failure affects only its own photo, which is retried later. */
