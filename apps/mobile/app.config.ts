@@ -69,6 +69,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ['expo-localization', { supportedLocales: ['en', 'sw'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -12,6 +12,7 @@ import { SessionProvider } from './api/session-provider';
 import { OfflineAnnouncement } from './components/screen/offline-banner';
 import type { Device } from './device/device';
 import { DeviceContext } from './device/device-context';
+import { LanguageProvider } from './i18n/language-provider';
 import { CrashScreen } from './navigation/crash-screen';
 import { RootNavigator } from './navigation/root-navigator';
 import { IsDarkThemeContext } from './ui/theme';
@@ -25,17 +26,19 @@ export function App({ device, apiClient }: { device: Device; apiClient: ApiClien
         <SafeAreaProvider>
           <KeyboardProvider>
             <DeviceContext value={device}>
-              <ApiProvider apiClient={apiClient}>
-                <SessionProvider>
-                  <ToastProvider>
-                    <StatusBar style="auto" />
-                    <OfflineAnnouncement />
-                    <ErrorBoundary FallbackComponent={CrashScreen} onError={hideSplashScreen}>
-                      <RootNavigator />
-                    </ErrorBoundary>
-                  </ToastProvider>
-                </SessionProvider>
-              </ApiProvider>
+              <LanguageProvider>
+                <ApiProvider apiClient={apiClient}>
+                  <SessionProvider>
+                    <ToastProvider>
+                      <StatusBar style="auto" />
+                      <OfflineAnnouncement />
+                      <ErrorBoundary FallbackComponent={CrashScreen} onError={hideSplashScreen}>
+                        <RootNavigator />
+                      </ErrorBoundary>
+                    </ToastProvider>
+                  </SessionProvider>
+                </ApiProvider>
+              </LanguageProvider>
             </DeviceContext>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -34,6 +34,7 @@ export function createFakeDevice() {
       return connectivityEmitter.subscribe(listener);
     }),
     subscribeToForeground: jest.fn(foregroundEmitter.subscribe),
+    getLanguageTags: jest.fn(() => ['en-KE']),
     copyText: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
     shareJsonFile: jest.fn().mockResolvedValue(undefined),

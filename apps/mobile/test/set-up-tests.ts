@@ -1,3 +1,4 @@
+import '../src/i18n/set-up-i18n';
 import { START_TIME } from './factories';
 
 const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];

@@ -4,6 +4,7 @@ import type { Config } from './config/config.ts';
 import { createDatabase, type PoolLimits } from './database/database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import type { Dependencies } from './dependencies.ts';
+import './i18n/set-up-i18n.ts';
 import { createDarajaClient } from './integrations/daraja-client.ts';
 import { createDarajaTokenStore } from './integrations/daraja-token-store.ts';
 import { createDiskPhotoStorage } from './integrations/disk-photo-storage.ts';

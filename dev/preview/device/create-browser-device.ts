@@ -17,6 +17,7 @@ export function createBrowserDevice(): Device {
     HtmlView,
     subscribeToConnectivity,
     subscribeToForeground,
+    getLanguageTags: () => navigator.languages,
     copyText,
     shareText,
     shareJsonFile,

@@ -70,6 +70,8 @@ export interface Device {
   /** Calls `listener` with the current state soon after subscribing, then on every change. */
   subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe;
   subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** The phone's languages in order of preference, such as `sw-KE`. */
+  getLanguageTags(): readonly string[];
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;
   shareJsonFile(fileName: string, json: string): Promise<void>;

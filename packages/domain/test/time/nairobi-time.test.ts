@@ -7,6 +7,10 @@ it('formats an instant at UTC+3', () => {
   expect(formatDateTime('2027-01-11T06:41:00Z')).toBe('Mon 11 Jan, 9:41 am');
 });
 
+it('keeps the digits and am or pm in Kiswahili', () => {
+  expect(formatDateTime('2027-01-11T06:41:00Z', 'sw')).toBe('Jumatatu 11 Jan, 9:41 am');
+});
+
 it('starts a new date at midnight in Nairobi', () => {
   expect(formatDate('2026-12-31T21:00:00Z')).toBe('1 Jan');
 });

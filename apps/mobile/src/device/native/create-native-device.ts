@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import type { Device } from '../device';
 import { subscribeToConnectivity } from './connectivity';
 import { subscribeToForeground } from './foreground';
@@ -22,6 +23,7 @@ export function createNativeDevice(): Device {
     HtmlView,
     subscribeToConnectivity,
     subscribeToForeground,
+    getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     copyText,
     shareText,
     shareJsonFile,

@@ -1,0 +1,31 @@
+import { account } from './en/account';
+import { bookings } from './en/bookings';
+import { browse } from './en/browse';
+import { common } from './en/common';
+import { errors } from './en/errors';
+import { listingDetail } from './en/listing-detail';
+import { listingForm } from './en/listing-form';
+import { listingParts } from './en/listing-parts';
+import { myListings } from './en/my-listings';
+import { notifications } from './en/notifications';
+import { payment } from './en/payment';
+import { refunds } from './en/refunds';
+import { review } from './en/review';
+import { signIn } from './en/sign-in';
+
+export const EN_CATALOG = {
+  account,
+  bookings,
+  browse,
+  common,
+  errors,
+  listingDetail,
+  listingForm,
+  listingParts,
+  myListings,
+  notifications,
+  payment,
+  refunds,
+  review,
+  signIn,
+};

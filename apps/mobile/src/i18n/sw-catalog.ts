@@ -1,0 +1,31 @@
+import { account } from './sw/account';
+import { bookings } from './sw/bookings';
+import { browse } from './sw/browse';
+import { common } from './sw/common';
+import { errors } from './sw/errors';
+import { listingDetail } from './sw/listing-detail';
+import { listingForm } from './sw/listing-form';
+import { listingParts } from './sw/listing-parts';
+import { myListings } from './sw/my-listings';
+import { notifications } from './sw/notifications';
+import { payment } from './sw/payment';
+import { refunds } from './sw/refunds';
+import { review } from './sw/review';
+import { signIn } from './sw/sign-in';
+
+export const SW_CATALOG = {
+  account,
+  bookings,
+  browse,
+  common,
+  errors,
+  listingDetail,
+  listingForm,
+  listingParts,
+  myListings,
+  notifications,
+  payment,
+  refunds,
+  review,
+  signIn,
+};

@@ -1,0 +1,5 @@
+import { legal } from './sw/legal.ts';
+import { pages } from './sw/pages.ts';
+import { sms } from './sw/sms.ts';
+
+export const SW_CATALOG = { legal, pages, sms };

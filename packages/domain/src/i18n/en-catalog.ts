@@ -1,0 +1,6 @@
+import { listing } from './en/listing.ts';
+import { moderation } from './en/moderation.ts';
+import { time } from './en/time.ts';
+import { validation } from './en/validation.ts';
+
+export const EN_CATALOG = { listing, moderation, time, validation };

@@ -1,0 +1,6 @@
+import { listing } from './sw/listing.ts';
+import { moderation } from './sw/moderation.ts';
+import { time } from './sw/time.ts';
+import { validation } from './sw/validation.ts';
+
+export const SW_CATALOG = { listing, moderation, time, validation };

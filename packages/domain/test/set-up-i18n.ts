@@ -1,0 +1,3 @@
+import { initializeI18n } from '../src/i18n/initialize-i18n.ts';
+
+initializeI18n({ en: {}, sw: {} });
