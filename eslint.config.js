@@ -18,7 +18,7 @@ const SERVER_LAYERS = [
   ['listing-management', 'saved-listings'],
   ['moderation', 'search-alerts'],
   ['reviews'],
-  ['privacy', 'ledger', 'pages', 'sms'],
+  ['overview', 'privacy', 'ledger', 'pages', 'sms'],
 ];
 
 function createServerModuleZone(moduleName) {

@@ -23,9 +23,11 @@ import { registerListingRoutes } from './modules/listing-management/listing-rout
 import { registerListingReportRoutes } from './modules/listing-reports/listing-report-routes.ts';
 import { registerModerationRoutes } from './modules/moderation/moderation-routes.ts';
 import { registerNotificationRoutes } from './modules/notifications/notification-routes.ts';
+import { registerOverviewRoutes } from './modules/overview/overview-routes.ts';
 import { registerPageRoutes } from './modules/pages/page-routes.ts';
 import { registerPhotoRoutes } from './modules/photos/photo-routes.ts';
 import { registerPrivacyRoutes } from './modules/privacy/privacy-routes.ts';
+import { registerListerRoutes } from './modules/reviews/listers/lister-routes.ts';
 import { registerReviewRoutes } from './modules/reviews/review-routes.ts';
 import { registerSavedListingRoutes } from './modules/saved-listings/saved-listing-routes.ts';
 import { registerSearchAlertRoutes } from './modules/search-alerts/search-alert-routes.ts';
@@ -47,10 +49,12 @@ const ROUTE_MODULES = [
   registerBookingRoutes,
   registerDisputeRoutes,
   registerHealthRoutes,
+  registerListerRoutes,
   registerListingReportRoutes,
   registerListingRoutes,
   registerModerationRoutes,
   registerNotificationRoutes,
+  registerOverviewRoutes,
   registerPageRoutes,
   registerPaybillRoutes,
   registerPaymentRoutes,

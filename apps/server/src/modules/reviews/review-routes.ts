@@ -8,14 +8,9 @@ import {
 import type { Dependencies } from '../../dependencies.ts';
 import { idParamsSchema } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
-import { registerListerRoutes } from './listers/lister-routes.ts';
-import { registerOverviewRoutes } from './overview/overview-routes.ts';
 import { getListingReview, listReviewQueue, reviewListing } from './review-service.ts';
 
 export function registerReviewRoutes(server: Server, dependencies: Dependencies): void {
-  registerListerRoutes(server, dependencies);
-  registerOverviewRoutes(server, dependencies);
-
   server.get(
     '/review/listings',
     {

@@ -1,6 +1,6 @@
 import type { DailyFees, Overview } from '@house-hunting/domain/reviews/overview-schemas';
 import { sql } from 'kysely';
-import type { Database } from '../../../database/database.ts';
+import type { Database } from '../../database/database.ts';
 
 /** One element for each of the `dayCount` days from `startsAt`. A reversed fee is not counted. */
 export async function listDailyFees(database: Database, startsAt: Date, dayCount: number): Promise<DailyFees[]> {

@@ -1,7 +1,7 @@
 import { overviewSchema } from '@house-hunting/domain/reviews/overview-schemas';
 import { reviewCountsSchema } from '@house-hunting/domain/reviews/review-schemas';
-import type { Dependencies } from '../../../dependencies.ts';
-import type { Server } from '../../../http/server.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Server } from '../../http/server.ts';
 import { getOverview, getReviewCounts } from './overview-service.ts';
 
 export function registerOverviewRoutes(server: Server, dependencies: Dependencies): void {

@@ -3,8 +3,8 @@ import { ACTIVITY_DAY_COUNT, type Overview } from '@house-hunting/domain/reviews
 import type { ReviewCounts } from '@house-hunting/domain/reviews/review-schemas';
 import { getNairobiDayStart } from '@house-hunting/domain/time/nairobi-time';
 import { subHours } from 'date-fns/subHours';
-import type { Dependencies } from '../../../dependencies.ts';
-import { requireVerifier } from '../../users/authorization.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { requireVerifier } from '../users/authorization.ts';
 import { countLetToSeekerSince, listDailyFees, sumRefundsSince } from './activity-repository.ts';
 import { countSuspensions, summarizeQueues } from './queue-repository.ts';
 

@@ -1,9 +1,9 @@
 import type { Overview, QueueSummary } from '@house-hunting/domain/reviews/overview-schemas';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Database } from '../../../database/database.ts';
-import type { Tables } from '../../../database/tables.ts';
-import { selectOpenDisputes } from '../../bookings/disputes/dispute-repository.ts';
-import { selectReviewQueue } from '../review-repository.ts';
+import type { Database } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
+import { selectOpenDisputes } from '../bookings/disputes/dispute-repository.ts';
+import { selectReviewQueue } from '../reviews/review-repository.ts';
 
 async function summarizeQueue<Table extends keyof Tables>(
   query: SelectQueryBuilder<Tables, Table, object>,
