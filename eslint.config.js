@@ -78,7 +78,7 @@ export default defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: {
       ...Object.assign({}, ...typescriptConfigs.strict.map((config) => config.rules)),
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, ignoreUsingDeclarations: true }],
     },
   },
   {

@@ -19,11 +19,11 @@ export async function waitForCompletion(request: FastifyRequest): Promise<void> 
   const { socket } = request;
   if (socket.destroyed) return;
 
-  const { promise, resolve } = Promise.withResolvers<void>();
+  const { promise, resolve } = Promise.withResolvers<undefined>();
   function handleDisconnection(): void {
-    if (!requestsInHandler.has(request)) resolve();
+    if (!requestsInHandler.has(request)) resolve(undefined);
   }
-  completionCallbacks.set(request, resolve);
+  completionCallbacks.set(request, () => resolve(undefined));
   socket.once('close', handleDisconnection);
   await promise;
   socket.off('close', handleDisconnection);
