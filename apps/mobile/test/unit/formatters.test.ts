@@ -7,7 +7,7 @@ import {
   formatTypeAndArea,
   formatWaterDays,
 } from '../../src/components/listing/listing-labels';
-import { formatCappedCount, formatFilters } from '../../src/features/browse/filter-labels';
+import { formatFilters, formatListingCount } from '../../src/features/browse/filter-labels';
 import { formatCountdown } from '../../src/features/sign-in/countdown';
 
 const NOW = new Date('2027-01-09T09:00:00+03:00');
@@ -100,8 +100,8 @@ it.each([
   [1, '1 home'],
   [1000, '1,000 homes'],
   [1001, '1,000+ homes'],
-])('formatCappedCount(%d) is %j', (count, expectedText) => {
-  expect(formatCappedCount(count, 'home')).toBe(expectedText);
+])('formatListingCount(%d) is %j', (count, expectedText) => {
+  expect(formatListingCount(count)).toBe(expectedText);
 });
 
 it.each([

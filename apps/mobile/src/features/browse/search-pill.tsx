@@ -1,5 +1,6 @@
 import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../components/routes';
 import { Text } from '../../ui/text';
@@ -9,13 +10,13 @@ import { Touchable } from '../../ui/touchable';
 
 /** Shows the current search and opens the Search screen. */
 export function SearchPill({ text }: { text: string | undefined }): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const navigation = useAppNavigation();
   const styles = useStyles();
-  const placeholder = 'Search area or town';
   return (
     <Touchable
-      aria-label={text ? `${placeholder}: ${text}` : placeholder}
+      aria-label={text ? t('browse.search.openWithText', { text }) : t('browse.search.open')}
       onPress={() => navigation.navigate('Search')}
       style={styles.pill}
     >
@@ -26,7 +27,7 @@ export function SearchPill({ text }: { text: string | undefined }): ReactElement
         numberOfLines={1}
         style={styles.text}
       >
-        {text ?? 'Area or town'}
+        {text ?? t('browse.search.pillPlaceholder')}
       </Text>
     </Touchable>
   );

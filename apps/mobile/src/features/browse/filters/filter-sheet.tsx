@@ -4,7 +4,9 @@ import {
   type SearchFilters,
 } from '@house-hunting/domain/search/search-schemas';
 import type { FormikErrors } from 'formik';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { useApiQuery } from '../../../api/use-api-query';
 import { AmountField } from '../../../components/forms/amount-field';
@@ -22,19 +24,22 @@ import { isSameSearch, useSearchFilters } from '../use-search-filters';
 import { RentRangeSlider, type RentRange } from './rent-range-slider';
 
 const COUNT_DEBOUNCE_MS = 250;
-const BEDROOM_CHOICES: Choice<BedroomFilter | undefined>[] = [
-  { value: undefined, label: 'Any' },
-  { value: 0, label: 'Bedsitter' },
-  { value: 1, label: '1' },
-  { value: 2, label: '2' },
-  { value: 3, label: '3+' },
-];
+
+function listBedroomChoices(): Choice<BedroomFilter | undefined>[] {
+  return [
+    { value: undefined, label: t('browse.filters.any') },
+    { value: 0, label: t('browse.filters.bedsitter') },
+    { value: 1, label: '1' },
+    { value: 2, label: '2' },
+    { value: 3, label: '3+' },
+  ];
+}
 
 function parseRentRange(minText: string, maxText: string): { range: RentRange; errors: FormikErrors<RentRange> } {
   const values = { min: minText.trim() || undefined, max: maxText.trim() || undefined };
   const { min, max } = searchFiltersSchema.safeParse(values).data ?? {};
   if (min !== undefined && max !== undefined && min > max)
-    return { range: { min }, errors: { max: 'Maximum must be above the minimum' } };
+    return { range: { min }, errors: { max: t('browse.filters.invalidRange') } };
   return { range: { min, max }, errors: getSchemaErrors(searchFiltersSchema, values) };
 }
 
@@ -49,6 +54,7 @@ function useListingCount(filters: SearchFilters): number | undefined {
 }
 
 export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const [appliedFilters, applyFilters] = useSearchFilters();
   const [otherFilters, setOtherFilters] = useState<SearchFilters>({
     ...appliedFilters,
@@ -84,9 +90,13 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
 
   const footer = (
     <Row gap="sm" justify="space-between" wrap>
-      <TextLink label="Clear all" color="text" onPress={clearFilters} />
+      <TextLink label={t('browse.filters.clearAll')} color="text" onPress={clearFilters} />
       <Button
-        label={listingCount === undefined ? 'Show homes' : `Show ${formatCappedCount(listingCount, 'home')}`}
+        label={
+          listingCount === undefined
+            ? t('browse.showHomes')
+            : t('browse.filters.showCount', { count: listingCount, countText: formatCappedCount(listingCount) })
+        }
         isDisabled={Object.keys(errors).length > 0}
         onPress={showResults}
       />
@@ -94,22 +104,34 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
   );
 
   return (
-    <Sheet title="Filters" onClose={onClose} footer={footer}>
-      <Section title="Rent per month">
+    <Sheet title={t('browse.filters.title')} onClose={onClose} footer={footer}>
+      <Section title={t('browse.filters.rent')}>
         <RentRangeSlider bucketCounts={histogramQuery.data?.bucketCounts ?? []} range={range} onChange={setRange} />
         <FieldPair>
-          <AmountField label="Minimum" placeholder="Any" value={minText} onChangeText={setMinText} error={errors.min} />
-          <AmountField label="Maximum" placeholder="Any" value={maxText} onChangeText={setMaxText} error={errors.max} />
+          <AmountField
+            label={t('browse.filters.minimum')}
+            placeholder={t('browse.filters.any')}
+            value={minText}
+            onChangeText={setMinText}
+            error={errors.min}
+          />
+          <AmountField
+            label={t('browse.filters.maximum')}
+            placeholder={t('browse.filters.any')}
+            value={maxText}
+            onChangeText={setMaxText}
+            error={errors.max}
+          />
         </FieldPair>
       </Section>
-      <Section title="Bedrooms">
+      <Section title={t('browse.filters.bedrooms')}>
         <ChipGroup
-          choices={BEDROOM_CHOICES}
+          choices={listBedroomChoices()}
           selectedValue={filters.beds}
           onSelect={(beds) => setOtherFilters({ ...otherFilters, beds })}
         />
       </Section>
-      <Section title="Amenities">
+      <Section title={t('browse.filters.amenities')}>
         <AmenityChips
           amenities={filters.amenities ?? []}
           onChange={(amenities) => setOtherFilters({ ...otherFilters, amenities })}

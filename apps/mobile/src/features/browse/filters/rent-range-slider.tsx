@@ -1,6 +1,7 @@
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { RENT_BUCKET_BOUNDS_KES, type SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
@@ -27,6 +28,7 @@ interface ThumbProps {
 }
 
 function Thumb({ label, index, bucketWidth, onMove }: ThumbProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const dragStartIndex = useSharedValue(index);
   const dragGesture = usePanGesture({
@@ -46,7 +48,7 @@ function Thumb({ label, index, bucketWidth, onMove }: ThumbProps): ReactElement 
         aria-valuemin={0}
         aria-valuemax={BUCKET_COUNT}
         aria-valuenow={index}
-        aria-valuetext={amountKes ? formatKes(amountKes) : 'Any'}
+        aria-valuetext={amountKes ? formatKes(amountKes) : t('browse.filters.any')}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={(event) => onMove(index + (event.nativeEvent.actionName === 'increment' ? 1 : -1))}
         style={[styles.thumbTarget, { left: index * bucketWidth }]}
@@ -66,6 +68,7 @@ export function RentRangeSlider({
   range: RentRange;
   onChange(range: RentRange): void;
 }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const [bucketWidth, setBucketWidth] = useState(0);
   const minIndex = getBoundaryIndex(range.min ?? 0);
@@ -91,7 +94,7 @@ export function RentRangeSlider({
         ))}
       </Row>
       <Thumb
-        label="Lowest rent"
+        label={t('browse.filters.lowestRent')}
         index={minIndex}
         bucketWidth={bucketWidth}
         onMove={(index) =>
@@ -99,7 +102,7 @@ export function RentRangeSlider({
         }
       />
       <Thumb
-        label="Highest rent"
+        label={t('browse.filters.highestRent')}
         index={maxIndex}
         bucketWidth={bucketWidth}
         onMove={(index) =>

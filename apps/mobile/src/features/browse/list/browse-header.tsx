@@ -3,6 +3,7 @@ import BellIcon from 'lucide-react-native/icons/bell';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnreadNotificationCount } from '../../../api/notification-queries';
 import { useAppNavigation } from '../../../components/routes';
@@ -15,12 +16,13 @@ import { SearchPill } from '../search-pill';
 import { useSearchFilters } from '../use-search-filters';
 
 function NotificationsButton(): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const unreadCount = useUnreadNotificationCount();
   return (
     <IconButton
       icon={BellIcon}
-      label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
+      label={unreadCount > 0 ? t('browse.list.unreadNotifications', { unreadCount }) : t('browse.list.notifications')}
       hasDot={unreadCount > 0}
       onPress={() => navigation.navigate('Notifications')}
     />
@@ -28,6 +30,7 @@ function NotificationsButton(): ReactElement {
 }
 
 export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filters, setFilters] = useSearchFilters();
 
@@ -49,19 +52,23 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
     <View>
       <Row gap="sm" style={styles.searchRow}>
         <SearchPill text={filters.area} />
-        <IconButton icon={HeartIcon} label="Saved homes" onPress={() => navigation.navigate('SavedListings')} />
+        <IconButton
+          icon={HeartIcon}
+          label={t('browse.saved.title')}
+          onPress={() => navigation.navigate('SavedListings')}
+        />
         <NotificationsButton />
       </Row>
       {/* Active filters come first. The key scrolls back to them when the bedroom filter changes. */}
       <ChipBar key={filters.beds}>
         <Chip
           icon={SlidersHorizontalIcon}
-          label={filterCount > 0 ? `Filters · ${filterCount}` : 'Filters'}
+          label={filterCount > 0 ? t('browse.filters.titleWithCount', { filterCount }) : t('browse.filters.title')}
           onPress={onOpenFilters}
         />
         {filters.beds !== undefined && renderBedroomChip(filters.beds)}
-        {listFilterChips({ ...filters, beds: undefined }).map(({ label, removeFilter }) => (
-          <RemovableChip key={label} label={label} onRemove={() => setFilters(removeFilter(filters))} />
+        {listFilterChips({ ...filters, beds: undefined }).map(({ id, label, removeFilter }) => (
+          <RemovableChip key={id} label={label} onRemove={() => setFilters(removeFilter(filters))} />
         ))}
         {BEDROOM_FILTERS.filter((beds) => beds !== filters.beds).map(renderBedroomChip)}
       </ChipBar>

@@ -1,7 +1,9 @@
 import { countCalendarDays, formatDate, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { t } from 'i18next';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { usePreference } from '../../../api/use-preferences';
@@ -25,10 +27,12 @@ const RESULTS_STALE_AFTER_MS = 5 * millisecondsInMinute;
 
 function formatCacheAge(fetchedAtMs: number): string {
   const isToday = countCalendarDays(fetchedAtMs, Date.now()) === 0;
-  return `showing homes from ${isToday ? formatNairobiTime(fetchedAtMs, 'h:mm aaa') : formatDate(fetchedAtMs)}`;
+  const time = isToday ? formatNairobiTime(fetchedAtMs, 'h:mm aaa') : formatDate(fetchedAtMs);
+  return t('browse.list.cacheAge', { time });
 }
 
 export function BrowseList({ onOpenMap, onOpenFilters }: { onOpenMap(): void; onOpenFilters(): void }): ReactElement {
+  const { t } = useTranslation();
   const [filters] = useSearchFilters();
   const { permission, coordinates } = useUserLocation();
   const preferredSort = usePreference('sort');
@@ -60,7 +64,7 @@ export function BrowseList({ onOpenMap, onOpenFilters }: { onOpenMap(): void; on
         footer={
           listingCount > 0 && (
             <Column gap="md" style={styles.endOfList}>
-              <Caption align="center">{"That's every home that matches."}</Caption>
+              <Caption align="center">{t('browse.list.end')}</Caption>
               <CreateAlertButton />
             </Column>
           )
@@ -68,7 +72,14 @@ export function BrowseList({ onOpenMap, onOpenFilters }: { onOpenMap(): void; on
         emptyState={<NoResults />}
       />
       {listingCount > 0 && (
-        <Button label="Map" icon={MapIcon} variant="inverse" isSmall onPress={onOpenMap} style={styles.mapButton} />
+        <Button
+          label={t('browse.list.openMap')}
+          icon={MapIcon}
+          variant="inverse"
+          isSmall
+          onPress={onOpenMap}
+          style={styles.mapButton}
+        />
       )}
     </Screen>
   );

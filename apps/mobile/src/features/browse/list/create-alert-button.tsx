@@ -2,6 +2,7 @@ import { formatDate } from '@house-hunting/domain/time/nairobi-time';
 import BellPlusIcon from 'lucide-react-native/icons/bell-plus';
 import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../api/api-context';
 import { useSearchAlerts } from '../../../api/shared-queries';
 import { ActionButton } from '../../../components/actions/action-button';
@@ -11,6 +12,7 @@ import { Notice } from '../../../ui/notice';
 import { isSameSearch, useSearchFilters } from '../use-search-filters';
 
 export function CreateAlertButton(): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const device = useDevice();
   const [filters] = useSearchFilters();
@@ -27,11 +29,11 @@ export function CreateAlertButton(): ReactElement {
       <Notice
         tone="primary"
         icon={BellRingIcon}
-        title="Alert is on"
-        message={`We'll tell you about new homes like this until ${formatDate(alert.expiresAt)}.`}
+        title={t('browse.alerts.activeTitle')}
+        message={t('browse.alerts.activeMessage', { date: formatDate(alert.expiresAt) })}
       />
     );
   return (
-    <ActionButton label="Tell me when one is listed" icon={BellPlusIcon} variant="secondary" action={createAction} />
+    <ActionButton label={t('browse.alerts.create')} icon={BellPlusIcon} variant="secondary" action={createAction} />
   );
 }

@@ -5,6 +5,7 @@ import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import HouseIcon from 'lucide-react-native/icons/house';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '../../../api/use-api-query';
 import { joinParts } from '../../../components/join-parts';
@@ -18,7 +19,7 @@ import { Caption, Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { formatAreaFilter, formatCappedCount, formatRentRange, listFilterChips } from '../filter-labels';
+import { formatAreaFilter, formatListingCount, formatRentRange, listFilterChips } from '../filter-labels';
 import { useSearchFilters } from '../use-search-filters';
 import { CreateAlertButton } from './create-alert-button';
 
@@ -50,6 +51,7 @@ function AreaOptionList({ title, options }: { title: string; options: AreaOption
 }
 
 function NearbyAreas({ filters }: { filters: SearchFilters }): ReactElement | null {
+  const { t } = useTranslation();
   const { data, error } = useApiQuery(['nearbyAreas', filters], (apiClient) => apiClient.listNearbyAreas(filters));
   if (!data)
     return error ? null : (
@@ -60,17 +62,20 @@ function NearbyAreas({ filters }: { filters: SearchFilters }): ReactElement | nu
 
   const options = data.areas.map(({ name, listingCount, distanceKm }) => ({
     name,
-    detail: joinParts([formatCappedCount(listingCount, 'home'), formatDistance(distanceKm)]),
+    detail: joinParts([formatListingCount(listingCount), formatDistance(distanceKm)]),
   }));
-  return <AreaOptionList title={joinParts(['Nearby', formatRentRange(filters)])} options={options} />;
+  return (
+    <AreaOptionList title={joinParts([t('browse.noResults.nearby'), formatRentRange(filters)])} options={options} />
+  );
 }
 
 function AlternativeAreas({ areaText }: { areaText: string }): ReactElement {
+  const { t } = useTranslation();
   const suggestions = suggestAreas(areaText);
   const areas = suggestions.length > 0 ? suggestions : listPopularAreas();
   return (
     <AreaOptionList
-      title={`We don't know “${areaText}”. Try one of these.`}
+      title={t('browse.noResults.unknownArea', { areaText })}
       options={areas.slice(0, 3).map(({ name, county }) => ({ name, detail: county }))}
     />
   );
@@ -78,15 +83,16 @@ function AlternativeAreas({ areaText }: { areaText: string }): ReactElement {
 
 /** An empty result always offers a next step. */
 export function NoResults(): ReactElement {
+  const { t } = useTranslation();
   const [filters, setFilters] = useSearchFilters();
   const { area } = filters;
   return (
-    <EmptyState icon={HouseIcon} title="No homes match." message="Widen the area or rent range.">
+    <EmptyState icon={HouseIcon} title={t('browse.noResults.title')} message={t('browse.noResults.message')}>
       {area !== undefined &&
         (findArea(area) ? <NearbyAreas filters={filters} /> : <AlternativeAreas areaText={area} />)}
       <CreateAlertButton />
       {listFilterChips(filters).length > 0 && (
-        <Button label="Clear filters" variant="plain" onPress={() => setFilters({ area })} />
+        <Button label={t('browse.noResults.clearFilters')} variant="plain" onPress={() => setFilters({ area })} />
       )}
     </EmptyState>
   );

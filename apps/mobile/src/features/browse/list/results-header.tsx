@@ -1,6 +1,7 @@
 import type { SearchSort } from '@house-hunting/domain/search/search-schemas';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../../ui/layout';
 import { Caption } from '../../../ui/text';
@@ -8,13 +9,14 @@ import { useColors } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { formatCappedCount, SORT_LABELS } from '../filter-labels';
+import { formatCappedCount } from '../filter-labels';
 import { SortSheet } from './sort-sheet';
 
 export function ResultsHeader({ listingCount, sort }: { listingCount: number; sort: SearchSort }): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
-  const countText = formatCappedCount(listingCount, 'verified home');
+  const countText = t('browse.list.verifiedCount', { count: listingCount, countText: formatCappedCount(listingCount) });
   useAnnouncement(countText);
 
   return (
@@ -23,7 +25,7 @@ export function ResultsHeader({ listingCount, sort }: { listingCount: number; so
         {countText}
       </Caption>
       <Touchable hitSlop={SPACING.md} onPress={() => setIsSortSheetOpen(true)} style={styles.sortButton}>
-        <Caption>{SORT_LABELS[sort]}</Caption>
+        <Caption>{t(`browse.sort.${sort}`)}</Caption>
         <ChevronDownIcon size={16} color={colors.textSecondary} />
       </Touchable>
       {isSortSheetOpen && <SortSheet sort={sort} onClose={() => setIsSortSheetOpen(false)} />}

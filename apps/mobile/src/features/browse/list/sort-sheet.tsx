@@ -1,15 +1,16 @@
 import { SEARCH_SORTS, type SearchSort } from '@house-hunting/domain/search/search-schemas';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../api/error-messages';
 import { useSetPreferences } from '../../../api/use-preferences';
 import { PermissionSheet } from '../../../components/permission-sheet';
 import { Field } from '../../../ui/field';
 import { RadioGroup } from '../../../ui/selection-controls';
 import { Sheet } from '../../../ui/sheet';
-import { SORT_LABELS } from '../filter-labels';
 import { useSortByDistance, useUserLocation } from '../use-user-location';
 
 export function SortSheet({ sort, onClose }: { sort: SearchSort; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const setPreferences = useSetPreferences();
   const { permission } = useUserLocation();
   const [wasDenied, setWasDenied] = useState(false);
@@ -27,13 +28,13 @@ export function SortSheet({ sort, onClose }: { sort: SearchSort; onClose(): void
 
   if (wasDenied) return <PermissionSheet kind="location" onClose={onClose} />;
   return (
-    <Sheet title="Sort by" onClose={onClose}>
+    <Sheet title={t('browse.sort.title')} onClose={onClose}>
       <Field
-        hint={sortByDistance.isRunning ? 'Finding your location…' : undefined}
+        hint={sortByDistance.isRunning ? t('browse.findingLocation') : undefined}
         error={sortByDistance.error ? getErrorMessage(sortByDistance.error) : undefined}
       >
         <RadioGroup
-          choices={sorts.map((value) => ({ value, label: SORT_LABELS[value] }))}
+          choices={sorts.map((value) => ({ value, label: t(`browse.sort.${value}`) }))}
           selectedValue={sort}
           onSelect={selectSort}
         />

@@ -9,6 +9,7 @@ import {
 import ListIcon from 'lucide-react-native/icons/list';
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDebounce } from 'use-debounce';
@@ -21,7 +22,7 @@ import { useAndroidBack } from '../../../components/screen/use-android-back';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/tokens';
-import { formatCappedCount, listFilterChips } from '../filter-labels';
+import { formatListingCount, listFilterChips } from '../filter-labels';
 import { SearchPill } from '../search-pill';
 import { useSearchFilters } from '../use-search-filters';
 import { MapStatus } from './map-status';
@@ -48,13 +49,14 @@ function toPriceMarker(marker: MapMarker, selectedMarker: MapMarker | undefined)
   const { lat, lng, listingCount, minRentKes } = marker;
   const id = getMarkerId(marker);
   const label =
-    listingCount > 1 ? formatCappedCount(listingCount, 'home', MAX_MARKER_LISTING_COUNT) : formatCompactKes(minRentKes);
+    listingCount > 1 ? formatListingCount(listingCount, MAX_MARKER_LISTING_COUNT) : formatCompactKes(minRentKes);
   if (selectedMarker && getMarkerId(selectedMarker) === id) return { id, lat, lng, label, kind: 'selected' };
   return { id, lat, lng, label, kind: listingCount > 1 ? 'cluster' : 'listing' };
 }
 
 /** Searches the visible bounds. The area filter only chooses where the map starts. */
 function MarkerMap({ filters: { area, ...filters } }: { filters: SearchFilters }): ReactElement {
+  const { t } = useTranslation();
   const near = usePreference('near');
   const [viewport, setViewport] = useState(() => getSearchViewport(area, near));
   const [view, setView] = useState<{ bounds: Bounds; zoom: number }>();
@@ -89,7 +91,7 @@ function MarkerMap({ filters: { area, ...filters } }: { filters: SearchFilters }
   return (
     <>
       <MapView
-        label="Map of homes"
+        label={t('browse.map.label')}
         viewport={viewport}
         markers={markers.map((marker) => toPriceMarker(marker, selectedMarker))}
         onEvent={handleEvent}
@@ -106,6 +108,7 @@ function MarkerMap({ filters: { area, ...filters } }: { filters: SearchFilters }
 }
 
 export function BrowseMap({ onClose, onOpenFilters }: { onClose(): void; onOpenFilters(): void }): ReactElement {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [filters] = useSearchFilters();
   useAndroidBack(onClose);
@@ -116,11 +119,11 @@ export function BrowseMap({ onClose, onOpenFilters }: { onClose(): void; onOpenF
       <View style={[styles.topOverlay, { top: insets.top }]}>
         <OfflineBanner />
         <Row gap="sm" style={styles.header}>
-          <IconButton icon={ListIcon} label="Show list" variant="floating" onPress={onClose} />
-          <SearchPill text="Map area" />
+          <IconButton icon={ListIcon} label={t('browse.map.showList')} variant="floating" onPress={onClose} />
+          <SearchPill text={t('browse.map.area')} />
           <IconButton
             icon={SlidersHorizontalIcon}
-            label="Filters"
+            label={t('browse.filters.title')}
             variant="floating"
             hasDot={listFilterChips(filters).length > 0}
             onPress={onOpenFilters}

@@ -1,6 +1,7 @@
 import type { MapMarkerList } from '@house-hunting/domain/search/search-schemas';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ApiQuery } from '../../../api/use-api-query';
 import { Button } from '../../../ui/button';
@@ -10,9 +11,10 @@ import { SPACING } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/use-announcement';
 
 export function MapRetryButton({ query }: { query: ApiQuery<unknown> }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Button
-      label="Couldn't load homes. Retry"
+      label={t('browse.map.retry')}
       icon={RotateCwIcon}
       variant="floating"
       isSmall
@@ -34,9 +36,10 @@ export function MapMessage({ text }: { text: string }): ReactElement {
 }
 
 export function MapStatus({ query }: { query: ApiQuery<MapMarkerList> }): ReactElement | null {
-  if (query.isValidating) return <MapMessage text="Searching this area…" />;
+  const { t } = useTranslation();
+  if (query.isValidating) return <MapMessage text={t('browse.map.searching')} />;
   if (query.error) return <MapRetryButton query={query} />;
-  return query.data?.markers.length === 0 ? <MapMessage text="No homes here. Move the map or zoom out." /> : null;
+  return query.data?.markers.length === 0 ? <MapMessage text={t('browse.map.empty')} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { SearchParameters } from '../../../api/endpoints/search-endpoints';
@@ -18,6 +19,7 @@ const NEXT_CARD_PEEK = 28;
 
 /** The homes of the selected marker. */
 export function MarkerCards({ parameters }: { parameters: SearchParameters }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime();
   const { width } = useSafeAreaFrame();
@@ -26,8 +28,8 @@ export function MarkerCards({ parameters }: { parameters: SearchParameters }): R
   );
   const listings = query.data?.flatMap((page) => page.listings);
 
-  if (!listings) return query.error ? <MapRetryButton query={query} /> : <MapMessage text="Loading…" />;
-  if (listings.length === 0) return <MapMessage text="This home is no longer available." />;
+  if (!listings) return query.error ? <MapRetryButton query={query} /> : <MapMessage text={t('browse.map.loading')} />;
+  if (listings.length === 0) return <MapMessage text={t('browse.map.unavailable')} />;
 
   const cardWidth = width - 2 * SPACING.lg - (listings.length > 1 ? NEXT_CARD_PEEK : 0);
   return (
@@ -43,7 +45,10 @@ export function MarkerCards({ parameters }: { parameters: SearchParameters }): R
         <Card style={[styles.card, { width: cardWidth }]}>
           <ListingRow
             listing={listing}
-            subtitle={joinParts([listing.areaName, `Confirmed ${formatDaysAgo(listing.vacancyConfirmedAt, now)}`])}
+            subtitle={joinParts([
+              listing.areaName,
+              t('browse.map.vacancyConfirmed', { daysAgo: formatDaysAgo(listing.vacancyConfirmedAt, now) }),
+            ])}
             onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id, summary: listing })}
           >
             <RentText rentKes={listing.rentKes} />

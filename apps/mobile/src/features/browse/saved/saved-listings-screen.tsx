@@ -1,5 +1,6 @@
 import HeartIcon from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSavedListings } from '../../../api/shared-queries';
 import { BrowseButton } from '../../../components/browse-button';
 import { ListingCard } from '../../../components/listing/listing-card';
@@ -9,10 +10,11 @@ import { Screen, ScreenHeader } from '../../../components/screen/screen';
 import { EmptyState } from '../../../ui/empty-state';
 
 export function SavedListingsScreen(): ReactElement {
+  const { t } = useTranslation();
   const query = useSavedListings();
   return (
     <Screen>
-      <ScreenHeader title="Saved homes" />
+      <ScreenHeader title={t('browse.saved.title')} />
       <QueryList
         query={query}
         items={query.data?.savedListings}
@@ -23,11 +25,7 @@ export function SavedListingsScreen(): ReactElement {
         gap="screen"
         skeleton={<CardListSkeleton />}
         emptyState={
-          <EmptyState
-            icon={HeartIcon}
-            title="No saved homes yet."
-            message="Tap the heart on a home to keep it here. If it is reserved or under review, we tell you when it is back."
-          >
+          <EmptyState icon={HeartIcon} title={t('browse.saved.emptyTitle')} message={t('browse.saved.emptyMessage')}>
             <BrowseButton />
           </EmptyState>
         }

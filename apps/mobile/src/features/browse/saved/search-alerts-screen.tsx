@@ -4,6 +4,7 @@ import BellPlusIcon from 'lucide-react-native/icons/bell-plus';
 import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../api/api-context';
 import { useSearchAlerts } from '../../../api/shared-queries';
 import { useAction } from '../../../api/use-action';
@@ -22,6 +23,7 @@ import { SuggestionRow } from '../search/suggestion-row';
 import { useSearchFilters } from '../use-search-filters';
 
 export function SearchAlertsScreen({ navigation }: ScreenProps<'SearchAlerts'>): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const query = useSearchAlerts();
   const [, applyFilters] = useSearchFilters();
@@ -40,7 +42,7 @@ export function SearchAlertsScreen({ navigation }: ScreenProps<'SearchAlerts'>):
 
   return (
     <Screen>
-      <ScreenHeader title="Search alerts" />
+      <ScreenHeader title={t('browse.alerts.title')} />
       <QueryList
         query={query}
         items={query.data?.searchAlerts}
@@ -51,29 +53,28 @@ export function SearchAlertsScreen({ navigation }: ScreenProps<'SearchAlerts'>):
               <SuggestionRow
                 icon={BellRingIcon}
                 title={formatAreaFilter(alert.filters.area)}
-                detail={`${formatFilters(alert.filters)}\nUntil ${formatDate(alert.expiresAt)}`}
+                detail={t('browse.alerts.detail', {
+                  filters: formatFilters(alert.filters),
+                  date: formatDate(alert.expiresAt),
+                })}
                 isAccented
                 onPress={() => showResults(alert)}
               />
             </Column>
             <IconButton
               icon={TrashIcon}
-              label={`Delete alert for ${formatAreaFilter(alert.filters.area)}`}
+              label={t('browse.alerts.deleteForArea', { area: formatAreaFilter(alert.filters.area) })}
               onPress={() => setAlertToDelete(alert)}
             />
           </Row>
         )}
         gap="lg"
-        footer={
-          Boolean(query.data?.searchAlerts.length) && (
-            <Caption>New matches appear in your notifications. We send at most one text message a day.</Caption>
-          )
-        }
+        footer={Boolean(query.data?.searchAlerts.length) && <Caption>{t('browse.alerts.footer')}</Caption>}
         emptyState={
           <EmptyState
             icon={BellPlusIcon}
-            title="No alerts yet."
-            message="Search for a home, then tap “Tell me when one is listed” below the results."
+            title={t('browse.alerts.emptyTitle')}
+            message={t('browse.alerts.emptyMessage')}
           >
             <BrowseButton />
           </EmptyState>
@@ -81,9 +82,9 @@ export function SearchAlertsScreen({ navigation }: ScreenProps<'SearchAlerts'>):
       />
       {alertToDelete && (
         <ActionSheet
-          title="Delete this alert?"
+          title={t('browse.alerts.deleteTitle')}
           message={joinParts([formatAreaFilter(alertToDelete.filters.area), formatFilters(alertToDelete.filters)])}
-          actionLabel="Delete"
+          actionLabel={t('browse.alerts.delete')}
           isDestructive
           action={deleteAction}
           onClose={() => setAlertToDelete(undefined)}

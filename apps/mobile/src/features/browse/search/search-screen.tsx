@@ -7,6 +7,7 @@ import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import RotateCcwClockIcon from 'lucide-react-native/icons/rotate-ccw-clock';
 import SearchIcon from 'lucide-react-native/icons/search';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../api/error-messages';
 import { usePreference, useSetPreferences } from '../../../api/use-preferences';
@@ -20,7 +21,7 @@ import { Column, Row } from '../../../ui/layout';
 import { SearchField } from '../../../ui/search-field';
 import { Caption } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
-import { ALL_AREAS_LABEL, formatAreaFilter, formatFilters, listFilterChips } from '../filter-labels';
+import { formatAreaFilter, formatFilters, listFilterChips } from '../filter-labels';
 import { isSameSearch, normalizeFilters, useSearchFilters } from '../use-search-filters';
 import { useSortByDistance, useUserLocation } from '../use-user-location';
 import { AreaSuggestions } from './area-suggestions';
@@ -30,17 +31,18 @@ import { SuggestionRow } from './suggestion-row';
 const MAX_RECENT_SEARCH_COUNT = 4;
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
+  const { t } = useTranslation();
   const [appliedFilters, applyFilters] = useSearchFilters();
   const recentSearches = usePreference('recentSearches');
   const setPreferences = useSetPreferences();
   const [text, setText] = useState('');
-  const [removedChipLabels, setRemovedChipLabels] = useState<string[]>([]);
+  const [removedChipIds, setRemovedChipIds] = useState<string[]>([]);
   const [isLocationDenied, setIsLocationDenied] = useState(false);
   const { permission } = useUserLocation();
   useEffect(prepareAreaIndex, []);
 
   const { areaText, ...typedFilters } = parseSearchQuery(text);
-  const filters = combineFilters(appliedFilters, typedFilters, removedChipLabels);
+  const filters = combineFilters(appliedFilters, typedFilters, removedChipIds);
   const chips = listFilterChips(filters);
 
   function showResults(search: SearchFilters): void {
@@ -65,11 +67,11 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
   return (
     <Screen>
       <Row gap="sm" style={styles.header}>
-        <IconButton icon={ArrowLeftIcon} label="Go back" onPress={navigation.goBack} />
+        <IconButton icon={ArrowLeftIcon} label={t('browse.search.goBack')} onPress={navigation.goBack} />
         <Column fill>
           <SearchField
-            label="Area, size or budget"
-            placeholder="Try “1br Ruaka 25k”"
+            label={t('browse.search.label')}
+            placeholder={t('browse.search.placeholder')}
             autoFocus
             maxLength={MAX_AREA_TEXT_LENGTH}
             value={text}
@@ -81,12 +83,8 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
       <FormBody>
         {chips.length > 0 && (
           <Row gap="sm" wrap>
-            {chips.map(({ label }) => (
-              <RemovableChip
-                key={label}
-                label={label}
-                onRemove={() => setRemovedChipLabels([...removedChipLabels, label])}
-              />
+            {chips.map(({ id, label }) => (
+              <RemovableChip key={id} label={label} onRemove={() => setRemovedChipIds([...removedChipIds, id])} />
             ))}
           </Row>
         )}
@@ -94,7 +92,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
         {areaText === '' && !isSameSearch(filters, appliedFilters) && (
           <SuggestionRow
             icon={SearchIcon}
-            title="Show homes"
+            title={t('browse.showHomes')}
             detail={formatAreaFilter(filters.area)}
             isAccented
             onPress={submitText}
@@ -103,18 +101,18 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
         {permission !== 'denied' && (
           <SuggestionRow
             icon={LocateFixedIcon}
-            title="Near me"
-            detail={nearMeAction.isRunning ? 'Finding your location…' : nearMeError}
+            title={t('browse.search.nearMe')}
+            detail={nearMeAction.isRunning ? t('browse.findingLocation') : nearMeError}
             isAccented
             onPress={nearMeAction.runAction}
           />
         )}
         {filters.area !== undefined && (
-          <SuggestionRow icon={GlobeIcon} title={ALL_AREAS_LABEL} onPress={() => selectArea(undefined)} />
+          <SuggestionRow icon={GlobeIcon} title={t('browse.filters.allAreas')} onPress={() => selectArea(undefined)} />
         )}
         {text === '' && recentSearches.length > 0 && (
           <>
-            <Caption weight="bold">Recent</Caption>
+            <Caption weight="bold">{t('browse.search.recent')}</Caption>
             {recentSearches.map((search) => (
               <SuggestionRow
                 key={JSON.stringify(search)}
