@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
+import i18next from 'eslint-plugin-i18next';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const APP_SOURCE = './apps/mobile/src';
@@ -90,6 +91,23 @@ export default defineConfig([
     // Vitest and Playwright read a fixture's dependencies from its first parameter's pattern, which may be empty.
     files: ['**/test/**', 'e2e/**'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'warn',
+        {
+          mode: 'jsx-only',
+          'should-validate-template': true,
+          'jsx-attributes': { exclude: ['name', 'initialRouteName', 'style', 'key', 'i18nKey'] },
+          callees: { exclude: ['t', '.*\\.(navigate|replace|popTo|push)', 'navigate'] },
+          // An identifier, or a text without letters.
+          words: { exclude: [/^[a-z][\w.-]*$/, /^\P{L}*$/u] },
+        },
+      ],
+    },
   },
   {
     // Hermes does not implement these APIs. The browser preview does, so only lint can detect their use.
