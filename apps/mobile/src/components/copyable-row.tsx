@@ -1,5 +1,6 @@
 import CopyIcon from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDevice } from '../device/device-context';
 import { IconButton } from '../ui/icon-button';
 import { Column, Row } from '../ui/layout';
@@ -14,11 +15,12 @@ interface CopyableRowProps {
 }
 
 export function CopyableRow({ label, value, copiedText = value }: CopyableRowProps): ReactElement {
+  const { t } = useTranslation();
   const device = useDevice();
   const showSuccess = useSuccessToast();
   const copyAction = useToastAction(async () => {
     await device.copyText(copiedText);
-    showSuccess(`${label} copied`);
+    showSuccess(t('common.copied', { label }));
   });
   return (
     <Row gap="md">
@@ -30,8 +32,7 @@ export function CopyableRow({ label, value, copiedText = value }: CopyableRowPro
       </Column>
       <IconButton
         icon={CopyIcon}
-        label={`Copy ${label.toLowerCase()}`}
-
+        label={t('common.copy', { label: label.toLowerCase() })}
         onPress={copyAction.runAction}
       />
     </Row>

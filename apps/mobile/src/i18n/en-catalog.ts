@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { bookingParts } from './en/booking-parts';
 import { bookings } from './en/bookings';
 import { browse } from './en/browse';
 import { common } from './en/common';
@@ -15,6 +16,7 @@ import { signIn } from './en/sign-in';
 
 export const EN_CATALOG = {
   account,
+  bookingParts,
   bookings,
   browse,
   common,

@@ -1,4 +1,5 @@
 import { account } from './sw/account';
+import { bookingParts } from './sw/booking-parts';
 import { bookings } from './sw/bookings';
 import { browse } from './sw/browse';
 import { common } from './sw/common';
@@ -15,6 +16,7 @@ import { signIn } from './sw/sign-in';
 
 export const SW_CATALOG = {
   account,
+  bookingParts,
   bookings,
   browse,
   common,

@@ -1,11 +1,11 @@
 import { FAIL_REASONS } from '@house-hunting/domain/bookings/booking-enums';
 import { ApiError } from '../../src/api/api-error';
 import { getErrorMessage } from '../../src/api/error-messages';
-import { FAIL_REASON_TEXTS } from '../../src/components/booking/booking-labels';
+import { getFailReasonTexts } from '../../src/components/booking/booking-labels';
 import { LocationUnavailableError } from '../../src/device/location-unavailable-error';
 
 it('has a distinct message for each payment failure', () => {
-  const messages = FAIL_REASONS.map((failReason) => JSON.stringify(FAIL_REASON_TEXTS[failReason]));
+  const messages = FAIL_REASONS.map((failReason) => JSON.stringify(getFailReasonTexts(failReason)));
 
   expect(new Set(messages).size).toBe(FAIL_REASONS.length);
 });
@@ -31,10 +31,11 @@ describe('getErrorMessage', () => {
     expect(getErrorMessage(error)).toBe('Title is too long');
   });
 
-  it.each([new TypeError('undefined is not a function'), new ApiError('code_of_a_newer_server')])(
-    'hides the technical message of %s',
-    (error) => {
-      expect(getErrorMessage(error)).toBe('Something went wrong. Please try again.');
-    },
-  );
+  it.each([
+    new TypeError('undefined is not a function'),
+    new ApiError('internal_error'),
+    new ApiError('code_of_a_newer_server'),
+  ])('hides the technical message of %s', (error) => {
+    expect(getErrorMessage(error)).toBe('Something went wrong. Please try again.');
+  });
 });

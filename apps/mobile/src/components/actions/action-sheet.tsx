@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/api-context';
 import type { Action } from '../../api/use-action';
 import { Button } from '../../ui/button';
@@ -29,12 +30,13 @@ export function ActionSheet({
   onClose,
   children,
 }: PropsWithChildren<ActionSheetProps>): ReactElement {
+  const { t } = useTranslation();
   const isBlocked = useIsOffline() && !worksOffline;
   const footer = (
     <>
       {(isBlocked || Boolean(action.error)) && <ActionStatus error={action.error} />}
       <Row gap="md">
-        <Button label="Cancel" variant="secondary" onPress={onClose} />
+        <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
         <Button
           label={actionLabel}
           variant={isDestructive ? 'destructive' : 'primary'}

@@ -1,15 +1,17 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
-import { ERROR_MESSAGES, getErrorMessage } from '../../api/error-messages';
+import { getErrorMessage } from '../../api/error-messages';
 import { useDevice } from '../../device/device-context';
 import { IconText } from '../../ui/icon-text';
 import { useAnnouncement } from '../../ui/use-announcement';
 
 /** Goes above an action's button. It says why the action is disabled, or why it failed. */
 export function ActionStatus({ error }: { error: unknown }): ReactElement | null {
+  const { t } = useTranslation();
   const device = useDevice();
   const isOffline = useIsOffline();
   const errorMessage = error && !hasErrorCode(error, 'offline') ? getErrorMessage(error) : undefined;
@@ -22,13 +24,13 @@ export function ActionStatus({ error }: { error: unknown }): ReactElement | null
   if (isOffline)
     return (
       <IconText icon={WifiOffIcon} color="textSecondary">
-        {ERROR_MESSAGES.offline}
+        {t('errors.codes.offline')}
       </IconText>
     );
   if (!error) return null;
   return (
     <IconText icon={CircleAlertIcon} color="error">
-      {errorMessage ?? 'The connection dropped. Try again.'}
+      {errorMessage ?? t('errors.connectionDropped')}
     </IconText>
   );
 }

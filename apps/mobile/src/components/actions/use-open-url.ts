@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { useDevice } from '../../device/device-context';
 import { useToast } from '../../ui/toast';
 
@@ -7,7 +8,7 @@ export function useOpenUrl(): (...urls: string[]) => Promise<void> {
   const showToast = useToast();
 
   return async function openFirstUrl(...[url, ...fallbackUrls]: string[]): Promise<void> {
-    if (url === undefined) return showToast('No app on this phone can open that.');
+    if (url === undefined) return showToast(t('errors.noAppForLink'));
     return device.links.openUrl(url).catch(() => openFirstUrl(...fallbackUrls));
   };
 }

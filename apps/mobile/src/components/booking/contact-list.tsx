@@ -1,9 +1,11 @@
 import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { formatPhone, toMsisdn } from '@house-hunting/domain/phones/phone-number';
+import { t } from 'i18next';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../device/device-context';
 import { Card } from '../../ui/card';
@@ -24,17 +26,18 @@ interface ContactListProps {
 }
 
 export function formatBookingGreeting(listingTitle: string, bookingId: string): string {
-  return `Hello, I reserved "${listingTitle}" on House Hunting (booking ${bookingId}). When can I view it?`;
+  return t('bookingParts.contacts.greeting', { listingTitle, bookingId });
 }
 
 export function ContactList({ contacts, greeting = '' }: ContactListProps): ReactElement | null {
+  const { t } = useTranslation();
   const device = useDevice();
   const { fontScale } = useWindowDimensions();
   const openUrl = useOpenUrl();
   const showSuccess = useSuccessToast();
   const copyAction = useToastAction(async (phone: string) => {
     await device.copyText(formatPhone(phone).replace(/\s/g, ''));
-    showSuccess('Number copied');
+    showSuccess(t('bookingParts.contacts.copied'));
   });
   if (contacts.length === 0) return null;
 
@@ -54,17 +57,17 @@ export function ContactList({ contacts, greeting = '' }: ContactListProps): Reac
             <Row gap="sm">
               <IconButton
                 icon={CopyIcon}
-                label={`Copy number of ${name}`}
+                label={t('bookingParts.contacts.copy', { name })}
                 onPress={() => copyAction.runAction(phone)}
               />
               <IconButton
                 icon={MessageCircleIcon}
-                label={`WhatsApp ${name}`}
+                label={t('bookingParts.contacts.whatsApp', { name })}
                 onPress={() => openUrl(`https://wa.me/${toMsisdn(phone)}?text=${encodeURIComponent(greeting)}`)}
               />
               <IconButton
                 icon={PhoneIcon}
-                label={`Call ${name}`}
+                label={t('bookingParts.contacts.call', { name })}
                 variant="primary"
                 onPress={() => openUrl(`tel:${phone}`)}
               />

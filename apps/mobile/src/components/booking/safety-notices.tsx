@@ -1,17 +1,20 @@
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
-
-export const VERIFICATION_TEXT =
-  "A member of our team checked the listing's photos, rent, pin and contact details. We have not visited the home.";
+import { bookingParts } from '../../i18n/en/booking-parts';
 
 export function DepositWarning(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Notice
       tone="warning"
       icon={TriangleAlertIcon}
-      title="Pay nothing else before you view"
-      message="The fee is not part of the rent. Never send a deposit for a home you have not seen."
+      title={t('bookingParts.depositWarning.title')}
+      message={t('bookingParts.depositWarning.message')}
     />
   );
 }
+
+/** @deprecated English only. Use `t('bookingParts.verification')`. */
+export const VERIFICATION_TEXT = bookingParts.verification;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Choice } from '../../ui/chip';
 import { Field } from '../../ui/field';
 import { RadioGroup } from '../../ui/selection-controls';
@@ -13,6 +14,7 @@ export function ReasonFields({
   form: SchemaForm<{ reason: string; note: string }>;
   choices: Choice<string>[];
 }): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
       <Field error={form.getError('reason')}>
@@ -22,7 +24,7 @@ export function ReasonFields({
           onSelect={(reason) => form.setValue('reason', reason)}
         />
       </Field>
-      <TextField label="What happened?" multiline {...form.getTextProps('note')} />
+      <TextField label={t('common.whatHappened')} multiline {...form.getTextProps('note')} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -6,6 +7,7 @@ import { SPACING } from '../../ui/tokens';
 import type { ChangedField } from './term-changes';
 
 export function ChangedFieldRow({ change }: { change: ChangedField }): ReactElement {
+  const { t } = useTranslation();
   const { label, previousText, currentText } = change;
   return (
     <Row wrap style={styles.row}>
@@ -13,12 +15,16 @@ export function ChangedFieldRow({ change }: { change: ChangedField }): ReactElem
         {label}
       </Text>
       {previousText !== '' && (
-        <Text color="textSecondary" accessibilityLabel={`Was ${previousText}`} style={[styles.value, styles.replaced]}>
+        <Text
+          color="textSecondary"
+          accessibilityLabel={t('listingParts.changes.previous', { text: previousText })}
+          style={[styles.value, styles.replaced]}
+        >
           {previousText}
         </Text>
       )}
       <Text weight="bold" style={styles.value}>
-        {currentText || 'Removed'}
+        {currentText || t('listingParts.changes.removed')}
       </Text>
     </Row>
   );

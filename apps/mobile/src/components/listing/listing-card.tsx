@@ -4,6 +4,7 @@ import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import LockIcon from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
 import { Badge, type BadgeProps } from '../../ui/badge';
@@ -15,21 +16,19 @@ import { createEnumLookup } from '../create-enum-lookup';
 import { formatDaysAgo } from '../format-time';
 import { joinParts } from '../join-parts';
 import { useAppNavigation } from '../routes';
-import { formatDistance, formatSize, formatWaterDays } from './listing-labels';
+import { formatDistance, formatSize, formatWaterSupply } from './listing-labels';
 import { ListingPhoto } from './listing-photo';
 import { RentText } from './rent-text';
 import { SaveButton } from './save-button';
 
-const getAvailabilityBadge = createEnumLookup<Availability, BadgeProps>(
+const getAvailabilityAppearance = createEnumLookup<Availability, Omit<BadgeProps, 'label'>>(
   {
-    bookable: { label: 'Verified', tone: 'primary', icon: BadgeCheckIcon },
-    locked: { label: 'Reserved', tone: 'warning', icon: LockIcon },
-    unavailable: { label: 'No longer listed', tone: 'neutral' },
+    bookable: { tone: 'primary', icon: BadgeCheckIcon },
+    locked: { tone: 'warning', icon: LockIcon },
+    unavailable: { tone: 'neutral' },
   },
-  { label: 'Not available', tone: 'neutral' },
+  { tone: 'neutral' },
 );
-
-const UNDER_REVIEW_BADGE: BadgeProps = { label: 'Under review', tone: 'warning', icon: ClockIcon };
 
 interface ListingCardProps {
   listing: ListingSummary;
@@ -45,9 +44,16 @@ export const ListingCard = memo(function ListingCard({
   isUnderReview,
   origin,
 }: ListingCardProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime();
   const { waterDaysPerWeek } = listing;
+  const badge: BadgeProps = isUnderReview
+    ? { label: t('listingParts.card.underReview'), tone: 'warning', icon: ClockIcon }
+    : {
+        label: t([`listingParts.availability.${availability}`, 'listingParts.availability.unknown']),
+        ...getAvailabilityAppearance(availability),
+      };
 
   return (
     <View>
@@ -60,10 +66,10 @@ export const ListingCard = memo(function ListingCard({
           <RentText rentKes={listing.rentKes} />
           {availability === 'bookable' && (
             <Caption weight="bold" color="primary">
-              Confirmed {formatDaysAgo(listing.vacancyConfirmedAt, now)}
+              {t('listingParts.card.confirmed', { daysAgo: formatDaysAgo(listing.vacancyConfirmedAt, now) })}
             </Caption>
           )}
-          {isUnderReview && <Caption weight="bold">We&apos;ll tell you when it is back</Caption>}
+          {isUnderReview && <Caption weight="bold">{t('listingParts.card.backSoon')}</Caption>}
         </Row>
         <Text weight="semibold" numberOfLines={2}>
           {listing.title}
@@ -71,12 +77,14 @@ export const ListingCard = memo(function ListingCard({
         <Caption>
           {joinParts([
             listing.areaName,
-            origin ? `${formatDistance(calculateDistanceKm(origin, listing))} away` : formatSize(listing),
-            waterDaysPerWeek !== null && `Water ${formatWaterDays(waterDaysPerWeek).toLowerCase()}`,
+            origin
+              ? t('listingParts.card.distance', { distance: formatDistance(calculateDistanceKm(origin, listing)) })
+              : formatSize(listing),
+            waterDaysPerWeek !== null && formatWaterSupply(waterDaysPerWeek),
           ])}
         </Caption>
         <View style={styles.badge}>
-          <Badge {...(isUnderReview ? UNDER_REVIEW_BADGE : getAvailabilityBadge(availability))} isOnPhoto />
+          <Badge {...badge} isOnPhoto />
         </View>
       </Touchable>
       <View style={styles.saveButton}>

@@ -9,7 +9,7 @@ import type {
 import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { ListingReportReason } from '@house-hunting/domain/reviews/moderation-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
+import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import CarIcon from 'lucide-react-native/icons/car';
 import CheckIcon from 'lucide-react-native/icons/check';
@@ -21,68 +21,52 @@ import ZapIcon from 'lucide-react-native/icons/zap';
 import type { BadgeProps } from '../../ui/badge';
 import { createEnumLookup } from '../create-enum-lookup';
 
-export const NOT_STATED = 'Not stated';
-export const REMOVED_LISTING_TITLE = 'Removed listing';
-export const UNKNOWN_STATUS_BADGE: BadgeProps = { label: 'Update app for status', tone: 'neutral' };
+// An array of keys ends with the fallback for an enum value that only a newer server knows.
 
-export const getListingTypeLabel = createEnumLookup<ListingType>(
+export function getListingTypeLabel(type: ListingType): string {
+  return t([`listing.types.${type}`, 'listing.types.unknown']);
+}
+
+export function getContactRoleLabel(role: ContactRole): string {
+  return t([`listing.roles.${role}`, 'listing.roles.unknown']);
+}
+
+export function getToiletLabel(toilet: ToiletType): string {
+  return t([`listing.toilets.${toilet}`, 'listing.toilets.unknown']);
+}
+
+const getAmenityIcon = createEnumLookup<Amenity, LucideIcon>(
   {
-    bedsitter: 'Bedsitter',
-    studio: 'Studio',
-    apartment: 'Apartment',
-    house: 'House',
-    room: 'Room',
+    water: DropletsIcon,
+    wifi: WifiIcon,
+    security: ShieldCheckIcon,
+    parking: CarIcon,
+    electricity_token: ZapIcon,
+    borehole: WavesHorizontalIcon,
   },
-  'Home',
+  CheckIcon,
 );
 
-export const getContactRoleLabel = createEnumLookup<ContactRole>(
-  {
-    landlord: 'Landlord',
-    caretaker: 'Caretaker',
-    agent: 'Agent',
-  },
-  'Contact',
+export function getAmenityAppearance(amenity: Amenity): { label: string; icon: LucideIcon } {
+  return { label: t([`listing.amenities.${amenity}`, 'listing.amenities.unknown']), icon: getAmenityIcon(amenity) };
+}
+
+const getListingStatusTone = createEnumLookup<ListingStatus, BadgeProps['tone']>(
+  { pending: 'warning', approved: 'primary', rejected: 'error', let: 'neutral' },
+  'neutral',
 );
 
-export const getToiletLabel = createEnumLookup<ToiletType>({ private: 'Private', shared: 'Shared' }, 'Other');
+export function getListingStatusBadge(status: ListingStatus): BadgeProps {
+  return { label: t([`listingParts.statuses.${status}`, 'common.unknownStatus']), tone: getListingStatusTone(status) };
+}
 
-export const getAmenityAppearance = createEnumLookup<Amenity, { label: string; icon: LucideIcon }>(
-  {
-    water: { label: 'Water', icon: DropletsIcon },
-    wifi: { label: 'Wi-Fi', icon: WifiIcon },
-    security: { label: 'Security', icon: ShieldCheckIcon },
-    parking: { label: 'Parking', icon: CarIcon },
-    electricity_token: { label: 'Token meter', icon: ZapIcon },
-    borehole: { label: 'Borehole', icon: WavesHorizontalIcon },
-  },
-  { label: 'Other amenity', icon: CheckIcon },
-);
-
-export const getListingStatusBadge = createEnumLookup<ListingStatus, BadgeProps>(
-  {
-    pending: { label: 'Pending review', tone: 'warning' },
-    approved: { label: 'Live', tone: 'primary' },
-    rejected: { label: 'Rejected', tone: 'error' },
-    let: { label: 'Let', tone: 'neutral' },
-  },
-  UNKNOWN_STATUS_BADGE,
-);
-
-export const getListingReportReasonLabel = createEnumLookup<ListingReportReason>(
-  {
-    scam: 'It looks like a scam',
-    already_let: 'Already let',
-    copied_photos: 'The photos are of another home',
-    wrong_details: 'Wrong rent or details',
-    other: 'Something else',
-  },
-  'Another reason',
-);
+export function getListingReportReasonLabel(reason: ListingReportReason): string {
+  return t([`listingParts.reportReasons.${reason}`, 'listingParts.reportReasons.unknown']);
+}
 
 /** `2 bedrooms`, `Bedsitter` */
 export function formatSize({ type, bedrooms }: Pick<ListingTerms, 'type' | 'bedrooms'>): string {
-  return bedrooms > 0 ? formatCount(bedrooms, 'bedroom') : getListingTypeLabel(type);
+  return bedrooms > 0 ? t('listing.bedrooms', { count: bedrooms }) : getListingTypeLabel(type);
 }
 
 /** `Apartment in Ruaka, Kiambu` */
@@ -92,20 +76,25 @@ export function formatTypeAndArea({
   county,
 }: Pick<ListingTerms, 'type' | 'areaName' | 'county'>): string {
   const countySuffix = areaName === county || areaName.endsWith(`, ${county}`) ? '' : `, ${county}`;
-  return `${getListingTypeLabel(type)} in ${areaName}${countySuffix}`;
+  return t('listing.typeInArea', { type: getListingTypeLabel(type), area: `${areaName}${countySuffix}` });
 }
 
 export function formatWaterDays(daysPerWeek: number): string {
-  if (daysPerWeek === 0) return 'Not piped';
-  return daysPerWeek === 7 ? 'Every day' : `${formatCount(daysPerWeek, 'day')} a week`;
+  if (daysPerWeek === 0) return t('listing.waterDays.never');
+  return daysPerWeek === 7 ? t('listing.waterDays.daily') : t('listing.waterDays.weekly', { count: daysPerWeek });
+}
+
+/** `Water 3 days a week` */
+export function formatWaterSupply(daysPerWeek: number): string {
+  if (daysPerWeek === 0) return t('listingParts.card.waterNever');
+  return daysPerWeek === 7
+    ? t('listingParts.card.waterDaily')
+    : t('listingParts.card.waterWeekly', { count: daysPerWeek });
 }
 
 /** `Ground floor`, `3rd floor` */
 export function formatFloor(floor: number): string {
-  if (floor === 0) return 'Ground floor';
-  if (floor >= 11 && floor <= 13) return `${floor}th floor`;
-  const suffix = ['th', 'st', 'nd', 'rd'][floor % 10] ?? 'th';
-  return `${floor}${suffix} floor`;
+  return floor === 0 ? t('listing.groundFloor') : t('listing.floor', { count: floor, ordinal: true });
 }
 
 /** `300 m`, `1.2 km`, `14 km`, with a no-break space. */
@@ -115,13 +104,21 @@ export function formatDistance(distanceKm: number): string {
 }
 
 export function formatCostTotal({ amountKes, isComplete }: CostTotal): string {
-  return isComplete ? formatKes(amountKes) : `From ${formatKes(amountKes)}`;
+  return isComplete ? formatKes(amountKes) : t('listingParts.costs.minimum', { amount: formatKes(amountKes) });
 }
 
 /** `Caretaker and landlord phone numbers` */
 export function formatContactRoles(roles: ContactRole[]): string {
-  const names = roles.map(getContactRoleLabel).map((label, index) => (index === 0 ? label : label.toLowerCase()));
-  return names.length > 1
-    ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)} phone numbers`
-    : `${names[0]}'s phone number`;
+  const names = roles.map((role) => getContactRoleLabel(role).toLowerCase());
+  const lastRole = names.at(-1) ?? '';
+  const text =
+    names.length > 1
+      ? t('listingParts.phonesOfRoles', { firstRoles: names.slice(0, -1).join(', '), lastRole })
+      : t('listingParts.phoneOfRole', { role: lastRole });
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** @deprecated English only. Use `t('common.notStated')`. */
+export const NOT_STATED = 'Not stated';
+/** @deprecated English only. Use `t('listingParts.removedTitle')`. */
+export const REMOVED_LISTING_TITLE = 'Removed listing';

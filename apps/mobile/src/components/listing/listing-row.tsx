@@ -1,11 +1,11 @@
 import type { ListingPreview } from '@house-hunting/domain/listings/listing-schemas';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { REMOVED_LISTING_TITLE } from './listing-labels';
 import { ListingPhoto } from './listing-photo';
 
 interface ListingRowProps {
@@ -17,13 +17,14 @@ interface ListingRowProps {
 
 /** A thumbnail with the title and `subtitle`. `children` go below them. */
 export function ListingRow({ listing, subtitle, onPress, children }: PropsWithChildren<ListingRowProps>): ReactElement {
+  const { t } = useTranslation();
   const content = (
     <Row gap="md">
       <ListingPhoto photos={listing} size="thumbnail" style={styles.thumbnail} />
       <Column fill gap="xs">
         <View>
           <Text weight="bold" numberOfLines={2}>
-            {listing?.title ?? REMOVED_LISTING_TITLE}
+            {listing?.title ?? t('listingParts.removedTitle')}
           </Text>
           <Caption>{subtitle}</Caption>
         </View>

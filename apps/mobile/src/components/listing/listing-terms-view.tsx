@@ -1,5 +1,6 @@
 import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import { countCalendarDays, formatDate } from '@house-hunting/domain/time/nairobi-time';
+import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
 import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
@@ -8,6 +9,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import DropletsIcon from 'lucide-react-native/icons/droplets';
 import ToiletIcon from 'lucide-react-native/icons/toilet';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
 import { Card } from '../../ui/card';
@@ -35,27 +37,39 @@ interface Fact {
 
 function listFacts(terms: ListingTerms, now: Date): Fact[] {
   const { floor, hasLift, waterDaysPerWeek, stageWalkMinutes, toilet, availableFrom } = terms;
-  const sizeDetail = terms.bedrooms > 0 ? getListingTypeLabel(terms.type) : 'One room';
+  const sizeDetail = terms.bedrooms > 0 ? getListingTypeLabel(terms.type) : t('listingParts.facts.oneRoom');
 
   const facts = [
     { icon: BedDoubleIcon, title: formatSize(terms), detail: floor === null ? sizeDetail : formatFloor(floor) },
   ];
   if (waterDaysPerWeek !== null)
-    facts.push({ icon: DropletsIcon, title: 'Water', detail: formatWaterDays(waterDaysPerWeek) });
+    facts.push({
+      icon: DropletsIcon,
+      title: t('listingParts.fields.waterDaysPerWeek'),
+      detail: formatWaterDays(waterDaysPerWeek),
+    });
   if (stageWalkMinutes !== null)
-    facts.push({ icon: BusFrontIcon, title: `${stageWalkMinutes} min walk`, detail: 'To the stage' });
-  if (toilet !== null) facts.push({ icon: ToiletIcon, title: 'Toilet', detail: getToiletLabel(toilet) });
+    facts.push({
+      icon: BusFrontIcon,
+      title: t('listingParts.facts.walk', { count: stageWalkMinutes }),
+      detail: t('listingParts.facts.toStage'),
+    });
+  if (toilet !== null)
+    facts.push({ icon: ToiletIcon, title: t('listingParts.fields.toilet'), detail: getToiletLabel(toilet) });
   if (hasLift !== null)
     facts.push({
       icon: ArrowUpDownIcon,
-      title: hasLift ? 'Lift' : 'No lift',
-      detail: hasLift ? 'In the block' : 'Stairs only',
+      title: hasLift ? t('listingParts.fields.hasLift') : t('listingParts.facts.noLift'),
+      detail: hasLift ? t('listingParts.facts.inBlock') : t('listingParts.facts.stairsOnly'),
     });
   if (availableFrom !== null) {
     facts.push({
       icon: CalendarIcon,
-      title: 'Move in',
-      detail: countCalendarDays(now, availableFrom) > 0 ? `From ${formatDate(availableFrom)}` : 'Now',
+      title: t('listingParts.facts.moveIn'),
+      detail:
+        countCalendarDays(now, availableFrom) > 0
+          ? t('listingParts.facts.fromDate', { date: formatDate(availableFrom) })
+          : t('listingParts.facts.now'),
     });
   }
   return facts;
@@ -63,6 +77,7 @@ function listFacts(terms: ListingTerms, now: Date): Fact[] {
 
 /** A listing's facts, amenities, description and costs, as seekers and verifiers both see them. */
 export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const now = useServerTime();
   const { fontScale } = useWindowDimensions();
@@ -70,8 +85,8 @@ export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactEleme
   return (
     <Column gap="xl">
       <Row gap="sm" align="stretch" wrap>
-        {listFacts(terms, now).map(({ icon: Icon, title, detail }) => (
-          <Card key={title} isFilled gap="xs" style={[styles.fact, { minWidth: MIN_FACT_WIDTH * fontScale }]}>
+        {listFacts(terms, now).map(({ icon: Icon, title, detail }, index) => (
+          <Card key={index} isFilled gap="xs" style={[styles.fact, { minWidth: MIN_FACT_WIDTH * fontScale }]}>
             <Icon size={22} color={colors.primary} />
             <View>
               <Caption weight="bold" color="text">
@@ -83,7 +98,7 @@ export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactEleme
         ))}
       </Row>
       {terms.amenities.length > 0 && (
-        <Section title="Amenities">
+        <Section title={t('listingParts.fields.amenities')}>
           <Row wrap style={styles.amenities}>
             {terms.amenities.map((amenity) => {
               const { icon: Icon, label } = getAmenityAppearance(amenity);
@@ -98,11 +113,11 @@ export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactEleme
         </Section>
       )}
       {terms.description !== '' && (
-        <Section title="About this home">
+        <Section title={t('listingParts.facts.about')}>
           <Text>{terms.description}</Text>
         </Section>
       )}
-      <Section title="What you'll pay">
+      <Section title={t('listingParts.costs.title')}>
         <CostBreakdown costs={terms} />
       </Section>
     </Column>

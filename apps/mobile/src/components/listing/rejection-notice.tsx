@@ -1,7 +1,11 @@
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
 
 export function RejectionNotice({ reason }: { reason: string | null | undefined }): ReactElement | null {
-  return reason ? <Notice tone="error" icon={CircleXIcon} title="Why it was rejected" message={reason} /> : null;
+  const { t } = useTranslation();
+  return reason ? (
+    <Notice tone="error" icon={CircleXIcon} title={t('listingParts.rejectionTitle')} message={reason} />
+  ) : null;
 }

@@ -2,6 +2,7 @@ import type { ListingSummary } from '@house-hunting/domain/listings/listing-sche
 import type { SavedListingList } from '@house-hunting/domain/search/saved-search-schemas';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import useSWR, { type KeyedMutator } from 'swr';
 import { useApiClient } from '../../api/api-context';
 import { getErrorMessage } from '../../api/error-messages';
@@ -37,6 +38,7 @@ const SaveToggle = memo(function SaveToggle({
   isSaved,
   mutate,
 }: SaveToggleProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const device = useDevice();
   const showToast = useToast();
@@ -62,7 +64,7 @@ const SaveToggle = memo(function SaveToggle({
   return (
     <IconButton
       icon={HeartIcon}
-      label={isSaved ? 'Remove from saved homes' : 'Save this home'}
+      label={isSaved ? t('listingParts.unsave') : t('listingParts.save')}
       variant={variant}
       fillColor={isSaved ? 'error' : undefined}
       onPress={toggleSaved}

@@ -1,6 +1,7 @@
 import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import { formatNumber } from '@house-hunting/domain/money/kes';
 import { formatDate } from '@house-hunting/domain/time/nairobi-time';
+import { t } from 'i18next';
 import { joinParts } from '../join-parts';
 import {
   formatFloor,
@@ -9,7 +10,6 @@ import {
   getAmenityAppearance,
   getListingTypeLabel,
   getToiletLabel,
-  NOT_STATED,
 } from './listing-labels';
 
 export interface ChangedField {
@@ -27,48 +27,35 @@ export interface FieldRow<Fields> {
 type TermWithoutRow = 'photoUrls' | 'photoThumbhashes' | 'lat' | 'lng' | 'bedrooms' | 'county';
 
 function formatOptional<Value>(value: Value | null, formatValue: (value: Value) => string): string {
-  return value === null ? NOT_STATED : formatValue(value);
+  return value === null ? t('common.notStated') : formatValue(value);
 }
 
-/** A new listing field does not compile until it has a row here. */
-const TERM_ROWS: Record<Exclude<keyof ListingTerms, TermWithoutRow>, FieldRow<ListingTerms>> = {
-  title: { label: 'Title', formatText: (terms) => terms.title },
-  type: {
-    label: 'Type',
-    formatText: (terms) => joinParts([getListingTypeLabel(terms.type), terms.bedrooms > 0 && formatSize(terms)]),
-  },
-  rentKes: { label: 'Rent', formatText: (terms) => formatNumber(terms.rentKes) },
-  monthlyChargesKes: {
-    label: 'Monthly extras',
-    formatText: (terms) => formatOptional(terms.monthlyChargesKes, formatNumber),
-  },
-  depositKes: { label: 'Deposits', formatText: (terms) => formatOptional(terms.depositKes, formatNumber) },
-  depositNote: { label: 'Deposit note', formatText: (terms) => terms.depositNote },
-  amenities: {
-    label: 'Amenities',
-    formatText: (terms) => terms.amenities.map((amenity) => getAmenityAppearance(amenity).label).join(', '),
-  },
-  description: { label: 'Description', formatText: (terms) => terms.description },
-  waterDaysPerWeek: {
-    label: 'Water',
-    formatText: (terms) => formatOptional(terms.waterDaysPerWeek, formatWaterDays),
-  },
-  floor: { label: 'Floor', formatText: (terms) => formatOptional(terms.floor, formatFloor) },
-  hasLift: {
-    label: 'Lift',
-    formatText: (terms) => formatOptional(terms.hasLift, (hasLift) => (hasLift ? 'Yes' : 'No')),
-  },
-  toilet: { label: 'Toilet', formatText: (terms) => formatOptional(terms.toilet, getToiletLabel) },
-  stageWalkMinutes: {
-    label: 'Walk to the stage',
-    formatText: (terms) => formatOptional(terms.stageWalkMinutes, (minuteCount) => `${minuteCount} min`),
-  },
-  availableFrom: {
-    label: 'Available from',
-    formatText: (terms) => formatOptional(terms.availableFrom, formatDate),
-  },
-  areaName: { label: 'Area', formatText: (terms) => `${terms.areaName}, ${terms.county}` },
+type TermName = Exclude<keyof ListingTerms, TermWithoutRow>;
+
+/** A new listing field does not compile until it has a formatter here and a label in the catalog. */
+const TERM_FORMATTERS: Record<TermName, (terms: ListingTerms) => string> = {
+  title: (terms) => terms.title,
+  type: (terms) => joinParts([getListingTypeLabel(terms.type), terms.bedrooms > 0 && formatSize(terms)]),
+  rentKes: (terms) => formatNumber(terms.rentKes),
+  monthlyChargesKes: (terms) => formatOptional(terms.monthlyChargesKes, formatNumber),
+  depositKes: (terms) => formatOptional(terms.depositKes, formatNumber),
+  depositNote: (terms) => terms.depositNote,
+  amenities: (terms) => terms.amenities.map((amenity) => getAmenityAppearance(amenity).label).join(', '),
+  description: (terms) => terms.description,
+  waterDaysPerWeek: (terms) => formatOptional(terms.waterDaysPerWeek, formatWaterDays),
+  floor: (terms) => formatOptional(terms.floor, formatFloor),
+  hasLift: (terms) => formatOptional(terms.hasLift, (hasLift) => t(hasLift ? 'common.yes' : 'common.no')),
+  toilet: (terms) => formatOptional(terms.toilet, getToiletLabel),
+  stageWalkMinutes: (terms) =>
+    formatOptional(terms.stageWalkMinutes, (count) => t('common.duration.shortMinutes', { count })),
+  availableFrom: (terms) => formatOptional(terms.availableFrom, formatDate),
+  areaName: (terms) => `${terms.areaName}, ${terms.county}`,
 };
+
+function listTermRows(): FieldRow<ListingTerms>[] {
+  const termNames = Object.keys(TERM_FORMATTERS) as TermName[];
+  return termNames.map((name) => ({ label: t(`listingParts.fields.${name}`), formatText: TERM_FORMATTERS[name] }));
+}
 
 export function compareFields<Fields>(rows: FieldRow<Fields>[], previous: Fields, current: Fields): ChangedField[] {
   return rows
@@ -77,12 +64,12 @@ export function compareFields<Fields>(rows: FieldRow<Fields>[], previous: Fields
 }
 
 export function listChangedTerms(previous: ListingTerms, current: ListingTerms): ChangedField[] {
-  return compareFields(Object.values(TERM_ROWS), previous, current);
+  return compareFields(listTermRows(), previous, current);
 }
 
 /** For when the previous terms are unknown, so that any of them may have changed. */
 export function listCurrentTerms(terms: ListingTerms): ChangedField[] {
-  return Object.values(TERM_ROWS)
+  return listTermRows()
     .map(({ label, formatText }) => ({ label, previousText: '', currentText: formatText(terms) }))
     .filter(({ currentText }) => currentText !== '');
 }

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePreference } from '../../api/use-preferences';
 import { Button } from '../../ui/button';
@@ -18,24 +19,27 @@ export function ListingMap({
   center: Coordinates;
   isExact?: boolean;
 }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isDataSaverOn = usePreference('isDataSaverOn');
   const [isRequested, setIsRequested] = useState(false);
   const center = { lat, lng };
 
   if (isDataSaverOn && !isRequested)
-    return <Button label="Show map" icon={MapIcon} variant="secondary" onPress={() => setIsRequested(true)} />;
+    return (
+      <Button label={t('common.map.show')} icon={MapIcon} variant="secondary" onPress={() => setIsRequested(true)} />
+    );
   return (
     <View style={styles.frame}>
       {isExact ? (
         <MapView
-          label="Map with the exact pin"
+          label={t('common.map.exact')}
           viewport={{ center, zoom: 16 }}
           pin={{ ...center, isDraggable: false }}
         />
       ) : (
         <MapView
-          label="Map of the approximate area"
+          label={t('common.map.approximate')}
           viewport={{ center, zoom: 15 }}
           circle={{ ...center, radiusMeters: APPROXIMATE_RADIUS_METERS }}
         />

@@ -1,9 +1,11 @@
+import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
 import { isServerBusyError } from '../../api/busy-backoff';
 import { getErrorMessage } from '../../api/error-messages';
@@ -15,18 +17,19 @@ import { TextLink } from '../../ui/text-link';
 
 function getErrorContent(error: unknown): { icon: LucideIcon; title: string; message: string } {
   if (hasErrorCode(error, 'offline'))
-    return { icon: WifiOffIcon, title: 'No connection', message: 'This will load as soon as you are back online.' };
+    return { icon: WifiOffIcon, title: t('errors.query.offlineTitle'), message: t('errors.query.offlineMessage') };
   if (hasErrorCode(error, 'timeout'))
-    return { icon: HourglassIcon, title: 'This is taking too long', message: 'Check your connection and try again.' };
+    return { icon: HourglassIcon, title: t('errors.query.timeoutTitle'), message: t('errors.query.timeoutMessage') };
   if (isServerBusyError(error))
-    return { icon: HourglassIcon, title: "We're very busy", message: 'This will load by itself in a moment.' };
-  return { icon: CircleAlertIcon, title: "Couldn't load this", message: getErrorMessage(error) };
+    return { icon: HourglassIcon, title: t('errors.query.busyTitle'), message: t('errors.query.busyMessage') };
+  return { icon: CircleAlertIcon, title: t('errors.query.failedTitle'), message: getErrorMessage(error) };
 }
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactElement {
+  const { t } = useTranslation();
   return (
     <EmptyState tone="neutral" {...getErrorContent(error)}>
-      <Button label="Retry" variant="secondary" icon={RotateCwIcon} onPress={onRetry} />
+      <Button label={t('common.retry')} variant="secondary" icon={RotateCwIcon} onPress={onRetry} />
     </EmptyState>
   );
 }
@@ -38,13 +41,14 @@ export function QueryFallback({ query, skeleton }: { query: ApiQuery<unknown>; s
 
 /** Goes above cached data that could not be reloaded. The offline banner covers a missing connection. */
 export function ReloadNotice({ query }: { query: ApiQuery<unknown> }): ReactElement | null {
+  const { t } = useTranslation();
   // It stays during the automatic retries, so that the content below does not jump.
   if (isServerBusyError(query.error))
-    return <Notice tone="warning" {...getErrorContent(query.error)} message="What you see will update in a moment." />;
+    return <Notice tone="warning" {...getErrorContent(query.error)} message={t('errors.query.updatingSoon')} />;
   if (!query.error || query.isValidating || hasErrorCode(query.error, 'offline')) return null;
   return (
-    <Notice tone="warning" {...getErrorContent(query.error)} message="What you see may be out of date.">
-      <TextLink label="Retry" variant="caption" color="warning" onPress={query.reloadData} />
+    <Notice tone="warning" {...getErrorContent(query.error)} message={t('errors.query.outOfDate')}>
+      <TextLink label={t('common.retry')} variant="caption" color="warning" onPress={query.reloadData} />
     </Notice>
   );
 }

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/error-messages';
@@ -32,13 +33,14 @@ interface QueryListProps<Item> {
 }
 
 function LoadMoreStatus({ action }: { action: Action }): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   if (!action.error)
-    return <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.loadMore} />;
+    return <ActivityIndicator aria-label={t('common.loadingMore')} color={colors.primary} style={styles.loadMore} />;
   return (
     <Column gap="sm" align="center" style={styles.loadMore}>
       <Caption align="center">{getErrorMessage(action.error)}</Caption>
-      <Button label="Load more" variant="secondary" isSmall onPress={action.runAction} />
+      <Button label={t('common.loadMore')} variant="secondary" isSmall onPress={action.runAction} />
     </Column>
   );
 }

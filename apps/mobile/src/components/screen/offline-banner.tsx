@@ -1,5 +1,6 @@
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../api/api-context';
 import { Row } from '../../ui/layout';
@@ -10,18 +11,20 @@ import { useAnnouncement } from '../../ui/use-announcement';
 
 /** Mounted once, whereas every screen in the stack has its own banner. */
 export function OfflineAnnouncement(): null {
-  useAnnouncement(useIsOffline() ? 'Offline' : undefined);
+  const { t } = useTranslation();
+  useAnnouncement(useIsOffline() ? t('common.offline') : undefined);
   return null;
 }
 
 export function OfflineBanner({ detail }: { detail?: string }): ReactElement | null {
+  const { t } = useTranslation();
   const colors = useColors();
   if (!useIsOffline()) return null;
   return (
     <Row gap="sm" justify="center" wrap role="alert" style={[styles.banner, { backgroundColor: colors.text }]}>
       <WifiOffIcon size={16} color={colors.background} />
       <Caption weight="bold" color="background">
-        Offline
+        {t('common.offline')}
       </Caption>
       {detail !== undefined && <Caption color="background">· {detail}</Caption>}
     </Row>

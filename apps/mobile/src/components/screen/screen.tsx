@@ -1,6 +1,7 @@
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import XIcon from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/icon-button';
@@ -31,13 +32,14 @@ export function ScreenHeader({
   isClose,
   children,
 }: PropsWithChildren<{ title?: string; isClose?: boolean }>): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
     <Row gap="md" style={styles.header}>
       <IconButton
         icon={isClose ? XIcon : ArrowLeftIcon}
-        label={isClose ? 'Close' : 'Go back'}
+        label={isClose ? t('common.close') : t('common.goBack')}
         onPress={navigation.goBack}
       />
       <Column fill>

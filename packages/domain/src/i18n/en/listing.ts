@@ -1,1 +1,44 @@
-export const listing = {} as const;
+export const listing = {
+  types: {
+    bedsitter: 'Bedsitter',
+    studio: 'Studio',
+    apartment: 'Apartment',
+    house: 'House',
+    room: 'Room',
+    unknown: 'Home',
+  },
+  roles: {
+    landlord: 'Landlord',
+    caretaker: 'Caretaker',
+    agent: 'Agent',
+    unknown: 'Contact',
+  },
+  toilets: {
+    private: 'Private',
+    shared: 'Shared',
+    unknown: 'Other',
+  },
+  amenities: {
+    water: 'Water',
+    wifi: 'Wi-Fi',
+    security: 'Security',
+    parking: 'Parking',
+    electricity_token: 'Token meter',
+    borehole: 'Borehole',
+    unknown: 'Other amenity',
+  },
+  bedrooms_one: '{{count}} bedroom',
+  bedrooms_other: '{{count}} bedrooms',
+  typeInArea: '{{type}} in {{area}}',
+  waterDays: {
+    never: 'Not piped',
+    daily: 'Every day',
+    weekly_one: '{{count}} day a week',
+    weekly_other: '{{count}} days a week',
+  },
+  groundFloor: 'Ground floor',
+  floor_ordinal_one: '{{count}}st floor',
+  floor_ordinal_two: '{{count}}nd floor',
+  floor_ordinal_few: '{{count}}rd floor',
+  floor_ordinal_other: '{{count}}th floor',
+} as const;

@@ -1,1 +1,44 @@
-export const listing = {} as const;
+export const listing = {
+  types: {
+    bedsitter: 'Bedsitter',
+    studio: 'Studio',
+    apartment: 'Apartment',
+    house: 'Nyumba',
+    room: 'Chumba',
+    unknown: 'Nyumba',
+  },
+  roles: {
+    landlord: 'Landlord',
+    caretaker: 'Caretaker',
+    agent: 'Agent',
+    unknown: 'Mhusika',
+  },
+  toilets: {
+    private: 'Chako pekee',
+    shared: 'Cha pamoja',
+    unknown: 'Kingine',
+  },
+  amenities: {
+    water: 'Maji',
+    wifi: 'Wi-Fi',
+    security: 'Ulinzi',
+    parking: 'Parking',
+    electricity_token: 'Stima ya token',
+    borehole: 'Borehole',
+    unknown: 'Huduma nyingine',
+  },
+  bedrooms_one: 'Bedroom {{count}}',
+  bedrooms_other: 'Bedroom {{count}}',
+  typeInArea: '{{type}} eneo la {{area}}',
+  waterDays: {
+    never: 'Si ya mfereji',
+    daily: 'Kila siku',
+    weekly_one: 'Siku {{count}} kwa wiki',
+    weekly_other: 'Siku {{count}} kwa wiki',
+  },
+  groundFloor: 'Ghorofa ya chini',
+  floor_ordinal_one: 'Ghorofa ya {{count}}',
+  floor_ordinal_two: 'Ghorofa ya {{count}}',
+  floor_ordinal_few: 'Ghorofa ya {{count}}',
+  floor_ordinal_other: 'Ghorofa ya {{count}}',
+} as const;
