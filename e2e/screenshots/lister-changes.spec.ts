@@ -8,10 +8,10 @@ test('letting units', async ({ app, server, captureScreen }) => {
   const listing = await createApprovedListing(server, { vacantUnitCount: 3 });
   await launchTab(app, listing.owner, 'My Listings');
   await selectListingAction(app, listing, 'Mark let');
-  await captureScreen('my-listings-mark-let-units', 'How many are let?');
+  await captureScreen('my-listings-mark-let-units', 'How many are taken?');
 
   await createPaidBooking(server, { listing });
-  await app.tapRadio('All 3 units');
+  await app.tapRadio('All 3 homes');
   await app.tapButton('Mark let');
   await captureScreen('my-listings-mark-let-stale', /The reservations have just changed/);
 });
@@ -38,7 +38,7 @@ test('an edit conflict', async ({ app, server, captureScreen }) => {
   await app.fillField('Rent per month', '26,000');
   await app.tapButton('Close');
   await editListing(server, listing, { title: 'Sunny flat with a balcony', amenities: ['water', 'parking'] });
-  await app.getText('Unsaved changes').click();
+  await app.getText('Changes not sent').click();
   await captureScreen('form-edit-conflict', 'This listing has changed');
 
   await app.tapButton('Keep my changes');

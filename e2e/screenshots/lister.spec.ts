@@ -70,9 +70,9 @@ test('listing form', async ({ app, server, captureScreen }) => {
 demoTest('my listings', async ({ app, demo, captureScreen }) => {
   await app.launchApp(demo.lister);
   await app.openTab('My Listings');
-  await captureScreen('my-listings', /need confirming/);
-  await scrollToText(app, 'Unit let');
-  await captureScreen('my-listings-reserved', 'Unit let');
+  await captureScreen('my-listings', /listings still vacant/);
+  await scrollToText(app, 'Home taken');
+  await captureScreen('my-listings-reserved', 'Home taken');
   await scrollToText(app, 'Hidden until confirmed');
   await captureScreen('my-listings-vacancy', 'Hidden until confirmed');
 
@@ -80,7 +80,7 @@ demoTest('my listings', async ({ app, demo, captureScreen }) => {
   await app.getText('Hidden until confirmed').waitFor({ state: 'hidden' });
   const menuLabel = `Actions for ${getDemoListing('booked').title}`;
   await app.tapButton(menuLabel);
-  await captureScreen('my-listings-menu', 'Duplicate');
+  await captureScreen('my-listings-menu', 'Make a copy');
   await app.tapButton('Delete');
   await captureScreen('my-listings-delete-blocked', 'This home is reserved');
   await app.tapButton('Mark let');

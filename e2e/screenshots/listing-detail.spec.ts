@@ -57,5 +57,5 @@ demoTest('extreme content', async ({ app, server, demo, captureScreen }) => {
   await captureScreen('extreme-booking', 'Get Directions');
   await app.launchApp(demo.lister);
   await app.openTab('My Listings');
-  await captureScreen('extreme-my-listings', /need confirming/);
+  await captureScreen('extreme-my-listings', /listings still vacant/);
 });

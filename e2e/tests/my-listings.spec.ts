@@ -60,7 +60,7 @@ test('Delete removes the listing from My Listings and Browse', async ({ app, ser
   await expectEmptyBrowse(app);
 });
 
-test('Duplicate submits a second listing without entering its photos, pin or contacts again', async ({
+test('a duplicate submits a second listing without entering its photos, pin or contacts again', async ({
   app,
   server,
 }) => {
@@ -68,7 +68,7 @@ test('Duplicate submits a second listing without entering its photos, pin or con
   const title = 'Second unit in the same block';
   await launchTab(app, listing.owner, 'My Listings');
 
-  await selectListingAction(app, listing, 'Duplicate');
+  await selectListingAction(app, listing, 'Make a copy');
   await app.fillField('Title', title);
   await submitFromDetailsStep(app);
 
@@ -80,8 +80,8 @@ test('adding a vacant unit returns a reserved listing to Browse without a review
   const { bookedListing } = await createPaidBooking(server);
   await launchTab(app, bookedListing.owner, 'My Listings');
 
-  await selectListingAction(app, bookedListing, 'Vacant units');
-  await app.tapButton('Increase units');
+  await selectListingAction(app, bookedListing, 'Vacant homes');
+  await app.tapButton('Increase homes');
   await app.tapButton('Save');
 
   await expect(getListingRow(app, bookedListing)).toContainText('Live');
@@ -95,12 +95,12 @@ test('a unit let to someone else ends only its booking and opens a dispute', asy
   const endedBooking = await createPaidBooking(server, { listing });
   await launchTab(app, listing.owner, 'My Listings');
 
-  await app.tapButton('Unit let');
+  await app.tapButton('Home taken');
   await app.getText(`Did Achieng Otieno take it? (${endedBooking.id})`).waitFor();
   await app.tapRadio('No, someone else did');
-  await tapSheetButton(app, 'Mark this unit let?', 'Mark let');
+  await tapSheetButton(app, 'Is this home taken?', 'Mark let');
 
-  await expect(getListingRow(app, listing)).toContainText('2 units vacant');
+  await expect(getListingRow(app, listing)).toContainText('2 homes vacant');
   expect(await getBooking(server, keptBooking)).toMatchObject({ status: 'paid' });
   await openBooking(app, endedBooking);
   await expect(app.getText('The lister marked this home as let.')).toBeVisible();

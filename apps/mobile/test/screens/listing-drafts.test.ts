@@ -14,7 +14,7 @@ async function renderEditForm(overrides = {}) {
 
 async function renderDuplicateForm() {
   const app = await renderOwnListing();
-  await selectListingAction('Duplicate');
+  await selectListingAction('Make a copy');
   await enterText('Title', 'Second unit');
   return app;
 }
@@ -60,7 +60,7 @@ describe('an old edit draft', () => {
   it('can be replaced with the newer values', async () => {
     await reopenStaleDraft({ title: 'Newer title' });
 
-    await pressButton('Discard my changes');
+    await pressButton('Delete my changes');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Newer title');
   });
@@ -122,7 +122,7 @@ describe('after a lost Submit response', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByText('Unsaved changes')).toBeOnTheScreen();
+    expect(screen.getByText('Changes not sent')).toBeOnTheScreen();
   });
 });
 

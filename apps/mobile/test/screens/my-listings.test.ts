@@ -31,7 +31,7 @@ describe('Mark let', () => {
   it('lets every unit when the lister chooses all', async () => {
     const { apiClient } = await renderOwnListing({ vacantUnitCount: 3 });
     await selectListingAction('Mark let');
-    await pressElement('radio', 'All 3 units');
+    await pressElement('radio', 'All 3 homes');
 
     await pressButton('Mark let');
 
@@ -123,7 +123,7 @@ describe("after a lister's notification", () => {
 
   it('a new draft is visible', async () => {
     await openNotification();
-    await selectListingAction('Duplicate');
+    await selectListingAction('Make a copy');
     await enterText('Title', 'Second unit');
 
     await pressButton('Close');

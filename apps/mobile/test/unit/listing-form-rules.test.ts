@@ -42,6 +42,8 @@ it.each([
   ['1-bedroom apartment in Kilimani', { areaName: 'Ruaka' }, '1-bedroom apartment in Ruaka'],
   ['1-bedroom apartment with a view', { bedrooms: 2 }, '2-bedroom apartment with a view'],
   ['Garden flat', { bedrooms: 2 }, 'Garden flat'],
+  ['Apartment ya bedroom 1 eneo la Kilimani', { areaName: 'Ruaka' }, 'Apartment ya bedroom 1 eneo la Ruaka'],
+  ['Apartment ya bedroom 1 karibu na stage', { type: 'house' }, 'Nyumba ya bedroom 1 karibu na stage'],
 ])('applyChangesWithTitle turns "%s" with %j into "%s"', (title, changes, expectedTitle) => {
   expect(applyChangesWithTitle({ ...KILIMANI_VALUES, title }, changes).title).toBe(expectedTitle);
 });

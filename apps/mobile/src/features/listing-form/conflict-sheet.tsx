@@ -1,6 +1,7 @@
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import { formatDate } from '@house-hunting/domain/time/nairobi-time';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ListingFormValues } from '../../api/storage/listing-drafts';
 import { joinParts } from '../../components/join-parts';
 import {
@@ -25,33 +26,59 @@ function formatAmount(amountText: string): string {
 }
 
 /** A falsy text means that the field is not stated. */
-const GROUP_ROWS: Record<FieldGroup, [label: string, formatValue: (values: ListingFormValues) => string | false]> = {
-  photos: ['Photos', ({ photos }) => formatCount(photos.length, 'photo')],
-  size: ['Type', (values) => joinParts([getListingTypeLabel(values.type), values.bedrooms > 0 && formatSize(values)])],
-  title: ['Title', ({ title }) => title],
-  rentKes: ['Rent per month', ({ rentKes }) => formatAmount(rentKes)],
-  monthlyChargesKes: ['Monthly extras', ({ monthlyChargesKes }) => formatAmount(monthlyChargesKes)],
-  depositKes: ['Deposits', ({ depositKes }) => formatAmount(depositKes)],
-  depositNote: ['Deposit note', ({ depositNote }) => depositNote],
-  amenities: [
-    'Amenities',
-    ({ amenities }) => amenities.map((amenity) => getAmenityAppearance(amenity).label).join(', '),
-  ],
-  description: ['Description', ({ description }) => description],
-  vacantUnitCount: ['Vacant units', ({ vacantUnitCount }) => String(vacantUnitCount)],
-  waterDaysPerWeek: ['Water', ({ waterDaysPerWeek }) => waterDaysPerWeek !== null && formatWaterDays(waterDaysPerWeek)],
-  floor: ['Floor', ({ floor }) => floor !== null && formatFloor(floor)],
-  hasLift: ['Lift', ({ hasLift }) => hasLift !== null && (hasLift ? 'Has a lift' : 'No lift')],
-  toilet: ['Toilet', ({ toilet }) => toilet !== null && getToiletLabel(toilet)],
-  stageWalkMinutes: [
-    'Walk to the stage',
-    ({ stageWalkMinutes }) => stageWalkMinutes !== null && `${stageWalkMinutes} min`,
-  ],
-  availableFrom: ['Available from', ({ availableFrom }) => availableFrom !== null && formatDate(availableFrom)],
-  location: ['Pin and area', ({ areaName, county }) => joinParts([areaName, county])],
-  arrivalNote: ['How to find it', ({ arrivalNote }) => arrivalNote],
-  contacts: ['Contacts', ({ contacts }) => contacts.map(({ name, phone }) => joinParts([name, phone])).join(', ')],
-};
+type GroupRow = [label: string, formatValue: (values: ListingFormValues) => string | false];
+
+function getGroupRows(): Record<FieldGroup, GroupRow> {
+  return {
+    photos: [
+      t('listingForm.conflict.photos'),
+      ({ photos }) => t('listingForm.conflict.photoCount', { count: photos.length }),
+    ],
+    size: [
+      t('listingForm.details.type'),
+      (values) => joinParts([getListingTypeLabel(values.type), values.bedrooms > 0 && formatSize(values)]),
+    ],
+    title: [t('listingForm.details.title'), ({ title }) => title],
+    rentKes: [t('listingForm.details.rent'), ({ rentKes }) => formatAmount(rentKes)],
+    monthlyChargesKes: [
+      t('listingForm.details.monthlyCharges'),
+      ({ monthlyChargesKes }) => formatAmount(monthlyChargesKes),
+    ],
+    depositKes: [t('listingForm.details.deposits'), ({ depositKes }) => formatAmount(depositKes)],
+    depositNote: [t('listingForm.details.depositNote'), ({ depositNote }) => depositNote],
+    amenities: [
+      t('listingForm.details.amenities'),
+      ({ amenities }) => amenities.map((amenity) => getAmenityAppearance(amenity).label).join(', '),
+    ],
+    description: [t('listingForm.details.description'), ({ description }) => description],
+    vacantUnitCount: [t('listingForm.details.vacantUnitCount'), ({ vacantUnitCount }) => String(vacantUnitCount)],
+    waterDaysPerWeek: [
+      t('listingForm.conflict.water'),
+      ({ waterDaysPerWeek }) => waterDaysPerWeek !== null && formatWaterDays(waterDaysPerWeek),
+    ],
+    floor: [t('listingForm.facts.floor'), ({ floor }) => floor !== null && formatFloor(floor)],
+    hasLift: [
+      t('listingForm.facts.lift'),
+      ({ hasLift }) => hasLift !== null && (hasLift ? t('listingForm.facts.hasLift') : t('listingForm.facts.noLift')),
+    ],
+    toilet: [t('listingForm.facts.toilet'), ({ toilet }) => toilet !== null && getToiletLabel(toilet)],
+    stageWalkMinutes: [
+      t('listingForm.facts.stageWalk'),
+      ({ stageWalkMinutes }) =>
+        stageWalkMinutes !== null && t('listingForm.facts.minutes', { minuteCount: stageWalkMinutes }),
+    ],
+    availableFrom: [
+      t('listingForm.facts.availableFrom'),
+      ({ availableFrom }) => availableFrom !== null && formatDate(availableFrom),
+    ],
+    location: [t('listingForm.conflict.location'), ({ areaName, county }) => joinParts([areaName, county])],
+    arrivalNote: [t('listingForm.location.arrivalNote'), ({ arrivalNote }) => arrivalNote],
+    contacts: [
+      t('listingForm.conflict.contacts'),
+      ({ contacts }) => contacts.map(({ name, phone }) => joinParts([name, phone])).join(', '),
+    ],
+  };
+}
 
 interface ConflictSheetProps {
   conflict: EditConflict;
@@ -61,28 +88,30 @@ interface ConflictSheetProps {
 
 /** Shows what was saved since the draft was started, and lets the user keep or discard the draft's own changes. */
 export function ConflictSheet({ conflict: { latest, rebase }, onResolve, onClose }: ConflictSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { values, newerGroups, editedGroups } = rebase;
+  const groupRows = getGroupRows();
   const footer = (
     <>
-      <Button label="Keep my changes" onPress={() => onResolve(values)} />
-      <Button label="Discard my changes" variant="secondary" onPress={() => onResolve(latest.values)} />
+      <Button label={t('listingForm.conflict.keep')} onPress={() => onResolve(values)} />
+      <Button label={t('listingForm.conflict.discard')} variant="secondary" onPress={() => onResolve(latest.values)} />
     </>
   );
 
   return (
-    <Sheet title="This listing has changed" footer={footer} onClose={onClose}>
-      <Text color="textSecondary">
-        These details were saved while you had this draft. They stay, except where you changed them too.
-      </Text>
+    <Sheet title={t('listingForm.conflict.title')} footer={footer} onClose={onClose}>
+      <Text color="textSecondary">{t('listingForm.conflict.message')}</Text>
       <Card>
         {newerGroups.map((group) => {
-          const [label, formatValue] = GROUP_ROWS[group];
+          const [label, formatValue] = groupRows[group];
           return (
             <Column key={group}>
               <Caption weight="bold">{label}</Caption>
-              <Text>Now: {formatValue(latest.values) || NOT_STATED}</Text>
+              <Text>{t('listingForm.conflict.latestValue', { value: formatValue(latest.values) || NOT_STATED })}</Text>
               {editedGroups.includes(group) && (
-                <Text color="warning">Your change: {formatValue(values) || NOT_STATED}</Text>
+                <Text color="warning">
+                  {t('listingForm.conflict.draftValue', { value: formatValue(values) || NOT_STATED })}
+                </Text>
               )}
             </Column>
           );

@@ -3,6 +3,7 @@ import CheckIcon from 'lucide-react-native/icons/check';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
+import { useTranslation } from 'react-i18next';
 import { useSignedInState } from '../../api/signed-in-provider';
 import { deleteDraft, saveDraft, type ListingDraft } from '../../api/storage/listing-drafts';
 import { EMPTY_FORM_VALUES } from '../../components/listing/listing-form-values';
@@ -25,6 +26,7 @@ interface DraftAutosaveProps {
 
 /** Stores the form as a draft whenever it changes and when it closes, and shows whether that worked. */
 export function DraftAutosave({ draft, draftPhotos, isSubmitted }: DraftAutosaveProps): ReactElement | null {
+  const { t } = useTranslation();
   const device = useDevice();
   const { draftStore } = useSignedInState().storage;
   const { values: fieldValues } = useFormikContext<FieldValues>();
@@ -56,12 +58,12 @@ export function DraftAutosave({ draft, draftPhotos, isSubmitted }: DraftAutosave
   if (status === 'failed')
     return (
       <IconText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} icon={CircleAlertIcon} color="error">
-        Draft not saved
+        {t('listingForm.draftNotSaved')}
       </IconText>
     );
   return status === 'saved' ? (
     <IconText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} icon={CheckIcon} color="textSecondary">
-      Draft saved
+      {t('listingForm.draftSaved')}
     </IconText>
   ) : null;
 }

@@ -1,8 +1,8 @@
 import { listingInputSchema } from '@house-hunting/domain/listings/listing-input-schema';
-import { MAX_PHOTO_COUNT } from '@house-hunting/domain/photos/photo-limits';
 import { Formik, type FormikProps } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useIsOffline } from '../../api/api-context';
 import { ignoreError } from '../../api/ignore-error';
@@ -21,7 +21,6 @@ import { useAndroidBack } from '../../components/screen/use-android-back';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import { Heading, Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { ConflictSheet } from './conflict-sheet';
 import { ContactsStep } from './contacts/contacts-step';
@@ -37,19 +36,14 @@ import { useDraftPhotos } from './photos/use-draft-photos';
 import { usePhotoDownloads } from './photos/use-photo-downloads';
 import { usePhotoPicker } from './photos/use-photo-picker';
 import { usePhotoUploads } from './photos/use-photo-uploads';
+import { StepHeading } from './step-heading';
 import { StepProgress } from './step-progress';
 import { useDraftOriginal } from './use-draft-original';
 import { useFormSteps } from './use-form-steps';
 import { useListingSubmitter } from './use-listing-submitter';
 
-const STEP_HEADINGS = [
-  { title: 'Show the home', subtitle: `Add 1 to ${MAX_PHOTO_COUNT} photos. Daylight works best.` },
-  { title: 'Describe the home' },
-  { title: 'Drag the pin to the gate', subtitle: 'Only people who book see the exact spot.' },
-  { title: 'Who should they call?', subtitle: 'Only people who book see these numbers.' },
-];
-
 export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingForm'>): ReactElement {
+  const { t } = useTranslation();
   const device = useDevice();
   const isOffline = useIsOffline();
   const { draftStore } = useSignedInState().storage;
@@ -116,16 +110,15 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
       <ReviewWarning draft={draft} photos={photos} />
       {isLastStep && <ActionStatus error={submitAction.error} />}
       <Row justify="space-between">
-        <Button label="Back" variant="plain" onPress={goBack} style={styles.backButton} />
+        <Button label={t('listingForm.back')} variant="plain" onPress={goBack} style={styles.backButton} />
         {isLastStep ? (
-          <ActionButton label="Submit" action={submitAction} style={styles.nextButton} />
+          <ActionButton label={t('listingForm.submit')} action={submitAction} style={styles.nextButton} />
         ) : (
-          <Button label="Next" onPress={nextAction.runAction} style={styles.nextButton} />
+          <Button label={t('listingForm.next')} onPress={nextAction.runAction} style={styles.nextButton} />
         )}
       </Row>
     </ScreenFooter>
   );
-  const heading = STEP_HEADINGS[stepIndex];
 
   return (
     <Formik<FieldValues>
@@ -135,17 +128,14 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
       onSubmit={() => submitAction.runAction()}
     >
       <Screen>
-        <ScreenHeader title={draft.original ? 'Edit listing' : 'Add listing'} isClose>
+        <ScreenHeader title={draft.original ? t('listingForm.editTitle') : t('listingForm.addTitle')} isClose>
           <DraftAutosave draft={draft} draftPhotos={uploads} isSubmitted={isSubmitted} />
         </ScreenHeader>
-        <StepProgress stepIndex={stepIndex} stepCount={STEP_HEADINGS.length} />
+        <StepProgress stepIndex={stepIndex} stepCount={Object.keys(STEP_INDEXES).length} />
         <FormBody key={stepIndex} footer={footer} scrollRef={scrollRef}>
           <ErrorFocusArea request={focusRequest} onScrollTo={(y) => scrollRef.current?.scrollTo({ y })}>
             <RejectionNotice reason={original?.rejectReason} />
-            <View>
-              <Heading variant="title">{heading?.title}</Heading>
-              {heading?.subtitle !== undefined && <Text color="textSecondary">{heading.subtitle}</Text>}
-            </View>
+            <StepHeading stepIndex={stepIndex} />
             {stepIndex === STEP_INDEXES.photos && <PhotosStep uploads={uploads} picker={picker} />}
             {stepIndex === STEP_INDEXES.details && <DetailsStep />}
             {stepIndex === STEP_INDEXES.location && <LocationStep />}

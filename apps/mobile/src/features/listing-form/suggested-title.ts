@@ -1,23 +1,36 @@
-import { getListingTypeLabel } from '../../components/listing/listing-labels';
+import { LANGUAGES, type Language } from '@house-hunting/domain/i18n/languages';
+import { LISTING_TYPES } from '@house-hunting/domain/listings/listing-enums';
+import { t } from 'i18next';
 import type { FieldValues } from './form-validation';
 
 /** `2-bedroom apartment` */
-function formatSizePhrase({ type, bedrooms }: FieldValues): string {
-  if (bedrooms > 0) return `${bedrooms}-bedroom ${getListingTypeLabel(type).toLowerCase()}`;
-  return type === 'room' ? 'Single room' : getListingTypeLabel(type);
+function formatSizePhrase({ type, bedrooms }: FieldValues, language: Language | undefined): string {
+  const typeKey = LISTING_TYPES.includes(type) ? type : 'unknown';
+  return t(`listingForm.suggestedTitle.sizes.${typeKey}`, { bedrooms, lng: language });
 }
 
-/** `2-bedroom apartment in Ruaka` */
-export function suggestTitle(values: FieldValues): string {
-  return `${formatSizePhrase(values)} ${values.areaName ? `in ${values.areaName}` : 'to let'}`;
+/** `2-bedroom apartment in Ruaka`, in the app's current language unless `language` is given. */
+export function suggestTitle(values: FieldValues, language?: Language): string {
+  const size = formatSizePhrase(values, language);
+  return values.areaName
+    ? t('listingForm.suggestedTitle.withArea', { size, area: values.areaName, lng: language })
+    : t('listingForm.suggestedTitle.withoutArea', { size, lng: language });
 }
 
-/** Applies `changes`, and updates the part of the title that was suggested from the previous values. */
+/**
+ * Applies `changes`, and updates the part of the title that was suggested from the previous values. The title keeps
+ * its language, which differs from the app's if the user has switched since.
+ */
 export function applyChangesWithTitle(previous: FieldValues, changes: Partial<FieldValues>): FieldValues {
   const values = { ...previous, ...changes };
-  if (previous.title === suggestTitle(previous)) return { ...values, title: suggestTitle(values) };
+  const titleLanguage = LANGUAGES.find((language) => previous.title === suggestTitle(previous, language));
+  if (titleLanguage) return { ...values, title: suggestTitle(values, titleLanguage) };
 
-  const previousPhrase = `${formatSizePhrase(previous)} `;
-  if (!previous.title.startsWith(previousPhrase)) return values;
-  return { ...values, title: `${formatSizePhrase(values)} ${previous.title.slice(previousPhrase.length)}` };
+  // The current language (`undefined`) is first, because a phrase such as `Bedsitter` is the same in both.
+  for (const language of [undefined, ...LANGUAGES]) {
+    const previousPhrase = formatSizePhrase(previous, language);
+    if (previous.title.startsWith(`${previousPhrase} `))
+      return { ...values, title: formatSizePhrase(values, language) + previous.title.slice(previousPhrase.length) };
+  }
+  return values;
 }

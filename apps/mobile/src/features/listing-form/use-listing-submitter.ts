@@ -1,6 +1,7 @@
 import type { SaveListingInput } from '@house-hunting/domain/listings/listing-input-schema';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { useIsFocused } from '@react-navigation/native';
+import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import isEqual from 'react-fast-compare';
 import { useApiClient } from '../../api/api-context';
@@ -74,7 +75,7 @@ export function useListingSubmitter(listingId: string, uploads: PhotoUploads): L
       draftStore.saveState({ recentContacts }),
       hasSameContent(storedValues, values) && deleteDraft(draftStore, device.photos, listingId),
     ]).catch(ignoreError);
-    showSuccess(listing.status === 'pending' ? 'Sent for review. We will tell you when it is live.' : 'Changes saved');
+    showSuccess(listing.status === 'pending' ? t('listingForm.sentForReview') : t('listingForm.changesSaved'));
     setShouldClose(true);
   }
 

@@ -2,6 +2,7 @@ import type { OwnListing } from '@house-hunting/domain/listings/own-listing-sche
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useSignedInState } from '../../api/signed-in-provider';
@@ -19,11 +20,12 @@ import { Touchable } from '../../ui/touchable';
 import { MenuCard } from './menu-card';
 
 function DraftCard({ draft, onDiscard }: { draft: ListingDraft; onDiscard(): void }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const title = draft.values.title.trim() || 'Untitled listing';
+  const title = draft.values.title.trim() || t('myListings.draft.untitled');
   return (
     <MenuCard
-      menuButton={{ icon: TrashIcon, label: `Discard draft ${title}`, onPress: onDiscard }}
+      menuButton={{ icon: TrashIcon, label: t('myListings.draft.discardLabel', { title }), onPress: onDiscard }}
       summary={
         <Touchable onPress={() => navigation.navigate('ListingForm', { draft })}>
           <Row gap="md">
@@ -33,9 +35,13 @@ function DraftCard({ draft, onDiscard }: { draft: ListingDraft; onDiscard(): voi
                 <Text weight="bold" numberOfLines={2}>
                   {title}
                 </Text>
-                <Caption>Tap to finish</Caption>
+                <Caption>{t('myListings.draft.finish')}</Caption>
               </View>
-              <Badge label={draft.original ? 'Unsaved changes' : 'Draft'} tone="neutral" icon={PencilIcon} />
+              <Badge
+                label={draft.original ? t('myListings.draft.editBadge') : t('myListings.draft.badge')}
+                tone="neutral"
+                icon={PencilIcon}
+              />
             </Column>
           </Row>
         </Touchable>
@@ -46,6 +52,7 @@ function DraftCard({ draft, onDiscard }: { draft: ListingDraft; onDiscard(): voi
 
 /** A new draft whose listing is in `listings` was submitted after all, so only the listing shows. */
 export function DraftList({ listings = [] }: { listings: OwnListing[] | undefined }): ReactElement {
+  const { t } = useTranslation();
   const device = useDevice();
   const { draftStore } = useSignedInState().storage;
   const drafts = useStore(draftStore, (state) => state.drafts).filter(
@@ -64,9 +71,9 @@ export function DraftList({ listings = [] }: { listings: OwnListing[] | undefine
       ))}
       {listingIdToDiscard !== undefined && (
         <ActionSheet
-          title="Discard this draft?"
-          message="What you typed and the photos you added are removed from this phone."
-          actionLabel="Discard"
+          title={t('myListings.draft.discardTitle')}
+          message={t('myListings.draft.discardMessage')}
+          actionLabel={t('myListings.delete')}
           isDestructive
           worksOffline
           action={discardAction}

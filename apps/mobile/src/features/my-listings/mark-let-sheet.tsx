@@ -1,7 +1,8 @@
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { ActiveBooking, OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiClient } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
@@ -15,18 +16,29 @@ type UnitScope = 'one' | 'all';
 /** Whether each booking's seeker took a unit, by booking id. */
 type TenantAnswers = Record<string, boolean>;
 
-const TENANT_CHOICES = [
-  { value: true, label: 'Yes, they took it' },
-  { value: false, label: 'No, someone else did' },
-];
+function listTenantChoices(): { value: boolean; label: string }[] {
+  return [
+    { value: true, label: t('myListings.markLet.isTenant') },
+    { value: false, label: t('myListings.markLet.isNotTenant') },
+  ];
+}
+
+function getTenantQuestion(bookingId: string, seekerName: string): string {
+  return seekerName
+    ? t('myListings.markLet.tenantQuestion', { name: seekerName, bookingId })
+    : t('myListings.markLet.unnamedTenantQuestion', { bookingId });
+}
 
 function listScopeChoices({
   vacantUnitCount,
   reservations: bookings,
 }: OwnListing): { value: UnitScope; label: string }[] {
   return [
-    { value: 'one', label: bookings.length > 0 ? 'One unit that nobody reserved' : 'One unit' },
-    { value: 'all', label: `All ${vacantUnitCount} units` },
+    {
+      value: 'one',
+      label: bookings.length > 0 ? t('myListings.markLet.oneUnbookedUnit') : t('myListings.markLet.oneUnit'),
+    },
+    { value: 'all', label: t('myListings.markLet.allUnits', { unitCount: vacantUnitCount }) },
   ];
 }
 
@@ -36,16 +48,14 @@ function getMessage(
   hasBooking: boolean,
 ): string {
   if (isOneUnit)
-    return hasBooking
-      ? 'This reservation ends, and the listing has one vacant unit fewer.'
-      : 'The listing stays, with one vacant unit fewer.';
+    return hasBooking ? t('myListings.markLet.bookedUnitMessage') : t('myListings.markLet.unbookedUnitMessage');
   if (vacantUnitCount > 1 && bookings.length >= vacantUnitCount)
-    return `All ${vacantUnitCount} units are let and the listing leaves Browse. For just one, tap Unit let beside its reservation.`;
-  return 'The listing leaves Browse. You can mark it available again later.';
+    return t('myListings.markLet.allBookedMessage', { unitCount: vacantUnitCount });
+  return t('myListings.markLet.message');
 }
 
 function getSuccessMessage({ status, vacantUnitCount }: Listing): string {
-  return status === 'let' ? 'Marked as let' : `Marked as let. ${formatCount(vacantUnitCount, 'unit')} still vacant.`;
+  return status === 'let' ? t('myListings.markLet.done') : t('myListings.markLet.unitDone', { count: vacantUnitCount });
 }
 
 interface MarkLetSheetProps {
@@ -57,6 +67,7 @@ interface MarkLetSheetProps {
 }
 
 export function MarkLetSheet({ listing: latestListing, booking, onClose }: MarkLetSheetProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const applyChange = useApplyChange('ownListings');
   // A retry after a lost response must repeat the same request, so the sheet follows the list only after a refusal.
@@ -81,7 +92,7 @@ export function MarkLetSheet({ listing: latestListing, booking, onClose }: MarkL
   }
 
   const answersSchema = z.object(
-    Object.fromEntries(bookings.map(({ bookingId }) => [bookingId, z.boolean('Choose an answer')])),
+    Object.fromEntries(bookings.map(({ bookingId }) => [bookingId, z.boolean(t('myListings.markLet.answerRequired'))])),
   );
   const form = useSchemaForm<TenantAnswers, TenantAnswers>(answersSchema, {}, async (answers) => {
     setSnapshot(listing);
@@ -96,26 +107,26 @@ export function MarkLetSheet({ listing: latestListing, booking, onClose }: MarkL
 
   return (
     <ActionSheet
-      title={isBookedUnit ? 'Mark this unit let?' : 'Mark as let?'}
+      title={isBookedUnit ? t('myListings.markLet.bookedUnitTitle') : t('myListings.markLet.title')}
       message={getMessage(listing, isBookedUnit || isUnbookedUnit, booking !== undefined)}
-      actionLabel="Mark let"
+      actionLabel={t('myListings.markLet.action')}
       action={form.submitAction}
       onClose={onClose}
     >
       {canChooseScope && (
-        <Field label="How many are let?">
+        <Field label={t('myListings.markLet.scope')}>
           <RadioGroup choices={listScopeChoices(listing)} selectedValue={scope} onSelect={setScope} />
         </Field>
       )}
       {bookings.map(({ bookingId, seekerName }) => (
         <Field
           key={bookingId}
-          label={`Did ${seekerName || 'the person who booked'} take it? (${bookingId})`}
-          hint={form.values[bookingId] === false ? 'We will ask for a refund of their fee.' : undefined}
+          label={getTenantQuestion(bookingId, seekerName)}
+          hint={form.values[bookingId] === false ? t('myListings.markLet.refundHint') : undefined}
           error={form.getError(bookingId)}
         >
           <RadioGroup
-            choices={TENANT_CHOICES}
+            choices={listTenantChoices()}
             selectedValue={form.values[bookingId]}
             onSelect={(isTenant) => form.setValue(bookingId, isTenant)}
           />

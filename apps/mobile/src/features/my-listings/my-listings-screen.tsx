@@ -8,6 +8,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import SearchIcon from 'lucide-react-native/icons/search';
 import XIcon from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
@@ -38,18 +39,21 @@ const SEARCH_DEBOUNCE_MS = 300;
 const MIN_LISTING_COUNT_FOR_FILTERS = 6;
 
 function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const applyChange = useApplyChange('ownListings');
-  const confirmAction = useToastAction(() => applyChange(apiClient.confirmDueVacancies(), 'All confirmed as vacant'));
+  const confirmAction = useToastAction(() =>
+    applyChange(apiClient.confirmDueVacancies(), t('myListings.vacancy.allConfirmed')),
+  );
   return (
     <Notice
       tone="warning"
       icon={CalendarCheckIcon}
-      title={`${dueCount} listings need confirming`}
-      message="Mark any that are taken as let, then confirm the rest."
+      title={t('myListings.vacancy.dueTitle', { count: dueCount })}
+      message={t('myListings.vacancy.dueMessage')}
     >
       <TextLink
-        label={confirmAction.isRunning ? 'Confirming…' : 'All are still vacant'}
+        label={confirmAction.isRunning ? t('myListings.vacancy.confirming') : t('myListings.vacancy.confirmAll')}
         variant="caption"
         color="warning"
         onPress={confirmAction.runAction}
@@ -59,6 +63,7 @@ function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactElement {
 }
 
 export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'MyListings'>): ReactElement {
+  const { t } = useTranslation();
   const { suspensionReason } = useCurrentUser();
   const formOpener = useListingFormOpener();
   const hasDrafts = useStore(useSignedInState().storage.draftStore, (state) => state.drafts.length > 0);
@@ -90,48 +95,59 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
   }
 
   function renderEmptyState(): ReactElement | null {
-    if (listingId) return <EmptyState icon={BuildingComplexIcon} tone="neutral" title="This listing was deleted." />;
+    if (listingId)
+      return <EmptyState icon={BuildingComplexIcon} tone="neutral" title={t('myListings.empty.deleted')} />;
     if (isFiltered)
       return (
         <EmptyState
           icon={SearchIcon}
           tone="neutral"
-          title="No listings match."
-          message="Try other words, or another status."
+          title={t('myListings.empty.noMatchTitle')}
+          message={t('myListings.empty.noMatchMessage')}
         />
       );
     if (hasDrafts || suspensionReason !== null) return null;
     return (
       <EmptyState
         icon={BuildingComplexIcon}
-        title="No listings yet."
-        message="Have a vacant home? Listing is free, and only people who paid to reserve it get your number."
+        title={t('myListings.empty.title')}
+        message={t('myListings.empty.message')}
       >
-        <Button label="List a home" onPress={addListing} />
+        <Button label={t('myListings.empty.action')} onPress={addListing} />
       </EmptyState>
     );
   }
 
   return (
     <Screen>
-      <TabHeader title="My Listings">
-        {suspensionReason === null && <Button label="Add listing" icon={PlusIcon} isSmall onPress={addListing} />}
+      <TabHeader title={t('myListings.title')}>
+        {suspensionReason === null && (
+          <Button label={t('myListings.add')} icon={PlusIcon} isSmall onPress={addListing} />
+        )}
       </TabHeader>
       {!listingId && (isFiltered || (listings?.length ?? 0) >= MIN_LISTING_COUNT_FOR_FILTERS) && (
         <>
           <View style={styles.search}>
             <SearchField
-              label="Search my listings"
-              placeholder="Search by title or area"
+              label={t('myListings.search.label')}
+              placeholder={t('myListings.search.placeholder')}
               maxLength={80}
               value={searchText}
               onChangeText={setSearchText}
             />
           </View>
           <ChipBar>
-            <Chip label="All" isSelected={status === undefined} onPress={() => setStatus(undefined)} />
+            <Chip
+              label={t('myListings.search.all')}
+              isSelected={status === undefined}
+              onPress={() => setStatus(undefined)}
+            />
             {(dueCount > 0 || status === 'vacancy_due') && (
-              <Chip label="To confirm" isSelected={status === 'vacancy_due'} onPress={() => setStatus('vacancy_due')} />
+              <Chip
+                label={t('myListings.search.vacancyDue')}
+                isSelected={status === 'vacancy_due'}
+                onPress={() => setStatus('vacancy_due')}
+              />
             )}
             {LISTING_STATUSES.map((value) => (
               <Chip
@@ -146,7 +162,11 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
       )}
       {listingId !== undefined && (
         <ChipBar>
-          <Chip label="Show all listings" icon={XIcon} onPress={() => navigation.setParams({ listingId: undefined })} />
+          <Chip
+            label={t('myListings.search.showAll')}
+            icon={XIcon}
+            onPress={() => navigation.setParams({ listingId: undefined })}
+          />
         </ChipBar>
       )}
       <QueryList
@@ -162,8 +182,8 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
               <Notice
                 tone="error"
                 icon={BanIcon}
-                title="You are suspended from listing"
-                message={`${suspensionReason} To appeal, email us from Help in Account.`}
+                title={t('myListings.suspension.title')}
+                message={t('myListings.suspension.message', { reason: suspensionReason })}
               />
             )}
             {dueCount > 1 && !listingId && (!isFiltered || status === 'vacancy_due') && (

@@ -1,11 +1,13 @@
 import type { ActiveBooking, OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
 import { getVacancyDueCutoff, getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
 import { formatKes } from '@house-hunting/domain/money/kes';
-import { formatDateTime, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
+import { formatDateTime, formatWeekday } from '@house-hunting/domain/time/nairobi-time';
+import { t } from 'i18next';
 import EllipsisVerticalIcon from 'lucide-react-native/icons/ellipsis-vertical';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiClient } from '../../api/api-context';
 import { useServerTime } from '../../api/use-server-time';
@@ -40,64 +42,75 @@ function getStatusBadge(
   if (status !== 'approved') return getListingStatusBadge(status);
   if (firstBooking && bookings.length >= vacantUnitCount) {
     return {
-      label: `Reserved until ${formatNairobiTime(firstBooking.expiresAt, 'EEE')}`,
+      label: t('myListings.card.reservedUntil', { weekday: formatWeekday(firstBooking.expiresAt) }),
       tone: 'primary',
       icon: LockIcon,
     };
   }
   if (new Date(vacancyConfirmedAt) <= getVacancyStaleCutoff(now))
-    return { label: 'Hidden until confirmed', tone: 'warning', icon: EyeOffIcon };
+    return { label: t('myListings.card.hidden'), tone: 'warning', icon: EyeOffIcon };
   return getListingStatusBadge('approved');
 }
 
 function VacancyPrompt({ listing, onOpenSheet }: OwnListingCardProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const applyChange = useApplyChange('ownListings');
-  const confirmAction = useToastAction(() => applyChange(apiClient.confirmVacancy(listing.id), 'Vacancy confirmed'));
+  const confirmAction = useToastAction(() =>
+    applyChange(apiClient.confirmVacancy(listing.id), t('myListings.vacancy.confirmed')),
+  );
   return (
     <Row gap="sm" justify="space-between" wrap>
       <Caption weight="bold" color="text">
-        Still vacant?
+        {t('myListings.vacancy.question')}
       </Caption>
       <Row gap="sm" wrap style={styles.shrinkable}>
-        <Button label="Mark let" variant="secondary" isSmall onPress={() => onOpenSheet({ kind: 'markLet' })} />
-        <ActionButton label="Yes, it is" isSmall action={confirmAction} />
+        <Button
+          label={t('myListings.markLet.action')}
+          variant="secondary"
+          isSmall
+          onPress={() => onOpenSheet({ kind: 'markLet' })}
+        />
+        <ActionButton label={t('myListings.vacancy.confirm')} isSmall action={confirmAction} />
       </Row>
     </Row>
   );
 }
 
-function RejectionPrompt({ listing }: { listing: OwnListing }): ReactElement {
+function RejectionPrompt({ listing, reason }: { listing: OwnListing; reason: string }): ReactElement {
+  const { t } = useTranslation();
   const { editListing } = useListingFormOpener();
   const editAction = useToastAction(() => editListing(listing.id));
   return (
     <Row gap="sm">
       <Column fill>
         <Caption color="text">
-          {listing.status === 'let' && 'Rejected earlier: '}
-          {listing.rejectReason}
+          {listing.status === 'let' ? t('myListings.card.rejectedEarlier', { reason }) : reason}
         </Caption>
       </Column>
-      <ActionButton label="Edit" variant="secondary" isSmall action={editAction} />
+      <ActionButton label={t('myListings.edit')} variant="secondary" isSmall action={editAction} />
     </Row>
   );
 }
 
 export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime();
   const { status, vacantUnitCount } = listing;
   const isVacancyDue = status === 'approved' && new Date(listing.vacancyConfirmedAt) <= getVacancyDueCutoff(now);
   const subtitle = joinParts([
     formatKes(listing.rentKes),
-    vacantUnitCount > 1 && status !== 'let' ? `${vacantUnitCount} units vacant` : listing.areaName,
+    vacantUnitCount > 1 && status !== 'let'
+      ? t('myListings.card.vacantUnitCount', { count: vacantUnitCount })
+      : listing.areaName,
   ]);
 
   return (
     <MenuCard
       menuButton={{
         icon: EllipsisVerticalIcon,
-        label: `Actions for ${listing.title}`,
+        label: t('myListings.card.actions', { title: listing.title }),
         onPress: () => onOpenSheet({ kind: 'menu' }),
       }}
       summary={
@@ -114,12 +127,12 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
         <Row key={booking.bookingId} gap="sm">
           <Column fill>
             <Caption weight="bold" color="text">
-              {joinParts([booking.seekerName || 'A house hunter', booking.bookingId])}
+              {joinParts([booking.seekerName || t('myListings.card.unnamedSeeker'), booking.bookingId])}
             </Caption>
-            <Caption>Until {formatDateTime(booking.expiresAt)}</Caption>
+            <Caption>{t('myListings.card.until', { dateTime: formatDateTime(booking.expiresAt) })}</Caption>
           </Column>
           <Button
-            label={vacantUnitCount > 1 ? 'Unit let' : 'Mark let'}
+            label={vacantUnitCount > 1 ? t('myListings.card.markUnitLet') : t('myListings.markLet.action')}
             variant="secondary"
             isSmall
             onPress={() => onOpenSheet({ kind: 'markUnitLet', booking })}
@@ -127,7 +140,9 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
         </Row>
       ))}
       {isVacancyDue && <VacancyPrompt key={listing.id} listing={listing} onOpenSheet={onOpenSheet} />}
-      {listing.rejectReason !== null && <RejectionPrompt key={listing.id} listing={listing} />}
+      {listing.rejectReason !== null && (
+        <RejectionPrompt key={listing.id} listing={listing} reason={listing.rejectReason} />
+      )}
     </MenuCard>
   );
 }

@@ -8,6 +8,7 @@ import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiClient, useIsOffline } from '../../api/api-context';
 import { ERROR_MESSAGES } from '../../api/error-messages';
@@ -37,6 +38,7 @@ interface ListingSheetProps {
 }
 
 function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { editListing, duplicateListing } = useListingFormOpener();
   const { runAction, isRunning, error } = useAction((performAction: () => Promise<void>) =>
     performAction().then(onClose),
@@ -50,21 +52,21 @@ function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactE
       <View>
         <MenuRow
           icon={PencilIcon}
-          label="Edit"
+          label={t('myListings.edit')}
           isDisabled={isDisabled}
           onPress={() => runAction(() => editListing(listing.id))}
         />
         {listing.status === 'let' ? (
           <MenuRow
             icon={DoorOpenIcon}
-            label="Mark available"
+            label={t('myListings.markAvailable.action')}
             isDisabled={isDisabled}
             onPress={() => onOpenSheet({ kind: 'markAvailable' })}
           />
         ) : (
           <MenuRow
             icon={KeyRoundIcon}
-            label="Mark let"
+            label={t('myListings.markLet.action')}
             isDisabled={isDisabled}
             onPress={() => onOpenSheet({ kind: 'markLet' })}
           />
@@ -72,7 +74,7 @@ function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactE
         {listing.status !== 'let' && (
           <MenuRow
             icon={BuildingComplexIcon}
-            label="Vacant units"
+            label={t('myListings.unitCount.title')}
             value={String(listing.vacantUnitCount)}
             isDisabled={isDisabled}
             onPress={() => onOpenSheet({ kind: 'unitCount' })}
@@ -80,13 +82,13 @@ function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactE
         )}
         <MenuRow
           icon={CopyIcon}
-          label="Duplicate"
+          label={t('myListings.duplicate')}
           isDisabled={isDisabled}
           onPress={() => runAction(() => duplicateListing(listing.id))}
         />
         <MenuRow
           icon={TrashIcon}
-          label="Delete"
+          label={t('myListings.delete')}
           isDestructive
           isDisabled={isDisabled}
           onPress={() => onOpenSheet({ kind: 'delete' })}
@@ -97,22 +99,23 @@ function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactE
 }
 
 function UnitCountSheet({ listing, onClose }: ListingSheetProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const applyChange = useApplyChange('ownListings');
   const [unitCount, setUnitCount] = useState(listing.vacantUnitCount);
   const saveAction = useAction(() =>
-    applyChange(apiClient.updateVacantUnitCount(listing.id, unitCount), 'Vacant units updated').then(onClose),
+    applyChange(apiClient.updateVacantUnitCount(listing.id, unitCount), t('myListings.unitCount.done')).then(onClose),
   );
   return (
     <ActionSheet
-      title="Vacant units"
-      message="Count every identical vacant unit, reserved ones too. This needs no review."
-      actionLabel="Save"
+      title={t('myListings.unitCount.title')}
+      message={t('myListings.unitCount.message')}
+      actionLabel={t('myListings.unitCount.save')}
       action={saveAction}
       onClose={onClose}
     >
       <Stepper
-        label="Units"
+        label={t('myListings.unitCount.label')}
         value={unitCount}
         min={Math.max(1, listing.reservations.length)}
         max={MAX_VACANT_UNIT_COUNT}
@@ -123,12 +126,13 @@ function UnitCountSheet({ listing, onClose }: ListingSheetProps): ReactElement {
 }
 
 function DeleteSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const device = useDevice();
   const { draftStore } = useSignedInState().storage;
   const applyChange = useApplyChange('ownListings');
   const deleteAction = useAction(async () => {
-    await applyChange(apiClient.deleteListing(listing.id), 'Listing deleted');
+    await applyChange(apiClient.deleteListing(listing.id), t('myListings.deletion.done'));
     await deleteDraft(draftStore, device.photos, listing.id);
     onClose();
   });
@@ -136,9 +140,9 @@ function DeleteSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): Reac
   if (listing.reservations.length > 0) {
     return (
       <Sheet
-        title="This home is reserved"
+        title={t('myListings.deletion.reservedTitle')}
         onClose={onClose}
-        footer={<Button label="Mark let" onPress={() => onOpenSheet({ kind: 'markLet' })} />}
+        footer={<Button label={t('myListings.markLet.action')} onPress={() => onOpenSheet({ kind: 'markLet' })} />}
       >
         <Text color="textSecondary">{ERROR_MESSAGES.listing_has_booking}</Text>
       </Sheet>
@@ -146,9 +150,9 @@ function DeleteSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): Reac
   }
   return (
     <ActionSheet
-      title="Delete this listing?"
-      message={`“${listing.title}”, its photos and any unsaved changes will be removed. This cannot be undone.`}
-      actionLabel="Delete"
+      title={t('myListings.deletion.title')}
+      message={t('myListings.deletion.message', { title: listing.title })}
+      actionLabel={t('myListings.delete')}
       isDestructive
       action={deleteAction}
       onClose={onClose}

@@ -6,6 +6,7 @@ import { useFormikContext } from 'formik';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import UserRoundPlusIcon from 'lucide-react-native/icons/user-round-plus';
 import { memo, useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useCurrentUser } from '../../../api/shared-queries';
 import { useSignedInState } from '../../../api/signed-in-provider';
@@ -24,8 +25,6 @@ import { FormField, FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
 import { dedupeContacts } from './dedupe-contacts';
 
-const ROLE_CHOICES = CONTACT_ROLES.map((value) => ({ value, label: getContactRoleLabel(value) }));
-
 const ContactFields = memo(function ContactFields({
   index,
   onRemove,
@@ -33,21 +32,35 @@ const ContactFields = memo(function ContactFields({
   index: number;
   onRemove?(index: number): void;
 }): ReactElement {
+  const { t } = useTranslation();
+  const roleChoices = CONTACT_ROLES.map((value) => ({ value, label: getContactRoleLabel(value) }));
   return (
     <Card>
       <Row justify="space-between">
-        <Text weight="bold">Contact {index + 1}</Text>
-        {onRemove && <TextLink label="Remove" variant="caption" color="error" onPress={() => onRemove(index)} />}
+        <Text weight="bold">{t('listingForm.contacts.cardTitle', { contactNumber: index + 1 })}</Text>
+        {onRemove && (
+          <TextLink
+            label={t('listingForm.contacts.remove')}
+            variant="caption"
+            color="error"
+            onPress={() => onRemove(index)}
+          />
+        )}
       </Row>
       <FormField<ContactRole> name={`contacts.${index}.role`}>
         {({ value, error, setValue }) => (
           <Field error={error}>
-            <ChipGroup choices={ROLE_CHOICES} selectedValue={value} onSelect={setValue} />
+            <ChipGroup choices={roleChoices} selectedValue={value} onSelect={setValue} />
           </Field>
         )}
       </FormField>
-      <FormTextField name={`contacts.${index}.name`} label="Name" autoCapitalize="words" autoComplete="name" />
-      <FormTextField name={`contacts.${index}.phone`} label="Phone number" component={PhoneField} />
+      <FormTextField
+        name={`contacts.${index}.name`}
+        label={t('listingForm.contacts.name')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormTextField name={`contacts.${index}.phone`} label={t('listingForm.contacts.phone')} component={PhoneField} />
     </Card>
   );
 });
@@ -63,6 +76,7 @@ function useReusableContacts(formContacts: Contact[]): Contact[] {
 }
 
 export function ContactsStep(): ReactElement {
+  const { t } = useTranslation();
   const { values, setValues } = useFormikContext<FieldValues>();
   const { contacts } = values;
   const filledContacts = contacts.filter(({ name, phone }) => name !== '' || phone !== '');
@@ -87,7 +101,7 @@ export function ContactsStep(): ReactElement {
             <Chip
               key={contact.phone}
               icon={UserRoundPlusIcon}
-              label={contact.name || 'My number'}
+              label={contact.name || t('listingForm.contacts.ownNumber')}
               onPress={() => addContact(filledContacts, toFormContact(contact))}
             />
           ))}
@@ -98,7 +112,7 @@ export function ContactsStep(): ReactElement {
       ))}
       {contacts.length < MAX_CONTACT_COUNT && (
         <Button
-          label="Add another contact"
+          label={t('listingForm.contacts.add')}
           icon={PlusIcon}
           variant="secondary"
           onPress={() => addContact(contacts, { name: '', role: 'landlord', phone: '' })}
@@ -109,7 +123,7 @@ export function ContactsStep(): ReactElement {
           <Field error={error}>
             <SelectionRow
               role="checkbox"
-              label="Each contact agreed to be listed"
+              label={t('listingForm.contacts.consent')}
               isChecked={value}
               onPress={() => setValue(!value)}
             />

@@ -1,8 +1,8 @@
 import { parseKes } from '@house-hunting/domain/money/kes';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import { useFormikContext } from 'formik';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DraftPhoto, ListingDraft } from '../../../api/storage/listing-drafts';
 import { joinParts } from '../../../components/join-parts';
@@ -28,8 +28,9 @@ const PreviewCard = memo(function PreviewCard({
   title,
   subtitle,
 }: PreviewCardProps): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Section title="How it will look">
+    <Section title={t('listingForm.contacts.preview')}>
       <View>
         <DraftPhotoImage photo={coverPhoto} style={styles.photo} />
         <RentText rentKes={rentKes} />
@@ -53,13 +54,14 @@ export function SubmissionPreview({ photos }: { photos: DraftPhoto[] }): ReactEl
 }
 
 export function ReviewWarning({ draft, photos }: { draft: ListingDraft; photos: DraftPhoto[] }): ReactElement | null {
+  const { t } = useTranslation();
   const { values } = useFormikContext<FieldValues>();
   if (!willRequireReview(draft, { ...values, photos })) return null;
   const bookingCount = draft.original?.activeBookingCount ?? 0;
   return (
     <IconText icon={TriangleAlertIcon} color="warning">
-      This change needs a review. The listing leaves Browse until it is approved.
-      {bookingCount > 0 && ` The old details still apply to ${formatCount(bookingCount, 'active reservation')}.`}
+      {t('listingForm.needsReview')}
+      {bookingCount > 0 && ` ${t('listingForm.oldTermsApply', { count: bookingCount })}`}
     </IconText>
   );
 }

@@ -8,6 +8,7 @@ import { MAX_BEDROOM_COUNT, MAX_VACANT_UNIT_COUNT } from '@house-hunting/domain/
 import { useFormikContext } from 'formik';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../../components/forms/amount-field';
 import { FieldPair } from '../../../components/forms/field-pair';
 import { AmenityChips } from '../../../components/listing/amenity-chips';
@@ -21,10 +22,10 @@ import type { FieldValues } from '../form-validation';
 import { applyChangesWithTitle, suggestTitle } from '../suggested-title';
 import { OptionalFacts } from './optional-facts';
 
-const TYPE_CHOICES = LISTING_TYPES.map((value) => ({ value, label: getListingTypeLabel(value) }));
-
 function TypeField(): ReactElement {
+  const { t } = useTranslation();
   const { values, setValues } = useFormikContext<FieldValues>();
+  const typeChoices = LISTING_TYPES.map((value) => ({ value, label: getListingTypeLabel(value) }));
 
   function selectType(type: ListingType): void {
     setValues((current) =>
@@ -40,15 +41,21 @@ function TypeField(): ReactElement {
     <>
       <FormField<ListingType> name="type">
         {({ value, error }) => (
-          <Field label="Type" error={error}>
-            <ChipGroup choices={TYPE_CHOICES} selectedValue={value} onSelect={selectType} />
+          <Field label={t('listingForm.details.type')} error={error}>
+            <ChipGroup choices={typeChoices} selectedValue={value} onSelect={selectType} />
           </Field>
         )}
       </FormField>
       {hasSeparateBedrooms(values.type) && (
         <FormField<number> name="bedrooms">
           {({ value }) => (
-            <Stepper label="Bedrooms" value={value} min={1} max={MAX_BEDROOM_COUNT} onChange={selectBedrooms} />
+            <Stepper
+              label={t('listingForm.details.bedrooms')}
+              value={value}
+              min={1}
+              max={MAX_BEDROOM_COUNT}
+              onChange={selectBedrooms}
+            />
           )}
         </FormField>
       )}
@@ -57,57 +64,71 @@ function TypeField(): ReactElement {
 }
 
 function TitleSuggestion(): ReactElement | null {
+  const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<FieldValues>();
   if (values.title !== '') return null;
   const title = suggestTitle(values);
   return (
     <Row>
-      <Chip icon={SparklesIcon} label={`Use “${title}”`} onPress={() => setFieldValue('title', title)} />
+      <Chip
+        icon={SparklesIcon}
+        label={t('listingForm.details.useTitle', { title })}
+        onPress={() => setFieldValue('title', title)}
+      />
     </Row>
   );
 }
 
 export function DetailsStep(): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
       <TypeField />
-      <FormTextField name="title" label="Title" placeholder="A short headline for the home" />
+      <FormTextField
+        name="title"
+        label={t('listingForm.details.title')}
+        placeholder={t('listingForm.details.titlePlaceholder')}
+      />
       <TitleSuggestion />
-      <FormTextField name="rentKes" label="Rent per month" component={AmountField} />
+      <FormTextField name="rentKes" label={t('listingForm.details.rent')} component={AmountField} />
       <FieldPair>
         <FormTextField
           name="monthlyChargesKes"
-          label="Monthly extras"
-          placeholder="Optional"
-          hint="Water, garbage, service"
+          label={t('listingForm.details.monthlyCharges')}
+          placeholder={t('listingForm.details.optional')}
+          hint={t('listingForm.details.monthlyChargesHint')}
           component={AmountField}
         />
         <FormTextField
           name="depositKes"
-          label="Deposits"
-          placeholder="Optional"
-          hint="Enter 0 if none"
+          label={t('listingForm.details.deposits')}
+          placeholder={t('listingForm.details.optional')}
+          hint={t('listingForm.details.depositsHint')}
           component={AmountField}
         />
       </FieldPair>
       <FormField<Amenity[]> name="amenities">
         {({ value, setValue }) => (
-          <Field label="Amenities">
+          <Field label={t('listingForm.details.amenities')}>
             <AmenityChips amenities={value} onChange={setValue} />
           </Field>
         )}
       </FormField>
       <FormTextField
         name="description"
-        label="Description"
-        placeholder="Optional. What is good about this home?"
+        label={t('listingForm.details.description')}
+        placeholder={t('listingForm.details.descriptionPlaceholder')}
         multiline
       />
-      <FormTextField name="depositNote" label="Deposit note" placeholder="Optional. What the deposits cover" />
+      <FormTextField
+        name="depositNote"
+        label={t('listingForm.details.depositNote')}
+        placeholder={t('listingForm.details.depositNotePlaceholder')}
+      />
       <FormField<number> name="vacantUnitCount">
         {({ value, setValue }) => (
           <Stepper
-            label="Identical vacant units"
+            label={t('listingForm.details.vacantUnitCount')}
             value={value}
             min={1}
             max={MAX_VACANT_UNIT_COUNT}

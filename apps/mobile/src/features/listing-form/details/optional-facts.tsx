@@ -4,6 +4,7 @@ import { formatDate, formatNairobiTime } from '@house-hunting/domain/time/nairob
 import { millisecondsInDay } from 'date-fns/constants';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../../api/use-server-time';
 import { formatFloor, formatWaterDays, getToiletLabel, NOT_STATED } from '../../../components/listing/listing-labels';
 import { Button } from '../../../ui/button';
@@ -53,28 +54,34 @@ function OptionalChoice<Value>({ name, label, options, formatOption }: OptionalC
 }
 
 export function OptionalFacts(): ReactElement {
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const now = useServerTime();
   if (!isOpen)
     return (
-      <Button label="Add water, floor and more" icon={PlusIcon} variant="secondary" onPress={() => setIsOpen(true)} />
+      <Button label={t('listingForm.facts.open')} icon={PlusIcon} variant="secondary" onPress={() => setIsOpen(true)} />
     );
 
   const moveInDates = listMoveInDates(now);
   return (
-    <Section title="What people phone to ask">
-      <Caption>All optional. Tap an answer again to clear it.</Caption>
+    <Section title={t('listingForm.facts.heading')}>
+      <Caption>{t('listingForm.facts.hint')}</Caption>
       <OptionalChoice
         name="waterDaysPerWeek"
-        label="Days of water a week"
+        label={t('listingForm.facts.waterDays')}
         options={[7, 6, 5, 4, 3, 2, 1, 0]}
         formatOption={(dayCount) => (dayCount === 7 || dayCount === 0 ? formatWaterDays(dayCount) : String(dayCount))}
       />
-      <OptionalChoice name="toilet" label="Toilet" options={TOILET_TYPES} formatOption={getToiletLabel} />
+      <OptionalChoice
+        name="toilet"
+        label={t('listingForm.facts.toilet')}
+        options={TOILET_TYPES}
+        formatOption={getToiletLabel}
+      />
       <FormField<number | null> name="floor">
         {({ value, setValue }) => (
           <Stepper
-            label="Floor"
+            label={t('listingForm.facts.floor')}
             value={value ?? -1}
             valueText={value === null ? NOT_STATED : formatFloor(value)}
             min={-1}
@@ -85,21 +92,21 @@ export function OptionalFacts(): ReactElement {
       </FormField>
       <OptionalChoice
         name="hasLift"
-        label="Lift"
+        label={t('listingForm.facts.lift')}
         options={[true, false]}
-        formatOption={(hasLift) => (hasLift ? 'Has a lift' : 'No lift')}
+        formatOption={(hasLift) => (hasLift ? t('listingForm.facts.hasLift') : t('listingForm.facts.noLift'))}
       />
       <OptionalChoice
         name="stageWalkMinutes"
-        label="Walk to the matatu stage"
+        label={t('listingForm.facts.stageWalk')}
         options={[2, 5, 10, 15, 20, 30]}
-        formatOption={(minuteCount) => `${minuteCount} min`}
+        formatOption={(minuteCount) => t('listingForm.facts.minutes', { minuteCount })}
       />
       <OptionalChoice
         name="availableFrom"
-        label="Available from"
+        label={t('listingForm.facts.availableFrom')}
         options={moveInDates}
-        formatOption={(date) => (date === moveInDates[0] ? 'Now' : formatDate(date))}
+        formatOption={(date) => (date === moveInDates[0] ? t('listingForm.facts.now') : formatDate(date))}
       />
     </Section>
   );

@@ -3,8 +3,10 @@ import { findNearestArea, isNearArea } from '@house-hunting/domain/gazetteer/nea
 import { suggestAreas } from '@house-hunting/domain/gazetteer/suggest-areas';
 import { NAIROBI_CENTER, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import { useFormikContext } from 'formik';
+import { t } from 'i18next';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { FieldPair } from '../../../components/forms/field-pair';
 import type { MapViewport } from '../../../components/map/map-messages';
@@ -33,7 +35,10 @@ function getDistantPinHint(values: FieldValues): string | undefined {
   const pin = getPin(values);
   const area = findNamedArea(values);
   if (!pin || !area || isNearArea(pin, area)) return undefined;
-  return `The pin is near ${getAreaLabel(findNearestArea(pin))}, far from ${getAreaLabel(area)}. Check both.`;
+  return t('listingForm.location.distantPin', {
+    pinArea: getAreaLabel(findNearestArea(pin)),
+    namedArea: getAreaLabel(area),
+  });
 }
 
 function AreaChips({ areaText, onSelect }: { areaText: string; onSelect(area: Area): void }): ReactElement {
@@ -48,6 +53,7 @@ function AreaChips({ areaText, onSelect }: { areaText: string; onSelect(area: Ar
 }
 
 export function LocationStep(): ReactElement {
+  const { t } = useTranslation();
   const { values, errors, touched, setValues } = useFormikContext<FieldValues>();
   const [viewport, setViewport] = useState(() => getInitialViewport(values));
   const [isEditingArea, setIsEditingArea] = useState(false);
@@ -87,21 +93,26 @@ export function LocationStep(): ReactElement {
       <FieldPair>
         <FormTextField
           name="areaName"
-          label="Area"
-          placeholder="Estate or town"
+          label={t('listingForm.location.area')}
+          placeholder={t('listingForm.location.areaPlaceholder')}
           autoCapitalize="words"
           autoCorrect={false}
           onFocus={() => setIsEditingArea(true)}
           onChangeText={(areaName) => setValues((current) => applyChangesWithTitle(current, { areaName }))}
         />
-        <FormTextField name="county" label="County" autoCapitalize="words" autoCorrect={false} />
+        <FormTextField
+          name="county"
+          label={t('listingForm.location.county')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
       </FieldPair>
       {isEditingArea && values.areaName !== '' && <AreaChips areaText={values.areaName} onSelect={selectArea} />}
       <FormTextField
         name="arrivalNote"
-        label="How to find it"
-        placeholder="Building, door and a landmark"
-        hint="Optional. Shown only with the exact pin."
+        label={t('listingForm.location.arrivalNote')}
+        placeholder={t('listingForm.location.arrivalNotePlaceholder')}
+        hint={t('listingForm.location.arrivalNoteHint')}
       />
     </>
   );

@@ -2,6 +2,7 @@ import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useToastAction } from '../../../components/actions/use-toast-action';
@@ -32,6 +33,7 @@ export const PinMap = memo(function PinMap({
   onMovePin,
   onChangeViewport,
 }: PinMapProps): ReactElement {
+  const { t } = useTranslation();
   const { location } = useDevice();
   const { height: windowHeight } = useSafeAreaFrame();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
@@ -48,7 +50,7 @@ export const PinMap = memo(function PinMap({
   return (
     <View style={[styles.frame, { height: Math.max(200, windowHeight * 0.34) }]}>
       <MapView
-        label={hasPin ? 'Map. Drag the pin, or tap where the home is.' : 'Map. Tap where the home is.'}
+        label={hasPin ? t('listingForm.location.mapWithPin') : t('listingForm.location.mapWithoutPin')}
         viewport={viewport}
         pin={hasPin ? { lat, lng, isDraggable: true } : undefined}
         onEvent={(event) =>
@@ -57,11 +59,11 @@ export const PinMap = memo(function PinMap({
       />
       {!hasPin && (
         <View style={styles.hint}>
-          <Badge label="Tap the map to set the pin" tone="neutral" icon={MapPinIcon} isOnPhoto />
+          <Badge label={t('listingForm.location.setPin')} tone="neutral" icon={MapPinIcon} isOnPhoto />
         </View>
       )}
       <Button
-        label="Use my location"
+        label={t('listingForm.location.locate')}
         icon={LocateFixedIcon}
         variant="floating"
         isSmall

@@ -1,6 +1,7 @@
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsOffline } from '../../../api/api-context';
@@ -16,6 +17,7 @@ import { Touchable } from '../../../ui/touchable';
 import type { PhotoUploads } from './use-photo-uploads';
 
 function UploadOverlay({ photo, uploads }: { photo: DraftPhoto; uploads: PhotoUploads }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();
   const progress = useStore(uploads.progressStore, (progressById) => progressById[photo.id] ?? 0);
@@ -25,7 +27,7 @@ function UploadOverlay({ photo, uploads }: { photo: DraftPhoto; uploads: PhotoUp
       <Touchable onPress={() => uploads.retryUpload(photo.id)} style={[StyleSheet.absoluteFill, styles.overlay]}>
         <IconText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} icon={RotateCwIcon} color="onScrim">
           <Caption maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} weight="bold" color="onScrim">
-            Not sent. Retry
+            {t('listingForm.photos.uploadFailed')}
           </Caption>
         </IconText>
       </Touchable>
@@ -34,7 +36,7 @@ function UploadOverlay({ photo, uploads }: { photo: DraftPhoto; uploads: PhotoUp
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Caption maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} weight="bold" color="onScrim" align="center">
-        {isOffline ? 'Sends when online' : 'Uploading'}
+        {isOffline ? t('listingForm.photos.waitingForNetwork') : t('listingForm.photos.uploading')}
       </Caption>
       <View style={styles.track}>
         <View style={[styles.progress, { width: `${progress * 100}%` }]} />
@@ -51,6 +53,7 @@ interface PhotoTileProps {
 }
 
 export function PhotoTile({ photo, index, uploads, onOpenMenu }: PhotoTileProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.tile}>
@@ -58,13 +61,13 @@ export function PhotoTile({ photo, index, uploads, onOpenMenu }: PhotoTileProps)
       {!photo.upload && <UploadOverlay photo={photo} uploads={uploads} />}
       {index === 0 && (
         <View style={styles.coverBadge}>
-          <Badge label="Cover photo" tone="neutral" isOnPhoto />
+          <Badge label={t('listingForm.photos.cover')} tone="neutral" isOnPhoto />
         </View>
       )}
       <View style={styles.menuButton}>
         <IconButton
           icon={EllipsisIcon}
-          label={`Options for photo ${index + 1}`}
+          label={t('listingForm.photos.options', { photoNumber: index + 1 })}
           variant="floating"
           onPress={onOpenMenu}
         />

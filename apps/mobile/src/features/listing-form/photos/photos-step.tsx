@@ -5,6 +5,7 @@ import ImagePlusIcon from 'lucide-react-native/icons/image-plus';
 import StarIcon from 'lucide-react-native/icons/star';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../../api/error-messages';
 import { ignoreError } from '../../../api/ignore-error';
@@ -34,6 +35,7 @@ function PhotoMenuSheet({
   uploads: PhotoUploads;
   onClose(): void;
 }): ReactElement {
+  const { t } = useTranslation();
   const device = useDevice();
   const isOther = ({ id }: DraftPhoto): boolean => id !== photo.id;
 
@@ -49,16 +51,19 @@ function PhotoMenuSheet({
   }
 
   return (
-    <Sheet title="Photo" onClose={onClose}>
+    <Sheet title={t('listingForm.photos.menuTitle')} onClose={onClose}>
       <View>
-        {photos[0]?.id !== photo.id && <MenuRow icon={StarIcon} label="Make cover photo" onPress={makeCover} />}
-        <MenuRow icon={TrashIcon} label="Remove photo" isDestructive onPress={removePhoto} />
+        {photos[0]?.id !== photo.id && (
+          <MenuRow icon={StarIcon} label={t('listingForm.photos.makeCover')} onPress={makeCover} />
+        )}
+        <MenuRow icon={TrashIcon} label={t('listingForm.photos.remove')} isDestructive onPress={removePhoto} />
       </View>
     </Sheet>
   );
 }
 
 export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker: PhotoPicker }): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const [, { error, touched }] = useField('photoIds');
@@ -96,14 +101,14 @@ export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker:
               <ImagePlusIcon size={26} color={colors.primary} />
             )}
             <Text weight="bold" color="primary" align="center">
-              Add photo
+              {t('listingForm.photos.add')}
             </Text>
           </Touchable>
         )}
       </Row>
       {canAddPhoto && (
         <Button
-          label="Take a photo"
+          label={t('listingForm.photos.take')}
           icon={CameraIcon}
           variant="secondary"
           onPress={() => pickPhotos('camera')}

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_COUNT } from '@house-hunting/domain/photos/photo-limits';
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ERROR_MESSAGES } from '../../../api/error-messages';
 import { ignoreError } from '../../../api/ignore-error';
@@ -30,8 +31,7 @@ export function usePhotoPicker(
   const freeSlotCount = MAX_PHOTO_COUNT - photos.length;
 
   async function addPhotos(uris: string[]): Promise<void> {
-    if (uris.length > freeSlotCount)
-      showToast(`A listing can have ${MAX_PHOTO_COUNT} photos. We kept the first ${MAX_PHOTO_COUNT}.`);
+    if (uris.length > freeSlotCount) showToast(t('listingForm.photos.limitReached', { maxCount: MAX_PHOTO_COUNT }));
     for (const uri of uris.slice(0, freeSlotCount)) {
       try {
         const photo = { id: device.createUuid(), photoKey: await device.photos.storePhoto(uri) };
