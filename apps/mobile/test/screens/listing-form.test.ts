@@ -220,3 +220,15 @@ describe('Submit', () => {
     expect(screen.getByText("You're offline.")).toBeOnTheScreen();
   });
 });
+
+it("relabels a filled field when the phone's language changes", async () => {
+  const app = await renderEmptyForm();
+  await addPhotos(app, 1);
+  await pressButton('Next');
+  await enterText('Rent per month', '24,000');
+
+  app.device.getLanguageTags.mockReturnValue(['sw-KE']);
+  await dispatchEvent(() => app.device.setForeground(true));
+
+  expect(screen.getByLabelText('Kodi kwa mwezi')).toHaveDisplayValue('24,000');
+});

@@ -1,5 +1,6 @@
 import { FastField, type FastFieldProps } from 'formik';
 import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldHandle, type TextFieldProps } from '../../ui/text-field';
 import { ErrorAnchor } from './error-focus';
 
@@ -17,11 +18,12 @@ interface FormFieldProps<Value> {
   children(control: FieldControl<Value>): ReactElement;
 }
 
-/** Re-renders only when its own field changes, so `children` must not depend on anything else that changes. */
+/** Re-renders only when its field or the language changes, so `children` must not depend on other changing values. */
 export function FormField<Value>({ name, onFocusError, children }: FormFieldProps<Value>): ReactElement {
+  const { i18n } = useTranslation();
   return (
     <ErrorAnchor fieldName={name} onFocus={onFocusError}>
-      <FastField name={name}>
+      <FastField key={i18n.language} name={name}>
         {({ field, meta, form }: FastFieldProps<Value>) =>
           children({
             value: field.value,
