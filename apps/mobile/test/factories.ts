@@ -18,6 +18,7 @@ export function createUser(overrides: Partial<User> = {}): User {
     phone: '+254712345678',
     displayName: 'Amina Otieno',
     role: 'user',
+    language: 'en',
     suspensionReason: null,
     ...overrides,
   };

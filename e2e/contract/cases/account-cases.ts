@@ -41,8 +41,8 @@ export const ACCOUNT_CASES = {
   },
 
   async updateAccount(server, callMethod) {
-    const user = await callMethod(await createUser(server), { displayName: 'Wanjiku' });
-    expect(user).toMatchObject({ displayName: 'Wanjiku' });
+    const user = await callMethod(await createUser(server), { displayName: 'Wanjiku', language: 'sw' });
+    expect(user).toMatchObject({ displayName: 'Wanjiku', language: 'sw' });
   },
 
   async exportUserData(server, callMethod) {

@@ -2,6 +2,7 @@ import { createContext, useMemo, type PropsWithChildren, type ReactElement } fro
 import { SWRConfig, type SWRConfiguration } from 'swr';
 import { useOnBackground } from '../device/use-on-background';
 import { useRequiredContext } from '../ui/use-required-context';
+import { AccountLanguageSync } from './account-language-sync';
 import { useConnectionStore } from './api-context';
 import { BUSY_BACKOFF_CONFIGURATION } from './busy-backoff';
 import { isOfflineState, type ConnectionStore } from './connection-store';
@@ -42,7 +43,10 @@ export function SignedInProvider({ state, children }: PropsWithChildren<{ state:
 
   return (
     <SignedInContext value={state}>
-      <SWRConfig value={swrConfiguration}>{children}</SWRConfig>
+      <SWRConfig value={swrConfiguration}>
+        <AccountLanguageSync />
+        {children}
+      </SWRConfig>
     </SignedInContext>
   );
 }

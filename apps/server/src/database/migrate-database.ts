@@ -11,6 +11,7 @@ import * as mpesaTransactions from './migrations/008-mpesa-transactions.ts';
 import * as queueTimesAndFormerAccounts from './migrations/009-queue-times-and-former-accounts.ts';
 import * as photoByteCounts from './migrations/010-photo-byte-counts.ts';
 import * as repeatedAlertsAndReports from './migrations/011-repeated-alerts-and-reports.ts';
+import * as languages from './migrations/012-languages.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '009-queue-times-and-former-accounts': queueTimesAndFormerAccounts,
   '010-photo-byte-counts': photoByteCounts,
   '011-repeated-alerts-and-reports': repeatedAlertsAndReports,
+  '012-languages': languages,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

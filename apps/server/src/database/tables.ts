@@ -18,6 +18,7 @@ interface UserTable {
   phone: string;
   displayName: Generated<string>;
   role: Generated<User['role']>;
+  language: Generated<User['language']>;
   suspensionReason: string | null;
   suspensionReasonParts: ReasonParts | null;
   suspendedAt: Date | null;

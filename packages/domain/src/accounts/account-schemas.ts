@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_LANGUAGE, LANGUAGES } from '../i18n/languages.ts';
 import { phoneSchema } from '../phones/phone-number.ts';
 import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { createPublicTextSchema } from '../text/text-schemas.ts';
@@ -22,6 +23,8 @@ export const userSchema = z.object({
   phone: z.string(),
   displayName: z.string(),
   role: z.enum(['user', 'verifier']),
+  /** The language of the user's SMS. A session that release 1.0.0 stored has none. */
+  language: z.enum(LANGUAGES).default(DEFAULT_LANGUAGE),
   /** Not null while the user is suspended from listing. */
   suspensionReason: z.string().nullable(),
   suspensionReasonParts: reasonPartsSchema.nullish(),
@@ -31,7 +34,12 @@ export type User = z.infer<typeof userSchema>;
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const updateAccountSchema = z.object({ displayName: createPublicTextSchema('Name', 50) });
+/** An omitted field is unchanged. */
+export const updateAccountSchema = z.object({
+  displayName: createPublicTextSchema('Name', 50).optional(),
+  language: z.enum(LANGUAGES).optional(),
+});
+export type UpdateAccountInput = z.infer<typeof updateAccountSchema>;
 
 export const blockedUserCountSchema = z.object({ blockedUserCount: z.number() });
 export type BlockedUserCount = z.infer<typeof blockedUserCountSchema>;

@@ -1,6 +1,12 @@
-import type { Session, User, VerifyCodeInput } from '@house-hunting/domain/accounts/account-schemas';
+import type {
+  Session,
+  UpdateAccountInput,
+  User,
+  VerifyCodeInput,
+} from '@house-hunting/domain/accounts/account-schemas';
 import type { NotificationPage } from '@house-hunting/domain/notifications/notification-schemas';
 import type { AppSettings, LegalPageName } from '@house-hunting/domain/settings/settings-schemas';
+import { getCurrentLanguage } from '../../i18n/current-language';
 import type { HttpClient } from '../http-client';
 
 /** Settings, sign-in, the account and its notifications. */
@@ -13,7 +19,7 @@ export interface AccountEndpoints {
   verifyCode(input: VerifyCodeInput): Promise<Session>;
   signOut(token: string): Promise<void>;
   getAccount(): Promise<User>;
-  updateAccount(input: { displayName: string }): Promise<User>;
+  updateAccount(input: UpdateAccountInput): Promise<User>;
   exportUserData(): Promise<unknown>;
   requestDeletion(): Promise<void>;
   listNotifications(cursor?: string): Promise<NotificationPage>;
@@ -24,7 +30,7 @@ export function createAccountEndpoints({ sendRequest }: HttpClient, baseUrl: str
   return {
     getHealth: () => sendRequest('GET', '/health'),
     getAppSettings: () => sendRequest('GET', '/settings'),
-    getLegalPageUrl: (pageName) => `${baseUrl}/legal/${pageName}`,
+    getLegalPageUrl: (pageName) => `${baseUrl}/legal/${pageName}?lang=${getCurrentLanguage()}`,
 
     sendCode: (phone) => sendRequest('POST', '/auth/send-code', { data: { phone } }),
     verifyCode: (data) => sendRequest('POST', '/auth/verify', { data }),

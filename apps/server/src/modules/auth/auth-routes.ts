@@ -1,6 +1,7 @@
 import { sendCodeSchema, sessionSchema, verifyCodeSchema } from '@house-hunting/domain/accounts/account-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import { getBearerToken } from '../../http/authentication.ts';
+import { getRequestLanguage } from '../../http/request-language.ts';
 import { noContentResponse } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
 import { revokeSession } from './session-service.ts';
@@ -14,7 +15,7 @@ export function registerAuthRoutes(server: Server, dependencies: Dependencies): 
       schema: { operationId: 'sendCode', body: sendCodeSchema, response: noContentResponse },
     },
     async (request, reply) => {
-      await sendCode(dependencies, request.body.phone, request.ip);
+      await sendCode(dependencies, request.body.phone, request.ip, getRequestLanguage(request));
       return reply.code(204).send();
     },
   );
@@ -25,7 +26,7 @@ export function registerAuthRoutes(server: Server, dependencies: Dependencies): 
       config: { isPublic: true },
       schema: { operationId: 'verifyCode', body: verifyCodeSchema, response: { 200: sessionSchema } },
     },
-    (request) => verifyCode(dependencies, request.body, request.ip),
+    (request) => verifyCode(dependencies, request.body, request.ip, getRequestLanguage(request)),
   );
 
   server.post(

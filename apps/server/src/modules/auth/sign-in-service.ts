@@ -4,6 +4,7 @@ import {
   type Session,
   type VerifyCodeInput,
 } from '@house-hunting/domain/accounts/account-schemas';
+import type { Language } from '@house-hunting/domain/i18n/languages';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
@@ -46,7 +47,12 @@ function requireNoLockout(storedCode: SignInCodeRow | undefined, now: Date): voi
 }
 
 /** Stores the code before it is sent, so that it works even if the SMS arrives before the gateway's acknowledgement. */
-export async function sendCode(dependencies: Dependencies, phone: string, ipAddress: string): Promise<void> {
+export async function sendCode(
+  dependencies: Dependencies,
+  phone: string,
+  ipAddress: string,
+  language: Language,
+): Promise<void> {
   const { config, smsSender, logger } = dependencies;
   const subjects = getSignInSubjects(config.authSecret, phone, ipAddress);
   const { phoneHmac } = subjects;
@@ -66,7 +72,7 @@ export async function sendCode(dependencies: Dependencies, phone: string, ipAddr
   });
 
   try {
-    await smsSender.sendSms(phone, formatSignInCodeSms(code, CODE_LIFETIME_MINUTES), SMS_TIMEOUT_MS);
+    await smsSender.sendSms(phone, formatSignInCodeSms(code, CODE_LIFETIME_MINUTES, language), SMS_TIMEOUT_MS);
   } catch (error) {
     logger.error({ err: error }, 'Sign-in code was not sent');
     // The user may hold the previous code. Without one, the unsent code expires and its failed attempts stay counted.
@@ -99,6 +105,7 @@ export async function verifyCode(
   dependencies: Dependencies,
   { phone, code }: VerifyCodeInput,
   ipAddress: string,
+  language: Language,
 ): Promise<Session> {
   const { authSecret } = dependencies.config;
   const subjects = getSignInSubjects(authSecret, phone, ipAddress);
@@ -120,7 +127,7 @@ export async function verifyCode(
     }
 
     await deleteSignInCode(transaction, phoneHmac);
-    return createSession(context, await findOrCreateUser(context, phone));
+    return createSession(context, await findOrCreateUser(context, phone, language));
   });
 
   if (result instanceof HttpError) throw result;

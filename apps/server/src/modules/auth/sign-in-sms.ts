@@ -1,3 +1,6 @@
-export function formatSignInCodeSms(code: string, lifetimeMinutes: number): string {
-  return `${code} is your House Hunting code. It works for ${lifetimeMinutes} minutes. Never share it, even with our staff.`;
+import type { Language } from '@house-hunting/domain/i18n/languages';
+import { t } from 'i18next';
+
+export function formatSignInCodeSms(code: string, lifetimeMinutes: number, language: Language): string {
+  return t('sms.signInCode', { code, minutes: lifetimeMinutes, lng: language });
 }

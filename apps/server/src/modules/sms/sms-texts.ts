@@ -1,7 +1,8 @@
+import type { Language } from '@house-hunting/domain/i18n/languages';
 import { VACANCY_STALE_DAYS } from '@house-hunting/domain/listings/vacancy';
 import { formatNumber } from '@house-hunting/domain/money/kes';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
+import { t } from 'i18next';
 
 // Each text fits one SMS of 160 GSM-7 characters. One character outside that alphabet would reduce the limit to 70.
 const NON_GSM_CHARACTER_PATTERN = /[^A-Za-z0-9 .,'()&+/-]/g;
@@ -22,30 +23,44 @@ export interface BookingSmsFields {
   expiresAt: Date;
 }
 
-export function formatBookingExpiringSms({ bookingId, listingTitle, expiresAt }: BookingSmsFields): string {
-  return `House Hunting: your reservation of "${toSmsFragment(listingTitle, 40)}" ends within 2 hours, on ${formatDateTime(expiresAt)}. Booking ${bookingId}.`;
+export function formatBookingExpiringSms(
+  { bookingId, listingTitle, expiresAt }: BookingSmsFields,
+  language: Language,
+): string {
+  return t('sms.bookingExpiring', {
+    title: toSmsFragment(listingTitle, 40),
+    dateTime: formatDateTime(expiresAt, language),
+    bookingId,
+    lng: language,
+  });
 }
 
 export function formatListingBookedSms(
   { bookingId, listingTitle, expiresAt }: BookingSmsFields,
   seekerName: string,
+  language: Language,
 ): string {
-  const name = toSmsFragment(seekerName, 24) || 'A house hunter';
-  return `House Hunting: ${name} reserved "${toSmsFragment(listingTitle, 34)}" until ${formatDateTime(expiresAt)}. Booking ${bookingId}. Please keep it for them.`;
+  return t('sms.listingBooked', {
+    name: toSmsFragment(seekerName, 24) || t('sms.unnamedSeeker', { lng: language }),
+    title: toSmsFragment(listingTitle, 34),
+    dateTime: formatDateTime(expiresAt, language),
+    bookingId,
+    lng: language,
+  });
 }
 
-export function formatVacancyDueSms(listingCount: number): string {
-  return `House Hunting: still vacant? Open My Listings to confirm ${formatCount(listingCount, 'listing')}. We hide a listing ${VACANCY_STALE_DAYS} days after its last confirmation.`;
+export function formatVacancyDueSms(listingCount: number, language: Language): string {
+  return t('sms.vacancyDue', { count: listingCount, days: VACANCY_STALE_DAYS, lng: language });
 }
 
-export function formatSearchAlertSms({
-  title,
-  areaName,
-  rentKes,
-}: {
-  title: string;
-  areaName: string;
-  rentKes: number;
-}): string {
-  return `House Hunting: a new home matches your alert. "${toSmsFragment(title, 40)}", ${toSmsFragment(areaName, 20)}, KES ${formatNumber(rentKes)}. Open the app to see it.`;
+export function formatSearchAlertSms(
+  { title, areaName, rentKes }: { title: string; areaName: string; rentKes: number },
+  language: Language,
+): string {
+  return t('sms.searchAlert', {
+    title: toSmsFragment(title, 40),
+    area: toSmsFragment(areaName, 20),
+    rent: formatNumber(rentKes),
+    lng: language,
+  });
 }

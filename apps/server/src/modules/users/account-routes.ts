@@ -1,7 +1,7 @@
 import { updateAccountSchema, userSchema } from '@house-hunting/domain/accounts/account-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
-import { updateDisplayName } from './account-service.ts';
+import { updateAccount } from './account-service.ts';
 
 export function registerAccountRoutes(server: Server, dependencies: Dependencies): void {
   server.get(
@@ -13,6 +13,6 @@ export function registerAccountRoutes(server: Server, dependencies: Dependencies
   server.patch(
     '/account',
     { schema: { operationId: 'updateAccount', body: updateAccountSchema, response: { 200: userSchema } } },
-    (request) => updateDisplayName(dependencies, request.user, request.body.displayName),
+    (request) => updateAccount(dependencies, request.user, request.body),
   );
 }

@@ -1,4 +1,5 @@
-import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import type { UpdateAccountInput, User } from '@house-hunting/domain/accounts/account-schemas';
+import type { Language } from '@house-hunting/domain/i18n/languages';
 import { formatReason, type ReasonParts } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { Database } from '../../database/database.ts';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../dependencies.ts';
@@ -9,7 +10,12 @@ import { deleteSuspendedPhone, findUserByPhone, findUserForUpdate, insertUser, u
 
 const INHERITED_REASON: ReasonParts = { code: 'inherited_suspension', note: '' };
 
-export async function findOrCreateUser({ transaction, config, now }: TransactionContext, phone: string): Promise<User> {
+/** `language` applies only to a new user. */
+export async function findOrCreateUser(
+  { transaction, config, now }: TransactionContext,
+  phone: string,
+  language: Language,
+): Promise<User> {
   const user = await findUserByPhone(transaction, phone);
   if (user) return user;
 
@@ -18,7 +24,7 @@ export async function findOrCreateUser({ transaction, config, now }: Transaction
   const suspension = wasSuspended
     ? { suspendedAt: now, suspensionReason: formatReason(INHERITED_REASON), suspensionReasonParts: INHERITED_REASON }
     : {};
-  const newUser = await insertUser(transaction, { phone, createdAt: now, ...suspension });
+  const newUser = await insertUser(transaction, { phone, language, createdAt: now, ...suspension });
   await linkFormerAccounts(transaction, phoneHmac, newUser.id);
   return newUser;
 }
@@ -30,9 +36,10 @@ export async function lockCurrentUser(transaction: Database, { id }: User): Prom
   return user;
 }
 
-export function updateDisplayName(dependencies: Dependencies, user: User, displayName: string): Promise<User> {
+export function updateAccount(dependencies: Dependencies, user: User, input: UpdateAccountInput): Promise<User> {
   return runTransaction(dependencies, async ({ transaction }) => {
-    await lockCurrentUser(transaction, user);
-    return updateUser(transaction, user.id, { displayName });
+    const currentUser = await lockCurrentUser(transaction, user);
+    const { displayName = currentUser.displayName, language = currentUser.language } = input;
+    return updateUser(transaction, user.id, { displayName, language });
   });
 }

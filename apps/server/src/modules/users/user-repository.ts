@@ -8,6 +8,7 @@ export const USER_COLUMNS = [
   'phone',
   'displayName',
   'role',
+  'language',
   'suspensionReason',
   'suspensionReasonParts',
 ] as const;

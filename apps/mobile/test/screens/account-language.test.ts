@@ -1,0 +1,33 @@
+import { createFakeDevice } from '../create-fake-device';
+import { dispatchEvent } from '../user-actions';
+import { renderSignedInApp } from '../render-app';
+
+function createKiswahiliDevice() {
+  const device = createFakeDevice();
+  device.getLanguageTags.mockReturnValue(['sw-KE']);
+  return device;
+}
+
+it("saves the app's language in an account that has another", async () => {
+  const { apiClient } = await renderSignedInApp({ device: createKiswahiliDevice() });
+
+  expect(apiClient.updateAccount.mock.calls).toEqual([[{ language: 'sw' }]]);
+});
+
+it("does not update an account that has the app's language", async () => {
+  const { apiClient } = await renderSignedInApp();
+
+  expect(apiClient.updateAccount).not.toHaveBeenCalled();
+});
+
+it('saves on reconnection a language that changed offline', async () => {
+  const { apiClient, device } = await renderSignedInApp();
+  await dispatchEvent(() => device.setConnected(false));
+  device.getLanguageTags.mockReturnValue(['sw-KE']);
+  await dispatchEvent(() => device.setForeground(true));
+  expect(apiClient.state.user.language).toBe('en');
+
+  await dispatchEvent(() => device.setConnected(true));
+
+  expect(apiClient.state.user.language).toBe('sw');
+});
