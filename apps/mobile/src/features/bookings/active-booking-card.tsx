@@ -3,13 +3,13 @@ import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBookedDetails } from '../../api/booking-queries';
 import { useOpenUrl } from '../../components/actions/use-open-url';
 import { getBookingBadge } from '../../components/booking/booking-labels';
 import { getExactPin, listDirectionsUrls } from '../../components/booking/directions';
 import { joinParts } from '../../components/join-parts';
-import { REMOVED_LISTING_TITLE } from '../../components/listing/listing-labels';
 import { ListingPhoto } from '../../components/listing/listing-photo';
 import { useAppNavigation } from '../../components/routes';
 import { Button } from '../../ui/button';
@@ -21,11 +21,13 @@ import { Touchable } from '../../ui/touchable';
 import { TimeLeftBadge } from './time-left';
 
 export function ActiveBookingCard({ booking, expiresAt }: { booking: Booking; expiresAt: string }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const { data: details } = useBookedDetails(booking);
   const phone = details?.contacts[0]?.phone;
   const pin = getExactPin(details);
+  const callContact = (): Promise<void> => openUrl(`tel:${phone}`);
 
   return (
     <Card style={styles.card}>
@@ -33,9 +35,11 @@ export function ActiveBookingCard({ booking, expiresAt }: { booking: Booking; ex
         <ListingPhoto photos={booking.listing} style={styles.photo} />
         <View style={styles.text}>
           <Text weight="bold" numberOfLines={2}>
-            {booking.listing?.title ?? REMOVED_LISTING_TITLE}
+            {booking.listing?.title ?? t('listingParts.removedTitle')}
           </Text>
-          <Caption>{joinParts([booking.listing?.areaName, `until ${formatDateTime(expiresAt)}`])}</Caption>
+          <Caption>
+            {joinParts([booking.listing?.areaName, t('bookings.list.until', { time: formatDateTime(expiresAt) })])}
+          </Caption>
         </View>
         <View style={styles.badge}>
           <TimeLeftBadge badge={getBookingBadge(booking)} expiresAt={expiresAt} />
@@ -43,16 +47,16 @@ export function ActiveBookingCard({ booking, expiresAt }: { booking: Booking; ex
       </Touchable>
       <Row gap="sm" wrap style={styles.buttons}>
         <Button
-          label="Call"
+          label={t('bookings.list.call')}
           icon={PhoneIcon}
           variant="secondary"
           isSmall
           fill
           isDisabled={!phone}
-          onPress={() => openUrl(`tel:${phone}`)}
+          onPress={callContact}
         />
         <Button
-          label="Directions"
+          label={t('bookings.list.directions')}
           icon={NavigationIcon}
           isSmall
           fill

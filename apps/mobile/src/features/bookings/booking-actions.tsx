@@ -5,6 +5,7 @@ import FlagIcon from 'lucide-react-native/icons/flag';
 import HouseIcon from 'lucide-react-native/icons/house';
 import LockOpenIcon from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiClient } from '../../api/api-context';
 import { useAction } from '../../api/use-action';
@@ -19,8 +20,6 @@ import { useAppNavigation } from '../../components/routes';
 import { MenuRow } from '../../ui/menu-row';
 import { listDisputes } from './list-disputes';
 
-const REASON_CHOICES = SEEKER_DISPUTE_REASONS.map((value) => ({ value, label: getDisputeReasonLabel(value) }));
-
 interface BookingSheetProps {
   bookingId: string;
   onDone(message: string): Promise<void>;
@@ -28,35 +27,38 @@ interface BookingSheetProps {
 }
 
 function ReportProblemSheet({ bookingId, onDone, onClose }: BookingSheetProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
+  const choices = SEEKER_DISPUTE_REASONS.map((value) => ({ value, label: getDisputeReasonLabel(value) }));
   const form = useSchemaForm(openDisputeSchema, { reason: '', note: '' }, async (input) => {
     await apiClient.openDispute(bookingId, input);
-    await onDone('Report sent. We will tell you what we decide.');
+    await onDone(t('bookings.report.sent'));
   });
   return (
     <ActionSheet
-      title="Report problem"
-      message="A verifier checks your report and decides on a refund."
-      actionLabel="Send report"
+      title={t('bookings.report.title')}
+      message={t('bookings.report.message')}
+      actionLabel={t('bookings.report.send')}
       action={form.submitAction}
       onClose={onClose}
     >
-      <ReasonFields form={form} choices={REASON_CHOICES} />
+      <ReasonFields form={form} choices={choices} />
     </ActionSheet>
   );
 }
 
 function ReleaseSheet({ bookingId, onDone, onClose }: BookingSheetProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const releaseAction = useAction(async () => {
     await apiClient.releaseBooking(bookingId);
-    await onDone('Reservation released');
+    await onDone(t('bookings.release.done'));
   });
   return (
     <ActionSheet
-      title="Release this home?"
-      message="Others can then book it, and we tell the lister. You keep the contacts but not the directions. The fee is not refunded."
-      actionLabel="Release"
+      title={t('bookings.release.title')}
+      message={t('bookings.release.message')}
+      actionLabel={t('bookings.release.confirm')}
       isDestructive
       action={releaseAction}
       onClose={onClose}
@@ -65,6 +67,7 @@ function ReleaseSheet({ bookingId, onDone, onClose }: BookingSheetProps): ReactE
 }
 
 export function BookingActions({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const reloadQueries = useReloadQueries();
   const showSuccess = useSuccessToast();
@@ -84,14 +87,16 @@ export function BookingActions({ booking }: { booking: Booking }): ReactElement 
 
   return (
     <View>
-      {canReport && <MenuRow icon={FlagIcon} label="Report problem" onPress={() => setOpenSheet('report')} />}
+      {canReport && (
+        <MenuRow icon={FlagIcon} label={t('bookings.report.title')} onPress={() => setOpenSheet('report')} />
+      )}
       {booking.status === 'paid' && (
-        <MenuRow icon={LockOpenIcon} label="Release reservation" onPress={() => setOpenSheet('release')} />
+        <MenuRow icon={LockOpenIcon} label={t('bookings.release.open')} onPress={() => setOpenSheet('release')} />
       )}
       {booking.listing && (
         <MenuRow
           icon={HouseIcon}
-          label="View listing"
+          label={t('bookings.screen.openListing')}
           onPress={() => navigation.navigate('ListingDetail', { listingId: booking.listingId }, { pop: true })}
         />
       )}

@@ -1,4 +1,3 @@
-import type { EndReason } from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
@@ -8,6 +7,7 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { canViewContacts, useBookedDetails, useBooking } from '../../api/booking-queries';
@@ -17,9 +17,7 @@ import { formatBookingGreeting } from '../../components/booking/contact-list';
 import { getExactPin } from '../../components/booking/directions';
 import { ReceiptCard } from '../../components/booking/receipt-card';
 import { UnlockedDetails } from '../../components/booking/unlocked-details';
-import { createEnumLookup } from '../../components/create-enum-lookup';
 import { CostBreakdown } from '../../components/listing/cost-breakdown';
-import { REMOVED_LISTING_TITLE } from '../../components/listing/listing-labels';
 import { ReloadNotice } from '../../components/queries/error-state';
 import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
 import { useAppNavigation, type ScreenProps } from '../../components/routes';
@@ -41,28 +39,20 @@ import { useCurrentBooking } from './use-current-booking';
 const RECEIPT_POLL_INTERVAL_MS = 10_000;
 const POLL_INTERVAL_MS = millisecondsInMinute;
 
-const getEndReasonMessage = createEnumLookup<EndReason>(
-  {
-    marked_let: 'The lister marked this home as let.',
-    let_to_seeker: 'The lister says you took this home. Congratulations!',
-    released: 'You released this home.',
-  },
-  'It ended early.',
-);
-
 function BookingStatusNotice({
   booking: { status, expiresAt, endReason, paidAmountKes, feeKes, reversedAt },
 }: {
   booking: Booking;
 }): ReactElement | null {
+  const { t } = useTranslation();
   const paidAmount = formatKes(paidAmountKes ?? feeKes);
   if (reversedAt)
     return (
       <Notice
         tone="neutral"
         icon={UndoIcon}
-        title="M-Pesa reversed this payment"
-        message={`On ${formatDateTime(reversedAt)}, ${paidAmount} went back to the number that paid. The home is not reserved for you.`}
+        title={t('bookings.status.reversedTitle')}
+        message={t('bookings.status.reversedMessage', { time: formatDateTime(reversedAt), amount: paidAmount })}
       />
     );
   if (status === 'disputed')
@@ -70,8 +60,8 @@ function BookingStatusNotice({
       <Notice
         tone="warning"
         icon={BanknoteIcon}
-        title="You paid, but the home is not reserved"
-        message={`We are sorry. You will get your ${paidAmount} back.`}
+        title={t('bookings.status.notReservedTitle')}
+        message={t('bookings.status.notReservedMessage', { amount: paidAmount })}
       />
     );
   if (expiresAt === null) return null;
@@ -81,32 +71,39 @@ function BookingStatusNotice({
     <Notice
       tone="neutral"
       icon={ClockIcon}
-      title="Reservation ended"
-      message={endReason ? getEndReasonMessage(endReason) : `It expired on ${formatDateTime(expiresAt)}.`}
+      title={t('bookings.status.endedTitle')}
+      message={
+        endReason
+          ? t([`bookings.endReasons.${endReason}`, 'bookings.endReasons.unknown'])
+          : t('bookings.status.expiredOn', { time: formatDateTime(expiresAt) })
+      }
     />
   );
 }
 
 function BookingView({ storedBooking, query }: { storedBooking: Booking; query: ApiQuery<Booking> }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const booking = useCurrentBooking(storedBooking);
   const detailsQuery = useBookedDetails(booking);
   const pin = getExactPin(detailsQuery.data);
   const { status, listing, dispute } = booking;
-  const listingTitle = listing?.title ?? REMOVED_LISTING_TITLE;
+  const listingTitle = listing?.title ?? t('listingParts.removedTitle');
   usePolling(query, booking.receiptCode === null ? RECEIPT_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
 
   return (
     <Screen>
       <Row gap="md" align="flex-start" style={styles.header}>
         <Column fill>
-          <Heading variant="title">{status === 'paid' ? 'Booking confirmed' : 'Your booking'}</Heading>
+          <Heading variant="title">
+            {status === 'paid' ? t('bookings.screen.confirmedTitle') : t('bookings.screen.title')}
+          </Heading>
           <Text color="textSecondary" numberOfLines={1}>
             {listingTitle}
           </Text>
         </Column>
-        <IconButton icon={XIcon} label="Close" onPress={navigation.goBack} />
+        <IconButton icon={XIcon} label={t('common.close')} onPress={navigation.goBack} />
       </Row>
       {/* The key scrolls back to the top, where a new status or dispute appears. */}
       <RefreshableBody key={`${status} ${dispute?.id}`} onRefresh={query.reloadData}>
@@ -125,7 +122,7 @@ function BookingView({ storedBooking, query }: { storedBooking: Booking; query: 
         ))}
         <BookingActions booking={booking} />
         {listing && (
-          <Section title="Costs when you booked">
+          <Section title={t('bookings.screen.costs')}>
             <CostBreakdown costs={listing} />
           </Section>
         )}
@@ -136,11 +133,12 @@ function BookingView({ storedBooking, query }: { storedBooking: Booking; query: 
 }
 
 export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactElement {
+  const { t } = useTranslation();
   const query = useBooking(route.params.bookingId);
   return query.data?.paidAt ? (
     <BookingView storedBooking={query.data} query={query} />
   ) : (
-    <QueryFallbackScreen title="Your booking" query={query} />
+    <QueryFallbackScreen title={t('bookings.screen.title')} query={query} />
   );
 }
 

@@ -4,6 +4,7 @@ import CarIcon from 'lucide-react-native/icons/car';
 import FootprintsIcon from 'lucide-react-native/icons/footprints';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOpenUrl } from '../../components/actions/use-open-url';
 import { listDirectionsUrls, type TravelMode } from '../../components/booking/directions';
@@ -14,12 +15,13 @@ import { createThemedStyles, useColors } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
-const TRAVEL_MODES: { mode: TravelMode; label: string; icon: LucideIcon }[] = [
-  { mode: 'driving', label: 'Driving', icon: CarIcon },
-  { mode: 'walking', label: 'Walking', icon: FootprintsIcon },
+const TRAVEL_MODES: { mode: TravelMode; icon: LucideIcon }[] = [
+  { mode: 'driving', icon: CarIcon },
+  { mode: 'walking', icon: FootprintsIcon },
 ];
 
 export function DirectionsFooter({ pin }: { pin: Coordinates }): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const openUrl = useOpenUrl();
@@ -29,11 +31,11 @@ export function DirectionsFooter({ pin }: { pin: Coordinates }): ReactElement {
     <ScreenFooter>
       <Row gap="sm">
         <Row role="radiogroup" style={styles.modes}>
-          {TRAVEL_MODES.map(({ mode, label, icon: Icon }) => (
+          {TRAVEL_MODES.map(({ mode, icon: Icon }) => (
             <Touchable
               key={mode}
               role="radio"
-              aria-label={label}
+              aria-label={t(`bookings.directions.${mode}`)}
               aria-checked={mode === travelMode}
               hitSlop={2}
               onPress={() => setTravelMode(mode)}
@@ -44,7 +46,7 @@ export function DirectionsFooter({ pin }: { pin: Coordinates }): ReactElement {
           ))}
         </Row>
         <Button
-          label="Get Directions"
+          label={t('bookings.directions.open')}
           icon={NavigationIcon}
           fill
           onPress={() => openUrl(...listDirectionsUrls(pin, travelMode))}

@@ -1,7 +1,9 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { formatDate } from '@house-hunting/domain/time/nairobi-time';
+import { t } from 'i18next';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useBookings } from '../../api/booking-queries';
 import { useServerTime } from '../../api/use-server-time';
 import { getBookingBadge } from '../../components/booking/booking-labels';
@@ -21,16 +23,17 @@ import { ActiveBookingCard } from './active-booking-card';
 import { useCurrentBooking } from './use-current-booking';
 
 /** These states share the status `failed`, whose badge would say that nothing was paid. */
-const PAYMENT_STATE_BADGES: Partial<Record<PaymentState, BadgeProps>> = {
-  confirming: { label: 'Still confirming', tone: 'warning' },
-  unconfirmed: { label: 'Not confirmed', tone: 'neutral' },
-  awaiting_paybill: { label: 'Waiting for Paybill payment', tone: 'warning' },
-};
+function getPaymentStateBadge(state: PaymentState): BadgeProps | undefined {
+  if (state === 'confirming') return { label: t('bookings.list.confirming'), tone: 'warning' };
+  if (state === 'unconfirmed') return { label: t('bookings.list.unconfirmed'), tone: 'neutral' };
+  return state === 'awaiting_paybill' ? { label: t('bookings.list.awaitingPaybill'), tone: 'warning' } : undefined;
+}
 
 function BookingRow({ booking: storedBooking }: { booking: Booking }): ReactElement {
+  useTranslation();
   const navigation = useAppNavigation();
   const booking = useCurrentBooking(storedBooking);
-  const badge = PAYMENT_STATE_BADGES[usePaymentState(booking)] ?? getBookingBadge(booking);
+  const badge = getPaymentStateBadge(usePaymentState(booking)) ?? getBookingBadge(booking);
   return (
     <ListingRow
       listing={booking.listing}
@@ -56,6 +59,7 @@ function isCurrentBooking(booking: Booking, now: Date): boolean {
 }
 
 export function MyBookingsScreen(): ReactElement {
+  const { t } = useTranslation();
   const query = useBookings();
   const now = useServerTime();
   const bookings = query.data?.flatMap((page) => page.bookings);
@@ -68,13 +72,13 @@ export function MyBookingsScreen(): ReactElement {
       {currentBookings.map((booking) => (
         <CurrentBookingItem key={booking.id} booking={booking} />
       ))}
-      {Boolean(earlierBookings?.length) && <Heading>Earlier</Heading>}
+      {Boolean(earlierBookings?.length) && <Heading>{t('bookings.list.earlier')}</Heading>}
     </Column>
   );
 
   return (
     <Screen>
-      <TabHeader title="My Bookings" />
+      <TabHeader title={t('bookings.list.title')} />
       <QueryList
         query={query}
         items={earlierBookings}
@@ -86,8 +90,8 @@ export function MyBookingsScreen(): ReactElement {
           header ? null : (
             <EmptyState
               icon={KeyRoundIcon}
-              title="No bookings yet."
-              message="When you book a home, its contacts and directions are kept here."
+              title={t('bookings.list.emptyTitle')}
+              message={t('bookings.list.emptyMessage')}
             >
               <BrowseButton />
             </EmptyState>

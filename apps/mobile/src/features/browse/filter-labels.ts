@@ -7,7 +7,7 @@ import { getAmenityAppearance } from '../../components/listing/listing-labels';
 
 export function getBedroomFilterLabel(beds: BedroomFilter): string {
   if (beds === 0) return t('browse.filters.bedsitter');
-  if (beds === 1 || beds === 2) return t('browse.filters.bedroomCount', { count: beds });
+  if (beds === 1 || beds === 2) return t('listing.bedrooms', { count: beds });
   return beds === 3 ? t('browse.filters.threeOrMoreBedrooms') : t('browse.filters.otherSize');
 }
 

@@ -1,12 +1,11 @@
 import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBookedDetails } from '../../api/booking-queries';
-import { ERROR_MESSAGES } from '../../api/error-messages';
 import { useAppSettings } from '../../api/shared-queries';
 import { ActionButton } from '../../components/actions/action-button';
 import { useOpenUrl } from '../../components/actions/use-open-url';
@@ -40,17 +39,23 @@ function FooterBar({
 }
 
 function BookFooter({ summary, listing }: { summary: ListingSummary; listing?: Listing }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const appSettings = useAppSettings();
   const settings = listing ?? appSettings;
-  const title = settings && <AmountText amountKes={settings.bookingFeeKes} suffix="booking fee" />;
+  const title = settings && (
+    <AmountText amountKes={settings.bookingFeeKes} suffix={t('listingDetail.footer.bookingFee')} />
+  );
   return (
     <FooterBar
-      title={title ?? 'Reserve this home'}
-      detail={settings && `Reserves it for ${formatCount(settings.lockHours, 'hour')}`}
+      title={title ?? t('listingDetail.footer.reserve')}
+      detail={
+        settings &&
+        t('listingDetail.footer.lockDuration', { duration: t('common.duration.hours', { count: settings.lockHours }) })
+      }
     >
       <Button
-        label="Book"
+        label={t('listingDetail.footer.book')}
         fill
         onPress={() => navigation.navigate('Pay', { listingId: summary.id, preview: summary })}
       />
@@ -59,19 +64,27 @@ function BookFooter({ summary, listing }: { summary: ListingSummary; listing?: L
 }
 
 function OwnerFooter({ listing }: { listing: Listing }): ReactElement {
+  const { t } = useTranslation();
   const { editListing } = useListingFormOpener();
   const editAction = useToastAction(() => editListing(listing.id));
   return (
     <FooterBar
-      title="Your listing"
-      detail={listing.availability === 'bookable' ? 'Shown in Browse' : 'Not shown in Browse'}
+      title={t('listingDetail.footer.ownListing')}
+      detail={listing.availability === 'bookable' ? t('listingDetail.footer.shown') : t('listingDetail.footer.hidden')}
     >
-      <ActionButton label="Edit" icon={PencilIcon} variant="secondary" fill action={editAction} />
+      <ActionButton
+        label={t('listingDetail.footer.edit')}
+        icon={PencilIcon}
+        variant="secondary"
+        fill
+        action={editAction}
+      />
     </FooterBar>
   );
 }
 
 function ActiveBookingFooter({ listingId, bookingId }: { listingId: string; bookingId: string }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const pin = getExactPin(useBookedDetails({ id: bookingId, listingId, status: 'paid' }).data);
@@ -79,14 +92,14 @@ function ActiveBookingFooter({ listingId, bookingId }: { listingId: string; book
     <ScreenFooter>
       <Row gap="sm" wrap>
         <Button
-          label="Your booking"
+          label={t('listingDetail.footer.openBooking')}
           variant="secondary"
           fill
           onPress={() => navigation.navigate('Booking', { bookingId }, { pop: true })}
         />
         {pin && (
           <Button
-            label="Directions"
+            label={t('listingDetail.footer.directions')}
             icon={NavigationIcon}
             fill
             onPress={() => openUrl(...listDirectionsUrls(pin, 'driving'))}
@@ -104,6 +117,7 @@ export function DetailFooter({
   summary: ListingSummary;
   listing: Listing | undefined;
 }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (!listing) return <BookFooter summary={summary} />;
 
@@ -113,9 +127,9 @@ export function DetailFooter({
     return <ActiveBookingFooter listingId={listing.id} bookingId={viewerBooking.id} />;
   if (viewerBooking && isPendingStatus(viewerBooking.status)) {
     return (
-      <FooterBar title="Waiting for your payment">
+      <FooterBar title={t('listingDetail.footer.paymentPending')}>
         <Button
-          label="View"
+          label={t('listingDetail.footer.openPayment')}
           fill
           onPress={() => navigation.navigate('PaymentStatus', { bookingId: viewerBooking.id })}
         />
@@ -123,10 +137,10 @@ export function DetailFooter({
     );
   }
   if (availability === 'locked')
-    return <FooterBar title={ERROR_MESSAGES.listing_locked} detail="Save it and we'll tell you when it is free." />;
-  if (availability === 'unavailable') return <FooterBar title={ERROR_MESSAGES.listing_unavailable} />;
-  if (availability !== 'bookable') return <FooterBar title="This home can't be booked right now." />;
-  if (listing.hasPendingBooking) return <FooterBar title={ERROR_MESSAGES.payment_in_progress} />;
+    return <FooterBar title={t('errors.codes.listing_locked')} detail={t('listingDetail.footer.lockedHint')} />;
+  if (availability === 'unavailable') return <FooterBar title={t('errors.codes.listing_unavailable')} />;
+  if (availability !== 'bookable') return <FooterBar title={t('listingDetail.footer.notBookable')} />;
+  if (listing.hasPendingBooking) return <FooterBar title={t('errors.codes.payment_in_progress')} />;
   return <BookFooter summary={summary} listing={listing} />;
 }
 

@@ -3,6 +3,7 @@ import { formatKes } from '@house-hunting/domain/money/kes';
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import Share2Icon from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastAction } from '../../components/actions/use-toast-action';
@@ -25,13 +26,21 @@ interface DetailHeaderProps {
 }
 
 export function DetailHeader({ summary, shareUrl, isSolid }: DetailHeaderProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const device = useDevice();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const variant = isSolid ? 'surface' : 'floating';
   const shareAction = useToastAction(() =>
-    device.shareText(`${summary.title}, ${summary.areaName}, ${formatKes(summary.rentKes)} a month\n${shareUrl}`),
+    device.shareText(
+      t('listingDetail.shareText', {
+        title: summary.title,
+        area: summary.areaName,
+        rent: formatKes(summary.rentKes),
+        url: shareUrl ?? '',
+      }),
+    ),
   );
 
   return (
@@ -39,7 +48,7 @@ export function DetailHeader({ summary, shareUrl, isSolid }: DetailHeaderProps):
       {!isSolid && <StatusBarScrim />}
       <OfflineBanner />
       <Row gap="sm" style={styles.buttons}>
-        <IconButton icon={ArrowLeftIcon} label="Go back" variant={variant} onPress={navigation.goBack} />
+        <IconButton icon={ArrowLeftIcon} label={t('common.goBack')} variant={variant} onPress={navigation.goBack} />
         <Column fill>
           {isSolid && (
             <Text variant="heading" numberOfLines={1}>
@@ -48,7 +57,12 @@ export function DetailHeader({ summary, shareUrl, isSolid }: DetailHeaderProps):
           )}
         </Column>
         {shareUrl !== undefined && (
-          <IconButton icon={Share2Icon} label="Share" variant={variant} onPress={shareAction.runAction} />
+          <IconButton
+            icon={Share2Icon}
+            label={t('listingDetail.share')}
+            variant={variant}
+            onPress={shareAction.runAction}
+          />
         )}
         <SaveButton listing={summary} variant={variant} />
       </Row>

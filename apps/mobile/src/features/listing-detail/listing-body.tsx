@@ -1,6 +1,5 @@
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import { formatDate } from '@house-hunting/domain/time/nairobi-time';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
@@ -9,10 +8,11 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import LockIcon from 'lucide-react-native/icons/lock';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { canViewContacts, useBookedDetails, useLatestStatus } from '../../api/booking-queries';
 import { useCurrentDetails } from '../../api/shared-queries';
 import { formatBookingGreeting } from '../../components/booking/contact-list';
-import { DepositWarning, VERIFICATION_TEXT } from '../../components/booking/safety-notices';
+import { DepositWarning } from '../../components/booking/safety-notices';
 import { UnlockedDetails } from '../../components/booking/unlocked-details';
 import { formatContactRoles } from '../../components/listing/listing-labels';
 import { ListingTermsView } from '../../components/listing/listing-terms-view';
@@ -31,42 +31,48 @@ function BookedContacts({
   listing: Listing;
   booking: NonNullable<Listing['viewerBooking']>;
 }): ReactElement | null {
+  const { t } = useTranslation();
   const status = useLatestStatus(booking);
   const query = useBookedDetails({ ...booking, listingId: listing.id });
   if (!canViewContacts(status)) return null;
 
   return (
-    <Section title="Contacts">
-      {status === 'expired' && <Badge label="Reservation ended" tone="neutral" />}
+    <Section title={t('listingDetail.body.contacts')}>
+      {status === 'expired' && <Badge label={t('listingDetail.body.reservationEnded')} tone="neutral" />}
       <UnlockedDetails query={query} greeting={formatBookingGreeting(listing.title, booking.id)} />
     </Section>
   );
 }
 
 function OwnContacts({ listing }: { listing: Listing }): ReactElement {
+  const { t } = useTranslation();
   const query = useCurrentDetails(listing);
   return (
-    <Section title="Shown after booking">
+    <Section title={t('listingDetail.body.ownContacts')}>
       <UnlockedDetails query={query} />
     </Section>
   );
 }
 
 function BeforeYouBook({ listing }: { listing: Listing }): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Section title="Before you book">
+    <Section title={t('listingDetail.beforeBooking.title')}>
       <Notice
         tone="primary"
         icon={ShieldCheckIcon}
-        title="Your fee is protected"
-        message={`Already let, not as listed or wrong contacts? Report it within ${formatCount(listing.lockHours, 'hour')} to claim your ${formatKes(listing.bookingFeeKes)} back.`}
+        title={t('listingDetail.beforeBooking.protectionTitle')}
+        message={t('listingDetail.beforeBooking.protectionMessage', {
+          duration: t('common.duration.hours', { count: listing.lockHours }),
+          amount: formatKes(listing.bookingFeeKes),
+        })}
       />
       {listing.verifiedAt !== null && (
         <Notice
           tone="neutral"
           icon={BadgeCheckIcon}
-          title={`Verified on ${formatDate(listing.verifiedAt)}`}
-          message={VERIFICATION_TEXT}
+          title={t('listingDetail.beforeBooking.verifiedOn', { date: formatDate(listing.verifiedAt) })}
+          message={t('bookingParts.verification')}
         />
       )}
       <DepositWarning />
@@ -75,6 +81,7 @@ function BeforeYouBook({ listing }: { listing: Listing }): ReactElement {
 }
 
 export function ListingBody({ listing }: { listing: Listing }): ReactElement {
+  const { t } = useTranslation();
   const [isReportOpen, setIsReportOpen] = useState(false);
   const { viewerBooking, isOwner, rejectReason } = listing;
   const isUnlocked = isOwner || viewerBooking?.status === 'paid';
@@ -82,14 +89,14 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
   return (
     <Column gap="xl">
       {rejectReason !== null && (
-        <Notice tone="error" icon={CircleXIcon} title="Why it was rejected" message={rejectReason} />
+        <Notice tone="error" icon={CircleXIcon} title={t('listingParts.rejectionTitle')} message={rejectReason} />
       )}
       {listing.hasChangedSinceBooking && (
         <Notice
           tone="neutral"
           icon={HistoryIcon}
-          title="As you booked it"
-          message="The lister has changed this listing since. Your booking keeps the details shown here."
+          title={t('listingDetail.body.changedTitle')}
+          message={t('listingDetail.body.changedMessage')}
         />
       )}
       {viewerBooking && <BookedContacts listing={listing} booking={viewerBooking} />}
@@ -97,17 +104,24 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
       {isOwner && <OwnContacts listing={listing} />}
       {!isUnlocked && (
         <>
-          <Section title="The area">
+          <Section title={t('listingDetail.body.area')}>
             <ListingMap center={listing} />
             <IconText icon={LockIcon} color="textSecondary">
-              The exact pin and the {formatContactRoles(listing.contactRoles).toLowerCase()} appear once you book.
+              {t('listingDetail.body.lockedDetails', {
+                contacts: formatContactRoles(listing.contactRoles).toLowerCase(),
+              })}
             </IconText>
           </Section>
           <BeforeYouBook listing={listing} />
         </>
       )}
       {!isOwner && (
-        <Button label="Report listing" icon={FlagIcon} variant="plain" onPress={() => setIsReportOpen(true)} />
+        <Button
+          label={t('listingDetail.report.title')}
+          icon={FlagIcon}
+          variant="plain"
+          onPress={() => setIsReportOpen(true)}
+        />
       )}
       {isReportOpen && <ReportListingSheet listingId={listing.id} onClose={() => setIsReportOpen(false)} />}
     </Column>

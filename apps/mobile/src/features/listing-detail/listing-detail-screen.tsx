@@ -1,5 +1,6 @@
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hasErrorCode } from '../../api/api-error';
@@ -46,6 +47,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
 }
 
 function ListingDetail({ summary, query }: { summary: ListingSummary; query: ApiQuery<Listing> }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -77,7 +79,7 @@ function ListingDetail({ summary, query }: { summary: ListingSummary; query: Api
             counterBottom={RADIUS.sheet + SPACING.md}
             renderPhoto={(index) => (
               <Touchable
-                aria-label={`Open photo ${index + 1}`}
+                aria-label={t('listingDetail.openPhoto', { photoNumber: index + 1 })}
                 onPress={() => navigation.navigate('PhotoViewer', { photos: summary, initialIndex: index })}
               >
                 <ListingPhoto photos={summary} index={index} style={{ height: photoHeight }} />

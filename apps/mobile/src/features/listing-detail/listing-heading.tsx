@@ -2,6 +2,7 @@ import { calculateMoveInCost } from '@house-hunting/domain/listings/listing-cost
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
 import { formatDaysAgo } from '../../components/format-time';
@@ -20,6 +21,7 @@ export function ListingHeading({
   summary: ListingSummary;
   listing: Listing | undefined;
 }): ReactElement {
+  const { t } = useTranslation();
   const now = useServerTime();
   const freeUnitCount = listing ? listing.vacantUnitCount - listing.lockedUnitCount : 0;
 
@@ -29,14 +31,22 @@ export function ListingHeading({
         <Badge {...getListingStatusBadge(listing.status)} />
       ) : (
         <Row gap="sm" wrap>
-          <Badge label="Verified" tone="primary" icon={BadgeCheckIcon} />
-          <Badge label={`Vacancy confirmed ${formatDaysAgo(summary.vacancyConfirmedAt, now)}`} tone="neutral" />
+          <Badge label={t('listingDetail.heading.verified')} tone="primary" icon={BadgeCheckIcon} />
+          <Badge
+            label={t('listingDetail.heading.vacancyConfirmed', {
+              daysAgo: formatDaysAgo(summary.vacancyConfirmedAt, now),
+            })}
+            tone="neutral"
+          />
         </Row>
       )}
       <Column gap="xs">
         <Heading variant="title">{summary.title}</Heading>
         <Text color="textSecondary">
-          {joinParts([formatTypeAndArea(summary), freeUnitCount > 1 && `${freeUnitCount}\u00a0units vacant`])}
+          {joinParts([
+            formatTypeAndArea(summary),
+            freeUnitCount > 1 && t('listingDetail.heading.vacantCount', { count: freeUnitCount }),
+          ])}
         </Text>
       </Column>
       <View>
@@ -44,8 +54,8 @@ export function ListingHeading({
         {listing && (
           <Caption>
             {listing.depositKes === null
-              ? 'Deposit not stated'
-              : `${formatCostTotal(calculateMoveInCost(listing))} to move in`}
+              ? t('listingDetail.heading.noDeposit')
+              : t('listingDetail.heading.moveInCost', { amount: formatCostTotal(calculateMoveInCost(listing)) })}
           </Caption>
         )}
       </View>

@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -29,6 +30,7 @@ export function PhotoPager({
   counterBottom,
   renderPhoto,
 }: PhotoPagerProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useSafeAreaFrame();
   const scrollRef = useRef<ScrollViewInstance>(null);
@@ -46,7 +48,7 @@ export function PhotoPager({
     <Column fill>
       <ScrollView
         ref={scrollRef}
-        aria-label="Photos"
+        aria-label={t('listingDetail.photos')}
         role="group"
         horizontal
         pagingEnabled

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import XIcon from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -74,6 +75,7 @@ function ZoomableView({
 }
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactElement {
+  const { t } = useTranslation();
   const { photos, initialIndex } = route.params;
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -101,7 +103,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         )}
       />
       <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
-        <IconButton icon={XIcon} label="Close" variant="floating" onPress={navigation.goBack} />
+        <IconButton icon={XIcon} label={t('common.close')} variant="floating" onPress={navigation.goBack} />
       </View>
     </Column>
   );

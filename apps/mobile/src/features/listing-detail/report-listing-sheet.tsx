@@ -1,4 +1,5 @@
 import { LISTING_REPORT_REASONS, reportListingSchema } from '@house-hunting/domain/reviews/moderation-schemas';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useApiClient } from '../../api/api-context';
 import { useReloadQueries } from '../../api/use-api-query';
@@ -10,14 +11,13 @@ import { getListingReportReasonLabel } from '../../components/listing/listing-la
 import { useAppNavigation } from '../../components/routes';
 import { SelectionRow } from '../../ui/selection-controls';
 
-const REASON_CHOICES = LISTING_REPORT_REASONS.map((value) => ({ value, label: getListingReportReasonLabel(value) }));
-
 export function ReportListingSheet({ listingId, onClose }: { listingId: string; onClose(): void }): ReactElement {
   const apiClient = useApiClient();
   const navigation = useAppNavigation();
   const reloadQueries = useReloadQueries();
   const showSuccess = useSuccessToast();
   const [shouldBlockOwner, setShouldBlockOwner] = useState(false);
+  const choices = LISTING_REPORT_REASONS.map((value) => ({ value, label: getListingReportReasonLabel(value) }));
 
   const form = useSchemaForm(reportListingSchema, { reason: '', note: '' }, async (input) => {
     await apiClient.reportListing(listingId, input);
@@ -26,16 +26,21 @@ export function ReportListingSheet({ listingId, onClose }: { listingId: string; 
       reloadQueries('savedListings');
     }
     onClose();
-    showSuccess('Thank you. We will check this listing.');
+    showSuccess(t('listingDetail.report.sent'));
     if (shouldBlockOwner) navigation.goBack();
   });
 
   return (
-    <ActionSheet title="Report listing" actionLabel="Send report" action={form.submitAction} onClose={onClose}>
-      <ReasonFields form={form} choices={REASON_CHOICES} />
+    <ActionSheet
+      title={t('listingDetail.report.title')}
+      actionLabel={t('listingDetail.report.send')}
+      action={form.submitAction}
+      onClose={onClose}
+    >
+      <ReasonFields form={form} choices={choices} />
       <SelectionRow
         role="checkbox"
-        label="Hide this lister's homes from me"
+        label={t('listingDetail.report.hideLister')}
         isChecked={shouldBlockOwner}
         onPress={() => setShouldBlockOwner(!shouldBlockOwner)}
       />

@@ -1,8 +1,10 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
+import { t } from 'i18next';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { ScreenFooter } from '../../components/screen/screen';
@@ -40,18 +42,19 @@ function PhoneSpinner(): ReactElement {
 function getWaitingTexts(booking: Booking, isOverdue: boolean): { title: string; message: string } {
   if (isOverdue)
     return {
-      title: 'Still confirming',
-      message: 'M-Pesa is slower than usual. If you entered your PIN, do not pay again.',
+      title: t('payment.stillConfirming'),
+      message: t('payment.waiting.overdueMessage'),
     };
 
-  const recipient = booking.payerPhone ? formatPhone(booking.payerPhone) : 'your phone';
-  const prompt = `a ${formatKes(booking.feeKes)} M-Pesa prompt to ${recipient}`;
+  const recipient = booking.payerPhone ? formatPhone(booking.payerPhone) : t('payment.waiting.yourPhone');
+  const prompt = { amount: formatKes(booking.feeKes), recipient };
   return booking.status === 'initiated'
-    ? { title: 'Contacting M-Pesa', message: `We are sending ${prompt}. Enter your PIN when it appears.` }
-    : { title: 'Check your phone and enter your PIN', message: `We sent ${prompt}.` };
+    ? { title: t('payment.waiting.sendingTitle'), message: t('payment.waiting.sendingMessage', prompt) }
+    : { title: t('payment.waiting.sentTitle'), message: t('payment.waiting.sentMessage', prompt) };
 }
 
 export function AwaitingPayment({ booking, isOverdue }: { booking: Booking; isOverdue: boolean }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isPromptSent = booking.status !== 'initiated';
   const { title, message } = getWaitingTexts(booking, isOverdue);
@@ -71,17 +74,20 @@ export function AwaitingPayment({ booking, isOverdue }: { booking: Booking; isOv
         </Column>
         <Timeline
           steps={[
-            { title: isPromptSent ? 'Prompt sent' : 'Sending the prompt', state: isPromptSent ? 'done' : 'current' },
             {
-              title: isOverdue ? 'Waiting for M-Pesa' : 'Waiting for your PIN',
+              title: isPromptSent ? t('payment.waiting.sentStep') : t('payment.waiting.sendingStep'),
+              state: isPromptSent ? 'done' : 'current',
+            },
+            {
+              title: isOverdue ? t('payment.waiting.mpesaStep') : t('payment.waiting.pinStep'),
               state: isPromptSent ? 'current' : 'upcoming',
             },
-            { title: 'Home reserved', state: 'upcoming' },
+            { title: t('payment.waiting.reservedStep'), state: 'upcoming' },
           ]}
         />
       </ScreenBody>
       <ScreenFooter isPlain>
-        <Caption align="center">You can leave this screen.{'\n'}The result will be in My Bookings.</Caption>
+        <Caption align="center">{t('payment.waiting.canLeave')}</Caption>
       </ScreenFooter>
     </>
   );

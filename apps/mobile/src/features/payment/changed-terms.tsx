@@ -1,12 +1,11 @@
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ChangedFieldRow } from '../../components/listing/changed-field-row';
 import { listChangedTerms, listCurrentTerms } from '../../components/listing/term-changes';
 import { Card } from '../../ui/card';
 import { Caption, Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
-
-const TITLE = 'This home has changed';
 
 interface ChangedTermsProps {
   listing: Listing;
@@ -15,19 +14,16 @@ interface ChangedTermsProps {
 }
 
 export function ChangedTerms({ listing, seenListing }: ChangedTermsProps): ReactElement {
+  const { t } = useTranslation();
   const changes = seenListing ? listChangedTerms(seenListing, listing) : listCurrentTerms(listing);
-  useAnnouncement(TITLE);
+  useAnnouncement(t('payment.changedTerms.title'));
 
   return (
     <Card gap="sm">
       <Text weight="bold" color="warning">
-        {TITLE}
+        {t('payment.changedTerms.title')}
       </Text>
-      <Caption>
-        {changes.length > 0
-          ? 'The lister edited it after you looked. Pay only if it still suits you.'
-          : 'The lister edited its photos, pin or contacts. Go back to look again before you pay.'}
-      </Caption>
+      <Caption>{changes.length > 0 ? t('payment.changedTerms.listed') : t('payment.changedTerms.unlisted')}</Caption>
       {changes.map((change) => (
         <ChangedFieldRow key={change.label} change={change} />
       ))}

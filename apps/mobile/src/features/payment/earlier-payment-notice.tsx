@@ -1,15 +1,15 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
+import { t } from 'i18next';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../api/use-server-time';
 import { getPaymentState, type PaymentState } from '../../components/booking/payment-attempts';
 import { useAppNavigation } from '../../components/routes';
 import { Notice } from '../../ui/notice';
 import { TextLink } from '../../ui/text-link';
-
-const CONFIRMING_TITLE = 'Another payment is still confirming';
 
 interface AttemptWarning {
   bookingId: string;
@@ -17,8 +17,8 @@ interface AttemptWarning {
   message: string;
 }
 
-function formatAttempt({ feeKes, createdAt }: Booking): string {
-  return `${formatKes(feeKes)} on ${formatDateTime(createdAt)}`;
+function formatAttempt({ feeKes, createdAt }: Booking): { amount: string; time: string } {
+  return { amount: formatKes(feeKes), time: formatDateTime(createdAt) };
 }
 
 /** An attempt for `listingId` takes precedence, because paying again would duplicate it. */
@@ -32,24 +32,24 @@ function findAttemptWarning(attempts: Booking[], listingId: string, now: Date): 
   if (inconclusiveAttempt)
     return {
       bookingId: inconclusiveAttempt.id,
-      title: confirmingAttempt ? CONFIRMING_TITLE : 'Another payment was never confirmed',
-      message: `You may have paid ${formatAttempt(inconclusiveAttempt)} for this home. If M-Pesa sent you a receipt, do not pay again.`,
+      title: confirmingAttempt ? t('payment.earlier.confirmingTitle') : t('payment.earlier.unconfirmedTitle'),
+      message: t('payment.earlier.sameListing', formatAttempt(inconclusiveAttempt)),
     };
 
   const paybillAttempt = findAttempt(listingAttempts, 'awaiting_paybill');
   if (paybillAttempt)
     return {
       bookingId: paybillAttempt.id,
-      title: 'Did you pay by Paybill?',
-      message: 'If you did, do not pay again. It can take a few minutes to show here.',
+      title: t('payment.earlier.paybillTitle'),
+      message: t('payment.earlier.paybillMessage'),
     };
 
   const otherAttempt = findAttempt(attempts, 'confirming');
   return (
     otherAttempt && {
       bookingId: otherAttempt.id,
-      title: CONFIRMING_TITLE,
-      message: `You may have paid ${formatAttempt(otherAttempt)} for another home. Paying here is a separate fee.`,
+      title: t('payment.earlier.confirmingTitle'),
+      message: t('payment.earlier.otherListing', formatAttempt(otherAttempt)),
     }
   );
 }
@@ -61,6 +61,7 @@ interface EarlierPaymentNoticeProps {
 
 /** Mentions an attempt that may have debited the seeker. */
 export function EarlierPaymentNotice({ listingId, attempts = [] }: EarlierPaymentNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const warning = findAttemptWarning(attempts, listingId, useServerTime());
   if (!warning) return null;
@@ -68,7 +69,7 @@ export function EarlierPaymentNotice({ listingId, attempts = [] }: EarlierPaymen
   return (
     <Notice tone="warning" icon={HourglassIcon} title={warning.title} message={warning.message}>
       <TextLink
-        label="View that payment"
+        label={t('payment.earlier.open')}
         variant="caption"
         color="warning"
         onPress={() => navigation.push('PaymentStatus', { bookingId: warning.bookingId })}

@@ -5,8 +5,9 @@ import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FAIL_REASON_TEXTS } from '../../components/booking/booking-labels';
+import { getFailReasonTexts } from '../../components/booking/booking-labels';
 import { getFailReason } from '../../components/booking/payment-attempts';
 import { useAppNavigation } from '../../components/routes';
 import { ScreenBody } from '../../components/screen/screen-body';
@@ -17,11 +18,6 @@ import { MenuRow } from '../../ui/menu-row';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { RetryFooter } from './retry-footer';
 
-const UNCONFIRMED_TEXTS = {
-  title: 'Payment not confirmed',
-  message: 'M-Pesa never gave us a result. If it sent you a receipt, do not pay again: email us the receipt.',
-};
-
 /** A failure after which the payer may have been debited. Its Retry opens Pay, which mentions this attempt. */
 export function InconclusivePayment({
   booking,
@@ -30,11 +26,12 @@ export function InconclusivePayment({
   booking: Booking;
   isConfirming: boolean;
 }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const reason = FAIL_REASON_TEXTS[getFailReason(booking)];
+  const reason = getFailReasonTexts(getFailReason(booking));
   const { title, message } = isConfirming
-    ? { title: 'Still confirming', message: `${reason.title}. ${reason.advice}` }
-    : UNCONFIRMED_TEXTS;
+    ? { title: t('payment.stillConfirming'), message: `${reason.title}. ${reason.advice}` }
+    : { title: t('payment.inconclusive.title'), message: t('payment.inconclusive.message') };
   useAnnouncement(title);
 
   return (
@@ -42,13 +39,19 @@ export function InconclusivePayment({
       <ScreenBody contentContainerStyle={styles.content}>
         <EmptyState icon={HourglassIcon} tone="warning" title={title} message={message} />
         <Card isFilled gap="xs">
-          <DetailRow label="Amount" value={formatKes(booking.feeKes)} />
-          {booking.payerPhone !== null && <DetailRow label="M-Pesa number" value={formatPhone(booking.payerPhone)} />}
-          <DetailRow label="Started" value={formatDateTime(booking.createdAt)} />
-          <DetailRow label="Booking number" value={booking.id} />
+          <DetailRow label={t('payment.amount')} value={formatKes(booking.feeKes)} />
+          {booking.payerPhone !== null && (
+            <DetailRow label={t('payment.mpesaNumber')} value={formatPhone(booking.payerPhone)} />
+          )}
+          <DetailRow label={t('payment.inconclusive.started')} value={formatDateTime(booking.createdAt)} />
+          <DetailRow label={t('payment.inconclusive.bookingNumber')} value={booking.id} />
         </Card>
         {!isConfirming && (
-          <MenuRow icon={LifeBuoyIcon} label="Help and refunds" onPress={() => navigation.navigate('Help')} />
+          <MenuRow
+            icon={LifeBuoyIcon}
+            label={t('payment.inconclusive.help')}
+            onPress={() => navigation.navigate('Help')}
+          />
         )}
       </ScreenBody>
       <RetryFooter booking={booking} isSecondary />

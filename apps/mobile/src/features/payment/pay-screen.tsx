@@ -3,11 +3,11 @@ import type { ContactRole } from '@house-hunting/domain/listings/listing-enums';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatSubscriberNumber } from '@house-hunting/domain/phones/phone-number';
 import type { BookingSettings } from '@house-hunting/domain/settings/settings-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAppSettings, useCurrentUser, useListing } from '../../api/shared-queries';
 import { ActionButton } from '../../components/actions/action-button';
 import { ActionStatus } from '../../components/actions/action-status';
@@ -41,21 +41,22 @@ function FeeCard({
   settings: BookingSettings;
   contactRoles: ContactRole[] | undefined;
 }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Card isFilled>
       <Row justify="space-between" wrap>
-        <Text weight="bold">Booking fee</Text>
+        <Text weight="bold">{t('payment.pay.fee')}</Text>
         <Text variant="title">{formatKes(settings.bookingFeeKes)}</Text>
       </Row>
       <Divider />
       <IconText icon={ClockIcon} iconColor="primary">
-        Reserved for you for {formatCount(settings.lockHours, 'hour')}
+        {t('payment.pay.lockDuration', { duration: t('common.duration.hours', { count: settings.lockHours }) })}
       </IconText>
       <IconText icon={PhoneIcon} iconColor="primary">
-        {contactRoles ? formatContactRoles(contactRoles) : 'Direct phone numbers'}
+        {contactRoles ? formatContactRoles(contactRoles) : t('payment.pay.phoneNumbers')}
       </IconText>
       <IconText icon={NavigationIcon} iconColor="primary">
-        Exact pin and directions
+        {t('payment.pay.directions')}
       </IconText>
     </Card>
   );
@@ -68,6 +69,7 @@ function getInitialPhoneText(phone: string | null, attempts: Booking[] = []): st
 }
 
 export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
+  const { t } = useTranslation();
   const user = useCurrentUser();
   const { listingId, phone: initialPhone = user.phone } = route.params;
   const { startPayment, isOutcomeUnknown } = useStartPayment();
@@ -91,14 +93,18 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
       startPayment({ listingId, phone, listingVersion: listing?.version, expectedFeeKes: listing?.bookingFeeKes }),
   );
 
-  if (!preview) return <QueryFallbackScreen title="Pay booking fee" query={query} />;
+  if (!preview) return <QueryFallbackScreen title={t('payment.pay.title')} query={query} />;
 
   const footer = (
     <ScreenFooter>
       <PaymentGuard listingId={listingId} isOutcomeUnknown={isOutcomeUnknown}>
         <ActionStatus error={submitAction.error} />
         <ActionButton
-          label={settings ? `Pay ${formatKes(settings.bookingFeeKes)}` : 'Pay'}
+          label={
+            settings
+              ? t('payment.pay.submitAmount', { amount: formatKes(settings.bookingFeeKes) })
+              : t('payment.pay.submit')
+          }
           action={submitAction}
           isDisabled={!listing}
         />
@@ -108,19 +114,19 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title="Pay booking fee" />
+      <ScreenHeader title={t('payment.pay.title')} />
       <FormBody footer={footer}>
         <ReloadNotice query={query} />
         {listing && listing.version !== seenVersion && <ChangedTerms listing={listing} seenListing={seenListing} />}
         <EarlierPaymentNotice listingId={listingId} attempts={attempts} />
         <ListingRow
           listing={preview}
-          subtitle={joinParts([preview.areaName, `${formatKes(preview.rentKes)} /\u00a0month`])}
+          subtitle={joinParts([preview.areaName, t('payment.pay.monthlyRent', { amount: formatKes(preview.rentKes) })])}
         />
         {settings && <FeeCard settings={settings} contactRoles={listing?.contactRoles} />}
         <PhoneField
-          label="M-Pesa number"
-          hint="The payment prompt goes to this phone."
+          label={t('payment.mpesaNumber')}
+          hint={t('payment.pay.phoneHint')}
           autoFocus={initialPhone === null}
           {...getTextProps('phone')}
         />

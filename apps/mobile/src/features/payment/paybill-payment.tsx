@@ -3,7 +3,8 @@ import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
-import { FAIL_REASON_TEXTS } from '../../components/booking/booking-labels';
+import { useTranslation } from 'react-i18next';
+import { getFailReasonTexts } from '../../components/booking/booking-labels';
 import { getFailReason, getPaybillDeadline } from '../../components/booking/payment-attempts';
 import { CopyableRow } from '../../components/copyable-row';
 import { ScreenBody } from '../../components/screen/screen-body';
@@ -14,8 +15,6 @@ import { Heading, Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { RetryFooter } from './retry-footer';
 
-const TITLE = 'Pay by Paybill instead';
-
 interface PaybillPaymentProps {
   booking: Booking;
   paybill: NonNullable<Booking['paybill']>;
@@ -23,30 +22,33 @@ interface PaybillPaymentProps {
 
 /** Its Retry opens Pay, so that one stray tap cannot send a prompt to someone who has paid by Paybill. */
 export function PaybillPayment({ booking, paybill }: PaybillPaymentProps): ReactElement {
-  const reason = FAIL_REASON_TEXTS[getFailReason(booking)];
-  useAnnouncement(`${reason.title}. ${TITLE}`);
+  const { t } = useTranslation();
+  const reason = getFailReasonTexts(getFailReason(booking));
+  useAnnouncement(`${reason.title}. ${t('payment.paybill.title')}`);
 
   return (
     <>
       <ScreenBody>
         <Column gap="xs">
-          <Heading variant="title">{TITLE}</Heading>
-          <Text color="textSecondary">
-            {reason.title}. In M-Pesa, choose Lipa na M-Pesa, then Pay Bill, and enter these details.
-          </Text>
+          <Heading variant="title">{t('payment.paybill.title')}</Heading>
+          <Text color="textSecondary">{t('payment.paybill.instructions', { reason: reason.title })}</Text>
         </Column>
         <Card>
-          <CopyableRow label="Business number" value={paybill.businessNumber} />
+          <CopyableRow label={t('payment.paybill.businessNumber')} value={paybill.businessNumber} />
           <Divider />
-          <CopyableRow label="Account number" value={paybill.accountNumber} />
+          <CopyableRow label={t('payment.paybill.accountNumber')} value={paybill.accountNumber} />
           <Divider />
-          <CopyableRow label="Amount" value={formatKes(paybill.amountKes)} copiedText={String(paybill.amountKes)} />
+          <CopyableRow
+            label={t('payment.amount')}
+            value={formatKes(paybill.amountKes)}
+            copiedText={String(paybill.amountKes)}
+          />
         </Card>
         <Notice
           tone="neutral"
           icon={HourglassIcon}
-          title="Waiting for your payment"
-          message={`Pay once, before ${formatDateTime(getPaybillDeadline(booking))}. It can take a few minutes to show here. If someone reserves the home first, we refund you.`}
+          title={t('payment.paybill.waitingTitle')}
+          message={t('payment.paybill.waitingMessage', { deadline: formatDateTime(getPaybillDeadline(booking)) })}
         />
       </ScreenBody>
       <RetryFooter booking={booking} isSecondary />

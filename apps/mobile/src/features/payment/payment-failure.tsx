@@ -3,9 +3,10 @@ import type { Booking, StartBookingInput } from '@house-hunting/domain/bookings/
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
-import { FAIL_REASON_TEXTS } from '../../components/booking/booking-labels';
+import { getFailReasonTexts } from '../../components/booking/booking-labels';
 import { getFailReason, getPaymentState, isAwaitingResult } from '../../components/booking/payment-attempts';
 import { ScreenBody } from '../../components/screen/screen-body';
 import { useDevice } from '../../device/device-context';
@@ -34,13 +35,14 @@ function isCertainlyUncharged(booking: Booking, otherAttempts: Booking[] | undef
 
 /** A definitive failure. */
 export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailureProps): ReactElement {
+  const { t } = useTranslation();
   const device = useDevice();
   const now = useServerTime();
   const otherAttempts = useOtherAttempts(booking.id);
-  const { title, advice } = FAIL_REASON_TEXTS[getFailReason(booking)];
+  const { title, advice } = getFailReasonTexts(getFailReason(booking));
   const chargeText = isCertainlyUncharged(booking, otherAttempts, now)
-    ? 'You have not been charged.'
-    : 'This request took no money.';
+    ? t('payment.failure.notCharged')
+    : t('payment.failure.requestNotCharged');
   // The advice says how to pay again.
   const message = usePaymentRestriction(booking.listingId) ? chargeText : `${advice}\n${chargeText}`;
   useAnnouncement(title);
@@ -54,8 +56,8 @@ export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailu
           <Notice
             tone="warning"
             icon={HourglassIcon}
-            title="Do not pay by Paybill now"
-            message="If you already have, do not pay again. We will reserve the home or refund you."
+            title={t('payment.paybill.endedTitle')}
+            message={t('payment.paybill.endedMessage')}
           />
         )}
         <EarlierPaymentNotice listingId={booking.listingId} attempts={otherAttempts} />

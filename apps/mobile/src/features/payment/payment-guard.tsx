@@ -1,6 +1,7 @@
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BrowseButton } from '../../components/browse-button';
 import { useAppNavigation } from '../../components/routes';
 import { Button } from '../../ui/button';
@@ -9,16 +10,15 @@ import { Notice } from '../../ui/notice';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { usePaymentRestriction } from './use-payment-restriction';
 
-const UNKNOWN_OUTCOME_TITLE = 'Checking your payment';
-
 function UnknownOutcomeNotice(): ReactElement {
-  useAnnouncement(UNKNOWN_OUTCOME_TITLE);
+  const { t } = useTranslation();
+  useAnnouncement(t('payment.guard.unknownTitle'));
   return (
     <Notice
       tone="warning"
       icon={HourglassIcon}
-      title={UNKNOWN_OUTCOME_TITLE}
-      message="We lost the connection, so the payment may have started. If a prompt appears, you can enter your PIN. We will open your booking as soon as we reconnect."
+      title={t('payment.guard.unknownTitle')}
+      message={t('payment.guard.unknownMessage')}
     />
   );
 }
@@ -34,6 +34,7 @@ export function PaymentGuard({
   isOutcomeUnknown,
   children,
 }: PropsWithChildren<PaymentGuardProps>): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const restriction = usePaymentRestriction(listingId);
 
@@ -45,7 +46,10 @@ export function PaymentGuard({
     <>
       <IconText icon={LockIcon}>{message}</IconText>
       {activeBookingId ? (
-        <Button label="Your booking" onPress={() => navigation.replace('Booking', { bookingId: activeBookingId })} />
+        <Button
+          label={t('payment.guard.openBooking')}
+          onPress={() => navigation.replace('Booking', { bookingId: activeBookingId })}
+        />
       ) : (
         <BrowseButton />
       )}

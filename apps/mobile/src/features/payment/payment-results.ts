@@ -1,5 +1,6 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
-import { FAIL_REASON_TEXTS } from '../../components/booking/booking-labels';
+import { t } from 'i18next';
+import { getFailReasonTexts } from '../../components/booking/booking-labels';
 import { getFailReason, getPaymentState } from '../../components/booking/payment-attempts';
 
 export interface PaymentResult {
@@ -10,17 +11,17 @@ export interface PaymentResult {
 
 function toDebitResult({ id, status }: Booking): PaymentResult {
   return status === 'paid'
-    ? { bookingId: id, message: 'Payment confirmed. Your contacts are in My Bookings.', haptic: 'success' }
+    ? { bookingId: id, message: t('payment.result.paid'), haptic: 'success' }
     : {
         bookingId: id,
-        message: 'Your payment arrived, but the home is not reserved. See My Bookings.',
+        message: t('payment.result.notReserved'),
         haptic: 'error',
       };
 }
 
 function toFailureResult(booking: Booking): PaymentResult {
-  const { title } = FAIL_REASON_TEXTS[getFailReason(booking)];
-  return { bookingId: booking.id, message: `${title}. See My Bookings.`, haptic: 'error' };
+  const { title } = getFailReasonTexts(getFailReason(booking));
+  return { bookingId: booking.id, message: t('payment.result.failed', { reason: title }), haptic: 'error' };
 }
 
 /** Compares two loads of My Bookings, both newest first. A debit takes precedence over a failure. */

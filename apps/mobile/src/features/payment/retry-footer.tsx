@@ -1,7 +1,7 @@
 import type { Booking, StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
-import { ERROR_MESSAGES } from '../../api/error-messages';
 import { useAction } from '../../api/use-action';
 import { ActionButton } from '../../components/actions/action-button';
 import { ActionStatus } from '../../components/actions/action-status';
@@ -22,6 +22,7 @@ interface RetryFooterProps {
 }
 
 export function RetryFooter({ booking, input, isSecondary = false }: RetryFooterProps): ReactElement {
+  const { t } = useTranslation();
   const { listingId, payerPhone, listingVersion: seenVersion } = booking;
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -33,7 +34,7 @@ export function RetryFooter({ booking, input, isSecondary = false }: RetryFooter
     if (!input) return openPayScreen();
     return startPayment(input).catch((error: unknown) => {
       if (!hasErrorCode(error, 'terms_changed')) throw error;
-      showToast(ERROR_MESSAGES.terms_changed);
+      showToast(t('errors.codes.terms_changed'));
       openPayScreen();
     });
   });
@@ -42,9 +43,11 @@ export function RetryFooter({ booking, input, isSecondary = false }: RetryFooter
   const firstVariant = isSecondary ? 'secondary' : 'primary';
   const buttons = (
     <>
-      {canRetry && <ActionButton label="Retry" variant={firstVariant} fill={isSecondary} action={retryAction} />}
+      {canRetry && (
+        <ActionButton label={t('common.retry')} variant={firstVariant} fill={isSecondary} action={retryAction} />
+      )}
       <Button
-        label="Use another number"
+        label={t('payment.failure.useAnotherNumber')}
         variant={canRetry && !isSecondary ? 'plain' : firstVariant}
         fill={isSecondary}
         onPress={() => navigation.replace('Pay', { listingId, phone: null, seenVersion })}

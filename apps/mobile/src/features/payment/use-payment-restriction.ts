@@ -1,6 +1,6 @@
 import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
+import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
-import { ERROR_MESSAGES } from '../../api/error-messages';
 import { useListing } from '../../api/shared-queries';
 import { useServerTime } from '../../api/use-server-time';
 import { useOtherAttempts } from './use-other-attempts';
@@ -13,15 +13,15 @@ interface PaymentRestriction {
 
 /** Returns why the seeker cannot pay for the listing, or undefined when she can or it has not loaded. */
 export function usePaymentRestriction(listingId: string): PaymentRestriction | undefined {
+  const { t } = useTranslation();
   const now = useServerTime();
   const { data: listing, error } = useListing(listingId);
   const activeBooking = useOtherAttempts()?.find(
     (booking) => booking.listingId === listingId && getBookingStatus(booking, now) === 'paid',
   );
 
-  if (activeBooking)
-    return { message: 'You have already paid, and this home is reserved for you.', activeBookingId: activeBooking.id };
+  if (activeBooking) return { message: t('payment.guard.alreadyPaid'), activeBookingId: activeBooking.id };
   if (hasErrorCode(error, 'listing_not_found') || listing?.availability === 'unavailable')
-    return { message: ERROR_MESSAGES.listing_unavailable };
-  return listing?.availability === 'locked' ? { message: 'This home is now reserved. Check back later.' } : undefined;
+    return { message: t('errors.codes.listing_unavailable') };
+  return listing?.availability === 'locked' ? { message: t('payment.guard.locked') } : undefined;
 }

@@ -7,8 +7,7 @@ export const browse = {
     title: 'Filters',
     titleWithCount: 'Filters · {{filterCount}}',
     bedsitter: 'Bedsitter',
-    bedroomCount_one: '{{count}} bedroom',
-    bedroomCount_other: '{{count}} bedrooms',
+
     threeOrMoreBedrooms: '3+ bedrooms',
     otherSize: 'Other size',
     allAreas: 'All of Kenya',
@@ -59,7 +58,6 @@ export const browse = {
     empty: 'No homes here. Move the map or zoom out.',
     loading: 'Loading…',
     unavailable: 'This home is no longer available.',
-    vacancyConfirmed: 'Confirmed {{daysAgo}}',
   },
   saved: {
     title: 'Saved homes',
@@ -84,7 +82,6 @@ export const browse = {
     open: 'Search area or town',
     openWithText: 'Search area or town: {{text}}',
     pillPlaceholder: 'Area or town',
-    goBack: 'Go back',
     label: 'Area, size or budget',
     placeholder: 'Try “1br Ruaka 25k”',
     nearMe: 'Near me',

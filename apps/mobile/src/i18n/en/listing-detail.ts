@@ -1,1 +1,56 @@
-export const listingDetail = {} as const;
+export const listingDetail = {
+  share: 'Share',
+  shareText: '{{title}}, {{area}}, {{rent}} a month\n{{url}}',
+  photos: 'Photos',
+  openPhoto: 'Open photo {{photoNumber}}',
+  heading: {
+    verified: 'Verified',
+    vacancyConfirmed: 'Vacancy confirmed {{daysAgo}}',
+    vacantCount: '{{count}}\u00a0units vacant',
+    noDeposit: 'Deposit not stated',
+    moveInCost: '{{amount}} to move in',
+  },
+  body: {
+    contacts: 'Contacts',
+    reservationEnded: 'Reservation ended',
+    ownContacts: 'Shown after booking',
+    changedTitle: 'As you booked it',
+    changedMessage: 'The lister has changed this listing since. Your booking keeps the details shown here.',
+    area: 'The area',
+    lockedDetails: 'The exact pin and the {{contacts}} appear once you book.',
+  },
+  beforeBooking: {
+    title: 'Before you book',
+    protectionTitle: 'Your fee is protected',
+    protectionMessage:
+      'Already let, not as listed or wrong contacts? Report it within {{duration}} to claim your {{amount}} back.',
+    verifiedOn: 'Verified on {{date}}',
+  },
+  footer: {
+    bookingFee: 'booking fee',
+    reserve: 'Reserve this home',
+    lockDuration: 'Reserves it for {{duration}}',
+    book: 'Book',
+    ownListing: 'Your listing',
+    shown: 'Shown in Browse',
+    hidden: 'Not shown in Browse',
+    edit: 'Edit',
+    openBooking: 'Your booking',
+    directions: 'Directions',
+    paymentPending: 'Waiting for your payment',
+    openPayment: 'View',
+    lockedHint: "Save it and we'll tell you when it is free.",
+    notBookable: "This home can't be booked right now.",
+  },
+  missing: {
+    underReviewTitle: 'This home is under review.',
+    underReviewMessage: "We are checking its details. You saved it, so we'll tell you when it is back.",
+    removedMessage: 'It may have been let, or its lister is updating it.',
+  },
+  report: {
+    title: 'Report listing',
+    send: 'Send report',
+    hideLister: "Hide this lister's homes from me",
+    sent: 'Thank you. We will check this listing.',
+  },
+} as const;

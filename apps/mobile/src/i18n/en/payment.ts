@@ -1,1 +1,81 @@
-export const payment = {} as const;
+export const payment = {
+  amount: 'Amount',
+  mpesaNumber: 'M-Pesa number',
+  stillConfirming: 'Still confirming',
+  pay: {
+    title: 'Pay booking fee',
+    fee: 'Booking fee',
+    lockDuration: 'Reserved for you for {{duration}}',
+    phoneNumbers: 'Direct phone numbers',
+    directions: 'Exact pin and directions',
+    monthlyRent: '{{amount}} /\u00a0month',
+    phoneHint: 'The payment prompt goes to this phone.',
+    submit: 'Pay',
+    submitAmount: 'Pay {{amount}}',
+  },
+  changedTerms: {
+    title: 'This home has changed',
+    listed: 'The lister edited it after you looked. Pay only if it still suits you.',
+    unlisted: 'The lister edited its photos, pin or contacts. Go back to look again before you pay.',
+  },
+  waiting: {
+    overdueMessage: 'M-Pesa is slower than usual. If you entered your PIN, do not pay again.',
+    yourPhone: 'your phone',
+    sendingTitle: 'Contacting M-Pesa',
+    sendingMessage: 'We are sending a {{amount}} M-Pesa prompt to {{recipient}}. Enter your PIN when it appears.',
+    sentTitle: 'Check your phone and enter your PIN',
+    sentMessage: 'We sent a {{amount}} M-Pesa prompt to {{recipient}}.',
+    sendingStep: 'Sending the prompt',
+    sentStep: 'Prompt sent',
+    pinStep: 'Waiting for your PIN',
+    mpesaStep: 'Waiting for M-Pesa',
+    reservedStep: 'Home reserved',
+    canLeave: 'You can leave this screen.\nThe result will be in My Bookings.',
+  },
+  earlier: {
+    confirmingTitle: 'Another payment is still confirming',
+    unconfirmedTitle: 'Another payment was never confirmed',
+    sameListing:
+      'You may have paid {{amount}} on {{time}} for this home. If M-Pesa sent you a receipt, do not pay again.',
+    otherListing: 'You may have paid {{amount}} on {{time}} for another home. Paying here is a separate fee.',
+    paybillTitle: 'Did you pay by Paybill?',
+    paybillMessage: 'If you did, do not pay again. It can take a few minutes to show here.',
+    open: 'View that payment',
+  },
+  inconclusive: {
+    title: 'Payment not confirmed',
+    message: 'M-Pesa never gave us a result. If it sent you a receipt, do not pay again: email us the receipt.',
+    started: 'Started',
+    bookingNumber: 'Booking number',
+    help: 'Help and refunds',
+  },
+  paybill: {
+    title: 'Pay by Paybill instead',
+    instructions: '{{reason}}. In M-Pesa, choose Lipa na M-Pesa, then Pay Bill, and enter these details.',
+    businessNumber: 'Business number',
+    accountNumber: 'Account number',
+    waitingTitle: 'Waiting for your payment',
+    waitingMessage:
+      'Pay once, before {{deadline}}. It can take a few minutes to show here. If someone reserves the home first, we refund you.',
+    endedTitle: 'Do not pay by Paybill now',
+    endedMessage: 'If you already have, do not pay again. We will reserve the home or refund you.',
+  },
+  failure: {
+    notCharged: 'You have not been charged.',
+    requestNotCharged: 'This request took no money.',
+    useAnotherNumber: 'Use another number',
+  },
+  guard: {
+    unknownTitle: 'Checking your payment',
+    unknownMessage:
+      'We lost the connection, so the payment may have started. If a prompt appears, you can enter your PIN. We will open your booking as soon as we reconnect.',
+    alreadyPaid: 'You have already paid, and this home is reserved for you.',
+    locked: 'This home is now reserved. Check back later.',
+    openBooking: 'Your booking',
+  },
+  result: {
+    paid: 'Payment confirmed. Your contacts are in My Bookings.',
+    notReserved: 'Your payment arrived, but the home is not reserved. See My Bookings.',
+    failed: '{{reason}}. See My Bookings.',
+  },
+} as const;

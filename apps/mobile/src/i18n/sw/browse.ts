@@ -7,8 +7,7 @@ export const browse = {
     title: 'Chuja',
     titleWithCount: 'Chuja · {{filterCount}}',
     bedsitter: 'Bedsitter',
-    bedroomCount_one: 'Bedroom {{count}}',
-    bedroomCount_other: 'Bedroom {{count}}',
+
     threeOrMoreBedrooms: 'Bedroom 3+',
     otherSize: 'Ukubwa mwingine',
     allAreas: 'Kenya nzima',
@@ -59,7 +58,6 @@ export const browse = {
     empty: 'Hakuna nyumba hapa. Sogeza ramani au panua eneo.',
     loading: 'Inapakia…',
     unavailable: 'Nyumba hii haipatikani tena.',
-    vacancyConfirmed: 'Imethibitishwa {{daysAgo}}',
   },
   saved: {
     title: 'Nyumba ulizopenda',
@@ -83,7 +81,6 @@ export const browse = {
     open: 'Tafuta mtaa au mji',
     openWithText: 'Tafuta mtaa au mji: {{text}}',
     pillPlaceholder: 'Mtaa au mji',
-    goBack: 'Rudi',
     label: 'Eneo, ukubwa au bajeti',
     placeholder: 'Jaribu “1br Ruaka 25k”',
     nearMe: 'Karibu nami',

@@ -1,1 +1,56 @@
-export const listingDetail = {} as const;
+export const listingDetail = {
+  share: 'Share',
+  shareText: '{{title}}, {{area}}, {{rent}} kwa mwezi\n{{url}}',
+  photos: 'Picha',
+  openPhoto: 'Fungua picha {{photoNumber}}',
+  heading: {
+    verified: 'Imethibitishwa',
+    vacancyConfirmed: 'Ilikuwa wazi {{daysAgo}}',
+    vacantCount: 'Nyumba\u00a0{{count}} ziko wazi',
+    noDeposit: 'Deposit haijatajwa',
+    moveInCost: '{{amount}} ili kuhamia',
+  },
+  body: {
+    contacts: 'Namba za simu',
+    reservationEnded: 'Booking imeisha',
+    ownContacts: 'Inaonekana baada ya booking',
+    changedTitle: 'Ilivyokuwa ulipoihifadhi',
+    changedMessage: 'Mtangazaji amebadilisha tangazo hili tangu hapo. Booking yako inabaki na maelezo yaliyo hapa.',
+    area: 'Eneo',
+    lockedDetails: 'Ukihifadhi, utaona pini kamili ya ramani na {{contacts}}.',
+  },
+  beforeBooking: {
+    title: 'Kabla ya kuhifadhi',
+    protectionTitle: 'Ada yako imelindwa',
+    protectionMessage:
+      'Imeshachukuliwa, si kama ilivyotangazwa, au namba si sahihi? Ripoti ndani ya {{duration}} ili udai {{amount}} zako.',
+    verifiedOn: 'Ilithibitishwa {{date}}',
+  },
+  footer: {
+    bookingFee: 'ada ya booking',
+    reserve: 'Hifadhi nyumba hii',
+    lockDuration: 'Unahifadhiwa kwa {{duration}}',
+    book: 'Hifadhi',
+    ownListing: 'Tangazo lako',
+    shown: 'Linaonekana kwa Tafuta',
+    hidden: 'Halionekani kwa Tafuta',
+    edit: 'Badilisha',
+    openBooking: 'Booking yako',
+    directions: 'Maelekezo',
+    paymentPending: 'Tunasubiri malipo yako',
+    openPayment: 'Angalia',
+    lockedHint: 'Bonyeza moyo, tutakuambia ikiwa wazi.',
+    notBookable: 'Huwezi kuhifadhi nyumba hii kwa sasa.',
+  },
+  missing: {
+    underReviewTitle: 'Nyumba hii inakaguliwa.',
+    underReviewMessage: 'Tunakagua maelezo yake. Uliipenda, kwa hivyo tutakuambia ikirudi.',
+    removedMessage: 'Huenda imechukuliwa, au mtangazaji anabadilisha tangazo.',
+  },
+  report: {
+    title: 'Ripoti tangazo',
+    send: 'Tuma ripoti',
+    hideLister: 'Usinionyeshe nyumba za mtangazaji huyu',
+    sent: 'Asante. Tutakagua tangazo hili.',
+  },
+} as const;

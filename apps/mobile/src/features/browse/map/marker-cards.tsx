@@ -47,7 +47,7 @@ export function MarkerCards({ parameters }: { parameters: SearchParameters }): R
             listing={listing}
             subtitle={joinParts([
               listing.areaName,
-              t('browse.map.vacancyConfirmed', { daysAgo: formatDaysAgo(listing.vacancyConfirmedAt, now) }),
+              t('listingParts.card.confirmed', { daysAgo: formatDaysAgo(listing.vacancyConfirmedAt, now) }),
             ])}
             onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id, summary: listing })}
           >

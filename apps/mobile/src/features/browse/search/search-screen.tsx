@@ -67,7 +67,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
   return (
     <Screen>
       <Row gap="sm" style={styles.header}>
-        <IconButton icon={ArrowLeftIcon} label={t('browse.search.goBack')} onPress={navigation.goBack} />
+        <IconButton icon={ArrowLeftIcon} label={t('common.goBack')} onPress={navigation.goBack} />
         <Column fill>
           <SearchField
             label={t('browse.search.label')}
