@@ -1,1 +1,79 @@
-export const legal = {} as const;
+export const legal = {
+  titles: {
+    privacy: 'Taarifa ya faragha',
+    terms: 'Masharti ya matumizi',
+    refunds: 'Sera ya kurudishiwa pesa',
+    'delete-account': 'Jinsi ya kufuta data yako',
+  },
+  precedence: 'Ukurasa huu uko kwa Kiingereza na Kiswahili. Zikitofautiana, maelezo ya Kiingereza ndiyo yatafuatwa.',
+  contactUs: 'Wasiliana nasi',
+
+  privacyHtml: `<h2>Tunachoweka</h2>
+<ul>
+<li>Namba yako ya simu, na jina lako ukitupatia.</li>
+<li>Matangazo yako, pamoja na picha, pini za ramani na namba za simu. Tunaondoa data ya mahali iliyofichwa ndani ya kila picha.</li>
+<li>Booking zako, namba ya M-Pesa na risiti ya kila malipo, na matatizo na matangazo unayoripoti.</li>
+<li>Nyumba ulizopenda, alert zako, watangazaji uliowaficha na, kwa siku 180, arifa zako.</li>
+<li>Maamuzi ya wakaguzi wetu kuhusu matangazo yako, pamoja na namba za simu za tangazo zikiwa zimefichwa zisisomeke, baada ya tangazo kuondolewa au pesa kurudishwa.</li>
+<li>Anwani yako ya IP ikiwa imefichwa isisomeke, kwa karibu siku moja baada ya kuomba code ya kuingia au kuweka code isiyo sahihi.</li>
+</ul>
+<p>Hatukusanyi takwimu za jinsi unavyotumia app wala kuonyesha matangazo ya biashara. Kila kitu kinalindwa kwa encryption kati ya simu yako na server yetu.</p>
+<h2>Mahali ulipo</h2>
+<p>Ukipanga nyumba kwa umbali, simu yako inatuma mahali ilipo kwa makadirio ya karibu mita 100. Hatuweki taarifa hiyo.</p>
+<h2>Nani anaona nini</h2>
+<ul>
+<li>Namba za simu na pini kamili ya tangazo zinaonyeshwa tu kwa mtangazaji wake, wakaguzi wetu na watu waliolipa kuhifadhi nyumba hiyo.</li>
+<li>Ukihifadhi nyumba, mtangazaji na watu waliotajwa kwenye tangazo wanapata jina lako, namba ya booking na wakati itakapoisha.</li>
+<li>Wakaguzi wetu wanaona majina, namba na malipo ili waamue malalamiko na warudishe pesa.</li>
+<li>Safaricom inapata namba inayolipa. Kampuni inayotuma SMS zetu inapata namba tunazotumia SMS, na ujumbe wenyewe.</li>
+<li>Kampuni inayotupatia ramani inaona anwani yako ya IP na sehemu ya ramani unayofungua.</li>
+<li>Yeyote aliye na link ya nyumba anaona picha yake kuu, kichwa cha tangazo, eneo na kodi.</li>
+</ul>
+<h2>Unachoweza kuchagua</h2>
+<p>Kwenye Akaunti unaweza kubadilisha jina lako, kupakua data yako na <a href="/legal/delete-account?lang=sw">kuifuta</a>.</p>`,
+
+  retentionHtml: `<h2>Kinachobaki ukifuta data yako</h2>
+<ul>
+<li>Kiasi, tarehe na risiti ya M-Pesa ya kila malipo, bila jina wala namba yako, kwa ajili ya hesabu zetu.</li>
+<li>Namba iliyolipa, hadi malipo ambayo hayajathibitishwa au pesa za kurudishwa zishughulikiwe. Kama haikuwa namba yako, inabaki pia kwa karibu saa moja baada ya ombi la malipo.</li>
+<li>Ushahidi wa malalamiko ambayo hayajaamuliwa, hadi yaamuliwe, na kwa siku zisizozidi 30.</li>
+<li>Kwa mwaka mmoja, namba yako ikiwa imefichwa isisomeke, ikihusishwa na maombi yako ya mwisho ya malipo, matokeo ya malalamiko yako na
+maamuzi yetu kuhusu matangazo yako. Namba hiyo ikijisajili tena, vikomo vyake vinaendelea na wakaguzi wetu wanaona historia hiyo.</li>
+<li>Kwa mwaka mmoja, namba za simu za tangazo lako lililoondolewa au lililosababisha pesa kurudishwa, zikiwa zimefichwa zisisomeke.</li>
+<li>Namba yako ikiwa imefichwa isisomeke, kwa muda wote ambao imesimamishwa.</li>
+<li>Backup zetu, kwa chini ya siku 30. Tukirejesha backup, tunafuta data yako tena.</li>
+</ul>
+<p>Kama mtu mwingine aliweka namba yako kwenye tangazo lake, tuandikie na tutahakikisha imeondolewa.</p>`,
+
+  deletionHtml: `<ol>
+<li>Fungua House Hunting na uingie kwa namba yako.</li>
+<li>Fungua Akaunti, bonyeza Futa data yangu kisha uthibitishe.</li>
+</ol>
+<p>Unatolewa kwenye akaunti katika simu zote, matangazo yako yanaondoka kwenye app na booking zako zinaisha papo hapo. Ndani ya saa moja tunafuta
+wasifu wako, matangazo, namba za simu, picha, arifa, nyumba ulizopenda na alert. Haziwezi kurudishwa.</p>
+<p>Kama huwezi kutumia app, tuandikie.</p>`,
+
+  termsHtml: `<h2>Unachopata kwa ada</h2>
+<p>Ada ya booking ya {{fee}} inakuhifadhia nyumba kwenye app kwa masaa {{hours}} na kukuonyesha
+namba zake za simu, pini kamili na maelekezo. Si kodi wala deposit, na sisi si sehemu ya mkataba wako wa kukodi nyumba.
+Usitume kamwe deposit ya nyumba ambayo hujaona. <a href="/legal/refunds?lang=sw">Sera yetu ya kurudishiwa pesa</a> inaeleza ni lini unarudishiwa ada.</p>
+<h2>Maana ya Imethibitishwa</h2>
+<p>Mfanyakazi wetu alikagua picha, kodi, pini na namba za simu za tangazo kabla lionekane kwenye app. Hatutembelei nyumba.</p>
+<h2>Ukitangaza nyumba</h2>
+<ul>
+<li>Tangaza tu nyumba zilizo wazi ambazo una ruhusa ya kukodisha, kwa picha zake halisi na gharama zake za kweli.</li>
+<li>Weka tu namba za watu waliokubali kuwekwa kwenye tangazo.</li>
+<li>Nyumba ikihifadhiwa, mwekee aliyeihifadhi hadi booking iishe.</li>
+</ul>
+<p>Masharti haya yakivunjwa, tunaweza kukataa au kuondoa tangazo, na kumsimamisha mtangazaji.</p>`,
+
+  refundsHtml: `<h2>Kama nyumba ina tatizo</h2>
+<p>Kama ilikuwa imechukuliwa tayari, haiko kama ilivyotangazwa au namba zake za simu si sahihi, fungua booking na ubonyeze Ripoti tatizo ndani ya
+masaa {{hours}} tangu ulipe. Mkaguzi anasoma ripoti yako, anaweza kukupigia wewe na mtangazaji, kisha anaamua. Utaona uamuzi kwenye app.</p>
+<h2>Pesa unazorudishiwa bila kuomba</h2>
+<p>Tunaanza wenyewe kukurudishia pesa kama ulilipa lakini nyumba haikuweza kuhifadhiwa, au kama tangazo lake limeondolewa booking yako ikiendelea.</p>
+<h2>Wakati hurudishiwi pesa</h2>
+<p>Haturudishi ada kwa sababu umebadilisha nia, umeachilia nyumba au hukuenda kuiona kwa wakati.</p>
+<h2>Jinsi unavyolipwa</h2>
+<p>Tunatuma pesa zote kwa M-Pesa kwa namba iliyolipa. Kisha booking inaonyesha code ya M-Pesa ya pesa ulizorudishiwa.</p>`,
+} as const;

@@ -1,104 +1,34 @@
+import type { Language } from '@house-hunting/domain/i18n/languages';
 import { formatKes } from '@house-hunting/domain/money/kes';
-import {
-  LEGAL_PAGE_TITLES,
-  type BookingSettings,
-  type LegalPageName,
-} from '@house-hunting/domain/settings/settings-schemas';
+import type { BookingSettings, LegalPageName } from '@house-hunting/domain/settings/settings-schemas';
 import escapeHtml from 'escape-html';
+import { t } from 'i18next';
 import type { Dependencies } from '../../dependencies.ts';
 import { getBookingSettings } from '../settings/settings-repository.ts';
 import { renderPage } from './page-layout.ts';
 
-const RETENTION_HTML = `<h2>What stays after you delete your data</h2>
-<ul>
-<li>The amount, dates and M-Pesa receipt of each payment, without your name or number, for our accounts.</li>
-<li>The number that paid, until an unconfirmed payment or a refund is settled. If it was not your own number, it also stays for about an hour after the payment request.</li>
-<li>The evidence in an open dispute, until it is decided and for 30 days at most.</li>
-<li>For one year, a scrambled form of your number, linked to your last payment requests, the outcomes of your disputes and
-our decisions about your listings. If the number registers again, its limits still apply and our verifiers see that history.</li>
-<li>For one year, a scrambled form of the contact numbers on a listing of yours that was taken down or refunded.</li>
-<li>A scrambled form of your number for as long as it is suspended.</li>
-<li>Our backups, for less than 30 days. If we restore one, we erase your data again.</li>
-</ul>
-<p>If someone else named you as a contact on their listing, write to us and we will have it removed.</p>`;
-
-const PRIVACY_HTML = `<h2>What we keep</h2>
-<ul>
-<li>Your phone number, and your name if you give it.</li>
-<li>Your listings, with their photos, pins and contacts. We remove the hidden location data from every photo.</li>
-<li>Your bookings, the M-Pesa number and receipt of each payment, and the problems and listings that you report.</li>
-<li>Your saved homes, search alerts, hidden listers and, for 180 days, your notifications.</li>
-<li>Our verifiers' decisions about your listings, with a scrambled form of the contact numbers after a takedown or refund.</li>
-<li>A scrambled form of your IP address, for about a day after you ask for a sign-in code or enter a wrong one.</li>
-</ul>
-<p>We collect no analytics and show no adverts. Everything travels encrypted between your phone and our server.</p>
-<h2>Your location</h2>
-<p>When you sort by distance, your phone sends its position rounded to about 100 metres. We do not store it.</p>
-<h2>Who sees what</h2>
-<ul>
-<li>A listing's contacts and exact pin are shown only to its lister, our verifiers and people who paid to reserve it.</li>
-<li>When you reserve a home, its lister and contacts get your name, the booking number and the time it ends.</li>
-<li>Our verifiers see names, numbers and payments in order to decide disputes and pay refunds.</li>
-<li>Safaricom gets the number that pays. Our SMS provider gets the numbers we text, and the messages.</li>
-<li>Our map provider sees your IP address and which part of the map you open.</li>
-<li>Anyone with a shared link sees that home's cover photo, title, area and rent.</li>
-</ul>
-<h2>Your choices</h2>
-<p>In Account you can change your name, download your data and <a href="/legal/delete-account">delete it</a>.</p>
-${RETENTION_HTML}`;
-
-const DELETION_HTML = `<ol>
-<li>Open House Hunting and sign in with your number.</li>
-<li>Open Account, tap Delete my data and confirm.</li>
-</ol>
-<p>You are signed out everywhere, your listings leave the app and your reservations end at once. Within an hour we erase
-your profile, listings, contacts, photos, notifications, saved homes and alerts. This cannot be undone.</p>
-<p>If you cannot use the app, write to us.</p>
-${RETENTION_HTML}`;
-
-function renderTerms({ bookingFeeKes, lockHours }: BookingSettings): string {
-  return `<h2>What the fee buys</h2>
-<p>The booking fee of ${formatKes(bookingFeeKes)} reserves a home for you in the app for ${lockHours} hours and shows you its
-contacts, exact pin and directions. It is not rent or a deposit, and we are not a party to your tenancy.
-Never send a deposit for a home you have not seen. Our <a href="/legal/refunds">refund policy</a> says when you get the fee back.</p>
-<h2>What Verified means</h2>
-<p>A member of our team checked the listing's photos, rent, pin and contact details before it went live. We do not visit homes.</p>
-<h2>If you list a home</h2>
-<ul>
-<li>List only vacant homes that you may let, with their own photos and their true costs.</li>
-<li>Name only contacts who agreed to be listed.</li>
-<li>Keep a reserved home for the person who booked it until the reservation ends.</li>
-</ul>
-<p>We may reject or take down a listing, and suspend a lister, for breaking these terms.</p>`;
-}
-
-function renderRefundPolicy({ lockHours }: BookingSettings): string {
-  return `<h2>If something is wrong with the home</h2>
-<p>If it was already let, is not as listed or has wrong contacts, open the booking and tap Report problem within
-${lockHours} hours of paying. A verifier reads your report, may call you and the lister, and decides. You see the decision in the app.</p>
-<h2>Refunds that you need not ask for</h2>
-<p>We open a refund for you if you paid but the home could not be reserved, or if its listing is removed during your reservation.</p>
-<h2>No refund</h2>
-<p>We do not refund the fee because you change your mind, release the reservation or do not visit in time.</p>
-<h2>How it is paid</h2>
-<p>We send the full amount by M-Pesa to the number that paid. The booking then shows the refund's M-Pesa code.</p>`;
-}
-
-const BODY_RENDERERS: Record<LegalPageName, (settings: BookingSettings) => string> = {
-  privacy: () => PRIVACY_HTML,
-  terms: renderTerms,
-  refunds: renderRefundPolicy,
-  'delete-account': () => DELETION_HTML,
+const BODY_RENDERERS: Record<LegalPageName, (lng: Language, settings: BookingSettings) => string> = {
+  privacy: (lng) => t('legal.privacyHtml', { lng }) + t('legal.retentionHtml', { lng }),
+  terms: (lng, { bookingFeeKes, lockHours }) =>
+    t('legal.termsHtml', { fee: formatKes(bookingFeeKes), hours: lockHours, lng }),
+  refunds: (lng, { lockHours }) => t('legal.refundsHtml', { hours: lockHours, lng }),
+  'delete-account': (lng) => t('legal.deletionHtml', { lng }) + t('legal.retentionHtml', { lng }),
 };
 
-export async function renderLegalPage({ database, config }: Dependencies, pageName: LegalPageName): Promise<string> {
-  const title = LEGAL_PAGE_TITLES[pageName];
+export async function renderLegalPage(
+  { database, config }: Dependencies,
+  pageName: LegalPageName,
+  language: Language,
+): Promise<string> {
+  const title = t(`legal.titles.${pageName}`, { lng: language });
   const supportEmail = escapeHtml(config.supportEmail);
   return renderPage({
+    language,
     title,
-    bodyHtml: `<h1>${title}</h1>
-${BODY_RENDERERS[pageName](await getBookingSettings(database))}
-<h2>Contact us</h2>
+    bodyHtml: `<h1>${escapeHtml(title)}</h1>
+<p class="secondary">${escapeHtml(t('legal.precedence', { lng: language }))}</p>
+${BODY_RENDERERS[pageName](language, await getBookingSettings(database))}
+<h2>${escapeHtml(t('legal.contactUs', { lng: language }))}</h2>
 <p><a href="mailto:${supportEmail}">${supportEmail}</a></p>`,
   });
 }

@@ -1,6 +1,8 @@
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@house-hunting/domain/i18n/languages';
 import escapeHtml from 'escape-html';
 
 interface Page {
+  language: Language;
   title: string;
   headHtml?: string;
   bodyHtml: string;
@@ -13,7 +15,9 @@ const STYLES = `
 }
 body { margin: 0 auto; max-width: 36rem; padding: 20px; font: 16px/1.5 system-ui, sans-serif;
   background: var(--background); color: var(--text); overflow-wrap: anywhere; }
-header { margin-bottom: 20px; font-weight: 700; color: var(--primary); }
+header { display: flex; align-items: center; justify-content: space-between; margin: -10px 0 10px;
+  font-weight: 700; color: var(--primary); }
+nav a { display: inline-block; padding: 10px 0 10px 12px; font-weight: 400; }
 h1 { margin: 16px 0 8px; font-size: 24px; line-height: 1.25; }
 h2 { margin: 24px 0 4px; font-size: 18px; }
 p, ul { margin: 8px 0; }
@@ -25,10 +29,18 @@ img { width: 100%; aspect-ratio: 4 / 3; object-fit: cover; border-radius: 18px; 
   text-align: center; text-decoration: none; background: var(--primary); color: var(--on-primary); }
 `;
 
+function renderLanguageSwitch(currentLanguage: Language): string {
+  const links = LANGUAGES.filter((language) => language !== currentLanguage).map(
+    (language) =>
+      `<a href="?lang=${language}" lang="${language}" hreflang="${language}">${LANGUAGE_NAMES[language]}</a>`,
+  );
+  return `<nav>${links.join('')}</nav>`;
+}
+
 /** `title` is plain text. The caller escapes every value that it places in `headHtml` and `bodyHtml`. */
-export function renderPage({ title, headHtml = '', bodyHtml }: Page): string {
+export function renderPage({ language, title, headHtml = '', bodyHtml }: Page): string {
   return `<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -37,6 +49,6 @@ export function renderPage({ title, headHtml = '', bodyHtml }: Page): string {
 ${headHtml}
 <style>${STYLES}</style>
 </head>
-<body><header>House Hunting</header><main>${bodyHtml}</main></body>
+<body><header>House Hunting${renderLanguageSwitch(language)}</header><main>${bodyHtml}</main></body>
 </html>`;
 }

@@ -1,16 +1,19 @@
+import type { Language } from '@house-hunting/domain/i18n/languages';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import escapeHtml from 'escape-html';
+import { t } from 'i18next';
 import type { Dependencies } from '../../dependencies.ts';
 import { toListingPreview } from '../listings/listing-mappers.ts';
 import { findApprovedListing } from '../listings/listing-repository.ts';
 import { renderPage } from './page-layout.ts';
 
-export function renderUnlistedPage(): string {
+export function renderUnlistedPage(language: Language): string {
   return renderPage({
-    title: 'No longer listed',
-    bodyHtml: `<h1>This home is no longer listed</h1>
-<p class="secondary">It may have been let. Other verified homes are in the app.</p>
-<a class="button" href="househunting://">Open House Hunting</a>`,
+    language,
+    title: t('pages.unlisted.title', { lng: language }),
+    bodyHtml: `<h1>${escapeHtml(t('pages.unlisted.heading', { lng: language }))}</h1>
+<p class="secondary">${escapeHtml(t('pages.unlisted.message', { lng: language }))}</p>
+<a class="button" href="househunting://">${escapeHtml(t('pages.unlisted.openApp', { lng: language }))}</a>`,
   });
 }
 
@@ -18,14 +21,18 @@ export function renderUnlistedPage(): string {
 export async function renderSharePage(
   { database, config }: Dependencies,
   listingId: string,
+  language: Language,
 ): Promise<string | undefined> {
   const listing = await findApprovedListing(database, listingId);
   if (!listing) return undefined;
 
   const title = escapeHtml(listing.title);
-  const summary = escapeHtml(`${formatKes(listing.rentKes)} / month · ${listing.areaName}`);
+  const summary = escapeHtml(
+    t('pages.share.summary', { rent: formatKes(listing.rentKes), area: listing.areaName, lng: language }),
+  );
   const coverUrl = escapeHtml(toListingPreview(listing, config.publicUrl).photoUrls[0]);
   return renderPage({
+    language,
     title: listing.title,
     headHtml: `<meta property="og:site_name" content="House Hunting">
 <meta property="og:type" content="website">
@@ -33,10 +40,10 @@ export async function renderSharePage(
 <meta property="og:title" content="${title}">
 <meta property="og:description" content="${summary}">
 <meta property="og:image" content="${coverUrl}">`,
-    bodyHtml: `<img src="${coverUrl}" alt="Cover photo">
+    bodyHtml: `<img src="${coverUrl}" alt="${escapeHtml(t('pages.share.coverPhoto', { lng: language }))}">
 <h1>${title}</h1>
 <p>${summary}</p>
-<a class="button" href="househunting://homes/${listing.id}">Open in House Hunting</a>
-<p class="secondary">You need the House Hunting app to see all the photos and reserve this home. Never send a deposit for a home you have not seen.</p>`,
+<a class="button" href="househunting://homes/${listing.id}">${escapeHtml(t('pages.share.openInApp', { lng: language }))}</a>
+<p class="secondary">${escapeHtml(t('pages.share.advice', { lng: language }))}</p>`,
   });
 }
