@@ -2,6 +2,21 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'ke.househunting.app';
 
+const IOS_PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'House Hunting uses your camera to take photos of the home you are listing.',
+    NSPhotoLibraryUsageDescription: 'House Hunting adds the photos you choose to the home you are listing.',
+    NSLocationWhenInUseUsageDescription:
+      'House Hunting uses your location to show homes near you and to put the home you are listing on the map.',
+  },
+  sw: {
+    NSCameraUsageDescription: 'House Hunting inatumia kamera yako kupiga picha za nyumba unayotangaza.',
+    NSPhotoLibraryUsageDescription: 'House Hunting inaweka picha unazochagua kwenye tangazo la nyumba yako.',
+    NSLocationWhenInUseUsageDescription:
+      'House Hunting inatumia mahali ulipo kukuonyesha nyumba zilizo karibu, na kuweka nyumba unayotangaza kwenye ramani.',
+  },
+};
+
 const config: ExpoConfig = {
   name: 'House Hunting',
   slug: 'house-hunting',
@@ -35,10 +50,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
       // A debug build loads its bundle from Metro over the local network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
+  locales: { en: { ios: IOS_PERMISSION_TEXTS.en }, sw: { ios: IOS_PERMISSION_TEXTS.sw } },
   plugins: [
     [
       'expo-build-properties',
@@ -53,16 +70,15 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'House Hunting uses your camera to take photos of the home you are listing.',
-        photosPermission: 'House Hunting adds the photos you choose to the home you are listing.',
+        cameraPermission: IOS_PERMISSION_TEXTS.en.NSCameraUsageDescription,
+        photosPermission: IOS_PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'House Hunting uses your location to show homes near you and to put the home you are listing on the map.',
+        locationWhenInUsePermission: IOS_PERMISSION_TEXTS.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,

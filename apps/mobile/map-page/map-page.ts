@@ -2,7 +2,7 @@ import * as Leaflet from 'leaflet';
 import type { MapState } from '../src/components/map/map-messages';
 import { createAreaLabelLayers, createContentLayers, postEvent } from './map-layers';
 
-const ATTRIBUTION_HTML = '<a href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a>';
+const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 // Leaflet's tile pane has 200.
 const AREA_LABEL_Z_INDEX = '150';
 
@@ -11,7 +11,7 @@ map.attributionControl.setPrefix(false);
 map.createPane('areaLabels').style.zIndex = AREA_LABEL_Z_INDEX;
 Leaflet.control.scale({ imperial: false, maxWidth: 70 }).addTo(map);
 
-const tileLayer = Leaflet.tileLayer('', { attribution: ATTRIBUTION_HTML });
+const tileLayer = Leaflet.tileLayer('');
 let contentLayer = Leaflet.layerGroup();
 let labelLayer = Leaflet.layerGroup();
 let currentState: MapState | undefined;
@@ -21,12 +21,19 @@ function drawAreaLabels(): void {
   labelLayer = Leaflet.layerGroup(createAreaLabelLayers(map, currentState?.areaLabels ?? [])).addTo(map);
 }
 
+function createAttributionHtml(text: string): string {
+  return Object.assign(document.createElement('a'), { href: COPYRIGHT_URL, textContent: text }).outerHTML;
+}
+
 function applyState(state: MapState): void {
   const previousState = currentState;
   currentState = state;
   const hasChanged = (...keys: (keyof MapState)[]): boolean =>
     keys.some((key) => JSON.stringify(state[key]) !== JSON.stringify(previousState?.[key]));
 
+  document.documentElement.lang = state.language;
+  document.title = state.title;
+  if (hasChanged('attribution')) map.attributionControl.setPrefix(createAttributionHtml(state.attribution));
   document.body.classList.toggle('dark', state.isDark);
   for (const [name, color] of Object.entries(state.colors)) document.body.style.setProperty(`--${name}`, color);
 

@@ -25,3 +25,13 @@ it.each([
 ])('disables the %s default %s', (pluginName, optionName) => {
   expect(getPluginOptions(pluginName)[optionName]).toBe(false);
 });
+
+it.each(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription', 'NSLocationWhenInUseUsageDescription'])(
+  'translates the iOS permission text %s',
+  (key) => {
+    expect(config.locales).toMatchObject({
+      en: { ios: { [key]: expect.stringContaining(' you') } },
+      sw: { ios: { [key]: expect.stringContaining('nyumba') } },
+    });
+  },
+);

@@ -6,6 +6,7 @@ import { useRequiredContext } from '../ui/use-required-context';
 import type { ApiClient } from './api-client';
 import { useApiClient } from './api-context';
 import type { HttpEvent } from './http-client';
+import { createRequestQueue, type RequestQueue } from './request-queue';
 import { parseJson } from './storage/parse-json';
 import { clearCachedData, deleteRetainedData, loadUserStorage, type UserStorage } from './storage/user-storage';
 import { useRevocationQueue } from './token-revocation';
@@ -19,6 +20,7 @@ export interface SignedInState {
   token: string;
   user: User;
   storage: UserStorage;
+  requestQueue: RequestQueue;
   /** False when the session was restored at launch. */
   isNew: boolean;
 }
@@ -45,7 +47,7 @@ async function openSession(
 ): Promise<SessionState> {
   const storage = await loadUserStorage(device.storage, user.id);
   apiClient.setToken(token);
-  return { status: 'signed_in', token, user, storage, isNew };
+  return { status: 'signed_in', token, user, storage, requestQueue: createRequestQueue(), isNew };
 }
 
 async function restoreSession(device: Device, apiClient: ApiClient): Promise<SessionState> {
@@ -66,6 +68,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
 
   async function endSession(endReason: SessionEndReason): Promise<void> {
     if (state.status !== 'signed_in') return;
+    state.requestQueue.close();
     apiClient.setToken(undefined);
     setState({ status: 'signed_out', endReason });
 

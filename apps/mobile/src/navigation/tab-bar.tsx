@@ -6,6 +6,7 @@ import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TabRoutes } from '../components/routes';
 import { Text } from '../ui/text';
@@ -13,23 +14,25 @@ import { createThemedStyles, useColors } from '../ui/theme';
 import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 
-const TAB_APPEARANCE: Record<keyof TabRoutes, { label: string; icon: LucideIcon }> = {
-  Browse: { label: 'Browse', icon: SearchIcon },
-  MyBookings: { label: 'My Bookings', icon: KeyRoundIcon },
-  MyListings: { label: 'My Listings', icon: BuildingComplexIcon },
-  Review: { label: 'Review', icon: ClipboardCheckIcon },
-  Account: { label: 'Account', icon: CircleUserRoundIcon },
+const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
+  Browse: SearchIcon,
+  MyBookings: KeyRoundIcon,
+  MyListings: BuildingComplexIcon,
+  Review: ClipboardCheckIcon,
+  Account: CircleUserRoundIcon,
 };
 
 /** Each tab is as wide as its label needs. The default bar's equal widths cut off "My Bookings" on a small phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
-        const { label, icon: Icon } = TAB_APPEARANCE[route.name as keyof TabRoutes];
+        const tabName = route.name as keyof TabRoutes;
+        const Icon = TAB_ICONS[tabName];
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textSecondary';
 
@@ -48,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
             >
-              {label}
+              {t(`common.tabs.${tabName}`)}
             </Text>
           </Touchable>
         );

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import XIcon from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
@@ -39,11 +40,12 @@ export function Chip({ label, onPress, icon: Icon, isSelected }: ChipProps): Rea
 }
 
 export function RemovableChip({ label, onRemove }: { label: string; onRemove(): void }): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={`Remove ${label}`}
+      aria-label={t('common.remove', { label })}
       hitSlop={SPACING.sm}
       onPress={onRemove}
       style={[styles.chip, styles.removable]}
@@ -71,8 +73,8 @@ export function ChipGroup<Value>({ choices, selectedValue, onSelect }: ChipGroup
   const styles = useStyles();
   return (
     <Row wrap style={styles.group}>
-      {choices.map(({ value, label }) => (
-        <Chip key={label} label={label} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
+      {choices.map(({ value, label }, index) => (
+        <Chip key={index} label={label} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
       ))}
     </Row>
   );

@@ -1,6 +1,7 @@
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import SearchIcon from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -14,6 +15,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -33,7 +35,12 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         style={styles.input}
       />
       {inputProps.value !== '' && (
-        <IconButton icon={CircleXIcon} label="Clear" variant="plain" onPress={() => inputProps.onChangeText('')} />
+        <IconButton
+          icon={CircleXIcon}
+          label={t('common.clear')}
+          variant="plain"
+          onPress={() => inputProps.onChangeText('')}
+        />
       )}
     </Row>
   );

@@ -36,9 +36,9 @@ interface RadioGroupProps<Value> {
 export function RadioGroup<Value>({ choices, selectedValue, onSelect }: RadioGroupProps<Value>): ReactElement {
   return (
     <View role="radiogroup">
-      {choices.map(({ value, label }) => (
+      {choices.map(({ value, label }, index) => (
         <SelectionRow
-          key={label}
+          key={index}
           role="radio"
           label={label}
           isChecked={value === selectedValue}

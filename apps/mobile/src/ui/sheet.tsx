@@ -1,5 +1,6 @@
 import XIcon from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
@@ -31,6 +32,7 @@ export function Sheet({
   footer,
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useSafeAreaFrame();
@@ -88,7 +90,7 @@ export function Sheet({
                   <Heading variant="title" style={styles.container}>
                     {title}
                   </Heading>
-                  <IconButton icon={XIcon} label="Close" onPress={dismissSheet} />
+                  <IconButton icon={XIcon} label={t('common.close')} onPress={dismissSheet} />
                 </Row>
               )}
             </View>

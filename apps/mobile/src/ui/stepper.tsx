@@ -1,6 +1,7 @@
 import MinusIcon from 'lucide-react-native/icons/minus';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -18,6 +19,7 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, min, max, onChange, valueText = String(value) }: StepperProps): ReactElement {
+  const { t } = useTranslation();
   const [hasChanged, setHasChanged] = useState(false);
   useAnnouncement(hasChanged ? valueText : undefined);
 
@@ -32,7 +34,7 @@ export function Stepper({ label, value, min, max, onChange, valueText = String(v
       <View style={nextValue === value && styles.atLimit}>
         <IconButton
           icon={step > 0 ? PlusIcon : MinusIcon}
-          label={`${step > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
+          label={t(step > 0 ? 'common.increase' : 'common.decrease', { label: label.toLowerCase() })}
           onPress={() => changeValue(nextValue)}
         />
       </View>

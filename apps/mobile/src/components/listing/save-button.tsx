@@ -7,6 +7,7 @@ import useSWR, { type KeyedMutator } from 'swr';
 import { useApiClient } from '../../api/api-context';
 import { getErrorMessage } from '../../api/error-messages';
 import { toCacheKey } from '../../api/query-key';
+import { useSignedInState } from '../../api/signed-in-provider';
 import { useDevice } from '../../device/device-context';
 import { IconButton, type IconButtonProps } from '../../ui/icon-button';
 import { useToast } from '../../ui/toast';
@@ -21,16 +22,6 @@ interface SaveToggleProps extends SaveButtonProps {
   mutate: KeyedMutator<SavedListingList>;
 }
 
-// Concurrent requests can reach the server in either order, so each waits for the last one for its listing.
-const lastRequestsByListingId = new Map<string, Promise<unknown>>();
-
-function sendInOrder(listingId: string, sendRequest: () => Promise<unknown>): Promise<unknown> {
-  const lastRequest = lastRequestsByListingId.get(listingId) ?? Promise.resolve();
-  const request = lastRequest.then(sendRequest, sendRequest);
-  lastRequestsByListingId.set(listingId, request);
-  return request;
-}
-
 // Memoized, so that a change to the list re-renders only the button whose state changed.
 const SaveToggle = memo(function SaveToggle({
   listing,
@@ -40,6 +31,7 @@ const SaveToggle = memo(function SaveToggle({
 }: SaveToggleProps): ReactElement {
   const { t } = useTranslation();
   const apiClient = useApiClient();
+  const { requestQueue } = useSignedInState();
   const device = useDevice();
   const showToast = useToast();
 
@@ -49,7 +41,7 @@ const SaveToggle = memo(function SaveToggle({
   }
 
   async function sendToggle(): Promise<undefined> {
-    await sendInOrder(listing.id, () =>
+    await requestQueue.enqueueRequest(listing.id, () =>
       isSaved ? apiClient.removeSavedListing(listing.id) : apiClient.addSavedListing(listing.id),
     );
   }

@@ -1,4 +1,5 @@
 import type { Bounds, Coordinates } from '@house-hunting/domain/geography/coordinates';
+import type { Language } from '@house-hunting/domain/i18n/languages';
 
 // The JSON messages between MapView and the Leaflet page in map-page/.
 
@@ -26,6 +27,10 @@ export interface MapContent {
 export interface MapState extends MapContent {
   type: 'state';
   tileUrl: string | undefined;
+  language: Language;
+  title: string;
+  /** The credit for the tiles, as plain text. */
+  attribution: string;
   isDark: boolean;
   colors: Record<string, string>;
   /** Nearest first. They are drawn beneath the tiles, so they show only where tiles are missing. */

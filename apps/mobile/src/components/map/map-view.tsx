@@ -1,9 +1,11 @@
 import { getAreaLabel } from '@house-hunting/domain/gazetteer/areas';
 import { listAreasNear } from '@house-hunting/domain/gazetteer/nearby-areas';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAppSettings } from '../../api/shared-queries';
 import type { HtmlViewHandle } from '../../device/device';
 import { useDevice } from '../../device/device-context';
+import { useLanguage } from '../../i18n/language-provider';
 import { Column } from '../../ui/layout';
 import { useColors, useIsDarkTheme } from '../../ui/theme';
 import mapPage from './generated/map-page.json';
@@ -19,7 +21,9 @@ interface MapViewProps extends MapContent {
 
 /** Fills its parent. */
 export function MapView({ label, onEvent, ...content }: MapViewProps): ReactElement {
+  const { t } = useTranslation();
   const { HtmlView } = useDevice();
+  const { language } = useLanguage();
   const colors = useColors();
   const isDark = useIsDarkTheme();
   const tileUrl = useAppSettings()?.mapTileUrl;
@@ -39,6 +43,9 @@ export function MapView({ label, onEvent, ...content }: MapViewProps): ReactElem
     ...content,
     type: 'state',
     tileUrl,
+    language,
+    title: label,
+    attribution: t('common.map.attribution'),
     isDark,
     colors,
     areaLabels,

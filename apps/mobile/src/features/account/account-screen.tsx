@@ -1,13 +1,16 @@
+import { LANGUAGE_NAMES } from '@house-hunting/domain/i18n/languages';
 import BellIcon from 'lucide-react-native/icons/bell';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import GaugeIcon from 'lucide-react-native/icons/gauge';
+import GlobeIcon from 'lucide-react-native/icons/globe';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import LifeBuoyIcon from 'lucide-react-native/icons/life-buoy';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/api-context';
 import { useSavedListings, useSearchAlerts } from '../../api/shared-queries';
 import { useApiQuery } from '../../api/use-api-query';
@@ -17,17 +20,27 @@ import { useAppNavigation } from '../../components/routes';
 import { Screen, TabHeader } from '../../components/screen/screen';
 import { ScreenBody } from '../../components/screen/screen-body';
 import { useDevice } from '../../device/device-context';
+import { useLanguage } from '../../i18n/language-provider';
 import { Column, Divider } from '../../ui/layout';
 import { MenuRow } from '../../ui/menu-row';
-import { BlockedUsersSheet, DataSaverSheet, DeletionSheet, LegalSheet, SignOutSheet } from './account-sheets';
+import {
+  BlockedUsersSheet,
+  DataSaverSheet,
+  DeletionSheet,
+  LanguageSheet,
+  LegalSheet,
+  SignOutSheet,
+} from './account-sheets';
 import { ProfileCard } from './profile-card';
 
-type SheetName = 'dataSaver' | 'blockedUsers' | 'legal' | 'signOut' | 'deletion';
+type SheetName = 'language' | 'dataSaver' | 'blockedUsers' | 'legal' | 'signOut' | 'deletion';
 
 export function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const apiClient = useApiClient();
   const device = useDevice();
+  const { language } = useLanguage();
   const isDataSaverOn = usePreference('isDataSaverOn');
   const savedCount = useSavedListings().data?.savedListings.length;
   const alertCount = useSearchAlerts().data?.searchAlerts.length;
@@ -43,50 +56,62 @@ export function AccountScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader title="Account" />
+      <TabHeader title={t('account.title')} />
       <ScreenBody>
         <ProfileCard />
         <Column gap="xs">
           <MenuRow
             icon={HeartIcon}
-            label="Saved homes"
+            label={t('account.savedHomes')}
             value={savedCount?.toString()}
             onPress={() => navigation.navigate('SavedListings')}
           />
           <MenuRow
             icon={BellIcon}
-            label="Search alerts"
+            label={t('account.searchAlerts')}
             value={alertCount?.toString()}
             onPress={() => navigation.navigate('SearchAlerts')}
           />
           {blockedUserCount > 0 && (
             <MenuRow
               icon={EyeOffIcon}
-              label="Hidden listers"
+              label={t('account.blockedUsers.title')}
               value={String(blockedUserCount)}
               onPress={() => setOpenSheet('blockedUsers')}
             />
           )}
           <MenuRow
+            icon={GlobeIcon}
+            label={t('account.language')}
+            value={LANGUAGE_NAMES[language]}
+            onPress={() => setOpenSheet('language')}
+          />
+          <MenuRow
             icon={GaugeIcon}
-            label="Data saver"
-            value={isDataSaverOn ? 'On' : 'Off'}
+            label={t('account.dataSaver.title')}
+            value={isDataSaverOn ? t('account.dataSaver.on') : t('account.dataSaver.off')}
             onPress={() => setOpenSheet('dataSaver')}
           />
           <Divider />
-          <MenuRow icon={LifeBuoyIcon} label="Help and refunds" onPress={() => navigation.navigate('Help')} />
-          <MenuRow icon={FileTextIcon} label="Privacy and terms" onPress={() => setOpenSheet('legal')} />
+          <MenuRow icon={LifeBuoyIcon} label={t('account.help.title')} onPress={() => navigation.navigate('Help')} />
+          <MenuRow icon={FileTextIcon} label={t('account.legal.title')} onPress={() => setOpenSheet('legal')} />
           <MenuRow
             icon={DownloadIcon}
-            label="Download my data"
-            value={exportAction.isRunning ? 'Preparing…' : undefined}
+            label={t('account.exportData')}
+            value={exportAction.isRunning ? t('account.preparingExport') : undefined}
             onPress={exportAction.runAction}
           />
           <Divider />
-          <MenuRow icon={LogOutIcon} label="Sign out" onPress={() => setOpenSheet('signOut')} />
-          <MenuRow icon={TrashIcon} label="Delete my data" isDestructive onPress={() => setOpenSheet('deletion')} />
+          <MenuRow icon={LogOutIcon} label={t('account.signOut.action')} onPress={() => setOpenSheet('signOut')} />
+          <MenuRow
+            icon={TrashIcon}
+            label={t('account.deletion.action')}
+            isDestructive
+            onPress={() => setOpenSheet('deletion')}
+          />
         </Column>
       </ScreenBody>
+      {openSheet === 'language' && <LanguageSheet onClose={closeSheet} />}
       {openSheet === 'dataSaver' && <DataSaverSheet onClose={closeSheet} />}
       {openSheet === 'blockedUsers' && <BlockedUsersSheet blockedUserCount={blockedUserCount} onClose={closeSheet} />}
       {openSheet === 'legal' && <LegalSheet onClose={closeSheet} />}

@@ -1,8 +1,9 @@
-import { LEGAL_PAGE_NAMES, LEGAL_PAGE_TITLES } from '@house-hunting/domain/settings/settings-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
+import { LANGUAGE_NAMES, LANGUAGES } from '@house-hunting/domain/i18n/languages';
+import { LEGAL_PAGE_NAMES } from '@house-hunting/domain/settings/settings-schemas';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import ReceiptIcon from 'lucide-react-native/icons/receipt';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiClient } from '../../api/api-context';
 import { useSession } from '../../api/session-provider';
@@ -11,9 +12,10 @@ import { useReloadQueries } from '../../api/use-api-query';
 import { usePreference, useSetPreferences } from '../../api/use-preferences';
 import { ActionSheet } from '../../components/actions/action-sheet';
 import { useOpenUrl } from '../../components/actions/use-open-url';
+import { useLanguage } from '../../i18n/language-provider';
 import { MenuRow } from '../../ui/menu-row';
 import { Notice } from '../../ui/notice';
-import { SelectionRow } from '../../ui/selection-controls';
+import { RadioGroup, SelectionRow } from '../../ui/selection-controls';
 import { Sheet } from '../../ui/sheet';
 import { Caption, Text } from '../../ui/text';
 
@@ -21,17 +23,31 @@ interface AccountSheetProps {
   onClose(): void;
 }
 
+export function LanguageSheet({ onClose }: AccountSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { language, chooseLanguage } = useLanguage();
+  return (
+    <Sheet title={t('account.language')} onClose={onClose}>
+      <Text color="textSecondary">{t('account.languageNote')}</Text>
+      <RadioGroup
+        choices={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        selectedValue={language}
+        onSelect={chooseLanguage}
+      />
+    </Sheet>
+  );
+}
+
 export function DataSaverSheet({ onClose }: AccountSheetProps): ReactElement {
+  const { t } = useTranslation();
   const setPreferences = useSetPreferences();
   const isDataSaverOn = usePreference('isDataSaverOn');
   return (
-    <Sheet title="Data saver" onClose={onClose}>
-      <Text color="textSecondary">
-        Photos load smaller and maps load only when you tap them, so your bundle lasts longer.
-      </Text>
+    <Sheet title={t('account.dataSaver.title')} onClose={onClose}>
+      <Text color="textSecondary">{t('account.dataSaver.message')}</Text>
       <SelectionRow
         role="checkbox"
-        label="Use Data saver"
+        label={t('account.dataSaver.toggle')}
         isChecked={isDataSaverOn}
         onPress={() => setPreferences({ isDataSaverOn: !isDataSaverOn })}
       />
@@ -43,6 +59,7 @@ export function BlockedUsersSheet({
   blockedUserCount,
   onClose,
 }: AccountSheetProps & { blockedUserCount: number }): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const reloadQueries = useReloadQueries();
   const unblockAction = useAction(async () => {
@@ -52,9 +69,9 @@ export function BlockedUsersSheet({
   });
   return (
     <ActionSheet
-      title="Hidden listers"
-      message={`You have hidden the homes of ${formatCount(blockedUserCount, 'lister')}.`}
-      actionLabel="Show them again"
+      title={t('account.blockedUsers.title')}
+      message={t('account.blockedUsers.message', { count: blockedUserCount })}
+      actionLabel={t('account.blockedUsers.unblock')}
       action={unblockAction}
       onClose={onClose}
     />
@@ -62,36 +79,35 @@ export function BlockedUsersSheet({
 }
 
 export function LegalSheet({ onClose }: AccountSheetProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   return (
-    <Sheet title="Privacy and terms" onClose={onClose}>
+    <Sheet title={t('account.legal.title')} onClose={onClose}>
       <View>
         {LEGAL_PAGE_NAMES.map((pageName) => (
           <MenuRow
             key={pageName}
             icon={FileTextIcon}
-            label={LEGAL_PAGE_TITLES[pageName]}
+            label={t(`account.legal.pages.${pageName}`)}
             onPress={() => openUrl(apiClient.getLegalPageUrl(pageName))}
           />
         ))}
       </View>
-      <Caption>
-        Town names and positions: GeoNames (CC BY 4.0). Furniture models in the sign-in picture: Scopia and Blend Swap
-        contributors (CC BY 3.0).
-      </Caption>
+      <Caption>{t('account.legal.credits')}</Caption>
     </Sheet>
   );
 }
 
 export function SignOutSheet({ onClose }: AccountSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { endSession } = useSession();
   const signOutAction = useAction(() => endSession('signed_out'));
   return (
     <ActionSheet
-      title="Sign out?"
-      message="You will need a new code to sign in again. Your bookings and listings stay in your account."
-      actionLabel="Sign out"
+      title={t('account.signOut.title')}
+      message={t('account.signOut.message')}
+      actionLabel={t('account.signOut.action')}
       action={signOutAction}
       worksOffline
       onClose={onClose}
@@ -100,6 +116,7 @@ export function SignOutSheet({ onClose }: AccountSheetProps): ReactElement {
 }
 
 export function DeletionSheet({ onClose }: AccountSheetProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const { endSession } = useSession();
   const deleteAction = useAction(async () => {
@@ -108,9 +125,9 @@ export function DeletionSheet({ onClose }: AccountSheetProps): ReactElement {
   });
   return (
     <ActionSheet
-      title="Delete your data?"
-      message="You are signed out at once and your reservations end. We erase your profile, listings, photos, saved homes and alerts. This cannot be undone."
-      actionLabel="Delete my data"
+      title={t('account.deletion.title')}
+      message={t('account.deletion.message')}
+      actionLabel={t('account.deletion.action')}
       isDestructive
       action={deleteAction}
       onClose={onClose}
@@ -118,8 +135,8 @@ export function DeletionSheet({ onClose }: AccountSheetProps): ReactElement {
       <Notice
         tone="neutral"
         icon={ReceiptIcon}
-        title="What we keep"
-        message="The amount, date and receipt of each payment, without your name or number. If a payment, dispute or refund is still open, we keep what we need until it is settled. For a year, a scrambled form of your number stays linked to past disputes and listing decisions."
+        title={t('account.deletion.retainedTitle')}
+        message={t('account.deletion.retained')}
       />
     </ActionSheet>
   );

@@ -1,5 +1,6 @@
 import { updateAccountSchema } from '@house-hunting/domain/accounts/account-schemas';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/api-context';
 import { useCurrentUser } from '../../api/shared-queries';
 import { useReloadQueries } from '../../api/use-api-query';
@@ -14,6 +15,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 
 export function EditNameScreen({ navigation, route }: ScreenProps<'EditName'>): ReactElement {
+  const { t } = useTranslation();
   const { isFirstSignIn } = route.params;
   const apiClient = useApiClient();
   const user = useCurrentUser();
@@ -33,20 +35,22 @@ export function EditNameScreen({ navigation, route }: ScreenProps<'EditName'>): 
   const footer = (
     <ScreenFooter isPlain>
       <ActionStatus error={submitAction.error} />
-      <ActionButton label={isFirstSignIn ? 'Continue' : 'Save'} action={submitAction} />
-      {isFirstSignIn && <Button label="Skip for now" variant="plain" onPress={closeScreen} />}
+      <ActionButton label={isFirstSignIn ? t('account.name.continue') : t('common.save')} action={submitAction} />
+      {isFirstSignIn && <Button label={t('account.name.skip')} variant="plain" onPress={closeScreen} />}
     </ScreenFooter>
   );
 
   return (
     <Screen>
-      {isFirstSignIn ? <TabHeader title="What's your name?" /> : <ScreenHeader title="Edit name" />}
+      {isFirstSignIn ? (
+        <TabHeader title={t('account.name.firstTitle')} />
+      ) : (
+        <ScreenHeader title={t('account.name.title')} />
+      )}
       <FormBody footer={footer}>
-        <Text color="textSecondary">
-          When you reserve a home, we give the lister your name so they know who is coming.
-        </Text>
+        <Text color="textSecondary">{t('account.name.purpose')}</Text>
         <TextField
-          label="Your name"
+          label={t('account.name.label')}
           autoFocus
           autoComplete="name"
           autoCapitalize="words"

@@ -1,12 +1,11 @@
-import { LEGAL_PAGE_TITLES } from '@house-hunting/domain/settings/settings-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import MailIcon from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/api-context';
 import { useAppSettings } from '../../api/shared-queries';
 import { useOpenUrl } from '../../components/actions/use-open-url';
-import { DepositWarning, VERIFICATION_TEXT } from '../../components/booking/safety-notices';
+import { DepositWarning } from '../../components/booking/safety-notices';
 import { Screen, ScreenFooter, ScreenHeader } from '../../components/screen/screen';
 import { ScreenBody } from '../../components/screen/screen-body';
 import { Button } from '../../ui/button';
@@ -15,50 +14,42 @@ import { MenuRow } from '../../ui/menu-row';
 import { Heading, Text } from '../../ui/text';
 
 export function HelpScreen(): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   const settings = useAppSettings();
-  const reportDeadline = settings
-    ? `within ${formatCount(settings.lockHours, 'hour')} of paying`
-    : 'before the reservation ends';
+  const refundAnswer = settings
+    ? t('account.help.refundAnswer', { duration: t('common.duration.hours', { count: settings.lockHours }) })
+    : t('account.help.refundAnswerWithoutDuration');
 
   const topics = [
-    {
-      title: 'How does booking work?',
-      text: 'You pay a small fee by M-Pesa. The home is then reserved for you, and you get its contacts, exact pin and directions. The fee is not part of the rent.',
-    },
-    { title: 'What does Verified mean?', text: VERIFICATION_TEXT },
-    {
-      title: 'How do I get a refund?',
-      text: `If the home is already let, not as listed or has wrong contacts, open the booking and tap Report problem ${reportDeadline}. A verifier decides, and we send refunds to the number that paid.`,
-    },
-    {
-      title: 'I paid and got nothing',
-      text: 'M-Pesa can take a few minutes to confirm, so look in My Bookings first. Every payment ends as a reservation or a refund. If yours has not, email us the M-Pesa receipt.',
-    },
+    { title: t('account.help.bookingQuestion'), text: t('account.help.bookingAnswer') },
+    { title: t('account.help.verifiedQuestion'), text: t('bookingParts.verification') },
+    { title: t('account.help.refundQuestion'), text: refundAnswer },
+    { title: t('account.help.missingBookingQuestion'), text: t('account.help.missingBookingAnswer') },
   ];
 
   return (
     <Screen>
-      <ScreenHeader title="Help and refunds" />
+      <ScreenHeader title={t('account.help.title')} />
       <ScreenBody>
         <DepositWarning />
-        {topics.map(({ title, text }) => (
-          <Column key={title} gap="xs">
+        {topics.map(({ title, text }, index) => (
+          <Column key={index} gap="xs">
             <Heading>{title}</Heading>
             <Text color="textSecondary">{text}</Text>
           </Column>
         ))}
         <MenuRow
           icon={FileTextIcon}
-          label={LEGAL_PAGE_TITLES.refunds}
+          label={t('account.legal.pages.refunds')}
           onPress={() => openUrl(apiClient.getLegalPageUrl('refunds'))}
         />
       </ScreenBody>
       {settings && (
         <ScreenFooter>
           <Button
-            label="Email us"
+            label={t('account.help.email')}
             icon={MailIcon}
             variant="secondary"
             onPress={() => openUrl(`mailto:${settings.supportEmail}`)}

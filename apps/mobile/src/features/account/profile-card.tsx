@@ -1,6 +1,7 @@
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../api/shared-queries';
 import { useAppNavigation } from '../../components/routes';
@@ -21,6 +22,7 @@ function getInitials(displayName: string): string {
 }
 
 export function ProfileCard(): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const colors = useColors();
   const { displayName, phone } = useCurrentUser();
@@ -37,10 +39,13 @@ export function ProfileCard(): ReactElement {
           )}
         </View>
         <Column fill>
-          <Text variant="heading">{displayName || 'Add your name'}</Text>
+          <Text variant="heading">{displayName || t('account.profile.addName')}</Text>
           <Text color="textSecondary">{formatPhone(phone)}</Text>
         </Column>
-        <TextLink label="Edit" onPress={() => navigation.navigate('EditName', { isFirstSignIn: false })} />
+        <TextLink
+          label={t('account.profile.edit')}
+          onPress={() => navigation.navigate('EditName', { isFirstSignIn: false })}
+        />
       </Row>
     </Card>
   );

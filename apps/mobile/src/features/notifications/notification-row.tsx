@@ -1,5 +1,7 @@
 import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
 import { formatTimeAgo } from '../../components/format-time';
@@ -14,23 +16,23 @@ import { Touchable } from '../../ui/touchable';
 import { NOTIFICATION_APPEARANCE } from './notification-appearance';
 
 /** A listing has no title once its lister's data is erased. */
-function formatSubject({ listingId, listingTitle, bookingId }: Notification): string | null {
+function formatDetail({ type, listingId, listingTitle, bookingId }: Notification): string | null {
+  if (type === 'vacancy_due') return t('notifications.vacancyDueDetail');
   if (listingTitle !== null || listingId === null) return listingTitle;
-  return joinParts([bookingId !== null && `Booking ${bookingId}`, 'A home that is no longer listed']);
+  return joinParts([
+    bookingId !== null && t('notifications.booking', { bookingId }),
+    t('notifications.removedListing'),
+  ]);
 }
 
 export function NotificationRow({ notification, isNew }: { notification: Notification; isNew: boolean }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const colors = useColors();
   const now = useServerTime();
   const { listingId, bookingId, note, createdAt } = notification;
-  const {
-    icon: Icon,
-    tone,
-    title,
-    detail = formatSubject(notification),
-    isForLister,
-  } = NOTIFICATION_APPEARANCE[notification.type];
+  const { icon: Icon, tone, isForLister } = NOTIFICATION_APPEARANCE[notification.type];
+  const detail = formatDetail(notification);
 
   function openSubject(): void {
     if (bookingId) navigation.navigate('Booking', { bookingId });
@@ -44,16 +46,16 @@ export function NotificationRow({ notification, isNew }: { notification: Notific
         <Icon size={20} color={colors[TONES[tone].content]} />
       </View>
       <Column fill>
-        <Text weight={isNew ? 'bold' : 'medium'}>{title}</Text>
+        <Text weight={isNew ? 'bold' : 'medium'}>{t(`notifications.titles.${notification.type}`)}</Text>
         {detail !== null && (
           <Caption color="text" numberOfLines={2}>
             {detail}
           </Caption>
         )}
-        {note !== null && <Caption>“{note}”</Caption>}
+        {note !== null && <Caption>{t('notifications.note', { note })}</Caption>}
         <Caption>{formatTimeAgo(createdAt, now)}</Caption>
       </Column>
-      {isNew && <Badge label="New" tone="primary" />}
+      {isNew && <Badge label={t('notifications.new')} tone="primary" />}
     </Touchable>
   );
 }

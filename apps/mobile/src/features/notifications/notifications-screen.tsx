@@ -1,5 +1,6 @@
 import BellIcon from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePolledNotifications } from '../../api/notification-queries';
 import { BrowseButton } from '../../components/browse-button';
 import { QueryList } from '../../components/queries/query-list';
@@ -10,6 +11,7 @@ import { NotificationRow } from './notification-row';
 import { useMarkSeen } from './use-mark-seen';
 
 export function NotificationsScreen(): ReactElement {
+  const { t } = useTranslation();
   const query = usePolledNotifications();
   const allNotifications = query.data?.flatMap((page) => page.notifications);
   const newIds = useMarkSeen(allNotifications ?? []);
@@ -18,7 +20,7 @@ export function NotificationsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title="Notifications" />
+      <ScreenHeader title={t('notifications.title')} />
       <QueryList
         query={query}
         items={notifications}
@@ -28,11 +30,7 @@ export function NotificationsScreen(): ReactElement {
         )}
         gap="screen"
         emptyState={
-          <EmptyState
-            icon={BellIcon}
-            title="Nothing yet."
-            message="News about your bookings, listings and alerts appears here."
-          >
+          <EmptyState icon={BellIcon} title={t('notifications.emptyTitle')} message={t('notifications.emptyMessage')}>
             <BrowseButton />
           </EmptyState>
         }

@@ -1,5 +1,6 @@
 import { SIGN_IN_CODE_LENGTH } from '@house-hunting/domain/accounts/account-schemas';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -15,6 +16,7 @@ interface CodeInputProps {
 
 /** One real input lies over the digit boxes, so that SMS autofill and paste enter the whole code. */
 export function CodeInput({ code, isInvalid, isEditable, onChange }: CodeInputProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
 
   function handleChangeText(text: string): void {
@@ -36,7 +38,7 @@ export function CodeInput({ code, isInvalid, isEditable, onChange }: CodeInputPr
         ))}
       </Row>
       <TextInput
-        aria-label="6-digit code"
+        aria-label={t('signIn.code.label')}
         value={code}
         onChangeText={handleChangeText}
         readOnly={!isEditable}

@@ -1,5 +1,5 @@
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import { millisecondsInSecond } from 'date-fns/constants';
+import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useDeviceTimeMs } from '../../api/use-server-time';
 import { Text } from '../../ui/text';
@@ -29,14 +29,19 @@ export function useDelay(initialSeconds: number): Delay {
 
 /** `0:42` */
 export function formatCountdown(seconds: number): string {
-  if (seconds >= 3600) return formatCount(Math.ceil(seconds / 3600), 'hour');
+  if (seconds >= 3600) return t('common.duration.hours', { count: Math.ceil(seconds / 3600) });
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export function Countdown({ label, deadlineMs }: { label: string; deadlineMs: number }): ReactElement {
+interface CountdownProps {
+  deadlineMs: number;
+  formatText(time: string): string;
+}
+
+export function Countdown({ deadlineMs, formatText }: CountdownProps): ReactElement {
   const remainingSeconds = Math.max(
     0,
     Math.ceil((deadlineMs - useDeviceTimeMs(millisecondsInSecond)) / millisecondsInSecond),
   );
-  return <Text color="textSecondary">{`${label} ${formatCountdown(remainingSeconds)}`}</Text>;
+  return <Text color="textSecondary">{formatText(formatCountdown(remainingSeconds))}</Text>;
 }

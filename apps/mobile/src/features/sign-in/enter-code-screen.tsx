@@ -3,10 +3,11 @@ import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient, useConnectionStore, useIsOffline } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
 import { isOfflineState } from '../../api/connection-store';
-import { ERROR_MESSAGES, getErrorMessage } from '../../api/error-messages';
+import { getErrorMessage } from '../../api/error-messages';
 import { useSession } from '../../api/session-provider';
 import { useAction } from '../../api/use-action';
 import type { ScreenProps } from '../../components/routes';
@@ -25,9 +26,8 @@ import { CodeInput } from './code-input';
 import { Countdown, useDelay } from './countdown';
 import { sendCode } from './send-code';
 
-const OFFLINE_MESSAGE = "We'll check your code when you're back online.";
-
 export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>): ReactElement {
+  const { t } = useTranslation();
   const { phone, isCodeSent } = route.params;
   const apiClient = useApiClient();
   const device = useDevice();
@@ -65,7 +65,7 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
         changeCode('');
         resendDelay.startDelay(CODE_RESEND_INTERVAL_SECONDS);
         navigation.setParams({ isCodeSent: true });
-        showToast('We sent a new code');
+        showToast(t('signIn.code.resent'));
       },
       (error) => handleFailure('resend', error),
     ),
@@ -76,8 +76,8 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
   const isCodeUnchecked = failure?.step === 'verify' && !isCodeRejected;
   const isAwaitingConnection = isCodeUnchecked && isOffline;
   const failureMessage = failure && !isAwaitingConnection ? getErrorMessage(failure.error) : undefined;
-  const errorMessage = isLockedOut ? ERROR_MESSAGES.sign_in_locked : failureMessage;
-  useAnnouncement(isAwaitingConnection ? OFFLINE_MESSAGE : errorMessage);
+  const errorMessage = isLockedOut ? t('errors.codes.sign_in_locked') : failureMessage;
+  useAnnouncement(isAwaitingConnection ? t('signIn.code.offline') : errorMessage);
 
   const handleReconnection = useEffectEvent(() => {
     if (isCodeUnchecked) changeCode(code);
@@ -91,16 +91,36 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
   );
 
   function renderNextStep(): ReactElement {
-    if (verifyAction.isRunning) return <Text color="textSecondary">Checking your code…</Text>;
-    if (isLockedOut) return <Countdown key={lockout.deadlineMs} label="Try again in" deadlineMs={lockout.deadlineMs} />;
+    if (verifyAction.isRunning) return <Text color="textSecondary">{t('signIn.code.checking')}</Text>;
+    if (isLockedOut)
+      return (
+        <Countdown
+          key={lockout.deadlineMs}
+          formatText={(time) => t('signIn.code.tryAgainIn', { time })}
+          deadlineMs={lockout.deadlineMs}
+        />
+      );
     if (isAwaitingConnection)
-      return <Notice tone="neutral" icon={WifiOffIcon} title={ERROR_MESSAGES.offline} message={OFFLINE_MESSAGE} />;
-    if (isCodeUnchecked) return <Button label="Try again" onPress={() => changeCode(code)} />;
+      return (
+        <Notice
+          tone="neutral"
+          icon={WifiOffIcon}
+          title={t('errors.codes.offline')}
+          message={t('signIn.code.offline')}
+        />
+      );
+    if (isCodeUnchecked) return <Button label={t('signIn.code.tryAgain')} onPress={() => changeCode(code)} />;
     if (resendDelay.isRunning)
-      return <Countdown key={resendDelay.deadlineMs} label="Send a new code in" deadlineMs={resendDelay.deadlineMs} />;
+      return (
+        <Countdown
+          key={resendDelay.deadlineMs}
+          formatText={(time) => t('signIn.code.resendIn', { time })}
+          deadlineMs={resendDelay.deadlineMs}
+        />
+      );
     return (
       <Button
-        label="Send a new code"
+        label={t('signIn.code.resend')}
         variant="secondary"
         onPress={resendAction.runAction}
         isBusy={resendAction.isRunning}
@@ -113,12 +133,12 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
       <ScreenHeader />
       <FormBody>
         <Column gap="sm">
-          <Heading variant="display">Enter your code</Heading>
+          <Heading variant="display">{t('signIn.code.title')}</Heading>
           <Row gap="xs" wrap>
             <Text color="textSecondary">
-              {isCodeSent ? 'Sent to' : 'Use the newest code for'} {formatPhone(phone)}.
+              {t(isCodeSent ? 'signIn.code.sentTo' : 'signIn.code.useNewest', { phone: formatPhone(phone) })}
             </Text>
-            <TextLink label="Change" onPress={navigation.goBack} />
+            <TextLink label={t('signIn.code.changePhone')} onPress={navigation.goBack} />
           </Row>
         </Column>
         <CodeInput

@@ -4,12 +4,13 @@ import { Image } from 'expo-image';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import signInPhoto from '../../../assets/sign-in.webp';
 import { useApiClient } from '../../api/api-context';
-import { ERROR_MESSAGES, getErrorMessage } from '../../api/error-messages';
-import { useSession, type SessionEndReason } from '../../api/session-provider';
+import { getErrorMessage } from '../../api/error-messages';
+import { useSession } from '../../api/session-provider';
 import { useOpenUrl } from '../../components/actions/use-open-url';
 import { PhoneField } from '../../components/forms/phone-field';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
@@ -19,25 +20,22 @@ import { FormBody } from '../../components/screen/screen-body';
 import { StatusBarScrim } from '../../components/screen/status-bar-scrim';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
-import { Notice, type NoticeProps } from '../../ui/notice';
+import { Notice } from '../../ui/notice';
 import { Caption, Heading, Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
+import { LanguageSwitch } from './language-switch';
 import { sendCode } from './send-code';
 
-const END_REASON_NOTICES: Partial<Record<SessionEndReason, NoticeProps>> = {
-  expired: { tone: 'warning', icon: ClockIcon, title: ERROR_MESSAGES.unauthenticated },
-  deleted: { tone: 'primary', icon: CircleCheckIcon, title: 'You are signed out, and your data is being deleted.' },
-};
-
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   const { state } = useSession();
-  const notice = state.status === 'signed_out' && state.endReason && END_REASON_NOTICES[state.endReason];
+  const endReason = state.status === 'signed_out' ? state.endReason : undefined;
 
   const { values, getTextProps, submitAction } = useSchemaForm(sendCodeSchema, { phone: '' }, async ({ phone }) => {
     await sendCode(apiClient, phone);
@@ -53,46 +51,48 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     else submitAction.runAction();
   }
 
-  function renderLink(pageName: LegalPageName, label: string): ReactElement {
-    return (
-      <Caption role="link" style={styles.link} onPress={() => openUrl(apiClient.getLegalPageUrl(pageName))}>
-        {label}
-      </Caption>
-    );
+  function renderLink(pageName: LegalPageName): ReactElement {
+    return <Caption role="link" style={styles.link} onPress={() => openUrl(apiClient.getLegalPageUrl(pageName))} />;
   }
 
   const footer = (
     <ScreenFooter isPlain>
-      <Button label="Send code" onPress={submitAction.runAction} isBusy={submitAction.isRunning} />
+      <Button label={t('signIn.sendCode')} onPress={submitAction.runAction} isBusy={submitAction.isRunning} />
       <Caption align="center">
-        By continuing you accept the {renderLink('terms', 'Terms')} and {renderLink('privacy', 'Privacy\u00a0notice')}.
+        <Trans
+          t={t}
+          i18nKey="signIn.consent"
+          components={{ terms: renderLink('terms'), privacy: renderLink('privacy') }}
+        />
       </Caption>
     </ScreenFooter>
   );
 
   return (
     <FormBody footer={footer} contentStyle={styles.content}>
-      <View style={[styles.photo, { minHeight: insets.top + 96 }]}>
+      <View style={[styles.photo, { minHeight: insets.top + 96, paddingTop: insets.top + SPACING.sm }]}>
         <Image source={signInPhoto} accessibilityLabel="" style={StyleSheet.absoluteFill} />
         <StatusBarScrim />
+        <LanguageSwitch />
       </View>
       <Column gap="lg" style={styles.panel}>
         <Column gap="sm">
-          <Heading variant="display">Find a home that is really{'\u00a0'}vacant</Heading>
-          <Text color="textSecondary">
-            Verified rentals across Kenya. Reserve with M-{'\u2060'}Pesa and go straight to the door.
-          </Text>
+          <Heading variant="display">{t('signIn.title')}</Heading>
+          <Text color="textSecondary">{t('signIn.subtitle')}</Text>
         </Column>
-        {notice && <Notice {...notice} />}
+        {endReason === 'expired' && (
+          <Notice tone="warning" icon={ClockIcon} title={t('errors.codes.unauthenticated')} />
+        )}
+        {endReason === 'deleted' && <Notice tone="primary" icon={CircleCheckIcon} title={t('signIn.dataDeleted')} />}
         <PhoneField
-          label="Phone number"
-          hint="We'll text you a 6-digit code."
+          label={t('signIn.phoneLabel')}
+          hint={t('signIn.phoneHint')}
           {...phoneProps}
           error={phoneProps.error ?? sendError}
           onSubmitEditing={() => submitAction.runAction()}
         />
         <Row>
-          <TextLink label="I already have a code" onPress={enterExistingCode} />
+          <TextLink label={t('signIn.haveCode')} onPress={enterExistingCode} />
         </Row>
       </Column>
     </FormBody>
@@ -102,7 +102,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     content: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: SPACING.sm },
-    photo: { flexGrow: 1 },
+    photo: { flexGrow: 1, paddingHorizontal: SPACING.screen },
     panel: {
       marginTop: -RADIUS.sheet,
       paddingHorizontal: SPACING.screen,

@@ -1,1 +1,24 @@
-export const signIn = {} as const;
+export const signIn = {
+  title: 'Find a home that is really\u00a0vacant',
+  subtitle: 'Verified rentals across Kenya. Reserve with M-\u2060Pesa and go straight to the door.',
+  phoneLabel: 'Phone number',
+  phoneHint: "We'll text you a 6-digit code.",
+  sendCode: 'Send code',
+  haveCode: 'I already have a code',
+  consent: 'By continuing you accept the <terms>Terms</terms> and <privacy>Privacy\u00a0notice</privacy>.',
+  dataDeleted: 'You are signed out, and your data is being deleted.',
+  code: {
+    title: 'Enter your code',
+    label: '6-digit code',
+    sentTo: 'Sent to {{phone}}.',
+    useNewest: 'Use the newest code for {{phone}}.',
+    changePhone: 'Change',
+    checking: 'Checking your code…',
+    offline: "We'll check your code when you're back online.",
+    tryAgain: 'Try again',
+    tryAgainIn: 'Try again in {{time}}',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{time}}',
+    resent: 'We sent a new code',
+  },
+} as const;

@@ -1,1 +1,24 @@
-export const signIn = {} as const;
+export const signIn = {
+  title: 'Pata nyumba iliyo wazi\u00a0kweli',
+  subtitle: 'Nyumba zilizothibitishwa kote Kenya. Hifadhi kwa M-\u2060Pesa, ufike hadi mlangoni.',
+  phoneLabel: 'Namba ya simu',
+  phoneHint: 'Tutakutumia SMS ya code ya namba 6.',
+  sendCode: 'Tuma code',
+  haveCode: 'Tayari nina code',
+  consent: 'Ukiendelea unakubali <terms>Masharti</terms> na <privacy>Taarifa\u00a0ya\u00a0faragha</privacy>.',
+  dataDeleted: 'Umetoka kwenye akaunti, na data yako inafutwa.',
+  code: {
+    title: 'Weka code yako',
+    label: 'Code ya namba 6',
+    sentTo: 'Imetumwa kwa {{phone}}.',
+    useNewest: 'Tumia code ya mwisho iliyotumwa kwa {{phone}}.',
+    changePhone: 'Badilisha',
+    checking: 'Tunaangalia code yako…',
+    offline: 'Tutaangalia code yako intaneti ikirudi.',
+    tryAgain: 'Jaribu tena',
+    tryAgainIn: 'Jaribu tena baada ya {{time}}',
+    resend: 'Tuma code mpya',
+    resendIn: 'Tuma code mpya baada ya {{time}}',
+    resent: 'Tumetuma code mpya',
+  },
+} as const;
