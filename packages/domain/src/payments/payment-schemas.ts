@@ -80,7 +80,8 @@ const bookingEventSchema = z.object({
 export type BookingEvent = z.infer<typeof bookingEventSchema>;
 
 /** `confirmation` is Daraja's C2B confirmation, `pull` its Pull Transactions, and `verifier` a manual assignment. */
-export type PaymentSource = 'callback' | 'query' | 'confirmation' | 'pull' | 'statement' | 'verifier';
+export const PAYMENT_SOURCES = ['callback', 'query', 'confirmation', 'pull', 'statement', 'verifier'] as const;
+export type PaymentSource = (typeof PAYMENT_SOURCES)[number];
 
 const mpesaTransactionSchema = z.object({
   receiptCode: z.string().nullable(),

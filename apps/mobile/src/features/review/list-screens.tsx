@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen, ScreenHeader } from '../../components/screen/screen';
 import { DisputeList } from './disputes/dispute-list';
 import { ReviewQueueList } from './listings/review-queue-list';
@@ -8,54 +9,60 @@ import { PaymentLookup } from './payments/payment-lookup';
 import { RefundPayoutList } from './payments/refund-payout-list';
 
 export function ReviewQueueScreen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title="Listings to review" />
+      <ScreenHeader title={t('review.queue.title')} />
       <ReviewQueueList />
     </Screen>
   );
 }
 
 export function DisputesScreen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title="Disputes" />
+      <ScreenHeader title={t('refunds.disputes.title')} />
       <DisputeList />
     </Screen>
   );
 }
 
 export function ListingReportsScreen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title="Reports" />
+      <ScreenHeader title={t('review.reports.title')} />
       <ListingReportList />
     </Screen>
   );
 }
 
 export function RefundPayoutsScreen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title="Refunds to pay" />
+      <ScreenHeader title={t('refunds.payouts.title')} />
       <RefundPayoutList />
     </Screen>
   );
 }
 
 export function SuspensionsScreen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title="Suspended listers" />
+      <ScreenHeader title={t('review.suspensions.title')} />
       <SuspensionList />
     </Screen>
   );
 }
 
 export function ReviewSearchScreen(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title="Find a payment or lister" />
+      <ScreenHeader title={t('refunds.lookup.title')} />
       <PaymentLookup />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { PhotoSet } from '@house-hunting/domain/photos/photo-schemas';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ListingPhoto } from '../../components/listing/listing-photo';
 import { useAppNavigation } from '../../components/routes';
@@ -9,6 +10,7 @@ import { Touchable } from '../../ui/touchable';
 
 /** Shows each photo whole, because a crop could hide a watermark or a phone number. */
 export function PhotoStrip({ photos }: { photos: PhotoSet }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const styles = useStyles();
   return (
@@ -17,7 +19,7 @@ export function PhotoStrip({ photos }: { photos: PhotoSet }): ReactElement {
         {photos.photoUrls.map((url, index) => (
           <Touchable
             key={url}
-            aria-label={`Open photo ${index + 1}`}
+            aria-label={t('review.openPhoto', { number: index + 1 })}
             onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
           >
             <ListingPhoto photos={photos} index={index} size="large" isUncropped style={styles.photo} />

@@ -1,6 +1,7 @@
-import { REASON_TEXTS, type PresetReasonCode } from '@house-hunting/domain/reviews/moderation-reasons';
+import { formatReason, type PresetReasonCode } from '@house-hunting/domain/reviews/moderation-reasons';
 import { moderationReasonSchema, type ModerationReasonInput } from '@house-hunting/domain/reviews/moderation-schemas';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/actions/action-sheet';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
 import { RadioGroup } from '../../ui/selection-controls';
@@ -25,6 +26,7 @@ export function ReasonSheet({
   onSubmit,
   ...sheetProps
 }: ReasonSheetProps): ReactElement {
+  const { t } = useTranslation();
   const form = useSchemaForm(moderationReasonSchema, INITIAL_VALUES, (input) =>
     onSubmit(input).then(sheetProps.onClose),
   );
@@ -33,15 +35,15 @@ export function ReasonSheet({
       {presetCodes.length > 0 && (
         <RadioGroup
           choices={[
-            ...presetCodes.map((code) => ({ value: code, label: REASON_TEXTS[code] })),
-            { value: null, label: 'Another reason' },
+            ...presetCodes.map((code) => ({ value: code, label: formatReason({ code, note: '' }) })),
+            { value: null, label: t('review.reason.other') },
           ]}
           selectedValue={form.values.reasonCode}
           onSelect={(code) => form.setValue('reasonCode', code)}
         />
       )}
       <TextField
-        label={form.values.reasonCode ? 'Note (optional)' : 'Reason'}
+        label={form.values.reasonCode ? t('review.reason.note') : t('review.reason.label')}
         multiline
         {...form.getTextProps('reason')}
       />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/use-api-query';
 import { QueryFallback, ReloadNotice } from '../../components/queries/error-state';
 import { DetailSkeleton } from '../../components/queries/skeletons';
@@ -8,11 +9,12 @@ import { ActivitySection } from './overview/activity-section';
 import { QueueMenu } from './overview/queue-menu';
 
 export function ReviewScreen(): ReactElement {
+  const { t } = useTranslation();
   // Every return reloads the counts, because the list that the verifier just saw may be newer than they are.
   const query = useApiQuery(['overview'], (apiClient) => apiClient.getOverview(), { staleAfterMs: 0 });
   return (
     <Screen>
-      <TabHeader title="Review" />
+      <TabHeader title={t('review.title')} />
       <RefreshableBody onRefresh={query.reloadData}>
         {query.data && <ReloadNotice query={query} />}
         <QueueMenu overview={query.data} />

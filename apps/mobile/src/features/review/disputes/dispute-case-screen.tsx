@@ -1,6 +1,6 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import type { DisputeCase } from '@house-hunting/domain/disputes/dispute-case-schemas';
-import { resolveDisputeSchema, type Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
+import { resolveDisputeSchema } from '@house-hunting/domain/disputes/dispute-schemas';
 import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
@@ -9,6 +9,7 @@ import FlagIcon from 'lucide-react-native/icons/flag';
 import HouseIcon from 'lucide-react-native/icons/house';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiClient } from '../../../api/api-context';
 import { hasErrorCode } from '../../../api/api-error';
@@ -17,7 +18,6 @@ import { ActionSheet } from '../../../components/actions/action-sheet';
 import { getDisputeReasonLabel } from '../../../components/booking/booking-labels';
 import { ReceiptCard } from '../../../components/booking/receipt-card';
 import { UnlockedDetails } from '../../../components/booking/unlocked-details';
-import { createEnumLookup } from '../../../components/create-enum-lookup';
 import { useSchemaForm } from '../../../components/forms/use-schema-form';
 import { formatTypeAndArea } from '../../../components/listing/listing-labels';
 import { ListingTermsView } from '../../../components/listing/listing-terms-view';
@@ -33,23 +33,16 @@ import { Caption, Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { PhotoStrip } from '../photo-strip';
 import { useApplyDecision } from '../review-queries';
-import { DisputePartyCard, getDisputeStatusLabel } from './dispute-party-card';
-
-const getOriginLabel = createEnumLookup<Dispute['origin']>(
-  {
-    seeker: 'Reported by the seeker',
-    lister: 'The lister said that someone else took it',
-    system: 'Opened automatically',
-  },
-  'Opened',
-);
+import { getDisputeStatusLabel } from './dispute-labels';
+import { DisputePartyCard } from './dispute-party-card';
 
 function BookedListing({ booking, terms }: { booking: Booking; terms: ListingTerms }): ReactElement {
+  const { t } = useTranslation();
   const query = useApiQuery(['disputedDetails', booking.id], (apiClient) =>
     apiClient.getUnlockedListing(booking.listingId, booking.id),
   );
   return (
-    <Section title="The listing as it was booked">
+    <Section title={t('refunds.case.bookedListing')}>
       <PhotoStrip photos={terms} />
       <View>
         <Text weight="bold">{terms.title}</Text>
@@ -71,28 +64,33 @@ function ResolutionSheet({
   refund: boolean;
   onClose(): void;
 }): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const navigation = useAppNavigation();
   const applyDecision = useApplyDecision();
   const form = useSchemaForm(resolveDisputeSchema, { refund, note: '' }, async (input) => {
     await applyDecision(
       apiClient.resolveDispute(dispute.id, input),
-      refund ? 'Added to Refunds to pay' : 'Refund declined',
+      refund ? t('refunds.case.approved') : t('refunds.case.declined'),
     );
     navigation.goBack();
   });
 
   return (
     <ActionSheet
-      title={refund ? `Refund ${formatKes(booking.paidAmountKes ?? booking.feeKes)}?` : 'Decline the refund?'}
-      actionLabel={refund ? 'Approve refund' : 'Decline refund'}
+      title={
+        refund
+          ? t('refunds.case.approveTitle', { amount: formatKes(booking.paidAmountKes ?? booking.feeKes) })
+          : t('refunds.case.declineTitle')
+      }
+      actionLabel={refund ? t('refunds.case.approve') : t('refunds.case.decline')}
       isDestructive={!refund}
       action={form.submitAction}
       onClose={onClose}
     >
       <TextField
-        label="Note to the seeker"
-        hint={refund ? 'Optional' : undefined}
+        label={t('refunds.case.note')}
+        hint={refund ? t('refunds.case.optional') : undefined}
         multiline
         {...form.getTextProps('note')}
       />
@@ -101,46 +99,48 @@ function ResolutionSheet({
 }
 
 export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactElement {
+  const { t } = useTranslation();
   const { disputeId } = route.params;
   const navigation = useAppNavigation();
   const query = useApiQuery(['disputeCase', disputeId], (apiClient) => apiClient.getDisputeCase(disputeId));
   const [decision, setDecision] = useState<{ refund: boolean }>();
-  if (!query.data) return <QueryFallbackScreen title="Dispute" query={query} />;
+  if (!query.data) return <QueryFallbackScreen title={t('refunds.case.title')} query={query} />;
 
   const { dispute, booking, bookedTerms, isListingDeleted, seeker, lister } = query.data;
+  const originLabel = t([`refunds.case.origins.${dispute.origin}`, 'refunds.case.origins.other']);
   return (
     <Screen>
-      <ScreenHeader title="Dispute" />
+      <ScreenHeader title={t('refunds.case.title')} />
       <RefreshableBody onRefresh={query.reloadData}>
         <Notice
           tone="warning"
           icon={FlagIcon}
           title={getDisputeReasonLabel(dispute.reason)}
-          message={`${getOriginLabel(dispute.origin)}, ${formatDateTime(dispute.createdAt)}`}
+          message={`${originLabel}, ${formatDateTime(dispute.createdAt)}`}
         />
         {dispute.note !== '' && <Text>“{dispute.note}”</Text>}
         {dispute.origin !== 'system' && dispute.status === 'open' && booking.status === 'disputed' && (
           <Notice
             tone="error"
             icon={BanknoteIcon}
-            title="Refund due"
-            message="The listing was removed during the reservation."
+            title={t('refunds.disputes.refundDue')}
+            message={t('refunds.case.listingRemoved')}
           />
         )}
-        <DisputePartyCard role="Seeker" party={seeker} />
-        <DisputePartyCard role="Lister" party={lister} />
+        <DisputePartyCard role="seeker" party={seeker} />
+        <DisputePartyCard role="lister" party={lister} />
         {lister && (
           <View>
             {!isListingDeleted && (
               <MenuRow
                 icon={HouseIcon}
-                label="Check listing"
+                label={t('review.checkListing')}
                 onPress={() => navigation.navigate('ReviewListing', { listingId: booking.listingId })}
               />
             )}
             <MenuRow
               icon={UserRoundIcon}
-              label="View lister"
+              label={t('review.lister.view')}
               onPress={() => navigation.navigate('Lister', { listerId: lister.id })}
             />
           </View>
@@ -152,12 +152,19 @@ export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactE
         {dispute.status === 'open' ? (
           <Row gap="md">
             {booking.status !== 'disputed' && (
-              <Button label="No refund" variant="secondary" fill onPress={() => setDecision({ refund: false })} />
+              <Button
+                label={t('refunds.case.noRefund')}
+                variant="secondary"
+                fill
+                onPress={() => setDecision({ refund: false })}
+              />
             )}
-            <Button label="Refund" fill onPress={() => setDecision({ refund: true })} />
+            <Button label={t('refunds.case.refund')} fill onPress={() => setDecision({ refund: true })} />
           </Row>
         ) : (
-          <Text weight="bold">Already decided: {getDisputeStatusLabel(dispute.status).toLowerCase()}</Text>
+          <Text weight="bold">
+            {t('refunds.case.alreadyDecided', { outcome: getDisputeStatusLabel(dispute.status).toLowerCase() })}
+          </Text>
         )}
       </ScreenFooter>
       {decision && (

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import ScaleIcon from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { useServerTime } from '../../../api/use-server-time';
 import { getDisputeReasonLabel } from '../../../components/booking/booking-labels';
@@ -14,6 +15,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { Row } from '../../../ui/layout';
 
 export function DisputeList(): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime(millisecondsInMinute);
   const query = usePagedQuery(['disputes'], (apiClient, cursor) => apiClient.listOpenDisputes(cursor));
@@ -31,15 +33,15 @@ export function DisputeList(): ReactElement {
         >
           <Row gap="xs" wrap>
             {origin !== 'system' && <Badge label={getDisputeReasonLabel(reason)} tone="warning" />}
-            {isRefundDue && <Badge label="Refund due" tone="error" />}
+            {isRefundDue && <Badge label={t('refunds.disputes.refundDue')} tone="error" />}
           </Row>
         </ListingRow>
       )}
       emptyState={
         <EmptyState
           icon={ScaleIcon}
-          title="No open disputes."
-          message="Problems with paid bookings appear here. Pull down to check again."
+          title={t('refunds.disputes.emptyTitle')}
+          message={t('refunds.disputes.emptyMessage')}
         />
       }
     />

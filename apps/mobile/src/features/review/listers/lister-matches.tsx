@@ -1,8 +1,8 @@
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import type { Lister } from '@house-hunting/domain/reviews/lister-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/use-api-query';
 import { joinParts } from '../../../components/join-parts';
 import { QueryFallback } from '../../../components/queries/error-state';
@@ -16,6 +16,7 @@ import { useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 
 function ListerCard({ lister, searchedPhone }: { lister: Lister; searchedPhone: string }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const colors = useColors();
   return (
@@ -23,10 +24,12 @@ function ListerCard({ lister, searchedPhone }: { lister: Lister; searchedPhone: 
       <Card>
         <Row gap="md">
           <Column fill gap="xs">
-            <Text weight="bold">{lister.displayName || 'No name given'}</Text>
-            <Caption>{joinParts([formatPhone(lister.phone), formatCount(lister.listingCount, 'listing')])}</Caption>
-            {lister.phone !== searchedPhone && <Caption>Gave this number as a contact</Caption>}
-            {lister.suspensionReason !== null && <Badge label="Suspended" tone="error" />}
+            <Text weight="bold">{lister.displayName || t('review.lister.noName')}</Text>
+            <Caption>
+              {joinParts([formatPhone(lister.phone), t('review.lister.listingCount', { count: lister.listingCount })])}
+            </Caption>
+            {lister.phone !== searchedPhone && <Caption>{t('review.lister.gaveNumber')}</Caption>}
+            {lister.suspensionReason !== null && <Badge label={t('review.lister.suspended')} tone="error" />}
           </Column>
           <ChevronRightIcon size={18} color={colors.textSecondary} />
         </Row>
@@ -37,11 +40,12 @@ function ListerCard({ lister, searchedPhone }: { lister: Lister; searchedPhone: 
 
 /** Goes above the payments that a search for `phone` finds. */
 export function ListerMatches({ phone }: { phone: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useApiQuery(['listers', phone], (apiClient) => apiClient.searchListers(phone));
   const listers = query.data?.listers;
   return (
     <Column gap="lg">
-      <Section title="Listers">
+      <Section title={t('refunds.lookup.listers')}>
         {!listers && (
           <QueryFallback
             query={query}
@@ -52,12 +56,12 @@ export function ListerMatches({ phone }: { phone: string }): ReactElement {
             }
           />
         )}
-        {listers?.length === 0 && <Caption>No lister uses this number.</Caption>}
+        {listers?.length === 0 && <Caption>{t('refunds.lookup.noLister')}</Caption>}
         {listers?.map((lister) => (
           <ListerCard key={lister.id} lister={lister} searchedPhone={phone} />
         ))}
       </Section>
-      <Heading>Payments</Heading>
+      <Heading>{t('refunds.lookup.payments')}</Heading>
     </Column>
   );
 }

@@ -1,8 +1,8 @@
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { ListerListing } from '@house-hunting/domain/reviews/lister-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/use-api-query';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { joinParts } from '../../../components/join-parts';
@@ -18,6 +18,7 @@ import { ListerSummary } from './lister-summary';
 import { SuspensionButton } from './suspension-button';
 
 function ListerListingRow({ listing }: { listing: ListerListing }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <ListingRow
@@ -28,7 +29,11 @@ function ListerListingRow({ listing }: { listing: ListerListing }): ReactElement
       <Row gap="xs" wrap>
         <Badge {...getListingStatusBadge(listing.status)} />
         {listing.openReportCount > 0 && (
-          <Badge label={formatCount(listing.openReportCount, 'report')} tone="warning" icon={FlagIcon} />
+          <Badge
+            label={t('review.lister.reportCount', { count: listing.openReportCount })}
+            tone="warning"
+            icon={FlagIcon}
+          />
         )}
       </Row>
     </ListingRow>
@@ -36,17 +41,18 @@ function ListerListingRow({ listing }: { listing: ListerListing }): ReactElement
 }
 
 export function ListerScreen({ route }: ScreenProps<'Lister'>): ReactElement {
+  const { t } = useTranslation();
   const { listerId } = route.params;
   const historyQuery = useApiQuery(['listerHistory', listerId], (apiClient) => apiClient.getListerHistory(listerId));
   const listingsQuery = usePagedQuery(['listerListings', listerId], (apiClient, cursor) =>
     apiClient.listListerListings(listerId, cursor),
   );
-  if (!historyQuery.data) return <QueryFallbackScreen title="Lister" query={historyQuery} />;
+  if (!historyQuery.data) return <QueryFallbackScreen title={t('review.lister.title')} query={historyQuery} />;
 
   const reloadData = (): Promise<unknown> => Promise.all([historyQuery.reloadData(), listingsQuery.reloadData()]);
   return (
     <Screen>
-      <ScreenHeader title="Lister" />
+      <ScreenHeader title={t('review.lister.title')} />
       <QueryList
         query={{ ...listingsQuery, error: listingsQuery.error ?? historyQuery.error, reloadData }}
         items={listingsQuery.data?.flatMap((page) => page.listings)}

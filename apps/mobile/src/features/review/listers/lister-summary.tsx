@@ -1,50 +1,57 @@
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import type { ListerHistory } from '@house-hunting/domain/reviews/lister-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import { formatDate, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
 import BanIcon from 'lucide-react-native/icons/ban';
-import PhoneIcon from 'lucide-react-native/icons/phone';
 import ScaleIcon from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useOpenUrl } from '../../../components/actions/use-open-url';
 import { getDisputeReasonLabel } from '../../../components/booking/booking-labels';
+import { CallButton } from '../../../components/call-button';
 import { joinParts } from '../../../components/join-parts';
 import { useAppNavigation } from '../../../components/routes';
-import { IconButton } from '../../../ui/icon-button';
+import { translateReason } from '../../../components/translate-reason';
 import { Column, Row, Section } from '../../../ui/layout';
 import { MenuRow } from '../../../ui/menu-row';
 import { Notice } from '../../../ui/notice';
 import { Caption, Heading, Text } from '../../../ui/text';
-import { getDisputeStatusLabel } from '../disputes/dispute-party-card';
+import { getDisputeStatusLabel } from '../disputes/dispute-labels';
 import { DecisionList } from '../moderation/decision-list';
 
 /** Everything above the lister's listings. */
 export function ListerSummary({ history }: { history: ListerHistory }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openUrl = useOpenUrl();
   const { lister, approvedCount, rejectedCount, decisions, disputes } = history;
+  const months = t('review.lister.months', { returnObjects: true });
 
   return (
     <Column gap="lg">
       <Row gap="sm">
         <Column fill gap="xs">
-          <Heading variant="title">{lister.displayName || 'No name given'}</Heading>
+          <Heading variant="title">{lister.displayName || t('review.lister.noName')}</Heading>
           <Text selectable>{formatPhone(lister.phone)}</Text>
-          <Caption>{`Joined ${formatNairobiTime(lister.createdAt, 'MMMM yyyy')}\n${approvedCount} approved, ${rejectedCount} rejected`}</Caption>
+          <Caption>
+            {t('review.lister.record', {
+              month: months[Number(formatNairobiTime(lister.createdAt, 'M')) - 1] ?? '',
+              year: formatNairobiTime(lister.createdAt, 'yyyy'),
+              approvedCount,
+              rejectedCount,
+            })}
+          </Caption>
         </Column>
-        <IconButton
-          icon={PhoneIcon}
-          label="Call the lister"
-          variant="primary"
-          onPress={() => openUrl(`tel:${lister.phone}`)}
-        />
+        <CallButton phone={lister.phone} label={t('review.lister.call')} />
       </Row>
       {lister.suspensionReason !== null && (
-        <Notice tone="error" icon={BanIcon} title="This lister is suspended" message={lister.suspensionReason} />
+        <Notice
+          tone="error"
+          icon={BanIcon}
+          title={t('review.lister.isSuspended')}
+          message={translateReason(lister.suspensionReason, lister.suspensionReasonParts)}
+        />
       )}
-      <Section title="History">
-        {decisions.length + disputes.length === 0 && <Caption>No rejections, takedowns or disputes.</Caption>}
+      <Section title={t('review.lister.history')}>
+        {decisions.length + disputes.length === 0 && <Caption>{t('review.lister.noHistory')}</Caption>}
         {decisions.length > 0 && <DecisionList decisions={decisions} showsListingTitles />}
         {disputes.length > 0 && (
           <View>
@@ -60,7 +67,7 @@ export function ListerSummary({ history }: { history: ListerHistory }): ReactEle
           </View>
         )}
       </Section>
-      <Heading>{formatCount(lister.listingCount, 'listing')}</Heading>
+      <Heading>{t('review.lister.listingCount', { count: lister.listingCount })}</Heading>
     </Column>
   );
 }

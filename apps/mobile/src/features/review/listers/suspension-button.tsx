@@ -1,5 +1,6 @@
 import { SUSPENSION_REASON_CODES } from '@house-hunting/domain/reviews/moderation-reasons';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient, useIsOffline } from '../../../api/api-context';
 import { Button } from '../../../ui/button';
 import { ReasonSheet } from '../reason-sheet';
@@ -12,6 +13,7 @@ interface SuspensionButtonProps {
 
 /** Suspends the lister, or lifts their suspension. */
 export function SuspensionButton({ listerId, isSuspended }: SuspensionButtonProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const applyDecision = useApplyDecision();
   const isOffline = useIsOffline();
@@ -22,28 +24,30 @@ export function SuspensionButton({ listerId, isSuspended }: SuspensionButtonProp
   return (
     <>
       <Button
-        label={isSuspended ? 'Lift suspension' : 'Suspend this lister'}
+        label={isSuspended ? t('review.suspensions.lift') : t('review.suspensions.open')}
         variant={isSuspended ? 'secondary' : 'destructive'}
         isDisabled={isOffline}
         onPress={() => setOpenSheet(isSuspended ? 'lift' : 'suspend')}
       />
       {openSheet === 'suspend' && (
         <ReasonSheet
-          title="Suspend lister"
-          message="All their listings leave Browse, and their reservations are refunded. You can lift this later."
-          actionLabel="Suspend"
+          title={t('review.suspensions.suspendTitle')}
+          message={t('review.suspensions.suspendMessage')}
+          actionLabel={t('review.suspensions.suspend')}
           presetCodes={SUSPENSION_REASON_CODES}
-          onSubmit={(input) => applyDecision(apiClient.suspendLister(listerId, input), 'Lister suspended')}
+          onSubmit={(input) =>
+            applyDecision(apiClient.suspendLister(listerId, input), t('review.suspensions.suspended'))
+          }
           onClose={closeSheet}
         />
       )}
       {openSheet === 'lift' && (
         <ReasonSheet
-          title="Lift suspension"
-          message="They can list homes again, and their listings return to the review queue."
-          actionLabel="Lift suspension"
+          title={t('review.suspensions.lift')}
+          message={t('review.suspensions.liftMessage')}
+          actionLabel={t('review.suspensions.lift')}
           isDestructive={false}
-          onSubmit={(input) => applyDecision(apiClient.liftSuspension(listerId, input), 'Suspension lifted')}
+          onSubmit={(input) => applyDecision(apiClient.liftSuspension(listerId, input), t('review.suspensions.lifted'))}
           onClose={closeSheet}
         />
       )}

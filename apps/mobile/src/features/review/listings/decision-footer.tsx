@@ -1,7 +1,9 @@
 import { REJECTION_REASON_CODES } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { ModerationReasonInput } from '@house-hunting/domain/reviews/moderation-schemas';
 import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
+import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient, useIsOffline } from '../../../api/api-context';
 import { hasErrorCode } from '../../../api/api-error';
 import { useAction } from '../../../api/use-action';
@@ -16,11 +18,8 @@ import { useApplyDecision } from '../review-queries';
 import { TakeDownSheet } from './take-down-sheet';
 
 function getRejectionMessage({ listing, openReports }: ListingReview): string {
-  const message = 'The lister sees this reason, and can fix the listing and submit it again.';
-  if (listing.lockedUnitCount === 0) return message;
-  return openReports.length > 0
-    ? `${message} It has been reported, so anyone who has reserved it gets a refund.`
-    : `${message} Anyone who has reserved it keeps the reservation. To refund them, take it down instead.`;
+  if (listing.lockedUnitCount === 0) return t('review.verdict.rejectMessage');
+  return openReports.length > 0 ? t('review.verdict.rejectReportedMessage') : t('review.verdict.rejectReservedMessage');
 }
 
 interface DecisionFooterProps {
@@ -33,6 +32,7 @@ interface DecisionFooterProps {
 }
 
 export function DecisionFooter({ review, canApprove, onConflict, onDecided }: DecisionFooterProps): ReactElement {
+  const { t } = useTranslation();
   const { listing } = review;
   const apiClient = useApiClient();
   const applyDecision = useApplyDecision();
@@ -44,7 +44,7 @@ export function DecisionFooter({ review, canApprove, onConflict, onDecided }: De
     try {
       await applyDecision(
         apiClient.reviewListing(listing.id, { version: listing.version, approve, ...reason }),
-        approve ? 'Approved' : 'Rejected',
+        approve ? t('review.decisions.approve') : t('review.decisions.reject'),
       );
     } catch (error) {
       if (hasErrorCode(error, 'listing_changed', 'already_decided')) await onConflict();
@@ -64,20 +64,20 @@ export function DecisionFooter({ review, canApprove, onConflict, onDecided }: De
       {isPending && (
         <Row gap="md">
           <Button
-            label="Reject"
+            label={t('review.verdict.reject')}
             variant="destructive"
             fill
             isDisabled={isOffline}
             onPress={() => setOpenSheet('reject')}
           />
-          <ActionButton label="Approve" fill action={approveAction} isDisabled={!canApprove} />
+          <ActionButton label={t('review.verdict.approve')} fill action={approveAction} isDisabled={!canApprove} />
         </Row>
       )}
       {isTakenDown ? (
-        <Text weight="bold">Already taken down</Text>
+        <Text weight="bold">{t('review.verdict.alreadyTakenDown')}</Text>
       ) : (
         <Button
-          label="Take down"
+          label={t('review.verdict.takeDown')}
           variant={isPending ? 'secondary' : 'destructive'}
           isSmall={isPending}
           isDisabled={isOffline}
@@ -86,9 +86,9 @@ export function DecisionFooter({ review, canApprove, onConflict, onDecided }: De
       )}
       {openSheet === 'reject' && (
         <ReasonSheet
-          title="Reject listing"
+          title={t('review.verdict.rejectTitle')}
           message={getRejectionMessage(review)}
-          actionLabel="Reject"
+          actionLabel={t('review.verdict.reject')}
           presetCodes={REJECTION_REASON_CODES}
           onSubmit={(reason) => decideReview(false, reason)}
           onClose={closeSheet}

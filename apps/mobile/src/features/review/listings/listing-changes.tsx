@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ChangedFieldRow } from '../../../components/listing/changed-field-row';
 import { Card } from '../../../ui/card';
 import { DetailRow } from '../../../ui/detail-row';
@@ -12,6 +13,7 @@ export function ListingChanges({
   approved: ListingVersion;
   current: ListingVersion;
 }): ReactElement {
+  const { t } = useTranslation();
   const changes = listChangedFields(approved, current);
   const newPhotoNumbers = current.terms.photoUrls.flatMap((url, index) =>
     approved.terms.photoUrls.includes(url) ? [] : index + 1,
@@ -20,8 +22,13 @@ export function ListingChanges({
 
   return (
     <Card gap="sm">
-      <Caption weight="bold">{hasChanges ? 'Changed since approval' : 'Same as when it was last approved'}</Caption>
-      {newPhotoNumbers.length > 0 && <DetailRow label="New photos" value={`Photo ${newPhotoNumbers.join(', ')}`} />}
+      <Caption weight="bold">{hasChanges ? t('review.changes.title') : t('review.changes.none')}</Caption>
+      {newPhotoNumbers.length > 0 && (
+        <DetailRow
+          label={t('review.changes.newPhotos')}
+          value={t('review.changes.photoNumbers', { numbers: newPhotoNumbers.join(', ') })}
+        />
+      )}
       {changes.map((change) => (
         <ChangedFieldRow key={change.label} change={change} />
       ))}

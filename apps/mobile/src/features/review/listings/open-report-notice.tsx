@@ -1,6 +1,7 @@
 import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../api/api-context';
 import { useServerTime } from '../../../api/use-server-time';
 import { useToastAction } from '../../../components/actions/use-toast-action';
@@ -16,20 +17,29 @@ interface OpenReportNoticeProps {
 }
 
 export function OpenReportNotice({ report, onDismissed }: OpenReportNoticeProps): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const now = useServerTime();
   const applyDecision = useApplyDecision();
   const dismissAction = useToastAction(() =>
-    applyDecision(apiClient.dismissListingReport(report.id), 'Report dismissed').then(onDismissed),
+    applyDecision(apiClient.dismissListingReport(report.id), t('review.reports.dismissed')).then(onDismissed),
   );
   return (
     <Notice
       tone="warning"
       icon={FlagIcon}
-      title={`Reported ${formatTimeAgo(report.createdAt, now)}: ${getListingReportReasonLabel(report.reason)}`}
+      title={t('review.reports.reported', {
+        timeAgo: formatTimeAgo(report.createdAt, now),
+        reason: getListingReportReasonLabel(report.reason),
+      })}
       message={report.note && `“${report.note}”`}
     >
-      <TextLink label="Dismiss report" variant="caption" color="warning" onPress={dismissAction.runAction} />
+      <TextLink
+        label={t('review.reports.dismissReport')}
+        variant="caption"
+        color="warning"
+        onPress={dismissAction.runAction}
+      />
     </Notice>
   );
 }

@@ -1,26 +1,37 @@
 import type { ListingReview, QueueReason } from '@house-hunting/domain/reviews/review-schemas';
+import { t } from 'i18next';
 import BanIcon from 'lucide-react-native/icons/ban';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import ScaleIcon from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { createEnumLookup } from '../../../components/create-enum-lookup';
+import { translateReason } from '../../../components/translate-reason';
 import { Notice, type NoticeProps } from '../../../ui/notice';
 
-const getNoticeProps = createEnumLookup<Exclude<QueueReason, 'new'>, NoticeProps>(
+const getNoticeProps = createEnumLookup<Exclude<QueueReason, 'new'>, Pick<NoticeProps, 'tone' | 'icon'>>(
   {
-    edited: { tone: 'neutral', icon: PencilIcon, title: 'Edited after approval' },
-    rejected: { tone: 'warning', icon: CircleXIcon, title: 'Submitted again after a rejection' },
-    taken_down: { tone: 'error', icon: BanIcon, title: 'Submitted again after a takedown' },
-    dispute_upheld: { tone: 'error', icon: ScaleIcon, title: "Back in review after a seeker's refund" },
-    lister_suspended: { tone: 'error', icon: BanIcon, title: "Back in review after the lister's suspension" },
+    edited: { tone: 'neutral', icon: PencilIcon },
+    rejected: { tone: 'warning', icon: CircleXIcon },
+    taken_down: { tone: 'error', icon: BanIcon },
+    dispute_upheld: { tone: 'error', icon: ScaleIcon },
+    lister_suspended: { tone: 'error', icon: BanIcon },
   },
-  { tone: 'warning', icon: ClipboardCheckIcon, title: 'Back in review' },
+  { tone: 'warning', icon: ClipboardCheckIcon },
 );
 
 export function QueueReasonNotice({ review }: { review: ListingReview }): ReactElement | null {
+  const { t } = useTranslation();
   const { queueReason, decisions } = review;
+  const [decision] = decisions;
   if (queueReason === null || queueReason === 'new') return null;
-  return <Notice {...getNoticeProps(queueReason)} message={decisions[0]?.reason ?? undefined} />;
+  return (
+    <Notice
+      {...getNoticeProps(queueReason)}
+      title={t([`review.queueReasons.${queueReason}`, 'review.queueReasons.other'])}
+      message={decision?.reason ? translateReason(decision.reason, decision.reasonParts) : undefined}
+    />
+  );
 }

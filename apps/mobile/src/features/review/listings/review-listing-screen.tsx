@@ -1,9 +1,9 @@
 import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useCurrentDetails } from '../../../api/shared-queries';
 import { useApiQuery, type ApiQuery, type MutableQuery } from '../../../api/use-api-query';
 import { useServerTime } from '../../../api/use-server-time';
@@ -39,6 +39,7 @@ function ReviewContent({
   detailsQuery: ApiQuery<UnlockedListing>;
   onReportDismissed(reportId: string): void;
 }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime();
   const { listing, lister, approvedTerms } = review;
@@ -53,12 +54,17 @@ function ReviewContent({
           {joinParts([
             formatKes(listing.rentKes),
             formatTypeAndArea(listing),
-            listing.vacantUnitCount > 1 && formatCount(listing.vacantUnitCount, 'unit'),
+            listing.vacantUnitCount > 1 && t('review.listing.unitCount', { count: listing.vacantUnitCount }),
           ])}
         </Text>
         <Caption>
           {formatSubmission(approvedTerms !== null && listing.status === 'pending', review.submittedAt, now)}
-          {`\n${lister.displayName || 'The lister'} has ${lister.approvedCount} approved, ${lister.rejectedCount} rejected`}
+          {'\n'}
+          {t('review.listing.listerRecord', {
+            name: lister.displayName || t('review.listing.unnamedLister'),
+            approvedCount: lister.approvedCount,
+            rejectedCount: lister.rejectedCount,
+          })}
         </Caption>
         {listing.status !== 'pending' && <Badge {...getListingStatusBadge(listing.status)} />}
       </Column>
@@ -76,14 +82,14 @@ function ReviewContent({
         />
       )}
       {review.decisions.length > 0 && (
-        <Section title="Earlier decisions">
+        <Section title={t('review.listing.earlierDecisions')}>
           <DecisionList decisions={review.decisions} />
         </Section>
       )}
       <MenuRow
         icon={UserRoundIcon}
-        label="View lister"
-        value={lister.isSuspended ? 'Suspended' : undefined}
+        label={t('review.lister.view')}
+        value={lister.isSuspended ? t('review.lister.suspended') : undefined}
         onPress={() => navigation.navigate('Lister', { listerId: lister.id })}
       />
       <UnlockedDetails query={detailsQuery} />
@@ -99,6 +105,7 @@ interface LoadedReviewProps {
 }
 
 function LoadedReview({ review, query, isFromQueue }: LoadedReviewProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const detailsQuery = useCurrentDetails(review.listing);
   const { queueIds, queueLength } = useReviewQueueIds(isFromQueue);
@@ -121,7 +128,13 @@ function LoadedReview({ review, query, isFromQueue }: LoadedReviewProps): ReactE
 
   return (
     <Screen>
-      <ScreenHeader title={queueIndex === -1 ? 'Listing' : `Review · ${queueIndex + 1} of ${queueLength}`} />
+      <ScreenHeader
+        title={
+          queueIndex === -1
+            ? t('review.listing.title')
+            : t('review.listing.queueTitle', { position: queueIndex + 1, queueLength })
+        }
+      />
       <RefreshableBody onRefresh={query.reloadData}>
         <ReloadNotice query={query} />
         <ReviewContent review={review} detailsQuery={detailsQuery} onReportDismissed={removeReport} />
@@ -137,6 +150,7 @@ function LoadedReview({ review, query, isFromQueue }: LoadedReviewProps): ReactE
 }
 
 export function ReviewListingScreen({ route }: ScreenProps<'ReviewListing'>): ReactElement {
+  const { t } = useTranslation();
   const { listingId, isFromQueue = false } = route.params;
   // No reload on returning from a phone call: it could replace the version under review without the verifier noticing.
   const query = useApiQuery(['listingReview', listingId], (apiClient) => apiClient.getListingReview(listingId), {
@@ -146,6 +160,6 @@ export function ReviewListingScreen({ route }: ScreenProps<'ReviewListing'>): Re
   return query.data ? (
     <LoadedReview review={query.data} query={query} isFromQueue={isFromQueue} />
   ) : (
-    <QueryFallbackScreen title="Review" query={query} />
+    <QueryFallbackScreen title={t('review.title')} query={query} />
   );
 }

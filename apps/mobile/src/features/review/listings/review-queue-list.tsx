@@ -1,9 +1,10 @@
 import { formatKes } from '@house-hunting/domain/money/kes';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { t } from 'i18next';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../../api/use-server-time';
 import { formatTimeAgo } from '../../../components/format-time';
 import { joinParts } from '../../../components/join-parts';
@@ -16,10 +17,13 @@ import { Row } from '../../../ui/layout';
 import { useReviewQueue } from '../review-queries';
 
 export function formatSubmission(wasApproved: boolean, submittedAt: string, now: Date): string {
-  return `${wasApproved ? 'Resubmitted' : 'Submitted'} ${formatTimeAgo(submittedAt, now)}`;
+  return t(wasApproved ? 'review.queue.resubmitted' : 'review.queue.submitted', {
+    timeAgo: formatTimeAgo(submittedAt, now),
+  });
 }
 
 export function ReviewQueueList(): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime(millisecondsInMinute);
   const query = useReviewQueue();
@@ -38,7 +42,11 @@ export function ReviewQueueList(): ReactElement {
           <Row gap="xs" wrap>
             <Badge label={formatSubmission(listing.wasApproved, listing.submittedAt, now)} tone="neutral" />
             {listing.reviewFlagCount > 0 && (
-              <Badge label={formatCount(listing.reviewFlagCount, 'flag')} tone="warning" icon={FlagIcon} />
+              <Badge
+                label={t('review.queue.flagCount', { count: listing.reviewFlagCount })}
+                tone="warning"
+                icon={FlagIcon}
+              />
             )}
           </Row>
         </ListingRow>
@@ -46,8 +54,8 @@ export function ReviewQueueList(): ReactElement {
       emptyState={
         <EmptyState
           icon={ClipboardCheckIcon}
-          title="No listings to review."
-          message="New and edited listings appear here, oldest first. Pull down to check again."
+          title={t('review.queue.emptyTitle')}
+          message={t('review.queue.emptyMessage')}
         />
       }
     />

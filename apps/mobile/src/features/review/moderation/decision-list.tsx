@@ -1,20 +1,12 @@
 import type { ModerationDecision } from '@house-hunting/domain/reviews/decision-schemas';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import type { ReactElement } from 'react';
-import { createEnumLookup } from '../../../components/create-enum-lookup';
+import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../../components/join-parts';
 import { Timeline, type TimelineStep } from '../../../components/timeline';
+import { translateReason } from '../../../components/translate-reason';
 
-const getActionStep = createEnumLookup<ModerationDecision['action'], TimelineStep>(
-  {
-    approve: { title: 'Approved', state: 'done' },
-    reject: { title: 'Rejected', state: 'failed' },
-    take_down: { title: 'Taken down', state: 'failed' },
-    suspend: { title: 'Suspended', state: 'failed' },
-    lift_suspension: { title: 'Suspension lifted', state: 'done' },
-  },
-  { title: 'Other decision', state: 'done' },
-);
+const ADVERSE_ACTIONS: ModerationDecision['action'][] = ['reject', 'take_down', 'suspend'];
 
 interface DecisionListProps {
   decisions: ModerationDecision[];
@@ -22,11 +14,19 @@ interface DecisionListProps {
 }
 
 export function DecisionList({ decisions, showsListingTitles }: DecisionListProps): ReactElement {
-  const steps = decisions.map(({ action, listingTitle, reason, verifierName, createdAt }) => ({
-    ...getActionStep(action),
-    detail: [showsListingTitles && listingTitle, reason, joinParts([formatDateTime(createdAt), verifierName])]
-      .filter(Boolean)
-      .join('\n'),
-  }));
+  const { t } = useTranslation();
+  const steps = decisions.map(
+    ({ action, listingTitle, reason, reasonParts, verifierName, createdAt }): TimelineStep => ({
+      title: t([`review.decisions.${action}`, 'review.decisions.other']),
+      state: ADVERSE_ACTIONS.includes(action) ? 'failed' : 'done',
+      detail: [
+        showsListingTitles && listingTitle,
+        reason && translateReason(reason, reasonParts),
+        joinParts([formatDateTime(createdAt), verifierName]),
+      ]
+        .filter(Boolean)
+        .join('\n'),
+    }),
+  );
   return <Timeline steps={steps} />;
 }

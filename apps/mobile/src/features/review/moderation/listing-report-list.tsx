@@ -1,6 +1,7 @@
 import type { ListingReport } from '@house-hunting/domain/reviews/moderation-schemas';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../api/api-context';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { useServerTime } from '../../../api/use-server-time';
@@ -21,12 +22,13 @@ import { Text } from '../../../ui/text';
 import { useApplyDecision } from '../review-queries';
 
 function ListingReportCard({ report }: { report: ListingReport }): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const navigation = useAppNavigation();
   const now = useServerTime();
   const applyDecision = useApplyDecision();
   const dismissAction = useToastAction(() =>
-    applyDecision(apiClient.dismissListingReport(report.id), 'Report dismissed'),
+    applyDecision(apiClient.dismissListingReport(report.id), t('review.reports.dismissed')),
   );
 
   return (
@@ -39,9 +41,9 @@ function ListingReportCard({ report }: { report: ListingReport }): ReactElement 
       </ListingRow>
       {report.note !== '' && <Text>“{report.note}”</Text>}
       <Row gap="sm" wrap>
-        <ActionButton label="Dismiss" variant="secondary" isSmall fill action={dismissAction} />
+        <ActionButton label={t('review.reports.dismiss')} variant="secondary" isSmall fill action={dismissAction} />
         <Button
-          label="Check listing"
+          label={t('review.checkListing')}
           isSmall
           fill
           onPress={() => navigation.navigate('ReviewListing', { listingId: report.listingId })}
@@ -52,6 +54,7 @@ function ListingReportCard({ report }: { report: ListingReport }): ReactElement 
 }
 
 export function ListingReportList(): ReactElement {
+  const { t } = useTranslation();
   const query = usePagedQuery(['listingReports'], (apiClient, cursor) => apiClient.listListingReports(cursor));
   return (
     <QueryList
@@ -60,11 +63,7 @@ export function ListingReportList(): ReactElement {
       getKey={(report) => report.id}
       renderItem={(report) => <ListingReportCard key={report.id} report={report} />}
       emptyState={
-        <EmptyState
-          icon={FlagIcon}
-          title="No open reports."
-          message="Listings that people report appear here. Pull down to check again."
-        />
+        <EmptyState icon={FlagIcon} title={t('review.reports.emptyTitle')} message={t('review.reports.emptyMessage')} />
       }
     />
   );

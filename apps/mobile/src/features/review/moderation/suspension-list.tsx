@@ -2,17 +2,20 @@ import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import UserRoundCheckIcon from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { joinParts } from '../../../components/join-parts';
 import { QueryList } from '../../../components/queries/query-list';
 import { useAppNavigation } from '../../../components/routes';
+import { translateReason } from '../../../components/translate-reason';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
 import { Caption, Text } from '../../../ui/text';
 
 export function SuspensionList(): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = usePagedQuery(['suspensions'], (apiClient, cursor) => apiClient.listSuspensions(cursor));
 
@@ -21,15 +24,15 @@ export function SuspensionList(): ReactElement {
       query={query}
       items={query.data?.flatMap((page) => page.suspensions)}
       getKey={(suspension) => suspension.userId}
-      renderItem={({ userId, displayName, phone, reason, suspendedAt }) => (
+      renderItem={({ userId, displayName, phone, reason, reasonParts, suspendedAt }) => (
         <Card>
           <View>
             <Text weight="bold">{joinParts([displayName, formatPhone(phone)])}</Text>
-            <Caption>Since {formatDateTime(suspendedAt)}</Caption>
+            <Caption>{t('review.suspensions.since', { time: formatDateTime(suspendedAt) })}</Caption>
           </View>
-          <Text>{reason}</Text>
+          <Text>{translateReason(reason, reasonParts)}</Text>
           <Button
-            label="View lister"
+            label={t('review.lister.view')}
             variant="secondary"
             isSmall
             onPress={() => navigation.navigate('Lister', { listerId: userId })}
@@ -39,8 +42,8 @@ export function SuspensionList(): ReactElement {
       emptyState={
         <EmptyState
           icon={UserRoundCheckIcon}
-          title="Nobody is suspended."
-          message="To suspend a lister, open them from a listing, report or dispute, or find them by phone number."
+          title={t('review.suspensions.emptyTitle')}
+          message={t('review.suspensions.emptyMessage')}
         />
       }
     />

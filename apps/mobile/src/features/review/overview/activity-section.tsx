@@ -1,7 +1,7 @@
 import { formatKes, formatNumber } from '@house-hunting/domain/money/kes';
 import type { Overview } from '@house-hunting/domain/reviews/overview-schemas';
-import { formatCount } from '@house-hunting/domain/text/format-count';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../ui/card';
 import { Row, Section } from '../../../ui/layout';
@@ -18,17 +18,18 @@ function StatTile({ value, label }: { value: string; label: string }): ReactElem
 }
 
 export function ActivitySection({ activity }: { activity: Overview['activity'] }): ReactElement {
+  const { t } = useTranslation();
   const { dailyFees, refunds, letToSeekerCount } = activity;
   const feeCount = dailyFees.reduce((sum, day) => sum + day.count, 0);
   const feeAmountKes = dailyFees.reduce((sum, day) => sum + day.amountKes, 0);
   return (
-    <Section title={`Last ${dailyFees.length} days`}>
+    <Section title={t('review.overview.period', { dayCount: dailyFees.length })}>
       <Row gap="sm" align="stretch" wrap>
-        <StatTile value={formatKes(feeAmountKes)} label={formatCount(feeCount, 'booking fee')} />
-        <StatTile value={formatKes(refunds.amountKes)} label={`${formatCount(refunds.count, 'refund')} sent`} />
+        <StatTile value={formatKes(feeAmountKes)} label={t('review.overview.fees', { count: feeCount })} />
+        <StatTile value={formatKes(refunds.amountKes)} label={t('review.overview.refunds', { count: refunds.count })} />
       </Row>
       <FeeChart dailyFees={dailyFees} />
-      <StatTile value={formatNumber(letToSeekerCount)} label="Homes taken by the seeker who booked" />
+      <StatTile value={formatNumber(letToSeekerCount)} label={t('review.overview.homesTaken')} />
     </Section>
   );
 }

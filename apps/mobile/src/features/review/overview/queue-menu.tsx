@@ -1,6 +1,7 @@
 import { formatKes, formatNumber } from '@house-hunting/domain/money/kes';
 import type { Overview, QueueSummary } from '@house-hunting/domain/reviews/overview-schemas';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import BanIcon from 'lucide-react-native/icons/ban';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
@@ -10,6 +11,7 @@ import HouseIcon from 'lucide-react-native/icons/house';
 import ScaleIcon from 'lucide-react-native/icons/scale';
 import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServerTime } from '../../../api/use-server-time';
 import { formatAge } from '../../../components/format-time';
@@ -48,16 +50,17 @@ function QueueRow({ icon: Icon, label, summary, onPress }: QueueRowProps): React
 
 /** `8 · oldest 20 h` */
 function formatQueue({ count, oldestAt, amountKes }: QueueSummary & { amountKes?: number }, now: Date): string {
-  if (oldestAt === null) return 'None';
+  if (oldestAt === null) return t('review.overview.none');
   return joinParts([
     formatNumber(count),
     amountKes !== undefined && formatKes(amountKes),
-    `oldest ${formatAge(oldestAt, now)}`,
+    t('review.overview.oldest', { age: formatAge(oldestAt, now) }),
   ]);
 }
 
 /** The queues open without `overview` too, so that its failure does not stop the verifier's work. */
 export function QueueMenu({ overview }: { overview: Overview | undefined }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime(millisecondsInMinute);
   const queues = overview?.queues;
@@ -65,37 +68,40 @@ export function QueueMenu({ overview }: { overview: Overview | undefined }): Rea
     <Card style={styles.card}>
       <QueueRow
         icon={HouseIcon}
-        label="Listings"
+        label={t('review.overview.listings')}
         summary={queues && formatQueue(queues.listings, now)}
         onPress={() => navigation.navigate('ReviewQueue')}
       />
       <QueueRow
         icon={ScaleIcon}
-        label="Disputes"
+        label={t('refunds.disputes.title')}
         summary={queues && formatQueue(queues.disputes, now)}
         onPress={() => navigation.navigate('Disputes')}
       />
       <QueueRow
         icon={FlagIcon}
-        label="Reports"
+        label={t('review.reports.title')}
         summary={queues && formatQueue(queues.listingReports, now)}
         onPress={() => navigation.navigate('ListingReports')}
       />
       <QueueRow
         icon={BanknoteIcon}
-        label="Refunds to pay"
+        label={t('refunds.payouts.title')}
         summary={queues && formatQueue(queues.refundPayouts, now)}
         onPress={() => navigation.navigate('RefundPayouts')}
       />
       <QueueRow
         icon={BanIcon}
-        label="Suspended listers"
-        summary={overview && (overview.suspensionCount === 0 ? 'None' : formatNumber(overview.suspensionCount))}
+        label={t('review.suspensions.title')}
+        summary={
+          overview &&
+          (overview.suspensionCount === 0 ? t('review.overview.none') : formatNumber(overview.suspensionCount))
+        }
         onPress={() => navigation.navigate('Suspensions')}
       />
       <QueueRow
         icon={SearchIcon}
-        label="Find a payment or lister"
+        label={t('refunds.lookup.title')}
         onPress={() => navigation.navigate('ReviewSearch')}
       />
     </Card>

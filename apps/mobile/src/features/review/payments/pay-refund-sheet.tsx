@@ -2,6 +2,7 @@ import { formatKes } from '@house-hunting/domain/money/kes';
 import { recordRefundPayoutSchema, type RefundPayout } from '@house-hunting/domain/payments/payment-schemas';
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../api/api-context';
 import { ActionSheet } from '../../../components/actions/action-sheet';
 import { CopyableRow } from '../../../components/copyable-row';
@@ -15,37 +16,34 @@ export interface PayoutSheetProps {
   onClose(): void;
 }
 
-const SEND_MESSAGE = 'Send this amount by M-Pesa, then enter the code of that transaction.';
-const REVERSE_MESSAGE =
-  'Anyone may have made this payment, so do not send it to a number. Reverse its receipt in the M-Pesa portal, then enter the code of the reversal.';
-
 /** `payout` must be the response to this verifier's claim, so that nobody else has the same instruction. */
 export function PayRefundSheet({ payout, onClose }: PayoutSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { id, phone, receiptCode, amountKes } = payout;
   const apiClient = useApiClient();
   const applyDecision = useApplyDecision();
   const form = useSchemaForm(recordRefundPayoutSchema, { payoutCode: '' }, ({ payoutCode }) =>
-    applyDecision(apiClient.recordRefundPayout(id, payoutCode), 'Refund recorded').then(onClose),
+    applyDecision(apiClient.recordRefundPayout(id, payoutCode), t('refunds.pay.recorded')).then(onClose),
   );
   const phoneText = phone && formatPhone(phone);
   return (
     <ActionSheet
-      title={phone ? 'Send refund' : 'Reverse payment'}
-      message={phone ? SEND_MESSAGE : REVERSE_MESSAGE}
-      actionLabel="Record refund"
+      title={phone ? t('refunds.pay.sendTitle') : t('refunds.pay.reverseTitle')}
+      message={phone ? t('refunds.pay.sendMessage') : t('refunds.pay.reverseMessage')}
+      actionLabel={t('refunds.pay.record')}
       action={form.submitAction}
       onClose={onClose}
     >
       <Card isFilled>
         {phoneText ? (
-          <CopyableRow label="Number" value={phoneText} copiedText={phoneText.replace(/\s/g, '')} />
+          <CopyableRow label={t('refunds.pay.number')} value={phoneText} copiedText={phoneText.replace(/\s/g, '')} />
         ) : (
-          receiptCode && <CopyableRow label="Receipt" value={receiptCode} />
+          receiptCode && <CopyableRow label={t('refunds.receipt')} value={receiptCode} />
         )}
-        <CopyableRow label="Amount" value={formatKes(amountKes)} copiedText={String(amountKes)} />
+        <CopyableRow label={t('refunds.pay.amount')} value={formatKes(amountKes)} copiedText={String(amountKes)} />
       </Card>
       <TextField
-        label="M-Pesa code"
+        label={t('refunds.pay.code')}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

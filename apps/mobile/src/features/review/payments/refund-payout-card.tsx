@@ -1,8 +1,10 @@
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { RefundPayout } from '@house-hunting/domain/payments/payment-schemas';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
+import { t } from 'i18next';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../api/api-context';
 import { ActionButton } from '../../../components/actions/action-button';
 import { useToastAction } from '../../../components/actions/use-toast-action';
@@ -24,17 +26,20 @@ interface RefundPayoutCardProps {
 }
 
 function getPayoutBadge({ isUnmatched, isExtraPayment }: RefundPayout): BadgeProps {
-  if (isUnmatched) return { label: 'No booking', tone: 'warning' };
-  return isExtraPayment ? { label: 'Extra payment', tone: 'neutral' } : { label: 'Booking fee', tone: 'primary' };
+  if (isUnmatched) return { label: t('refunds.payouts.noBooking'), tone: 'warning' };
+  return isExtraPayment
+    ? { label: t('refunds.payouts.extraPayment'), tone: 'neutral' }
+    : { label: t('refunds.payouts.bookingFee'), tone: 'primary' };
 }
 
 function PayoutActions({ payout, onClaim, onOpenSheet }: RefundPayoutCardProps): ReactElement {
+  const { t } = useTranslation();
   const { id, claim, isUnmatched } = payout;
   const apiClient = useApiClient();
   const applyDecision = useApplyDecision();
   const claimAction = useToastAction(onClaim);
   const releaseAction = useToastAction(() =>
-    applyDecision(apiClient.releaseRefundPayout(id), 'Any verifier can now pay this refund'),
+    applyDecision(apiClient.releaseRefundPayout(id), t('refunds.payouts.released')),
   );
 
   if (claim && !claim.isOwn) {
@@ -43,11 +48,16 @@ function PayoutActions({ payout, onClaim, onOpenSheet }: RefundPayoutCardProps):
         <Notice
           tone="warning"
           icon={ClockIcon}
-          title={`${claim.verifierName || 'Another verifier'} is paying this`}
-          message={`Since ${formatDateTime(claim.claimedAt)}. Do not pay it too.`}
+          title={t('refunds.payouts.claimed', { name: claim.verifierName || t('refunds.payouts.anotherVerifier') })}
+          message={t('refunds.payouts.claimedMessage', { time: formatDateTime(claim.claimedAt) })}
         />
         {claim.canTakeOver && (
-          <Button label="Take over" variant="secondary" isSmall onPress={() => onOpenSheet('takeOver')} />
+          <Button
+            label={t('refunds.payouts.takeOver')}
+            variant="secondary"
+            isSmall
+            onPress={() => onOpenSheet('takeOver')}
+          />
         )}
       </>
     );
@@ -58,21 +68,26 @@ function PayoutActions({ payout, onClaim, onOpenSheet }: RefundPayoutCardProps):
         <Notice
           tone="primary"
           icon={ClockIcon}
-          title="You are paying this"
-          message="Other verifiers are asked to leave it to you."
+          title={t('refunds.payouts.ownClaim')}
+          message={t('refunds.payouts.ownClaimMessage')}
         />
-        <ActionButton label="Continue refund" isSmall action={claimAction} />
-        <ActionButton label="I have not paid it" variant="secondary" isSmall action={releaseAction} />
+        <ActionButton label={t('refunds.payouts.continue')} isSmall action={claimAction} />
+        <ActionButton label={t('refunds.payouts.release')} variant="secondary" isSmall action={releaseAction} />
       </Column>
     );
   }
   return (
     <Column gap="sm">
-      <ActionButton label="Pay refund" isSmall action={claimAction} />
+      <ActionButton label={t('refunds.payouts.pay')} isSmall action={claimAction} />
       {isUnmatched && (
         <>
-          <Button label="Assign to a booking" variant="secondary" isSmall onPress={() => onOpenSheet('assign')} />
-          <Button label="Not a booking fee" variant="secondary" isSmall onPress={() => onOpenSheet('dismiss')} />
+          <Button label={t('refunds.assign.title')} variant="secondary" isSmall onPress={() => onOpenSheet('assign')} />
+          <Button
+            label={t('refunds.dismiss.title')}
+            variant="secondary"
+            isSmall
+            onPress={() => onOpenSheet('dismiss')}
+          />
         </>
       )}
     </Column>
@@ -81,6 +96,7 @@ function PayoutActions({ payout, onClaim, onOpenSheet }: RefundPayoutCardProps):
 
 /** Omits the number to send to, which appears only after a claim. */
 export function RefundPayoutCard(props: RefundPayoutCardProps): ReactElement {
+  const { t } = useTranslation();
   const { payout } = props;
   return (
     <Card>
@@ -90,13 +106,15 @@ export function RefundPayoutCard(props: RefundPayoutCardProps): ReactElement {
       </Row>
       <Column gap="xs">
         {payout.isUnmatched ? (
-          <DetailRow label="Account typed" value={payout.accountNumber || 'None'} />
+          <DetailRow label={t('refunds.payouts.accountTyped')} value={payout.accountNumber || t('refunds.none')} />
         ) : (
-          <DetailRow label="Booking" value={payout.bookingId} />
+          <DetailRow label={t('refunds.payouts.booking')} value={payout.bookingId} />
         )}
-        <DetailRow label="Receipt" value={payout.receiptCode ?? 'None'} />
-        <DetailRow label="Paid" value={formatDateTime(payout.debitedAt)} />
-        {!payout.isUnmatched && <DetailRow label="Due since" value={formatDateTime(payout.createdAt)} />}
+        <DetailRow label={t('refunds.receipt')} value={payout.receiptCode ?? t('refunds.none')} />
+        <DetailRow label={t('refunds.payouts.paidAt')} value={formatDateTime(payout.debitedAt)} />
+        {!payout.isUnmatched && (
+          <DetailRow label={t('refunds.payouts.dueSince')} value={formatDateTime(payout.createdAt)} />
+        )}
       </Column>
       <PayoutActions {...props} />
     </Card>

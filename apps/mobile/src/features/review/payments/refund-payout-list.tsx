@@ -1,6 +1,7 @@
 import type { RefundPayout } from '@house-hunting/domain/payments/payment-schemas';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../api/api-context';
 import { useAction } from '../../../api/use-action';
 import { useReloadQueries } from '../../../api/use-api-query';
@@ -17,12 +18,15 @@ function TakeOverSheet({
   onClose,
   onTakeOver,
 }: PayoutSheetProps & { onTakeOver(): Promise<void> }): ReactElement {
+  const { t } = useTranslation();
   const takeOverAction = useAction(onTakeOver);
   return (
     <ActionSheet
-      title="Take over this refund?"
-      message={`${payout.claim?.verifierName || 'Another verifier'} may have paid it without recording the code. Ask them, or check the M-Pesa portal, before you pay it.`}
-      actionLabel="It is not paid"
+      title={t('refunds.payouts.takeOverTitle')}
+      message={t('refunds.payouts.takeOverMessage', {
+        name: payout.claim?.verifierName || t('refunds.payouts.anotherVerifier'),
+      })}
+      actionLabel={t('refunds.payouts.notPaid')}
       action={takeOverAction}
       onClose={onClose}
     />
@@ -30,6 +34,7 @@ function TakeOverSheet({
 }
 
 export function RefundPayoutList(): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const reloadQueries = useReloadQueries();
   const query = usePagedQuery(['refundPayouts'], (client, cursor) => client.listRefundPayouts(cursor));
@@ -58,8 +63,8 @@ export function RefundPayoutList(): ReactElement {
         emptyState={
           <EmptyState
             icon={BanknoteIcon}
-            title="No refunds to pay."
-            message="Approved refunds, extra payments and payments without a booking stay here until you settle them."
+            title={t('refunds.payouts.emptyTitle')}
+            message={t('refunds.payouts.emptyMessage')}
           />
         }
       />
