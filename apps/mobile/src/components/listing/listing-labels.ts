@@ -118,7 +118,5 @@ export function formatContactRoles(roles: ContactRole[]): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** @deprecated English only. Use `t('common.notStated')`. */
-export const NOT_STATED = 'Not stated';
 /** @deprecated English only. Use `t('listingParts.removedTitle')`. */
 export const REMOVED_LISTING_TITLE = 'Removed listing';

@@ -11,7 +11,6 @@ import {
   getAmenityAppearance,
   getListingTypeLabel,
   getToiletLabel,
-  NOT_STATED,
 } from '../../components/listing/listing-labels';
 import type { FieldGroup } from '../../components/listing/rebase-draft';
 import { Button } from '../../ui/button';
@@ -107,10 +106,12 @@ export function ConflictSheet({ conflict: { latest, rebase }, onResolve, onClose
           return (
             <Column key={group}>
               <Caption weight="bold">{label}</Caption>
-              <Text>{t('listingForm.conflict.latestValue', { value: formatValue(latest.values) || NOT_STATED })}</Text>
+              <Text>
+                {t('listingForm.conflict.latestValue', { value: formatValue(latest.values) || t('common.notStated') })}
+              </Text>
               {editedGroups.includes(group) && (
                 <Text color="warning">
-                  {t('listingForm.conflict.draftValue', { value: formatValue(values) || NOT_STATED })}
+                  {t('listingForm.conflict.draftValue', { value: formatValue(values) || t('common.notStated') })}
                 </Text>
               )}
             </Column>

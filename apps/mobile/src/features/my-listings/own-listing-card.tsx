@@ -132,7 +132,7 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
             <Caption>{t('myListings.card.until', { dateTime: formatDateTime(booking.expiresAt) })}</Caption>
           </Column>
           <Button
-            label={vacantUnitCount > 1 ? t('myListings.card.markUnitLet') : t('myListings.markLet.action')}
+            label={vacantUnitCount > 1 ? t('myListings.card.markUnitLet') : t('myListings.card.markLet')}
             variant="secondary"
             isSmall
             onPress={() => onOpenSheet({ kind: 'markUnitLet', booking })}

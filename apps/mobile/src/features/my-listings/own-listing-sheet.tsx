@@ -11,7 +11,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiClient, useIsOffline } from '../../api/api-context';
-import { ERROR_MESSAGES } from '../../api/error-messages';
 import { useSignedInState } from '../../api/signed-in-provider';
 import { deleteDraft } from '../../api/storage/listing-drafts';
 import { useAction } from '../../api/use-action';
@@ -110,7 +109,7 @@ function UnitCountSheet({ listing, onClose }: ListingSheetProps): ReactElement {
     <ActionSheet
       title={t('myListings.unitCount.title')}
       message={t('myListings.unitCount.message')}
-      actionLabel={t('myListings.unitCount.save')}
+      actionLabel={t('common.save')}
       action={saveAction}
       onClose={onClose}
     >
@@ -144,7 +143,7 @@ function DeleteSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): Reac
         onClose={onClose}
         footer={<Button label={t('myListings.markLet.action')} onPress={() => onOpenSheet({ kind: 'markLet' })} />}
       >
-        <Text color="textSecondary">{ERROR_MESSAGES.listing_has_booking}</Text>
+        <Text color="textSecondary">{t('errors.codes.listing_has_booking')}</Text>
       </Sheet>
     );
   }

@@ -31,6 +31,7 @@ export const myListings = {
     hidden: 'Hidden until confirmed',
     unnamedSeeker: 'A house hunter',
     until: 'Until {{dateTime}}',
+    markLet: 'Mark let',
     markUnitLet: 'Home taken',
     rejectedEarlier: 'Rejected earlier: {{reason}}',
   },
@@ -84,7 +85,6 @@ export const myListings = {
     done: 'Marked as available',
   },
   unitCount: {
-    save: 'Save',
     title: 'Vacant homes',
     message: 'Count all the vacant homes like this one, reserved ones too. This needs no review.',
     label: 'Homes',

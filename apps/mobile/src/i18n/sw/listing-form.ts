@@ -1,6 +1,6 @@
 export const listingForm = {
-  addTitle: 'Ongeza tangazo',
-  editTitle: 'Badilisha tangazo',
+  addTitle: 'Tangaza',
+  editTitle: 'Badilisha',
   stepProgress: 'Hatua ya {{stepNumber}} kati ya {{stepCount}}',
   back: 'Rudi',
   next: 'Endelea',
@@ -10,7 +10,7 @@ export const listingForm = {
   draftNotSaved: 'Draft haijawekwa',
   sentForReview: 'Limetumwa likaguliwe. Tutakuambia likianza kuonekana.',
   changesSaved: 'Mabadiliko yamewekwa',
-  needsReview: 'Lazima tukague mabadiliko haya. Tangazo halitaonekana hadi tulikubali.',
+  needsReview: 'Tangazo litafichwa hadi tukague na kukubali mabadiliko haya.',
   oldTermsApply_one: 'Booking {{count}} inayoendelea itabaki na maelezo ya awali.',
   oldTermsApply_other: 'Booking {{count}} zinazoendelea zitabaki na maelezo ya awali.',
   photos: {
@@ -36,8 +36,8 @@ export const listingForm = {
     titlePlaceholder: 'Maneno machache tu',
     useTitle: 'Tumia “{{title}}”',
     rent: 'Kodi kwa mwezi',
-    monthlyCharges: 'Malipo mengine ya mwezi',
-    monthlyChargesHint: 'Maji, takataka, service charge',
+    monthlyCharges: 'Ziada kwa mwezi',
+    monthlyChargesHint: 'Maji, takataka, huduma',
     deposits: 'Deposit zote',
     depositsHint: 'Andika 0 kama hakuna',
     optional: 'Si lazima',

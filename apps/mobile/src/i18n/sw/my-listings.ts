@@ -25,14 +25,15 @@ export const myListings = {
   },
   card: {
     actions: 'Menyu ya {{title}}',
-    vacantUnitCount_one: 'Nyumba {{count}} wazi',
-    vacantUnitCount_other: 'Nyumba {{count}} wazi',
+    vacantUnitCount_one: 'Nyumba\u00a0{{count}}\u00a0wazi',
+    vacantUnitCount_other: 'Nyumba\u00a0{{count}}\u00a0wazi',
     reservedUntil: 'Imehifadhiwa hadi {{weekday}}',
-    hidden: 'Limefichwa hadi uhakikishe',
+    hidden: 'Imefichwa hadi uhakikishe',
     unnamedSeeker: 'Mtafuta nyumba',
     until: 'Hadi {{dateTime}}',
-    markUnitLet: 'Imechukuliwa',
-    rejectedEarlier: 'Lilikataliwa awali: {{reason}}',
+    markLet: 'Imechukuliwa?',
+    markUnitLet: 'Imechukuliwa?',
+    rejectedEarlier: 'Ilikataliwa awali: {{reason}}',
   },
   vacancy: {
     question: 'Bado iko wazi?',
@@ -84,7 +85,6 @@ export const myListings = {
     done: 'Tumeweka kuwa iko wazi',
   },
   unitCount: {
-    save: 'Weka',
     title: 'Nyumba zilizo wazi',
     message: 'Hesabu nyumba zote wazi kama hii, hata zilizohifadhiwa. Hili halihitaji ukaguzi.',
     label: 'Nyumba',

@@ -6,7 +6,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../../api/use-server-time';
-import { formatFloor, formatWaterDays, getToiletLabel, NOT_STATED } from '../../../components/listing/listing-labels';
+import { formatFloor, formatWaterDays, getToiletLabel } from '../../../components/listing/listing-labels';
 import { Button } from '../../../ui/button';
 import { ChipGroup } from '../../../ui/chip';
 import { Field } from '../../../ui/field';
@@ -83,7 +83,7 @@ export function OptionalFacts(): ReactElement {
           <Stepper
             label={t('listingForm.facts.floor')}
             value={value ?? -1}
-            valueText={value === null ? NOT_STATED : formatFloor(value)}
+            valueText={value === null ? t('common.notStated') : formatFloor(value)}
             min={-1}
             max={MAX_FLOOR}
             onChange={(floor) => setValue(floor < 0 ? null : floor)}

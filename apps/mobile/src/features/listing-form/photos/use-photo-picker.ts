@@ -1,7 +1,6 @@
 import { MAX_PHOTO_COUNT } from '@house-hunting/domain/photos/photo-limits';
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ERROR_MESSAGES } from '../../../api/error-messages';
 import { ignoreError } from '../../../api/ignore-error';
 import { useSignedInState } from '../../../api/signed-in-provider';
 import { findDraft } from '../../../api/storage/listing-drafts';
@@ -39,7 +38,7 @@ export function usePhotoPicker(
         if (isDraftDiscarded) return await device.photos.deletePhoto(photo.photoKey);
         setPhotos((current) => [...current, photo]);
       } catch {
-        showToast(ERROR_MESSAGES.photo_invalid);
+        showToast(t('errors.codes.photo_invalid'));
       }
     }
   }
