@@ -44,7 +44,7 @@ export async function listKiswahiliProblems(page) {
   return [
     ...texts.filter(({ text }) => isEnglish(text)).map(({ text }) => `English: ${text}`),
     ...texts
-      .filter(({ text, isClipped }) => isClipped && KISWAHILI_FRAGMENTS.has(text))
+      .filter(({ text, isClipped }) => isClipped && text !== '' && KISWAHILI_FRAGMENTS.has(text))
       .map(({ text }) => `Clipped: ${text}`),
   ];
 }
