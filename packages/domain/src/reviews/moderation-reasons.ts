@@ -1,4 +1,6 @@
+import { t } from 'i18next';
 import { z } from 'zod';
+import { moderation } from '../i18n/en/moderation.ts';
 
 export const REJECTION_REASON_CODES = [
   'unclear_photos',
@@ -21,25 +23,18 @@ export const reasonPartsSchema = z.object({
 });
 export type ReasonParts = z.infer<typeof reasonPartsSchema>;
 
-/** Release 1.0.0 of the app sends and shows a preset as this text, so `toReasonParts` depends on the exact wording. */
-export const REASON_TEXTS: Record<NonNullable<ReasonParts['code']>, string> = {
-  unclear_photos: 'Add clear photos of the inside of the home.',
-  not_own_photos: 'Use your own photos of this home.',
-  wrong_costs: 'Check the rent and the deposits.',
-  wrong_pin: 'Move the pin to where the home is.',
-  unconfirmed_contacts: 'We could not confirm the contacts.',
-  scam: 'This listing appears to be a scam.',
-  already_let: 'This home is already let.',
-  copied_photos: 'The photos are of another home.',
-  fake_listings: 'You posted listings that are not real.',
-  advance_payment: 'You asked for money before a viewing.',
-  upheld_reports: 'Several reports about your listings were upheld.',
-  inherited_suspension: 'An earlier account with this number was suspended.',
-};
+export const REASON_TEXTS = moderation.reasons;
+type ReasonCode = keyof typeof REASON_TEXTS;
+const REASON_CODES = Object.keys(REASON_TEXTS) as ReasonCode[];
 
 /** The English text of a reason: the preset, then the note. */
 export function formatReason({ code, note }: ReasonParts): string {
   return code === null ? note : `${REASON_TEXTS[code]} ${note}`.trim();
+}
+
+function parseReason<Code extends ReasonCode>(text: string, codes: Code[]): { code: Code | null; note: string } {
+  const code = codes.find((candidate) => text.startsWith(REASON_TEXTS[candidate]));
+  return code ? { code, note: text.slice(REASON_TEXTS[code].length).trim() } : { code: null, note: text };
 }
 
 /** Without `reasonCode`, a `reason` that starts with a preset's text gets that preset's code. */
@@ -52,7 +47,16 @@ export function toReasonParts({
 }): ReasonParts {
   const text = reason ?? '';
   if (reasonCode) return { code: reasonCode, note: text };
+  return parseReason(text, PRESET_REASON_CODES);
+}
 
-  const code = PRESET_REASON_CODES.find((presetCode) => text.startsWith(REASON_TEXTS[presetCode]));
-  return code ? { code, note: text.slice(REASON_TEXTS[code].length).trim() } : { code: null, note: text };
+/**
+ * The stored English `text` in the app's language. The typed note stays as it is. A draft's reason and the note of a
+ * reversal have no `parts`, so `text` is parsed.
+ */
+export function translateReason(text: string, parts?: ReasonParts | null): string {
+  const { code, note } = parts ?? parseReason(text, REASON_CODES);
+  // A newer server can send a code that this release does not know.
+  if (code === null || !REASON_CODES.includes(code)) return text;
+  return `${t(`moderation.reasons.${code}`)} ${note}`.trim();
 }

@@ -1,3 +1,4 @@
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,11 @@ import { Notice } from '../../ui/notice';
 export function RejectionNotice({ reason }: { reason: string | null | undefined }): ReactElement | null {
   const { t } = useTranslation();
   return reason ? (
-    <Notice tone="error" icon={CircleXIcon} title={t('listingParts.rejectionTitle')} message={reason} />
+    <Notice
+      tone="error"
+      icon={CircleXIcon}
+      title={t('listingParts.rejectionTitle')}
+      message={translateReason(reason)}
+    />
   ) : null;
 }

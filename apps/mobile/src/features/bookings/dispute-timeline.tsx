@@ -1,6 +1,7 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -29,7 +30,7 @@ function getDecisionStep({ status, origin, resolvedAt, resolutionNote }: Dispute
       state: 'current',
     };
   }
-  const detail = [formatDateTime(resolvedAt), resolutionNote].join('\n').trim();
+  const detail = [formatDateTime(resolvedAt), translateReason(resolutionNote)].join('\n').trim();
   // A reversal closes the open disputes and records the payout at one instant. No verifier approved those.
   if (booking.reversedAt && resolvedAt === booking.refundPayout?.paidAt)
     return { title: t('bookings.dispute.closed'), detail, state: 'done' };

@@ -1,5 +1,6 @@
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import { formatDate } from '@house-hunting/domain/time/nairobi-time';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
@@ -89,7 +90,12 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
   return (
     <Column gap="xl">
       {rejectReason !== null && (
-        <Notice tone="error" icon={CircleXIcon} title={t('listingParts.rejectionTitle')} message={rejectReason} />
+        <Notice
+          tone="error"
+          icon={CircleXIcon}
+          title={t('listingParts.rejectionTitle')}
+          message={translateReason(rejectReason, listing.rejectReasonParts)}
+        />
       )}
       {listing.hasChangedSinceBooking && (
         <Notice

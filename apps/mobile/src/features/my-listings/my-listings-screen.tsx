@@ -1,5 +1,6 @@
 import { LISTING_STATUSES } from '@house-hunting/domain/listings/listing-enums';
 import type { OwnListing, OwnListingQuery } from '@house-hunting/domain/listings/own-listing-schemas';
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import BanIcon from 'lucide-react-native/icons/ban';
 import BuildingComplexIcon from 'lucide-react-native/icons/building-complex';
@@ -64,7 +65,7 @@ function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactElement {
 
 export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'MyListings'>): ReactElement {
   const { t } = useTranslation();
-  const { suspensionReason } = useCurrentUser();
+  const { suspensionReason, suspensionReasonParts } = useCurrentUser();
   const formOpener = useListingFormOpener();
   const hasDrafts = useStore(useSignedInState().storage.draftStore, (state) => state.drafts.length > 0);
   const [searchText, setSearchText] = useState('');
@@ -183,7 +184,9 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
                 tone="error"
                 icon={BanIcon}
                 title={t('myListings.suspension.title')}
-                message={t('myListings.suspension.message', { reason: suspensionReason })}
+                message={t('myListings.suspension.message', {
+                  reason: translateReason(suspensionReason, suspensionReasonParts),
+                })}
               />
             )}
             {dueCount > 1 && !listingId && (!isFiltered || status === 'vacancy_due') && (

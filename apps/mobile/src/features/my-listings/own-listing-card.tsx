@@ -1,6 +1,7 @@
 import type { ActiveBooking, OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
 import { getVacancyDueCutoff, getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
 import { formatKes } from '@house-hunting/domain/money/kes';
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import { formatDateTime, formatWeekday } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 import EllipsisVerticalIcon from 'lucide-react-native/icons/ellipsis-vertical';
@@ -141,7 +142,11 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
       ))}
       {isVacancyDue && <VacancyPrompt key={listing.id} listing={listing} onOpenSheet={onOpenSheet} />}
       {listing.rejectReason !== null && (
-        <RejectionPrompt key={listing.id} listing={listing} reason={listing.rejectReason} />
+        <RejectionPrompt
+          key={listing.id}
+          listing={listing}
+          reason={translateReason(listing.rejectReason, listing.rejectReasonParts)}
+        />
       )}
     </MenuCard>
   );

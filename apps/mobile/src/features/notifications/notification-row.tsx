@@ -1,4 +1,5 @@
 import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +53,9 @@ export function NotificationRow({ notification, isNew }: { notification: Notific
             {detail}
           </Caption>
         )}
-        {note !== null && <Caption>{t('notifications.note', { note })}</Caption>}
+        {note !== null && (
+          <Caption>{t('notifications.note', { note: translateReason(note, notification.noteParts) })}</Caption>
+        )}
         <Caption>{formatTimeAgo(createdAt, now)}</Caption>
       </Column>
       {isNew && <Badge label={t('notifications.new')} tone="primary" />}

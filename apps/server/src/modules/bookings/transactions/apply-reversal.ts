@@ -1,4 +1,5 @@
 import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
+import { REASON_TEXTS } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { BookingRow, ListingRow, MpesaTransactionRow } from '../../../database/tables.ts';
 import type { TransactionContext } from '../../../dependencies.ts';
 import { sendNotification } from '../../notifications/send-notification.ts';
@@ -13,9 +14,6 @@ import { findReversal, getMpesaTransaction, updateMpesaTransaction } from './mpe
 
 export type ReversalEffect = 'reversed' | 'refunded_twice' | 'refund_returned';
 
-const REVERSED_NOTE = 'M-Pesa reversed this payment, so the money went back to the number that paid it.';
-const REFUND_RETURNED_NOTE = 'M-Pesa returned your refund to us. We will send it again.';
-
 async function refundReversedBooking(
   context: TransactionContext,
   { listing, booking }: { listing: ListingRow; booking: BookingRow },
@@ -27,7 +25,7 @@ async function refundReversedBooking(
   // No verifier upheld these disputes, so they do not count against the lister.
   await updateOpenDisputes(transaction, booking.id, {
     status: 'resolved_refund',
-    resolutionNote: REVERSED_NOTE,
+    resolutionNote: REASON_TEXTS.payment_reversed,
     resolvedAt: now,
   });
   await insertRefundPayout(transaction, {
@@ -37,7 +35,7 @@ async function refundReversedBooking(
     paidAt: now,
     createdAt: now,
   });
-  await notifySeeker(context, booking, 'refund_sent', REVERSED_NOTE);
+  await notifySeeker(context, booking, 'refund_sent', REASON_TEXTS.payment_reversed);
   if (getBookingStatus(booking, now) === 'paid')
     await sendNotification(context, { type: 'listing_released', userIds: [listing.ownerId], listingId: listing.id });
 }
@@ -63,7 +61,7 @@ async function reversePayment(
   if (locked) {
     const eventType = isRefunded ? 'refunded_twice' : 'payment_reversed';
     await recordBookingEvent(context, locked.booking.id, eventType, reversal.receiptCode ?? undefined);
-    if (!isRefunded) await notifySeeker(context, locked.booking, 'refund_sent', REVERSED_NOTE);
+    if (!isRefunded) await notifySeeker(context, locked.booking, 'refund_sent', REASON_TEXTS.payment_reversed);
   }
   return isRefunded ? 'refunded_twice' : 'reversed';
 }
@@ -94,7 +92,7 @@ async function reverseRefund(
     claimedBy: null,
     claimedAt: null,
   });
-  if (locked) await notifySeeker(context, locked.booking, 'refund_approved', REFUND_RETURNED_NOTE);
+  if (locked) await notifySeeker(context, locked.booking, 'refund_approved', REASON_TEXTS.refund_returned);
   return 'refund_returned';
 }
 
