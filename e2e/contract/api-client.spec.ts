@@ -8,12 +8,20 @@ import { BOOKING_CASES } from './cases/booking-cases.ts';
 import { LISTING_CASES } from './cases/listing-cases.ts';
 import { REVIEW_CASES } from './cases/review-cases.ts';
 import { SEARCH_CASES } from './cases/search-cases.ts';
+import { VIEWING_CASES } from './cases/viewing-cases.ts';
 
 /**
  * One case for each ApiClient method, under the method's name. A case receives the real server and
  * `callMethod(user, ...methodArguments)`, which calls that method as `user`, or signed out when `user` is null.
  */
-const CASES = { ...ACCOUNT_CASES, ...BOOKING_CASES, ...LISTING_CASES, ...REVIEW_CASES, ...SEARCH_CASES };
+const CASES = {
+  ...ACCOUNT_CASES,
+  ...BOOKING_CASES,
+  ...LISTING_CASES,
+  ...REVIEW_CASES,
+  ...SEARCH_CASES,
+  ...VIEWING_CASES,
+};
 
 const test = databaseTest.extend({
   async server({ databaseUrl }, provideFixture) {

@@ -5,6 +5,7 @@ import { createInMemoryServer, type ServerState } from './in-memory-api/in-memor
 import { mockListingEndpoints } from './in-memory-api/listing-endpoints';
 import { mockReviewEndpoints } from './in-memory-api/review-endpoints';
 import { mockSearchEndpoints } from './in-memory-api/search-endpoints';
+import { mockViewingEndpoints } from './in-memory-api/viewing-endpoints';
 
 /**
  * An ApiClient that answers from `state`, which a test may change at any time. It applies none of the server's rules.
@@ -20,6 +21,7 @@ export function createInMemoryApiClient(initialState: Partial<ServerState> = {})
     ...mockListingEndpoints(server),
     ...mockReviewEndpoints(server),
     ...mockSearchEndpoints(server),
+    ...mockViewingEndpoints(server),
   } satisfies ApiClient;
 
   return { ...apiClient, state: server.state, emitEvent: server.emitEvent };

@@ -67,6 +67,9 @@ export function createListing(overrides: Partial<Listing> = {}): Listing {
     updatedAt: START_TIME,
     isOwner: false,
     viewerBooking: null,
+    viewerFeedback: null,
+    listerAnswerRate: null,
+    listerSince: null,
     ...overrides,
   };
 }
@@ -121,6 +124,12 @@ export function createPendingBooking(overrides: Partial<Booking> = {}): Booking 
     reversedAt: null,
     extraPayments: [],
     paybill: null,
+    viewing: null,
+    answeredAt: null,
+    answerDueAt: null,
+    outcome: null,
+    remainingViewingChangeCount: 3,
+    outcomeDueAt: null,
     ...overrides,
   };
 }

@@ -18,6 +18,7 @@ import { registerDisputeRoutes } from './modules/bookings/disputes/dispute-route
 import { registerPaybillRoutes } from './modules/bookings/payments/paybill-routes.ts';
 import { registerPaymentRoutes } from './modules/bookings/payments/payment-routes.ts';
 import { registerRefundRoutes } from './modules/bookings/refunds/refund-routes.ts';
+import { registerViewingRoutes } from './modules/bookings/viewings/viewing-routes.ts';
 import { registerHealthRoutes } from './modules/health/health-routes.ts';
 import { registerListingRoutes } from './modules/listing-management/listing-routes.ts';
 import { registerListingReportRoutes } from './modules/listing-reports/listing-report-routes.ts';
@@ -66,6 +67,7 @@ const ROUTE_MODULES = [
   registerSearchAlertRoutes,
   registerSearchRoutes,
   registerSettingsRoutes,
+  registerViewingRoutes,
 ];
 
 export function createServer(dependencies: Dependencies): Server {

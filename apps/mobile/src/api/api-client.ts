@@ -3,6 +3,7 @@ import { createBookingEndpoints, type BookingEndpoints } from './endpoints/booki
 import { createListingEndpoints, type ListingEndpoints } from './endpoints/listing-endpoints';
 import { createReviewEndpoints, type ReviewEndpoints } from './endpoints/review-endpoints';
 import { createSearchEndpoints, type SearchEndpoints } from './endpoints/search-endpoints';
+import { createViewingEndpoints, type ViewingEndpoints } from './endpoints/viewing-endpoints';
 import { createHttpClient, type HttpClient } from './http-client';
 
 /** Each endpoint method needs a case in e2e/contract, which calls it against the real server. */
@@ -11,7 +12,8 @@ export type ApiClient = Pick<HttpClient, 'setToken' | 'subscribeToEvents'> &
   BookingEndpoints &
   ListingEndpoints &
   ReviewEndpoints &
-  SearchEndpoints;
+  SearchEndpoints &
+  ViewingEndpoints;
 
 export function createApiClient(baseUrl: string): ApiClient {
   const httpClient = createHttpClient(baseUrl);
@@ -23,5 +25,6 @@ export function createApiClient(baseUrl: string): ApiClient {
     ...createListingEndpoints(httpClient),
     ...createReviewEndpoints(httpClient),
     ...createSearchEndpoints(httpClient),
+    ...createViewingEndpoints(httpClient),
   };
 }

@@ -1,10 +1,17 @@
+import { viewingStateSchema } from '@house-hunting/domain/viewings/viewing-schemas';
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createListing, LISTING_ID, LISTING_TITLE } from '../factories';
 import { renderOwnListing, selectListingAction, startButtonAction } from '../render-own-listing';
 import { advanceTime, dispatchEvent, enterText, openTab, pressButton, pressElement } from '../user-actions';
 
-const BOOKING = { bookingId: 'D3SF2GN37C', seekerName: 'Achieng', expiresAt: '2027-01-12T06:00:00.000Z' };
+const BOOKING = {
+  ...viewingStateSchema.parse({}),
+  bookingId: 'D3SF2GN37C',
+  seekerName: 'Achieng',
+  seekerPhone: null,
+  expiresAt: '2027-01-12T06:00:00.000Z',
+};
 
 describe('Mark available', () => {
   it('offers 1 unit unless the lister says more', async () => {

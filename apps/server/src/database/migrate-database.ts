@@ -12,6 +12,7 @@ import * as queueTimesAndFormerAccounts from './migrations/009-queue-times-and-f
 import * as photoByteCounts from './migrations/010-photo-byte-counts.ts';
 import * as repeatedAlertsAndReports from './migrations/011-repeated-alerts-and-reports.ts';
 import * as languages from './migrations/012-languages.ts';
+import * as viewings from './migrations/013-viewings.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -26,6 +27,7 @@ const MIGRATIONS = {
   '010-photo-byte-counts': photoByteCounts,
   '011-repeated-alerts-and-reports': repeatedAlertsAndReports,
   '012-languages': languages,
+  '013-viewings': viewings,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

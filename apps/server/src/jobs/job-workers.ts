@@ -4,6 +4,7 @@ import { expireBookings, warnExpiringBookings } from '../modules/bookings/bookin
 import { pullPayments } from '../modules/bookings/payments/paybill-report-service.ts';
 import { queryPayment, queryUnresolvedPayments } from '../modules/bookings/payments/payment-query-service.ts';
 import { timeOutPayment } from '../modules/bookings/payments/payment-timeout.ts';
+import { followUpViewings } from '../modules/bookings/viewings/viewing-follow-up-service.ts';
 import { sendVacancyReminders } from '../modules/listing-management/vacancy-service.ts';
 import { deleteOldNotifications } from '../modules/notifications/notification-retention.ts';
 import { deleteUnusedPhotos } from '../modules/photos/photo-service.ts';
@@ -39,6 +40,7 @@ const SCHEDULED_JOBS = [
   },
   { name: 'expire-bookings', cron: '*/5 * * * *', handler: expireBookings },
   { name: 'warn-expiring-bookings', cron: '*/5 * * * *', handler: warnExpiringBookings },
+  { name: 'follow-up-viewings', cron: '*/5 * * * *', handler: followUpViewings },
   { name: 'erase-deleted-accounts', cron: '*/10 * * * *', handler: eraseDeletedAccounts },
   { name: 'delete-unused-photos', cron: '15 * * * *', handler: deleteUnusedPhotos },
   { name: 'delete-expired-credentials', cron: '30 * * * *', handler: deleteExpiredCredentials },

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { bookingSchema } from '../bookings/booking-schemas.ts';
 import { listingPreviewSchema, listingTermsSchema } from '../listings/listing-schemas.ts';
 import { pageSchema } from '../paging/page-schemas.ts';
+import { viewingEventSchema } from '../viewings/viewing-schemas.ts';
 import { disputeSchema } from './dispute-schemas.ts';
 
 const openDisputeItemSchema = disputeSchema.extend({
@@ -26,6 +27,8 @@ export const disputeCaseSchema = z.object({
   dispute: disputeSchema,
   booking: bookingSchema,
   bookedTerms: listingTermsSchema.nullable(),
+  /** Oldest first. */
+  viewingEvents: z.array(viewingEventSchema),
   isListingDeleted: z.boolean(),
   seeker: disputePartySchema.nullable(),
   lister: disputePartySchema.nullable(),

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { createTextSchema } from '../text/text-schemas.ts';
 
-export const SEEKER_DISPUTE_REASONS = ['wrong_contacts', 'already_let', 'not_as_listed', 'other'] as const;
+export const SEEKER_DISPUTE_REASONS = [
+  'no_answer',
+  'wrong_contacts',
+  'already_let',
+  'not_as_listed',
+  'fee_demanded',
+  'other',
+] as const;
 
 const SYSTEM_DISPUTE_REASONS = [
   'listing_unavailable',

@@ -3,6 +3,7 @@ import { BOOKING_STATUSES } from '../bookings/booking-enums.ts';
 import { photoSetSchema } from '../photos/photo-schemas.ts';
 import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { bookingSettingsSchema } from '../settings/settings-schemas.ts';
+import { viewingStatisticsSchema } from '../viewings/viewing-schemas.ts';
 import { AMENITIES, CONTACT_ROLES, LISTING_STATUSES, LISTING_TYPES, TOILET_TYPES } from './listing-enums.ts';
 
 /** What a listing offers. `lat` and `lng` are rounded to 3 decimals. */
@@ -53,6 +54,7 @@ export type Availability = z.infer<typeof availabilitySchema>;
 
 export const listingSchema = listingTermsSchema.extend({
   ...bookingSettingsSchema.shape,
+  ...viewingStatisticsSchema.shape,
   id: z.string(),
   status: z.enum(LISTING_STATUSES),
   version: z.number(),

@@ -3,11 +3,18 @@ import { bookingIdSchema } from '../bookings/booking-id.ts';
 import { pageQuerySchema, pageSchema } from '../paging/page-schemas.ts';
 import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { createTextSchema } from '../text/text-schemas.ts';
+import { viewingStateSchema } from '../viewings/viewing-schemas.ts';
 import { LISTING_STATUSES } from './listing-enums.ts';
 import { MAX_VACANT_UNIT_COUNT, vacantUnitCountSchema } from './listing-input-schema.ts';
 import { listingPreviewSchema } from './listing-schemas.ts';
 
-const activeBookingSchema = z.object({ bookingId: z.string(), seekerName: z.string(), expiresAt: z.string() });
+const activeBookingSchema = viewingStateSchema.extend({
+  bookingId: z.string(),
+  seekerName: z.string(),
+  /** Null when the seeker was not told that the contacts get it. */
+  seekerPhone: z.string().nullable().default(null),
+  expiresAt: z.string(),
+});
 /** An active booking, as the listing's owner sees it. */
 export type ActiveBooking = z.infer<typeof activeBookingSchema>;
 

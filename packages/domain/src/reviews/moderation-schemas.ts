@@ -5,7 +5,9 @@ import { createTextSchema } from '../text/text-schemas.ts';
 import { PRESET_REASON_CODES, reasonPartsSchema } from './moderation-reasons.ts';
 
 export const LISTING_REPORT_REASONS = ['scam', 'already_let', 'copied_photos', 'wrong_details', 'other'] as const;
-export type ListingReportReason = (typeof LISTING_REPORT_REASONS)[number];
+/** Only the server reports `fee_demanded`, from the answers of two viewers. */
+const listingReportReasonSchema = z.enum([...LISTING_REPORT_REASONS, 'fee_demanded']);
+export type ListingReportReason = z.infer<typeof listingReportReasonSchema>;
 
 export const reportListingSchema = z
   .object({
@@ -19,7 +21,7 @@ export const listingReportSchema = z.object({
   id: z.string(),
   listingId: z.string(),
   listing: listingPreviewSchema,
-  reason: z.enum(LISTING_REPORT_REASONS),
+  reason: listingReportReasonSchema,
   note: z.string(),
   createdAt: z.string(),
 });

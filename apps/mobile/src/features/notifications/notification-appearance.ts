@@ -5,6 +5,7 @@ import BanIcon from 'lucide-react-native/icons/ban';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
 import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
+import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import ClockIcon from 'lucide-react-native/icons/clock';
@@ -13,6 +14,8 @@ import HeartIcon from 'lucide-react-native/icons/heart';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import LockIcon from 'lucide-react-native/icons/lock';
 import LockOpenIcon from 'lucide-react-native/icons/lock-open';
+import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
+import PhoneMissedIcon from 'lucide-react-native/icons/phone-missed';
 import type { Tone } from '../../ui/tokens';
 
 interface NotificationAppearance {
@@ -42,4 +45,16 @@ export const NOTIFICATION_APPEARANCE: Record<Notification['type'], NotificationA
   suspension_lifted: { icon: CircleCheckIcon, tone: 'primary', isForLister: true },
   saved_listing_available: { icon: HeartIcon, tone: 'primary' },
   search_alert_matched: { icon: BellRingIcon, tone: 'primary' },
+  booking_answered: { icon: CircleCheckIcon, tone: 'primary' },
+  viewing_confirmed: { icon: CalendarCheckIcon, tone: 'primary' },
+  viewing_proposed: { icon: CalendarClockIcon, tone: 'warning' },
+  viewing_unanswered: { icon: PhoneMissedIcon, tone: 'warning' },
+  viewing_outcome_due: { icon: MessageCircleIcon, tone: 'primary' },
+  let_to_seeker: { icon: KeyRoundIcon, tone: 'primary' },
+  viewing_requested: { icon: CalendarClockIcon, tone: 'warning', isForLister: true },
+  viewing_agreed: { icon: CalendarCheckIcon, tone: 'primary', isForLister: true },
+  viewing_answered: { icon: CircleCheckIcon, tone: 'primary', isForLister: true },
+  viewing_reminder: { icon: PhoneMissedIcon, tone: 'warning', isForLister: true },
+  viewing_cancelled: { icon: CircleXIcon, tone: 'neutral', isForLister: true },
+  let_requested: { icon: KeyRoundIcon, tone: 'primary', isForLister: true },
 };

@@ -13,6 +13,8 @@ export const bookingParts = {
   disputeReasons: {
     wrong_contacts: 'Wrong contacts',
     already_let: 'Already let',
+    no_answer: 'Nobody answered or came',
+    fee_demanded: 'Asked for a viewing fee',
     not_as_listed: 'Not as listed',
     other: 'Something else',
     listing_unavailable: 'The home was taken before the payment arrived',

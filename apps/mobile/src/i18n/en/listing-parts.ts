@@ -20,6 +20,7 @@ export const listingParts = {
     scam: 'It looks like a scam',
     already_let: 'Already let',
     copied_photos: 'The photos are of another home',
+    fee_demanded: 'Viewers were asked for a fee',
     wrong_details: 'Wrong rent or details',
     other: 'Something else',
     unknown: 'Another reason',

@@ -13,6 +13,8 @@ export const bookingParts = {
   disputeReasons: {
     wrong_contacts: 'Namba za simu si sahihi',
     already_let: 'Imeshachukuliwa',
+    no_answer: 'Hakuna aliyejibu au kufika',
+    fee_demanded: 'Ada ya kuona nyumba ilidaiwa',
     not_as_listed: 'Si kama ilivyotangazwa',
     other: 'Jambo lingine',
     listing_unavailable: 'Nyumba ilichukuliwa kabla malipo kufika',

@@ -20,6 +20,7 @@ export const listingParts = {
     scam: 'Inaonekana ni utapeli',
     already_let: 'Imeshachukuliwa',
     copied_photos: 'Picha ni za nyumba nyingine',
+    fee_demanded: 'Waliokuja kuona waliitishwa ada',
     wrong_details: 'Kodi au maelezo si sahihi',
     other: 'Jambo lingine',
     unknown: 'Sababu nyingine',

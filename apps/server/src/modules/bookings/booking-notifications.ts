@@ -1,6 +1,6 @@
 import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
 import type { Database } from '../../database/database.ts';
-import type { BookingRow, ListingRow } from '../../database/tables.ts';
+import type { BookingRow } from '../../database/tables.ts';
 import type { TransactionContext } from '../../dependencies.ts';
 import { getListingIncludingDeleted } from '../listings/listing-repository.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
@@ -23,16 +23,28 @@ export async function listListerPhones(database: Database, booking: BookingRow):
   return [...new Set([owner.phone, ...booking.privateDetails.contacts.map((contact) => contact.phone)])];
 }
 
-export async function notifyListingBooked(
+/** Null for a lister who is not one of the booking's contacts. */
+export function findContactIndex({ privateDetails }: BookingRow, phone: string): number | null {
+  const contactIndex = privateDetails?.contacts.findIndex((contact) => contact.phone === phone) ?? -1;
+  return contactIndex === -1 ? null : contactIndex;
+}
+
+/** Notifies the lister and the booking's contacts, except the one with `excludedPhone`. */
+export async function notifyContacts(
   context: TransactionContext,
-  listing: ListingRow,
   booking: BookingRow,
+  type: Notification['type'],
+  excludedPhone?: string,
 ): Promise<void> {
-  const [, ...contactPhones] = await listListerPhones(context.transaction, booking);
+  const { ownerId } = await getListingIncludingDeleted(context.transaction, booking.listingId);
+  const phones = await listListerPhones(context.transaction, booking);
+  const recipientIndexes = [...phones.keys()].filter((index) => phones[index] !== excludedPhone);
+  if (recipientIndexes.length === 0) return;
+
   await sendNotification(context, {
-    type: 'listing_booked',
-    userIds: [listing.ownerId],
-    listingId: listing.id,
-    smsContacts: { bookingId: booking.id, contactCount: contactPhones.length },
+    type,
+    userIds: recipientIndexes.includes(0) ? [ownerId] : [],
+    listingId: booking.listingId,
+    smsContacts: { bookingId: booking.id, recipientIndexes },
   });
 }

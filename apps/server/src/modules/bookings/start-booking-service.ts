@@ -18,6 +18,7 @@ import { sendPaymentPrompt } from './payments/payment-prompt-service.ts';
 import { scheduleFirstPaymentQuery } from './payments/payment-query-service.ts';
 import { isEveryFreeUnitPending, schedulePaymentTimeout } from './payments/payment-timeout.ts';
 import { checkPromptLimits } from './prompt-limits.ts';
+import { createViewing } from './viewings/viewing-lifecycle.ts';
 
 const CALLBACK_TOKEN_BYTE_COUNT = 16;
 
@@ -92,6 +93,7 @@ async function findOrCreateBooking(
     createdAt: now,
   });
   await recordBookingEvent(context, booking.id, 'started');
+  await createViewing(context, booking, input);
   await scheduleFirstPaymentQuery(context, booking.id);
   await schedulePaymentTimeout(context, booking.id);
   return { booking, isNew: true };

@@ -5,6 +5,7 @@ import type { TransactionContext } from '../../dependencies.ts';
 import { refreshListingLock } from '../listings/listing-lock.ts';
 import { recordBookingEvent } from './booking-event-repository.ts';
 import type { BookingChanges } from './booking-repository.ts';
+import { cancelUpcomingViewing } from './viewings/viewing-lifecycle.ts';
 
 /** A `failed` booking can fail again with a definitive reason, and can still be paid. */
 const BOOKING_TRANSITIONS = {
@@ -18,8 +19,8 @@ const BOOKING_TRANSITIONS = {
 } as const satisfies Partial<Record<BookingEvent['type'], { from: BookingStatus[]; to: BookingStatus }>>;
 
 /**
- * The only function that changes a booking's status. It checks the stored status, records `event` and refreshes the
- * listing's lock. The transaction must hold the listing's row lock.
+ * The only function that changes a booking's status. It checks the stored status, records `event`, refreshes the
+ * listing's lock and cancels the viewing of a booking that ends. The transaction must hold the listing's row lock.
  */
 export async function transitionBooking(
   context: TransactionContext,
@@ -40,5 +41,6 @@ export async function transitionBooking(
   await recordBookingEvent(context, booking.id, event, detail);
   // A booking that was never given a unit has no effect on the lock.
   if (changedBooking.unitNumber !== null) await refreshListingLock(context, booking.listingId, booking.id);
+  if (booking.status === 'paid') await cancelUpcomingViewing(context, changedBooking);
   return changedBooking;
 }

@@ -12,6 +12,7 @@ import {
 } from '../bookings/booking-repository.ts';
 import { applyContactVisibility, getContactVisibility } from '../bookings/contact-visibility.ts';
 import { isEveryFreeUnitPending } from '../bookings/payments/payment-timeout.ts';
+import { getViewingStatistics } from '../bookings/viewings/viewing-statistics.ts';
 import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import {
   createListingNotFoundError,
@@ -42,12 +43,13 @@ export async function getListing(
   const isVisible = listing.status !== 'deleted' && (listing.approvedVersion === listing.version || !isSeeker);
 
   const now = clock.now();
-  const [availability, contacts, settings, currentBookings, viewerBookings] = await Promise.all([
+  const [availability, contacts, settings, currentBookings, viewerBookings, viewingStatistics] = await Promise.all([
     getListingAvailability(database, listingId, now),
     listContacts(database, listingId),
     getBookingSettings(database),
     listPendingOrActiveBookings(database, listingId, now),
     listSeekerListingBookings(database, viewer.id, listingId),
+    getViewingStatistics(database, listing, now),
   ]);
   const currentBooking = currentBookings.find((booking) => booking.seekerId === viewer.id);
   const viewerBooking = currentBooking ?? findUnlockingBooking(viewerBookings, now);
@@ -60,6 +62,7 @@ export async function getListing(
   return {
     ...toListingTerms(toStoredTerms(listing), config.publicUrl),
     ...settings,
+    ...viewingStatistics,
     id: listing.id,
     status: listing.status === 'deleted' ? 'let' : listing.status,
     version: listing.version,

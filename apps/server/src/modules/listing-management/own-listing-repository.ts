@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { toContainsPattern } from '../../database/like-pattern.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
-import type { ListingRow } from '../../database/tables.ts';
+import type { BookingRow, ListingRow } from '../../database/tables.ts';
 import { PREVIEW_COLUMNS, type PreviewRow } from '../listings/listing-mappers.ts';
 import { selectDueListings } from './vacancy-repository.ts';
 
@@ -13,10 +13,10 @@ type OwnListingRow = PreviewRow &
     status: ListingStatus;
   };
 
-interface BookedUnitRow {
-  listingId: string;
+export interface BookedUnitRow extends Pick<BookingRow, 'listingId' | 'status' | 'privateDetails'> {
   bookingId: string;
   seekerName: string;
+  seekerPhone: string;
   expiresAt: Date;
 }
 
@@ -58,7 +58,8 @@ export function listBookedUnits(database: Database, listingIds: string[], now: D
   return database
     .selectFrom('bookings')
     .innerJoin('users', 'users.id', 'bookings.seekerId')
-    .select(['listingId', 'bookings.id as bookingId', 'displayName as seekerName', 'expiresAt'])
+    .select(['listingId', 'bookings.id as bookingId', 'status', 'privateDetails', 'expiresAt'])
+    .select(['displayName as seekerName', 'phone as seekerPhone'])
     .where('listingId', '=', sql<string>`ANY(${listingIds})`)
     .where('status', '=', 'paid')
     .where('expiresAt', '>', now)

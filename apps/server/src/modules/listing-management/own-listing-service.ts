@@ -1,9 +1,27 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
-import type { OwnListingPage, OwnListingQuery } from '@house-hunting/domain/listings/own-listing-schemas';
+import type {
+  ActiveBooking,
+  OwnListingPage,
+  OwnListingQuery,
+} from '@house-hunting/domain/listings/own-listing-schemas';
+import type { ViewingRow } from '../../database/viewing-tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { toViewingState } from '../bookings/viewings/viewing-mappers.ts';
+import { listViewingRows } from '../bookings/viewings/viewing-repository.ts';
 import { toListingPreview } from '../listings/listing-mappers.ts';
-import { listBookedUnits, listOwnListingRows } from './own-listing-repository.ts';
+import { listBookedUnits, listOwnListingRows, type BookedUnitRow } from './own-listing-repository.ts';
 import { countDueListings } from './vacancy-repository.ts';
+
+function toActiveBooking(booking: BookedUnitRow, viewings: ViewingRow[], now: Date): ActiveBooking {
+  const viewing = viewings.find(({ bookingId }) => bookingId === booking.bookingId);
+  return {
+    ...toViewingState(booking, viewing, now),
+    bookingId: booking.bookingId,
+    seekerName: booking.seekerName,
+    seekerPhone: viewing?.isPhoneShared ? booking.seekerPhone : null,
+    expiresAt: booking.expiresAt.toISOString(),
+  };
+}
 
 export async function listOwnListings(
   { database, clock, config }: Dependencies,
@@ -17,6 +35,10 @@ export async function listOwnListings(
     rows.map((row) => row.id),
     now,
   );
+  const viewings = await listViewingRows(
+    database,
+    bookings.map((booking) => booking.bookingId),
+  );
 
   const listings = rows.map((row) => ({
     ...row,
@@ -24,7 +46,7 @@ export async function listOwnListings(
     vacancyConfirmedAt: row.vacancyConfirmedAt.toISOString(),
     reservations: bookings
       .filter((booking) => booking.listingId === row.id)
-      .map((booking) => ({ ...booking, expiresAt: booking.expiresAt.toISOString() })),
+      .map((booking) => toActiveBooking(booking, viewings, now)),
   }));
   return { listings, nextCursor, vacancyDueCount: await countDueListings(database, user.id, now) };
 }

@@ -23,6 +23,18 @@ export const NOTIFICATION_CHANNELS = {
   suspension_lifted: ['feed'],
   saved_listing_available: ['feed'],
   search_alert_matched: ['feed', 'daily_sms'],
+  booking_answered: ['feed'],
+  viewing_confirmed: ['feed'],
+  viewing_proposed: ['feed'],
+  viewing_unanswered: ['feed'],
+  viewing_outcome_due: ['feed'],
+  let_to_seeker: ['feed'],
+  viewing_requested: ['feed'],
+  viewing_agreed: ['feed'],
+  viewing_answered: ['feed'],
+  viewing_reminder: ['feed'],
+  viewing_cancelled: ['feed'],
+  let_requested: ['feed'],
 } as const satisfies Record<Notification['type'], NotificationChannel[]>;
 
 type ChannelTable = typeof NOTIFICATION_CHANNELS;

@@ -15,8 +15,8 @@ interface NewNotification {
   note?: string | null;
   /** A moderation reason, whose text becomes the note. */
   reasonParts?: ReasonParts;
-  /** The SMS goes to the lister of this booking and to this many of its contacts, who need no account. */
-  smsContacts?: { bookingId: string; contactCount: number };
+  /** The SMS goes to these of the booking's lister (index 0) and contacts, who need no account. */
+  smsContacts?: { bookingId: string; recipientIndexes: number[] };
 }
 
 const DAILY_SMS_INTERVAL_HOURS = 24;
@@ -26,8 +26,11 @@ const DAILY_SMS_PRIORITY = -1;
 /** One job for each recipient, so that a retry repeats no delivered message. */
 function listSmsJobs({ type, userIds, listingId, bookingId, smsContacts }: NewNotification): SmsJob[] {
   if (smsContacts) {
-    const recipientIndexes = [...Array(1 + smsContacts.contactCount).keys()];
-    return recipientIndexes.map((recipientIndex) => ({ kind: type, bookingId: smsContacts.bookingId, recipientIndex }));
+    return smsContacts.recipientIndexes.map((recipientIndex) => ({
+      kind: type,
+      bookingId: smsContacts.bookingId,
+      recipientIndex,
+    }));
   }
   // A booking names its seeker, so the job needs no user id that would outlive the seeker's erasure.
   if (bookingId) return [{ kind: type, bookingId }];

@@ -9,6 +9,8 @@ import { requireVerifier } from '../../users/authorization.ts';
 import { findUser } from '../../users/user-repository.ts';
 import { getBookingRow } from '../booking-repository.ts';
 import { toBooking } from '../booking-responses.ts';
+import { toViewingEvent } from '../viewings/viewing-mappers.ts';
+import { listViewingEventRows } from '../viewings/viewing-repository.ts';
 import { toDispute } from './dispute-mappers.ts';
 import { getCaseDisputeRow, listOpenDisputeRows, listPartyDisputes } from './dispute-repository.ts';
 
@@ -46,10 +48,12 @@ export async function getDisputeCase(dependencies: Dependencies, user: User, dis
   const dispute = await getCaseDisputeRow(database, disputeId);
   const booking = await getBookingRow(database, dispute.bookingId);
   const { ownerId, status: listingStatus } = await getListingIncludingDeleted(database, booking.listingId);
+  const viewingEvents = await listViewingEventRows(database, [booking.id]);
   return {
     dispute: toDispute(dispute),
     booking: await toBooking(dependencies, booking),
     bookedTerms: booking.listingTerms && toListingTerms(booking.listingTerms, config.publicUrl),
+    viewingEvents: viewingEvents.map((event) => toViewingEvent(booking, event)),
     isListingDeleted: listingStatus === 'deleted',
     seeker: await findParty(database, 'seekerId', booking.seekerId, dispute.id),
     lister: await findParty(database, 'ownerId', ownerId, dispute.id),

@@ -14,6 +14,7 @@ import { requireSeeker } from '../booking-service.ts';
 import { lockBooking } from '../lock-booking.ts';
 import { insertRefundPayout } from '../refunds/refund-payout-repository.ts';
 import { transitionBooking } from '../transition-booking.ts';
+import { recordViewerFeedback } from '../viewings/viewer-feedback.ts';
 import { createDispute } from './create-dispute.ts';
 import { toDispute } from './dispute-mappers.ts';
 import { getCaseDisputeRow, getDisputeRow, listBookingDisputes, updateOpenDisputes } from './dispute-repository.ts';
@@ -25,7 +26,7 @@ export function openDispute(
   input: OpenDisputeInput,
 ): Promise<Dispute> {
   return runTransaction(dependencies, async (context) => {
-    const { booking } = await lockBooking(context.transaction, bookingId);
+    const { listing, booking } = await lockBooking(context.transaction, bookingId);
     requireSeeker(booking, user);
 
     const refusal = findDisputeRefusal(
@@ -38,6 +39,8 @@ export function openDispute(
 
     const dispute = await createDispute(context, booking, { ...input, origin: 'seeker' });
     if (!dispute) throw new Error(`Booking already has a dispute: bookingId=${bookingId}`);
+    if (input.reason === 'fee_demanded')
+      await recordViewerFeedback(context, listing, booking, { wasFeeDemanded: true });
     return toDispute(dispute);
   });
 }

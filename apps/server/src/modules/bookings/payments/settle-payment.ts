@@ -8,7 +8,7 @@ import { toPrivateDetails } from '../../listings/listing-mappers.ts';
 import { getListingAvailability, listContacts } from '../../listings/listing-repository.ts';
 import { findUser } from '../../users/user-repository.ts';
 import { recordBookingEvent } from '../booking-event-repository.ts';
-import { notifyListingBooked, notifySeeker } from '../booking-notifications.ts';
+import { notifyContacts, notifySeeker } from '../booking-notifications.ts';
 import { listActiveBookings, updateBooking } from '../booking-repository.ts';
 import { openSystemDispute } from '../disputes/create-dispute.ts';
 import { lockBooking } from '../lock-booking.ts';
@@ -24,6 +24,7 @@ import {
 } from '../transactions/mpesa-transaction-repository.ts';
 import { transitionBooking } from '../transition-booking.ts';
 import { expireOverdueBookings, getFreeUnitNumber } from '../unit-locks.ts';
+import { startAnswerTimeout } from '../viewings/viewing-lifecycle.ts';
 
 export type SettlementOutcome =
   'locked' | 'disputed' | 'receipt_added' | 'extra_payment' | 'reversed' | 'duplicate' | 'receipt_of_other_booking';
@@ -64,8 +65,9 @@ async function lockUnit(
     privateDetails: toPrivateDetails(listing, await listContacts(transaction, listing.id)),
   };
   const paidBooking = await transitionBooking(context, booking, 'locked', { changes });
+  await startAnswerTimeout(context, paidBooking);
   await notifySeeker(context, booking, 'payment_confirmed');
-  await notifyListingBooked(context, listing, paidBooking);
+  await notifyContacts(context, paidBooking, 'listing_booked');
 }
 
 async function settleFirstPayment(

@@ -1,0 +1,59 @@
+import type { ViewingStatistics } from '@house-hunting/domain/viewings/viewing-schemas';
+import { subDays } from 'date-fns/subDays';
+import type { Database } from '../../../database/database.ts';
+import type { ListingRow } from '../../../database/tables.ts';
+import { listViewerFeedback, type ViewerFeedbackRow } from './viewer-feedback-repository.ts';
+
+const MIN_RATED_BOOKING_COUNT = 3;
+const MAX_RATED_BOOKING_COUNT = 10;
+const RATED_PERIOD_DAYS = 180;
+
+/** Omits a booking that is still within its answer timeout, or that ended within it. */
+function listRatedBookings(database: Database, ownerId: string, now: Date): Promise<{ answeredAt: Date | null }[]> {
+  return database
+    .selectFrom('listings')
+    .innerJoin('bookings', 'bookings.listingId', 'listings.id')
+    .innerJoin('viewings', 'viewings.bookingId', 'bookings.id')
+    .select('answeredAt')
+    .where('ownerId', '=', ownerId)
+    .where('paidAt', '>', subDays(now, RATED_PERIOD_DAYS))
+    .where('isRated', '=', true)
+    .where((builder) => builder('answeredAt', 'is not', null).or('remindedAt', 'is not', null))
+    .orderBy('paidAt', 'desc')
+    .limit(MAX_RATED_BOOKING_COUNT)
+    .execute();
+}
+
+function countAnswers(answers: (boolean | null)[]): { yesCount: number; answerCount: number } {
+  return { yesCount: answers.filter(Boolean).length, answerCount: answers.filter((answer) => answer !== null).length };
+}
+
+function toViewerFeedback(rows: ViewerFeedbackRow[]): ViewingStatistics['viewerFeedback'] {
+  const [latestRow] = rows;
+  if (!latestRow) return null;
+  return {
+    matchedPhotos: countAnswers(rows.map((row) => row.matchedPhotos)),
+    hadWater: countAnswers(rows.map((row) => row.hadWater)),
+    wasFeeDemanded: countAnswers(rows.map((row) => row.wasFeeDemanded)),
+    latestAt: latestRow.answeredAt.toISOString(),
+  };
+}
+
+export async function getViewingStatistics(
+  database: Database,
+  { id, ownerId }: ListingRow,
+  now: Date,
+): Promise<ViewingStatistics> {
+  const [feedbackRows, bookings, owner] = await Promise.all([
+    listViewerFeedback(database, id),
+    listRatedBookings(database, ownerId, now),
+    database.selectFrom('users').select('createdAt').where('id', '=', ownerId).executeTakeFirstOrThrow(),
+  ]);
+  const answeredCount = bookings.filter(({ answeredAt }) => answeredAt !== null).length;
+  const bookingCount = bookings.length;
+  return {
+    viewerFeedback: toViewerFeedback(feedbackRows),
+    listerAnswerRate: bookingCount >= MIN_RATED_BOOKING_COUNT ? { answeredCount, bookingCount } : null,
+    listerSince: owner.createdAt.toISOString(),
+  };
+}
