@@ -72,7 +72,7 @@ demoTest('my listings', async ({ app, demo, captureScreen }) => {
   await app.openTab('My Listings');
   await captureScreen('my-listings', /listings still vacant/);
   await scrollToText(app, 'Home taken');
-  await captureScreen('my-listings-reserved', 'Home taken', { scrollTarget: app.getText('Home taken') });
+  await captureScreen('my-listings-reserved', 'Home taken');
   await scrollToText(app, 'Hidden until confirmed');
   await captureScreen('my-listings-vacancy', 'Hidden until confirmed', {
     scrollTarget: app.getText('Hidden until confirmed'),
