@@ -39,6 +39,8 @@ export function ContactList({ contacts, greeting = '' }: ContactListProps): Reac
     await device.copyText(formatPhone(phone).replace(/\s/g, ''));
     showSuccess(t('bookingParts.contacts.copied'));
   });
+  const callPhone = (phone: string): Promise<void> => openUrl(`tel:${phone}`);
+  const openWhatsApp = (phone: string): Promise<void> => openUrl(`https://wa.me/${toMsisdn(phone)}?text=${encodeURIComponent(greeting)}`);
   if (contacts.length === 0) return null;
 
   return (
@@ -63,13 +65,13 @@ export function ContactList({ contacts, greeting = '' }: ContactListProps): Reac
               <IconButton
                 icon={MessageCircleIcon}
                 label={t('bookingParts.contacts.whatsApp', { name })}
-                onPress={() => openUrl(`https://wa.me/${toMsisdn(phone)}?text=${encodeURIComponent(greeting)}`)}
+                onPress={() => openWhatsApp(phone)}
               />
               <IconButton
                 icon={PhoneIcon}
                 label={t('bookingParts.contacts.call', { name })}
                 variant="primary"
-                onPress={() => openUrl(`tel:${phone}`)}
+                onPress={() => callPhone(phone)}
               />
             </Row>
           </Row>

@@ -2,7 +2,6 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../ui/notice';
-import { bookingParts } from '../../i18n/en/booking-parts';
 
 export function DepositWarning(): ReactElement {
   const { t } = useTranslation();
@@ -15,6 +14,3 @@ export function DepositWarning(): ReactElement {
     />
   );
 }
-
-/** @deprecated English only. Use `t('bookingParts.verification')`. */
-export const VERIFICATION_TEXT = bookingParts.verification;

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { TextField, type TextFieldProps } from '../../ui/text-field';
 
+const NUMBER_MASK = '7XX XXX XXX';
+
 export function PhoneField(fieldProps: TextFieldProps): ReactElement {
-  return <TextField prefix="+254" placeholder="7XX XXX XXX" inputMode="tel" autoComplete="tel" {...fieldProps} />;
+  return <TextField prefix="+254" placeholder={NUMBER_MASK} inputMode="tel" autoComplete="tel" {...fieldProps} />;
 }

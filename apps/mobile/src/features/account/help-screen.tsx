@@ -18,6 +18,7 @@ export function HelpScreen(): ReactElement {
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   const settings = useAppSettings();
+  const composeEmail = (address: string): Promise<void> => openUrl(`mailto:${address}`);
   const refundAnswer = settings
     ? t('account.help.refundAnswer', { duration: t('common.duration.hours', { count: settings.lockHours }) })
     : t('account.help.refundAnswerWithoutDuration');
@@ -52,7 +53,7 @@ export function HelpScreen(): ReactElement {
             label={t('account.help.email')}
             icon={MailIcon}
             variant="secondary"
-            onPress={() => openUrl(`mailto:${settings.supportEmail}`)}
+            onPress={() => composeEmail(settings.supportEmail)}
           />
         </ScreenFooter>
       )}
