@@ -2,7 +2,6 @@ import { MAX_SAVED_LISTING_COUNT, MAX_SEARCH_ALERT_COUNT } from '@house-hunting/
 import { t } from 'i18next';
 import { LocationUnavailableError } from '../device/location-unavailable-error';
 import { ApiError } from './api-error';
-import { errors } from '../i18n/en/errors';
 
 const LIMITS = { maxSavedCount: MAX_SAVED_LISTING_COUNT, maxAlertCount: MAX_SEARCH_ALERT_COUNT };
 
@@ -24,6 +23,3 @@ export function getErrorMessage(error: unknown): string {
     ? t('errors.withRetryDelay', { message, delay: formatRetryDelay(retryAfterSeconds) })
     : message;
 }
-
-/** @deprecated English only. Use `t('errors.codes.<code>')`. */
-export const ERROR_MESSAGES = errors.codes;

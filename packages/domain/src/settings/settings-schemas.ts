@@ -8,10 +8,3 @@ export type AppSettings = z.infer<typeof appSettingsSchema>;
 
 export const LEGAL_PAGE_NAMES = ['privacy', 'terms', 'refunds', 'delete-account'] as const;
 export type LegalPageName = (typeof LEGAL_PAGE_NAMES)[number];
-
-export const LEGAL_PAGE_TITLES: Record<LegalPageName, string> = {
-  privacy: 'Privacy notice',
-  terms: 'Terms of use',
-  refunds: 'Refund policy',
-  'delete-account': 'How to delete your data',
-};

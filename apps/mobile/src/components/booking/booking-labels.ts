@@ -4,7 +4,6 @@ import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
 import { t } from 'i18next';
 import type { BadgeProps } from '../../ui/badge';
 import { createEnumLookup } from '../create-enum-lookup';
-import { bookingParts } from '../../i18n/en/booking-parts';
 
 export function getDisputeReasonLabel(reason: Dispute['reason']): string {
   return t([`bookingParts.disputeReasons.${reason}`, 'bookingParts.disputeReasons.unknown']);
@@ -40,6 +39,3 @@ export function getBookingBadge({ status, dispute, refundPayout, reversedAt }: B
   if (refundPayout?.paidAt === null) return { label: t('bookingParts.refundApproved'), tone: 'primary' };
   return getBookingStatusBadge(status);
 }
-
-/** @deprecated English only. Use `getFailReasonTexts`. */
-export const FAIL_REASON_TEXTS = bookingParts.failReasons;

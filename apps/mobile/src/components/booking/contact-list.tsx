@@ -40,7 +40,8 @@ export function ContactList({ contacts, greeting = '' }: ContactListProps): Reac
     showSuccess(t('bookingParts.contacts.copied'));
   });
   const callPhone = (phone: string): Promise<void> => openUrl(`tel:${phone}`);
-  const openWhatsApp = (phone: string): Promise<void> => openUrl(`https://wa.me/${toMsisdn(phone)}?text=${encodeURIComponent(greeting)}`);
+  const openWhatsApp = (phone: string): Promise<void> =>
+    openUrl(`https://wa.me/${toMsisdn(phone)}?text=${encodeURIComponent(greeting)}`);
   if (contacts.length === 0) return null;
 
   return (

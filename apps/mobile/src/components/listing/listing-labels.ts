@@ -117,6 +117,3 @@ export function formatContactRoles(roles: ContactRole[]): string {
       : t('listingParts.phoneOfRole', { role: lastRole });
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
-
-/** @deprecated English only. Use `t('listingParts.removedTitle')`. */
-export const REMOVED_LISTING_TITLE = 'Removed listing';

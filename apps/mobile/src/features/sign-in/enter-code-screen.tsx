@@ -4,6 +4,7 @@ import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useApiClient, useConnectionStore, useIsOffline } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
 import { isOfflineState } from '../../api/connection-store';
@@ -135,7 +136,7 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
         <Column gap="sm">
           <Heading variant="display">{t('signIn.code.title')}</Heading>
           <Row gap="xs" wrap>
-            <Text color="textSecondary">
+            <Text color="textSecondary" style={styles.recipient}>
               {t(isCodeSent ? 'signIn.code.sentTo' : 'signIn.code.useNewest', { phone: formatPhone(phone) })}
             </Text>
             <TextLink label={t('signIn.code.changePhone')} onPress={navigation.goBack} />
@@ -159,3 +160,5 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ recipient: { flexShrink: 1 } });

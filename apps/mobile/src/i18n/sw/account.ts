@@ -8,7 +8,7 @@ export const account = {
   preparingExport: 'Inaandaliwa…',
   profile: {
     addName: 'Weka jina lako',
-    edit: 'Badilisha',
+    edit: 'Badili',
   },
   name: {
     firstTitle: 'Unaitwa nani?',
@@ -23,7 +23,7 @@ export const account = {
     on: 'Imewashwa',
     off: 'Imezimwa',
     message: 'Picha zinakuja zikiwa ndogo, na ramani inafunguka ukiibonyeza tu, ili bundles zako zikae zaidi.',
-    toggle: 'Washa Okoa bundles',
+    toggle: 'Okoa bundles zangu',
   },
   blockedUsers: {
     title: 'Watangazaji uliowaficha',

@@ -1,8 +1,8 @@
 export const signIn = {
   title: 'Pata nyumba iliyo wazi\u00a0kweli',
-  subtitle: 'Nyumba zilizothibitishwa kote Kenya. Hifadhi kwa M-\u2060Pesa, ufike hadi mlangoni.',
+  subtitle: 'Nyumba zilizothibitishwa kote Kenya. Hifadhi kwa M-\u2060Pesa, ufike mlangoni.',
   phoneLabel: 'Namba ya simu',
-  phoneHint: 'Tutakutumia SMS ya code ya namba 6.',
+  phoneHint: 'Utapata code yenye namba 6 kwa SMS.',
   sendCode: 'Tuma code',
   haveCode: 'Tayari nina code',
   consent: 'Ukiendelea unakubali <terms>Masharti</terms> na <privacy>Taarifa\u00a0ya\u00a0faragha</privacy>.',
@@ -16,9 +16,9 @@ export const signIn = {
     checking: 'Tunaangalia code yako…',
     offline: 'Tutaangalia code yako intaneti ikirudi.',
     tryAgain: 'Jaribu tena',
-    tryAgainIn: 'Jaribu tena baada ya {{time}}',
+    tryAgainIn: 'Bado {{time}} ujaribu tena',
     resend: 'Tuma code mpya',
-    resendIn: 'Tuma code mpya baada ya {{time}}',
+    resendIn: 'Bado {{time}} utume code mpya',
     resent: 'Tumetuma code mpya',
   },
 } as const;
