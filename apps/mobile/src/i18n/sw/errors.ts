@@ -19,7 +19,7 @@ export const errors = {
     offline: 'Huna intaneti.',
     timeout: 'Inachukua muda sana. Angalia intaneti yako, kisha ujaribu tena.',
     server_busy: 'Tuna watu wengi sana sasa hivi.',
-    unauthenticated: 'Muda wako umeisha. Ingia tena.',
+    unauthenticated: 'Umetolewa kwenye akaunti. Ingia tena.',
     forbidden: 'Hairuhusiwi',
     conflict_of_interest: 'Hili linakuhusu, kwa hivyo lazima mkaguzi mwingine aamue.',
     own_listing: 'Hili ni tangazo lako mwenyewe.',
