@@ -13,7 +13,7 @@ import { useRevocationQueue } from './token-revocation';
 
 const SESSION_STORAGE_KEY = 'session.v1';
 
-export type SessionEndReason = 'signed_out' | 'expired' | 'deleted';
+type SessionEndReason = 'signed_out' | 'expired' | 'deleted';
 
 export interface SignedInState {
   status: 'signed_in';
