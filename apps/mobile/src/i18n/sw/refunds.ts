@@ -39,7 +39,7 @@ export const refunds = {
     continue: 'Endelea kurudisha',
     release: 'Sijazituma',
     pay: 'Rudisha pesa',
-    accountTyped: 'Akaunti iliyoandikwa',
+    accountTyped: 'Akaunti',
     booking: 'Booking',
     paidAt: 'Ililipwa',
     dueSince: 'Inadaiwa tangu',
@@ -52,7 +52,7 @@ export const refunds = {
       'Pesa zilizokubaliwa kurudishwa, malipo ya ziada na malipo yasiyo na booking hukaa hapa hadi uyashughulikie.',
   },
   lookup: {
-    title: 'Tafuta malipo au mtangazaji',
+    title: 'Tafuta malipo au mtu',
     listers: 'Watangazaji',
     noLister: 'Hakuna mtangazaji anayetumia namba hii.',
     payments: 'Malipo',

@@ -59,8 +59,8 @@ export function ListerSummary({ history }: { history: ListerHistory }): ReactEle
               <MenuRow
                 key={id}
                 icon={ScaleIcon}
-                label={getDisputeReasonLabel(reason)}
-                value={joinParts([formatDate(createdAt), getDisputeStatusLabel(status)])}
+                label={joinParts([getDisputeReasonLabel(reason), getDisputeStatusLabel(status)])}
+                value={formatDate(createdAt)}
                 onPress={() => navigation.navigate('DisputeCase', { disputeId: id })}
               />
             ))}

@@ -39,7 +39,9 @@ function QueueRow({ icon: Icon, label, summary, onPress }: QueueRowProps): React
       <Row gap="md" style={styles.row}>
         <Icon size={22} color={colors.text} />
         <Row fill wrap justify="space-between" style={styles.texts}>
-          <Text weight="semibold">{label}</Text>
+          <Text weight="semibold" style={styles.label}>
+            {label}
+          </Text>
           {summary !== undefined && <Caption>{summary}</Caption>}
         </Row>
         <ChevronRightIcon size={18} color={colors.textSecondary} />
@@ -112,4 +114,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACING.xs },
   row: { minHeight: CONTROL_HEIGHT, paddingVertical: SPACING.xs },
   texts: { columnGap: SPACING.sm },
+  label: { flexShrink: 1 },
 });
