@@ -1,3 +1,4 @@
+import { getCurrentLanguage } from '../i18n/current-language';
 import { ApiError } from './api-error';
 
 export interface XhrRequest {
@@ -29,6 +30,7 @@ export function sendXhr({
     if (onUploadProgress) xhr.upload.onprogress = ({ loaded, total }) => onUploadProgress(loaded / total);
 
     xhr.open(method, url);
+    xhr.setRequestHeader('accept-language', getCurrentLanguage());
     for (const [name, value] of Object.entries(headers)) xhr.setRequestHeader(name, value);
     xhr.send(body);
   }).finally(() => clearTimeout(timer));

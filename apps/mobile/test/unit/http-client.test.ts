@@ -1,3 +1,4 @@
+import { changeLanguage } from 'i18next';
 import { createApiClient } from '../../src/api/api-client';
 import { ignoreError } from '../../src/api/ignore-error';
 import { FakeXhr, handleRequest } from './fake-xhr';
@@ -24,6 +25,7 @@ function getLastRequest() {
 }
 
 beforeEach(() => setResponse(204));
+afterEach(() => changeLanguage('en'));
 
 describe('a request', () => {
   it('carries the token', async () => {
@@ -41,7 +43,15 @@ describe('a request', () => {
   it('has no content type when it has no body', async () => {
     await createObservedClient().apiClient.requestDeletion();
 
-    expect(getLastRequest().requestHeaders).toEqual({});
+    expect(getLastRequest().requestHeaders).not.toHaveProperty('content-type');
+  });
+
+  it("carries the app's language", async () => {
+    await changeLanguage('sw');
+
+    await createObservedClient().apiClient.getAccount();
+
+    expect(getLastRequest().requestHeaders['accept-language']).toBe('sw');
   });
 
   it('carries its data as JSON', async () => {

@@ -1,3 +1,4 @@
+import { translateMessage } from '@house-hunting/domain/i18n/validation-messages';
 import { createKesSchema } from '@house-hunting/domain/money/kes';
 import type { Dependencies } from '../dependencies.ts';
 import { updateBookingSettings } from '../modules/settings/settings-repository.ts';
@@ -6,11 +7,11 @@ import { CommandError } from '../run-command.ts';
 const MAX_STK_PUSH_KES = 250_000;
 const MAX_LOCK_HOURS = 720;
 
-const bookingFeeSchema = createKesSchema('KES', 1, MAX_STK_PUSH_KES);
+const bookingFeeSchema = createKesSchema('bookingFee', 1, MAX_STK_PUSH_KES);
 
 export async function runSetBookingFee({ database }: Dependencies, feeText: string): Promise<string> {
   const { data: bookingFeeKes, error } = bookingFeeSchema.safeParse(feeText);
-  if (error) throw new CommandError(`${error.issues[0]?.message}, not "${feeText}".`);
+  if (error) throw new CommandError(`${translateMessage(error.issues[0]?.message ?? '', 'en')}, not "${feeText}".`);
 
   await updateBookingSettings(database, { bookingFeeKes });
   return `New bookings cost KES ${bookingFeeKes}.`;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '../i18n/languages.ts';
+import { encodeMessage } from '../i18n/validation-messages.ts';
 import { phoneSchema } from '../phones/phone-number.ts';
 import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { createPublicTextSchema } from '../text/text-schemas.ts';
@@ -14,7 +15,7 @@ export const verifyCodeSchema = z.object({
   code: z
     .string()
     .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, 'Enter the 6-digit code'),
+    .regex(/^\d{6}$/, encodeMessage('invalidSignInCode')),
 });
 export type VerifyCodeInput = z.infer<typeof verifyCodeSchema>;
 
@@ -36,7 +37,7 @@ export type Session = z.infer<typeof sessionSchema>;
 
 /** An omitted field is unchanged. */
 export const updateAccountSchema = z.object({
-  displayName: createPublicTextSchema('Name', 50).optional(),
+  displayName: createPublicTextSchema('name', 50).optional(),
   language: z.enum(LANGUAGES).optional(),
 });
 export type UpdateAccountInput = z.infer<typeof updateAccountSchema>;

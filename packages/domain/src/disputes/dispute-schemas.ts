@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { encodeMessage } from '../i18n/validation-messages.ts';
 import { createTextSchema } from '../text/text-schemas.ts';
 
 export const SEEKER_DISPUTE_REASONS = [
@@ -37,16 +38,19 @@ export type Dispute = z.infer<typeof disputeSchema>;
 
 export const openDisputeSchema = z
   .object({
-    reason: z.enum(SEEKER_DISPUTE_REASONS, 'Choose what went wrong'),
-    note: createTextSchema('Note', 1000).default(''),
+    reason: z.enum(SEEKER_DISPUTE_REASONS, encodeMessage('disputeReasonRequired')),
+    note: createTextSchema('note', 1000).default(''),
   })
-  .refine(({ reason, note }) => reason !== 'other' || note !== '', { path: ['note'], error: 'Tell us what happened' });
+  .refine(({ reason, note }) => reason !== 'other' || note !== '', {
+    path: ['note'],
+    error: encodeMessage('disputeNoteRequired'),
+  });
 export type OpenDisputeInput = z.infer<typeof openDisputeSchema>;
 
 export const resolveDisputeSchema = z
-  .object({ refund: z.boolean(), note: createTextSchema('Note', 500).default('') })
+  .object({ refund: z.boolean(), note: createTextSchema('note', 500).default('') })
   .refine(({ refund, note }) => refund || note !== '', {
     path: ['note'],
-    error: 'Tell the seeker why there is no refund',
+    error: encodeMessage('noRefundNoteRequired'),
   });
 export type ResolveDisputeInput = z.infer<typeof resolveDisputeSchema>;

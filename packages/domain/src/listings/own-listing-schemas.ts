@@ -32,7 +32,7 @@ export type OwnListing = z.infer<typeof ownListingSchema>;
 
 export const ownListingQuerySchema = pageQuerySchema.extend({
   listingId: z.uuid().optional(),
-  text: createTextSchema('Search', 80).optional(),
+  text: createTextSchema('search', 80).optional(),
   /** `vacancy_due` selects the approved listings that need a new confirmation. */
   status: z.enum([...LISTING_STATUSES, 'vacancy_due']).optional(),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { encodeMessage, type FieldKey } from '../i18n/validation-messages.ts';
 
 const CURRENCY_PATTERN = /(?:kes|k?sh(?:illing)?s?|bob)\.?|\/[=-]|(?:\/|per |a )\s*month|p\.?m\.?$/g;
 const WHOLE_AMOUNT_PATTERN = /^(\d+|\d{1,3}(?:(?:[.\s]|,\s?)\d{3})+)(?:\.00?)?$/;
@@ -29,10 +30,10 @@ export function formatCompactKes(amountKes: number): string {
   return thousands >= 1000 ? `${thousands / 1000}M` : `${thousands}K`;
 }
 
-/** Accepts a number, or text that `parseKes` reads. `label` starts each message. */
-export function createKesSchema(label: string, minKes: number, maxKes: number): z.ZodType<number, number | string> {
-  const formatMessage = `${label} must be an amount in whole shillings, like 15,000`;
-  const rangeMessage = `${label} must be between ${formatNumber(minKes)} and ${formatNumber(maxKes)}`;
+/** Accepts a number, or text that `parseKes` reads. */
+export function createKesSchema(field: FieldKey, minKes: number, maxKes: number): z.ZodType<number, number | string> {
+  const formatMessage = encodeMessage('notAmount', { field });
+  const rangeMessage = encodeMessage('outOfRange', { field, min: formatNumber(minKes), max: formatNumber(maxKes) });
   return z
     .union([z.number(), z.string()], formatMessage)
     .transform((value) => (typeof value === 'string' ? parseKes(value) : value))

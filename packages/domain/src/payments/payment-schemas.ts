@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { bookingIdSchema, normalizeBookingId } from '../bookings/booking-id.ts';
 import { bookingSchema } from '../bookings/booking-schemas.ts';
+import { encodeMessage } from '../i18n/validation-messages.ts';
 import { pageQuerySchema, pageSchema } from '../paging/page-schemas.ts';
 import { createTextSchema } from '../text/text-schemas.ts';
 
@@ -34,7 +35,7 @@ export const recordRefundPayoutSchema = z.object({
   payoutCode: z
     .string()
     .overwrite((code) => code.replace(/\s/g, '').toUpperCase())
-    .regex(/^[A-Z][A-Z0-9]{9}$/, 'Enter the 10-character M-Pesa code, like SBK7XY12AB'),
+    .regex(/^[A-Z][A-Z0-9]{9}$/, encodeMessage('invalidMpesaCode')),
 });
 
 export const claimRefundPayoutSchema = z.object({ isTakeover: z.boolean().default(false) });
@@ -43,7 +44,7 @@ export const assignPaymentSchema = z.object({
   bookingId: z
     .string()
     .overwrite(normalizeBookingId)
-    .refine((id) => bookingIdSchema.safeParse(id).success, 'Enter the 10-character booking number'),
+    .refine((id) => bookingIdSchema.safeParse(id).success, encodeMessage('invalidBookingId')),
 });
 
 export const paymentAssignmentSchema = z.object({
@@ -52,7 +53,7 @@ export const paymentAssignmentSchema = z.object({
 export type PaymentAssignment = z.infer<typeof paymentAssignmentSchema>;
 
 export const dismissPaymentSchema = z.object({
-  note: createTextSchema('Note', 200).min(1, 'Say what this payment was for'),
+  note: createTextSchema('note', 200).min(1, encodeMessage('paymentNoteRequired')),
 });
 
 const bookingEventSchema = z.object({
@@ -102,7 +103,7 @@ export const MAX_PAYMENT_SEARCH_LENGTH = 500;
 
 export const paymentQuerySchema = pageQuerySchema.extend({
   /** An M-Pesa code or SMS, a phone number, a booking id, or an account number as its payer typed it. */
-  text: createTextSchema('Search', MAX_PAYMENT_SEARCH_LENGTH).min(1),
+  text: createTextSchema('search', MAX_PAYMENT_SEARCH_LENGTH).min(1),
 });
 export type PaymentQuery = z.infer<typeof paymentQuerySchema>;
 

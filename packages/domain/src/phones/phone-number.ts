@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { encodeMessage } from '../i18n/validation-messages.ts';
 
 const SEPARATOR_PATTERN = /[\s().\-\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069]/g;
 const KENYAN_MOBILE_PATTERN = /^(?:\+?254|00254)?0?([17]\d{8})$/;
@@ -28,5 +29,5 @@ function createPhoneSchema(message: string): z.ZodType<string, string> {
   return z.string(message).transform(normalizePhone).pipe(z.string(message));
 }
 
-export const phoneSchema = createPhoneSchema('Enter a Kenyan mobile number, like 0712 345 678');
-export const mpesaPhoneSchema = createPhoneSchema('Enter a Safaricom M-Pesa number');
+export const phoneSchema = createPhoneSchema(encodeMessage('invalidPhone'));
+export const mpesaPhoneSchema = createPhoneSchema(encodeMessage('invalidMpesaPhone'));

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { encodeMessage } from '../i18n/validation-messages.ts';
 import { listingPreviewSchema } from '../listings/listing-schemas.ts';
 import { pageSchema } from '../paging/page-schemas.ts';
 import { createTextSchema } from '../text/text-schemas.ts';
@@ -11,10 +12,13 @@ export type ListingReportReason = z.infer<typeof listingReportReasonSchema>;
 
 export const reportListingSchema = z
   .object({
-    reason: z.enum(LISTING_REPORT_REASONS, 'Choose what is wrong'),
-    note: createTextSchema('Note', 500).default(''),
+    reason: z.enum(LISTING_REPORT_REASONS, encodeMessage('reportReasonRequired')),
+    note: createTextSchema('note', 500).default(''),
   })
-  .refine(({ reason, note }) => reason !== 'other' || note !== '', { path: ['note'], error: 'Tell us what is wrong' });
+  .refine(({ reason, note }) => reason !== 'other' || note !== '', {
+    path: ['note'],
+    error: encodeMessage('reportNoteRequired'),
+  });
 export type ReportListingInput = z.infer<typeof reportListingSchema>;
 
 export const listingReportSchema = z.object({
@@ -33,7 +37,7 @@ export type ListingReportPage = z.infer<typeof listingReportPageSchema>;
 export const reasonFieldsSchema = z.object({
   reasonCode: z.enum(PRESET_REASON_CODES).nullish(),
   /** The verifier's own words, which follow the preset. */
-  reason: createTextSchema('Reason', 500).nullish(),
+  reason: createTextSchema('reason', 500).nullish(),
 });
 
 /** The body of a takedown, a suspension or the lifting of a suspension. */
@@ -41,7 +45,7 @@ export const moderationReasonSchema = reasonFieldsSchema.refine(
   ({ reasonCode, reason }) => Boolean(reasonCode || reason),
   {
     path: ['reason'],
-    error: 'Give a reason',
+    error: encodeMessage('reasonRequired'),
   },
 );
 export type ModerationReasonInput = z.infer<typeof moderationReasonSchema>;

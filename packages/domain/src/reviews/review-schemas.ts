@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { encodeMessage } from '../i18n/validation-messages.ts';
 import { listingPreviewSchema, listingSchema, listingTermsSchema } from '../listings/listing-schemas.ts';
 import { pageSchema } from '../paging/page-schemas.ts';
 import { moderationDecisionSchema } from './decision-schemas.ts';
@@ -9,7 +10,7 @@ export const reviewListingSchema = reasonFieldsSchema
   .extend({ version: z.int(), approve: z.boolean() })
   .refine(({ approve, reasonCode, reason }) => approve || Boolean(reasonCode || reason), {
     path: ['reason'],
-    error: 'Give a reason for the rejection',
+    error: encodeMessage('rejectionReasonRequired'),
   });
 export type ReviewListingInput = z.infer<typeof reviewListingSchema>;
 

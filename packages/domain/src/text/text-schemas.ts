@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { encodeMessage, type FieldKey } from '../i18n/validation-messages.ts';
 import { formatNumber } from '../money/kes.ts';
 import {
   containsLink,
@@ -11,21 +12,20 @@ import {
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
 
-/** `label` starts each message. */
-export function createTextSchema(label: string, maxLength: number): z.ZodString {
+export function createTextSchema(field: FieldKey, maxLength: number): z.ZodString {
   return z
-    .string(`${label} is required`)
+    .string(encodeMessage('required', { field }))
     .trim()
-    .max(maxLength, { error: `${label} must be ${formatNumber(maxLength)} characters or fewer`, abort: true })
-    .refine((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text), `${label} has a character that we can't save`);
+    .max(maxLength, { error: encodeMessage('tooLong', { field, max: formatNumber(maxLength) }), abort: true })
+    .refine((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text), encodeMessage('hasUnstorableCharacter', { field }));
 }
 
 /** For text that other users read without a booking, which therefore must not carry contact details. */
-export function createPublicTextSchema(label: string, maxLength: number): z.ZodString {
-  return createTextSchema(label, maxLength)
-    .refine((text) => !containsPhoneNumber(text), `${label} can't include a phone number`)
-    .refine((text) => !containsLink(text), `${label} can't include a link or email address`)
-    .refine((text) => !containsSocialHandle(text), `${label} can't include a social media handle`)
-    .refine((text) => !containsPaymentNumber(text), `${label} can't include a till, paybill or account number`)
-    .refine((text) => !containsMapPin(text), `${label} can't include map coordinates or a plus code`);
+export function createPublicTextSchema(field: FieldKey, maxLength: number): z.ZodString {
+  return createTextSchema(field, maxLength)
+    .refine((text) => !containsPhoneNumber(text), encodeMessage('hasPhoneNumber', { field }))
+    .refine((text) => !containsLink(text), encodeMessage('hasLink', { field }))
+    .refine((text) => !containsSocialHandle(text), encodeMessage('hasSocialHandle', { field }))
+    .refine((text) => !containsPaymentNumber(text), encodeMessage('hasPaymentNumber', { field }))
+    .refine((text) => !containsMapPin(text), encodeMessage('hasMapPin', { field }));
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { listingInputSchema } from '../../src/listings/listing-input-schema.ts';
+import { listIssues } from '../list-issues.ts';
 import { CONTACT, LISTING_INPUT, PHOTO_IDS } from './listing-input.ts';
 
 const BEDROOMS_MESSAGE = 'Bedrooms must be 0 for a bedsitter, studio or room, and at least 1 for an apartment or house';
@@ -38,7 +39,7 @@ it.for([
   ['apartment', 0],
   ['house', 0],
 ])('rejects type=%s with bedrooms=%i', ([type, bedrooms]) => {
-  expect(parseListing({ type, bedrooms }).error.issues).toMatchObject([
+  expect(listIssues(parseListing({ type, bedrooms }))).toMatchObject([
     { path: ['bedrooms'], message: BEDROOMS_MESSAGE },
   ]);
 });
@@ -71,11 +72,11 @@ it.for([
   ['contacts', 'Add 3 contacts or fewer', Array(4).fill(CONTACT)],
   ['hasContactConsent', 'Confirm that each contact agreed to be listed', false],
 ])('reports an invalid %s as "%s"', ([field, message, value]) => {
-  expect(parseListing({ [field]: value }).error.issues).toMatchObject([{ path: [field], message }]);
+  expect(listIssues(parseListing({ [field]: value }))).toMatchObject([{ path: [field], message }]);
 });
 
 it("reports an invalid number on that contact's field", () => {
-  expect(parseListing({ contacts: [CONTACT, { ...CONTACT, phone: '0712' }] }).error.issues).toMatchObject([
+  expect(listIssues(parseListing({ contacts: [CONTACT, { ...CONTACT, phone: '0712' }] }))).toMatchObject([
     { path: ['contacts', 1, 'phone'], message: 'Enter a Kenyan mobile number, like 0712 345 678' },
   ]);
 });

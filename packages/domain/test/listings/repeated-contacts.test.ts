@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { listingInputSchema } from '../../src/listings/listing-input-schema.ts';
+import { listIssues } from '../list-issues.ts';
 
 it('refuses the second contact with the same number in another format', () => {
   const { error } = listingInputSchema.shape.contacts.safeParse([
@@ -7,5 +8,5 @@ it('refuses the second contact with the same number in another format', () => {
     { name: 'Grace Wanjiru', role: 'landlord', phone: '+254700000101' },
   ]);
 
-  expect(error?.issues).toMatchObject([{ path: [1, 'phone'], message: 'Another contact has this number' }]);
+  expect(listIssues({ error })).toMatchObject([{ path: [1, 'phone'], message: 'Another contact has this number' }]);
 });

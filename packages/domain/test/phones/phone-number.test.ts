@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { formatPhone, mpesaPhoneSchema, normalizePhone, toMsisdn } from '../../src/phones/phone-number.ts';
+import { listIssues } from '../list-issues.ts';
 
 describe('normalizePhone', () => {
   it.for([
@@ -43,7 +44,7 @@ it('converts a number to the 12 digits that Daraja expects', () => {
 });
 
 it('asks for an M-Pesa number when the payer is not a Kenyan mobile number', () => {
-  expect(mpesaPhoneSchema.safeParse('+447700900123').error.issues).toMatchObject([
+  expect(listIssues(mpesaPhoneSchema.safeParse('+447700900123'))).toMatchObject([
     { message: 'Enter a Safaricom M-Pesa number' },
   ]);
 });

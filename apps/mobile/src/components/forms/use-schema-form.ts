@@ -26,8 +26,9 @@ export function useSchemaForm<Values extends object, Input>(
     validate: (values) => getSchemaErrors(schema, values),
     onSubmit: (values) => submitInput(schema.parse(values)),
   });
-  const getError = (name: string): string | undefined =>
-    formik.submitCount > 0 ? getIn(formik.errors, name) : undefined;
+  // `formik.errors` would keep the language of the last validation.
+  const errors = formik.submitCount > 0 ? getSchemaErrors(schema, formik.values) : {};
+  const getError = (name: string): string | undefined => getIn(errors, name);
 
   return {
     values: formik.values,

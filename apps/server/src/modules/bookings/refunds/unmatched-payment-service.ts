@@ -1,4 +1,5 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
+import { encodeMessage } from '@house-hunting/domain/i18n/validation-messages';
 import type { PaymentAssignment } from '@house-hunting/domain/payments/payment-schemas';
 import type { Database } from '../../../database/database.ts';
 import type { MpesaTransactionRow } from '../../../database/tables.ts';
@@ -38,7 +39,7 @@ export function assignUnmatchedPayment(
     const { receiptCode, amountKes, occurredAt } = await lockUnmatchedPayment(transaction, user, payoutId);
     if (!(await selectBookings(transaction).where('id', '=', bookingId).executeTakeFirst())) {
       throw new HttpError('validation_failed', `No such booking: bookingId=${bookingId}`, {
-        fieldErrors: { bookingId: 'No booking has this number' },
+        fieldErrors: { bookingId: encodeMessage('unknownBookingId') },
       });
     }
     const { listing, booking } = await lockBooking(transaction, bookingId);
