@@ -19,6 +19,7 @@ import { registerPaybillRoutes } from './modules/bookings/payments/paybill-route
 import { registerPaymentRoutes } from './modules/bookings/payments/payment-routes.ts';
 import { registerRefundRoutes } from './modules/bookings/refunds/refund-routes.ts';
 import { registerViewingRoutes } from './modules/bookings/viewings/viewing-routes.ts';
+import { registerCommuteRoutes } from './modules/commutes/commute-routes.ts';
 import { registerHealthRoutes } from './modules/health/health-routes.ts';
 import { registerListingRoutes } from './modules/listing-management/listing-routes.ts';
 import { registerListingReportRoutes } from './modules/listing-reports/listing-report-routes.ts';
@@ -66,6 +67,7 @@ const ROUTE_MODULES = [
   registerSavedListingRoutes,
   registerSearchAlertRoutes,
   registerSearchRoutes,
+  registerCommuteRoutes,
   registerSettingsRoutes,
   registerViewingRoutes,
 ];

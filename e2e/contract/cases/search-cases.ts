@@ -1,14 +1,25 @@
 import { expect } from '@playwright/test';
 import { callApi, createApprovedListing, createUser } from '../../../apps/server/test/support/factories.ts';
 
-// The default listing of `createApprovedListing` matches these.
-const FILTERS = { area: 'Ruaka', min: 20_000, max: 25_000, beds: 1, amenities: ['water', 'wifi'] };
+// The default listing of `createApprovedListing` matches these if it has `FACTS`.
+const FILTERS = {
+  areas: ['Kilimani, Nairobi', 'Ruaka'],
+  min: 20_000,
+  max: 25_000,
+  bedrooms: [1, 2],
+  amenities: ['water', 'wifi'],
+  hasDailyWater: true,
+  hasPrivateToilet: true,
+  workplace: { lat: -1.234, lng: 36.81, name: 'Gigiri' },
+  maxRides: 1,
+};
+const FACTS = { waterDaysPerWeek: 7, toilet: 'private' };
 const BOUNDS = { south: -1.3, west: 36.7, north: -1.1, east: 36.9 };
 
 /** Returns the listing that matches `FILTERS`. */
 async function createMatchingAndOtherListing(server) {
-  await createApprovedListing(server, { amenities: ['water'] });
-  return createApprovedListing(server);
+  await createApprovedListing(server, { ...FACTS, amenities: ['water'] });
+  return createApprovedListing(server, FACTS);
 }
 
 async function createSavedListing(server) {
@@ -43,14 +54,37 @@ export const SEARCH_CASES = {
 
   async listNearbyAreas(server, callMethod) {
     await createMatchingAndOtherListing(server);
-    const { areas } = await callMethod(await createUser(server), { ...FILTERS, area: 'Gachie' });
+    const { areas } = await callMethod(await createUser(server), { ...FILTERS, areas: ['Gachie'] });
     expect(areas).toContainEqual(expect.objectContaining({ name: 'Ruaka, Kiambu', listingCount: 1 }));
+  },
+
+  async getNearestRent(server, callMethod) {
+    await createMatchingAndOtherListing(server);
+    const nearestRent = await callMethod(await createUser(server), { ...FILTERS, max: 21_000 });
+    expect(nearestRent).toEqual({ rentKes: 24_000, isOutsideAreas: false });
+  },
+
+  async getResultBounds(server, callMethod) {
+    const { lat, lng } = await createMatchingAndOtherListing(server);
+    const { bounds } = await callMethod(await createUser(server), FILTERS);
+    expect(bounds).toEqual({ south: lat, west: lng, north: lat, east: lng });
   },
 
   async listMapMarkers(server, callMethod) {
     await createMatchingAndOtherListing(server);
     const markerList = await callMethod(await createUser(server), { ...FILTERS, bounds: BOUNDS });
     expect(markerList).toMatchObject({ markers: [{ listingCount: 1 }] });
+  },
+
+  async listCommutes(server, callMethod) {
+    const origins = [{ lat: -1.206, lng: 36.779 }, FILTERS.workplace];
+    const { commutes } = await callMethod(await createUser(server), FILTERS.workplace, origins);
+    expect(commutes.map(({ rides }) => rides.length)).toEqual([1, 0]);
+  },
+
+  async suggestWorkplaces(server, callMethod) {
+    const { workplaces } = await callMethod(await createUser(server), 'Britam');
+    expect(workplaces[0]).toMatchObject({ name: 'Britam', kind: 'stage' });
   },
 
   async listSavedListings(server, callMethod) {

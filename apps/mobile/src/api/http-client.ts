@@ -10,7 +10,7 @@ export type HttpEvent =
   { type: 'response'; serverTimeMs: number; isWrite: boolean } | { type: 'unreachable' } | { type: 'session_rejected' };
 
 interface RequestOptions {
-  /** Query parameters. Undefined values are omitted. */
+  /** Query parameters. Undefined values are omitted, and an array repeats its name. */
   params?: object;
   /** Replaces the current session's token for this request. */
   token?: string;
@@ -36,7 +36,7 @@ function toXhrRequest(
   token?: string,
 ): XhrRequest {
   const query = Object.entries(params)
-    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
+    .flatMap(([name, value]) => [value ?? []].flat().map((item) => `${name}=${encodeURIComponent(item)}`))
     .join('&');
   return {
     method,

@@ -13,6 +13,7 @@ import * as photoByteCounts from './migrations/010-photo-byte-counts.ts';
 import * as repeatedAlertsAndReports from './migrations/011-repeated-alerts-and-reports.ts';
 import * as languages from './migrations/012-languages.ts';
 import * as viewings from './migrations/013-viewings.ts';
+import * as searchFilterLists from './migrations/014-search-filter-lists.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -28,6 +29,7 @@ const MIGRATIONS = {
   '011-repeated-alerts-and-reports': repeatedAlertsAndReports,
   '012-languages': languages,
   '013-viewings': viewings,
+  '014-search-filter-lists': searchFilterLists,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -205,18 +205,25 @@ interface NotificationTable extends Pick<Notification, 'type' | 'listingId' | 'b
   createdAt: Date;
 }
 
-/** `SearchFilters` with the area resolved through the gazetteer. Each criterion is a column of `search_alerts`. */
-export interface SearchCriteria {
+/** Each estate or town has one element in `areaCircles`, `areaCounties` and `areaKeys`, at the same index. */
+export interface AreaCriteria {
+  counties: string[];
+  areaCircles: string[];
+  areaCounties: string[];
+  areaKeys: string[];
+  areaPatterns: string[];
+}
+
+/** `SearchFilters` with the areas resolved through the gazetteer. Each criterion is a column of `search_alerts`. */
+export interface SearchCriteria extends AreaCriteria {
   minRentKes?: number;
   maxRentKes?: number;
   bedrooms?: number;
   minBedrooms?: number;
+  bedroomCounts?: number[];
   amenities?: string[];
-  county?: string;
-  areaKey?: string;
-  areaCounty?: string;
-  areaCircle?: string;
-  areaPattern?: string;
+  minWaterDaysPerWeek?: number;
+  toilet?: string;
 }
 
 export interface Tables extends ViewingTables {

@@ -21,6 +21,9 @@ export interface PreviousOffer {
   rentKes: number;
   bedrooms: number;
   amenities: string[];
+  /** These two are absent from a job that an earlier release queued. */
+  waterDaysPerWeek?: number | null;
+  toilet?: string | null;
   listedUntil: string;
 }
 

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { createApprovedListing } from '../support/factories.ts';
 import { insertListingCopies } from '../support/insert-listing-copies.ts';
-import { getSearchResult, KANGEMI, KILIMANI, WESTLANDS } from '../support/search-fixtures.ts';
+import { getSearchResult, KANGEMI, KILIMANI, NYALI, WESTLANDS } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
 
 async function listNearbyAreas(server, query) {
@@ -46,4 +46,18 @@ it('is empty when the searched text has no coordinates', async ({ server }) => {
   await createApprovedListing(server);
 
   expect(await listNearbyAreas(server, { area: 'Old Acacia Grove' })).toEqual([]);
+});
+
+it('omits an area that is more than 30 km away', async ({ server }) => {
+  await createApprovedListing(server, NYALI);
+
+  expect(await listNearbyAreas(server, { area: 'Westlands' })).toEqual([]);
+});
+
+it('measures from the nearest of several searched areas', async ({ server }) => {
+  await createApprovedListing(server, KILIMANI);
+
+  const areas = await listNearbyAreas(server, { areas: ['Nyali', 'Kangemi', 'Westlands'] });
+
+  expect(areas).toEqual([{ name: 'Kilimani, Nairobi', listingCount: 1, distanceKm: expect.closeTo(3.7, 0) }]);
 });

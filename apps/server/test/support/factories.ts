@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { runTransaction } from '../../src/dependencies.ts';
 import { createSession } from '../../src/modules/auth/session-service.ts';
 import { insertUser } from '../../src/modules/users/user-repository.ts';
+import { toQueryString } from './to-query-string.ts';
 
 let createdUserCount = 0;
 
@@ -134,7 +135,7 @@ export async function searchListingIds(server, query = {}, viewer) {
     server,
     viewer ?? (await createUser(server)),
     'GET',
-    `/listings?${new URLSearchParams(query)}`,
+    `/listings?${toQueryString(query)}`,
   );
   return listings.map((listing) => listing.id);
 }

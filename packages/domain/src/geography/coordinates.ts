@@ -27,3 +27,8 @@ export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
 export function isWithinBounds({ lat, lng }: Coordinates, bounds: Bounds): boolean {
   return lat >= bounds.south && lat <= bounds.north && lng >= bounds.west && lng <= bounds.east;
 }
+
+export function getBoundsAround({ lat, lng }: Coordinates, radiusKm: number): Bounds {
+  const degrees = radiusKm / KM_PER_DEGREE;
+  return { south: lat - degrees, west: lng - degrees, north: lat + degrees, east: lng + degrees };
+}

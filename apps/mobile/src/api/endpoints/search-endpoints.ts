@@ -1,10 +1,13 @@
 import { roundCoordinates, type Bounds, type Coordinates } from '@house-hunting/domain/geography/coordinates';
+import type { CommuteList, WorkplaceSuggestionList } from '@house-hunting/domain/search/commute-schemas';
 import type { SavedListingList, SearchAlert, SearchAlertList } from '@house-hunting/domain/search/saved-search-schemas';
 import type {
   ListingCount,
   MapMarkerList,
   NearbyAreaList,
+  NearestRent,
   RentHistogram,
+  ResultBounds,
   SearchFilters,
   SearchPage,
   SearchSort,
@@ -23,7 +26,12 @@ export interface SearchEndpoints {
   getListingCount(filters: SearchFilters): Promise<ListingCount>;
   getRentHistogram(filters: SearchFilters): Promise<RentHistogram>;
   listNearbyAreas(filters: SearchFilters): Promise<NearbyAreaList>;
+  getNearestRent(filters: SearchFilters): Promise<NearestRent>;
+  getResultBounds(filters: SearchFilters): Promise<ResultBounds>;
   listMapMarkers(parameters: SearchParameters): Promise<MapMarkerList>;
+  /** Gives one commute for each of up to 50 `origins`, in their order. */
+  listCommutes(workplace: Coordinates, origins: Coordinates[]): Promise<CommuteList>;
+  suggestWorkplaces(text: string): Promise<WorkplaceSuggestionList>;
   listSavedListings(): Promise<SavedListingList>;
   addSavedListing(listingId: string): Promise<void>;
   removeSavedListing(listingId: string): Promise<void>;
@@ -32,12 +40,18 @@ export interface SearchEndpoints {
   deleteSearchAlert(alertId: string): Promise<void>;
 }
 
-function toQueryParameters({ amenities, near, bounds, ...parameters }: SearchParameters): object {
-  const roundedNear = near && roundCoordinates(near);
+function toCoordinatesParameter(coordinates: Coordinates): string {
+  const { lat, lng } = roundCoordinates(coordinates);
+  return `${lat},${lng}`;
+}
+
+function toQueryParameters({ bedrooms, amenities, near, workplace, bounds, ...parameters }: SearchParameters): object {
   return {
     ...parameters,
+    bedrooms: bedrooms?.join(',') || undefined,
     amenities: amenities?.join(',') || undefined,
-    near: roundedNear && `${roundedNear.lat},${roundedNear.lng}`,
+    near: near && toCoordinatesParameter(near),
+    workplace: workplace && toCoordinatesParameter(workplace),
     bounds:
       bounds && [bounds.south, bounds.west, bounds.north, bounds.east].map((degrees) => degrees.toFixed(4)).join(','),
   };
@@ -50,7 +64,14 @@ export function createSearchEndpoints({ sendRequest }: HttpClient): SearchEndpoi
     getListingCount: (filters) => sendRequest('GET', '/search/count', { params: toQueryParameters(filters) }),
     getRentHistogram: (filters) => sendRequest('GET', '/search/rent-histogram', { params: toQueryParameters(filters) }),
     listNearbyAreas: (filters) => sendRequest('GET', '/search/nearby-areas', { params: toQueryParameters(filters) }),
+    getNearestRent: (filters) => sendRequest('GET', '/search/nearest-rent', { params: toQueryParameters(filters) }),
+    getResultBounds: (filters) => sendRequest('GET', '/search/bounds', { params: toQueryParameters(filters) }),
     listMapMarkers: (filters) => sendRequest('GET', '/search/map-markers', { params: toQueryParameters(filters) }),
+    listCommutes: (workplace, origins) =>
+      sendRequest('GET', '/commutes', {
+        params: { workplace: toCoordinatesParameter(workplace), origins: origins.map(toCoordinatesParameter) },
+      }),
+    suggestWorkplaces: (text) => sendRequest('GET', '/workplaces', { params: { text } }),
     listSavedListings: () => sendRequest('GET', '/saved-listings'),
     addSavedListing: (id) => sendRequest('PUT', `/saved-listings/${id}`),
     removeSavedListing: (id) => sendRequest('DELETE', `/saved-listings/${id}`),

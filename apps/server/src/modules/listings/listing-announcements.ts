@@ -15,6 +15,20 @@ function isListed({ status, vacancyConfirmedAt }: ListingRow, now: Date): boolea
   return status === 'approved' && vacancyConfirmedAt > getVacancyStaleCutoff(now);
 }
 
+function toPreviousOffer(terms: Omit<PreviousOffer, 'listedUntil'>, listedUntil: Date): PreviousOffer {
+  const { rentKes, bedrooms, amenities, waterDaysPerWeek, toilet } = terms;
+  return { rentKes, bedrooms, amenities, waterDaysPerWeek, toilet, listedUntil: listedUntil.toISOString() };
+}
+
+/** Compares the searchable fields that change without a review. */
+function canMatchMoreAlerts(listing: ListingRow, previous: ListingRow): boolean {
+  return (
+    listing.amenities.some((amenity) => !previous.amenities.includes(amenity)) ||
+    listing.waterDaysPerWeek !== previous.waterDaysPerWeek ||
+    listing.toilet !== previous.toilet
+  );
+}
+
 /** What Browse showed before the edit that `listing` is in review for, unless that edit moved the home. */
 function findPausedOffer(listing: ListingRow): PreviousOffer | undefined {
   const { approvedTerms: terms, pausedAt } = listing;
@@ -22,8 +36,7 @@ function findPausedOffer(listing: ListingRow): PreviousOffer | undefined {
 
   const hasSamePin = terms.lat === listing.publicLat && terms.lng === listing.publicLng;
   if (!hasSamePin || terms.areaName !== listing.areaName || terms.county !== listing.county) return undefined;
-  const { rentKes, bedrooms, amenities } = terms;
-  return { rentKes, bedrooms, amenities, listedUntil: pausedAt.toISOString() };
+  return toPreviousOffer(terms, pausedAt);
 }
 
 /** Tells savers, apart from the seeker of `endedBookingId`, and the users whose alerts newly match. */
@@ -54,10 +67,8 @@ export async function announceListingEdit(context: TransactionContext, previous:
 
   if (listing.status === 'pending') {
     await updateListing(transaction, listing.id, { pausedAt: now });
-  } else if (listing.amenities.some((amenity) => !previous.amenities.includes(amenity))) {
-    // Amenities are the only searchable field that changes without a review.
-    const { rentKes, bedrooms, amenities } = previous;
-    const previousOffer = { rentKes, bedrooms, amenities, listedUntil: now.toISOString() };
+  } else if (canMatchMoreAlerts(listing, previous)) {
+    const previousOffer = toPreviousOffer(previous, now);
     await enqueueJob(context, { name: 'match-search-alerts', payload: { listingId: listing.id, previousOffer } });
   }
 }

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
 import { SEARCH_ALERT_LIFETIME_DAYS } from '@house-hunting/domain/search/saved-search-schemas';
 import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
@@ -8,6 +9,12 @@ import type { PreviousOffer } from '../../jobs/job-queue.ts';
 import { createAlertPredicate } from '../search/search-predicate.ts';
 
 export type SearchAlertRow = Pick<Selectable<Tables['searchAlerts']>, 'id' | 'filters' | 'expiresAt'>;
+
+/** An alert that matches a listing, unless the listing is more than one ride from `oneRideWorkplace`. */
+export interface AlertCandidate {
+  userId: string;
+  oneRideWorkplace: Coordinates | null;
+}
 
 const REPEAT_INTERVAL_DAYS = 30;
 const ALERT_COLUMNS = ['id', 'filters', 'expiresAt'] as const;
@@ -51,8 +58,9 @@ export async function lockAlertMatching(transaction: Database, listingId: string
 }
 
 /** True for an alert that existed while Browse showed `offer`, and matched it. */
-function hasMatchedOffer({ rentKes, bedrooms, amenities, listedUntil }: PreviousOffer, now: Date): RawBuilder<boolean> {
-  const previousColumns = JSON.stringify({ rent_kes: rentKes, bedrooms, amenities });
+function hasMatchedOffer(offer: PreviousOffer, now: Date): RawBuilder<boolean> {
+  const { rentKes, waterDaysPerWeek, listedUntil, ...columns } = offer;
+  const previousColumns = JSON.stringify({ ...columns, rent_kes: rentKes, water_days_per_week: waterDaysPerWeek });
   return sql`(
     search_alerts.expires_at <= ${addHours(listedUntil, SEARCH_ALERT_LIFETIME_DAYS * 24)}
     AND EXISTS (
@@ -62,12 +70,12 @@ function hasMatchedOffer({ rentKes, bedrooms, amenities, listedUntil }: Previous
 }
 
 /** Omits the users who were alerted to the listing, or paid for it, within `REPEAT_INTERVAL_DAYS`. */
-export async function listAlertedUserIds(
+export async function listAlertCandidates(
   database: Database,
   listingId: string,
   now: Date,
   previousOffer: PreviousOffer | undefined,
-): Promise<string[]> {
+): Promise<AlertCandidate[]> {
   const cutoff = subHours(now, REPEAT_INTERVAL_DAYS * 24);
   const recentAlerts = database
     .selectFrom('notifications')
@@ -84,8 +92,10 @@ export async function listAlertedUserIds(
 
   let query = database
     .selectFrom(['listings', 'searchAlerts'])
-    .select('userId')
-    .distinct()
+    .select([
+      'userId',
+      sql<Coordinates | null>`CASE WHEN filters ? 'maxRides' THEN filters -> 'workplace' END`.as('oneRideWorkplace'),
+    ])
     .where('listings.id', '=', listingId)
     .where('expiresAt', '>', now)
     .whereRef('userId', '<>', 'ownerId')
@@ -93,5 +103,5 @@ export async function listAlertedUserIds(
     .where('userId', 'not in', recentAlerts)
     .where('userId', 'not in', recentBookings);
   if (previousOffer) query = query.where((builder) => builder.not(hasMatchedOffer(previousOffer, now)));
-  return (await query.execute()).map((row) => row.userId);
+  return query.execute();
 }

@@ -1,5 +1,5 @@
 import { searchAlertListSchema, searchAlertSchema } from '@house-hunting/domain/search/saved-search-schemas';
-import { searchFiltersSchema } from '@house-hunting/domain/search/search-schemas';
+import { alertFiltersSchema } from '@house-hunting/domain/search/search-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import { idParamsSchema, noContentResponse } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
@@ -14,7 +14,7 @@ export function registerSearchAlertRoutes(server: Server, dependencies: Dependen
 
   server.post(
     '/search-alerts',
-    { schema: { operationId: 'createSearchAlert', body: searchFiltersSchema, response: { 201: searchAlertSchema } } },
+    { schema: { operationId: 'createSearchAlert', body: alertFiltersSchema, response: { 201: searchAlertSchema } } },
     async (request, reply) => {
       const searchAlert = await createSearchAlert(dependencies, request.user, request.body);
       return reply.code(201).send(searchAlert);

@@ -5,18 +5,21 @@ import {
   type SearchAlert,
   type SearchAlertList,
 } from '@house-hunting/domain/search/saved-search-schemas';
+import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
 import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import { addHours } from 'date-fns/addHours';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
 import type { PreviousOffer } from '../../jobs/job-queue.ts';
+import { createOneRideTest } from '../commutes/plan-commute.ts';
+import { getListingRow } from '../listings/listing-repository.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
-import { toSearchCriteria } from '../search/search-predicate.ts';
+import { toSearchCriteria } from '../search/search-criteria.ts';
 import { lockCurrentUser } from '../users/account-service.ts';
 import {
   deleteSearchAlertRow,
   deleteSearchAlertsExpiredBy,
-  listAlertedUserIds,
+  listAlertCandidates,
   listSearchAlertRows,
   lockAlertMatching,
   upsertSearchAlert,
@@ -32,14 +35,25 @@ export async function listSearchAlerts({ database, clock }: Dependencies, user: 
   return { searchAlerts: rows.map(toSearchAlert) };
 }
 
-export function createSearchAlert(dependencies: Dependencies, user: User, input: SearchFilters): Promise<SearchAlert> {
-  // One representation for equal searches, because the unique constraint compares the JSON.
-  const filters = {
-    ...input,
-    area: input.area || undefined,
-    amenities: input.amenities?.length ? input.amenities.toSorted() : undefined,
+/**
+ * Gives equal searches one representation, because the unique constraint compares the JSON. Release 1.0 of the app
+ * reads only `area` and `beds`, so they hold the first value of each list.
+ */
+function toStoredFilters(input: SearchFilters): SearchFilters {
+  const { areas = [], bedrooms = [], amenities, ...filters } = normalizeSearchFilters(input);
+  const sortedAreas = areas.toSorted();
+  return {
+    ...filters,
+    area: sortedAreas[0],
+    areas: areas.length > 1 ? sortedAreas : undefined,
+    beds: bedrooms[0],
+    bedrooms: bedrooms.length > 1 ? bedrooms : undefined,
+    amenities: amenities?.toSorted(),
   };
+}
 
+export function createSearchAlert(dependencies: Dependencies, user: User, input: SearchFilters): Promise<SearchAlert> {
+  const filters = toStoredFilters(input);
   return runTransaction(dependencies, async ({ transaction, now }) => {
     await lockCurrentUser(transaction, user);
     const alert = await upsertSearchAlert(transaction, {
@@ -72,7 +86,13 @@ export async function matchSearchAlerts(
 ): Promise<void> {
   await runTransaction(dependencies, async (context) => {
     await lockAlertMatching(context.transaction, listingId);
-    const userIds = await listAlertedUserIds(context.transaction, listingId, context.now, previousOffer);
+    const candidates = await listAlertCandidates(context.transaction, listingId, context.now, previousOffer);
+    if (candidates.length === 0) return;
+
+    const { publicLat, publicLng } = await getListingRow(context.transaction, listingId);
+    const isWithinOneRide = createOneRideTest({ lat: publicLat, lng: publicLng });
+    const matches = candidates.filter(({ oneRideWorkplace }) => !oneRideWorkplace || isWithinOneRide(oneRideWorkplace));
+    const userIds = [...new Set(matches.map(({ userId }) => userId))];
     await sendNotification(context, { type: 'search_alert_matched', userIds, listingId });
   });
 }

@@ -1,7 +1,8 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import { findArea, findAreaInCounty, type Area } from '@house-hunting/domain/gazetteer/areas';
 import { findNearestArea } from '@house-hunting/domain/gazetteer/nearby-areas';
-import { calculateDistanceKm } from '@house-hunting/domain/geography/coordinates';
+import { calculateDistanceKm, getBoundsAround } from '@house-hunting/domain/geography/coordinates';
+import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
 import type { NearbyAreaList, SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import type { SummaryRow } from '../listings/listing-mappers.ts';
@@ -9,41 +10,44 @@ import { selectMatches } from './search-matches.ts';
 import { countListings, listNearestListings } from './search-repository.ts';
 
 const NEAREST_LISTING_COUNT = 60;
-const MAX_AREA_COUNT = 4;
+const MAX_NEARBY_AREA_COUNT = 4;
+const MAX_DISTANCE_KM = 30;
 
 function getListingArea(row: SummaryRow): Area {
   return findAreaInCounty(row.areaName, row.county) ?? findNearestArea({ lat: row.publicLat, lng: row.publicLng });
 }
 
-/** Lists the areas nearest to `area` in which the other filters match, each with the count that its search gives. */
+/** Lists other areas around the searched ones in which the other filters match, each with its own search's count. */
 export async function listNearbyAreas(
   { database, clock }: Dependencies,
   user: User,
-  { area, ...filters }: SearchFilters,
+  input: SearchFilters,
 ): Promise<NearbyAreaList> {
-  const origin = findArea(area ?? '');
-  if (!origin) return { areas: [] };
-
+  const { areas: areaTexts = [], ...filters } = normalizeSearchFilters(input);
+  const origins = areaTexts.flatMap((text) => findArea(text) ?? []);
   const now = clock.now();
-  const { rows } = await listNearestListings(database, selectMatches(filters, user.id, now), {
-    near: origin,
-    hasNearbyMatches: true,
-    limit: NEAREST_LISTING_COUNT,
-  });
+
+  const rows: SummaryRow[] = [];
+  for (const origin of origins) {
+    const matches = selectMatches({ ...filters, bounds: getBoundsAround(origin, MAX_DISTANCE_KM) }, user.id, now);
+    const query = { near: origin, hasNearbyMatches: true, limit: NEAREST_LISTING_COUNT };
+    rows.push(...(await listNearestListings(database, matches, query)).rows);
+  }
   const candidates = [...new Set(rows.map(getListingArea))]
-    .filter((candidate) => candidate !== origin)
-    .slice(0, MAX_AREA_COUNT);
+    .filter((area) => !origins.includes(area))
+    .map((area) => ({
+      name: area.name,
+      distanceKm: Math.min(...origins.map((origin) => calculateDistanceKm(origin, area))),
+    }))
+    .filter(({ distanceKm }) => distanceKm <= MAX_DISTANCE_KM)
+    .toSorted((first, second) => first.distanceKm - second.distanceKm)
+    .slice(0, MAX_NEARBY_AREA_COUNT);
 
   const areas = await Promise.all(
     candidates.map(async (candidate) => ({
-      name: candidate.name,
-      distanceKm: calculateDistanceKm(origin, candidate),
-      listingCount: await countListings(database, selectMatches({ ...filters, area: candidate.name }, user.id, now)),
+      ...candidate,
+      listingCount: await countListings(database, selectMatches({ ...filters, areas: [candidate.name] }, user.id, now)),
     })),
   );
-  return {
-    areas: areas
-      .filter(({ listingCount }) => listingCount > 0)
-      .toSorted((first, second) => first.distanceKm - second.distanceKm),
-  };
+  return { areas: areas.filter(({ listingCount }) => listingCount > 0) };
 }

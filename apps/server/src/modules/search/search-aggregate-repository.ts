@@ -9,8 +9,8 @@ import type { Database } from '../../database/database.ts';
 import { toBox } from '../../database/geometry.ts';
 import type { SearchMatches } from './search-matches.ts';
 
-// The histogram shows a shape and no numbers, so a sample is enough.
-const HISTOGRAM_SAMPLE_SIZE = 2000;
+// The histogram's shape and the map's first view need no exact figures, so a sample is enough.
+const SAMPLE_SIZE = 2000;
 
 /** `bucketNumber` starts at 1. Empty buckets have no row. */
 export function countListingsByRentBucket(
@@ -22,12 +22,46 @@ export function countListingsByRentBucket(
     .selectFrom(matches.as('matches'))
     .select(sql<number>`width_bucket(rent_kes, ${RENT_BUCKET_BOUNDS_KES}::integer[])`.as('bucketNumber'))
     .orderBy('publishedAt', 'desc')
-    .limit(HISTOGRAM_SAMPLE_SIZE);
+    .limit(SAMPLE_SIZE);
   return database
     .selectFrom(sample.as('sample'))
     .select(['bucketNumber', database.fn.countAll<number>().as('listingCount')])
     .groupBy('bucketNumber')
     .execute();
+}
+
+/** Returns undefined when nothing matches. */
+export function findMatchBounds(database: Database, matches: SearchMatches): Promise<Bounds | undefined> {
+  const sample = database
+    .selectFrom(matches.as('matches'))
+    .select('publicPoint')
+    .orderBy('publishedAt', 'desc')
+    .limit(SAMPLE_SIZE);
+  return database
+    .selectFrom(sample.as('sample'))
+    .select([
+      sql<number>`min(public_point[1])`.as('south'),
+      sql<number>`min(public_point[0])`.as('west'),
+      sql<number>`max(public_point[1])`.as('north'),
+      sql<number>`max(public_point[0])`.as('east'),
+    ])
+    .having(database.fn.countAll(), '>', 0)
+    .executeTakeFirst();
+}
+
+/** Returns the lowest rent for `asc`, and the highest for `desc`. */
+export async function findExtremeRentKes(
+  database: Database,
+  matches: SearchMatches,
+  direction: 'asc' | 'desc',
+): Promise<number | undefined> {
+  const row = await database
+    .selectFrom(matches.as('matches'))
+    .select('rentKes')
+    .orderBy('rentKes', direction)
+    .limit(1)
+    .executeTakeFirst();
+  return row?.rentKes;
 }
 
 /** Returns one marker for each cell that has a match. The cap per cell bounds the work at any zoom. */

@@ -1,39 +1,16 @@
-import { findArea, getAreaLabel } from '@house-hunting/domain/gazetteer/areas';
-import { normalizeAreaName } from '@house-hunting/domain/gazetteer/normalize-area-name';
 import type { SearchFilters, SearchQuery } from '@house-hunting/domain/search/search-schemas';
 import { sql, type RawBuilder } from 'kysely';
-import { toBox, toCircle } from '../../database/geometry.ts';
-import { toContainsPattern } from '../../database/like-pattern.ts';
-import type { SearchCriteria } from '../../database/tables.ts';
+import { toBox } from '../../database/geometry.ts';
+import type { AreaCriteria, SearchCriteria } from '../../database/tables.ts';
+import { createOneRidePredicate } from '../commutes/one-ride-predicate.ts';
 import { isBookable } from '../listings/bookable.ts';
 import { isOwnerNotBlockedBy } from '../users/blocked-user-repository.ts';
+import { toSearchCriteria } from './search-criteria.ts';
 
 type SearchPredicate = RawBuilder<boolean>;
 type CriterionName = keyof SearchCriteria;
 /** Gives a query parameter for a search, and a column for an alert. */
 type GetOperand = (name: CriterionName) => unknown;
-
-function toAreaCriteria(areaText: string | undefined): SearchCriteria {
-  if (!areaText) return {};
-  const area = findArea(areaText);
-  if (!area) return { areaPattern: toContainsPattern(areaText) };
-  if (area.kind === 'county') return { county: area.county };
-  return {
-    areaKey: normalizeAreaName(getAreaLabel(area)),
-    areaCounty: area.county,
-    areaCircle: toCircle(area, area.radiusKm),
-  };
-}
-
-export function toSearchCriteria({ area, min, max, beds, amenities }: SearchFilters): SearchCriteria {
-  return {
-    ...toAreaCriteria(area),
-    ...(beds === 3 ? { minBedrooms: beds } : { bedrooms: beds }),
-    minRentKes: min,
-    maxRentKes: max,
-    amenities: amenities?.length ? amenities : undefined,
-  };
-}
 
 function listConditions(getOperand: GetOperand): [CriterionName, SearchPredicate][] {
   return [
@@ -41,18 +18,37 @@ function listConditions(getOperand: GetOperand): [CriterionName, SearchPredicate
     ['maxRentKes', sql`listings.rent_kes <= ${getOperand('maxRentKes')}`],
     ['bedrooms', sql`listings.bedrooms = ${getOperand('bedrooms')}`],
     ['minBedrooms', sql`listings.bedrooms >= ${getOperand('minBedrooms')}`],
-    ['county', sql`listings.county = ${getOperand('county')}`],
+    ['bedroomCounts', sql`listings.bedrooms = ANY(${getOperand('bedroomCounts')})`],
     ['amenities', sql`listings.amenities @> ${getOperand('amenities')}`],
-    ['areaPattern', sql`listings.area_name ILIKE ${getOperand('areaPattern')}`],
+    ['minWaterDaysPerWeek', sql`listings.water_days_per_week >= ${getOperand('minWaterDaysPerWeek')}`],
+    ['toilet', sql`listings.toilet = ${getOperand('toilet')}`],
   ];
 }
 
-/** A listing is in an area by its pin, or else by its name. No listing satisfies both conditions. */
-function listAreaConditions(getOperand: GetOperand): SearchPredicate[] {
-  const isInCircle = sql<boolean>`listings.public_point <@ ${getOperand('areaCircle')}::circle`;
-  const hasName = sql`listings.county = ${getOperand('areaCounty')} AND listings.area_key = ${getOperand('areaKey')}`;
-  return [isInCircle, sql`(${hasName} AND NOT ${isInCircle})`];
+/** A listing is in the searched areas if one of these is true. Each has an index of its own. */
+function listAreaConditions(criteria: AreaCriteria): SearchPredicate[] {
+  const { counties, areaCircles, areaCounties, areaKeys, areaPatterns } = criteria;
+  return [
+    ...counties.map((county) => sql<boolean>`listings.county = ${county}`),
+    ...areaCircles.map((circle) => sql<boolean>`listings.public_point <@ ${circle}::circle`),
+    ...areaKeys.map(
+      (key, index) => sql<boolean>`listings.county = ${areaCounties[index]} AND listings.area_key = ${key}`,
+    ),
+    ...areaPatterns.map((pattern) => sql<boolean>`listings.area_name ILIKE ${pattern}`),
+  ];
 }
+
+/** `listAreaConditions` for the arrays of a `search_alerts` row. An alert without an area covers the country. */
+const IS_IN_ALERT_AREAS = sql<boolean>`(
+  (search_alerts.counties = '{}' AND search_alerts.area_keys = '{}' AND search_alerts.area_patterns = '{}')
+  OR listings.county = ANY(search_alerts.counties)
+  OR listings.public_point <@ ANY(search_alerts.area_circles)
+  OR (
+    listings.area_key = ANY(search_alerts.area_keys)
+    AND (listings.county, listings.area_key) IN (SELECT * FROM unnest(search_alerts.area_counties, search_alerts.area_keys))
+  )
+  OR listings.area_name ILIKE ANY(search_alerts.area_patterns)
+)`;
 
 function joinConditions(conditions: RawBuilder<unknown>[]): SearchPredicate {
   return sql`(${sql.join(conditions, sql` AND `)})`;
@@ -65,23 +61,26 @@ export function listSearchPredicates(
   now: Date,
 ): SearchPredicate[] {
   const criteria = toSearchCriteria(filters);
-  const getValue: GetOperand = (name) => criteria[name];
-  const conditions = listConditions(getValue)
+  const conditions = listConditions((name) => criteria[name])
     .filter(([name]) => criteria[name] !== undefined)
     .map(([, condition]) => condition);
   if (filters.bounds) conditions.push(sql`listings.public_point <@ ${toBox(filters.bounds)}::box`);
   conditions.push(isBookable(now), isOwnerNotBlockedBy(viewerId));
+  if (filters.workplace && filters.maxRides) conditions.push(createOneRidePredicate(filters.workplace));
 
-  if (criteria.areaKey === undefined) return [joinConditions(conditions)];
-  return listAreaConditions(getValue).map((areaCondition) => joinConditions([areaCondition, ...conditions]));
+  const areaConditions = listAreaConditions(criteria);
+  if (areaConditions.length === 0) return [joinConditions(conditions)];
+  return areaConditions.map((areaCondition, index) => {
+    const exclusions = areaConditions.slice(0, index).map((earlierCondition) => sql`(${earlierCondition}) IS NOT TRUE`);
+    return joinConditions([areaCondition, ...exclusions, ...conditions]);
+  });
 }
 
-/** The same conditions between a `listings` row and a `search_alerts` row. */
+/** The same conditions between a `listings` row and a `search_alerts` row, apart from `maxRides`. */
 export function createAlertPredicate(now: Date): SearchPredicate {
   const getColumn = (name: string): RawBuilder<string> => sql.ref(`searchAlerts.${name}`);
   const conditions = listConditions(getColumn).map(
     ([name, condition]) => sql`(${getColumn(name)} IS NULL OR ${condition})`,
   );
-  const isInArea = sql`(${getColumn('areaKey')} IS NULL OR ${sql.join(listAreaConditions(getColumn), sql` OR `)})`;
-  return joinConditions([...conditions, isInArea, isBookable(now), isOwnerNotBlockedBy(getColumn('userId'))]);
+  return joinConditions([...conditions, IS_IN_ALERT_AREAS, isBookable(now), isOwnerNotBlockedBy(getColumn('userId'))]);
 }

@@ -4,14 +4,23 @@ import {
   mapMarkerListSchema,
   mapQuerySchema,
   nearbyAreaListSchema,
+  nearestRentSchema,
   rentHistogramSchema,
+  resultBoundsSchema,
   searchPageSchema,
   searchQuerySchema,
 } from '@house-hunting/domain/search/search-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
 import { listNearbyAreas } from './nearby-area-service.ts';
-import { getListingCount, getRentHistogram, listMapMarkers, searchListings } from './search-service.ts';
+import { getNearestRent } from './nearest-rent-service.ts';
+import {
+  getListingCount,
+  getRentHistogram,
+  getResultBounds,
+  listMapMarkers,
+  searchListings,
+} from './search-service.ts';
 
 export function registerSearchRoutes(server: Server, dependencies: Dependencies): void {
   server.get(
@@ -50,6 +59,20 @@ export function registerSearchRoutes(server: Server, dependencies: Dependencies)
       },
     },
     (request) => listNearbyAreas(dependencies, request.user, request.query),
+  );
+
+  server.get(
+    '/search/nearest-rent',
+    { schema: { operationId: 'getNearestRent', querystring: filterQuerySchema, response: { 200: nearestRentSchema } } },
+    (request) => getNearestRent(dependencies, request.user, request.query),
+  );
+
+  server.get(
+    '/search/bounds',
+    {
+      schema: { operationId: 'getResultBounds', querystring: filterQuerySchema, response: { 200: resultBoundsSchema } },
+    },
+    (request) => getResultBounds(dependencies, request.user, request.query),
   );
 
   server.get(

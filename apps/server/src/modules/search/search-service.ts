@@ -2,12 +2,14 @@ import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import { findArea } from '@house-hunting/domain/gazetteer/areas';
 import { findNearestArea } from '@house-hunting/domain/gazetteer/nearby-areas';
 import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
+import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
 import {
   RENT_BUCKET_BOUNDS_KES,
   type ListingCount,
   type MapMarkerList,
   type MapQuery,
   type RentHistogram,
+  type ResultBounds,
   type SearchFilters,
   type SearchPage,
   type SearchQuery,
@@ -15,18 +17,18 @@ import {
 import type { Database } from '../../database/database.ts';
 import type { RowPage } from '../../database/paging.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { summarizeCommute } from '../commutes/plan-commute.ts';
 import { toListingSummary, type SummaryRow } from '../listings/listing-mappers.ts';
 import { listGridCells } from './map-grid.ts';
-import { countListingsByRentBucket, listCellMarkers } from './search-aggregate-repository.ts';
+import { countListingsByRentBucket, findMatchBounds, listCellMarkers } from './search-aggregate-repository.ts';
+import { toSearchCriteria } from './search-criteria.ts';
 import { selectMatches, type SearchMatches } from './search-matches.ts';
-import { toSearchCriteria } from './search-predicate.ts';
 import { countListings, listCheapestListings, listNearestListings, listNewestListings } from './search-repository.ts';
 
 /** True for a search of the whole country, or of the county that contains `point`. */
-function coversCountyOf(point: Coordinates, { area: areaText }: SearchFilters): boolean {
-  if (!areaText) return true;
-  const area = findArea(areaText);
-  return area?.kind === 'county' && area.county === findNearestArea(point).county;
+function coversCountyOf(point: Coordinates, filters: SearchFilters): boolean {
+  const { areas = [] } = normalizeSearchFilters(filters);
+  return areas.map(findArea).every((area) => area?.kind === 'county' && area.county === findNearestArea(point).county);
 }
 
 function listSortedListings(
@@ -34,7 +36,8 @@ function listSortedListings(
   matches: SearchMatches,
   query: SearchQuery,
 ): Promise<RowPage<SummaryRow>> {
-  const { sort, near } = query;
+  const { sort } = query;
+  const near = query.near ?? query.workplace;
   if (sort === 'cheapest') return listCheapestListings(database, matches, query);
   if (sort === 'newest' || !near) return listNewestListings(database, matches, query);
   return listNearestListings(database, matches, { ...query, near, hasNearbyMatches: coversCountyOf(near, query) });
@@ -47,7 +50,9 @@ export async function searchListings(
 ): Promise<SearchPage> {
   const matches = selectMatches(query, user.id, clock.now());
   const { rows, nextCursor } = await listSortedListings(database, matches, query);
-  const listings = rows.map((row) => toListingSummary(row, config.publicUrl));
+  const listings = rows
+    .map((row) => toListingSummary(row, config.publicUrl))
+    .map((listing) => ({ ...listing, commute: query.workplace && summarizeCommute(listing, query.workplace) }));
   if (query.cursor !== undefined) return { listings, nextCursor };
   return { listings, nextCursor, listingCount: nextCursor ? await countListings(database, matches) : rows.length };
 }
@@ -74,12 +79,21 @@ export async function getRentHistogram(
   };
 }
 
+export async function getResultBounds(
+  { database, clock }: Dependencies,
+  user: User,
+  filters: SearchFilters,
+): Promise<ResultBounds> {
+  return { bounds: (await findMatchBounds(database, selectMatches(filters, user.id, clock.now()))) ?? null };
+}
+
 export async function listMapMarkers(
   { database, clock }: Dependencies,
   user: User,
   { bounds, ...filters }: MapQuery,
 ): Promise<MapMarkerList> {
   const matches = selectMatches(filters, user.id, clock.now());
-  const isSmallArea = toSearchCriteria(filters).areaCircle !== undefined;
+  const { areaCircles, counties } = toSearchCriteria(filters);
+  const isSmallArea = areaCircles.length > 0 && counties.length === 0;
   return { markers: await listCellMarkers(database, matches, { cells: listGridCells(bounds), isSmallArea }) };
 }
