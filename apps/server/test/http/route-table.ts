@@ -80,7 +80,7 @@ export const ROUTE_TABLE = [
   ['DELETE /listings/:id', allowLister(204), arrangeListing],
   ['POST /listings/:id/mark-let', allowLister(200), arrangeListing, { tenantBookingIds: [] }],
   ['POST /listings/:id/mark-unit-let', allowLister(200), arrangeListing, { expectedVacantUnitCount: 1 }],
-  ['POST /listings/:id/mark-available', allowLister(200), arrangeListing],
+  ['POST /listings/:id/mark-available', allowLister(200), arrangeListing, { vacantUnitCount: 1 }],
   ['POST /listings/:id/confirm-vacancy', allowLister(200), arrangeListing],
   ['PUT /listings/:id/vacant-unit-count', allowLister(200), arrangeListing, { vacantUnitCount: 2 }],
   ['POST /listings/:id/reports', allowNonOwner(204), arrangeListing, { reason: 'scam' }],

@@ -9,6 +9,7 @@ import {
   createDispute,
   createPaidBooking,
   createPendingListing,
+  editListing,
   createPhoto,
   createUser,
   resolveDispute,
@@ -160,7 +161,7 @@ describe('contact_history', () => {
   it('counts a taken-down listing once, even when the takedown is repeated', async ({ server }) => {
     const listing = await createApprovedListing(server);
     await takeDownListing(server, listing);
-    await takeDownListing(server, listing);
+    await takeDownListing(server, await editListing(server, listing, { title: 'The same home again' }));
 
     expect(await listReviewFlags(server, await createPendingListing(server))).toEqual([
       { kind: 'contact_history', contactIndex: 0, upheldDisputeCount: 0, takedownCount: 1 },

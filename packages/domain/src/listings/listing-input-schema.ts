@@ -112,6 +112,9 @@ export type ListingInput = z.infer<typeof listingInputSchema>;
 
 export const saveListingSchema = listingInputSchema.safeExtend({
   /** The `revision` that the edit is based on. When present, an edit of any other revision is refused. */
-  expectedRevision: z.string().max(100).optional(),
+  expectedRevision: z
+    .string()
+    .regex(/^[\w-]{1,100}$/)
+    .optional(),
 });
 export type SaveListingInput = z.infer<typeof saveListingSchema>;
