@@ -11,7 +11,7 @@ const toAppPaths = (directoryNames) => directoryNames.map((name) => `${APP_SOURC
 const SERVER_MODULE_DIRECTORY = './apps/server/src/modules';
 /** Lowest first. A module imports only from earlier layers. */
 const SERVER_LAYERS = [
-  ['users', 'settings', 'rate-limits', 'health', 'commutes'],
+  ['users', 'settings', 'rate-limits', 'link-tokens', 'health', 'commutes'],
   ['photos', 'notifications'],
   ['listings', 'auth'],
   ['listing-reports'],

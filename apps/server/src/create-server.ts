@@ -26,6 +26,7 @@ import { registerListingReportRoutes } from './modules/listing-reports/listing-r
 import { registerModerationRoutes } from './modules/moderation/moderation-routes.ts';
 import { registerNotificationRoutes } from './modules/notifications/notification-routes.ts';
 import { registerOverviewRoutes } from './modules/overview/overview-routes.ts';
+import { registerLinkRoutes } from './modules/pages/links/link-routes.ts';
 import { registerPageRoutes } from './modules/pages/page-routes.ts';
 import { registerPhotoRoutes } from './modules/photos/photo-routes.ts';
 import { registerPrivacyRoutes } from './modules/privacy/privacy-routes.ts';
@@ -51,6 +52,7 @@ const ROUTE_MODULES = [
   registerBookingRoutes,
   registerDisputeRoutes,
   registerHealthRoutes,
+  registerLinkRoutes,
   registerListerRoutes,
   registerListingReportRoutes,
   registerListingRoutes,

@@ -14,6 +14,7 @@ import * as repeatedAlertsAndReports from './migrations/011-repeated-alerts-and-
 import * as languages from './migrations/012-languages.ts';
 import * as viewings from './migrations/013-viewings.ts';
 import * as searchFilterLists from './migrations/014-search-filter-lists.ts';
+import * as linkTokens from './migrations/015-link-tokens.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -30,6 +31,7 @@ const MIGRATIONS = {
   '012-languages': languages,
   '013-viewings': viewings,
   '014-search-filter-lists': searchFilterLists,
+  '015-link-tokens': linkTokens,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -1,6 +1,7 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { BookingStatus, EndReason, FailReason } from '@house-hunting/domain/bookings/booking-enums';
 import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
+import type { Language } from '@house-hunting/domain/i18n/languages';
 import type { ListingStatus } from '@house-hunting/domain/listings/listing-enums';
 import type { Contact, PrivateDetails } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
@@ -214,6 +215,22 @@ export interface AreaCriteria {
   areaPatterns: string[];
 }
 
+export type LinkPurpose = 'viewing';
+
+/** The link of one SMS. It lets its recipient answer without an account. */
+interface LinkTokenTable {
+  tokenHash: string;
+  purpose: LinkPurpose;
+  /** The id of what the link acts on. Its kind depends on `purpose`. */
+  subjectId: string;
+  /** The link is erased with this account. */
+  listerId: string;
+  phoneHmac: string;
+  /** That of the SMS. */
+  language: Language;
+  expiresAt: Date;
+}
+
 /** `SearchFilters` with the areas resolved through the gazetteer. Each criterion is a column of `search_alerts`. */
 export interface SearchCriteria extends AreaCriteria {
   minRentKes?: number;
@@ -232,6 +249,7 @@ export interface Tables extends ViewingTables {
   suspendedPhones: { phoneHmac: string };
   /** Accounts deleted within the last year. `successorId` is the newest account with the same number. */
   formerAccounts: { userId: string; phoneHmac: string; successorId: string | null };
+  linkTokens: LinkTokenTable;
   signInCodes: SignInCodeTable;
   sessions: { tokenHash: string; userId: string; lastUsedAt: Date };
   rateLimitEvents: { id: Generated<number>; action: string; subject: string; createdAt: Date };
@@ -266,3 +284,4 @@ export type BookingRow = Selectable<BookingTable>;
 export type DisputeRow = Selectable<DisputeTable>;
 export type MpesaTransactionRow = Selectable<MpesaTransactionTable>;
 export type RefundPayoutRow = Selectable<RefundPayoutTable>;
+export type LinkTokenRow = Selectable<LinkTokenTable>;

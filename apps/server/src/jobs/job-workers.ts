@@ -5,6 +5,7 @@ import { pullPayments } from '../modules/bookings/payments/paybill-report-servic
 import { queryPayment, queryUnresolvedPayments } from '../modules/bookings/payments/payment-query-service.ts';
 import { timeOutPayment } from '../modules/bookings/payments/payment-timeout.ts';
 import { followUpViewings } from '../modules/bookings/viewings/viewing-follow-up-service.ts';
+import { deleteExpiredLinkTokens } from '../modules/link-tokens/link-token-service.ts';
 import { sendVacancyReminders } from '../modules/listing-management/vacancy-service.ts';
 import { deleteOldNotifications } from '../modules/notifications/notification-retention.ts';
 import { deleteUnusedPhotos } from '../modules/photos/photo-service.ts';
@@ -44,6 +45,7 @@ const SCHEDULED_JOBS = [
   { name: 'erase-deleted-accounts', cron: '*/10 * * * *', handler: eraseDeletedAccounts },
   { name: 'delete-unused-photos', cron: '15 * * * *', handler: deleteUnusedPhotos },
   { name: 'delete-expired-credentials', cron: '30 * * * *', handler: deleteExpiredCredentials },
+  { name: 'delete-expired-link-tokens', cron: '0 3 * * *', handler: deleteExpiredLinkTokens },
   { name: 'delete-old-notifications', cron: '15 3 * * *', handler: deleteOldNotifications },
   { name: 'delete-lapsed-search-alerts', cron: '45 3 * * *', handler: deleteLapsedSearchAlerts },
   { name: 'send-vacancy-reminders', cron: '0 9 * * *', handler: sendVacancyReminders },

@@ -19,6 +19,7 @@ import { registerPaybill } from '../support/paybill-factories.ts';
 import { createRefundedBooking, getCallbackToken, listRefundPayouts } from '../support/payment-factories.ts';
 import { PHONE, sendCode } from '../support/sign-in-requests.ts';
 import { payByPaybill } from '../support/transaction-factories.ts';
+import { createLinkedBooking } from '../support/viewing-factories.ts';
 
 export async function arrangeUser(server) {
   const owner = await createUser(server);
@@ -92,6 +93,11 @@ export async function arrangeBooking(server) {
 export async function arrangeBookedUnit(server) {
   const { bookedListing, id } = await createPaidBooking(server);
   return { owner: bookedListing.owner, parameter: id };
+}
+
+export async function arrangeViewingLink(server) {
+  const { bookedListing, linkPath } = await createLinkedBooking(server);
+  return { owner: bookedListing.owner, parameter: linkPath.split('/').at(-1) };
 }
 
 export async function arrangeCallback(server) {

@@ -1,3 +1,4 @@
+import { SUNDAY_MORNING } from '../support/viewing-factories.ts';
 import {
   arrangeBookedUnit,
   arrangeBooking,
@@ -18,6 +19,7 @@ import {
   arrangeSuspendedUser,
   arrangeUnmatchedPayout,
   arrangeUser,
+  arrangeViewingLink,
 } from './route-fixtures.ts';
 
 const allowAnyone = (status) => ({ signedOut: status, unrelated: status, verifier: status, owner: status });
@@ -32,6 +34,8 @@ export const ROUTE_TABLE = [
   ['GET /health', allowAnyone(200), arrangeUser],
   ['GET /legal/:name', allowAnyone(200), arrangeLegalPage],
   ['GET /homes/:id', allowAnyone(200), arrangeListing],
+  ['GET /r/:token', allowAnyone(200), arrangeViewingLink],
+  ['POST /r/:token', allowAnyone(200), arrangeViewingLink, { answer: 'confirm' }],
   ['GET /settings', allowSignedIn(200), arrangeUser],
 
   // The four requests use one number and one code, so only the first succeeds.
@@ -91,6 +95,9 @@ export const ROUTE_TABLE = [
   ['GET /bookings', allowSignedIn(200), arrangeUser],
   ['GET /bookings/:id', allowSeeker(200), arrangeBooking],
   ['POST /bookings/:id/release', allowSeeker(200), arrangeBooking],
+  ['PUT /bookings/:id/viewing', allowSeeker(200), arrangeBooking, SUNDAY_MORNING],
+  ['PUT /bookings/:id/viewing/outcome', allowSeeker(200), arrangeBooking, { outcome: 'took_it' }],
+  ['POST /bookings/:id/viewing/answer', allowLister(200), arrangeBookedUnit, { answer: 'confirm' }],
   ['POST /bookings/:id/disputes', allowSeeker(201), arrangeBooking, { reason: 'already_let' }],
   ['POST /bookings/:id/mark-let', allowLister(200), arrangeBookedUnit, { isLetToSeeker: true }],
   ['POST /payments/callback/:token', allowAnyone(200), arrangeCallback],

@@ -9,7 +9,9 @@ it("sends the owner and each contact the seeker's name, the booking id and the e
 
   await server.runQueuedJobs();
 
-  const expectedText = `House Hunting: Achieng Otieno reserved "Sunny one-bedroom with balcony" until Mon 11 Jan, 9:41 am. Booking ${id}. Please keep it for them.`;
+  const expectedText = expect.stringContaining(
+    `House Hunting: Achieng Otieno reserved "Sunny one-bedroom with balcony" until Mon 11 Jan, 9:41 am. Booking ${id}. Please keep it for them.`,
+  );
   expect(server.inbox.listTexts(bookedListing.owner.phone)).toEqual([expectedText]);
   expect(server.inbox.listTexts(bookedListing.input.contacts[0].phone)).toEqual([expectedText]);
 });

@@ -26,3 +26,28 @@ export function answerViewing(server, booking, input = { answer: 'confirm' }) {
 export function recordOutcome(server, booking, input) {
   return server.sendRequest(booking.seeker, 'PUT', `/bookings/${booking.id}/viewing/outcome`, input);
 }
+
+/** Sends the queued SMS, and returns the path of the newest link that `phone` received. */
+export async function getLinkPath(server, phone) {
+  await server.runQueuedJobs();
+  return server.inbox
+    .listTexts(phone)
+    .join(' ')
+    .match(/\/r\/\w+/g)
+    .at(-1);
+}
+
+/** Returns the booking with the `linkPath` that its caretaker received. */
+export async function createLinkedBooking(server, options) {
+  const booking = await createViewingBooking(server, options);
+  return { ...booking, linkPath: await getLinkPath(server, booking.bookedListing.input.contacts[0].phone) };
+}
+
+/** Without `form`, a GET request. */
+export async function requestLinkPage(server, linkPath, form) {
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  const response = form
+    ? await server.sendRequest(null, 'POST', linkPath, String(new URLSearchParams(form)), headers)
+    : await server.sendRequest(null, 'GET', linkPath);
+  return { ...response, html: String(response.body) };
+}

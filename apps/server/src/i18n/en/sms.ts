@@ -3,9 +3,6 @@ export const sms = {
     '{{code}} is your House Hunting code. It works for {{minutes}} minutes. Never share it, even with our staff.',
   bookingExpiring:
     'House Hunting: your reservation of "{{title}}" ends within 2 hours, on {{dateTime}}. Booking {{bookingId}}.',
-  listingBooked:
-    'House Hunting: {{name}} reserved "{{title}}" until {{dateTime}}. Booking {{bookingId}}. Please keep it for them.',
-  unnamedSeeker: 'A house hunter',
   vacancyDue_one:
     'House Hunting: still vacant? Open My Listings to confirm {{count}} listing. We hide a listing {{days}} days after its last confirmation.',
   vacancyDue_other:

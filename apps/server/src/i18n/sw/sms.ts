@@ -3,9 +3,6 @@ export const sms = {
     '{{code}} ni code yako ya House Hunting. Inafanya kazi kwa dakika {{minutes}}. Usimpe mtu yeyote, hata wafanyakazi wetu.',
   bookingExpiring:
     'House Hunting: booking yako ya "{{title}}" inaisha ndani ya masaa 2, {{dateTime}}. Booking {{bookingId}}.',
-  listingBooked:
-    'House Hunting: {{name}} amehifadhi "{{title}}" hadi {{dateTime}}. Booking {{bookingId}}. Tafadhali mwekee.',
-  unnamedSeeker: 'Mteja',
   vacancyDue_one:
     'House Hunting: nyumba bado iko wazi? Fungua Matangazo uthibitishe tangazo {{count}}. Tunaficha tangazo likikaa siku {{days}} bila kuthibitishwa.',
   vacancyDue_other:

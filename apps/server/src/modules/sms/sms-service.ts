@@ -1,47 +1,24 @@
 import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
-import { DEFAULT_LANGUAGE, type Language } from '@house-hunting/domain/i18n/languages';
-import type { Database } from '../../database/database.ts';
 import type { BookingRow } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { SmsJob } from '../../jobs/job-queue.ts';
-import { listListerPhones } from '../bookings/booking-notifications.ts';
 import { getBookingRow } from '../bookings/booking-repository.ts';
 import { countDueListings } from '../listing-management/vacancy-repository.ts';
-import { findApprovedListing, getListingIncludingDeleted } from '../listings/listing-repository.ts';
+import { findApprovedListing } from '../listings/listing-repository.ts';
 import type { SmsNotificationType } from '../notifications/notification-channels.ts';
-import { findUser, findUserByPhone } from '../users/user-repository.ts';
+import { findUser } from '../users/user-repository.ts';
+import { getJobId, type Sms, type SmsComposer } from './sms-composer.ts';
 import {
   formatBookingExpiringSms,
-  formatListingBookedSms,
   formatSearchAlertSms,
   formatVacancyDueSms,
   type BookingSmsFields,
 } from './sms-texts.ts';
-
-interface Sms {
-  phone: string;
-  text: string;
-}
-
-/** Returns undefined when the message is no longer true, or the recipient's account was deleted. */
-type SmsComposer = (dependencies: Dependencies, job: SmsJob) => Promise<Sms | undefined>;
-
-function getJobId(job: SmsJob, name: 'userId' | 'listingId' | 'bookingId'): string {
-  const id = job[name];
-  if (id === undefined) throw new Error(`SMS job has no ${name}: kind=${job.kind}`);
-  return id;
-}
+import { VIEWING_SMS_COMPOSERS } from './viewing-sms.ts';
 
 function findActiveBookingFields(booking: BookingRow, now: Date): BookingSmsFields | undefined {
   if (getBookingStatus(booking, now) !== 'paid' || !booking.expiresAt || !booking.listingTerms) return undefined;
   return { bookingId: booking.id, listingTitle: booking.listingTerms.title, expiresAt: booking.expiresAt };
-}
-
-/** A contact without an account gets the language of the listing's owner. */
-async function getContactLanguage(database: Database, phone: string, listingId: string): Promise<Language> {
-  const { ownerId } = await getListingIncludingDeleted(database, listingId);
-  const user = (await findUserByPhone(database, phone)) ?? (await findUser(database, ownerId));
-  return user?.language ?? DEFAULT_LANGUAGE;
 }
 
 async function composeBookingExpiringSms({ database, clock }: Dependencies, job: SmsJob): Promise<Sms | undefined> {
@@ -49,18 +26,6 @@ async function composeBookingExpiringSms({ database, clock }: Dependencies, job:
   const fields = findActiveBookingFields(booking, clock.now());
   const seeker = await findUser(database, booking.seekerId);
   return fields && seeker && { phone: seeker.phone, text: formatBookingExpiringSms(fields, seeker.language) };
-}
-
-async function composeListingBookedSms({ database, clock }: Dependencies, job: SmsJob): Promise<Sms | undefined> {
-  const booking = await getBookingRow(database, getJobId(job, 'bookingId'));
-  const fields = findActiveBookingFields(booking, clock.now());
-  const seeker = await findUser(database, booking.seekerId);
-  const phones = await listListerPhones(database, booking);
-  const phone = phones[job.recipientIndex ?? 0];
-  if (!fields || !phone) return undefined;
-
-  const language = await getContactLanguage(database, phone, booking.listingId);
-  return { phone, text: formatListingBookedSms(fields, seeker?.displayName ?? '', language) };
 }
 
 async function composeVacancyDueSms({ database, clock }: Dependencies, job: SmsJob): Promise<Sms | undefined> {
@@ -79,8 +44,8 @@ async function composeSearchAlertSms({ database }: Dependencies, job: SmsJob): P
 }
 
 const SMS_COMPOSERS: Partial<Record<SmsJob['kind'], SmsComposer>> = {
+  ...VIEWING_SMS_COMPOSERS,
   booking_expiring: composeBookingExpiringSms,
-  listing_booked: composeListingBookedSms,
   vacancy_due: composeVacancyDueSms,
   search_alert_matched: composeSearchAlertSms,
 } satisfies Record<SmsNotificationType, SmsComposer>;

@@ -7,7 +7,7 @@ import { t } from 'i18next';
 // Each text fits one SMS of 160 GSM-7 characters. One character outside that alphabet would reduce the limit to 70.
 const NON_GSM_CHARACTER_PATTERN = /[^A-Za-z0-9 .,'()&+/-]/g;
 
-function toSmsFragment(userText: string, maxLength: number): string {
+export function toSmsFragment(userText: string, maxLength: number): string {
   const text = userText
     .normalize('NFKD')
     .replaceAll('\u2019', "'")
@@ -29,20 +29,6 @@ export function formatBookingExpiringSms(
 ): string {
   return t('sms.bookingExpiring', {
     title: toSmsFragment(listingTitle, 40),
-    dateTime: formatDateTime(expiresAt, language),
-    bookingId,
-    lng: language,
-  });
-}
-
-export function formatListingBookedSms(
-  { bookingId, listingTitle, expiresAt }: BookingSmsFields,
-  seekerName: string,
-  language: Language,
-): string {
-  return t('sms.listingBooked', {
-    name: toSmsFragment(seekerName, 24) || t('sms.unnamedSeeker', { lng: language }),
-    title: toSmsFragment(listingTitle, 34),
     dateTime: formatDateTime(expiresAt, language),
     bookingId,
     lng: language,
