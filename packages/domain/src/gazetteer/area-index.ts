@@ -26,10 +26,14 @@ export function listAreasBySubstring(substring: string): Area[] {
 }
 
 /** A typo is one inserted, deleted or replaced character, or two adjacent characters transposed. */
-export function listAreasWithinOneTypo(key: string): Area[] {
-  const fuzzyResults = Array.from(getAreaIndex().fuzzyGet(key, MAX_EDIT_DISTANCE).values());
+export function listKeysWithinOneTypo(key: string): string[] {
+  const fuzzyKeys = Array.from(getAreaIndex().fuzzyGet(key, MAX_EDIT_DISTANCE).keys());
   // Levenshtein distance counts a transposition as two edits, so transpositions are looked up separately.
-  return [...fuzzyResults.flatMap(([areas]) => areas), ...listTranspositions(key).flatMap(listAreasByKey)];
+  return [...fuzzyKeys, ...listTranspositions(key).filter((other) => getAreasByLabelOrAlias().has(other))];
+}
+
+export function listAreasWithinOneTypo(key: string): Area[] {
+  return listKeysWithinOneTypo(key).flatMap(listAreasByKey);
 }
 
 function listTranspositions(key: string): string[] {

@@ -19,6 +19,10 @@ const MAX_TEXT_WORD_COUNT = 20;
 const MAX_PHRASE_WORD_COUNT = 5;
 const STREET_TYPES = new Set(['avenue', 'close', 'crescent', 'drive', 'highway', 'lane', 'road', 'street', 'way']);
 
+export function isStreetType(word: string): boolean {
+  return STREET_TYPES.has(word);
+}
+
 /** Lists every run of up to `MAX_PHRASE_WORD_COUNT` words in `text` that does not cross a comma. */
 export function listPhrases(text: string): Phrase[] {
   const words = text
@@ -46,7 +50,7 @@ export function listPhrases(text: string): Phrase[] {
         wordIndexes: Array.from({ length: lastOffset + 1 }, (_, offset) => startIndex + offset),
         startsText: startIndex === 0,
         endsText: startIndex + lastOffset === words.length - 1,
-        precedesStreetType: STREET_TYPES.has(expandedWords[lastOffset + 1] ?? ''),
+        precedesStreetType: isStreetType(expandedWords[lastOffset + 1] ?? ''),
       };
     });
   });

@@ -1,6 +1,7 @@
 import { calculateDistanceKm } from '../geography/coordinates.ts';
 import { getAreaIndex } from './area-index.ts';
 import { findArea, type Area } from './areas.ts';
+import { findCounty } from './counties.ts';
 import { listPhrases, type Phrase } from './list-phrases.ts';
 import { matchPhrase, type MatchType, type PhraseMatch } from './match-phrase.ts';
 
@@ -37,8 +38,11 @@ export function suggestAreas(text: string): Area[] {
   for (const { phrase, type, areas } of matches) {
     const nameScore = phrase.wordIndexes.length * WORD_SCORES[type];
     const otherMatches = exactMatches.filter((match) => !hasOverlap(match.phrase, phrase));
+    // "Nairobi" at the end of an address is the county, and not the start of "Nairobi West".
+    const isCountyPrefix = type !== 'exact' && findCounty(phrase.key) !== undefined;
     for (const area of areas) {
-      const score = type === 'streetName' ? nameScore : nameScore + scoreEnclosingAreas(area, otherMatches);
+      const score =
+        type === 'streetName' || isCountyPrefix ? nameScore : nameScore + scoreEnclosingAreas(area, otherMatches);
       scores.set(area, Math.max(score, scores.get(area) ?? 0));
     }
   }
@@ -71,7 +75,7 @@ function scoreEnclosingAreas(area: Area, matches: PhraseMatch[]): number {
   return Array.from(scoresByWordIndex.values()).reduce((sum, wordScore) => sum + wordScore, 0);
 }
 
-function isEnclosedBy(area: Area, outerArea: Area): boolean {
+export function isEnclosedBy(area: Area, outerArea: Area): boolean {
   if (area.kind === 'county') {
     return false;
   }

@@ -1,27 +1,87 @@
+import { extractAmenities, extractFacilities } from '../extraction/extract-amenities.ts';
+import { extractAmounts, type Amount } from '../extraction/extract-amounts.ts';
+import { extractAreas, splitLastAlternative } from '../extraction/extract-areas.ts';
+import { extractBedrooms, type BedroomRange } from '../extraction/extract-bedrooms.ts';
+import { removeMeasurements } from '../extraction/remove-measurements.ts';
+import { GAP } from '../extraction/text-gap.ts';
+import { findArea } from '../gazetteer/areas.ts';
 import type { Amenity } from '../listings/listing-enums.ts';
-import { extractAmenities } from './extract-amenities.ts';
-import { extractBedrooms } from './extract-bedrooms.ts';
-import { extractRentRange } from './extract-rent-range.ts';
-import { removeFillerWords } from './remove-filler-words.ts';
-import type { BedroomFilter } from './search-schemas.ts';
+import { MAX_RENT_KES } from '../listings/listing-input-schema.ts';
+import { BEDROOM_FILTERS, type BedroomFilter } from './search-schemas.ts';
 
 export interface ParsedSearchQuery {
-  /** The text that remains, in its original case. It may be empty or end in an unfinished word. */
-  areaText: string;
-  beds?: BedroomFilter;
+  /** Gazetteer names. */
+  areas: string[];
+  beds: BedroomFilter[];
   min?: number;
   max?: number;
   amenities: Amenity[];
+  hasDailyWater?: true;
+  hasPrivateToilet?: true;
+  isNearMe?: true;
+  /** The words that set no filter, in their original case. */
+  unmatchedText: string;
 }
 
-/** Shorter text keeps its filler words, because "at" may be the start of "Athi River". */
-const MIN_FILLER_TEXT_LENGTH = 3;
+const MAX_AREA_COUNT = 5;
+const MIN_RENT_KES = 1000;
+const LARGEST_BEDROOM_FILTER = 3;
+const NAME_START_PATTERN = /^[a-z]{1,2}$/i;
+const NEAR_ME_PATTERN =
+  /\b(?:(?:near|around|close to|next to) (?:me|here|my location|where i am)|karibu (?:nami|na mimi|na hapa|na nilipo|hapa)|hapa karibu)\b|(?:^|; +)near ?by\b/gi;
 
-/** Splits a typed search such as "2br kilimani under 60,000" into filters and the text that names an area. */
+/** Splits a typed search such as "2br kilimani or kileleshwa under 60,000" into filters. */
 export function parseSearchQuery(text: string): ParsedSearchQuery {
-  const { remainingText: textWithoutAmenities, amenities } = extractAmenities(text.replace(/\s+/g, ' ').trim());
-  const { remainingText: textWithoutBedrooms, ...bedroomFilter } = extractBedrooms(textWithoutAmenities);
-  const { remainingText, ...rentRange } = extractRentRange(textWithoutBedrooms);
-  const areaText = text.length < MIN_FILLER_TEXT_LENGTH ? remainingText.trim() : removeFillerWords(remainingText);
-  return { areaText, ...bedroomFilter, ...rentRange, amenities };
+  const namedArea = findArea(text);
+  if (namedArea) return { areas: [namedArea.name], beds: [], amenities: [], unmatchedText: '' };
+
+  const { filters, remainingText } = extractFilters(text);
+  const { areas, unmatchedText } = extractAreas(remainingText);
+  return { areas: areas.slice(0, MAX_AREA_COUNT).map((area) => area.name), ...filters, unmatchedText };
+}
+
+/** Returns the words of a typed search to suggest areas for, and the areas that a chosen suggestion is added to. */
+export function findTypedArea(text: string): { areaText: string; earlierAreas: string[] } {
+  const { earlierAreas, lastText } = splitLastAlternative(extractFilters(text).remainingText);
+  // "at" may be the start of "Athi River".
+  const areaText = NAME_START_PATTERN.test(text) ? text : lastText;
+  return { areaText, earlierAreas: earlierAreas.slice(0, MAX_AREA_COUNT).map((area) => area.name) };
+}
+
+function extractFilters(text: string): {
+  filters: Omit<ParsedSearchQuery, 'areas' | 'unmatchedText'>;
+  remainingText: string;
+} {
+  const facilities = extractFacilities(text.replace(/\s+/g, ' ').trim());
+  const bedrooms = extractBedrooms(removeMeasurements(facilities.remainingText));
+  const amounts = extractAmounts(bedrooms.remainingText);
+  const amenities = extractAmenities(amounts.remainingText);
+  const remainingText = amenities.remainingText.replace(NEAR_ME_PATTERN, GAP);
+  return {
+    filters: {
+      beds: toBedroomFilters(bedrooms.bedroomRanges),
+      ...toRentRange(amounts.amounts),
+      amenities: amenities.amenities,
+      ...(facilities.hasDailyWater && { hasDailyWater: true }),
+      ...(facilities.hasPrivateToilet && { hasPrivateToilet: true }),
+      ...(remainingText !== amenities.remainingText && { isNearMe: true }),
+    },
+    remainingText,
+  };
+}
+
+function toBedroomFilters(ranges: BedroomRange[]): BedroomFilter[] {
+  return BEDROOM_FILTERS.filter((beds) =>
+    ranges.some(({ min, max }) => Math.min(min, LARGEST_BEDROOM_FILTER) <= beds && beds <= max),
+  );
+}
+
+/** An amount without a comparison is a budget. Of several budgets, as in "bedsitter 8k or 1br 12k", the highest holds. */
+function toRentRange(amounts: Amount[]): { min?: number; max?: number } {
+  const rents = amounts.filter(({ role, kes }) => role === 'rent' && kes >= MIN_RENT_KES && kes <= MAX_RENT_KES);
+  const minimums = rents.filter(({ bound }) => bound === 'min').map(({ kes }) => kes);
+  const maximums = rents.filter(({ bound }) => bound !== 'min').map(({ kes }) => kes);
+  if (minimums.length === 0) return maximums.length === 0 ? {} : { max: Math.max(...maximums) };
+  if (maximums.length === 0) return { min: Math.min(...minimums) };
+  return { min: Math.min(...minimums, ...maximums), max: Math.max(...minimums, ...maximums) };
 }

@@ -48,6 +48,14 @@ describe('suggestAreas', () => {
     expect(suggestNames(text).slice(0, 2)).toEqual(['Parklands, Nairobi', 'Westlands, Nairobi']);
   });
 
+  it.each([
+    ['Sarit Centre, Westlands, Nairobi', 'Westlands, Nairobi'],
+    ['Kasarani, Kasarani, Nairobi', 'Kasarani, Nairobi'],
+    ['Jogoo Rd, Jogoo Road, Nairobi', 'Jogoo Road, Nairobi'],
+  ])('suggests the area that "%s" names twice', (text, expectedName) => {
+    expect(suggestNames(text)[0]).toBe(expectedName);
+  });
+
   it('ranks an estate above the town that a street is named after', () => {
     expect(suggestNames('Nyali Close, Loresho')[0]).toBe('Loresho, Nairobi');
   });
