@@ -10,10 +10,11 @@ function getMarker(app, label) {
   return app.getMap().getByRole('button', { name: label, exact: true });
 }
 
-/** These two form one cluster at the zoom of a city, and separate at the next zoom. */
+/** The third makes the map open at the zoom of a city, where the first two form a cluster. They separate at the next zoom. */
 async function createClusteredListings(server) {
   await createApprovedListing(server, { ...LOCATIONS.westlands, rentKes: 30_000 });
   await createApprovedListing(server, { ...LOCATIONS.westlands, lng: 36.84, rentKes: 45_000 });
+  await createApprovedListing(server, { ...LOCATIONS.westlands, lng: 36.95, rentKes: 15_000 });
 }
 
 test('the map loads only when it is opened', async ({ app, server }) => {

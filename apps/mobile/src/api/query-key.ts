@@ -6,7 +6,9 @@ type SearchQueryName =
   | 'mapMarkers'
   | 'markerListings'
   | 'nearbyAreas'
+  | 'nearestRent'
   | 'rentHistogram'
+  | 'resultBounds'
   | 'savedListings'
   | 'search'
   | 'searchAlerts';

@@ -6,9 +6,9 @@ export const preferencesSchema = z.object({
   isDataSaverOn: z.boolean(),
   /** The search that Browse shows. */
   filters: searchFiltersSchema,
+  /** The typed words of that search that set no filter. */
+  unmatchedText: z.string().optional(),
   sort: z.enum(SEARCH_SORTS),
-  /** Rounded. Set while `sort` is `nearest`. */
-  near: z.object({ lat: z.number(), lng: z.number() }).optional(),
   /** The newest notification that the user has seen on this phone. */
   lastSeenNotificationId: z.number().optional(),
   recentSearches: z.array(z.unknown()).transform((searches) => parseReadableItems(searches, searchFiltersSchema)),

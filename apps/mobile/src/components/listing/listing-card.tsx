@@ -77,9 +77,9 @@ export const ListingCard = memo(function ListingCard({
         <Caption>
           {joinParts([
             listing.areaName,
-            origin
-              ? t('listingParts.card.distance', { distance: formatDistance(calculateDistanceKm(origin, listing)) })
-              : formatSize(listing),
+            formatSize(listing),
+            origin &&
+              t('listingParts.card.distance', { distance: formatDistance(calculateDistanceKm(origin, listing)) }),
             waterDaysPerWeek !== null && formatWaterSupply(waterDaysPerWeek),
           ])}
         </Caption>

@@ -1,9 +1,11 @@
 import { findArea, getAreaLabel } from '@house-hunting/domain/gazetteer/areas';
 import { formatKes, formatNumber } from '@house-hunting/domain/money/kes';
+import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
 import { MAX_LISTING_COUNT, type BedroomFilter, type SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import { t } from 'i18next';
 import { joinParts } from '../../components/join-parts';
 import { getAmenityAppearance } from '../../components/listing/listing-labels';
+import { toggleBedrooms } from './edit-filters';
 
 export function getBedroomFilterLabel(beds: BedroomFilter): string {
   if (beds === 0) return t('browse.filters.bedsitter');
@@ -26,23 +28,43 @@ export function formatRentRange({ min, max }: SearchFilters): string | undefined
     : `${formatKes(min)} – ${formatNumber(max)}`;
 }
 
-/** One chip for each filter other than the area. */
+export function listAreaChips({ areas = [] }: SearchFilters): FilterChip[] {
+  return areas.map((areaName) => ({
+    id: `area:${areaName}`,
+    label: formatAreaName(areaName),
+    removeFilter: (filters) => ({ ...filters, areas: filters.areas?.filter((other) => other !== areaName) }),
+  }));
+}
+
+/** One chip for each filter other than the areas. */
 export function listFilterChips(activeFilters: SearchFilters): FilterChip[] {
-  const { beds, min, max, amenities = [] } = activeFilters;
+  const { min, max, amenities = [], hasDailyWater, hasPrivateToilet } = activeFilters;
+  // Alerts and recent searches of release 1.0 have `beds`.
+  const bedrooms = activeFilters.bedrooms ?? (activeFilters.beds === undefined ? [] : [activeFilters.beds]);
   const rentLabel = formatRentRange(activeFilters);
 
-  const chips: FilterChip[] = [];
-  if (beds !== undefined)
-    chips.push({
-      id: `beds:${beds}`,
-      label: getBedroomFilterLabel(beds),
-      removeFilter: (filters) => ({ ...filters, beds: undefined }),
-    });
+  const chips: FilterChip[] = bedrooms.map((beds) => ({
+    id: `beds:${beds}`,
+    label: getBedroomFilterLabel(beds),
+    removeFilter: (filters) => toggleBedrooms(filters, beds),
+  }));
   if (rentLabel)
     chips.push({
       id: `rent:${min}-${max}`,
       label: rentLabel,
       removeFilter: (filters) => ({ ...filters, min: undefined, max: undefined }),
+    });
+  if (hasDailyWater)
+    chips.push({
+      id: 'dailyWater',
+      label: t('browse.filters.dailyWater'),
+      removeFilter: (filters) => ({ ...filters, hasDailyWater: undefined }),
+    });
+  if (hasPrivateToilet)
+    chips.push({
+      id: 'privateToilet',
+      label: t('browse.filters.privateToilet'),
+      removeFilter: (filters) => ({ ...filters, hasPrivateToilet: undefined }),
     });
   for (const amenity of amenities) {
     chips.push({
@@ -58,10 +80,21 @@ export function formatFilters(filters: SearchFilters): string {
   return joinParts(listFilterChips(filters).map((chip) => chip.label)) || t('browse.filters.anyHome');
 }
 
-export function formatAreaFilter(areaName: string | undefined): string {
-  if (!areaName) return t('browse.filters.allAreas');
+export function formatAreaName(areaName: string): string {
   const area = findArea(areaName);
   return area ? getAreaLabel(area) : areaName;
+}
+
+/** `Ruaka, Banana, Kinoo`, `All of Kenya` */
+export function formatAreas(filters: SearchFilters): string {
+  return normalizeSearchFilters(filters).areas?.map(formatAreaName).join(', ') ?? t('browse.filters.allAreas');
+}
+
+/** `Ruaka, Kiambu`, `Ruaka +2` */
+export function formatAreaSummary({ areas = [] }: SearchFilters): string | undefined {
+  const [firstArea, ...otherAreas] = areas;
+  if (firstArea === undefined || otherAreas.length === 0) return firstArea;
+  return `${formatAreaName(firstArea)} +${otherAreas.length}`;
 }
 
 /** `38`, `1,000+` */

@@ -1,25 +1,35 @@
-import { AMENITIES } from '@house-hunting/domain/listings/listing-enums';
+import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
 import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
+import { useMemo } from 'react';
+import { useReloadQueries } from '../../api/use-api-query';
 import { usePreference, useSetPreferences } from '../../api/use-preferences';
 
-/** Gives equal searches equal JSON, so that they share a cache key and compare as text. */
-export function normalizeFilters({ area, min, max, beds, amenities = [] }: SearchFilters): SearchFilters {
-  const orderedAmenities = AMENITIES.filter((amenity) => amenities.includes(amenity));
-  return {
-    area: area || undefined,
-    min: min || undefined,
-    max,
-    beds,
-    amenities: amenities.length > 0 ? orderedAmenities : undefined,
-  };
+/** `unmatchedText` is the part of a typed search that set no filter. */
+type ApplyFilters = (filters: SearchFilters, unmatchedText?: string) => void;
+
+/** Equal searches have equal keys, whatever the order of their areas. */
+export function getSearchKey(filters: SearchFilters): string {
+  const { areas = [], ...otherFilters } = normalizeSearchFilters(filters);
+  return JSON.stringify([[...areas].sort(), otherFilters]);
 }
 
 export function isSameSearch(first: SearchFilters, second: SearchFilters): boolean {
-  return JSON.stringify(normalizeFilters(first)) === JSON.stringify(normalizeFilters(second));
+  return getSearchKey(first) === getSearchKey(second);
 }
 
-/** The filters of Browse. They survive a restart. */
-export function useSearchFilters(): [filters: SearchFilters, setFilters: (filters: SearchFilters) => void] {
+/** The filters of Browse, normalized. They survive a restart. */
+export function useSearchFilters(): [filters: SearchFilters, applyFilters: ApplyFilters] {
+  const storedFilters = usePreference('filters');
+  const filters = useMemo(() => normalizeSearchFilters(storedFilters), [storedFilters]);
   const setPreferences = useSetPreferences();
-  return [usePreference('filters'), (filters) => setPreferences({ filters: normalizeFilters(filters) })];
+  const reloadQueries = useReloadQueries();
+
+  function applyFilters(nextFilters: SearchFilters, unmatchedText?: string): void {
+    setPreferences({ filters: normalizeSearchFilters(nextFilters), unmatchedText: unmatchedText || undefined });
+    // A repeated search keeps its cache keys, so nothing else would fetch it.
+    if (isSameSearch(nextFilters, filters))
+      reloadQueries('search', 'listingCount', 'nearbyAreas', 'nearestRent', 'mapMarkers');
+  }
+
+  return [filters, applyFilters];
 }

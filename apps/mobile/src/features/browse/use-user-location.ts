@@ -1,4 +1,4 @@
-import { roundCoordinates, type Coordinates } from '@house-hunting/domain/geography/coordinates';
+import { calculateDistanceKm, roundCoordinates, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import useSWR, { useSWRConfig } from 'swr';
 import { toCacheKey } from '../../api/query-key';
 import { useAction, type Action } from '../../api/use-action';
@@ -13,20 +13,36 @@ interface UserLocation {
   coordinates?: Coordinates;
 }
 
+interface UserLocationQuery extends UserLocation {
+  /** True until the first reading ends. */
+  isLocating: boolean;
+  reloadLocation(): void;
+}
+
 const LOCATION_CACHE_KEY = toCacheKey(['location']);
+/** A new position reorders Browse from its top, which the noise of an approximate reading must not do. */
+const MIN_MOVE_KM = 0.3;
+
+function isSameLocation(first: UserLocation | undefined, second: UserLocation | undefined): boolean {
+  if (first?.permission !== second?.permission) return false;
+  if (!first?.coordinates || !second?.coordinates) return first?.coordinates === second?.coordinates;
+  return calculateDistanceKm(first.coordinates, second.coordinates) < MIN_MOVE_KM;
+}
 
 async function readLocation(location: DeviceLocation, permission: PermissionStatus): Promise<UserLocation> {
   const coordinates = permission === 'granted' ? await location.getCoordinates('approximate') : null;
   return { permission, coordinates: coordinates ? roundCoordinates(coordinates) : undefined };
 }
 
-/** Never asks for the permission, and never delays the screen. */
-export function useUserLocation(): UserLocation {
+/** Never asks for the permission. The position is read at launch and on each return to the app, and is not stored. */
+export function useUserLocation(): UserLocationQuery {
   const { location } = useDevice();
-  const { data } = useSWR(LOCATION_CACHE_KEY, async () => readLocation(location, await location.getPermission()), {
-    revalidateIfStale: false,
-  });
-  return data ?? { permission: 'undetermined' };
+  const { data, error, mutate } = useSWR(
+    LOCATION_CACHE_KEY,
+    async () => readLocation(location, await location.getPermission()),
+    { revalidateIfStale: false, compare: isSameLocation, isOnline: () => true },
+  );
+  return { permission: 'undetermined', ...data, isLocating: !data && !error, reloadLocation: () => mutate() };
 }
 
 /** Asks for the permission if necessary, then sorts Browse by distance. */
@@ -41,7 +57,7 @@ export function useSortByDistance({ onSorted, onDenied }: { onSorted(): void; on
     if (userLocation.permission !== 'granted') return onDenied();
     if (!userLocation.coordinates) throw new LocationUnavailableError();
 
-    setPreferences({ sort: 'nearest', near: userLocation.coordinates });
+    setPreferences({ sort: 'nearest' });
     return onSorted();
   });
 }

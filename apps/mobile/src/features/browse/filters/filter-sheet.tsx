@@ -1,8 +1,5 @@
-import {
-  searchFiltersSchema,
-  type BedroomFilter,
-  type SearchFilters,
-} from '@house-hunting/domain/search/search-schemas';
+import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
+import { searchFiltersSchema, type SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import type { FormikErrors } from 'formik';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
@@ -13,27 +10,18 @@ import { AmountField } from '../../../components/forms/amount-field';
 import { FieldPair } from '../../../components/forms/field-pair';
 import { formatAmountInput } from '../../../components/forms/format-amount-input';
 import { getSchemaErrors } from '../../../components/forms/schema-errors';
-import { AmenityChips } from '../../../components/listing/amenity-chips';
 import { Button } from '../../../ui/button';
-import { ChipGroup, type Choice } from '../../../ui/chip';
 import { Row, Section } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
 import { TextLink } from '../../../ui/text-link';
+import { clearHomeFilters } from '../edit-filters';
 import { formatCappedCount } from '../filter-labels';
 import { isSameSearch, useSearchFilters } from '../use-search-filters';
+import { AreaFilter } from './area-filter';
+import { HomeFilters } from './home-filters';
 import { RentRangeSlider, type RentRange } from './rent-range-slider';
 
 const COUNT_DEBOUNCE_MS = 250;
-
-function listBedroomChoices(): Choice<BedroomFilter | undefined>[] {
-  return [
-    { value: undefined, label: t('browse.filters.any') },
-    { value: 0, label: t('browse.filters.bedsitter') },
-    { value: 1, label: '1' },
-    { value: 2, label: '2' },
-    { value: 3, label: '3+' },
-  ];
-}
 
 function parseRentRange(minText: string, maxText: string): { range: RentRange; errors: FormikErrors<RentRange> } {
   const values = { min: minText.trim() || undefined, max: maxText.trim() || undefined };
@@ -65,13 +53,15 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
   const [maxText, setMaxText] = useState(formatAmountInput(appliedFilters.max));
 
   const { range, errors } = parseRentRange(minText, maxText);
-  const filters = { ...otherFilters, ...range };
+  const filters = normalizeSearchFilters({ ...otherFilters, ...range });
   const listingCount = useListingCount(filters);
   const histogramQuery = useApiQuery(
     ['rentHistogram', otherFilters],
     (apiClient) => apiClient.getRentHistogram(otherFilters),
     { keepPreviousData: true },
   );
+
+  const changeOtherFilters = (nextFilters: SearchFilters): void => setOtherFilters(normalizeSearchFilters(nextFilters));
 
   function setRange({ min, max }: RentRange): void {
     setMinText(formatAmountInput(min));
@@ -80,7 +70,7 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
 
   function clearFilters(): void {
     setRange({});
-    setOtherFilters({ area: appliedFilters.area });
+    setOtherFilters(clearHomeFilters(otherFilters));
   }
 
   function showResults(): void {
@@ -105,6 +95,7 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
 
   return (
     <Sheet title={t('browse.filters.title')} onClose={onClose} footer={footer}>
+      <AreaFilter filters={otherFilters} onChange={changeOtherFilters} />
       <Section title={t('browse.filters.rent')}>
         <RentRangeSlider bucketCounts={histogramQuery.data?.bucketCounts ?? []} range={range} onChange={setRange} />
         <FieldPair>
@@ -124,19 +115,7 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
           />
         </FieldPair>
       </Section>
-      <Section title={t('browse.filters.bedrooms')}>
-        <ChipGroup
-          choices={listBedroomChoices()}
-          selectedValue={filters.beds}
-          onSelect={(beds) => setOtherFilters({ ...otherFilters, beds })}
-        />
-      </Section>
-      <Section title={t('browse.filters.amenities')}>
-        <AmenityChips
-          amenities={filters.amenities ?? []}
-          onChange={(amenities) => setOtherFilters({ ...otherFilters, amenities })}
-        />
-      </Section>
+      <HomeFilters filters={otherFilters} onChange={changeOtherFilters} />
     </Sheet>
   );
 }

@@ -11,7 +11,8 @@ import { Chip, ChipBar, RemovableChip } from '../../../ui/chip';
 import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/tokens';
-import { getBedroomFilterLabel, listFilterChips } from '../filter-labels';
+import { toggleBedrooms } from '../edit-filters';
+import { formatAreaSummary, getBedroomFilterLabel, listFilterChips } from '../filter-labels';
 import { SearchPill } from '../search-pill';
 import { useSearchFilters } from '../use-search-filters';
 
@@ -33,17 +34,16 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filters, setFilters] = useSearchFilters();
-
+  const { bedrooms = [] } = filters;
   const filterCount = listFilterChips(filters).length;
 
   function renderBedroomChip(beds: BedroomFilter): ReactElement {
-    const isSelected = beds === filters.beds;
     return (
       <Chip
         key={beds}
         label={getBedroomFilterLabel(beds)}
-        isSelected={isSelected}
-        onPress={() => setFilters({ ...filters, beds: isSelected ? undefined : beds })}
+        isSelected={bedrooms.includes(beds)}
+        onPress={() => setFilters(toggleBedrooms(filters, beds))}
       />
     );
   }
@@ -51,7 +51,7 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
   return (
     <View>
       <Row gap="sm" style={styles.searchRow}>
-        <SearchPill text={filters.area} />
+        <SearchPill text={formatAreaSummary(filters)} />
         <IconButton
           icon={HeartIcon}
           label={t('browse.saved.title')}
@@ -60,17 +60,17 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
         <NotificationsButton />
       </Row>
       {/* Active filters come first. The key scrolls back to them when the bedroom filter changes. */}
-      <ChipBar key={filters.beds}>
+      <ChipBar key={bedrooms.join()}>
         <Chip
           icon={SlidersHorizontalIcon}
           label={filterCount > 0 ? t('browse.filters.titleWithCount', { filterCount }) : t('browse.filters.title')}
           onPress={onOpenFilters}
         />
-        {filters.beds !== undefined && renderBedroomChip(filters.beds)}
-        {listFilterChips({ ...filters, beds: undefined }).map(({ id, label, removeFilter }) => (
+        {bedrooms.map(renderBedroomChip)}
+        {listFilterChips({ ...filters, bedrooms: undefined }).map(({ id, label, removeFilter }) => (
           <RemovableChip key={id} label={label} onRemove={() => setFilters(removeFilter(filters))} />
         ))}
-        {BEDROOM_FILTERS.filter((beds) => beds !== filters.beds).map(renderBedroomChip)}
+        {BEDROOM_FILTERS.filter((beds) => !bedrooms.includes(beds)).map(renderBedroomChip)}
       </ChipBar>
     </View>
   );

@@ -1,29 +1,27 @@
 import { countCalendarDays, formatDate, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
-import { millisecondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
+import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
+import InfoIcon from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePagedQuery } from '../../../api/use-paged-query';
-import { usePreference } from '../../../api/use-preferences';
 import { ListingCard } from '../../../components/listing/listing-card';
 import { QueryList } from '../../../components/queries/query-list';
 import { CardListSkeleton } from '../../../components/queries/skeletons';
 import { Screen } from '../../../components/screen/screen';
 import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
+import { Notice } from '../../../ui/notice';
 import { Caption } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { useSearchFilters } from '../use-search-filters';
-import { useUserLocation } from '../use-user-location';
 import { BrowseHeader } from './browse-header';
 import { CreateAlertButton } from './create-alert-button';
 import { NoResults } from './no-results';
 import { ResultsHeader } from './results-header';
-
-// Reloading a long list costs data, so returning from a listing reloads it only after this long.
-const RESULTS_STALE_AFTER_MS = 5 * millisecondsInMinute;
+import type { SearchResults } from './use-search-results';
+import { useUnmatchedText } from './use-unmatched-text';
 
 function formatCacheAge(fetchedAtMs: number): string {
   const isToday = countCalendarDays(fetchedAtMs, Date.now()) === 0;
@@ -31,23 +29,42 @@ function formatCacheAge(fetchedAtMs: number): string {
   return t('browse.list.cacheAge', { time });
 }
 
-export function BrowseList({ onOpenMap, onOpenFilters }: { onOpenMap(): void; onOpenFilters(): void }): ReactElement {
+interface BrowseListProps {
+  results: SearchResults;
+  onOpenMap(): void;
+  onOpenFilters(): void;
+}
+
+export function BrowseList({ results, onOpenMap, onOpenFilters }: BrowseListProps): ReactElement {
   const { t } = useTranslation();
   const [filters] = useSearchFilters();
-  const { permission, coordinates } = useUserLocation();
-  const preferredSort = usePreference('sort');
-  const near = usePreference('near');
-  const sort = preferredSort === 'nearest' && permission === 'denied' ? 'newest' : preferredSort;
-  const parameters = { ...filters, sort, near: sort === 'nearest' ? near : undefined };
-
-  const query = usePagedQuery(
-    ['search', parameters],
-    async (apiClient, cursor) => ({ ...(await apiClient.searchListings(parameters, cursor)), fetchedAtMs: Date.now() }),
-    { staleAfterMs: RESULTS_STALE_AFTER_MS },
-  );
-  const listings = useMemo(() => query.data?.flatMap((page) => page.listings), [query.data]);
-  const firstPage = query.data?.[0];
+  const { parameters, query, pages, hasSortFailed, position } = results;
+  const { ignoredText, isChecking } = useUnmatchedText(filters);
+  const listings = useMemo(() => pages?.flatMap((page) => page.listings), [pages]);
+  const firstPage = pages?.[0];
   const listingCount = firstPage?.listingCount ?? 0;
+
+  const header = (
+    <>
+      {ignoredText !== undefined && (
+        <Notice
+          tone="neutral"
+          icon={InfoIcon}
+          title={t('browse.list.ignoredText', { ignoredText })}
+          message={t('browse.list.ignoredMessage')}
+        />
+      )}
+      {listingCount > 0 && <ResultsHeader listingCount={listingCount} sort={parameters.sort} />}
+      {listingCount > 0 && hasSortFailed && (
+        <Notice
+          tone="neutral"
+          icon={ArrowUpDownIcon}
+          title={t('browse.list.unsorted')}
+          message={t('browse.list.unsortedMessage')}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen offlineDetail={firstPage && formatCacheAge(firstPage.fetchedAtMs)}>
@@ -57,10 +74,10 @@ export function BrowseList({ onOpenMap, onOpenFilters }: { onOpenMap(): void; on
         query={query}
         items={listings}
         getKey={(listing) => listing.id}
-        renderItem={(listing) => <ListingCard listing={listing} origin={parameters.near ?? coordinates} />}
+        renderItem={(listing) => <ListingCard listing={listing} origin={position} />}
         gap="screen"
         skeleton={<CardListSkeleton />}
-        header={listingCount > 0 && <ResultsHeader listingCount={listingCount} sort={sort} />}
+        header={header}
         footer={
           listingCount > 0 && (
             <Column gap="md" style={styles.endOfList}>
@@ -69,7 +86,7 @@ export function BrowseList({ onOpenMap, onOpenFilters }: { onOpenMap(): void; on
             </Column>
           )
         }
-        emptyState={<NoResults />}
+        emptyState={isChecking ? <CardListSkeleton /> : <NoResults />}
       />
       {listingCount > 0 && (
         <Button

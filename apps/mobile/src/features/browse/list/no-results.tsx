@@ -19,9 +19,11 @@ import { Caption, Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { formatAreaFilter, formatListingCount, formatRentRange, listFilterChips } from '../filter-labels';
+import { clearHomeFilters } from '../edit-filters';
+import { formatAreaName, formatListingCount, formatRentRange, listFilterChips } from '../filter-labels';
 import { useSearchFilters } from '../use-search-filters';
 import { CreateAlertButton } from './create-alert-button';
+import { NearestRent } from './nearest-rent';
 
 interface AreaOption {
   name: string;
@@ -37,10 +39,10 @@ function AreaOptionList({ title, options }: { title: string; options: AreaOption
     <Card gap="xs" style={styles.card}>
       <Caption weight="bold">{title}</Caption>
       {options.map(({ name, detail }) => (
-        <Touchable key={name} onPress={() => setFilters({ ...filters, area: name })} style={styles.option}>
+        <Touchable key={name} onPress={() => setFilters({ ...filters, areas: [name] })} style={styles.option}>
           <MapPinIcon size={22} color={colors.text} />
           <Row fill justify="space-between" wrap style={styles.optionText}>
-            <Text weight="semibold">{formatAreaFilter(name)}</Text>
+            <Text weight="semibold">{formatAreaName(name)}</Text>
             <Caption>{detail}</Caption>
           </Row>
           <ChevronRightIcon size={18} color={colors.textSecondary} />
@@ -85,14 +87,24 @@ function AlternativeAreas({ areaText }: { areaText: string }): ReactElement {
 export function NoResults(): ReactElement {
   const { t } = useTranslation();
   const [filters, setFilters] = useSearchFilters();
-  const { area } = filters;
+  const { areas = [] } = filters;
+  const [firstArea] = areas;
   return (
     <EmptyState icon={HouseIcon} title={t('browse.noResults.title')} message={t('browse.noResults.message')}>
-      {area !== undefined &&
-        (findArea(area) ? <NearbyAreas filters={filters} /> : <AlternativeAreas areaText={area} />)}
+      {firstArea !== undefined &&
+        (areas.some((name) => findArea(name)) ? (
+          <NearbyAreas filters={filters} />
+        ) : (
+          <AlternativeAreas areaText={firstArea} />
+        ))}
+      <NearestRent />
       <CreateAlertButton />
       {listFilterChips(filters).length > 0 && (
-        <Button label={t('browse.noResults.clearFilters')} variant="plain" onPress={() => setFilters({ area })} />
+        <Button
+          label={t('browse.noResults.clearFilters')}
+          variant="plain"
+          onPress={() => setFilters(clearHomeFilters(filters))}
+        />
       )}
     </EmptyState>
   );

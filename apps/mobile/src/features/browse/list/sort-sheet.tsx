@@ -22,7 +22,7 @@ export function SortSheet({ sort, onClose }: { sort: SearchSort; onClose(): void
       sortByDistance.runAction();
       return;
     }
-    setPreferences({ sort: selectedSort, near: undefined });
+    setPreferences({ sort: selectedSort });
     onClose();
   }
 

@@ -1,5 +1,4 @@
-import { findArea } from '@house-hunting/domain/gazetteer/areas';
-import { NAIROBI_CENTER, type Bounds, type Coordinates } from '@house-hunting/domain/geography/coordinates';
+import type { Bounds } from '@house-hunting/domain/geography/coordinates';
 import { formatCompactKes } from '@house-hunting/domain/money/kes';
 import {
   MAX_MARKER_LISTING_COUNT,
@@ -14,32 +13,28 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDebounce } from 'use-debounce';
 import { useApiQuery } from '../../../api/use-api-query';
-import { usePreference } from '../../../api/use-preferences';
 import type { MapEvent, MapViewport, PriceMarker } from '../../../components/map/map-messages';
 import { MapView } from '../../../components/map/map-view';
 import { OfflineBanner } from '../../../components/screen/offline-banner';
 import { useAndroidBack } from '../../../components/screen/use-android-back';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
+import { useColors } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { formatListingCount, listFilterChips } from '../filter-labels';
+import type { SearchResults } from '../list/use-search-results';
 import { SearchPill } from '../search-pill';
-import { useSearchFilters } from '../use-search-filters';
-import { MapStatus } from './map-status';
+import { getSearchKey, useSearchFilters } from '../use-search-filters';
+import { MapMessage, MapStatus } from './map-status';
 import { MarkerCards } from './marker-cards';
 import { mergeOverlappingMarkers } from './merge-markers';
+import { CITY_ZOOM, useInitialViewport } from './use-initial-viewport';
 
-const CITY_ZOOM = 11;
-const AREA_ZOOM = 14;
+// Below `CITY_ZOOM`, tapping a cluster zooms in by up to this many levels.
+const COUNTRY_ZOOM_STEP = 3;
 // From this zoom on, a cluster lists its homes. Homes with the same rounded coordinates never separate.
 const CLUSTER_LIST_ZOOM = 17;
 const BOUNDS_DEBOUNCE_MS = 250;
-
-function getSearchViewport(areaName: string | undefined, near: Coordinates | undefined): MapViewport {
-  const area = findArea(areaName ?? '');
-  if (area) return { center: { lat: area.lat, lng: area.lng }, zoom: area.kind === 'county' ? CITY_ZOOM : AREA_ZOOM };
-  return near ? { center: near, zoom: AREA_ZOOM } : { center: NAIROBI_CENTER, zoom: CITY_ZOOM };
-}
 
 function getMarkerId({ lat, lng }: MapMarker): string {
   return `${lat},${lng}`;
@@ -54,32 +49,40 @@ function toPriceMarker(marker: MapMarker, selectedMarker: MapMarker | undefined)
   return { id, lat, lng, label, kind: listingCount > 1 ? 'cluster' : 'listing' };
 }
 
-/** Searches the visible bounds. The area filter only chooses where the map starts. */
-function MarkerMap({ filters: { area, ...filters } }: { filters: SearchFilters }): ReactElement {
+/** Searches the visible bounds. The areas of the search only choose `initialViewport`. */
+function MarkerMap({
+  filters,
+  initialViewport,
+}: {
+  filters: SearchFilters;
+  initialViewport: MapViewport;
+}): ReactElement {
   const { t } = useTranslation();
-  const near = usePreference('near');
-  const [viewport, setViewport] = useState(() => getSearchViewport(area, near));
+  const [viewport, setViewport] = useState(initialViewport);
   const [view, setView] = useState<{ bounds: Bounds; zoom: number }>();
-  const [selectedMarker, setSelectedMarker] = useState<MapMarker>();
+  const [selection, setSelection] = useState<{ marker: MapMarker; searchKey: string }>();
   const [bounds] = useDebounce(view?.bounds, BOUNDS_DEBOUNCE_MS, { leading: true });
 
+  const searchKey = getSearchKey(filters);
   const query = useApiQuery(
     bounds ? ['mapMarkers', filters, bounds] : null,
-    (apiClient) => apiClient.listMapMarkers({ ...filters, bounds }),
+    async (apiClient) => ({ ...(await apiClient.listMapMarkers({ ...filters, bounds })), searchKey }),
     { keepPreviousData: true },
   );
   const zoom = view?.zoom ?? viewport.zoom;
-  const markers = mergeOverlappingMarkers(query.data?.markers ?? [], zoom);
+  // A marker of earlier filters may have no home that matches the current ones.
+  const markers = query.data?.searchKey === searchKey ? mergeOverlappingMarkers(query.data.markers, zoom) : [];
+  const selectedMarker = selection?.searchKey === searchKey ? selection.marker : undefined;
 
   function selectMarker(marker: MapMarker | undefined): void {
     const shouldZoom = marker && marker.listingCount > 1 && zoom < CLUSTER_LIST_ZOOM;
     if (shouldZoom)
       setViewport({
         center: { lat: marker.lat, lng: marker.lng },
-        zoom: zoom + 1,
+        zoom: zoom < CITY_ZOOM ? Math.min(zoom + COUNTRY_ZOOM_STEP, CITY_ZOOM) : zoom + 1,
         requestCount: (viewport.requestCount ?? 0) + 1,
       });
-    setSelectedMarker(shouldZoom ? undefined : marker);
+    setSelection(marker && !shouldZoom ? { marker, searchKey } : undefined);
   }
 
   function handleEvent(event: MapEvent): void {
@@ -107,15 +110,39 @@ function MarkerMap({ filters: { area, ...filters } }: { filters: SearchFilters }
   );
 }
 
-export function BrowseMap({ onClose, onOpenFilters }: { onClose(): void; onOpenFilters(): void }): ReactElement {
+function ResultMap({ filters, results }: { filters: SearchFilters; results: SearchResults }): ReactElement {
   const { t } = useTranslation();
+  const initialViewport = useInitialViewport(filters, results);
+  if (initialViewport)
+    return <MarkerMap filters={{ ...filters, areas: undefined }} initialViewport={initialViewport} />;
+  return (
+    <View style={styles.bottomOverlay}>
+      <MapMessage text={t('browse.map.loading')} />
+    </View>
+  );
+}
+
+interface BrowseMapProps {
+  results: SearchResults;
+  onClose(): void;
+  onOpenFilters(): void;
+}
+
+export function BrowseMap({ results, onClose, onOpenFilters }: BrowseMapProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const [filters] = useSearchFilters();
   useAndroidBack(onClose);
 
   return (
-    <Column fill>
-      <MarkerMap key={filters.area} filters={filters} />
+    <Column fill style={{ backgroundColor: colors.surface }}>
+      {/* The key fits the map again when the search moves elsewhere. */}
+      <ResultMap
+        key={JSON.stringify([filters.areas, filters.workplace, results.parameters.sort])}
+        filters={filters}
+        results={results}
+      />
       <View style={[styles.topOverlay, { top: insets.top }]}>
         <OfflineBanner />
         <Row gap="sm" style={styles.header}>

@@ -1,6 +1,6 @@
 import type { MapMarker } from '@house-hunting/domain/search/search-schemas';
+import { TILE_SIZE_PX } from './fit-viewport';
 
-const TILE_SIZE_PX = 256;
 const MARKER_SIZE_PX = { width: 84, height: 34 };
 
 function mergeMarkers(larger: MapMarker, smaller: MapMarker): MapMarker {

@@ -18,7 +18,7 @@ import { EmptyState } from '../../../ui/empty-state';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { Caption } from '../../../ui/text';
-import { formatAreaFilter, formatFilters } from '../filter-labels';
+import { formatAreas, formatFilters } from '../filter-labels';
 import { SuggestionRow } from '../search/suggestion-row';
 import { useSearchFilters } from '../use-search-filters';
 
@@ -52,7 +52,7 @@ export function SearchAlertsScreen({ navigation }: ScreenProps<'SearchAlerts'>):
             <Column fill>
               <SuggestionRow
                 icon={BellRingIcon}
-                title={formatAreaFilter(alert.filters.area)}
+                title={formatAreas(alert.filters)}
                 detail={t('browse.alerts.detail', {
                   filters: formatFilters(alert.filters),
                   date: formatDate(alert.expiresAt),
@@ -63,7 +63,7 @@ export function SearchAlertsScreen({ navigation }: ScreenProps<'SearchAlerts'>):
             </Column>
             <IconButton
               icon={TrashIcon}
-              label={t('browse.alerts.deleteForArea', { area: formatAreaFilter(alert.filters.area) })}
+              label={t('browse.alerts.deleteForArea', { area: formatAreas(alert.filters) })}
               onPress={() => setAlertToDelete(alert)}
             />
           </Row>
@@ -83,7 +83,7 @@ export function SearchAlertsScreen({ navigation }: ScreenProps<'SearchAlerts'>):
       {alertToDelete && (
         <ActionSheet
           title={t('browse.alerts.deleteTitle')}
-          message={joinParts([formatAreaFilter(alertToDelete.filters.area), formatFilters(alertToDelete.filters)])}
+          message={joinParts([formatAreas(alertToDelete.filters), formatFilters(alertToDelete.filters)])}
           actionLabel={t('browse.alerts.delete')}
           isDestructive
           action={deleteAction}

@@ -1,13 +1,14 @@
-import { findArea, getAreaLabel, listPopularAreas, type AreaKind } from '@house-hunting/domain/gazetteer/areas';
-import { suggestAreas } from '@house-hunting/domain/gazetteer/suggest-areas';
+import { getAreaLabel, listPopularAreas, type Area, type AreaKind } from '@house-hunting/domain/gazetteer/areas';
 import type { LucideIcon } from 'lucide-react-native';
 import GraduationCapIcon from 'lucide-react-native/icons/graduation-cap';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import PlusIcon from 'lucide-react-native/icons/plus';
 import RouteIcon from 'lucide-react-native/icons/route';
-import SearchIcon from 'lucide-react-native/icons/search';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../ui/icon-button';
+import { Column, Row } from '../../../ui/layout';
 import { Caption } from '../../../ui/text';
 import { SuggestionRow } from './suggestion-row';
 
@@ -17,35 +18,57 @@ const AREA_ICONS: Partial<Record<AreaKind, LucideIcon>> = {
   university: GraduationCapIcon,
 };
 
-interface AreaSuggestionsProps {
-  areaText: string;
+interface AreaListProps {
+  /** These are not offered again. */
+  selectedAreas: string[];
   onSelect(areaName: string): void;
+  /** Gives each row a button that adds its area to the search without running it. */
+  onAdd?(areaName: string): void;
 }
 
-/** Popular areas before anything is typed. Text that is not in the gazetteer can be searched as it is. */
-export function AreaSuggestions({ areaText, onSelect }: AreaSuggestionsProps): ReactElement {
+export function AreaSuggestions({
+  areas,
+  typedText,
+  selectedAreas,
+  onSelect,
+  onAdd,
+}: AreaListProps & { areas: Area[]; typedText?: string }): ReactElement {
   const { t } = useTranslation();
-  const areas = useMemo(() => (areaText ? suggestAreas(areaText) : listPopularAreas()), [areaText]);
   return (
     <>
-      {areaText === '' && <Caption weight="bold">{t('browse.search.popularAreas')}</Caption>}
-      {areas.map((area) => (
-        <SuggestionRow
-          key={area.name}
-          icon={AREA_ICONS[area.kind] ?? MapPinIcon}
-          title={getAreaLabel(area)}
-          detail={area.kind === 'county' ? t('browse.search.wholeCounty') : area.county}
-          typedText={areaText}
-          onPress={() => onSelect(area.name)}
-        />
-      ))}
-      {areaText !== '' && !findArea(areaText) && (
-        <SuggestionRow
-          icon={SearchIcon}
-          title={t('browse.search.freeText', { areaText })}
-          onPress={() => onSelect(areaText)}
-        />
-      )}
+      {areas
+        .filter(({ name }) => !selectedAreas.includes(name))
+        .map((area) => (
+          <Row key={area.name} gap="sm">
+            <Column fill>
+              <SuggestionRow
+                icon={AREA_ICONS[area.kind] ?? MapPinIcon}
+                title={getAreaLabel(area)}
+                detail={area.kind === 'county' ? t('browse.search.wholeCounty') : area.county}
+                typedText={typedText}
+                onPress={() => onSelect(area.name)}
+              />
+            </Column>
+            {onAdd && (
+              <IconButton
+                icon={PlusIcon}
+                label={t('browse.search.addArea', { area: area.name })}
+                variant="plain"
+                onPress={() => onAdd(area.name)}
+              />
+            )}
+          </Row>
+        ))}
+    </>
+  );
+}
+
+export function PopularAreas(props: AreaListProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Caption weight="bold">{t('browse.search.popularAreas')}</Caption>
+      <AreaSuggestions areas={listPopularAreas()} {...props} />
     </>
   );
 }

@@ -1,18 +1,17 @@
+import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
+import type { ParsedSearchQuery } from '@house-hunting/domain/search/parse-search-query';
 import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
-import { listFilterChips } from '../filter-labels';
-import { normalizeFilters } from '../use-search-filters';
 
-/** Typed filters replace applied ones of the same kind, amenities add up, and removed chips are left out. */
-export function combineFilters(applied: SearchFilters, typed: SearchFilters, removedChipIds: string[]): SearchFilters {
-  const { min, max } = typed.min === undefined && typed.max === undefined ? applied : typed;
-  const filters = normalizeFilters({
-    area: applied.area,
+/** Adds a typed search, apart from its areas, to `filters`. A typed size or rent replaces the one in `filters`. */
+export function combineFilters(filters: SearchFilters, query: ParsedSearchQuery): SearchFilters {
+  const { min, max } = query.min === undefined && query.max === undefined ? filters : query;
+  return normalizeSearchFilters({
+    ...filters,
     min,
     max,
-    beds: typed.beds ?? applied.beds,
-    amenities: [...(applied.amenities ?? []), ...(typed.amenities ?? [])],
+    bedrooms: query.beds.length > 0 ? query.beds : filters.bedrooms,
+    amenities: [...(filters.amenities ?? []), ...query.amenities],
+    hasDailyWater: query.hasDailyWater ?? filters.hasDailyWater,
+    hasPrivateToilet: query.hasPrivateToilet ?? filters.hasPrivateToilet,
   });
-
-  const removedChips = listFilterChips(filters).filter((chip) => removedChipIds.includes(chip.id));
-  return removedChips.reduce((remainingFilters, chip) => chip.removeFilter(remainingFilters), filters);
 }

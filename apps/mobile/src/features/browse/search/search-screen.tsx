@@ -1,16 +1,13 @@
 import { prepareAreaIndex, suggestAreas } from '@house-hunting/domain/gazetteer/suggest-areas';
-import { parseSearchQuery } from '@house-hunting/domain/search/parse-search-query';
-import { MAX_AREA_TEXT_LENGTH, type SearchFilters } from '@house-hunting/domain/search/search-schemas';
+import { MAX_AREA_COUNT, MAX_AREA_TEXT_LENGTH, type SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import GlobeIcon from 'lucide-react-native/icons/globe';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
-import RotateCcwClockIcon from 'lucide-react-native/icons/rotate-ccw-clock';
 import SearchIcon from 'lucide-react-native/icons/search';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../api/error-messages';
-import { usePreference, useSetPreferences } from '../../../api/use-preferences';
 import { PermissionSheet } from '../../../components/permission-sheet';
 import type { ScreenProps } from '../../../components/routes';
 import { Screen } from '../../../components/screen/screen';
@@ -21,48 +18,73 @@ import { Column, Row } from '../../../ui/layout';
 import { SearchField } from '../../../ui/search-field';
 import { Caption } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
-import { formatAreaFilter, formatFilters, listFilterChips } from '../filter-labels';
-import { isSameSearch, normalizeFilters, useSearchFilters } from '../use-search-filters';
+import { addAreas } from '../edit-filters';
+import { formatAreas, listAreaChips, listFilterChips } from '../filter-labels';
+import { isSameSearch, useSearchFilters } from '../use-search-filters';
 import { useSortByDistance, useUserLocation } from '../use-user-location';
-import { AreaSuggestions } from './area-suggestions';
-import { combineFilters } from './combine-filters';
+import { AreaSuggestions, PopularAreas } from './area-suggestions';
+import { RecentSearches, useAddRecentSearch } from './recent-searches';
 import { SuggestionRow } from './suggestion-row';
+import { useSearchDraft } from './use-search-draft';
 
-const MAX_RECENT_SEARCH_COUNT = 4;
+/** Almost every `areaName` contains a shorter text. */
+const MIN_AREA_TEXT_LENGTH = 3;
 
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation();
   const [appliedFilters, applyFilters] = useSearchFilters();
-  const recentSearches = usePreference('recentSearches');
-  const setPreferences = useSetPreferences();
-  const [text, setText] = useState('');
-  const [removedChipIds, setRemovedChipIds] = useState<string[]>([]);
+  const addRecentSearch = useAddRecentSearch();
+  const { text, setText, query, areaText, filters, keepFilters, hasInheritedAreas } = useSearchDraft(appliedFilters);
+  const suggestions = useMemo(() => suggestAreas(areaText), [areaText]);
   const [isLocationDenied, setIsLocationDenied] = useState(false);
   const { permission } = useUserLocation();
   useEffect(prepareAreaIndex, []);
 
-  const { areaText, ...typedFilters } = parseSearchQuery(text);
-  const filters = combineFilters(appliedFilters, typedFilters, removedChipIds);
-  const chips = listFilterChips(filters);
+  const chips = [...listAreaChips(filters), ...listFilterChips(filters)];
+  const areaCount = filters.areas?.length ?? 0;
+  const typedSearch = addAreas(filters, query.areas);
+  const isFreeText = typedSearch.areas?.length === 0 && query.unmatchedText.length >= MIN_AREA_TEXT_LENGTH;
 
-  function showResults(search: SearchFilters): void {
-    applyFilters(search);
-    if (search.area) {
-      const otherSearches = recentSearches.filter((recentSearch) => !isSameSearch(recentSearch, search));
-      setPreferences({
-        recentSearches: [normalizeFilters(search), ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT),
-      });
-    }
+  function showResults(search: SearchFilters, unmatchedText?: string): void {
+    applyFilters(search, unmatchedText);
     navigation.goBack();
   }
 
-  const selectArea = (area: string | undefined): void => showResults({ ...filters, area });
-  const submitText = (): void => selectArea(areaText ? (suggestAreas(areaText)[0]?.name ?? areaText) : filters.area);
+  function showAndRecordResults(search: SearchFilters, unmatchedText?: string): void {
+    addRecentSearch(search);
+    showResults(search, unmatchedText);
+  }
+
   const nearMeAction = useSortByDistance({
-    onSorted: () => selectArea(undefined),
+    onSorted: () => showResults({ ...filters, areas: query.isNearMe ? query.areas : undefined }, query.unmatchedText),
     onDenied: () => setIsLocationDenied(true),
   });
+
+  function submitText(): void {
+    if (query.isNearMe) nearMeAction.runAction();
+    else if (isFreeText) showResults({ ...filters, areas: [query.unmatchedText] }, query.unmatchedText);
+    else showAndRecordResults(typedSearch, query.unmatchedText);
+  }
+
+  const areaListProps = {
+    selectedAreas: hasInheritedAreas ? [] : (filters.areas ?? []),
+    onSelect: (name: string) =>
+      showAndRecordResults(addAreas(hasInheritedAreas ? { ...filters, areas: [] } : filters, [name])),
+    onAdd: areaCount < MAX_AREA_COUNT ? (name: string) => keepFilters(addAreas(filters, [name]), '') : undefined,
+  };
+  const hasAreaRoom = hasInheritedAreas || areaCount < MAX_AREA_COUNT;
+  const isFirstSuggestion = query.areas.length === 1 && query.areas[0] === suggestions[0]?.name && areaCount === 0;
+  const hasChanges = text !== '' || !isSameSearch(filters, appliedFilters);
   const nearMeError = nearMeAction.error ? getErrorMessage(nearMeAction.error) : undefined;
+  const nearMeRow = (permission !== 'denied' || query.isNearMe) && (
+    <SuggestionRow
+      icon={LocateFixedIcon}
+      title={t('browse.search.nearMe')}
+      detail={nearMeAction.isRunning ? t('browse.findingLocation') : nearMeError}
+      isAccented
+      onPress={nearMeAction.runAction}
+    />
+  );
 
   return (
     <Screen>
@@ -83,48 +105,40 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
       <FormBody>
         {chips.length > 0 && (
           <Row gap="sm" wrap>
-            {chips.map(({ id, label }) => (
-              <RemovableChip key={id} label={label} onRemove={() => setRemovedChipIds([...removedChipIds, id])} />
+            {chips.map(({ id, label, removeFilter }) => (
+              <RemovableChip key={id} label={label} onRemove={() => keepFilters(removeFilter(filters), areaText)} />
             ))}
           </Row>
         )}
-        {areaText !== '' && <AreaSuggestions areaText={areaText} onSelect={selectArea} />}
-        {areaText === '' && !isSameSearch(filters, appliedFilters) && (
+        {!hasAreaRoom && <Caption>{t('browse.filters.areaLimit', { maxCount: MAX_AREA_COUNT })}</Caption>}
+        {query.isNearMe && nearMeRow}
+        {hasChanges && !query.isNearMe && !isFreeText && !isFirstSuggestion && (
           <SuggestionRow
             icon={SearchIcon}
             title={t('browse.showHomes')}
-            detail={formatAreaFilter(filters.area)}
+            detail={formatAreas(typedSearch)}
             isAccented
             onPress={submitText}
           />
         )}
-        {permission !== 'denied' && (
+        {hasAreaRoom && <AreaSuggestions areas={suggestions} typedText={areaText} {...areaListProps} />}
+        {isFreeText && !query.isNearMe && (
           <SuggestionRow
-            icon={LocateFixedIcon}
-            title={t('browse.search.nearMe')}
-            detail={nearMeAction.isRunning ? t('browse.findingLocation') : nearMeError}
-            isAccented
-            onPress={nearMeAction.runAction}
+            icon={SearchIcon}
+            title={t('browse.search.freeText', { areaText: query.unmatchedText })}
+            onPress={submitText}
           />
         )}
-        {filters.area !== undefined && (
-          <SuggestionRow icon={GlobeIcon} title={t('browse.filters.allAreas')} onPress={() => selectArea(undefined)} />
+        {!query.isNearMe && nearMeRow}
+        {areaCount > 0 && (
+          <SuggestionRow
+            icon={GlobeIcon}
+            title={t('browse.filters.allAreas')}
+            onPress={() => showResults({ ...filters, areas: undefined })}
+          />
         )}
-        {text === '' && recentSearches.length > 0 && (
-          <>
-            <Caption weight="bold">{t('browse.search.recent')}</Caption>
-            {recentSearches.map((search) => (
-              <SuggestionRow
-                key={JSON.stringify(search)}
-                icon={RotateCcwClockIcon}
-                title={formatAreaFilter(search.area)}
-                detail={formatFilters(search)}
-                onPress={() => showResults(search)}
-              />
-            ))}
-          </>
-        )}
-        {areaText === '' && <AreaSuggestions areaText="" onSelect={selectArea} />}
+        {!hasChanges && <RecentSearches onSelect={showAndRecordResults} />}
+        {areaText === '' && hasAreaRoom && <PopularAreas {...areaListProps} />}
       </FormBody>
       {isLocationDenied && <PermissionSheet kind="location" onClose={() => setIsLocationDenied(false)} />}
     </Screen>

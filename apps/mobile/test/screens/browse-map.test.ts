@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ApiError } from '../../src/api/api-error';
+import { createInMemoryApiClient } from '../create-in-memory-api-client';
+import { createListing, createListings } from '../factories';
+import { getAncestor } from '../get-ancestor';
+import { renderSignedInApp, type TestApp } from '../render-app';
+import { submitSearch } from '../search-actions';
+import { advanceFrame, advanceTime, pressButton, pressElement } from '../user-actions';
+
+const BOUNDS = { south: -1.5, west: 36.7, north: -1.3, east: 37 };
+const MARKER = { lat: -1.4, lng: 36.8, listingCount: 1, minRentKes: 24_000, bounds: BOUNDS };
+// The row height that the Jest mock of FlashList reports.
+const ROW_HEIGHT = 100;
+
+function renderBrowse(listings = [createListing()]) {
+  return renderSignedInApp({ apiClient: createInMemoryApiClient({ listings }) });
+}
+
+function getMapState({ device }: TestApp) {
+  return JSON.parse(device.postHtmlViewMessage.mock.lastCall[0]);
+}
+
+async function sendMapEvent(event: object) {
+  await fireEvent(screen.getByLabelText('Map of homes'), 'message', JSON.stringify(event));
+  await advanceFrame();
+}
+
+it('opens on the results, and not on the center of the county', async () => {
+  const app = await renderBrowse();
+  app.apiClient.getResultBounds.mockResolvedValue({ bounds: BOUNDS });
+  await submitSearch('Kajiado');
+
+  await pressButton('Map');
+
+  expect(getMapState(app).viewport).toEqual({ center: { lat: -1.4, lng: 36.85 }, zoom: 10 });
+});
+
+it('opens on the area when the bounds cannot be loaded', async () => {
+  const app = await renderBrowse();
+  app.apiClient.getResultBounds.mockRejectedValue(new ApiError('timeout'));
+  await submitSearch('Ruaka');
+
+  await pressButton('Map');
+
+  expect(getMapState(app).viewport.center.lat).toBeCloseTo(-1.2, 1);
+});
+
+it('opens on the nearest homes for a search near the user', async () => {
+  const app = await renderBrowse([createListing({ lat: -1.3, lng: 36.8 })]);
+  await submitSearch('near me');
+
+  await pressButton('Map');
+
+  expect(getMapState(app).viewport).toEqual({ center: { lat: -1.3, lng: 36.8 }, zoom: 14 });
+});
+
+it('does not call the selected home unavailable when a filter excludes it', async () => {
+  const { apiClient } = await renderBrowse();
+  apiClient.listMapMarkers.mockResolvedValueOnce({ markers: [MARKER] });
+  await pressButton('Map');
+  await sendMapEvent({ type: 'moved', bounds: BOUNDS, center: MARKER, zoom: 14 });
+  await sendMapEvent({ type: 'markerPressed', markerId: '-1.4,36.8' });
+  expect(screen.getByRole('button', { name: /KES/ })).toBeOnTheScreen();
+  apiClient.state.listings = [];
+
+  await pressButton('Filters');
+  await pressElement('checkbox', '3+');
+  await pressButton(/^Show (\d|homes)/);
+
+  expect(screen.getByText('No homes here. Move the map or zoom out.')).toBeOnTheScreen();
+});
+
+it('returns to the same position in the list', async () => {
+  await renderBrowse(createListings(100));
+  const list = getAncestor(screen.getByText('Home 1'), 'RCTScrollView');
+  await fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: 50 * ROW_HEIGHT } } });
+  await advanceTime(200);
+  await pressButton('Map');
+
+  await pressButton('Show list');
+
+  expect(screen.getByText('Home 51')).toBeOnTheScreen();
+});
