@@ -99,6 +99,14 @@ export const SEARCH_CASES = {
     expect(await callApi(server, user, 'GET', '/saved-listings')).toMatchObject({ savedListings: [{ id }] });
   },
 
+  async setSavedNote(server, callMethod) {
+    const { user, listing } = await createSavedListing(server);
+    await callMethod(user, listing.id, { note: 'Close to Mum' });
+    expect(await callApi(server, user, 'GET', '/saved-listings')).toMatchObject({
+      savedListings: [{ note: 'Close to Mum' }],
+    });
+  },
+
   async removeSavedListing(server, callMethod) {
     const { user, listing } = await createSavedListing(server);
     await callMethod(user, listing.id);

@@ -9,6 +9,7 @@ export interface ServerState {
   user: User;
   listings: Listing[];
   savedListingIds: string[];
+  notesByListingId: Record<string, string>;
   bookings: Booking[];
   isReachable: boolean;
   /** Server time minus device time. */
@@ -23,6 +24,7 @@ export function createInMemoryServer(initialState: Partial<ServerState>) {
     user: createUser(),
     listings: [],
     savedListingIds: [],
+    notesByListingId: {},
     bookings: [],
     isReachable: true,
     clockOffsetMs: 0,

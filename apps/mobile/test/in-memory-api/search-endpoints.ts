@@ -26,10 +26,17 @@ export function mockSearchEndpoints(server: InMemoryServer) {
     })),
     suggestWorkplaces: mockRequest((): WorkplaceSuggestionList => ({ workplaces: [] })),
     listSavedListings: mockRequest(() =>
-      savedListingListSchema.parse({ savedListings: state.savedListingIds.map(getListing) }),
+      savedListingListSchema.parse({
+        savedListings: state.savedListingIds
+          .map(getListing)
+          .map((listing) => ({ ...listing, terms: listing, note: state.notesByListingId[listing.id] ?? '' })),
+      }),
     ),
     addSavedListing: mockWrite((id: string) => {
       state.savedListingIds = [id, ...state.savedListingIds];
+    }),
+    setSavedNote: mockWrite((id: string, { note }: { note: string }) => {
+      state.notesByListingId[id] = note;
     }),
     removeSavedListing: mockWrite((id: string) => {
       state.savedListingIds = state.savedListingIds.filter((savedId) => savedId !== id);

@@ -15,6 +15,7 @@ import * as languages from './migrations/012-languages.ts';
 import * as viewings from './migrations/013-viewings.ts';
 import * as searchFilterLists from './migrations/014-search-filter-lists.ts';
 import * as linkTokens from './migrations/015-link-tokens.ts';
+import * as savedNotes from './migrations/016-saved-notes.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -32,6 +33,7 @@ const MIGRATIONS = {
   '013-viewings': viewings,
   '014-search-filter-lists': searchFilterLists,
   '015-link-tokens': linkTokens,
+  '016-saved-notes': savedNotes,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -274,7 +274,7 @@ export interface Tables extends ViewingTables {
   disputes: DisputeTable;
   refundPayouts: RefundPayoutTable;
   notifications: NotificationTable;
-  savedListings: { userId: string; listingId: string; createdAt: Date };
+  savedListings: { userId: string; listingId: string; note: string; createdAt: Date };
   blockedUsers: { userId: string; blockedUserId: string };
   searchAlerts: SearchCriteria & { id: Generated<string>; userId: string; filters: SearchFilters; expiresAt: Date };
 }

@@ -72,6 +72,10 @@ export async function arrangeListingReport(server) {
   return { owner: listing.owner, parameter: listingReports[0].id };
 }
 
+export async function arrangeSavedNote(server) {
+  return { ...(await arrangeListing(server)), body: { note: 'Close to Mum' } };
+}
+
 export async function arrangeSearchAlert(server) {
   const owner = await createUser(server);
   return { owner, parameter: (await callApi(server, owner, 'POST', '/search-alerts', { area: 'Ruaka' })).id };

@@ -190,7 +190,7 @@ describe('a saved listing of a blocked owner', () => {
 
     const { savedListings } = await callApi(server, seeker, 'GET', '/account/data');
 
-    expect(savedListings).toEqual([{ id: listing.id, title: listing.title }]);
+    expect(savedListings).toEqual([{ id: listing.id, title: listing.title, note: '' }]);
   });
 
   it('causes no notification', async ({ server }) => {

@@ -1,19 +1,38 @@
 import { z } from 'zod';
-import { availabilitySchema, listingSummarySchema } from '../listings/listing-schemas.ts';
+import { availabilitySchema, listingSummarySchema, listingTermsSchema } from '../listings/listing-schemas.ts';
+import { createTextSchema } from '../text/text-schemas.ts';
 import { searchFiltersSchema } from './search-schemas.ts';
 
 export const MAX_SAVED_LISTING_COUNT = 50;
+export const MAX_SAVED_NOTE_LENGTH = 500;
 export const MAX_SEARCH_ALERT_COUNT = 10;
 export const SEARCH_ALERT_LIFETIME_DAYS = 30;
+
+/** What a comparison needs beyond the summary. */
+const comparedTermsSchema = listingTermsSchema.pick({
+  monthlyChargesKes: true,
+  depositKes: true,
+  toilet: true,
+  floor: true,
+  hasLift: true,
+});
+export type ComparedTerms = z.infer<typeof comparedTermsSchema>;
 
 const savedListingSchema = listingSummarySchema.extend({
   availability: availabilitySchema,
   isUnderReview: z.boolean().optional(),
+  /** The server always sends `note` and `terms`. A list that release 1.0.0 cached has neither. */
+  note: z.string().optional(),
+  terms: comparedTermsSchema.optional(),
 });
 export type SavedListing = z.infer<typeof savedListingSchema>;
 
 export const savedListingListSchema = z.object({ savedListings: z.array(savedListingSchema) });
 export type SavedListingList = z.infer<typeof savedListingListSchema>;
+
+/** An empty `note` removes the note. */
+export const savedNoteInputSchema = z.object({ note: createTextSchema('note', MAX_SAVED_NOTE_LENGTH) });
+export type SavedNoteInput = z.infer<typeof savedNoteInputSchema>;
 
 export const searchAlertSchema = z.object({
   id: z.string(),

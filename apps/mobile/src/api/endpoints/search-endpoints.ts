@@ -1,6 +1,11 @@
 import { roundCoordinates, type Bounds, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import type { CommuteList, WorkplaceSuggestionList } from '@house-hunting/domain/search/commute-schemas';
-import type { SavedListingList, SearchAlert, SearchAlertList } from '@house-hunting/domain/search/saved-search-schemas';
+import type {
+  SavedListingList,
+  SavedNoteInput,
+  SearchAlert,
+  SearchAlertList,
+} from '@house-hunting/domain/search/saved-search-schemas';
 import type {
   ListingCount,
   MapMarkerList,
@@ -34,6 +39,7 @@ export interface SearchEndpoints {
   suggestWorkplaces(text: string): Promise<WorkplaceSuggestionList>;
   listSavedListings(): Promise<SavedListingList>;
   addSavedListing(listingId: string): Promise<void>;
+  setSavedNote(listingId: string, input: SavedNoteInput): Promise<void>;
   removeSavedListing(listingId: string): Promise<void>;
   listSearchAlerts(): Promise<SearchAlertList>;
   createSearchAlert(filters: SearchFilters): Promise<SearchAlert>;
@@ -74,6 +80,7 @@ export function createSearchEndpoints({ sendRequest }: HttpClient): SearchEndpoi
     suggestWorkplaces: (text) => sendRequest('GET', '/workplaces', { params: { text } }),
     listSavedListings: () => sendRequest('GET', '/saved-listings'),
     addSavedListing: (id) => sendRequest('PUT', `/saved-listings/${id}`),
+    setSavedNote: (id, data) => sendRequest('PUT', `/saved-listings/${id}/note`, { data }),
     removeSavedListing: (id) => sendRequest('DELETE', `/saved-listings/${id}`),
     listSearchAlerts: () => sendRequest('GET', '/search-alerts'),
     createSearchAlert: (data) => sendRequest('POST', '/search-alerts', { data }),

@@ -14,7 +14,7 @@ export const legal = {
 <li>Your phone number, and your name if you give it.</li>
 <li>Your listings, with their photos, pins and contacts. We remove the hidden location data from every photo.</li>
 <li>Your bookings, the M-Pesa number and receipt of each payment, and the problems and listings that you report.</li>
-<li>Your saved homes, search alerts, hidden listers and, for 180 days, your notifications.</li>
+<li>Your saved homes and your private notes on them, search alerts, hidden listers and, for 180 days, your notifications.</li>
 <li>Our verifiers' decisions about your listings, with a scrambled form of the contact numbers after a takedown or refund.</li>
 <li>A scrambled form of your IP address, for about a day after you ask for a sign-in code or enter a wrong one.</li>
 </ul>

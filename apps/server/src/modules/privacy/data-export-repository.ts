@@ -9,7 +9,7 @@ interface UserRows {
   listings: (ListingRow & { contacts: Contact[] })[];
   bookings: BookingRow[];
   notifications: Selectable<Tables['notifications']>[];
-  savedListings: { id: string; title: string }[];
+  savedListings: { id: string; title: string; note: string }[];
   listingReports: Selectable<Tables['listingReports']>[];
 }
 
@@ -55,6 +55,7 @@ export async function getUserRows(database: Database, userId: string): Promise<U
       .innerJoin('listings', 'listings.id', 'savedListings.listingId')
       .select([
         'id',
+        'note',
         sql<string>`CASE WHEN approved_version = version THEN title ELSE coalesce(approved_terms ->> 'title', title) END`.as(
           'title',
         ),

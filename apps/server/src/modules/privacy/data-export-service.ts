@@ -32,7 +32,7 @@ export const userDataSchema = z.object({
   unlockedListings: z.array(unlockedListingSchema.extend({ bookingId: z.string() })),
   disputes: z.array(disputeSchema),
   notifications: z.array(notificationSchema.omit({ listingTitle: true }).extend({ createdAt: z.date() })),
-  savedListings: z.array(z.object({ id: z.string(), title: z.string() })),
+  savedListings: z.array(z.object({ id: z.string(), title: z.string(), note: z.string() })),
   searchAlerts: z.array(searchAlertSchema),
   listingReports: z.array(
     z.object({ listingId: z.string(), reason: z.string(), note: z.string(), createdAt: z.date() }),

@@ -1,4 +1,5 @@
 import type { Availability } from '@house-hunting/domain/listings/listing-schemas';
+import type { ComparedTerms } from '@house-hunting/domain/search/saved-search-schemas';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { ListingRow, Tables } from '../../database/tables.ts';
@@ -7,7 +8,11 @@ import { SUMMARY_COLUMNS, type SummaryRow } from '../listings/listing-mappers.ts
 import { isOwnerNotBlockedBy } from '../users/blocked-user-repository.ts';
 
 export type SavedListingRow = SummaryRow &
-  Pick<ListingRow, 'status' | 'version' | 'approvedVersion' | 'approvedTerms'> & { availability: Availability };
+  ComparedTerms &
+  Pick<ListingRow, 'status' | 'version' | 'approvedVersion' | 'approvedTerms'> & {
+    availability: Availability;
+    note: string;
+  };
 
 /** The listings of a hidden lister stay saved, and return when the user unhides that lister. */
 export function listSavedListingRows(database: Database, userId: string, now: Date): Promise<SavedListingRow[]> {
@@ -16,6 +21,12 @@ export function listSavedListingRows(database: Database, userId: string, now: Da
     .innerJoin('listings', 'listings.id', 'savedListings.listingId')
     .select([
       ...SUMMARY_COLUMNS,
+      'monthlyChargesKes',
+      'depositKes',
+      'toilet',
+      'floor',
+      'hasLift',
+      'note',
       'status',
       'version',
       'approvedVersion',
@@ -56,6 +67,22 @@ export async function insertSavedListing(database: Database, savedListing: Table
     .values(savedListing)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+}
+
+/** Returns false when the user has not saved the listing. */
+export async function updateNote(
+  database: Database,
+  userId: string,
+  listingId: string,
+  note: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('savedListings')
+    .set({ note })
+    .where('userId', '=', userId)
+    .where('listingId', '=', listingId)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
 
 export async function deleteSavedListing(database: Database, userId: string, listingId: string): Promise<void> {

@@ -1,8 +1,8 @@
-import { savedListingListSchema } from '@house-hunting/domain/search/saved-search-schemas';
+import { savedListingListSchema, savedNoteInputSchema } from '@house-hunting/domain/search/saved-search-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import { idParamsSchema, noContentResponse } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
-import { addSavedListing, listSavedListings, removeSavedListing } from './saved-listing-service.ts';
+import { addSavedListing, listSavedListings, removeSavedListing, setSavedNote } from './saved-listing-service.ts';
 
 export function registerSavedListingRoutes(server: Server, dependencies: Dependencies): void {
   server.get(
@@ -16,6 +16,22 @@ export function registerSavedListingRoutes(server: Server, dependencies: Depende
     { schema: { operationId: 'addSavedListing', params: idParamsSchema, response: noContentResponse } },
     async (request, reply) => {
       await addSavedListing(dependencies, request.user, request.params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  server.put(
+    '/saved-listings/:id/note',
+    {
+      schema: {
+        operationId: 'setSavedNote',
+        params: idParamsSchema,
+        body: savedNoteInputSchema,
+        response: noContentResponse,
+      },
+    },
+    async (request, reply) => {
+      await setSavedNote(dependencies, request.user, request.params.id, request.body);
       return reply.code(204).send();
     },
   );

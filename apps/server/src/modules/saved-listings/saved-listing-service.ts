@@ -3,7 +3,10 @@ import {
   MAX_SAVED_LISTING_COUNT,
   type SavedListing,
   type SavedListingList,
+  type SavedNoteInput,
 } from '@house-hunting/domain/search/saved-search-schemas';
+import type { Database } from '../../database/database.ts';
+import type { Tables } from '../../database/tables.ts';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
 import type { JobPayloads } from '../../jobs/job-queue.ts';
@@ -18,6 +21,7 @@ import {
   insertSavedListing,
   listSavedListingRows,
   listSaverIds,
+  updateNote,
   type SavedListingRow,
 } from './saved-listing-repository.ts';
 
@@ -25,10 +29,13 @@ import {
 function toSavedListing(row: SavedListingRow, publicUrl: string): SavedListing {
   const terms = row.approvedVersion === row.version ? null : row.approvedTerms;
   const reviewedRow = terms ? { ...row, ...terms, publicLat: terms.lat, publicLng: terms.lng } : row;
+  const { monthlyChargesKes, depositKes, toilet, floor, hasLift } = reviewedRow;
   return {
     ...toListingSummary(reviewedRow, publicUrl),
     availability: row.availability,
     isUnderReview: row.status === 'pending',
+    note: row.note,
+    terms: { monthlyChargesKes, depositKes, toilet, floor, hasLift },
   };
 }
 
@@ -40,16 +47,35 @@ export async function listSavedListings(
   return { savedListings: rows.map((row) => toSavedListing(row, config.publicUrl)) };
 }
 
+async function insertWithinLimit(transaction: Database, savedListing: Tables['savedListings']): Promise<void> {
+  const listing = await getListingRow(transaction, savedListing.listingId);
+  if (listing.publishedAt === null) throw createListingNotFoundError(listing.id);
+
+  await insertSavedListing(transaction, savedListing);
+  if ((await countSavedListings(transaction, savedListing.userId)) > MAX_SAVED_LISTING_COUNT) {
+    throw new HttpError('saved_listing_limit_reached', `Limit of ${MAX_SAVED_LISTING_COUNT} saved listings reached`);
+  }
+}
+
 export async function addSavedListing(dependencies: Dependencies, user: User, listingId: string): Promise<void> {
   await runTransaction(dependencies, async ({ transaction, now }) => {
     await lockCurrentUser(transaction, user);
-    const listing = await getListingRow(transaction, listingId);
-    if (listing.publishedAt === null) throw createListingNotFoundError(listingId);
+    await insertWithinLimit(transaction, { userId: user.id, listingId, note: '', createdAt: now });
+  });
+}
 
-    await insertSavedListing(transaction, { userId: user.id, listingId, createdAt: now });
-    if ((await countSavedListings(transaction, user.id)) > MAX_SAVED_LISTING_COUNT) {
-      throw new HttpError('saved_listing_limit_reached', `Limit of ${MAX_SAVED_LISTING_COUNT} saved listings reached`);
-    }
+/** A note saves its listing again, because one written offline can arrive after another phone removed the listing. */
+export async function setSavedNote(
+  dependencies: Dependencies,
+  user: User,
+  listingId: string,
+  { note }: SavedNoteInput,
+): Promise<void> {
+  await runTransaction(dependencies, async ({ transaction, now }) => {
+    await lockCurrentUser(transaction, user);
+    const isSaved = await updateNote(transaction, user.id, listingId, note);
+    if (!isSaved && note !== '')
+      await insertWithinLimit(transaction, { userId: user.id, listingId, note, createdAt: now });
   });
 }
 
