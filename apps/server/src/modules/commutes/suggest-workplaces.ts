@@ -42,12 +42,12 @@ const STAGES = [...Map.groupBy(TRIP_STOPS, (stop) => listWords(stop.name).join('
   .flatMap(groupStops)
   .sort((first, second) => second.stopCount - first.stopCount);
 
-/** From 4 for the whole name down to 0 for no match. */
+/** From 4 for the whole name or its initials down to 0 for no match. */
 function scoreName(nameWords: string[], textWords: string[]): number {
   const text = textWords.join('');
   const initials = nameWords.map((word) => word.charAt(0)).join('');
-  if (nameWords.join('') === text) return 4;
-  if (nameWords.join('').startsWith(text) || (text.length >= MIN_INITIAL_COUNT && initials === text)) return 3;
+  if (nameWords.join('') === text || (text.length >= MIN_INITIAL_COUNT && initials === text)) return 4;
+  if (nameWords.join('').startsWith(text)) return 3;
   if (textWords.every((textWord) => nameWords.some((word) => word.startsWith(textWord)))) return 2;
   // "Britam Towers" finds "Britam".
   return nameWords.length > 0 && nameWords.every((word, index) => textWords[index] === word) ? 1 : 0;
