@@ -20,7 +20,7 @@ export const legal = {
 </ul>
 <p>We collect no analytics and show no adverts. Everything travels encrypted between your phone and our server.</p>
 <h2>Your location</h2>
-<p>When you sort by distance, your phone sends its position rounded to about 100 metres. We do not store it.</p>
+<p>When you sort by distance, your phone sends its position rounded to about 100 metres. We do not store it. Your workplace is rounded in the same way, and we store it only in a search alert that you create.</p>
 <h2>Who sees what</h2>
 <ul>
 <li>A listing's contacts and exact pin are shown only to its lister, our verifiers and people who paid to reserve it.</li>

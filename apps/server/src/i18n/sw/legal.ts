@@ -19,7 +19,7 @@ export const legal = {
 </ul>
 <p>Hatukusanyi takwimu za jinsi unavyotumia app wala kuonyesha matangazo ya biashara. Kila kitu kinalindwa kwa encryption kati ya simu yako na server yetu.</p>
 <h2>Mahali ulipo</h2>
-<p>Ukipanga nyumba kwa umbali, simu yako inatuma mahali ilipo kwa makadirio ya karibu mita 100. Hatuweki taarifa hiyo.</p>
+<p>Ukipanga nyumba kwa umbali, simu yako inatuma mahali ilipo kwa makadirio ya karibu mita 100. Hatuweki taarifa hiyo. Mahali pako pa kazi panakadiriwa vivyo hivyo, na tunapaweka tu kwenye alert unayotengeneza.</p>
 <h2>Nani anaona nini</h2>
 <ul>
 <li>Namba za simu na pini kamili ya tangazo zinaonyeshwa tu kwa mtangazaji wake, wakaguzi wetu na watu waliolipa kuhifadhi nyumba hiyo.</li>
