@@ -1,4 +1,4 @@
-import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import type { Contact, ContactAnswer } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { formatPhone, toMsisdn } from '@house-hunting/domain/phones/phone-number';
 import { t } from 'i18next';
 import CopyIcon from 'lucide-react-native/icons/copy';
@@ -15,12 +15,14 @@ import { Caption, Text } from '../../ui/text';
 import { useOpenUrl } from '../actions/use-open-url';
 import { useSuccessToast, useToastAction } from '../actions/use-toast-action';
 import { getContactRoleLabel } from '../listing/listing-labels';
+import { ContactAnswerBadge } from './contact-answers';
 
 // With less room than a phone number needs, the buttons move below the details.
 const MIN_DETAILS_WIDTH = 120;
 
 interface ContactListProps {
   contacts: Contact[];
+  answers?: ContactAnswer[];
   /** Prefills the WhatsApp message. */
   greeting?: string;
 }
@@ -29,7 +31,7 @@ export function formatBookingGreeting(listingTitle: string, bookingId: string): 
   return t('bookingParts.contacts.greeting', { listingTitle, bookingId });
 }
 
-export function ContactList({ contacts, greeting = '' }: ContactListProps): ReactElement | null {
+export function ContactList({ contacts, answers = [], greeting = '' }: ContactListProps): ReactElement | null {
   const { t } = useTranslation();
   const device = useDevice();
   const { fontScale } = useWindowDimensions();
@@ -76,6 +78,11 @@ export function ContactList({ contacts, greeting = '' }: ContactListProps): Reac
               />
             </Row>
           </Row>
+          {answers[index] && (
+            <Row>
+              <ContactAnswerBadge status={answers[index].status} />
+            </Row>
+          )}
         </Fragment>
       ))}
     </Card>

@@ -6,6 +6,7 @@ import { IconText } from '../../ui/icon-text';
 import { ListingMap } from '../map/listing-map';
 import { QueryFallback } from '../queries/error-state';
 import { DetailSkeleton } from '../queries/skeletons';
+import { DeclinedContactNotices } from './contact-answers';
 import { ContactList } from './contact-list';
 import { getExactPin } from './directions';
 
@@ -23,7 +24,8 @@ export function UnlockedDetails({
   const pin = getExactPin(details);
   return (
     <>
-      <ContactList contacts={details.contacts} greeting={greeting} />
+      <DeclinedContactNotices details={details} />
+      <ContactList contacts={details.contacts} answers={details.contactAnswers} greeting={greeting} />
       {pin && <ListingMap center={pin} isExact />}
       {Boolean(details.arrivalNote) && (
         <IconText icon={SignpostIcon} iconColor="textSecondary">

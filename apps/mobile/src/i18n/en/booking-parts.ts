@@ -94,6 +94,16 @@ export const bookingParts = {
     copy: 'Copy number of {{name}}',
     whatsApp: 'WhatsApp {{name}}',
     call: 'Call {{name}}',
+    answers: {
+      own_number: "Lister's own number",
+      confirmed: 'Confirmed by SMS',
+      waiting: 'No answer to our SMS yet',
+      not_asked: 'Not asked by SMS',
+    },
+    declined: '{{name}} ({{role}}) declined to be listed',
+    declinedMessage: 'We removed the number at their request.',
+    empty: 'No contact is left',
+    emptyMessage: 'The listing cannot go live until a contact is added.',
   },
   receipt: {
     code: 'M-Pesa receipt',

@@ -95,6 +95,16 @@ export const bookingParts = {
     copy: 'Nakili namba ya {{name}}',
     whatsApp: 'Tumia {{name}} WhatsApp',
     call: 'Pigia {{name}}',
+    answers: {
+      own_number: 'Namba ya mtangazaji',
+      confirmed: 'Amethibitisha kwa SMS',
+      waiting: 'Bado hajajibu SMS yetu',
+      not_asked: 'Hajaulizwa kwa SMS',
+    },
+    declined: '{{name}} ({{role}}) amekataa namba yake iwekwe',
+    declinedMessage: 'Tumeondoa namba hiyo kama alivyoomba.',
+    empty: 'Hakuna namba ya simu iliyobaki',
+    emptyMessage: 'Tangazo haliwezi kwenda hewani hadi namba iongezwe.',
   },
   receipt: {
     code: 'Risiti ya M-Pesa',
