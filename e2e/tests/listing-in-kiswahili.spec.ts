@@ -32,5 +32,5 @@ test('a caretaker lists a home in Kiswahili, with the suggested title', async ({
   await app.tapButton('Tuma');
 
   const title = 'Apartment ya bedroom 1 eneo la Ngara';
-  await expect(getListingRow(app, { title })).toContainText('Inasubiri ukaguzi');
+  await expect(getListingRow(app, { title })).toContainText('Linasubiri ukaguzi');
 });

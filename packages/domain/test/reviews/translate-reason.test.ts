@@ -13,7 +13,7 @@ it('translates the code and keeps the note', () => {
 
 it.for([
   ['Check the rent and the deposits. Too low.', 'Kagua kodi na deposit. Too low.'],
-  [REASON_TEXTS.refund_returned, 'Pesa tulizokurudishia zilirudishwa kwetu na M-Pesa. Tutakutumia tena.'],
+  [REASON_TEXTS.refund_returned, 'Pesa tulizokurudishia zilirudishwa kwetu na M-Pesa. Tutazituma tena.'],
   ['The gate is locked.', 'The gate is locked.'],
 ])('translates %j, which has no parts, as %j', ([text, expectedText]) => {
   expect(translateReason(text)).toBe(expectedText);

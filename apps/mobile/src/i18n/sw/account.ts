@@ -51,7 +51,7 @@ export const account = {
     action: 'Futa data yangu',
     title: 'Ufute data yako?',
     message:
-      'Utatolewa kwenye akaunti mara moja na booking zako zitaisha. Tutafuta maelezo yako, matangazo, picha, nyumba ulizopenda na alert. Huwezi kuzirudisha.',
+      'Utatolewa kwenye akaunti papo hapo na booking zako zitaisha. Tutafuta maelezo yako, matangazo, picha, nyumba ulizopenda na alert. Huwezi kuzirudisha.',
     retainedTitle: 'Tunachobaki nacho',
     retained:
       'Kiasi, tarehe na risiti ya kila malipo, bila jina wala namba yako. Kama kuna malipo, malalamiko au pesa za kurudishwa ambazo hazijakamilika, tunabaki na tunachohitaji hadi zikamilike. Kwa mwaka mmoja, namba yako iliyofichwa isisomeke inabaki imeunganishwa na malalamiko na maamuzi ya matangazo ya zamani.',
@@ -61,7 +61,7 @@ export const account = {
     email: 'Tutumie email',
     bookingQuestion: 'Booking inafanyaje kazi?',
     bookingAnswer:
-      'Unalipa ada ndogo kwa M-Pesa. Kisha unahifadhiwa nyumba, na unapata namba za simu, pini ya mahali kamili na maelekezo. Ada hii si sehemu ya kodi.',
+      'Unalipa ada ndogo kwa M-Pesa. Kisha tunakuhifadhia nyumba, na unapata namba za simu, pini kamili ya ramani na maelekezo. Ada hii si sehemu ya kodi.',
     verifiedQuestion: '“Imethibitishwa” inamaanisha nini?',
     refundQuestion: 'Nitarudishiwaje pesa?',
     refundAnswer:
@@ -70,6 +70,6 @@ export const account = {
       'Kama nyumba imeshachukuliwa, si kama ilivyotangazwa au namba za simu si sahihi, fungua booking ubonyeze Ripoti tatizo kabla booking iishe. Mkaguzi ataamua, na akikubali tunarudisha pesa kwa namba iliyolipa.',
     missingBookingQuestion: 'Nimelipa na sijapata kitu',
     missingBookingAnswer:
-      'M-Pesa inaweza kuchukua dakika chache kuthibitisha, kwa hivyo angalia kwanza kwenye Booking. Kwa kila malipo, unahifadhiwa nyumba au unarudishiwa pesa. Kama hujapata lolote, tutumie risiti ya M-Pesa kwa email.',
+      'M-Pesa inaweza kuchukua dakika chache kuthibitisha, kwa hivyo angalia kwanza kwenye Booking. Kwa kila malipo, tunakuhifadhia nyumba au tunakurudishia pesa. Kama hujapata lolote, tutumie risiti ya M-Pesa kwa email.',
   },
 } as const;

@@ -59,14 +59,15 @@ export const errors = {
     photo_quota_reached:
       'Nafasi yako ya picha imejaa. Futa matangazo usiyohitaji; nafasi yake itarudi baada ya wiki moja.',
     listing_limit_reached: 'Umefikisha matangazo 1,000, ambayo ndiyo mwisho. Futa mengine ili uongeze.',
-    saved_listing_limit_reached: 'Unaweza kuweka nyumba {{maxSavedCount}} ulizopenda. Ondoa moja ili uongeze nyingine.',
+    saved_listing_limit_reached:
+      'Nyumba ulizopenda haziwezi kuzidi {{maxSavedCount}}. Ondoa moja ili uongeze nyingine.',
     search_alert_limit_reached:
       'Unaweza kuwa na alert {{maxAlertCount}}. Ondoa moja kwenye Akaunti ili uongeze nyingine.',
     sign_in_locked: 'Umekosea code mara nyingi mno.',
     code_rate_limited: 'Umeomba code mara nyingi mno.',
     prompt_rate_limited: 'Maombi mengi mno ya M-Pesa hayajalipwa.',
     photo_rate_limited: 'Umefikisha idadi ya mwisho ya picha kwa leo.',
-    export_rate_limited: 'Umedownload data yako mara kadhaa ndani ya saa hii.',
+    export_rate_limited: 'Umedownload data yako mara kadhaa ndani ya lisaa limoja.',
     request_rate_limited: 'Umejaribu mara nyingi mno.',
     invalid_request: '$t(errors.unexpected)',
     https_required: '$t(errors.unexpected)',

@@ -37,7 +37,7 @@ export const listingForm = {
     useTitle: 'Tumia “{{title}}”',
     rent: 'Kodi kwa mwezi',
     monthlyCharges: 'Gharama zingine',
-    monthlyChargesHint: 'Za kila mwezi: maji, takataka, huduma',
+    monthlyChargesHint: 'Za kila mwezi: maji, takataka, service',
     deposits: 'Deposit zote',
     depositsHint: 'Andika 0 kama hakuna',
     optional: 'Si lazima',

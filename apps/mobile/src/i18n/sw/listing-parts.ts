@@ -5,9 +5,9 @@ export const listingParts = {
   save: 'Penda nyumba hii',
   unsave: 'Ondoa kwa nyumba ulizopenda',
   statuses: {
-    pending: 'Inasubiri ukaguzi',
-    approved: 'Iko hewani',
-    rejected: 'Imekataliwa',
+    pending: 'Linasubiri ukaguzi',
+    approved: 'Liko hewani',
+    rejected: 'Limekataliwa',
     let: 'Imechukuliwa',
   },
   availability: {
@@ -29,8 +29,8 @@ export const listingParts = {
   phonesOfRoles: 'namba za simu za {{firstRoles}} na {{lastRole}}',
   card: {
     underReview: 'Inakaguliwa',
-    backSoon: 'Tutakujulisha ikirudi',
-    confirmed: 'Ilikuwa wazi {{daysAgo}}',
+    backSoon: 'Tutakuambia ikirudi',
+    confirmed: 'Ilithibitishwa {{daysAgo}}',
     distance: '{{distance}} kutoka ulipo',
     waterNever: 'Hakuna maji ya mfereji',
     waterDaily: 'Maji kila siku',
@@ -39,7 +39,7 @@ export const listingParts = {
   },
   costs: {
     title: 'Utakacholipa',
-    charges: 'Maji, takataka, huduma',
+    charges: 'Maji, takataka, service',
     monthly: 'Kila mwezi',
     moveIn: 'Ili kuhamia',
     none: 'Hakuna',

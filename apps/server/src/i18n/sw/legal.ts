@@ -25,17 +25,17 @@ export const legal = {
 <li>Namba za simu na pini kamili ya tangazo zinaonyeshwa tu kwa mtangazaji wake, wakaguzi wetu na watu waliolipa kuhifadhi nyumba hiyo.</li>
 <li>Ukihifadhi nyumba, mtangazaji na watu waliotajwa kwenye tangazo wanapata jina lako, namba ya booking na wakati itakapoisha.</li>
 <li>Wakaguzi wetu wanaona majina, namba na malipo ili waamue malalamiko na warudishe pesa.</li>
-<li>Safaricom inapata namba inayolipa. Kampuni inayotuma SMS zetu inapata namba tunazotumia SMS, na ujumbe wenyewe.</li>
+<li>Safaricom inapata namba inayolipa. Kampuni inayotuma SMS zetu inapata namba za wanaotumiwa SMS, na ujumbe wenyewe.</li>
 <li>Kampuni inayotupatia ramani inaona anwani yako ya IP na sehemu ya ramani unayofungua.</li>
 <li>Yeyote aliye na link ya nyumba anaona picha yake kuu, kichwa cha tangazo, eneo na kodi.</li>
 </ul>
 <h2>Unachoweza kuchagua</h2>
-<p>Kwenye Akaunti unaweza kubadilisha jina lako, kupakua data yako na <a href="/legal/delete-account?lang=sw">kuifuta</a>.</p>`,
+<p>Kwenye Akaunti unaweza kubadilisha jina lako, kudownload data yako na <a href="/legal/delete-account?lang=sw">kuifuta</a>.</p>`,
 
   retentionHtml: `<h2>Kinachobaki ukifuta data yako</h2>
 <ul>
 <li>Kiasi, tarehe na risiti ya M-Pesa ya kila malipo, bila jina wala namba yako, kwa ajili ya hesabu zetu.</li>
-<li>Namba iliyolipa, hadi malipo ambayo hayajathibitishwa au pesa za kurudishwa zishughulikiwe. Kama haikuwa namba yako, inabaki pia kwa karibu saa moja baada ya ombi la malipo.</li>
+<li>Namba iliyolipa, hadi malipo ambayo hayajathibitishwa au pesa za kurudishwa zikamilike. Kama haikuwa namba yako, inabaki pia kwa karibu lisaa limoja baada ya ombi la malipo.</li>
 <li>Ushahidi wa malalamiko ambayo hayajaamuliwa, hadi yaamuliwe, na kwa siku zisizozidi 30.</li>
 <li>Kwa mwaka mmoja, namba yako ikiwa imefichwa isisomeke, ikihusishwa na maombi yako ya mwisho ya malipo, matokeo ya malalamiko yako na
 maamuzi yetu kuhusu matangazo yako. Namba hiyo ikijisajili tena, vikomo vyake vinaendelea na wakaguzi wetu wanaona historia hiyo.</li>
@@ -49,8 +49,8 @@ maamuzi yetu kuhusu matangazo yako. Namba hiyo ikijisajili tena, vikomo vyake vi
 <li>Fungua House Hunting na uingie kwa namba yako.</li>
 <li>Fungua Akaunti, bonyeza Futa data yangu kisha uthibitishe.</li>
 </ol>
-<p>Unatolewa kwenye akaunti katika simu zote, matangazo yako yanaondoka kwenye app na booking zako zinaisha papo hapo. Ndani ya saa moja tunafuta
-wasifu wako, matangazo, namba za simu, picha, arifa, nyumba ulizopenda na alert. Haziwezi kurudishwa.</p>
+<p>Unatolewa kwenye akaunti katika simu zote, matangazo yako yanaondoka kwenye app na booking zako zinaisha papo hapo. Ndani ya lisaa limoja tunafuta
+maelezo yako, matangazo, namba za simu, picha, arifa, nyumba ulizopenda na alert. Haziwezi kurudishwa.</p>
 <p>Kama huwezi kutumia app, tuandikie.</p>`,
 
   termsHtml: `<h2>Unachopata kwa ada</h2>
@@ -58,7 +58,7 @@ wasifu wako, matangazo, namba za simu, picha, arifa, nyumba ulizopenda na alert.
 namba zake za simu, pini kamili na maelekezo. Si kodi wala deposit, na sisi si sehemu ya mkataba wako wa kukodi nyumba.
 Usitume kamwe deposit ya nyumba ambayo hujaona. <a href="/legal/refunds?lang=sw">Sera yetu ya kurudishiwa pesa</a> inaeleza ni lini unarudishiwa ada.</p>
 <h2>Maana ya Imethibitishwa</h2>
-<p>Mfanyakazi wetu alikagua picha, kodi, pini na namba za simu za tangazo kabla lionekane kwenye app. Hatutembelei nyumba.</p>
+<p>Mkaguzi wetu alikagua picha, kodi, pini na namba za simu za tangazo kabla lionekane kwenye app. Hatutembelei nyumba.</p>
 <h2>Ukitangaza nyumba</h2>
 <ul>
 <li>Tangaza tu nyumba zilizo wazi ambazo una ruhusa ya kukodisha, kwa picha zake halisi na gharama zake za kweli.</li>
@@ -71,9 +71,9 @@ Usitume kamwe deposit ya nyumba ambayo hujaona. <a href="/legal/refunds?lang=sw"
 <p>Kama ilikuwa imechukuliwa tayari, haiko kama ilivyotangazwa au namba zake za simu si sahihi, fungua booking na ubonyeze Ripoti tatizo ndani ya
 masaa {{hours}} tangu ulipe. Mkaguzi anasoma ripoti yako, anaweza kukupigia wewe na mtangazaji, kisha anaamua. Utaona uamuzi kwenye app.</p>
 <h2>Pesa unazorudishiwa bila kuomba</h2>
-<p>Tunaanza wenyewe kukurudishia pesa kama ulilipa lakini nyumba haikuweza kuhifadhiwa, au kama tangazo lake limeondolewa booking yako ikiendelea.</p>
+<p>Tunakufungulia ombi la kurudishiwa pesa kama ulilipa lakini nyumba haikuweza kuhifadhiwa, au kama tangazo lake limeondolewa booking yako ikiendelea.</p>
 <h2>Wakati hurudishiwi pesa</h2>
-<p>Haturudishi ada kwa sababu umebadilisha nia, umeachilia nyumba au hukuenda kuiona kwa wakati.</p>
-<h2>Jinsi unavyolipwa</h2>
+<p>Kubadilisha nia, kuachilia nyumba au kukosa kwenda kuiona kwa wakati si sababu ya kurudishiwa ada.</p>
+<h2>Jinsi pesa zinavyorudishwa</h2>
 <p>Tunatuma pesa zote kwa M-Pesa kwa namba iliyolipa. Kisha booking inaonyesha code ya M-Pesa ya pesa ulizorudishiwa.</p>`,
 } as const;

@@ -10,9 +10,9 @@ export const moderation = {
     copied_photos: 'Picha hizi ni za nyumba nyingine.',
     fake_listings: 'Uliweka matangazo yasiyo ya kweli.',
     advance_payment: 'Uliitisha pesa kabla mteja aone nyumba.',
-    upheld_reports: 'Ripoti kadhaa kuhusu matangazo yako zilipatikana kuwa za kweli.',
+    upheld_reports: 'Ripoti kadhaa kuhusu matangazo yako zilithibitishwa kuwa za kweli.',
     inherited_suspension: 'Akaunti ya awali yenye namba hii ilisimamishwa.',
     payment_reversed: 'M-Pesa ilifanya reversal ya malipo haya, kwa hivyo pesa zilirudi kwa namba iliyolipa.',
-    refund_returned: 'Pesa tulizokurudishia zilirudishwa kwetu na M-Pesa. Tutakutumia tena.',
+    refund_returned: 'Pesa tulizokurudishia zilirudishwa kwetu na M-Pesa. Tutazituma tena.',
   },
 } as const;

@@ -3,7 +3,7 @@ export const validation = {
   fields: {
     Area: 'Eneo',
     arrivalNote: 'Jinsi ya kufika',
-    bedrooms: 'Vyumba vya kulala',
+    bedrooms: 'Bedroom',
     bookingFee: 'KES',
     depositNote: 'Maelezo ya deposit',
     deposits: 'Deposit',
@@ -40,7 +40,7 @@ export const validation = {
     photoRequired: 'Weka angalau picha 1',
     tooManyPhotos: 'Usizidishe picha {{max}}',
     typeRequired: 'Chagua aina ya nyumba',
-    bedroomMismatch: 'Vyumba vya kulala viwe 0 kwa bedsitter, studio au chumba, na angalau 1 kwa apartment au nyumba',
+    bedroomMismatch: 'Bedroom ziwe 0 kwa bedsitter, studio au chumba, na angalau 1 kwa apartment au nyumba',
     titleTooShort: 'Kichwa kiwe na angalau herufi 5',
     invalidDate: 'Chagua tarehe sahihi',
     pinRequired: 'Weka pini kwenye ramani, au tumia mahali ulipo',

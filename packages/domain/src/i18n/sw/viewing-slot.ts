@@ -2,6 +2,6 @@ export const viewingSlot = {
   today: 'Leo',
   tomorrow: 'Kesho',
   day: '{{weekday}} {{date}}',
-  hours: { morning: '8 am hadi 12', afternoon: '12 hadi 4 pm', evening: '4 hadi 6 pm' },
+  hours: { morning: '8 am - 12 pm', afternoon: '12 pm - 4 pm', evening: '4 pm - 6 pm' },
   dayAndHours: '{{day}}, {{hours}}',
 } as const;
