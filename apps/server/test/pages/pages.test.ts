@@ -1,5 +1,5 @@
+import { legalTitles } from '@house-hunting/domain/i18n/en/legal-titles';
 import { describe, expect } from 'vitest';
-import { legal } from '../../src/i18n/en/legal.ts';
 import { updateBookingSettings } from '../../src/modules/settings/settings-repository.ts';
 import { callApi, createApprovedListing, editListing } from '../support/factories.ts';
 import { markListingLet } from '../support/listing-requests.ts';
@@ -10,7 +10,7 @@ async function getHtml(server, url) {
 }
 
 describe('legal pages', () => {
-  it.for(Object.entries(legal.titles))(
+  it.for(Object.entries(legalTitles))(
     'serves %s as HTML with the support address',
     async ([name, title], { server }) => {
       const { headers, body } = await server.sendRequest(null, 'GET', `/legal/${name}`);

@@ -89,7 +89,7 @@ export function LegalSheet({ onClose }: AccountSheetProps): ReactElement {
           <MenuRow
             key={pageName}
             icon={FileTextIcon}
-            label={t(`account.legal.pages.${pageName}`)}
+            label={t(`legalTitles.${pageName}`)}
             onPress={() => openUrl(apiClient.getLegalPageUrl(pageName))}
           />
         ))}

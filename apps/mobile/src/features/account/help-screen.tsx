@@ -43,7 +43,7 @@ export function HelpScreen(): ReactElement {
         ))}
         <MenuRow
           icon={FileTextIcon}
-          label={t('account.legal.pages.refunds')}
+          label={t('legalTitles.refunds')}
           onPress={() => openUrl(apiClient.getLegalPageUrl('refunds'))}
         />
       </ScreenBody>

@@ -33,12 +33,6 @@ export const account = {
   },
   legal: {
     title: 'Privacy and terms',
-    pages: {
-      privacy: 'Privacy notice',
-      terms: 'Terms of use',
-      refunds: 'Refund policy',
-      'delete-account': 'How to delete your data',
-    },
     credits:
       'Town names and positions: GeoNames (CC BY 4.0). Furniture models in the sign-in picture: Scopia and Blend Swap contributors (CC BY 3.0).',
   },

@@ -33,12 +33,6 @@ export const account = {
   },
   legal: {
     title: 'Faragha na masharti',
-    pages: {
-      privacy: 'Taarifa ya faragha',
-      terms: 'Masharti ya matumizi',
-      refunds: 'Sera ya kurudishiwa pesa',
-      'delete-account': 'Jinsi ya kufuta data yako',
-    },
     credits:
       'Majina ya miji na mahali ilipo: GeoNames (CC BY 4.0). Fanicha kwenye picha ya kuingia: Scopia na wachangiaji wa Blend Swap (CC BY 3.0).',
   },

@@ -1,11 +1,5 @@
 // A key that ends in `Html` is inserted into the page unescaped, so its placeholders must not receive users' text.
 export const legal = {
-  titles: {
-    privacy: 'Privacy notice',
-    terms: 'Terms of use',
-    refunds: 'Refund policy',
-    'delete-account': 'How to delete your data',
-  },
   precedence: 'This page is in English and Kiswahili. If they differ, the English prevails.',
   contactUs: 'Contact us',
 

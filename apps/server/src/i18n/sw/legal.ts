@@ -1,10 +1,4 @@
 export const legal = {
-  titles: {
-    privacy: 'Taarifa ya faragha',
-    terms: 'Masharti ya matumizi',
-    refunds: 'Sera ya kurudishiwa pesa',
-    'delete-account': 'Jinsi ya kufuta data yako',
-  },
   precedence: 'Ukurasa huu uko kwa Kiingereza na Kiswahili. Zikitofautiana, maelezo ya Kiingereza ndiyo yatafuatwa.',
   contactUs: 'Wasiliana nasi',
 

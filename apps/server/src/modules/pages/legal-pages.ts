@@ -20,7 +20,7 @@ export async function renderLegalPage(
   pageName: LegalPageName,
   language: Language,
 ): Promise<string> {
-  const title = t(`legal.titles.${pageName}`, { lng: language });
+  const title = t(`legalTitles.${pageName}`, { lng: language });
   const supportEmail = escapeHtml(config.supportEmail);
   return renderPage({
     language,
