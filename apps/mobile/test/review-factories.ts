@@ -25,6 +25,7 @@ export function createOverview(queues: Partial<Overview['queues']> = {}): Overvi
       })),
       refunds: { count: 1, amountKes: 200 },
       letToSeekerCount: 3,
+      answerRate: { answeredCount: 10, bookingCount: 11 },
     },
   };
 }

@@ -11,6 +11,7 @@ import { myListings } from './en/my-listings';
 import { notifications } from './en/notifications';
 import { payment } from './en/payment';
 import { refunds } from './en/refunds';
+import { reservations } from './en/reservations';
 import { review } from './en/review';
 import { signIn } from './en/sign-in';
 
@@ -28,6 +29,7 @@ export const EN_CATALOG = {
   notifications,
   payment,
   refunds,
+  reservations,
   review,
   signIn,
 };

@@ -11,6 +11,7 @@ import { myListings } from './sw/my-listings';
 import { notifications } from './sw/notifications';
 import { payment } from './sw/payment';
 import { refunds } from './sw/refunds';
+import { reservations } from './sw/reservations';
 import { review } from './sw/review';
 import { signIn } from './sw/sign-in';
 
@@ -28,6 +29,7 @@ export const SW_CATALOG = {
   notifications,
   payment,
   refunds,
+  reservations,
   review,
   signIn,
 };

@@ -14,6 +14,7 @@ export function mockBookingEndpoints(server: InMemoryServer) {
     listBookings: mockRequest(() => ({ bookings: state.bookings, nextCursor: null })),
     releaseBooking: mockWrite(getBooking),
     openDispute: mockWrite(throwMissingResult),
+    replyToDispute: mockEmptyWrite(),
 
     listOpenDisputes: mockRequest(() => ({ disputes: [], nextCursor: null })),
     getDisputeCase: mockRequest(throwMissingResult),

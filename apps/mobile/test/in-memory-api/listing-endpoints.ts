@@ -16,6 +16,7 @@ export function mockListingEndpoints(server: InMemoryServer) {
     listOwnListings: mockRequest(() => ({
       listings: state.listings.filter(({ isOwner }) => isOwner).map((listing) => ({ ...listing, reservations: [] })),
       vacancyDueCount: 0,
+      openDisputes: [],
       nextCursor: null,
     })),
     uploadPhoto: mockWrite(() => ({ id: randomUUID(), url: 'https://api.example.com/photos/uploaded' })),

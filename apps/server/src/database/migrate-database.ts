@@ -16,6 +16,7 @@ import * as viewings from './migrations/013-viewings.ts';
 import * as searchFilterLists from './migrations/014-search-filter-lists.ts';
 import * as linkTokens from './migrations/015-link-tokens.ts';
 import * as savedNotes from './migrations/016-saved-notes.ts';
+import * as disputeReplies from './migrations/017-dispute-replies.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -34,6 +35,7 @@ const MIGRATIONS = {
   '014-search-filter-lists': searchFilterLists,
   '015-link-tokens': linkTokens,
   '016-saved-notes': savedNotes,
+  '017-dispute-replies': disputeReplies,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -272,6 +272,7 @@ export interface Tables extends ViewingTables {
   bookingEvents: Omit<BookingEvent, 'createdAt'> & { id: Generated<number>; bookingId: string; createdAt: Date };
   mpesaTransactions: MpesaTransactionTable;
   disputes: DisputeTable;
+  disputeReplies: { disputeId: string; text: string; repliedAt: Date };
   refundPayouts: RefundPayoutTable;
   notifications: NotificationTable;
   savedListings: { userId: string; listingId: string; note: string; createdAt: Date };

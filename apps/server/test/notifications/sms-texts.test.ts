@@ -4,6 +4,7 @@ import { viewingSms } from '../../src/i18n/en/viewing-sms.ts';
 import { formatSignInCodeSms } from '../../src/modules/auth/sign-in-sms.ts';
 import {
   formatBookingExpiringSms,
+  formatDisputeReportedSms,
   formatSearchAlertSms,
   formatVacancyDueSms,
 } from '../../src/modules/sms/sms-texts.ts';
@@ -31,6 +32,10 @@ describe.for(LANGUAGES)('in %s', (language) => {
   it.for([
     ['sign-in code', formatSignInCodeSms('012345', 10, language)],
     ['booking expiring', formatBookingExpiringSms(BOOKING, language)],
+    [
+      'dispute reported',
+      formatDisputeReportedSms({ listingTitle: LONG_TEXT, createdAt: '2027-03-27T09:59:00Z' }, language),
+    ],
     ['vacancy due', formatVacancyDueSms(1000, language)],
     ['search alert', formatSearchAlertSms({ title: LONG_TEXT, areaName: LONG_TEXT, rentKes: 1_000_000 }, language)],
   ])('fits the longest %s text in 160 GSM-7 characters', ([, text]) => {

@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { followUpViewings } from '../../src/modules/bookings/viewings/viewing-follow-up-service.ts';
 import {
   callApi,
   callApiAsVerifier,
@@ -11,6 +12,7 @@ import {
 import { reportListing, suspendLister, takeDownListing } from '../support/moderation-requests.ts';
 import { createCancelledBooking, createRefundedBooking, recordRefundPayout } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
+import { answerViewing, createViewingBooking, recordOutcome } from '../support/viewing-factories.ts';
 
 function getOverview(server) {
   return callApiAsVerifier(server, 'GET', '/review/overview');
@@ -99,6 +101,32 @@ describe('activity', () => {
     expect((await getOverview(server)).activity.letToSeekerCount).toBe(1);
   });
 
+  it('counts a unit that only its seeker reported as taken', async ({ server }) => {
+    await recordOutcome(server, await createViewingBooking(server), { outcome: 'took_it' });
+
+    expect((await getOverview(server)).activity.letToSeekerCount).toBe(1);
+  });
+
+  it('counts a unit once when both parties reported it as taken', async ({ server }) => {
+    const booking = await createViewingBooking(server);
+    await recordOutcome(server, booking, { outcome: 'took_it' });
+    await callApi(server, booking.bookedListing.owner, 'POST', `/bookings/${booking.id}/mark-let`, {
+      isLetToSeeker: true,
+    });
+
+    expect((await getOverview(server)).activity.letToSeekerCount).toBe(1);
+  });
+
+  it('rates the answered and the unanswered bookings, and not one within its answer timeout', async ({ server }) => {
+    await answerViewing(server, await createViewingBooking(server));
+    await createViewingBooking(server);
+    server.clock.advanceTime({ hours: 4 });
+    await createViewingBooking(server);
+    await followUpViewings(server.dependencies);
+
+    expect((await getOverview(server)).activity.answerRate).toEqual({ answeredCount: 1, bookingCount: 2 });
+  });
+
   it('omits everything from 7 days ago', async ({ server }) => {
     await createRefundedBooking(server);
     await recordRefundPayout(server, 'SBK7XY12AB');
@@ -109,6 +137,7 @@ describe('activity', () => {
       dailyFees: Array(7).fill({ count: 0 }),
       refunds: { count: 0, amountKes: 0 },
       letToSeekerCount: 0,
+      answerRate: { answeredCount: 0, bookingCount: 0 },
     });
   });
 });

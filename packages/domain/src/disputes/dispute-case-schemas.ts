@@ -3,6 +3,7 @@ import { bookingSchema } from '../bookings/booking-schemas.ts';
 import { listingPreviewSchema, listingTermsSchema } from '../listings/listing-schemas.ts';
 import { pageSchema } from '../paging/page-schemas.ts';
 import { viewingEventSchema } from '../viewings/viewing-schemas.ts';
+import { disputeReplySchema } from './dispute-reply-schemas.ts';
 import { disputeSchema } from './dispute-schemas.ts';
 
 const openDisputeItemSchema = disputeSchema.extend({
@@ -29,6 +30,7 @@ export const disputeCaseSchema = z.object({
   bookedTerms: listingTermsSchema.nullable(),
   /** Oldest first. */
   viewingEvents: z.array(viewingEventSchema),
+  listerReply: disputeReplySchema.nullable(),
   isListingDeleted: z.boolean(),
   seeker: disputePartySchema.nullable(),
   lister: disputePartySchema.nullable(),

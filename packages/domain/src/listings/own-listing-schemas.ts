@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { bookingIdSchema } from '../bookings/booking-id.ts';
+import { listerDisputeSchema } from '../disputes/dispute-reply-schemas.ts';
 import { pageQuerySchema, pageSchema } from '../paging/page-schemas.ts';
 import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { createTextSchema } from '../text/text-schemas.ts';
@@ -41,6 +42,8 @@ export type OwnListingQuery = z.infer<typeof ownListingQuerySchema>;
 export const ownListingPageSchema = pageSchema.extend({
   listings: z.array(ownListingSchema),
   vacancyDueCount: z.number(),
+  /** Of all the lister's listings, whatever the query. */
+  openDisputes: z.array(listerDisputeSchema).default([]),
 });
 export type OwnListingPage = z.infer<typeof ownListingPageSchema>;
 

@@ -31,8 +31,10 @@ export const overviewSchema = z.object({
     dailyFees: z.array(dailyFeesSchema),
     /** The booking fees that were sent back in these days, whenever they were paid. */
     refunds: z.object({ count: z.number(), amountKes: z.number() }),
-    /** The bookings whose lister said that the seeker took the unit. */
+    /** The bookings whose seeker took the unit, according to the seeker or the lister. */
     letToSeekerCount: z.number(),
+    /** Of the bookings paid in these days. Omits those that still have time for an answer. */
+    answerRate: z.object({ answeredCount: z.number(), bookingCount: z.number() }),
   }),
 });
 export type Overview = z.infer<typeof overviewSchema>;

@@ -1,5 +1,6 @@
 import type { Booking, BookingPage, StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
 import type { DisputeCase, DisputePage } from '@house-hunting/domain/disputes/dispute-case-schemas';
+import type { ReplyToDisputeInput } from '@house-hunting/domain/disputes/dispute-reply-schemas';
 import type { Dispute, OpenDisputeInput, ResolveDisputeInput } from '@house-hunting/domain/disputes/dispute-schemas';
 import type {
   PaymentAssignment,
@@ -16,6 +17,8 @@ export interface BookingEndpoints {
   listBookings(cursor?: string): Promise<BookingPage>;
   releaseBooking(bookingId: string): Promise<Booking>;
   openDispute(bookingId: string, input: OpenDisputeInput): Promise<Dispute>;
+  /** For the lister. */
+  replyToDispute(disputeId: string, input: ReplyToDisputeInput): Promise<void>;
 
   listOpenDisputes(cursor?: string): Promise<DisputePage>;
   getDisputeCase(disputeId: string): Promise<DisputeCase>;
@@ -36,6 +39,7 @@ export function createBookingEndpoints({ sendRequest }: HttpClient): BookingEndp
     listBookings: (cursor) => sendRequest('GET', '/bookings', { params: { cursor } }),
     releaseBooking: (id) => sendRequest('POST', `/bookings/${id}/release`),
     openDispute: (id, data) => sendRequest('POST', `/bookings/${id}/disputes`, { data }),
+    replyToDispute: (id, data) => sendRequest('PUT', `/disputes/${id}/reply`, { data }),
 
     listOpenDisputes: (cursor) => sendRequest('GET', '/disputes', { params: { cursor } }),
     getDisputeCase: (id) => sendRequest('GET', `/disputes/${id}`),

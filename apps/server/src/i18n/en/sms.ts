@@ -9,4 +9,6 @@ export const sms = {
     'House Hunting: still vacant? Open My Listings to confirm {{count}} listings. We hide a listing {{days}} days after its last confirmation.',
   searchAlert:
     'House Hunting: a new home matches your alert. "{{title}}", {{area}}, KES {{rent}}. Open the app to see it.',
+  disputeReported:
+    'House Hunting: a house hunter reported a problem with "{{title}}". Reply in My Listings before {{dateTime}}.',
 } as const;

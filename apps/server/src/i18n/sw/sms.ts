@@ -9,4 +9,6 @@ export const sms = {
     'House Hunting: nyumba bado ziko wazi? Fungua Matangazo uthibitishe matangazo {{count}}. Tunaficha tangazo likikaa siku {{days}} bila kuthibitishwa.',
   searchAlert:
     'House Hunting: nyumba mpya inalingana na alert yako. "{{title}}", {{area}}, KES {{rent}}. Fungua app uione.',
+  disputeReported:
+    'House Hunting: mteja ameripoti tatizo la "{{title}}". Jibu kwenye app (Matangazo) kabla ya {{dateTime}}.',
 } as const;

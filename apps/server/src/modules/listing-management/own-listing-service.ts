@@ -6,6 +6,7 @@ import type {
 } from '@house-hunting/domain/listings/own-listing-schemas';
 import type { ViewingRow } from '../../database/viewing-tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { listListerDisputes } from '../bookings/disputes/dispute-reply-repository.ts';
 import { toViewingState } from '../bookings/viewings/viewing-mappers.ts';
 import { listViewingRows } from '../bookings/viewings/viewing-repository.ts';
 import { toListingPreview } from '../listings/listing-mappers.ts';
@@ -48,5 +49,10 @@ export async function listOwnListings(
       .filter((booking) => booking.listingId === row.id)
       .map((booking) => toActiveBooking(booking, viewings, now)),
   }));
-  return { listings, nextCursor, vacancyDueCount: await countDueListings(database, user.id, now) };
+  return {
+    listings,
+    nextCursor,
+    vacancyDueCount: await countDueListings(database, user.id, now),
+    openDisputes: await listListerDisputes(database, user.id),
+  };
 }

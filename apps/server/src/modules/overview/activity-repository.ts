@@ -28,12 +28,33 @@ export function sumRefundsSince(database: Database, startsAt: Date): Promise<Ove
     .executeTakeFirstOrThrow();
 }
 
+/** A booking counts once, also when both parties said so. */
 export async function countLetToSeekerSince(database: Database, startsAt: Date): Promise<number> {
-  const { count } = await database
+  const listerEvents = database
     .selectFrom('bookingEvents')
-    .select(database.fn.countAll<number>().as('count'))
+    .select('bookingId')
     .where('detail', '=', 'let_to_seeker')
-    .where('createdAt', '>=', startsAt)
+    .where('createdAt', '>=', startsAt);
+  const seekerEvents = database
+    .selectFrom('viewingEvents')
+    .select('bookingId')
+    .where('type', '=', 'took_it')
+    .where('createdAt', '>=', startsAt);
+  const { count } = await database
+    .selectFrom(listerEvents.union(seekerEvents).as('takenBookings'))
+    .select(database.fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
   return count;
+}
+
+/** A booking is unanswered only after its reminder, as in a lister's own rate. */
+export function countAnswersSince(database: Database, startsAt: Date): Promise<Overview['activity']['answerRate']> {
+  return database
+    .selectFrom('bookings')
+    .innerJoin('viewings', 'viewings.bookingId', 'bookings.id')
+    .select(({ fn }) => [fn.count<number>('answeredAt').as('answeredCount'), fn.countAll<number>().as('bookingCount')])
+    .where('paidAt', '>=', startsAt)
+    .where('isRated', '=', true)
+    .where((builder) => builder('answeredAt', 'is not', null).or('remindedAt', 'is not', null))
+    .executeTakeFirstOrThrow();
 }

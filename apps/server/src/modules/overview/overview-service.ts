@@ -5,7 +5,7 @@ import { getNairobiDayStart } from '@house-hunting/domain/time/nairobi-time';
 import { subHours } from 'date-fns/subHours';
 import type { Dependencies } from '../../dependencies.ts';
 import { requireVerifier } from '../users/authorization.ts';
-import { countLetToSeekerSince, listDailyFees, sumRefundsSince } from './activity-repository.ts';
+import { countAnswersSince, countLetToSeekerSince, listDailyFees, sumRefundsSince } from './activity-repository.ts';
 import { countSuspensions, summarizeQueues } from './queue-repository.ts';
 
 export async function getOverview({ database, clock }: Dependencies, user: User): Promise<Overview> {
@@ -18,6 +18,7 @@ export async function getOverview({ database, clock }: Dependencies, user: User)
       dailyFees: await listDailyFees(database, startsAt, ACTIVITY_DAY_COUNT),
       refunds: await sumRefundsSince(database, startsAt),
       letToSeekerCount: await countLetToSeekerSince(database, startsAt),
+      answerRate: await countAnswersSince(database, startsAt),
     },
   };
 }

@@ -10,6 +10,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { toBookings } from '../bookings/booking-responses.ts';
 import { applyContactVisibility, getContactVisibility } from '../bookings/contact-visibility.ts';
 import { toDispute } from '../bookings/disputes/dispute-mappers.ts';
+import { listOwnerReplies } from '../bookings/disputes/dispute-reply-repository.ts';
 import { listBookingDisputes } from '../bookings/disputes/dispute-repository.ts';
 import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import { listSearchAlerts } from '../search-alerts/search-alert-service.ts';
@@ -31,6 +32,7 @@ export const userDataSchema = z.object({
   bookings: z.array(bookingSchema.omit({ dispute: true, disputes: true })),
   unlockedListings: z.array(unlockedListingSchema.extend({ bookingId: z.string() })),
   disputes: z.array(disputeSchema),
+  disputeReplies: z.array(z.object({ bookingId: z.string(), text: z.string(), repliedAt: z.date() })),
   notifications: z.array(notificationSchema.omit({ listingTitle: true }).extend({ createdAt: z.date() })),
   savedListings: z.array(z.object({ id: z.string(), title: z.string(), note: z.string() })),
   searchAlerts: z.array(searchAlertSchema),
@@ -67,6 +69,7 @@ export async function exportUserData(dependencies: Dependencies, user: User): Pr
       return unlockedListing ? [{ bookingId: booking.id, ...unlockedListing }] : [];
     }),
     disputes: disputes.map(toDispute),
+    disputeReplies: await listOwnerReplies(database, user.id),
     notifications,
     savedListings,
     ...(await listSearchAlerts(dependencies, user)),

@@ -93,6 +93,20 @@ export async function eraseDisputeNotes(transaction: Database, evidenceCutoff: D
     .execute();
 }
 
+/** Follows the rule of `eraseDisputeNotes`. */
+export async function eraseDisputeReplies(transaction: Database, evidenceCutoff: Date): Promise<void> {
+  await transaction
+    .deleteFrom('disputeReplies')
+    .using(['disputes', 'bookings'])
+    .whereRef('disputes.id', '=', 'disputeReplies.disputeId')
+    .whereRef('bookings.id', '=', 'disputes.bookingId')
+    .where((builder) =>
+      builder.or([builder('seekerId', 'is', null), builder('listingId', 'in', LISTING_IDS_OF_DELETED_USERS)]),
+    )
+    .where((builder) => builder.not(hasOpenDisputeSince(evidenceCutoff)))
+    .execute();
+}
+
 /** Erases the copies of deleted users' listings on bookings, and schedules the deletion of the photos in them. */
 export async function eraseListingCopies(transaction: Database, evidenceCutoff: Date, now: Date): Promise<void> {
   await transaction

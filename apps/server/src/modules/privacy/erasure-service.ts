@@ -5,6 +5,7 @@ import { eraseAccountHistories } from './account-history-repository.ts';
 import { completeDeletionRequest, listIncompleteDeletionRequests } from './deletion-repository.ts';
 import {
   eraseDisputeNotes,
+  eraseDisputeReplies,
   eraseListingCopies,
   eraseListings,
   erasePayerDetails,
@@ -31,6 +32,7 @@ export async function eraseDeletedAccounts(dependencies: Dependencies): Promise<
     const evidenceCutoff = subHours(now, EVIDENCE_RETENTION_HOURS);
     await erasePayerDetails(transaction, subHours(now, 1));
     await eraseDisputeNotes(transaction, evidenceCutoff);
+    await eraseDisputeReplies(transaction, evidenceCutoff);
     await eraseListingCopies(transaction, evidenceCutoff, now);
     await eraseAccountHistories(transaction, subHours(now, HISTORY_RETENTION_HOURS));
   });

@@ -3,6 +3,7 @@ import type { BookingRow } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { SmsJob } from '../../jobs/job-queue.ts';
 import { getBookingRow } from '../bookings/booking-repository.ts';
+import { listListerDisputes } from '../bookings/disputes/dispute-reply-repository.ts';
 import { countDueListings } from '../listing-management/vacancy-repository.ts';
 import { findApprovedListing } from '../listings/listing-repository.ts';
 import type { SmsNotificationType } from '../notifications/notification-channels.ts';
@@ -10,6 +11,7 @@ import { findUser } from '../users/user-repository.ts';
 import { getJobId, type Sms, type SmsComposer } from './sms-composer.ts';
 import {
   formatBookingExpiringSms,
+  formatDisputeReportedSms,
   formatSearchAlertSms,
   formatVacancyDueSms,
   type BookingSmsFields,
@@ -43,9 +45,18 @@ async function composeSearchAlertSms({ database }: Dependencies, job: SmsJob): P
   return user && listing && { phone: user.phone, text: formatSearchAlertSms(listing, user.language) };
 }
 
+async function composeDisputeReportedSms({ database }: Dependencies, job: SmsJob): Promise<Sms | undefined> {
+  const userId = getJobId(job, 'userId');
+  const user = await findUser(database, userId);
+  const disputes = await listListerDisputes(database, userId);
+  const dispute = disputes.findLast(({ listingId, replyText }) => listingId === job.listingId && replyText === null);
+  return user && dispute && { phone: user.phone, text: formatDisputeReportedSms(dispute, user.language) };
+}
+
 const SMS_COMPOSERS: Partial<Record<SmsJob['kind'], SmsComposer>> = {
   ...VIEWING_SMS_COMPOSERS,
   booking_expiring: composeBookingExpiringSms,
+  dispute_reported: composeDisputeReportedSms,
   vacancy_due: composeVacancyDueSms,
   search_alert_matched: composeSearchAlertSms,
 } satisfies Record<SmsNotificationType, SmsComposer>;

@@ -1,3 +1,4 @@
+import { getDecisionDeadline } from '@house-hunting/domain/disputes/decision-deadline';
 import type { Language } from '@house-hunting/domain/i18n/languages';
 import { VACANCY_STALE_DAYS } from '@house-hunting/domain/listings/vacancy';
 import { formatNumber } from '@house-hunting/domain/money/kes';
@@ -47,6 +48,17 @@ export function formatSearchAlertSms(
     title: toSmsFragment(title, 40),
     area: toSmsFragment(areaName, 20),
     rent: formatNumber(rentKes),
+    lng: language,
+  });
+}
+
+export function formatDisputeReportedSms(
+  { listingTitle, createdAt }: { listingTitle: string; createdAt: string },
+  language: Language,
+): string {
+  return t('sms.disputeReported', {
+    title: toSmsFragment(listingTitle, 30),
+    dateTime: formatDateTime(getDecisionDeadline(createdAt), language),
     lng: language,
   });
 }

@@ -12,6 +12,7 @@ import { toBooking } from '../booking-responses.ts';
 import { toViewingEvent } from '../viewings/viewing-mappers.ts';
 import { listViewingEventRows } from '../viewings/viewing-repository.ts';
 import { toDispute } from './dispute-mappers.ts';
+import { findDisputeReply } from './dispute-reply-repository.ts';
 import { getCaseDisputeRow, listOpenDisputeRows, listPartyDisputes } from './dispute-repository.ts';
 
 export async function listOpenDisputes(
@@ -54,6 +55,7 @@ export async function getDisputeCase(dependencies: Dependencies, user: User, dis
     booking: await toBooking(dependencies, booking),
     bookedTerms: booking.listingTerms && toListingTerms(booking.listingTerms, config.publicUrl),
     viewingEvents: viewingEvents.map((event) => toViewingEvent(booking, event)),
+    listerReply: (await findDisputeReply(database, dispute.id)) ?? null,
     isListingDeleted: listingStatus === 'deleted',
     seeker: await findParty(database, 'seekerId', booking.seekerId, dispute.id),
     lister: await findParty(database, 'ownerId', ownerId, dispute.id),

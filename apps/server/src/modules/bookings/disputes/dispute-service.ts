@@ -1,6 +1,7 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import { findDisputeRefusal } from '@house-hunting/domain/disputes/dispute-eligibility';
 import type { Dispute, OpenDisputeInput, ResolveDisputeInput } from '@house-hunting/domain/disputes/dispute-schemas';
+import type { Notification } from '@house-hunting/domain/notifications/notification-schemas';
 import type { BookingRow, ListingRow } from '../../../database/tables.ts';
 import { runTransaction, type Dependencies, type TransactionContext } from '../../../dependencies.ts';
 import { HttpError } from '../../../http/http-error.ts';
@@ -18,6 +19,10 @@ import { recordViewerFeedback } from '../viewings/viewer-feedback.ts';
 import { createDispute } from './create-dispute.ts';
 import { toDispute } from './dispute-mappers.ts';
 import { getCaseDisputeRow, getDisputeRow, listBookingDisputes, updateOpenDisputes } from './dispute-repository.ts';
+
+function notifyLister(context: TransactionContext, listing: ListingRow, type: Notification['type']): Promise<void> {
+  return sendNotification(context, { type, userIds: [listing.ownerId], listingId: listing.id });
+}
 
 export function openDispute(
   dependencies: Dependencies,
@@ -41,6 +46,7 @@ export function openDispute(
     if (!dispute) throw new Error(`Booking already has a dispute: bookingId=${bookingId}`);
     if (input.reason === 'fee_demanded')
       await recordViewerFeedback(context, listing, booking, { wasFeeDemanded: true });
+    await notifyLister(context, listing, 'dispute_reported');
     return toDispute(dispute);
   });
 }
@@ -53,12 +59,7 @@ async function recordUpheldDispute(
 ): Promise<void> {
   await recordContactIncidents(context, listing, booking.privateDetails?.contacts ?? [], 'upheld_dispute');
   await revokeApproval(context, listing);
-  if (listing.status === 'approved')
-    await sendNotification(context, {
-      type: 'listing_returned_to_review',
-      userIds: [listing.ownerId],
-      listingId: listing.id,
-    });
+  await notifyLister(context, listing, listing.status === 'approved' ? 'listing_returned_to_review' : 'dispute_upheld');
 }
 
 async function refundBooking(context: TransactionContext, booking: BookingRow): Promise<void> {
@@ -102,6 +103,7 @@ export function resolveDispute(
       resolvedAt: now,
     });
     await notifySeeker(context, booking, refund ? 'refund_approved' : 'refund_declined', note);
+    if (!refund && dispute.origin === 'seeker') await notifyLister(context, listing, 'dispute_dismissed');
     return toDispute(await getDisputeRow(transaction, disputeId));
   });
 }
