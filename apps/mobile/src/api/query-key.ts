@@ -11,7 +11,8 @@ type SearchQueryName =
   | 'resultBounds'
   | 'savedListings'
   | 'search'
-  | 'searchAlerts';
+  | 'searchAlerts'
+  | 'similarListings';
 
 type ListingQueryName = 'currentDetails' | 'listing' | 'ownListings';
 

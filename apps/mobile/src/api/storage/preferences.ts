@@ -11,6 +11,8 @@ export const preferencesSchema = z.object({
   sort: z.enum(SEARCH_SORTS),
   /** The newest notification that the user has seen on this phone. */
   lastSeenNotificationId: z.number().optional(),
+  /** The bookings for which "How did it go?" has opened by itself, newest first. */
+  outcomePromptBookingIds: z.array(z.string()).optional(),
   recentSearches: z.array(z.unknown()).transform((searches) => parseReadableItems(searches, searchFiltersSchema)),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
