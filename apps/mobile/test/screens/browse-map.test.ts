@@ -35,6 +35,20 @@ it('opens on the results, and not on the center of the county', async () => {
   expect(getMapState(app).viewport).toEqual({ center: { lat: -1.4, lng: 36.85 }, zoom: 10 });
 });
 
+it.each([
+  ['only the searched area where it opened', 36.85, ['Kajiado County']],
+  ['every area once it is moved', 36.9, undefined],
+])('searches %s', async (_description, lng, expectedAreas) => {
+  const { apiClient } = await renderBrowse();
+  apiClient.getResultBounds.mockResolvedValue({ bounds: BOUNDS });
+  await submitSearch('Kajiado');
+  await pressButton('Map');
+
+  await sendMapEvent({ type: 'moved', bounds: BOUNDS, center: { lat: -1.4, lng }, zoom: 10 });
+
+  expect(apiClient.listMapMarkers).toHaveBeenLastCalledWith({ areas: expectedAreas, bounds: BOUNDS });
+});
+
 it('opens on the area when the bounds cannot be loaded', async () => {
   const app = await renderBrowse();
   app.apiClient.getResultBounds.mockRejectedValue(new ApiError('timeout'));

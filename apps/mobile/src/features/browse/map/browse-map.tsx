@@ -1,4 +1,4 @@
-import type { Bounds } from '@house-hunting/domain/geography/coordinates';
+import { calculateDistanceKm, KM_PER_DEGREE, type Bounds } from '@house-hunting/domain/geography/coordinates';
 import { formatCompactKes } from '@house-hunting/domain/money/kes';
 import {
   MAX_MARKER_LISTING_COUNT,
@@ -34,6 +34,8 @@ import { CITY_ZOOM, useInitialViewport } from './use-initial-viewport';
 const COUNTRY_ZOOM_STEP = 3;
 // From this zoom on, a cluster lists its homes. Homes with the same rounded coordinates never separate.
 const CLUSTER_LIST_ZOOM = 17;
+// Leaflet rounds a center to whole pixels. This is a fraction of the map's width.
+const CENTER_TOLERANCE_FRACTION = 0.02;
 const BOUNDS_DEBOUNCE_MS = 250;
 
 function getMarkerId({ lat, lng }: MapMarker): string {
@@ -49,20 +51,28 @@ function toPriceMarker(marker: MapMarker, selectedMarker: MapMarker | undefined)
   return { id, lat, lng, label, kind: listingCount > 1 ? 'cluster' : 'listing' };
 }
 
-/** Searches the visible bounds. The areas of the search only choose `initialViewport`. */
+type MapPosition = MapViewport & { bounds: Bounds };
+
+function hasMovedFrom(viewport: MapViewport, { center, zoom, bounds }: MapPosition): boolean {
+  const toleranceKm = (bounds.east - bounds.west) * KM_PER_DEGREE * CENTER_TOLERANCE_FRACTION;
+  return zoom !== viewport.zoom || calculateDistanceKm(center, viewport.center) > toleranceKm;
+}
+
+/** Shows the homes of the searched areas until the map is moved, and then those of every area in view. */
 function MarkerMap({
-  filters,
+  searchFilters,
   initialViewport,
 }: {
-  filters: SearchFilters;
+  searchFilters: SearchFilters;
   initialViewport: MapViewport;
 }): ReactElement {
   const { t } = useTranslation();
   const [viewport, setViewport] = useState(initialViewport);
-  const [view, setView] = useState<{ bounds: Bounds; zoom: number }>();
+  const [view, setView] = useState<MapPosition>();
   const [selection, setSelection] = useState<{ marker: MapMarker; searchKey: string }>();
   const [bounds] = useDebounce(view?.bounds, BOUNDS_DEBOUNCE_MS, { leading: true });
 
+  const filters = view && hasMovedFrom(initialViewport, view) ? { ...searchFilters, areas: undefined } : searchFilters;
   const searchKey = getSearchKey(filters);
   const query = useApiQuery(
     bounds ? ['mapMarkers', filters, bounds] : null,
@@ -113,8 +123,7 @@ function MarkerMap({
 function ResultMap({ filters, results }: { filters: SearchFilters; results: SearchResults }): ReactElement {
   const { t } = useTranslation();
   const initialViewport = useInitialViewport(filters, results);
-  if (initialViewport)
-    return <MarkerMap filters={{ ...filters, areas: undefined }} initialViewport={initialViewport} />;
+  if (initialViewport) return <MarkerMap searchFilters={filters} initialViewport={initialViewport} />;
   return (
     <View style={styles.bottomOverlay}>
       <MapMessage text={t('browse.map.loading')} />
