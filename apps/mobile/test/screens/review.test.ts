@@ -55,6 +55,29 @@ async function renderListingReview(overrides: Partial<ListingReview> = {}) {
   return apiClient;
 }
 
+async function renderDisputeCase(overrides = {}) {
+  const apiClient = createVerifierClient();
+  const dispute = createDispute();
+  apiClient.listOpenDisputes.mockResolvedValue({
+    disputes: [{ ...dispute, listing: createListing(), isRefundDue: false }],
+    nextCursor: null,
+  });
+  apiClient.getDisputeCase.mockResolvedValue({
+    dispute,
+    booking: createPaidBooking(),
+    bookedTerms: null,
+    viewingEvents: [],
+    listerReply: null,
+    isListingDeleted: false,
+    seeker: null,
+    lister: { ...createListerHistory().lister, earlierDisputes: [] },
+    ...overrides,
+  });
+  await renderOverview(apiClient);
+  await pressButton(/^Disputes/);
+  await openListItem(LISTING_TITLE);
+}
+
 async function pressSheetButton(name: string) {
   await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
   await advanceFrame();
@@ -70,6 +93,24 @@ describe('the overview', () => {
     await renderOverview(apiClient);
 
     expect(screen.getByRole('button', { name: 'Listings, 8 · oldest 20 h' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-01-07T09:30:00Z', 'due in 3 h'],
+    ['2027-01-07T03:30:00Z', 'overdue by 2 h'],
+  ])('shows the deadline of a dispute from %s as "%s"', async (oldestAt, expectedText) => {
+    const apiClient = createVerifierClient();
+    apiClient.getOverview.mockResolvedValue(createOverview({ disputes: { count: 1, oldestAt } }));
+
+    await renderOverview(apiClient);
+
+    expect(screen.getByRole('button', { name: `Disputes, 1 · ${expectedText}` })).toBeOnTheScreen();
+  });
+
+  it('shows the answered bookings as a percentage', async () => {
+    await renderOverview();
+
+    expect(screen.getByText('91%')).toBeOnTheScreen();
   });
 
   it('sums the fees of the 7 days', async () => {
@@ -153,31 +194,33 @@ describe('a pending listing', () => {
   });
 });
 
-it.each([
-  ['Check listing', 'Take down'],
-  ['View lister', 'Suspend this lister'],
-])('leads from a dispute through %s to %s', async (linkName, actionName) => {
-  const apiClient = createVerifierClient();
-  const dispute = createDispute();
-  apiClient.listOpenDisputes.mockResolvedValue({
-    disputes: [{ ...dispute, listing: createListing(), isRefundDue: false }],
-    nextCursor: null,
-  });
-  apiClient.getDisputeCase.mockResolvedValue({
-    dispute,
-    booking: createPaidBooking(),
-    bookedTerms: null,
-    isListingDeleted: false,
-    seeker: null,
-    lister: { ...createListerHistory().lister, earlierDisputes: [] },
-  });
-  await renderOverview(apiClient);
-  await pressButton(/^Disputes/);
-  await openListItem(LISTING_TITLE);
+describe('a dispute', () => {
+  it.each([
+    ['Check listing', 'Take down'],
+    ['View lister', 'Suspend this lister'],
+  ])('leads through %s to %s', async (linkName, actionName) => {
+    await renderDisputeCase();
 
-  await pressButton(linkName);
+    await pressButton(linkName);
 
-  expect(screen.getByRole('button', { name: actionName })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: actionName })).toBeOnTheScreen();
+  });
+
+  it("shows the lister's reply", async () => {
+    await renderDisputeCase({ listerReply: { text: 'Nobody came.', repliedAt: START_TIME } });
+
+    expect(screen.getByText('Nobody came.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ type: 'confirmed', slot: { date: '2027-01-09', period: 'evening' }, contactName: 'Joseph' }, 'Joseph confirmed'],
+    [{ type: 'confirmed', slot: null, contactName: null }, 'The lister said that it is available'],
+    [{ type: 'newer_type', slot: null, contactName: null }, 'Other event'],
+  ])('shows the viewing event %j as "%s"', async (event, expectedText) => {
+    await renderDisputeCase({ viewingEvents: [{ ...event, createdAt: START_TIME }] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
 });
 
 it('opens a lister from a search by phone number', async () => {

@@ -32,6 +32,7 @@ import { SearchField } from '../../ui/search-field';
 import { TextLink } from '../../ui/text-link';
 import { SPACING } from '../../ui/tokens';
 import { DraftList } from './draft-list';
+import { OpenDisputeList } from './open-dispute-list';
 import { OwnListingSheet } from './own-listing-sheet';
 import { OwnListingCard, type ListingSheet } from './own-listing-card';
 import { useDraftReconciliation } from './use-draft-reconciliation';
@@ -85,6 +86,7 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
   );
   const listings = query.data?.flatMap((page) => page.listings);
   const dueCount = query.data?.[0]?.vacancyDueCount ?? 0;
+  const openDisputes = query.data?.[0]?.openDisputes ?? [];
   const isFiltered = searchText !== '' || text !== undefined || status !== undefined;
   useDraftReconciliation(listings);
 
@@ -189,6 +191,9 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
                 })}
               />
             )}
+            <OpenDisputeList
+              disputes={openDisputes.filter((dispute) => !listingId || dispute.listingId === listingId)}
+            />
             {dueCount > 1 && !listingId && (!isFiltered || status === 'vacancy_due') && (
               <ConfirmAllNotice dueCount={dueCount} />
             )}

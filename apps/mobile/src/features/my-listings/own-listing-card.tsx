@@ -2,7 +2,7 @@ import type { ActiveBooking, OwnListing } from '@house-hunting/domain/listings/o
 import { getVacancyDueCutoff, getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
-import { formatDateTime, formatWeekday } from '@house-hunting/domain/time/nairobi-time';
+import { formatWeekday } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 import EllipsisVerticalIcon from 'lucide-react-native/icons/ellipsis-vertical';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
@@ -25,10 +25,11 @@ import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { MenuCard } from './menu-card';
+import { ReservationPanel } from './reservation-panel';
 
 export type ListingSheet =
   | { kind: 'menu' | 'markLet' | 'markAvailable' | 'unitCount' | 'delete' }
-  | { kind: 'markUnitLet'; booking: ActiveBooking };
+  | { kind: 'markUnitLet' | 'reschedule'; booking: ActiveBooking };
 
 interface OwnListingCardProps {
   listing: OwnListing;
@@ -125,20 +126,13 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
       }
     >
       {listing.reservations.map((booking) => (
-        <Row key={booking.bookingId} gap="sm">
-          <Column fill>
-            <Caption weight="bold" color="text">
-              {joinParts([booking.seekerName || t('myListings.card.unnamedSeeker'), booking.bookingId])}
-            </Caption>
-            <Caption>{t('myListings.card.until', { dateTime: formatDateTime(booking.expiresAt) })}</Caption>
-          </Column>
-          <Button
-            label={vacantUnitCount > 1 ? t('myListings.card.markUnitLet') : t('myListings.card.markLet')}
-            variant="secondary"
-            isSmall
-            onPress={() => onOpenSheet({ kind: 'markUnitLet', booking })}
-          />
-        </Row>
+        <ReservationPanel
+          key={booking.bookingId}
+          booking={booking}
+          markLetLabel={vacantUnitCount > 1 ? t('myListings.card.markUnitLet') : t('myListings.markLet.action')}
+          onReschedule={() => onOpenSheet({ kind: 'reschedule', booking })}
+          onMarkLet={() => onOpenSheet({ kind: 'markUnitLet', booking })}
+        />
       ))}
       {isVacancyDue && <VacancyPrompt key={listing.id} listing={listing} onOpenSheet={onOpenSheet} />}
       {listing.rejectReason !== null && (

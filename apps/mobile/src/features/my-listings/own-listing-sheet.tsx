@@ -29,6 +29,7 @@ import { Text } from '../../ui/text';
 import { MarkAvailableSheet } from './mark-available-sheet';
 import { MarkLetSheet } from './mark-let-sheet';
 import type { ListingSheet } from './own-listing-card';
+import { RescheduleSheet } from './reschedule-sheet';
 
 interface ListingSheetProps {
   listing: OwnListing;
@@ -167,6 +168,8 @@ export function OwnListingSheet({ sheet, ...sheetProps }: ListingSheetProps & { 
       return <MarkLetSheet {...sheetProps} />;
     case 'markUnitLet':
       return <MarkLetSheet {...sheetProps} booking={sheet.booking} />;
+    case 'reschedule':
+      return <RescheduleSheet booking={sheet.booking} onClose={sheetProps.onClose} />;
     case 'markAvailable':
       return <MarkAvailableSheet {...sheetProps} />;
     case 'unitCount':

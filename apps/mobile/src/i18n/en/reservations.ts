@@ -27,7 +27,7 @@ export const reservations = {
   },
   dispute: {
     title: 'Problem reported: {{reason}}',
-    deadline: 'They asked for their fee back. We decide by {{dateTime}}, so reply as soon as you can.',
+    deadline: 'They asked for their fee back. We decide by {{dateTime}}.',
     overdue: 'They asked for their fee back. We will decide soon.',
     reply: 'Give your side',
     changeReply: 'Change reply',

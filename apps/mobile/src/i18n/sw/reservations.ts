@@ -26,7 +26,7 @@ export const reservations = {
   },
   dispute: {
     title: 'Tatizo limeripotiwa: {{reason}}',
-    deadline: 'Ameomba arudishiwe ada yake. Tutaamua kabla ya {{dateTime}}, kwa hivyo jibu mapema.',
+    deadline: 'Ameomba arudishiwe ada yake. Tutaamua kabla ya {{dateTime}}.',
     overdue: 'Ameomba arudishiwe ada yake. Tutaamua hivi karibuni.',
     reply: 'Eleza upande wako',
     changeReply: 'Badilisha jibu',

@@ -33,6 +33,8 @@ import { Caption, Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { PhotoStrip } from '../photo-strip';
 import { useApplyDecision } from '../review-queries';
+import { DeadlineBadge } from './deadline-badge';
+import { DisputeEvidence } from './dispute-evidence';
 import { getDisputeStatusLabel } from './dispute-labels';
 import { DisputePartyCard } from './dispute-party-card';
 
@@ -112,6 +114,7 @@ export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactE
     <Screen>
       <ScreenHeader title={t('refunds.case.title')} />
       <RefreshableBody onRefresh={query.reloadData}>
+        {dispute.status === 'open' && <DeadlineBadge openedAt={dispute.createdAt} />}
         <Notice
           tone="warning"
           icon={FlagIcon}
@@ -127,6 +130,7 @@ export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactE
             message={t('refunds.case.listingRemoved')}
           />
         )}
+        <DisputeEvidence disputeCase={query.data} />
         <DisputePartyCard role="seeker" party={seeker} />
         <DisputePartyCard role="lister" party={lister} />
         {lister && (

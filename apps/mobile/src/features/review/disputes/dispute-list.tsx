@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../../components/routes';
 import { Badge } from '../../../ui/badge';
 import { EmptyState } from '../../../ui/empty-state';
 import { Row } from '../../../ui/layout';
+import { DeadlineBadge } from './deadline-badge';
 
 export function DisputeList(): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function DisputeList(): ReactElement {
           <Row gap="xs" wrap>
             {origin !== 'system' && <Badge label={getDisputeReasonLabel(reason)} tone="warning" />}
             {isRefundDue && <Badge label={t('refunds.disputes.refundDue')} tone="error" />}
+            <DeadlineBadge openedAt={createdAt} />
           </Row>
         </ListingRow>
       )}

@@ -17,9 +17,13 @@ function StatTile({ value, label }: { value: string; label: string }): ReactElem
   );
 }
 
+function formatAnswerRate({ answeredCount, bookingCount }: Overview['activity']['answerRate']): string {
+  return bookingCount === 0 ? '–' : `${Math.round((100 * answeredCount) / bookingCount)}%`;
+}
+
 export function ActivitySection({ activity }: { activity: Overview['activity'] }): ReactElement {
   const { t } = useTranslation();
-  const { dailyFees, refunds, letToSeekerCount } = activity;
+  const { dailyFees, refunds, letToSeekerCount, answerRate } = activity;
   const feeCount = dailyFees.reduce((sum, day) => sum + day.count, 0);
   const feeAmountKes = dailyFees.reduce((sum, day) => sum + day.amountKes, 0);
   return (
@@ -29,7 +33,10 @@ export function ActivitySection({ activity }: { activity: Overview['activity'] }
         <StatTile value={formatKes(refunds.amountKes)} label={t('review.overview.refunds', { count: refunds.count })} />
       </Row>
       <FeeChart dailyFees={dailyFees} />
-      <StatTile value={formatNumber(letToSeekerCount)} label={t('review.overview.homesTaken')} />
+      <Row gap="sm" align="stretch" wrap>
+        <StatTile value={formatAnswerRate(answerRate)} label={t('review.overview.bookingsAnswered')} />
+        <StatTile value={formatNumber(letToSeekerCount)} label={t('review.overview.homesTaken')} />
+      </Row>
     </Section>
   );
 }

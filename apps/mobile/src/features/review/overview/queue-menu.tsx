@@ -23,16 +23,18 @@ import { Caption, Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { CONTROL_HEIGHT, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { describeDeadline } from '../disputes/describe-deadline';
 
 interface QueueRowProps {
   icon: LucideIcon;
   label: string;
   summary?: string;
+  isUrgent?: boolean;
   onPress(): void;
 }
 
 /** The summary moves below the label when both do not fit on one line. */
-function QueueRow({ icon: Icon, label, summary, onPress }: QueueRowProps): ReactElement {
+function QueueRow({ icon: Icon, label, summary, isUrgent, onPress }: QueueRowProps): ReactElement {
   const colors = useColors();
   return (
     <Touchable aria-label={summary ? `${label}, ${summary}` : label} onPress={onPress}>
@@ -42,7 +44,11 @@ function QueueRow({ icon: Icon, label, summary, onPress }: QueueRowProps): React
           <Text weight="semibold" style={styles.label}>
             {label}
           </Text>
-          {summary !== undefined && <Caption>{summary}</Caption>}
+          {summary !== undefined && (
+            <Caption color={isUrgent ? 'error' : undefined} weight={isUrgent ? 'bold' : undefined}>
+              {summary}
+            </Caption>
+          )}
         </Row>
         <ChevronRightIcon size={18} color={colors.textSecondary} />
       </Row>
@@ -58,6 +64,16 @@ function formatQueue({ count, oldestAt, amountKes }: QueueSummary & { amountKes?
     amountKes !== undefined && formatKes(amountKes),
     t('review.overview.oldest', { age: formatAge(oldestAt, now) }),
   ]);
+}
+
+/** `1 · due in 3 h`, for the dispute that is due first. */
+function describeDisputeQueue(
+  { count, oldestAt }: QueueSummary,
+  now: Date,
+): Pick<QueueRowProps, 'summary' | 'isUrgent'> {
+  if (oldestAt === null) return { summary: t('review.overview.none') };
+  const { text, isUrgent } = describeDeadline(oldestAt, now);
+  return { summary: joinParts([formatNumber(count), text]), isUrgent };
 }
 
 /** The queues open without `overview` too, so that its failure does not stop the verifier's work. */
@@ -77,7 +93,7 @@ export function QueueMenu({ overview }: { overview: Overview | undefined }): Rea
       <QueueRow
         icon={ScaleIcon}
         label={t('refunds.disputes.title')}
-        summary={queues && formatQueue(queues.disputes, now)}
+        {...(queues && describeDisputeQueue(queues.disputes, now))}
         onPress={() => navigation.navigate('Disputes')}
       />
       <QueueRow
