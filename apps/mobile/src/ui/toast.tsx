@@ -1,4 +1,6 @@
+import i18next from 'i18next';
 import { createContext, useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,11 +23,12 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const { i18n } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // An object, so that repeating a message restarts its timer.
-  const [toast, setToast] = useState<{ message: string }>();
-  const showToast = useCallback<ShowToast>((message) => setToast({ message }), []);
+  const [toast, setToast] = useState<{ message: string; language: string }>();
+  const showToast = useCallback<ShowToast>((message) => setToast({ message, language: i18next.language }), []);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -37,7 +40,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
+      {/* `message` is already translated, so it is hidden in any other language. */}
+      {toast?.language === i18n.language && (
         <KeyboardStickyView style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
           <Caption weight="semibold" color="background">
             {toast.message}

@@ -232,3 +232,15 @@ it("relabels a filled field when the phone's language changes", async () => {
 
   expect(screen.getByLabelText('Kodi kwa mwezi')).toHaveDisplayValue('24,000');
 });
+
+it("translates a shown error when the phone's language changes", async () => {
+  const app = await renderEmptyForm();
+  await addPhotos(app, 1);
+  await pressButton('Next');
+  await pressButton('Next');
+
+  app.device.getLanguageTags.mockReturnValue(['sw-KE']);
+  await dispatchEvent(() => app.device.setForeground(true));
+
+  expect(screen.getByText('Kichwa kiwe na angalau herufi 5')).toBeOnTheScreen();
+});

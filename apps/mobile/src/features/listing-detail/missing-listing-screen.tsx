@@ -1,7 +1,7 @@
-import { t } from 'i18next';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import HouseIcon from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSavedListings } from '../../api/shared-queries';
 import { BrowseButton } from '../../components/browse-button';
 import { Screen, ScreenHeader } from '../../components/screen/screen';
@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/empty-state';
 
 /** The server tells only those who saved a listing that it is under review. */
 export function MissingListingScreen({ listingId }: { listingId: string }): ReactElement {
+  const { t } = useTranslation();
   const savedListing = useSavedListings().data?.savedListings.find(({ id }) => id === listingId);
   const content = savedListing?.isUnderReview
     ? {

@@ -1,6 +1,6 @@
 import { LISTING_REPORT_REASONS, reportListingSchema } from '@house-hunting/domain/reviews/moderation-schemas';
-import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/api-context';
 import { useReloadQueries } from '../../api/use-api-query';
 import { ActionSheet } from '../../components/actions/action-sheet';
@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../components/routes';
 import { SelectionRow } from '../../ui/selection-controls';
 
 export function ReportListingSheet({ listingId, onClose }: { listingId: string; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const apiClient = useApiClient();
   const navigation = useAppNavigation();
   const reloadQueries = useReloadQueries();

@@ -43,7 +43,7 @@ import { useFormSteps } from './use-form-steps';
 import { useListingSubmitter } from './use-listing-submitter';
 
 export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingForm'>): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const device = useDevice();
   const isOffline = useIsOffline();
   const { draftStore } = useSignedInState().storage;
@@ -84,6 +84,13 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
   useEffect(() => {
     if (!isOffline) refreshInBackground();
   }, [isOffline, isLastStep]);
+
+  // Formik stores its errors as text, in the language of the last validation.
+  useEffect(() => {
+    const revalidateForm = (): void => void formikRef.current?.validateForm();
+    i18n.on('languageChanged', revalidateForm);
+    return () => i18n.off('languageChanged', revalidateForm);
+  }, [i18n]);
 
   const { submitListing, isSubmitted } = useListingSubmitter(draft.listingId, uploads);
   const submitAction = useAction(async () => {

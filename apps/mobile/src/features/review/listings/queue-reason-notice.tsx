@@ -1,5 +1,4 @@
 import type { ListingReview, QueueReason } from '@house-hunting/domain/reviews/review-schemas';
-import { t } from 'i18next';
 import BanIcon from 'lucide-react-native/icons/ban';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
