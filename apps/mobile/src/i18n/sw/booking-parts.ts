@@ -8,22 +8,22 @@ export const bookingParts = {
     disputed: 'Ina malalamiko',
     refunded: 'Pesa zimerudishwa',
   },
-  paymentReversed: 'M-Pesa imerudisha pesa',
+  paymentReversed: 'Reversal ya M-Pesa',
   refundApproved: 'Pesa zitarudishwa',
   disputeReasons: {
     wrong_contacts: 'Namba za simu si sahihi',
     already_let: 'Imeshachukuliwa',
     no_answer: 'Hakuna aliyejibu au kufika',
-    fee_demanded: 'Ada ya kuona nyumba ilidaiwa',
+    fee_demanded: 'Waliitisha ada ya kuona nyumba',
     not_as_listed: 'Si kama ilivyotangazwa',
     other: 'Jambo lingine',
-    listing_unavailable: 'Nyumba ilichukuliwa kabla malipo kufika',
-    listing_changed: 'Tangazo lilibadilika kabla malipo kufika',
+    listing_unavailable: 'Nyumba ilichukuliwa kabla malipo yafike',
+    listing_changed: 'Tangazo lilibadilika kabla malipo yafike',
     listing_removed: 'Tangazo liliondolewa booking ikiendelea',
     amount_mismatch: 'Kiasi kilicholipwa hakilingani na ada ya booking',
     late_payment: 'Malipo yalichelewa, nyumba haikuhifadhiwa',
     already_booked: 'Nyumba hii ililipiwa mara mbili',
-    seeker_deleted: 'Akaunti ilifutwa kabla malipo kufika',
+    seeker_deleted: 'Akaunti ilifutwa kabla malipo yafike',
     unknown: 'Sababu nyingine',
   },
   failReasons: {
@@ -36,11 +36,11 @@ export const bookingParts = {
       advice: 'Ongeza pesa ujaribu tena, au ulipe kwa namba nyingine.',
     },
     daily_limit: {
-      title: 'Umefika limit ya M-Pesa ya leo',
+      title: 'Umefikisha limit ya M-Pesa ya leo',
       advice: 'Jaribu kesho, au ulipe kwa namba nyingine.',
     },
     repeated_payment: {
-      title: 'Ni mapema mno tangu ulipe',
+      title: 'Ni mapema mno baada ya malipo ya awali',
       advice: 'M-Pesa huzuia kiasi kilekile mara mbili mfululizo. Subiri dakika 2, kisha ujaribu tena.',
     },
     phone_busy: {
@@ -93,8 +93,8 @@ export const bookingParts = {
       'Habari, nimehifadhi "{{listingTitle}}" kwenye House Hunting (booking {{bookingId}}). Naweza kuja kuiona lini?',
     copied: 'Umenakili namba',
     copy: 'Nakili namba ya {{name}}',
-    whatsApp: 'Tumia {{name}} WhatsApp',
-    call: 'Pigia {{name}}',
+    whatsApp: 'Mwandikie {{name}} kwa WhatsApp',
+    call: 'Mpigie {{name}}',
     answers: {
       own_number: 'Namba ya mtangazaji',
       confirmed: 'Amethibitisha kwa SMS',
@@ -109,13 +109,13 @@ export const bookingParts = {
   receipt: {
     code: 'Risiti ya M-Pesa',
     notReceived: 'Bado haijafika',
-    bookingNumber: 'Namba ya booking',
+    bookingNumber: 'Booking',
     paid: 'Imelipwa',
   },
   verification:
     'Mkaguzi wetu ameangalia picha, kodi, pini ya ramani na namba za simu za tangazo hili. Hatujaitembelea nyumba.',
   depositWarning: {
-    title: 'Usilipe kingine kabla ya kuona nyumba',
-    message: 'Ada hii si sehemu ya kodi. Usiwahi kutuma deposit ya nyumba ambayo hujaiona.',
+    title: 'Usilipe pesa zingine kabla ya kuona nyumba',
+    message: 'Ada hii si sehemu ya kodi. Usitume kamwe deposit ya nyumba ambayo hujaiona.',
   },
 } as const;

@@ -63,7 +63,7 @@ export const myListings = {
     unbookedUnitMessage: 'Nyumba zingine zilizo wazi zitabaki kwenye tangazo.',
     allBookedMessage:
       'Nyumba zote {{unitCount}} zitaonyeshwa zimechukuliwa na tangazo litafichwa. Kama ni moja tu, bonyeza Imechukuliwa kando ya booking yake.',
-    message: 'Watu hawataona tangazo hili tena. Unaweza kulirudisha nyumba ikiwa wazi.',
+    message: 'Watu hawataona tangazo hili tena. Nyumba ikiwa wazi tena, unaweza kulirudisha.',
     scope: 'Ngapi zimechukuliwa?',
     oneUnit: 'Nyumba moja',
     oneUnbookedUnit: 'Nyumba moja ambayo haijahifadhiwa',
