@@ -13,6 +13,7 @@ import { payment } from './en/payment';
 import { refunds } from './en/refunds';
 import { reservations } from './en/reservations';
 import { review } from './en/review';
+import { saved } from './en/saved';
 import { signIn } from './en/sign-in';
 
 export const EN_CATALOG = {
@@ -31,5 +32,6 @@ export const EN_CATALOG = {
   refunds,
   reservations,
   review,
+  saved,
   signIn,
 };

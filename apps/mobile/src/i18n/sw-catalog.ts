@@ -13,6 +13,7 @@ import { payment } from './sw/payment';
 import { refunds } from './sw/refunds';
 import { reservations } from './sw/reservations';
 import { review } from './sw/review';
+import { saved } from './sw/saved';
 import { signIn } from './sw/sign-in';
 
 export const SW_CATALOG = {
@@ -31,5 +32,6 @@ export const SW_CATALOG = {
   refunds,
   reservations,
   review,
+  saved,
   signIn,
 };
