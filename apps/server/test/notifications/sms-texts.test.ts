@@ -18,7 +18,7 @@ const BOOKING = { bookingId: 'BK7Q2M9X4T', listingTitle: LONG_TEXT, expiresAt: n
 const VIEWING = {
   ...BOOKING,
   expiresAt: new Date('2027-03-29T09:59:00Z'),
-  slot: { date: '2027-03-29', period: 'afternoon' },
+  slot: { date: '2027-03-29', period: 'morning' },
   seekerName: LONG_TEXT,
   seekerPhone: '+254712345678',
   contactName: 'W'.repeat(50),

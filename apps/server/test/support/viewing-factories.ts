@@ -39,6 +39,8 @@ export async function getLinkPath(server, phone) {
 
 /** Returns the booking with the `linkPath` that its caretaker received. */
 export async function createLinkedBooking(server, options) {
+  // Jobs run in any order, so an earlier booking's link could otherwise arrive last.
+  await server.runQueuedJobs();
   const booking = await createViewingBooking(server, options);
   return { ...booking, linkPath: await getLinkPath(server, booking.bookedListing.input.contacts[0].phone) };
 }

@@ -8,6 +8,8 @@ export const legal = {
 <li>Your phone number, and your name if you give it.</li>
 <li>Your listings, with their photos, pins and contacts. We remove the hidden location data from every photo.</li>
 <li>Your bookings, the M-Pesa number and receipt of each payment, and the problems and listings that you report.</li>
+<li>The viewing times that you ask for or answer, how each viewing went, and your answers about the home.</li>
+<li>A scrambled form of each number that we text a link to, until about a week after the link expires.</li>
 <li>Your saved homes and your private notes on them, search alerts, hidden listers and, for 180 days, your notifications.</li>
 <li>Our verifiers' decisions about your listings, with a scrambled form of the contact numbers after a takedown or refund.</li>
 <li>A scrambled form of your IP address, for about a day after you ask for a sign-in code or enter a wrong one.</li>
@@ -18,8 +20,11 @@ export const legal = {
 <h2>Who sees what</h2>
 <ul>
 <li>A listing's contacts and exact pin are shown only to its lister, our verifiers and people who paid to reserve it.</li>
-<li>When you reserve a home, its lister and contacts get your name, the booking number and the time it ends.</li>
-<li>Our verifiers see names, numbers and payments in order to decide disputes and pay refunds.</li>
+<li>When you reserve a home, its lister and contacts get your name, the booking number, the time it ends and your viewing time.
+They also get your phone number, if the app told you so when you paid or chose a time. We tell them if you say that you took the home.</li>
+<li>Your answers about a home are shown to everyone as counts, with the date of the latest one and without your name.</li>
+<li>A listing shows when its lister joined and how many of their recent bookings were answered.</li>
+<li>Our verifiers see names, numbers, payments and the history of a viewing in order to decide disputes and pay refunds.</li>
 <li>Safaricom gets the number that pays. Our SMS provider gets the numbers we text, and the messages.</li>
 <li>Our map provider sees your IP address and which part of the map you open.</li>
 <li>Anyone with a shared link sees that home's cover photo, title, area and rent.</li>
@@ -29,7 +34,7 @@ export const legal = {
 
   retentionHtml: `<h2>What stays after you delete your data</h2>
 <ul>
-<li>The amount, dates and M-Pesa receipt of each payment, without your name or number, for our accounts.</li>
+<li>The amount, dates and M-Pesa receipt of each payment, and the times and result of its viewing, without your name or number, for our accounts.</li>
 <li>The number that paid, until an unconfirmed payment or a refund is settled. If it was not your own number, it also stays for about an hour after the payment request.</li>
 <li>The evidence in an open dispute, until it is decided and for 30 days at most.</li>
 <li>For one year, a scrambled form of your number, linked to your last payment requests, the outcomes of your disputes and
@@ -59,12 +64,15 @@ Never send a deposit for a home you have not seen. Our <a href="/legal/refunds?l
 <li>List only vacant homes that you may let, with their own photos and their true costs.</li>
 <li>Name only contacts who agreed to be listed.</li>
 <li>Keep a reserved home for the person who booked it until the reservation ends.</li>
+<li>Answer them, and show the home without asking for a viewing fee.</li>
 </ul>
 <p>We may reject or take down a listing, and suspend a lister, for breaking these terms.</p>`,
 
   refundsHtml: `<h2>If something is wrong with the home</h2>
-<p>If it was already let, is not as listed or has wrong contacts, open the booking and tap Report problem within
+<p>If it was already let, is not as listed or has wrong contacts, if nobody answers or comes to show it, or if you are asked for a viewing fee, open the booking and tap Report problem within
 {{hours}} hours of paying. A verifier reads your report, may call you and the lister, and decides. You see the decision in the app.</p>
+<h2>If nobody answers</h2>
+<p>After 4 daytime hours (8 am to 6 pm) without an answer, we remind the contacts and tell you. If your calls get no answer either, report it.</p>
 <h2>Refunds that you need not ask for</h2>
 <p>We open a refund for you if you paid but the home could not be reserved, or if its listing is removed during your reservation.</p>
 <h2>No refund</h2>

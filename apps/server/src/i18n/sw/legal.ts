@@ -7,6 +7,8 @@ export const legal = {
 <li>Namba yako ya simu, na jina lako ukitupatia.</li>
 <li>Matangazo yako, pamoja na picha, pini za ramani na namba za simu. Tunaondoa data ya mahali iliyofichwa ndani ya kila picha.</li>
 <li>Booking zako, namba ya M-Pesa na risiti ya kila malipo, na matatizo na matangazo unayoripoti.</li>
+<li>Nyakati za kuona nyumba unazoomba au kujibu, jinsi mambo yalivyoenda, na majibu yako kuhusu nyumba.</li>
+<li>Kila namba tunayotumia link kwa SMS, ikiwa imefichwa isisomeke, hadi karibu wiki moja baada ya muda wa link kuisha.</li>
 <li>Nyumba ulizopenda na maelezo yako binafsi kuzihusu, alert zako, watangazaji uliowaficha na, kwa siku 180, arifa zako.</li>
 <li>Maamuzi ya wakaguzi wetu kuhusu matangazo yako, pamoja na namba za simu za tangazo zikiwa zimefichwa zisisomeke, baada ya tangazo kuondolewa au pesa kurudishwa.</li>
 <li>Anwani yako ya IP ikiwa imefichwa isisomeke, kwa karibu siku moja baada ya kuomba code ya kuingia au kuweka code isiyo sahihi.</li>
@@ -17,8 +19,11 @@ export const legal = {
 <h2>Nani anaona nini</h2>
 <ul>
 <li>Namba za simu na pini kamili ya tangazo zinaonyeshwa tu kwa mtangazaji wake, wakaguzi wetu na watu waliolipa kuhifadhi nyumba hiyo.</li>
-<li>Ukihifadhi nyumba, mtangazaji na watu waliotajwa kwenye tangazo wanapata jina lako, namba ya booking na wakati itakapoisha.</li>
-<li>Wakaguzi wetu wanaona majina, namba na malipo ili waamue malalamiko na warudishe pesa.</li>
+<li>Ukihifadhi nyumba, mtangazaji na watu waliotajwa kwenye tangazo wanapata jina lako, namba ya booking, wakati itakapoisha na wakati wako wa kuona nyumba.
+Wanapata pia namba yako ya simu, kama app ilikuambia hivyo ukilipa au ukichagua wakati. Ukisema umechukua nyumba, tunawaambia.</li>
+<li>Majibu yako kuhusu nyumba yanaonyeshwa kwa kila mtu kama idadi tu, pamoja na tarehe ya jibu la mwisho, bila jina lako.</li>
+<li>Tangazo linaonyesha mtangazaji alijiunga lini, na booking zake ngapi za karibuni zilijibiwa.</li>
+<li>Wakaguzi wetu wanaona majina, namba, malipo na historia ya kuona nyumba ili waamue malalamiko na warudishe pesa.</li>
 <li>Safaricom inapata namba inayolipa. Kampuni inayotuma SMS zetu inapata namba za wanaotumiwa SMS, na ujumbe wenyewe.</li>
 <li>Kampuni inayotupatia ramani inaona anwani yako ya IP na sehemu ya ramani unayofungua.</li>
 <li>Yeyote aliye na link ya nyumba anaona picha yake kuu, kichwa cha tangazo, eneo na kodi.</li>
@@ -28,7 +33,7 @@ export const legal = {
 
   retentionHtml: `<h2>Kinachobaki ukifuta data yako</h2>
 <ul>
-<li>Kiasi, tarehe na risiti ya M-Pesa ya kila malipo, bila jina wala namba yako, kwa ajili ya hesabu zetu.</li>
+<li>Kiasi, tarehe na risiti ya M-Pesa ya kila malipo, na nyakati na matokeo ya kuona nyumba hiyo, bila jina wala namba yako, kwa ajili ya hesabu zetu.</li>
 <li>Namba iliyolipa, hadi malipo ambayo hayajathibitishwa au pesa za kurudishwa zikamilike. Kama haikuwa namba yako, inabaki pia kwa karibu lisaa limoja baada ya ombi la malipo.</li>
 <li>Ushahidi wa malalamiko ambayo hayajaamuliwa, hadi yaamuliwe, na kwa siku zisizozidi 30.</li>
 <li>Kwa mwaka mmoja, namba yako ikiwa imefichwa isisomeke, ikihusishwa na maombi yako ya mwisho ya malipo, matokeo ya malalamiko yako na
@@ -58,12 +63,15 @@ Usitume kamwe deposit ya nyumba ambayo hujaona. <a href="/legal/refunds?lang=sw"
 <li>Tangaza tu nyumba zilizo wazi ambazo una ruhusa ya kukodisha, kwa picha zake halisi na gharama zake za kweli.</li>
 <li>Weka tu namba za watu waliokubali kuwekwa kwenye tangazo.</li>
 <li>Nyumba ikihifadhiwa, mwekee aliyeihifadhi hadi booking iishe.</li>
+<li>Mjibu, na umwonyeshe nyumba bila kumwitisha ada ya kuiona.</li>
 </ul>
 <p>Masharti haya yakivunjwa, tunaweza kukataa au kuondoa tangazo, na kumsimamisha mtangazaji.</p>`,
 
   refundsHtml: `<h2>Kama nyumba ina tatizo</h2>
-<p>Kama ilikuwa imechukuliwa tayari, haiko kama ilivyotangazwa au namba zake za simu si sahihi, fungua booking na ubonyeze Ripoti tatizo ndani ya
+<p>Kama ilikuwa imechukuliwa tayari, haiko kama ilivyotangazwa, namba zake za simu si sahihi, hakuna anayejibu au kufika kukuonyesha, au umeitishwa ada ya kuiona, fungua booking na ubonyeze Ripoti tatizo ndani ya
 masaa {{hours}} tangu ulipe. Mkaguzi anasoma ripoti yako, anaweza kukupigia wewe na mtangazaji, kisha anaamua. Utaona uamuzi kwenye app.</p>
+<h2>Kama hakuna anayejibu</h2>
+<p>Masaa 4 ya mchana (8 am hadi 6 pm) yakipita bila jibu, tunawakumbusha na kukuambia. Wasiposhika simu zako pia, ripoti.</p>
 <h2>Pesa unazorudishiwa bila kuomba</h2>
 <p>Tunakufungulia ombi la kurudishiwa pesa kama ulilipa lakini nyumba haikuweza kuhifadhiwa, au kama tangazo lake limeondolewa booking yako ikiendelea.</p>
 <h2>Wakati hurudishiwi pesa</h2>

@@ -7,17 +7,17 @@ export const viewingPage = {
     morning: {
       dayAndName: '{{day}} asubuhi',
       nameAndHours: 'Asubuhi, {{hours}}',
-      hours: 'Saa mbili hadi saa sita (8 am hadi 12)',
+      hours: 'Saa mbili hadi saa sita (8\u00a0am hadi 12\u00a0pm)',
     },
     afternoon: {
       dayAndName: '{{day}} mchana',
       nameAndHours: 'Mchana, {{hours}}',
-      hours: 'Saa sita hadi saa kumi (12 hadi 4 pm)',
+      hours: 'Saa sita hadi saa kumi (12\u00a0hadi\u00a04\u00a0pm)',
     },
     evening: {
       dayAndName: '{{day}} jioni',
       nameAndHours: 'Jioni, {{hours}}',
-      hours: 'Saa kumi hadi saa kumi na mbili (4 hadi 6 pm)',
+      hours: 'Saa kumi hadi saa kumi na mbili (4\u00a0hadi\u00a06\u00a0pm)',
     },
   },
   status: {

@@ -10,6 +10,7 @@ interface UserRows {
   bookings: BookingRow[];
   notifications: Selectable<Tables['notifications']>[];
   savedListings: { id: string; title: string; note: string }[];
+  viewerFeedback: Selectable<Tables['viewerFeedback']>[];
   listingReports: Selectable<Tables['listingReports']>[];
 }
 
@@ -62,6 +63,12 @@ export async function getUserRows(database: Database, userId: string): Promise<U
       ])
       .where('userId', '=', userId)
       .orderBy('savedListings.createdAt', 'desc')
+      .execute(),
+    viewerFeedback: await database
+      .selectFrom('viewerFeedback')
+      .selectAll()
+      .where('seekerId', '=', userId)
+      .orderBy('answeredAt')
       .execute(),
     listingReports: await database
       .selectFrom('listingReports')

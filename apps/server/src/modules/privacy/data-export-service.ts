@@ -5,6 +5,7 @@ import { listingTermsSchema } from '@house-hunting/domain/listings/listing-schem
 import { privateDetailsSchema, unlockedListingSchema } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { notificationSchema } from '@house-hunting/domain/notifications/notification-schemas';
 import { searchAlertSchema } from '@house-hunting/domain/search/saved-search-schemas';
+import { viewingEventSchema } from '@house-hunting/domain/viewings/viewing-schemas';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { toBookings } from '../bookings/booking-responses.ts';
@@ -12,6 +13,7 @@ import { applyContactVisibility, getContactVisibility } from '../bookings/contac
 import { toDispute } from '../bookings/disputes/dispute-mappers.ts';
 import { listOwnerReplies } from '../bookings/disputes/dispute-reply-repository.ts';
 import { listBookingDisputes } from '../bookings/disputes/dispute-repository.ts';
+import { listViewingEventRows } from '../bookings/viewings/viewing-repository.ts';
 import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import { listSearchAlerts } from '../search-alerts/search-alert-service.ts';
 import { countBlockedUsers } from '../users/blocked-user-repository.ts';
@@ -33,6 +35,18 @@ export const userDataSchema = z.object({
   unlockedListings: z.array(unlockedListingSchema.extend({ bookingId: z.string() })),
   disputes: z.array(disputeSchema),
   disputeReplies: z.array(z.object({ bookingId: z.string(), text: z.string(), repliedAt: z.date() })),
+  viewingEvents: z.array(
+    viewingEventSchema.pick({ type: true, slot: true }).extend({ bookingId: z.string(), createdAt: z.date() }),
+  ),
+  viewerFeedback: z.array(
+    z.object({
+      listingId: z.string(),
+      matchedPhotos: z.boolean().nullable(),
+      hadWater: z.boolean().nullable(),
+      wasFeeDemanded: z.boolean().nullable(),
+      answeredAt: z.date(),
+    }),
+  ),
   notifications: z.array(notificationSchema.omit({ listingTitle: true }).extend({ createdAt: z.date() })),
   savedListings: z.array(z.object({ id: z.string(), title: z.string(), note: z.string() })),
   searchAlerts: z.array(searchAlertSchema),
@@ -45,14 +59,10 @@ export const userDataSchema = z.object({
 export async function exportUserData(dependencies: Dependencies, user: User): Promise<z.infer<typeof userDataSchema>> {
   const { database, config, clock } = dependencies;
   const now = clock.now();
-  const { createdAt, listings, bookings, notifications, savedListings, listingReports } = await getUserRows(
-    database,
-    user.id,
-  );
-  const disputes = await listBookingDisputes(
-    database,
-    bookings.map((booking) => booking.id),
-  );
+  const { createdAt, listings, bookings, notifications, savedListings, viewerFeedback, listingReports } =
+    await getUserRows(database, user.id);
+  const bookingIds = bookings.map((booking) => booking.id);
+  const disputes = await listBookingDisputes(database, bookingIds);
 
   return {
     exportedAt: now,
@@ -70,6 +80,8 @@ export async function exportUserData(dependencies: Dependencies, user: User): Pr
     }),
     disputes: disputes.map(toDispute),
     disputeReplies: await listOwnerReplies(database, user.id),
+    viewingEvents: await listViewingEventRows(database, bookingIds),
+    viewerFeedback,
     notifications,
     savedListings,
     ...(await listSearchAlerts(dependencies, user)),

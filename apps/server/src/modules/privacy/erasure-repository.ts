@@ -29,6 +29,7 @@ export async function eraseProfile(transaction: Database, userId: string): Promi
     .where('listerId', '=', userId)
     .execute();
   await transaction.deleteFrom('listingReports').where('reporterId', '=', userId).execute();
+  await transaction.deleteFrom('viewerFeedback').where('seekerId', '=', userId).execute();
   await transaction.deleteFrom('blockedUsers').where('blockedUserId', '=', userId).execute();
   for (const table of ['notifications', 'savedListings', 'searchAlerts', 'blockedUsers'] as const) {
     await transaction.deleteFrom(table).where('userId', '=', userId).execute();
@@ -40,7 +41,8 @@ export async function eraseListings(transaction: Database, ownerId: string, now:
   const listingIds = transaction.selectFrom('listings').select('id').where('ownerId', '=', ownerId);
   await transaction.updateTable('listings').set(ERASED_LISTING_COLUMNS).where('ownerId', '=', ownerId).execute();
   await transaction.updateTable('photos').set({ cleanupAt: now }).where('ownerId', '=', ownerId).execute();
-  for (const table of ['contacts', 'listingReports', 'savedListings'] as const) {
+  await transaction.deleteFrom('linkTokens').where('listerId', '=', ownerId).execute();
+  for (const table of ['contacts', 'listingReports', 'savedListings', 'viewerFeedback'] as const) {
     await transaction.deleteFrom(table).where('listingId', 'in', listingIds).execute();
   }
 }

@@ -30,6 +30,7 @@ svg.icon { flex: none; width: 20px; height: 20px; fill: none; stroke: currentCol
   line-height: 1.25; text-decoration: none; cursor: pointer; background: var(--surface); color: var(--text); }
 .action:active { opacity: 0.7; }
 .action.primary { background: var(--primary); color: var(--on-primary); }
+.action.plain { background: none; color: var(--primary); }
 .action.danger { background: none; color: var(--error); }
 `;
 
@@ -48,7 +49,7 @@ type IconName = keyof typeof ICON_SHAPES;
 interface Action {
   label: string;
   icon?: IconName;
-  variant?: 'primary' | 'danger';
+  variant?: 'primary' | 'plain' | 'danger';
 }
 
 export interface Card {
@@ -98,7 +99,7 @@ export function renderLink(url: string, { label, icon, variant }: Action): strin
 
 /** Returns from a form's second step to the link's first page. */
 export function renderBackLink(language: Language): string {
-  return renderLink(`?lang=${language}`, { label: t('linkPage.back', { lng: language }) });
+  return renderLink(`?lang=${language}`, { label: t('linkPage.back', { lng: language }), variant: 'plain' });
 }
 
 /** Posts to the page's own URL. */
