@@ -179,3 +179,8 @@ button.primary {
   border-color: var(--primary);
   background: var(--primary-container);
 }
+
+a {
+  color: var(--primary);
+  overflow-wrap: anywhere;
+}

@@ -21,6 +21,23 @@ function formatFaultName(faultName) {
   return faultName[0].toUpperCase() + faultName.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
 }
 
+function createLink(url) {
+  return Object.assign(document.createElement('a'), {
+    href: url,
+    textContent: url,
+    target: '_blank',
+    rel: 'noreferrer',
+  });
+}
+
+function createMessageItem(message) {
+  const item = fillTemplate('message-template', message);
+  // The capturing group puts each URL at an odd index.
+  const parts = message.text.split(/(https?:\/\/\S+)/).map((part, index) => (index % 2 ? createLink(part) : part));
+  item.querySelector('[data-field=text]').replaceChildren(...parts);
+  return item;
+}
+
 function createPromptItem(prompt) {
   const item = fillTemplate('prompt-template', prompt);
   item.addEventListener('submit', (event) => {
@@ -38,7 +55,7 @@ function createOutcomeItem(outcome) {
 }
 
 function renderState(state) {
-  renderList('messages', state.messages, (message) => fillTemplate('message-template', message));
+  renderList('messages', state.messages, createMessageItem);
   renderList('prompts', state.pendingPrompts, createPromptItem);
   renderList('debits', state.debits, (debit) => fillTemplate('debit-template', debit));
   renderList('outcomes', state.outcomes, createOutcomeItem);
