@@ -50,7 +50,7 @@ export const browse = {
     ignoredText: 'Hatukutumia “{{ignoredText}}”',
     ignoredMessage: 'Matokeo haya yanalingana na mengine uliyoandika.',
     unsorted: 'Bado hazijapangwa',
-    unsortedMessage: 'Nyumba hizi zitabaki na mpangilio wa awali hadi tuweze kuzipakia tena.',
+    unsortedMessage: 'Nyumba hizi zitabaki na mpangilio wa awali hadi tuweze kuzileta tena.',
     openMap: 'Ramani',
   },
   noResults: {

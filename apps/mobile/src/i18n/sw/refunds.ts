@@ -2,7 +2,7 @@ export const refunds = {
   disputes: {
     title: 'Malalamiko',
     refundDue: 'Lazima arudishiwe',
-    emptyTitle: 'Hakuna malalamiko mapya.',
+    emptyTitle: 'Hakuna malalamiko yanayosubiri.',
     emptyMessage: 'Matatizo ya booking zilizolipiwa huonekana hapa. Vuta chini kuangalia tena.',
     statuses: {
       open: 'Hayajaamuliwa',
@@ -26,7 +26,7 @@ export const refunds = {
   },
   payouts: {
     title: 'Pesa za kurudisha',
-    noBooking: 'Haina booking',
+    noBooking: 'Hayana booking',
     extraPayment: 'Malipo ya ziada',
     bookingFee: 'Ada ya booking',
     released: 'Sasa mkaguzi yeyote anaweza kurudisha pesa hizi',
@@ -41,8 +41,8 @@ export const refunds = {
     pay: 'Rudisha pesa',
     accountTyped: 'Akaunti',
     booking: 'Booking',
-    paidAt: 'Ililipwa',
-    dueSince: 'Inadaiwa tangu',
+    paidAt: 'Zililipwa',
+    dueSince: 'Zinadaiwa tangu',
     takeOverTitle: 'Urudishe pesa hizi wewe?',
     takeOverMessage:
       'Huenda {{name}} alizituma bila kuandika code. Muulize, au angalia portal ya M-Pesa, kabla ya kuzituma.',
@@ -125,7 +125,7 @@ export const refunds = {
       other: 'Yameunganishwa',
     },
     message:
-      'Kwanza hakikisha ujumbe wa M-Pesa wa mteja unaonyesha {{receipt}}. {{amount}} zitahifadhi nyumba ikiwa ni ada sahihi, nyumba bado iko wazi na booking haijamaliza saa nzima. La sivyo, mteja atarudishiwa pesa hizo.',
+      'Kwanza hakikisha ujumbe wa M-Pesa wa mteja unaonyesha {{receipt}}. {{amount}} zitahifadhi nyumba ikiwa ni ada sahihi, nyumba bado iko wazi na booking haijamaliza lisaa limoja. La sivyo, mteja atarudishiwa pesa hizo.',
     submit: 'Unganisha malipo',
     bookingNumber: 'Namba ya booking',
   },
@@ -167,12 +167,12 @@ export const refunds = {
   events: {
     started: 'Booking ilianza',
     prompt_sent: 'Ombi la M-Pesa lilitumwa',
-    failed: 'Malipo hayakufaulu',
+    failed: 'Malipo hayakupita',
     payment_received: 'Malipo yalipokelewa',
     receipt_added: 'Risiti iliongezwa',
     extra_payment_received: 'Ililipwa tena, pesa ni za kurudisha',
     locked: 'Nyumba ilihifadhiwa',
-    expired: 'Muda wa kuhifadhi uliisha',
+    expired: 'Booking iliisha',
     dispute_opened: 'Malalamiko yalifunguliwa',
     refund_approved: 'Kurudisha pesa kulikubaliwa',
     refund_declined: 'Kurudisha pesa kulikataliwa',

@@ -7,7 +7,7 @@ export const saved = {
     editFor: 'Badilisha maelezo yako kuhusu {{title}}: {{note}}',
     placeholder: 'Ulichopenda, cha kuuliza',
     hint: 'Ni wewe tu unayaona.',
-    unsent: 'Yako kwa simu hii. Yataenda kwa akaunti yako ikiwezekana.',
+    unsent: 'Yamewekwa kwa simu hii. Yatatumwa kwa akaunti yako baadaye.',
     storageFailed: 'Simu hii imeshindwa kuweka maelezo yako. Usifunge app hadi upate intaneti.',
   },
   remove: {
@@ -38,7 +38,7 @@ export const saved = {
     floor_ordinal_few: 'Ya {{count}}',
     floor_ordinal_other: 'Ya {{count}}',
     withLift: 'Kuna lifti',
-    notLoaded: 'Bado haijapakiwa',
+    notLoaded: 'Bado haijafunguka',
     best: 'Bora zaidi',
     legend: 'Bora zaidi kwa mstari wake',
     minimumLegend: '"Kuanzia" inamaanisha kuna gharama ambayo mtangazaji hakutaja.',

@@ -8,7 +8,7 @@ export const legal = {
 <li>Matangazo yako, pamoja na picha, pini za ramani na namba za simu. Tunaondoa data ya mahali iliyofichwa ndani ya kila picha.</li>
 <li>Booking zako, namba ya M-Pesa na risiti ya kila malipo, na matatizo na matangazo unayoripoti.</li>
 <li>Nyakati za kuona nyumba unazoomba au kujibu, jinsi mambo yalivyoenda, na majibu yako kuhusu nyumba.</li>
-<li>Kila namba tunayotumia link kwa SMS, ikiwa imefichwa isisomeke, hadi karibu wiki moja baada ya muda wa link kuisha.</li>
+<li>Kila namba inayopokea link yetu kwa SMS, ikiwa imefichwa isisomeke, hadi karibu wiki moja baada ya muda wa link kuisha.</li>
 <li>Nyumba ulizopenda na maelezo yako binafsi kuzihusu, alert zako, watangazaji uliowaficha na, kwa siku 180, arifa zako.</li>
 <li>Maamuzi ya wakaguzi wetu kuhusu matangazo yako, pamoja na namba za simu za tangazo zikiwa zimefichwa zisisomeke, baada ya tangazo kuondolewa au pesa kurudishwa.</li>
 <li>Anwani yako ya IP ikiwa imefichwa isisomeke, kwa karibu siku moja baada ya kuomba code ya kuingia au kuweka code isiyo sahihi.</li>

@@ -68,7 +68,7 @@ export const viewingPage = {
       title: 'Nyumba imechukuliwa',
       detail: 'Hongera kwa kupata mpangaji. Huhitaji kufanya kitu kingine.',
     },
-    released: { title: 'Mteja ameachilia nyumba', detail: 'Haitaki nyumba hii tena, kwa hivyo usimngoje.' },
+    released: { title: 'Mteja ameachilia nyumba', detail: 'Hataki nyumba hii tena, kwa hivyo usimngoje.' },
     other: { title: 'Booking imeisha', detail: 'Mteja hatakuja kuona nyumba, kwa hivyo usimngoje.' },
   },
   refusals: {

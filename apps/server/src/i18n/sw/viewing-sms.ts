@@ -21,7 +21,7 @@ export const viewingSms = {
   available: 'House Hunting: {{contact}} anasema "{{title}}" bado iko wazi. Chagua wakati kwa app au piga simu.',
   unanswered:
     'House Hunting: bado hawajajibu kuhusu "{{title}}". Tumewakumbusha. Wasiposhika simu, dai ada yako kwa app: Ripoti tatizo.',
-  outcomeDue: 'House Hunting: mambo yalienda aje na "{{title}}"? Tuambie kwa app kabla booking yako iishe.',
+  outcomeDue: 'House Hunting: mambo yaliendaje na "{{title}}"? Tuambie kwa app kabla booking yako iishe.',
   taken: 'House Hunting: "{{title}}" imechukuliwa. Kama si wewe umeichukua, dai ada yako kwa app: Ripoti tatizo.',
   takenWithClaim: 'House Hunting: pole, "{{title}}" imechukuliwa. Usiende. Tunakagua ombi la kukurudishia ada yako.',
   letToSeeker: 'House Hunting: tumeambiwa umechukua "{{title}}". Hongera! Kama si kweli, tumia Ripoti tatizo kwa app.',
