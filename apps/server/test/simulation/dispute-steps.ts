@@ -7,7 +7,7 @@ import { selectItem, selectRecentItem } from './simulation-state.ts';
 const FIRST_PAGE = { limit: 50 };
 
 /** Includes bookings that have ended, so that some steps are refused. */
-function selectDebitedBooking({ bookings }, { seeker, index }) {
+export function selectDebitedBooking({ bookings }, { seeker, index }) {
   const debitedBookings = bookings.filter(
     (booking) => booking.seekerId === seeker.id && booking.paidAmountKes !== null,
   );

@@ -9,7 +9,7 @@ const STEP_COUNT = Number(process.env.SIMULATION_STEP_COUNT ?? 1000);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const TIMEOUT_PER_STEP_MS = 200;
 
-/** One label for each booking, debit, dispute, settlement and refused step of a finished scenario. */
+/** One label for each booking, debit, dispute, settlement, viewing event and refused step of a finished scenario. */
 async function listOutcomes({ server: { database, daraja, clock }, bookings, refusedStepCount, outageCount }) {
   const events = await database
     .selectFrom('bookingEvents')
@@ -17,7 +17,9 @@ async function listOutcomes({ server: { database, daraja, clock }, bookings, ref
     .where('type', 'in', ['payment_received', 'dispute_opened'])
     .execute();
   const transactions = await database.selectFrom('mpesaTransactions').select('type').execute();
+  const viewingEvents = await database.selectFrom('viewingEvents').select('type').execute();
   return [
+    ...viewingEvents.map(({ type }) => `viewing: ${type}`),
     ...transactions.map(({ type }) => `transaction: ${type}`),
     ...Array(outageCount).fill('database outage'),
     ...bookings.map((booking) => `booking: ${getBookingStatus(booking, clock.now())}`),

@@ -21,6 +21,7 @@ import { PAYBILL_STEPS } from './paybill-steps.ts';
 import { PAYMENT_STEPS } from './payment-steps.ts';
 import { createSimulationState, listBookableIds, listBookingRows, selectItem } from './simulation-state.ts';
 import { TIME_STEPS } from './time-steps.ts';
+import { checkViewingsEndWithBookings, VIEWING_STEPS } from './viewing-steps.ts';
 
 export const STEPS_PER_SCENARIO = 250;
 
@@ -30,6 +31,7 @@ const STEPS = {
   ...OUTAGE_STEPS,
   ...LISTING_STEPS,
   ...DISPUTE_STEPS,
+  ...VIEWING_STEPS,
   ...ACCOUNT_STEPS,
   ...TIME_STEPS,
 };
@@ -55,6 +57,9 @@ const STEP_WEIGHTS = {
   markUnitLet: 3,
   updateVacantUnitCount: 2,
   releaseBooking: 4,
+  setViewing: 8,
+  answerViewing: 4,
+  recordViewingOutcome: 2,
   openDispute: 4,
   resolveDispute: 3,
   advanceMinutes: 7,
@@ -113,6 +118,7 @@ async function runStep(state, { name, seekerIndex, listingIndex, index }) {
   await checkSearchEqualsBookableSet(state, seeker);
   await checkContactVisibility(state, seeker, listing);
   await checkOtherBookingUnlocksNothing(state, seeker);
+  await checkViewingsEndWithBookings(state);
 }
 
 /** Checks the invariants after every step, and returns the final state. */
