@@ -49,6 +49,14 @@ test('a seeker took the home', async ({ app, server, captureScreen }) => {
   await captureScreen('lister-viewing-took-it', 'They say that they took this home');
 });
 
+test('a seeker took the home after the booking expired', async ({ app, server, captureScreen }) => {
+  const booking = await createViewingBooking(server);
+  server.clock.advanceTime({ hours: 49 });
+  await recordOutcome(server, booking, { outcome: 'took_it' });
+  await openMyListings(app, booking);
+  await captureScreen('lister-viewing-reported-taken', 'Still vacant?');
+});
+
 test('a lister replies to a dispute', async ({ app, server, captureScreen }) => {
   const booking = await createViewingBooking(server);
   server.clock.advanceTime({ hours: 5 });

@@ -14,7 +14,9 @@ export function mockListingEndpoints(server: InMemoryServer) {
     unblockUsers: mockEmptyWrite(),
 
     listOwnListings: mockRequest(() => ({
-      listings: state.listings.filter(({ isOwner }) => isOwner).map((listing) => ({ ...listing, reservations: [] })),
+      listings: state.listings
+        .filter(({ isOwner }) => isOwner)
+        .map((listing) => ({ ...listing, reservations: [], isReportedTaken: false })),
       vacancyDueCount: 0,
       openDisputes: [],
       nextCursor: null,

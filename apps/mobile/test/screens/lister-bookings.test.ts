@@ -28,8 +28,13 @@ const DISPUTE = {
   replyText: null,
 };
 
-function createPage({ reservations = [], openDisputes = [] }) {
-  return { listings: [{ ...createListing(), reservations }], openDisputes, vacancyDueCount: 0, nextCursor: null };
+function createPage({ reservations = [], openDisputes = [], isReportedTaken = false }) {
+  return {
+    listings: [{ ...createListing(), reservations, isReportedTaken }],
+    openDisputes,
+    vacancyDueCount: 0,
+    nextCursor: null,
+  };
 }
 
 async function renderMyListings(pageFields) {
@@ -124,6 +129,12 @@ describe('a viewing', () => {
 
     expect(screen.queryByRole('button', { name: 'Call Achieng' })).toBeNull();
   });
+});
+
+it('asks about the vacancy of a listing with isReportedTaken', async () => {
+  await renderMyListings({ isReportedTaken: true });
+
+  expect(screen.getByText('Still vacant?')).toBeOnTheScreen();
 });
 
 describe('a dispute', () => {

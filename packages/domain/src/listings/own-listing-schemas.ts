@@ -26,6 +26,8 @@ const ownListingSchema = listingPreviewSchema.extend({
   rejectReasonParts: reasonPartsSchema.nullish(),
   vacantUnitCount: z.number(),
   vacancyConfirmedAt: z.string(),
+  /** Since `vacancyConfirmedAt`, a seeker said `took_it`, and her booking expired without Mark let. */
+  isReportedTaken: z.boolean().default(false),
   /** The released API gives the active bookings this name. */
   reservations: z.array(activeBookingSchema),
 });

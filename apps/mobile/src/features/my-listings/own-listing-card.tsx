@@ -6,6 +6,7 @@ import { formatWeekday } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 import EllipsisVerticalIcon from 'lucide-react-native/icons/ellipsis-vertical';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
+import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,7 @@ import { useAppNavigation } from '../../components/routes';
 import { Badge, type BadgeProps } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Caption } from '../../ui/text';
 import { MenuCard } from './menu-card';
 import { ReservationPanel } from './reservation-panel';
@@ -134,7 +136,17 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
           onMarkLet={() => onOpenSheet({ kind: 'markUnitLet', booking })}
         />
       ))}
-      {isVacancyDue && <VacancyPrompt key={listing.id} listing={listing} onOpenSheet={onOpenSheet} />}
+      {listing.isReportedTaken && (
+        <Notice
+          tone="warning"
+          icon={KeyRoundIcon}
+          title={t('reservations.reportedTaken')}
+          message={t('reservations.viewing.tookItMessage')}
+        />
+      )}
+      {(isVacancyDue || listing.isReportedTaken) && (
+        <VacancyPrompt key={listing.id} listing={listing} onOpenSheet={onOpenSheet} />
+      )}
       {listing.rejectReason !== null && (
         <RejectionPrompt
           key={listing.id}

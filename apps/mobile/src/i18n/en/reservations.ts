@@ -5,6 +5,7 @@ export const reservations = {
   anotherTime: 'Another time',
   suggestTime: 'Suggest a time',
   answerSent: 'Your answer was sent',
+  reportedTaken: 'A house hunter says that they took this home',
   viewing: {
     requested: 'They want to see the home at this time.',
     unanswered: 'Nobody has answered yet. They can now ask for a refund.',

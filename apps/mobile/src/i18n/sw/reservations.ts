@@ -4,6 +4,7 @@ export const reservations = {
   anotherTime: 'Wakati mwingine',
   suggestTime: 'Pendekeza wakati',
   answerSent: 'Jibu lako limetumwa',
+  reportedTaken: 'Mteja anasema amechukua nyumba hii',
   viewing: {
     requested: 'Anataka kuona nyumba wakati huu.',
     unanswered: 'Bado hakuna aliyemjibu. Sasa anaweza kuomba arudishiwe pesa.',

@@ -67,3 +67,20 @@ export function listBookedUnits(database: Database, listingIds: string[], now: D
     .orderBy('expiresAt')
     .execute();
 }
+
+/** Those of `listingIds` that have `isReportedTaken`. */
+export async function listReportedTakenIds(database: Database, listingIds: string[], now: Date): Promise<string[]> {
+  const rows = await database
+    .selectFrom('listings')
+    .innerJoin('bookings', 'bookings.listingId', 'listings.id')
+    .innerJoin('viewingEvents', 'viewingEvents.bookingId', 'bookings.id')
+    .select('listingId')
+    .where('listingId', '=', sql<string>`ANY(${listingIds})`)
+    .where('listings.status', '=', 'approved')
+    .where('expiresAt', '<=', now)
+    .where('endReason', 'is', null)
+    .where('viewingEvents.type', '=', 'took_it')
+    .whereRef('viewingEvents.createdAt', '>', 'vacancyConfirmedAt')
+    .execute();
+  return rows.map((row) => row.listingId);
+}

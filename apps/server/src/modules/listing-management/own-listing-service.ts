@@ -10,7 +10,12 @@ import { listListerDisputes } from '../bookings/disputes/dispute-reply-repositor
 import { toViewingState } from '../bookings/viewings/viewing-mappers.ts';
 import { listViewingRows } from '../bookings/viewings/viewing-repository.ts';
 import { toListingPreview } from '../listings/listing-mappers.ts';
-import { listBookedUnits, listOwnListingRows, type BookedUnitRow } from './own-listing-repository.ts';
+import {
+  listBookedUnits,
+  listOwnListingRows,
+  listReportedTakenIds,
+  type BookedUnitRow,
+} from './own-listing-repository.ts';
 import { countDueListings } from './vacancy-repository.ts';
 
 function toActiveBooking(booking: BookedUnitRow, viewings: ViewingRow[], now: Date): ActiveBooking {
@@ -31,11 +36,9 @@ export async function listOwnListings(
 ): Promise<OwnListingPage> {
   const now = clock.now();
   const { rows, nextCursor } = await listOwnListingRows(database, user.id, query, now);
-  const bookings = await listBookedUnits(
-    database,
-    rows.map((row) => row.id),
-    now,
-  );
+  const listingIds = rows.map((row) => row.id);
+  const reportedTakenIds = await listReportedTakenIds(database, listingIds, now);
+  const bookings = await listBookedUnits(database, listingIds, now);
   const viewings = await listViewingRows(
     database,
     bookings.map((booking) => booking.bookingId),
@@ -45,6 +48,7 @@ export async function listOwnListings(
     ...row,
     ...toListingPreview(row, config.publicUrl),
     vacancyConfirmedAt: row.vacancyConfirmedAt.toISOString(),
+    isReportedTaken: reportedTakenIds.includes(row.id),
     reservations: bookings
       .filter((booking) => booking.listingId === row.id)
       .map((booking) => toActiveBooking(booking, viewings, now)),
