@@ -24,6 +24,7 @@ export const legal = {
 They also get your phone number, if the app told you so when you paid or chose a time. We tell them if you say that you took the home.</li>
 <li>Your answers about a home are shown to everyone as counts, with the date of the latest one and without your name.</li>
 <li>A listing shows when its lister joined and how many of their recent bookings were answered.</li>
+<li>If you report a problem, the lister sees your name and the reason that you chose, but not your note. Only our verifiers see the lister's reply.</li>
 <li>Our verifiers see names, numbers, payments and the history of a viewing in order to decide disputes and pay refunds.</li>
 <li>Safaricom gets the number that pays. Our SMS provider gets the numbers we text, and the messages.</li>
 <li>Our map provider sees your IP address and which part of the map you open.</li>

@@ -23,6 +23,7 @@ export const legal = {
 Wanapata pia namba yako ya simu, kama app ilikuambia hivyo ukilipa au ukichagua wakati. Ukisema umechukua nyumba, tunawaambia.</li>
 <li>Majibu yako kuhusu nyumba yanaonyeshwa kwa kila mtu kama idadi tu, pamoja na tarehe ya jibu la mwisho, bila jina lako.</li>
 <li>Tangazo linaonyesha mtangazaji alijiunga lini, na booking zake ngapi za karibuni zilijibiwa.</li>
+<li>Ukiripoti tatizo, mtangazaji anaona jina lako na sababu uliyochagua, lakini si maelezo yako. Ni wakaguzi wetu tu wanaoona jibu la mtangazaji.</li>
 <li>Wakaguzi wetu wanaona majina, namba, malipo na historia ya kuona nyumba ili waamue malalamiko na warudishe pesa.</li>
 <li>Safaricom inapata namba inayolipa. Kampuni inayotuma SMS zetu inapata namba za wanaotumiwa SMS, na ujumbe wenyewe.</li>
 <li>Kampuni inayotupatia ramani inaona anwani yako ya IP na sehemu ya ramani unayofungua.</li>
