@@ -13,14 +13,18 @@ export function useBookings(options?: QueryOptions<BookingPage[]>): PagedQuery<B
   return usePagedQuery(['bookings'], (apiClient, cursor) => apiClient.listBookings(cursor), options);
 }
 
-/** Returns a function that caches a new booking, also in My Bookings, so that a failed reload cannot hide it. */
+/** Returns a function that caches a booking, also in My Bookings, so that a failed reload cannot hide it. */
 export function useCacheBooking(): (booking: Booking) => Promise<void> {
   const { mutate } = useSWRConfig();
   return async (booking) => {
     await mutate(toCacheKey(['booking', booking.id]), booking, { revalidate: false });
     await mutate<BookingPage[]>(toCacheKey(['bookings']), (pages) => {
       const isListed = pages?.some((page) => page.bookings.some(({ id }) => id === booking.id));
-      if (isListed) return pages;
+      if (isListed)
+        return pages?.map((page) => ({
+          ...page,
+          bookings: page.bookings.map((listed) => (listed.id === booking.id ? booking : listed)),
+        }));
       return pages?.map((page, index) => (index === 0 ? { ...page, bookings: [booking, ...page.bookings] } : page));
     });
   };
@@ -49,7 +53,7 @@ function isLaterStatus(status: BookingStatus, otherStatus: BookingStatus): boole
 
 function isNewerCopy(booking: Booking, otherCopy: Booking): boolean {
   if (booking.status !== otherCopy.status) return isLaterStatus(booking.status, otherCopy.status);
-  return booking.receiptCode !== null && otherCopy.receiptCode === null;
+  return (['receiptCode', 'answeredAt'] as const).some((field) => booking[field] !== null && otherCopy[field] === null);
 }
 
 /** Uses the copy in My Bookings when that is the only cached one, or the newer one. */

@@ -1,6 +1,7 @@
 import type { StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
 import type { ListingPreview, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import type { PhotoSet } from '@house-hunting/domain/photos/photo-schemas';
+import type { ViewingSlot } from '@house-hunting/domain/viewings/viewing-schemas';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ListingDraft } from '../api/storage/listing-drafts';
@@ -26,7 +27,13 @@ export type StackRoutes = {
   PhotoViewer: { photos: PhotoSet; initialIndex: number };
   /** `phone` defaults to the account's number. Null leaves the field blank. */
   /** `seenVersion` is the listing's version in the attempt that this one follows. */
-  Pay: { listingId: string; preview?: ListingPreview; phone?: string | null; seenVersion?: number };
+  Pay: {
+    listingId: string;
+    preview?: ListingPreview;
+    phone?: string | null;
+    seenVersion?: number;
+    viewing?: ViewingSlot;
+  };
   PaymentStatus: { bookingId: string; input?: StartBookingInput };
   Booking: { bookingId: string };
   /** A stored draft with the same `listingId` takes precedence over `draft`. */

@@ -13,6 +13,7 @@ const VARIANT_COLORS = {
   destructive: { container: 'errorContainer', content: 'error' },
   inverse: { container: 'text', content: 'background' },
   floating: { container: 'background', content: 'text' },
+  outlined: { container: 'background', content: 'text' },
   plain: { container: undefined, content: 'text' },
 } as const;
 
@@ -56,6 +57,7 @@ export function Button({
         isSmall && styles.small,
         container && { backgroundColor: colors[container] },
         (variant === 'floating' || variant === 'inverse') && styles.floating,
+        variant === 'outlined' && [styles.outlined, { borderColor: colors.border }],
         fill && styles.fill,
         isDisabled && styles.disabled,
         style,
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: SMALL_BUTTON_HEIGHT, borderRadius: 12 },
   floating: { borderRadius: RADIUS.pill, boxShadow: FLOATING_SHADOW },
+  outlined: { borderWidth: 1 },
   fill: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.45 },
   hidden: { opacity: 0 },

@@ -17,15 +17,18 @@ interface ChipProps {
   icon?: LucideIcon;
   /** Given for a chip that toggles. Without it the chip is a button. */
   isSelected?: boolean;
+  /** For screen readers, when `label` alone is ambiguous. */
+  accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, icon: Icon, isSelected }: ChipProps): ReactElement {
+export function Chip({ label, onPress, icon: Icon, isSelected, accessibilityLabel }: ChipProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const contentColor = isSelected ? 'background' : 'text';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
       onPress={() => onPress()}

@@ -2,24 +2,15 @@ import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { Platform } from 'react-native';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import type { ServerState } from '../in-memory-api/in-memory-server';
-import { createDispute, createListing, createPaidBooking, LISTING_TITLE, START_TIME } from '../factories';
-import { renderSignedInApp, restartApp } from '../render-app';
-import { advanceTime, dispatchEvent, openListItem, openTab, pressButton, pressElement } from '../user-actions';
+import { createDispute, createListing, createPaidBooking, START_TIME } from '../factories';
+import { restartApp } from '../render-app';
+import { renderBookingScreen } from '../render-booking';
+import { advanceTime, dispatchEvent, openTab, pressButton, pressElement } from '../user-actions';
 
 const DRIVING_URL =
   'https://www.google.com/maps/dir/?api=1&destination=-1.205712,36.776934&travelmode=driving&dir_action=navigate';
 const WALKING_URL =
   'https://www.google.com/maps/dir/?api=1&destination=-1.205712,36.776934&travelmode=walking&dir_action=navigate';
-
-async function renderBookingScreen(state: Partial<ServerState> = {}) {
-  const apiClient = createInMemoryApiClient({ bookings: [createPaidBooking()], ...state });
-  const app = await renderSignedInApp({ apiClient });
-  await openTab('My Bookings');
-  await openListItem(LISTING_TITLE);
-  return app;
-}
 
 /** The listing reports `booking` as paid, as a cached copy would, whatever the booking's status is. */
 async function renderBookedListing(booking: Booking) {

@@ -49,6 +49,7 @@ describe('Pay', () => {
       phone: '+254712345678',
       listingVersion: 1,
       expectedFeeKes: 200,
+      isPhoneShared: true,
     });
   });
 

@@ -1,7 +1,6 @@
 import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import { countCalendarDays, formatDate } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
-import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
 import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
 import BusFrontIcon from 'lucide-react-native/icons/bus-front';
@@ -10,14 +9,14 @@ import DropletsIcon from 'lucide-react-native/icons/droplets';
 import ToiletIcon from 'lucide-react-native/icons/toilet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
-import { Card } from '../../ui/card';
 import { Column, Row, Section } from '../../ui/layout';
-import { Caption, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { CostBreakdown } from './cost-breakdown';
+import { FactTiles, type Fact } from './fact-tiles';
 import {
   formatFloor,
   formatSize,
@@ -26,14 +25,6 @@ import {
   getListingTypeLabel,
   getToiletLabel,
 } from './listing-labels';
-
-const MIN_FACT_WIDTH = 100;
-
-interface Fact {
-  icon: LucideIcon;
-  title: string;
-  detail: string;
-}
 
 function listFacts(terms: ListingTerms, now: Date): Fact[] {
   const { floor, hasLift, waterDaysPerWeek, stageWalkMinutes, toilet, availableFrom } = terms;
@@ -80,23 +71,10 @@ export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactEleme
   const { t } = useTranslation();
   const colors = useColors();
   const now = useServerTime();
-  const { fontScale } = useWindowDimensions();
 
   return (
     <Column gap="xl">
-      <Row gap="sm" align="stretch" wrap>
-        {listFacts(terms, now).map(({ icon: Icon, title, detail }, index) => (
-          <Card key={index} isFilled gap="xs" style={[styles.fact, { minWidth: MIN_FACT_WIDTH * fontScale }]}>
-            <Icon size={22} color={colors.primary} />
-            <View>
-              <Caption weight="bold" color="text">
-                {title}
-              </Caption>
-              <Caption>{detail}</Caption>
-            </View>
-          </Card>
-        ))}
-      </Row>
+      <FactTiles facts={listFacts(terms, now)} />
       {terms.amenities.length > 0 && (
         <Section title={t('listingParts.fields.amenities')}>
           <Row wrap style={styles.amenities}>
@@ -125,7 +103,6 @@ export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  fact: { flexGrow: 1, flexBasis: '30%', padding: SPACING.md, paddingRight: SPACING.xs },
   amenities: { rowGap: SPACING.md },
   amenity: { minWidth: '50%' },
 });

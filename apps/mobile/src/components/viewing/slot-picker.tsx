@@ -52,4 +52,4 @@ export function SlotPicker({ slots, selectedSlot, now, onSelect }: SlotPickerPro
   );
 }
 
-const styles = StyleSheet.create({ dayTile: { flex: 1, maxWidth: '32%', paddingHorizontal: 2 } });
+const styles = StyleSheet.create({ dayTile: { flex: 1, maxWidth: '32%', paddingHorizontal: SPACING.xs } });

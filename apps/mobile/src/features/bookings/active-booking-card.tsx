@@ -19,6 +19,7 @@ import { Caption, Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { TimeLeftBadge } from './time-left';
+import { NextStepNotice } from './viewing/next-step-notice';
 
 export function ActiveBookingCard({ booking, expiresAt }: { booking: Booking; expiresAt: string }): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +41,9 @@ export function ActiveBookingCard({ booking, expiresAt }: { booking: Booking; ex
           <Caption>
             {joinParts([booking.listing?.areaName, t('bookings.list.until', { time: formatDateTime(expiresAt) })])}
           </Caption>
+        </View>
+        <View style={styles.text}>
+          <NextStepNotice booking={booking} />
         </View>
         <View style={styles.badge}>
           <TimeLeftBadge badge={getBookingBadge(booking)} expiresAt={expiresAt} />

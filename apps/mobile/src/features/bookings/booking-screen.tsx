@@ -1,14 +1,10 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
-import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import { millisecondsInMinute } from 'date-fns/constants';
-import BanknoteIcon from 'lucide-react-native/icons/banknote';
-import ClockIcon from 'lucide-react-native/icons/clock';
-import UndoIcon from 'lucide-react-native/icons/undo-2';
-import XIcon from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { t } from 'i18next';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { canViewContacts, useBookedDetails, useBooking } from '../../api/booking-queries';
 import type { ApiQuery } from '../../api/use-api-query';
@@ -17,118 +13,119 @@ import { formatBookingGreeting } from '../../components/booking/contact-list';
 import { getExactPin } from '../../components/booking/directions';
 import { ReceiptCard } from '../../components/booking/receipt-card';
 import { UnlockedDetails } from '../../components/booking/unlocked-details';
+import { joinParts } from '../../components/join-parts';
 import { CostBreakdown } from '../../components/listing/cost-breakdown';
+import { ListingPhoto } from '../../components/listing/listing-photo';
 import { ReloadNotice } from '../../components/queries/error-state';
 import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
-import { useAppNavigation, type ScreenProps } from '../../components/routes';
-import { Screen } from '../../components/screen/screen';
-import { RefreshableBody } from '../../components/screen/screen-body';
-import { IconButton } from '../../ui/icon-button';
-import { Column, Row, Section } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
+import type { ScreenProps } from '../../components/routes';
+import { PhotoHeader, PhotoPanel, usePhotoScroll } from '../../components/screen/photo-header';
+import { usePullToRefresh } from '../../components/screen/use-pull-to-refresh';
+import { Column, Section } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
-import { SPACING } from '../../ui/tokens';
+import { RADIUS, SPACING } from '../../ui/tokens';
 import { BookingActions } from './booking-actions';
+import { BookingSheets, type BookingSheet } from './booking-sheets';
+import { BookingStatus } from './booking-status';
 import { DirectionsFooter } from './directions-footer';
 import { DisputeTimeline } from './dispute-timeline';
 import { ExtraPaymentTimeline } from './extra-payment-timeline';
+import { hasTakenListing } from './has-taken-listing';
 import { listDisputes } from './list-disputes';
-import { TimeLeftNotice } from './time-left';
+import { SimilarListings } from './outcome/similar-listings';
+import { useOutcomePrompt } from './outcome/use-outcome-prompt';
+import { CountdownBadge, ReservedUntilBadge } from './time-left';
 import { useCurrentBooking } from './use-current-booking';
 
-const RECEIPT_POLL_INTERVAL_MS = 10_000;
+const FAST_POLL_INTERVAL_MS = 10_000;
 const POLL_INTERVAL_MS = millisecondsInMinute;
+const PHOTO_HEIGHT = 156;
 
-function BookingStatusNotice({
-  booking: { status, expiresAt, endReason, paidAmountKes, feeKes, reversedAt },
-}: {
-  booking: Booking;
-}): ReactElement | null {
+function formatHeading(booking: Booking): string {
+  if (hasTakenListing(booking)) return t('bookings.tookIt.heading');
+  return booking.status === 'paid' ? t('bookings.screen.confirmedTitle') : t('bookings.screen.title');
+}
+
+function isStillSearching({ outcome, endReason }: Booking): boolean {
+  return endReason === 'marked_let' || (outcome === 'not_for_me' && endReason !== 'let_to_seeker');
+}
+
+function BookingLayout({
+  booking,
+  onRefresh,
+  children,
+}: PropsWithChildren<{ booking: Booking; onRefresh(): Promise<unknown> }>): ReactElement {
   const { t } = useTranslation();
-  const paidAmount = formatKes(paidAmountKes ?? feeKes);
-  if (reversedAt)
-    return (
-      <Notice
-        tone="neutral"
-        icon={UndoIcon}
-        title={t('bookings.status.reversedTitle')}
-        message={t('bookings.status.reversedMessage', { time: formatDateTime(reversedAt), amount: paidAmount })}
-      />
-    );
-  if (status === 'disputed')
-    return (
-      <Notice
-        tone="warning"
-        icon={BanknoteIcon}
-        title={t('bookings.status.notReservedTitle')}
-        message={t('bookings.status.notReservedMessage', { amount: paidAmount })}
-      />
-    );
-  if (expiresAt === null) return null;
-  if (status === 'paid') return <TimeLeftNotice expiresAt={expiresAt} />;
-  if (status !== 'expired') return null;
+  const photoHeight = useSafeAreaInsets().top + PHOTO_HEIGHT;
+  const { isPhotoHidden, scrollProps } = usePhotoScroll(photoHeight);
+  const refreshControl = usePullToRefresh(onRefresh);
+  const { listing } = booking;
+  const listingTitle = listing?.title ?? t('listingParts.removedTitle');
+  const expiresAt = booking.status === 'paid' ? booking.expiresAt : null;
+
   return (
-    <Notice
-      tone="neutral"
-      icon={ClockIcon}
-      title={t('bookings.status.endedTitle')}
-      message={
-        endReason
-          ? t([`bookings.endReasons.${endReason}`, 'bookings.endReasons.unknown'])
-          : t('bookings.status.expiredOn', { time: formatDateTime(expiresAt) })
-      }
-    />
+    <>
+      <PhotoHeader title={listingTitle} isSolid={isPhotoHidden} isClose>
+        {expiresAt !== null && !isPhotoHidden && <CountdownBadge expiresAt={expiresAt} />}
+      </PhotoHeader>
+      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} {...scrollProps}>
+        <View>
+          <ListingPhoto photos={listing} style={{ height: photoHeight }} />
+          <View style={styles.photoBadge}>{expiresAt !== null && <ReservedUntilBadge expiresAt={expiresAt} />}</View>
+        </View>
+        <PhotoPanel>
+          <View>
+            <Heading variant="title">{formatHeading(booking)}</Heading>
+            <Text color="textSecondary" numberOfLines={2}>
+              {joinParts([listingTitle, listing && formatKes(listing.rentKes)])}
+            </Text>
+          </View>
+          {children}
+        </PhotoPanel>
+      </ScrollView>
+    </>
   );
 }
 
 function BookingView({ storedBooking, query }: { storedBooking: Booking; query: ApiQuery<Booking> }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const booking = useCurrentBooking(storedBooking);
   const detailsQuery = useBookedDetails(booking);
   const pin = getExactPin(detailsQuery.data);
-  const { status, listing, dispute } = booking;
-  const listingTitle = listing?.title ?? t('listingParts.removedTitle');
-  usePolling(query, booking.receiptCode === null ? RECEIPT_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
+  const [sheet, setSheet] = useState<BookingSheet>();
+  const { status, listing, dispute, outcome } = booking;
+  const greeting = formatBookingGreeting(listing?.title ?? t('listingParts.removedTitle'), booking.id);
+
+  const isAwaitingNews = booking.receiptCode === null || booking.answerDueAt !== null;
+  usePolling(query, isAwaitingNews ? FAST_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
+  useOutcomePrompt(booking, sheet === undefined && !query.isValidating, () => setSheet({ name: 'outcome' }));
 
   return (
-    <Screen>
-      <Row gap="md" align="flex-start" style={styles.header}>
-        <Column fill>
-          <Heading variant="title">
-            {status === 'paid' ? t('bookings.screen.confirmedTitle') : t('bookings.screen.title')}
-          </Heading>
-          <Text color="textSecondary" numberOfLines={1}>
-            {listingTitle}
-          </Text>
-        </Column>
-        <IconButton icon={XIcon} label={t('common.close')} onPress={navigation.goBack} />
-      </Row>
-      {/* The key scrolls back to the top, where a new status or dispute appears. */}
-      <RefreshableBody key={`${status} ${dispute?.id}`} onRefresh={query.reloadData}>
+    <Column fill>
+      {/* The key scrolls back to the top, where a new status, dispute or outcome appears. */}
+      <BookingLayout key={`${status} ${dispute?.id} ${outcome}`} booking={booking} onRefresh={query.reloadData}>
         <ReloadNotice query={query} />
-        <BookingStatusNotice booking={booking} />
-
+        <BookingStatus booking={booking} onOpenSheet={setSheet} />
         {listDisputes(booking).map((listedDispute, index) => (
           <DisputeTimeline key={listedDispute.id} booking={booking} dispute={listedDispute} isLatest={index === 0} />
         ))}
-        {canViewContacts(status) && (
-          <UnlockedDetails query={detailsQuery} greeting={formatBookingGreeting(listingTitle, booking.id)} />
-        )}
+        {isStillSearching(booking) && <SimilarListings listingId={booking.listingId} />}
+        {canViewContacts(status) && <UnlockedDetails query={detailsQuery} greeting={greeting} />}
         <ReceiptCard booking={booking} />
         {booking.extraPayments.map((payment) => (
           <ExtraPaymentTimeline key={payment.receiptCode} payment={payment} />
         ))}
-        <BookingActions booking={booking} />
+        <BookingActions booking={booking} onOpenSheet={setSheet} />
         {listing && (
           <Section title={t('bookings.screen.costs')}>
             <CostBreakdown costs={listing} />
           </Section>
         )}
-      </RefreshableBody>
+      </BookingLayout>
       {pin ? <DirectionsFooter pin={pin} /> : <View style={{ height: insets.bottom }} />}
-    </Screen>
+      {sheet && <BookingSheets booking={booking} sheet={sheet} onChange={setSheet} />}
+    </Column>
   );
 }
 
@@ -142,4 +139,6 @@ export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  photoBadge: { position: 'absolute', left: SPACING.screen, right: SPACING.screen, bottom: RADIUS.sheet + SPACING.md },
+});

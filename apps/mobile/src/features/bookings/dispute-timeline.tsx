@@ -1,4 +1,5 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import { getDecisionDeadline } from '@house-hunting/domain/disputes/decision-deadline';
 import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
@@ -6,6 +7,7 @@ import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServerTime } from '../../api/use-server-time';
 import { getBookingBadge, getDisputeReasonLabel } from '../../components/booking/booking-labels';
 import { Timeline, type TimelineStep } from '../../components/timeline';
 import { Badge } from '../../ui/badge';
@@ -22,11 +24,22 @@ function getOpeningStep({ origin, reason, note, createdAt }: Dispute): TimelineS
   };
 }
 
-function getDecisionStep({ status, origin, resolvedAt, resolutionNote }: Dispute, booking: Booking): TimelineStep {
+function formatDeadline(openedAt: string, now: Date): string {
+  const deadline = getDecisionDeadline(openedAt);
+  const time = formatDateTime(deadline);
+  return now < deadline ? t('bookings.dispute.decisionDue', { time }) : t('bookings.dispute.decisionOverdue', { time });
+}
+
+function getDecisionStep(
+  { status, origin, createdAt, resolvedAt, resolutionNote }: Dispute,
+  booking: Booking,
+  now: Date,
+): TimelineStep {
   if (status === 'open' || resolvedAt === null) {
+    const advice = origin === 'system' ? t('bookings.noActionNeeded') : t('bookings.dispute.verifierMayCall');
     return {
       title: origin === 'system' ? t('bookings.dispute.awaitingApproval') : t('bookings.dispute.inReview'),
-      detail: origin === 'system' ? t('bookings.noActionNeeded') : t('bookings.dispute.verifierMayCall'),
+      detail: `${formatDeadline(createdAt, now)}\n${advice}`,
       state: 'current',
     };
   }
@@ -42,7 +55,7 @@ function getDecisionStep({ status, origin, resolvedAt, resolutionNote }: Dispute
 }
 
 function getPayoutStep({ refundPayout }: Booking): TimelineStep {
-  if (!refundPayout) return { title: t('bookings.dispute.sent'), state: 'upcoming' };
+  if (!refundPayout) return { title: t('bookings.dispute.upcomingPayout'), state: 'upcoming' };
 
   const { amountKes, paidAt, payoutCode } = refundPayout;
   // `payerPhone` received the prompt, but any number can pay by Paybill.
@@ -64,7 +77,8 @@ interface DisputeTimelineProps {
 
 export function DisputeTimeline({ booking, dispute, isLatest }: DisputeTimelineProps): ReactElement {
   const { t } = useTranslation();
-  const steps = [getOpeningStep(dispute), getDecisionStep(dispute, booking)];
+  const now = useServerTime();
+  const steps = [getOpeningStep(dispute), getDecisionStep(dispute, booking, now)];
   if (isLatest && (dispute.status === 'open' || dispute.status === 'resolved_refund'))
     steps.push(getPayoutStep(booking));
   return (

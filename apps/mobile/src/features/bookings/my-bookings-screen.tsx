@@ -5,7 +5,7 @@ import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookings } from '../../api/booking-queries';
-import { useServerTime } from '../../api/use-server-time';
+import { useHasPassed, useServerTime } from '../../api/use-server-time';
 import { getBookingBadge } from '../../components/booking/booking-labels';
 import { getPaymentState, isAwaitingResult, type PaymentState } from '../../components/booking/payment-attempts';
 import { usePaymentState } from '../../components/booking/use-payment-state';
@@ -20,6 +20,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { ActiveBookingCard } from './active-booking-card';
+import { hasTakenListing } from './has-taken-listing';
 import { useCurrentBooking } from './use-current-booking';
 
 /** These states share the status `failed`, whose badge would say that nothing was paid. */
@@ -29,11 +30,20 @@ function getPaymentStateBadge(state: PaymentState): BadgeProps | undefined {
   return state === 'awaiting_paybill' ? { label: t('bookings.list.awaitingPaybill'), tone: 'warning' } : undefined;
 }
 
+function getOutcomeBadge(booking: Booking, isOutcomeDue: boolean): BadgeProps | undefined {
+  if (hasTakenListing(booking)) return { label: t('bookings.list.taken'), tone: 'primary' };
+  return isOutcomeDue ? { label: t('bookings.outcome.title'), tone: 'warning' } : undefined;
+}
+
 function BookingRow({ booking: storedBooking }: { booking: Booking }): ReactElement {
   useTranslation();
   const navigation = useAppNavigation();
   const booking = useCurrentBooking(storedBooking);
-  const badge = getPaymentStateBadge(usePaymentState(booking)) ?? getBookingBadge(booking);
+  const isOutcomeDue = useHasPassed(booking.outcomeDueAt);
+  const badge =
+    getPaymentStateBadge(usePaymentState(booking)) ??
+    getOutcomeBadge(booking, isOutcomeDue) ??
+    getBookingBadge(booking);
   return (
     <ListingRow
       listing={booking.listing}

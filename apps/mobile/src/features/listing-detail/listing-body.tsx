@@ -24,6 +24,7 @@ import { IconText } from '../../ui/icon-text';
 import { Column, Section } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { ReportListingSheet } from './report-listing-sheet';
+import { ListerAnswerRate, ViewerFeedback } from './viewer-feedback';
 
 function BookedContacts({
   listing,
@@ -107,6 +108,8 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
       )}
       {viewerBooking && <BookedContacts listing={listing} booking={viewerBooking} />}
       <ListingTermsView terms={listing} />
+      <ViewerFeedback listing={listing} />
+      <ListerAnswerRate listing={listing} />
       {isOwner && <OwnContacts listing={listing} />}
       {!isUnlocked && (
         <>

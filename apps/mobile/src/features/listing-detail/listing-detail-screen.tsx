@@ -1,8 +1,8 @@
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { hasErrorCode } from '../../api/api-error';
 import { useListing } from '../../api/shared-queries';
 import { useReloadQueries, type ApiQuery } from '../../api/use-api-query';
@@ -12,9 +12,9 @@ import { QueryFallback, ReloadNotice } from '../../components/queries/error-stat
 import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
 import { DetailSkeleton } from '../../components/queries/skeletons';
 import { useAppNavigation, type ScreenProps } from '../../components/routes';
+import { PhotoPanel, usePhotoScroll } from '../../components/screen/photo-header';
 import { usePullToRefresh } from '../../components/screen/use-pull-to-refresh';
 import { Column } from '../../ui/layout';
-import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { DetailFooter } from './detail-footer';
@@ -25,7 +25,6 @@ import { MissingListingScreen } from './missing-listing-screen';
 import { PhotoPager } from './photo-pager';
 
 const PHOTO_ASPECT_RATIO = 1.18;
-const HEADER_HEIGHT = 60;
 const PENDING_BOOKING_POLL_INTERVAL_MS = 15_000;
 
 export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): ReactElement {
@@ -49,16 +48,10 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
 function ListingDetail({ summary, query }: { summary: ListingSummary; query: ApiQuery<Listing> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const photoHeight = useSafeAreaFrame().width / PHOTO_ASPECT_RATIO;
   const refreshControl = usePullToRefresh(query.reloadData);
-  const [isPhotoHidden, setIsPhotoHidden] = useState(false);
+  const { isPhotoHidden, scrollProps } = usePhotoScroll(photoHeight);
   const { data: listing } = query;
-
-  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setIsPhotoHidden(event.nativeEvent.contentOffset.y > photoHeight - RADIUS.sheet - insets.top - HEADER_HEIGHT);
-  }
 
   return (
     <Column fill>
@@ -67,12 +60,7 @@ function ListingDetail({ summary, query }: { summary: ListingSummary; query: Api
         shareUrl={listing?.status === 'approved' ? listing.shareUrl : undefined}
         isSolid={isPhotoHidden}
       />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        scrollEventThrottle={50}
-        onScroll={handleScroll}
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} {...scrollProps}>
         <View style={{ height: photoHeight }}>
           <PhotoPager
             photoCount={Math.max(1, summary.photoUrls.length)}
@@ -87,25 +75,13 @@ function ListingDetail({ summary, query }: { summary: ListingSummary; query: Api
             )}
           />
         </View>
-        <Column gap="lg" style={styles.panel}>
+        <PhotoPanel>
           <ListingHeading summary={summary} listing={listing} />
           {listing && <ReloadNotice query={query} />}
           {listing ? <ListingBody listing={listing} /> : <QueryFallback query={query} skeleton={<DetailSkeleton />} />}
-        </Column>
+        </PhotoPanel>
       </ScrollView>
       <DetailFooter summary={summary} listing={listing} />
     </Column>
   );
 }
-
-const useStyles = createThemedStyles((colors) =>
-  StyleSheet.create({
-    panel: {
-      marginTop: -RADIUS.sheet,
-      padding: SPACING.screen,
-      borderTopLeftRadius: RADIUS.sheet,
-      borderTopRightRadius: RADIUS.sheet,
-      backgroundColor: colors.background,
-    },
-  }),
-);

@@ -1,66 +1,35 @@
 import { startBookingSchema, type Booking } from '@house-hunting/domain/bookings/booking-schemas';
-import type { ContactRole } from '@house-hunting/domain/listings/listing-enums';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatSubscriberNumber } from '@house-hunting/domain/phones/phone-number';
-import type { BookingSettings } from '@house-hunting/domain/settings/settings-schemas';
-import ClockIcon from 'lucide-react-native/icons/clock';
-import NavigationIcon from 'lucide-react-native/icons/navigation';
-import PhoneIcon from 'lucide-react-native/icons/phone';
-import { useState, type ReactElement } from 'react';
+import { isSameSlot, listViewingSlots } from '@house-hunting/domain/viewings/viewing-slots';
+import { addHours } from 'date-fns/addHours';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAppSettings, useCurrentUser, useListing } from '../../api/shared-queries';
+import { useServerTime } from '../../api/use-server-time';
 import { ActionButton } from '../../components/actions/action-button';
 import { ActionStatus } from '../../components/actions/action-status';
-import { DepositWarning } from '../../components/booking/safety-notices';
 import { PhoneField } from '../../components/forms/phone-field';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
 import { joinParts } from '../../components/join-parts';
-import { formatContactRoles } from '../../components/listing/listing-labels';
 import { ListingRow } from '../../components/listing/listing-row';
 import { ReloadNotice } from '../../components/queries/error-state';
 import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
 import type { ScreenProps } from '../../components/routes';
 import { Screen, ScreenFooter, ScreenHeader } from '../../components/screen/screen';
 import { FormBody } from '../../components/screen/screen-body';
-import { Card } from '../../ui/card';
-import { IconText } from '../../ui/icon-text';
-import { Divider, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Caption } from '../../ui/text';
 import { ChangedTerms } from './changed-terms';
 import { EarlierPaymentNotice } from './earlier-payment-notice';
+import { FeeCard } from './fee-card';
 import { PaymentGuard } from './payment-guard';
+import { SlotField } from './slot-field';
 import { useOtherAttempts } from './use-other-attempts';
 import { useStartPayment } from './use-start-payment';
 
 const payFormSchema = startBookingSchema.pick({ phone: true });
-
-function FeeCard({
-  settings,
-  contactRoles,
-}: {
-  settings: BookingSettings;
-  contactRoles: ContactRole[] | undefined;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Card isFilled>
-      <Row justify="space-between" wrap>
-        <Text weight="bold">{t('payment.pay.fee')}</Text>
-        <Text variant="title">{formatKes(settings.bookingFeeKes)}</Text>
-      </Row>
-      <Divider />
-      <IconText icon={ClockIcon} iconColor="primary">
-        {t('payment.pay.lockDuration', { duration: t('common.duration.hours', { count: settings.lockHours }) })}
-      </IconText>
-      <IconText icon={PhoneIcon} iconColor="primary">
-        {contactRoles ? formatContactRoles(contactRoles) : t('payment.pay.phoneNumbers')}
-      </IconText>
-      <IconText icon={NavigationIcon} iconColor="primary">
-        {t('payment.pay.directions')}
-      </IconText>
-    </Card>
-  );
-}
 
 /** A number that M-Pesa has just refused is not offered again. */
 function getInitialPhoneText(phone: string | null, attempts: Booking[] = []): string {
@@ -86,12 +55,33 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
   const seenVersion = route.params.seenVersion ?? firstListing?.version;
   const seenListing = firstListing?.version === seenVersion ? firstListing : undefined;
 
-  const { getTextProps, submitAction } = useSchemaForm(
+  const now = useServerTime(millisecondsInMinute);
+  const expiresAt = addHours(now, settings?.lockHours ?? 0);
+  const slots = listViewingSlots(now, expiresAt);
+  const [chosenSlot, setChosenSlot] = useState(route.params.viewing);
+  // A slot can pass while the screen is open.
+  const viewing = slots.find((slot) => isSameSlot(slot, chosenSlot ?? null));
+
+  const { getError, getTextProps, submitAction } = useSchemaForm(
     payFormSchema,
     { phone: getInitialPhoneText(initialPhone, attempts) },
     ({ phone }) =>
-      startPayment({ listingId, phone, listingVersion: listing?.version, expectedFeeKes: listing?.bookingFeeKes }),
+      startPayment({
+        listingId,
+        phone,
+        listingVersion: listing?.version,
+        expectedFeeKes: listing?.bookingFeeKes,
+        viewing,
+        isPhoneShared: true,
+      }),
   );
+
+  // On a small phone the number is below the fold.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const phoneError = getError('phone');
+  useEffect(() => {
+    if (phoneError) scrollRef.current?.scrollToEnd();
+  }, [phoneError]);
 
   if (!preview) return <QueryFallbackScreen title={t('payment.pay.title')} query={query} />;
 
@@ -108,6 +98,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
           action={submitAction}
           isDisabled={!listing}
         />
+        <Caption align="center">{t('payment.pay.warning')}</Caption>
       </PaymentGuard>
     </ScreenFooter>
   );
@@ -115,7 +106,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('payment.pay.title')} />
-      <FormBody footer={footer}>
+      <FormBody footer={footer} scrollRef={scrollRef}>
         <ReloadNotice query={query} />
         {listing && listing.version !== seenVersion && <ChangedTerms listing={listing} seenListing={seenListing} />}
         <EarlierPaymentNotice listingId={listingId} attempts={attempts} />
@@ -123,14 +114,14 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
           listing={preview}
           subtitle={joinParts([preview.areaName, t('payment.pay.monthlyRent', { amount: formatKes(preview.rentKes) })])}
         />
-        {settings && <FeeCard settings={settings} contactRoles={listing?.contactRoles} />}
+        {settings && <FeeCard feeKes={settings.bookingFeeKes} expiresAt={expiresAt} />}
+        <SlotField slots={slots} selectedSlot={viewing} now={now} onChange={setChosenSlot} />
         <PhoneField
           label={t('payment.mpesaNumber')}
           hint={t('payment.pay.phoneHint')}
           autoFocus={initialPhone === null}
           {...getTextProps('phone')}
         />
-        <DepositWarning />
       </FormBody>
     </Screen>
   );

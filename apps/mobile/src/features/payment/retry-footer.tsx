@@ -2,6 +2,7 @@ import type { Booking, StartBookingInput } from '@house-hunting/domain/bookings/
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
+import { getErrorMessage } from '../../api/error-messages';
 import { useAction } from '../../api/use-action';
 import { ActionButton } from '../../components/actions/action-button';
 import { ActionStatus } from '../../components/actions/action-status';
@@ -24,17 +25,18 @@ interface RetryFooterProps {
 export function RetryFooter({ booking, input, isSecondary = false }: RetryFooterProps): ReactElement {
   const { t } = useTranslation();
   const { listingId, payerPhone, listingVersion: seenVersion } = booking;
+  const viewing = input?.viewing ?? booking.viewing ?? undefined;
   const navigation = useAppNavigation();
   const showToast = useToast();
   const { startPayment, isOutcomeUnknown } = useStartPayment();
 
   const openPayScreen = (): void =>
-    navigation.replace('Pay', { listingId, phone: payerPhone ?? undefined, seenVersion });
+    navigation.replace('Pay', { listingId, phone: payerPhone ?? undefined, seenVersion, viewing });
   const retryAction = useAction(async () => {
     if (!input) return openPayScreen();
     return startPayment(input).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'terms_changed')) throw error;
-      showToast(t('errors.codes.terms_changed'));
+      if (!hasErrorCode(error, 'terms_changed', 'viewing_slot_unavailable')) throw error;
+      showToast(getErrorMessage(error));
       openPayScreen();
     });
   });
@@ -50,7 +52,7 @@ export function RetryFooter({ booking, input, isSecondary = false }: RetryFooter
         label={t('payment.failure.useAnotherNumber')}
         variant={canRetry && !isSecondary ? 'plain' : firstVariant}
         fill={isSecondary}
-        onPress={() => navigation.replace('Pay', { listingId, phone: null, seenVersion })}
+        onPress={() => navigation.replace('Pay', { listingId, phone: null, seenVersion, viewing })}
       />
     </>
   );

@@ -23,7 +23,7 @@ export const listingDetail = {
     title: 'Before you book',
     protectionTitle: 'Your fee is protected',
     protectionMessage:
-      'Already let, not as listed or wrong contacts? Report it within {{duration}} to claim your {{amount}} back.',
+      'Already let, not as listed, no answer, or asked for a viewing fee? Report it within {{duration}} to claim your {{amount}} back.',
     verifiedOn: 'Verified on {{date}}',
   },
   footer: {
@@ -52,5 +52,17 @@ export const listingDetail = {
     send: 'Send report',
     hideLister: "Hide this lister's homes from me",
     sent: 'Thank you. We will check this listing.',
+  },
+  feedback: {
+    title: 'From people who viewed it',
+    ratio: '{{yesCount}} of {{answerCount}}',
+    matchedPhotos: 'Matched the photos',
+    hadWater: 'Found water running',
+    wasFeeDemanded: 'Were asked for a fee',
+    latest: 'Latest viewing on {{date}}.',
+  },
+  lister: {
+    answerRate: 'The lister answered {{answeredCount}} of {{bookingCount}} recent bookings',
+    since: 'On House Hunting since {{date}} {{year}}',
   },
 } as const;

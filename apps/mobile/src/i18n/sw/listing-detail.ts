@@ -5,7 +5,7 @@ export const listingDetail = {
   openPhoto: 'Fungua picha {{photoNumber}}',
   heading: {
     verified: 'Imethibitishwa',
-    vacancyConfirmed: 'Ilikuwa wazi {{daysAgo}}',
+    vacancyConfirmed: 'Ilithibitishwa iko wazi {{daysAgo}}',
     vacantCount: 'Nyumba\u00a0{{count}} ziko wazi',
     noDeposit: 'Deposit haijatajwa',
     moveInCost: '{{amount}} ili kuhamia',
@@ -23,13 +23,13 @@ export const listingDetail = {
     title: 'Kabla ya kuhifadhi',
     protectionTitle: 'Ada yako imelindwa',
     protectionMessage:
-      'Imeshachukuliwa, si kama ilivyotangazwa, au namba si sahihi? Ripoti ndani ya {{duration}} ili udai {{amount}} zako.',
+      'Imeshachukuliwa, si kama ilivyotangazwa, hakuna anayejibu, au umeitishwa ada ya kuiona? Ripoti ndani ya {{duration}} ili udai {{amount}} zako.',
     verifiedOn: 'Ilithibitishwa {{date}}',
   },
   footer: {
     bookingFee: 'ada ya booking',
     reserve: 'Hifadhi nyumba hii',
-    lockDuration: 'Unahifadhiwa kwa {{duration}}',
+    lockDuration: 'Inahifadhiwa {{duration}}',
     book: 'Hifadhi',
     ownListing: 'Tangazo lako',
     shown: 'Linaonekana kwa Tafuta',
@@ -52,5 +52,17 @@ export const listingDetail = {
     send: 'Tuma ripoti',
     hideLister: 'Usinionyeshe nyumba za mtangazaji huyu',
     sent: 'Asante. Tutakagua tangazo hili.',
+  },
+  feedback: {
+    title: 'Walioiona wanasema',
+    ratio: '{{yesCount}} kati ya {{answerCount}}',
+    matchedPhotos: 'Iko kama kwa picha',
+    hadWater: 'Maji yalitoka',
+    wasFeeDemanded: 'Waliitishwa ada ya kuiona',
+    latest: 'Jibu la mwisho ni la {{date}}.',
+  },
+  lister: {
+    answerRate: 'Mtangazaji alijibu booking {{answeredCount}} kati ya {{bookingCount}} za karibuni',
+    since: 'Yuko House Hunting tangu {{date}} {{year}}',
   },
 } as const;

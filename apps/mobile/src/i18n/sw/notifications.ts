@@ -34,7 +34,7 @@ export const notifications = {
     viewing_confirmed: 'Wamekubali uje kuona nyumba',
     viewing_proposed: 'Wamependekeza wakati mwingine',
     viewing_unanswered: 'Bado hawajajibu. Unaweza kudai ada yako',
-    viewing_outcome_due: 'Mambo yalienda aje?',
+    viewing_outcome_due: 'Kuona nyumba kulikuwaje?',
     let_to_seeker: 'Hongera kwa nyumba yako mpya',
     viewing_requested: 'Mteja ameomba wakati wa kuona nyumba',
     viewing_agreed: 'Wakati wa kuona nyumba umekubaliwa',

@@ -5,13 +5,16 @@ export const payment = {
   pay: {
     title: 'Lipa ada ya booking',
     fee: 'Ada ya booking',
-    lockDuration: 'Unahifadhiwa kwa {{duration}}',
-    phoneNumbers: 'Namba za simu za wahusika',
-    directions: 'Pini kamili ya ramani na maelekezo',
     monthlyRent: '{{amount}} /\u00a0mwezi',
     phoneHint: 'Ombi la M-Pesa litakuja kwa simu hii.',
     submit: 'Lipa',
     submitAmount: 'Lipa {{amount}}',
+    reservedUntil: 'Tunakuhifadhia hadi <bold>{{time}}</bold>',
+    unlocks: 'Namba za simu, pini na maelekezo. Wahusika watapata jina na namba yako.',
+    refundPromise: '<bold>Dai ada yako</bold> kama nyumba imechukuliwa, si kama ilivyotangazwa, au hakuna anayejibu',
+    slotLabel: 'Unaweza kuiona lini?',
+    optional: 'Si lazima',
+    warning: 'Ada hii si sehemu ya kodi. Usilipe kingine kabla ya kuona nyumba.',
   },
   changedTerms: {
     title: 'Tangazo hili limebadilika',
@@ -29,7 +32,7 @@ export const payment = {
     sentStep: 'Ombi limetumwa',
     pinStep: 'Tunasubiri PIN yako',
     mpesaStep: 'Tunasubiri M-Pesa',
-    reservedStep: 'Nyumba imehifadhiwa',
+    reservedStep: 'Kuhifadhi nyumba',
     canLeave: 'Unaweza kutoka hapa.\nUtapata matokeo kwenye Booking.',
   },
   earlier: {
@@ -68,7 +71,7 @@ export const payment = {
     unknownTitle: 'Tunaangalia malipo yako',
     unknownMessage:
       'Intaneti ilikatika, kwa hivyo huenda malipo yalianza. Ombi la M-Pesa likitokea, unaweza kuweka PIN yako. Tutafungua booking yako intaneti ikirudi.',
-    alreadyPaid: 'Umeshalipa, na umehifadhiwa nyumba hii.',
+    alreadyPaid: 'Umeshalipa, na tumekuhifadhia nyumba hii.',
     locked: 'Nyumba hii sasa imehifadhiwa. Angalia tena baadaye.',
     openBooking: 'Booking yako',
   },

@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { TONES, type Tone } from '../../ui/tokens';
+
+interface StatusCardProps {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  detail: string;
+  /** Goes after the texts, whereas `children` go below them. */
+  link?: ReactNode;
+}
+
+/** Says where a booking stands, with the next step. */
+export function StatusCard({
+  icon: Icon,
+  tone,
+  title,
+  detail,
+  link,
+  children,
+}: PropsWithChildren<StatusCardProps>): ReactElement {
+  const colors = useColors();
+  const { container, content } = TONES[tone];
+  return (
+    <Card isFilled style={{ backgroundColor: colors[container] }}>
+      <Row gap="md">
+        <Icon size={26} color={colors[content]} />
+        <Column fill>
+          <Text weight="bold">{title}</Text>
+          <Caption weight="semibold" color={content}>
+            {detail}
+          </Caption>
+        </Column>
+        {link}
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
+import { formatDate, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
+import DropletsIcon from 'lucide-react-native/icons/droplets';
+import HandCoinsIcon from 'lucide-react-native/icons/hand-coins';
+import ImageIcon from 'lucide-react-native/icons/image';
+import UserCheckIcon from 'lucide-react-native/icons/user-check';
+import UserXIcon from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FactTiles } from '../../components/listing/fact-tiles';
+import { Card } from '../../ui/card';
+import { Column, Row, Section } from '../../ui/layout';
+import { Caption, Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { RADIUS, SPACING, TONES } from '../../ui/tokens';
+
+const QUESTIONS = [
+  { name: 'matchedPhotos', icon: ImageIcon },
+  { name: 'hadWater', icon: DropletsIcon },
+  { name: 'wasFeeDemanded', icon: HandCoinsIcon },
+] as const;
+
+/** The counts of the questions that at least one paying viewer answered. */
+export function ViewerFeedback({ listing: { viewerFeedback } }: { listing: Listing }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!viewerFeedback) return null;
+
+  const facts = QUESTIONS.filter(({ name }) => viewerFeedback[name].answerCount > 0).map(({ name, icon }) => {
+    const { yesCount, answerCount } = viewerFeedback[name];
+    return {
+      icon,
+      title: t('listingDetail.feedback.ratio', { yesCount, answerCount }),
+      detail: t(`listingDetail.feedback.${name}`),
+      isWarning: name === 'wasFeeDemanded' ? yesCount > 0 : yesCount < answerCount / 2,
+    };
+  });
+  return (
+    <Section title={t('listingDetail.feedback.title')}>
+      <FactTiles facts={facts} />
+      <Caption>{t('listingDetail.feedback.latest', { date: formatDate(viewerFeedback.latestAt) })}</Caption>
+    </Section>
+  );
+}
+
+export function ListerAnswerRate({
+  listing: { listerAnswerRate, listerSince },
+}: {
+  listing: Listing;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const colors = useColors();
+  if (!listerAnswerRate) return null;
+
+  const isLow = listerAnswerRate.answeredCount < listerAnswerRate.bookingCount / 2;
+  const { container, content } = TONES[isLow ? 'warning' : 'primary'];
+  const Icon = isLow ? UserXIcon : UserCheckIcon;
+  return (
+    <Card>
+      <Row gap="md">
+        <View style={[styles.iconFrame, { backgroundColor: colors[container] }]}>
+          <Icon size={20} color={colors[content]} />
+        </View>
+        <Column fill>
+          <Text weight="bold">{t('listingDetail.lister.answerRate', listerAnswerRate)}</Text>
+          {listerSince !== null && (
+            <Caption>
+              {t('listingDetail.lister.since', {
+                date: formatDate(listerSince),
+                year: formatNairobiTime(listerSince, 'yyyy'),
+              })}
+            </Caption>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ iconFrame: { padding: SPACING.md, borderRadius: RADIUS.pill } });
