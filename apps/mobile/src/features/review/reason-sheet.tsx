@@ -1,4 +1,4 @@
-import { formatReason, type PresetReasonCode } from '@house-hunting/domain/reviews/moderation-reasons';
+import type { PresetReasonCode } from '@house-hunting/domain/reviews/moderation-reasons';
 import { moderationReasonSchema, type ModerationReasonInput } from '@house-hunting/domain/reviews/moderation-schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,7 @@ export function ReasonSheet({
       {presetCodes.length > 0 && (
         <RadioGroup
           choices={[
-            ...presetCodes.map((code) => ({ value: code, label: formatReason({ code, note: '' }) })),
+            ...presetCodes.map((code) => ({ value: code, label: t(`moderation.reasons.${code}`) })),
             { value: null, label: t('review.reason.other') },
           ]}
           selectedValue={form.values.reasonCode}

@@ -1,5 +1,6 @@
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import type { ListerHistory } from '@house-hunting/domain/reviews/lister-schemas';
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import { formatDate, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
 import BanIcon from 'lucide-react-native/icons/ban';
 import ScaleIcon from 'lucide-react-native/icons/scale';
@@ -10,7 +11,6 @@ import { getDisputeReasonLabel } from '../../../components/booking/booking-label
 import { CallButton } from '../../../components/call-button';
 import { joinParts } from '../../../components/join-parts';
 import { useAppNavigation } from '../../../components/routes';
-import { translateReason } from '../../../components/translate-reason';
 import { Column, Row, Section } from '../../../ui/layout';
 import { MenuRow } from '../../../ui/menu-row';
 import { Notice } from '../../../ui/notice';

@@ -1,10 +1,10 @@
 import type { ModerationDecision } from '@house-hunting/domain/reviews/decision-schemas';
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../../components/join-parts';
 import { Timeline, type TimelineStep } from '../../../components/timeline';
-import { translateReason } from '../../../components/translate-reason';
 
 const ADVERSE_ACTIONS: ModerationDecision['action'][] = ['reject', 'take_down', 'suspend'];
 

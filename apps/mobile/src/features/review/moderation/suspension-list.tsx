@@ -1,4 +1,5 @@
 import { formatPhone } from '@house-hunting/domain/phones/phone-number';
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import UserRoundCheckIcon from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { usePagedQuery } from '../../../api/use-paged-query';
 import { joinParts } from '../../../components/join-parts';
 import { QueryList } from '../../../components/queries/query-list';
 import { useAppNavigation } from '../../../components/routes';
-import { translateReason } from '../../../components/translate-reason';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
