@@ -17,6 +17,7 @@ import * as searchFilterLists from './migrations/014-search-filter-lists.ts';
 import * as linkTokens from './migrations/015-link-tokens.ts';
 import * as savedNotes from './migrations/016-saved-notes.ts';
 import * as disputeReplies from './migrations/017-dispute-replies.ts';
+import * as contactConfirmations from './migrations/018-contact-confirmations.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -36,6 +37,7 @@ const MIGRATIONS = {
   '015-link-tokens': linkTokens,
   '016-saved-notes': savedNotes,
   '017-dispute-replies': disputeReplies,
+  '018-contact-confirmations': contactConfirmations,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

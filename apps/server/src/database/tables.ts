@@ -11,6 +11,7 @@ import type { ListingReportReason } from '@house-hunting/domain/reviews/moderati
 import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import type { BookingSettings } from '@house-hunting/domain/settings/settings-schemas';
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { ContactTables } from './contact-tables.ts';
 import type { StoredPhoto, StoredTerms } from './stored-json.ts';
 import type { ViewingTables } from './viewing-tables.ts';
 
@@ -116,6 +117,8 @@ interface BookingTable {
   listingVersion: number;
   listingTerms: StoredTerms | null;
   privateDetails: PrivateDetails | null;
+  /** Those of `privateDetails.contacts` who have since declined to be listed. */
+  declinedContactIndexes: Generated<number[]>;
   /** From 1 to the listing's `vacantUnitCount` while the booking is `paid`. */
   unitNumber: number | null;
   seekerId: string | null;
@@ -215,7 +218,7 @@ export interface AreaCriteria {
   areaPatterns: string[];
 }
 
-export type LinkPurpose = 'viewing';
+export type LinkPurpose = 'viewing' | 'contact' | 'vacancy';
 
 /** The link of one SMS. It lets its recipient answer without an account. */
 interface LinkTokenTable {
@@ -243,7 +246,7 @@ export interface SearchCriteria extends AreaCriteria {
   toilet?: string;
 }
 
-export interface Tables extends ViewingTables {
+export interface Tables extends ContactTables, ViewingTables {
   settings: BookingSettings;
   users: UserTable;
   suspendedPhones: { phoneHmac: string };

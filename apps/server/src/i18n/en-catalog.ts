@@ -1,8 +1,21 @@
+import { contactPage } from './en/contact-page.ts';
+import { decisionSms } from './en/decision-sms.ts';
 import { legal } from './en/legal.ts';
 import { linkPage } from './en/link-page.ts';
 import { pages } from './en/pages.ts';
 import { sms } from './en/sms.ts';
+import { vacancyPage } from './en/vacancy-page.ts';
 import { viewingPage } from './en/viewing-page.ts';
 import { viewingSms } from './en/viewing-sms.ts';
 
-export const EN_CATALOG = { legal, linkPage, pages, sms, viewingPage, viewingSms };
+export const EN_CATALOG = {
+  contactPage,
+  decisionSms,
+  legal,
+  linkPage,
+  pages,
+  sms,
+  vacancyPage,
+  viewingPage,
+  viewingSms,
+};

@@ -8,12 +8,14 @@ export type JobQueue = PgBoss;
 
 /** The ids of a notification. The text is composed when the job runs. */
 export interface SmsJob {
-  kind: Notification['type'];
+  /** A `contact_request` is not a notification, because its recipient needs no account. */
+  kind: Notification['type'] | 'contact_request';
   userId?: string;
   listingId?: string;
   bookingId?: string;
   /** 0 is the lister. A higher index is one of the booking's contacts. */
   recipientIndex?: number;
+  confirmationId?: string;
 }
 
 /** A listing's searchable values before a change, which Browse showed until `listedUntil`. */

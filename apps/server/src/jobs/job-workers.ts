@@ -7,6 +7,7 @@ import { timeOutPayment } from '../modules/bookings/payments/payment-timeout.ts'
 import { followUpViewings } from '../modules/bookings/viewings/viewing-follow-up-service.ts';
 import { deleteExpiredLinkTokens } from '../modules/link-tokens/link-token-service.ts';
 import { sendVacancyReminders } from '../modules/listing-management/vacancy-service.ts';
+import { sendDeferredContactRequests } from '../modules/listings/contact-confirmations/request-confirmations.ts';
 import { deleteOldNotifications } from '../modules/notifications/notification-retention.ts';
 import { deleteUnusedPhotos } from '../modules/photos/photo-service.ts';
 import { eraseDeletedAccounts } from '../modules/privacy/erasure-service.ts';
@@ -48,6 +49,7 @@ const SCHEDULED_JOBS = [
   { name: 'delete-expired-link-tokens', cron: '0 3 * * *', handler: deleteExpiredLinkTokens },
   { name: 'delete-old-notifications', cron: '15 3 * * *', handler: deleteOldNotifications },
   { name: 'delete-lapsed-search-alerts', cron: '45 3 * * *', handler: deleteLapsedSearchAlerts },
+  { name: 'send-deferred-contact-requests', cron: '5 8-17 * * *', handler: sendDeferredContactRequests },
   { name: 'send-vacancy-reminders', cron: '0 9 * * *', handler: sendVacancyReminders },
 ];
 

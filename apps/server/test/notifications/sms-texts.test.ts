@@ -3,7 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { viewingSms } from '../../src/i18n/en/viewing-sms.ts';
 import { formatSignInCodeSms } from '../../src/modules/auth/sign-in-sms.ts';
 import {
+  formatListingSms,
+  formatRefundApprovedSms,
+  formatRefundDeclinedSms,
+} from '../../src/modules/sms/decision-sms-texts.ts';
+import {
   formatBookingExpiringSms,
+  formatContactRequestSms,
   formatDisputeReportedSms,
   formatSearchAlertSms,
   formatVacancyDueSms,
@@ -36,10 +42,22 @@ describe.for(LANGUAGES)('in %s', (language) => {
       'dispute reported',
       formatDisputeReportedSms({ listingTitle: LONG_TEXT, createdAt: '2027-03-27T09:59:00Z' }, language),
     ],
-    ['vacancy due', formatVacancyDueSms(1000, language)],
+    ['refund approved', formatRefundApprovedSms(BOOKING.bookingId, 10_000, language)],
+    ['refund declined', formatRefundDeclinedSms(BOOKING.bookingId, language)],
+    ...['approved', 'rejected', 'takenDown', 'contactDeclined'].map((name) => [
+      name,
+      formatListingSms(name, LONG_TEXT, language),
+    ]),
     ['search alert', formatSearchAlertSms({ title: LONG_TEXT, areaName: LONG_TEXT, rentKes: 1_000_000 }, language)],
   ])('fits the longest %s text in 160 GSM-7 characters', ([, text]) => {
     expect(text).toMatch(SINGLE_SMS_PATTERN);
+  });
+
+  it.for([
+    ['vacancy due', formatVacancyDueSms(1000, LINK_URL, language)],
+    ['contact request', formatContactRequestSms(LONG_TEXT, LINK_URL, language)],
+  ])('fits the longest %s text and its link in two segments', ([, text]) => {
+    expect(text).toMatch(DOUBLE_SMS_PATTERN);
   });
 
   it.for(listViewingTextNames(false))('fits the longest viewing text %s in 160 GSM-7 characters', (textName) => {

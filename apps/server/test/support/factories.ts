@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { runTransaction } from '../../src/dependencies.ts';
 import { createSession } from '../../src/modules/auth/session-service.ts';
@@ -89,8 +90,13 @@ export async function approveListing(server, listing) {
   return { ...listing, ...approvedListing };
 }
 
+/** A listing that was approved some time ago: the SMS about its submission and approval are not in the queue. */
 export async function createApprovedListing(server, overrides = {}) {
-  return approveListing(server, await createPendingListing(server, overrides));
+  const listing = await approveListing(server, await createPendingListing(server, overrides));
+  await sql`
+    DELETE FROM pgboss.job WHERE name = 'send-sms' AND data ->> 'kind' IN ('contact_request', 'listing_approved')
+  `.execute(server.database);
+  return listing;
 }
 
 export async function editListing(server, listing, changes) {

@@ -13,6 +13,7 @@ export const ERROR_STATUSES = {
   listing_locked: 409,
   listing_unavailable: 409,
   listing_has_booking: 409,
+  listing_has_no_contact: 409,
   edit_conflict: 409,
   bookings_changed: 409,
   unit_count_changed: 409,

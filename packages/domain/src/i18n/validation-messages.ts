@@ -9,6 +9,7 @@ interface MessageParameters {
   field?: FieldKey;
   min?: number | string;
   max?: number | string;
+  name?: string;
 }
 
 const ENCODED_MESSAGE_PREFIX = 'i18n:';
@@ -31,7 +32,8 @@ export function translateMessage(message: string, language?: Language): string {
     field,
     min = '',
     max = '',
+    name = '',
   }: MessageParameters & { key: MessageKey } = JSON.parse(message.slice(ENCODED_MESSAGE_PREFIX.length));
   const fieldLabel = field ? t(`validation.fields.${field}`, { lng: language }) : '';
-  return t(`validation.messages.${key}`, { field: fieldLabel, min, max, lng: language });
+  return t(`validation.messages.${key}`, { field: fieldLabel, min, max, name, lng: language });
 }

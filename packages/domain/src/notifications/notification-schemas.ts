@@ -22,6 +22,7 @@ export const notificationSchema = z.object({
     'dispute_dismissed',
     'dispute_upheld',
     'listing_taken_down',
+    'contact_declined',
     'vacancy_due',
     'account_suspended',
     'suspension_lifted',

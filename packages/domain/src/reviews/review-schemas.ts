@@ -53,7 +53,15 @@ export const reviewQueuePageSchema = pageSchema.extend({ listings: z.array(revie
 export type ReviewQueuePage = z.infer<typeof reviewQueuePageSchema>;
 
 /** What last happened to a pending listing before it entered the queue. */
-const queueReasonSchema = z.enum(['new', 'edited', 'rejected', 'taken_down', 'dispute_upheld', 'lister_suspended']);
+const queueReasonSchema = z.enum([
+  'new',
+  'edited',
+  'rejected',
+  'taken_down',
+  'dispute_upheld',
+  'contact_declined',
+  'lister_suspended',
+]);
 export type QueueReason = z.infer<typeof queueReasonSchema>;
 
 export const listingReviewSchema = z.object({

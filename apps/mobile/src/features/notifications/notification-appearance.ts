@@ -43,6 +43,7 @@ export const NOTIFICATION_APPEARANCE: Record<Notification['type'], NotificationA
   dispute_dismissed: { icon: CircleCheckIcon, tone: 'primary', isForLister: true },
   dispute_upheld: { icon: BanknoteIcon, tone: 'warning', isForLister: true },
   listing_taken_down: { icon: BanIcon, tone: 'error' },
+  contact_declined: { icon: PhoneMissedIcon, tone: 'warning' },
   vacancy_due: { icon: CalendarCheckIcon, tone: 'warning', isForLister: true },
   account_suspended: { icon: BanIcon, tone: 'error', isForLister: true },
   suspension_lifted: { icon: CircleCheckIcon, tone: 'primary', isForLister: true },

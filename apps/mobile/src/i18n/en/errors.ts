@@ -30,6 +30,7 @@ export const errors = {
     listing_locked: 'Reserved — check back later.',
     listing_unavailable: 'This home is no longer listed.',
     listing_has_booking: "This home has a booking, so it can't be deleted. Mark it let instead.",
+    listing_has_no_contact: 'This listing has no contact left. Reject it, or wait for the lister to add one.',
     edit_conflict: 'This listing has just changed. Submit again to see what is different.',
     bookings_changed: 'The reservations have just changed. Check them, then try again.',
     unit_count_changed: 'The number of vacant homes has just changed. Check it, then try again.',

@@ -25,6 +25,7 @@ export const notifications = {
     dispute_dismissed: 'We closed the problem report, with no refund',
     dispute_upheld: "We approved a house hunter's refund",
     listing_taken_down: 'Your listing was taken down',
+    contact_declined: 'A contact removed their number. Check your listing',
     vacancy_due: 'Still vacant?',
     account_suspended: 'You are suspended from listing',
     suspension_lifted: 'You can list homes again',

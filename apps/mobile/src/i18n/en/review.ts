@@ -119,6 +119,7 @@ export const review = {
     edited: 'Edited after approval',
     rejected: 'Submitted again after a rejection',
     taken_down: 'Submitted again after a takedown',
+    contact_declined: 'Back in review after a contact declined',
     dispute_upheld: "Back in review after a seeker's refund",
     lister_suspended: "Back in review after the lister's suspension",
     other: 'Back in review',

@@ -30,6 +30,7 @@ export const errors = {
     listing_locked: 'Imehifadhiwa — angalia baadaye.',
     listing_unavailable: 'Nyumba hii haitangazwi tena.',
     listing_has_booking: 'Nyumba hii ina booking, kwa hivyo haiwezi kufutwa. Weka kuwa imechukuliwa.',
+    listing_has_no_contact: 'Tangazo hili halina namba ya simu. Likatae, au usubiri mtangazaji aongeze namba.',
     edit_conflict: 'Tangazo hili limebadilika sasa hivi. Tuma tena uone kilichobadilika.',
     bookings_changed: 'Booking zimebadilika sasa hivi. Ziangalie, kisha ujaribu tena.',
     unit_count_changed: 'Idadi ya nyumba zilizo wazi imebadilika sasa hivi. Iangalie, kisha ujaribu tena.',

@@ -25,6 +25,7 @@ export const notifications = {
     dispute_dismissed: 'Tumefunga malalamiko, na mteja harudishiwi pesa',
     dispute_upheld: 'Tumekubali mteja arudishiwe pesa',
     listing_taken_down: 'Tangazo lako limeondolewa',
+    contact_declined: 'Mtu ameondoa namba yake. Angalia tangazo lako',
     vacancy_due: 'Bado iko wazi?',
     account_suspended: 'Umesimamishwa kutangaza nyumba',
     suspension_lifted: 'Unaweza kutangaza nyumba tena',

@@ -122,6 +122,7 @@ export const review = {
     edited: 'Limebadilishwa baada ya kukubaliwa',
     rejected: 'Limetumwa tena baada ya kukataliwa',
     taken_down: 'Limetumwa tena baada ya kuondolewa',
+    contact_declined: 'Limerudi kwa ukaguzi baada ya mtu kuondoa namba yake',
     dispute_upheld: 'Limerudi kwa ukaguzi baada ya mteja kurudishiwa pesa',
     lister_suspended: 'Limerudi kwa ukaguzi baada ya mtangazaji kusimamishwa',
     other: 'Limerudi kwa ukaguzi',

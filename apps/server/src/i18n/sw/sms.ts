@@ -4,9 +4,11 @@ export const sms = {
   bookingExpiring:
     'House Hunting: booking yako ya "{{title}}" inaisha ndani ya masaa 2, {{dateTime}}. Booking {{bookingId}}.',
   vacancyDue_one:
-    'House Hunting: nyumba bado iko wazi? Fungua Matangazo uthibitishe tangazo {{count}}. Tunaficha tangazo likikaa siku {{days}} bila kuthibitishwa.',
+    'House Hunting: nyumba bado iko wazi? Thibitisha tangazo {{count}}. Tunaficha tangazo likikaa siku {{days}} bila kuthibitishwa. Jibu kwenye Matangazo au hapa: {{url}}',
   vacancyDue_other:
-    'House Hunting: nyumba bado ziko wazi? Fungua Matangazo uthibitishe matangazo {{count}}. Tunaficha tangazo likikaa siku {{days}} bila kuthibitishwa.',
+    'House Hunting: nyumba bado ziko wazi? Thibitisha matangazo {{count}}. Tunaficha tangazo likikaa siku {{days}} bila kuthibitishwa. Jibu kwenye Matangazo au hapa: {{url}}',
+  contactRequest: 'House Hunting: {{lister}} ameweka namba yako kwa tangazo la nyumba. Kubali au uiondoe: {{url}}',
+  unnamedLister: 'Mtangazaji',
   searchAlert:
     'House Hunting: nyumba mpya inalingana na alert yako. "{{title}}", {{area}}, KES {{rent}}. Fungua app uione.',
   disputeReported:

@@ -1,7 +1,7 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
-import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import type { PrivateDetails, UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import type { BookingRow } from '../../database/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
@@ -11,8 +11,10 @@ import {
   listSeekerListingBookings,
 } from '../bookings/booking-repository.ts';
 import { applyContactVisibility, getContactVisibility } from '../bookings/contact-visibility.ts';
+import { omitDeclinedContacts } from '../bookings/declined-contacts.ts';
 import { isEveryFreeUnitPending } from '../bookings/payments/payment-timeout.ts';
 import { getViewingStatistics } from '../bookings/viewings/viewing-statistics.ts';
+import { getContactAnswers } from '../listings/contact-confirmations/contact-answers.ts';
 import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import {
   createListingNotFoundError,
@@ -86,9 +88,13 @@ export async function getListing(
   };
 }
 
+function getBookedDetails(booking: BookingRow, viewer: User): PrivateDetails | null {
+  return viewer.role === 'verifier' ? booking.privateDetails : omitDeclinedContacts(booking);
+}
+
 /** A seeker always gets their booking's copy. The owner and verifiers get a copy only when they pass `bookingId`. */
 export async function getUnlockedListing(
-  { database, clock }: Dependencies,
+  { database, clock, config }: Dependencies,
   viewer: User,
   listingId: string,
   bookingId?: string,
@@ -102,6 +108,7 @@ export async function getUnlockedListing(
     const contacts = await listContacts(database, listingId);
     return {
       ...toPrivateDetails(listing, contacts),
+      ...(await getContactAnswers({ database, config }, listing, contacts)),
       approvedDetails: listing.approvedDetails ?? undefined,
       revision: calculateRevision(toListingInput(listing, contacts)),
     };
@@ -110,7 +117,7 @@ export async function getUnlockedListing(
   const booking = bookingId
     ? await findBookingRow(database, bookingId)
     : findUnlockingBooking(await listSeekerListingBookings(database, viewer.id, listingId), now);
-  const bookedDetails = booking?.listingId === listingId ? booking.privateDetails : null;
+  const bookedDetails = booking?.listingId === listingId ? getBookedDetails(booking, viewer) : null;
   const unlockedListing = applyContactVisibility(
     bookedDetails,
     getContactVisibility({ viewer, isOwner, booking, now }),

@@ -29,6 +29,23 @@ export async function countDueListings(database: Database, ownerId: string, now:
   return dueCount;
 }
 
+/** The nearest to being hidden first. */
+export function listDueListings(
+  database: Database,
+  ownerId: string,
+  now: Date,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<ListingRow[]> {
+  return selectDueListings(database, now)
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .orderBy('vacancyConfirmedAt')
+    .orderBy('id')
+    .offset(offset)
+    .limit(limit)
+    .execute();
+}
+
 export function listOwnersToRemind(database: Database, now: Date): Promise<{ ownerId: string }[]> {
   return selectUnremindedListings(database, now).select('ownerId').distinct().execute();
 }

@@ -9,7 +9,7 @@ import { requireOwner } from '../users/authorization.ts';
 import { getListing } from './listing-read-service.ts';
 import { listDueListingsForUpdate, listOwnersToRemind, markListingsReminded } from './vacancy-repository.ts';
 
-async function recordConfirmation(context: TransactionContext, listing: ListingRow): Promise<void> {
+export async function recordConfirmation(context: TransactionContext, listing: ListingRow): Promise<void> {
   await updateListing(context.transaction, listing.id, { vacancyConfirmedAt: context.now });
   await announceIfRelisted(context, listing);
 }

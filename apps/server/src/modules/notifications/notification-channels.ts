@@ -9,18 +9,19 @@ export const NOTIFICATION_CHANNELS = {
   booking_expiring: ['feed', 'sms'],
   booking_ended: ['feed', 'sms'],
   dispute_opened: ['feed'],
-  refund_approved: ['feed'],
-  refund_declined: ['feed'],
+  refund_approved: ['feed', 'sms'],
+  refund_declined: ['feed', 'sms'],
   refund_sent: ['feed'],
-  listing_approved: ['feed'],
-  listing_rejected: ['feed'],
+  listing_approved: ['feed', 'sms'],
+  listing_rejected: ['feed', 'sms'],
   listing_booked: ['feed', 'sms'],
   listing_released: ['feed'],
   listing_returned_to_review: ['feed'],
   dispute_reported: ['feed', 'sms'],
   dispute_dismissed: ['feed'],
   dispute_upheld: ['feed'],
-  listing_taken_down: ['feed'],
+  listing_taken_down: ['feed', 'sms'],
+  contact_declined: ['feed', 'sms'],
   vacancy_due: ['feed', 'sms'],
   account_suspended: ['feed'],
   suspension_lifted: ['feed'],
@@ -39,6 +40,14 @@ export const NOTIFICATION_CHANNELS = {
   viewing_cancelled: ['feed', 'sms'],
   let_requested: ['feed', 'sms'],
 } as const satisfies Record<Notification['type'], NotificationChannel[]>;
+
+/** The most SMS of a type that a user gets in 24 hours. An agent can have hundreds of listings decided in one day. */
+export const DAILY_SMS_LIMITS: Partial<Record<Notification['type'], number>> = {
+  listing_approved: 1,
+  listing_rejected: 3,
+  listing_taken_down: 3,
+  contact_declined: 3,
+};
 
 type ChannelTable = typeof NOTIFICATION_CHANNELS;
 

@@ -3,7 +3,8 @@ import { formatReason, type ReasonParts } from '@house-hunting/domain/reviews/mo
 import { subHours } from 'date-fns/subHours';
 import type { TransactionContext } from '../../dependencies.ts';
 import { enqueueJobs, type SmsJob } from '../../jobs/job-queue.ts';
-import { NOTIFICATION_CHANNELS, type NotificationChannel } from './notification-channels.ts';
+import { tryConsumeDailyQuotas } from '../rate-limits/daily-quota.ts';
+import { DAILY_SMS_LIMITS, NOTIFICATION_CHANNELS, type NotificationChannel } from './notification-channels.ts';
 import { claimDailySms, insertNotifications } from './notification-repository.ts';
 
 interface NewNotification {
@@ -17,6 +18,7 @@ interface NewNotification {
   reasonParts?: ReasonParts;
   /** The SMS goes to these of the booking's lister (index 0) and contacts, who need no account. */
   smsContacts?: { bookingId: string; recipientIndexes: number[] };
+  isFeedOnly?: boolean;
 }
 
 const DAILY_SMS_INTERVAL_HOURS = 24;
@@ -37,12 +39,25 @@ function listSmsJobs({ type, userIds, listingId, bookingId, smsContacts }: NewNo
   return userIds.map((userId) => ({ kind: type, userId, listingId }));
 }
 
+/** Counts one SMS for each user that it returns. */
+async function filterByDailyLimit(context: TransactionContext, { type, userIds }: NewNotification): Promise<string[]> {
+  const maxCount = DAILY_SMS_LIMITS[type];
+  if (maxCount === undefined) return userIds;
+
+  const allowedUserIds = [];
+  for (const userId of userIds) {
+    const quota = { action: `${type}_sms`, subject: userId, maxCount };
+    if (await tryConsumeDailyQuotas(context, [quota])) allowedUserIds.push(userId);
+  }
+  return allowedUserIds;
+}
+
 /** Delivers on the channels that `NOTIFICATION_CHANNELS` gives for the type, if the transaction commits. */
 export async function sendNotification(context: TransactionContext, notification: NewNotification): Promise<void> {
   const { transaction, now } = context;
   const { type, userIds, listingId, bookingId, reasonParts } = notification;
   const note = reasonParts ? formatReason(reasonParts) : notification.note;
-  const channels: NotificationChannel[] = NOTIFICATION_CHANNELS[type];
+  const channels: NotificationChannel[] = notification.isFeedOnly ? ['feed'] : NOTIFICATION_CHANNELS[type];
 
   if (channels.includes('feed')) {
     await insertNotifications(transaction, userIds, {
@@ -54,7 +69,10 @@ export async function sendNotification(context: TransactionContext, notification
       createdAt: now,
     });
   }
-  if (channels.includes('sms')) await enqueueJobs(context, { name: 'send-sms', payloads: listSmsJobs(notification) });
+  if (channels.includes('sms')) {
+    const payloads = listSmsJobs({ ...notification, userIds: await filterByDailyLimit(context, notification) });
+    await enqueueJobs(context, { name: 'send-sms', payloads });
+  }
   if (channels.includes('daily_sms')) {
     const dueUsers = await claimDailySms(transaction, userIds, subHours(now, DAILY_SMS_INTERVAL_HOURS), now);
     const payloads = listSmsJobs({ ...notification, userIds: dueUsers.map((user) => user.id) });

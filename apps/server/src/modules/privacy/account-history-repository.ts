@@ -27,5 +27,6 @@ export async function eraseAccountHistories(transaction: Database, cutoff: Date)
   const userIds = transaction.selectFrom('deletionRequests').select('userId').where('requestedAt', '<', cutoff);
   const listingIds = transaction.selectFrom('listings').select('id').where('ownerId', 'in', userIds);
   await transaction.deleteFrom('contactIncidents').where('listingId', 'in', listingIds).execute();
+  await transaction.deleteFrom('contactConfirmations').where('listerId', 'in', userIds).execute();
   await transaction.deleteFrom('formerAccounts').where('userId', 'in', userIds).execute();
 }

@@ -2,18 +2,26 @@ import { userSchema, type User } from '@house-hunting/domain/accounts/account-sc
 import { bookingSchema } from '@house-hunting/domain/bookings/booking-schemas';
 import { disputeSchema } from '@house-hunting/domain/disputes/dispute-schemas';
 import { listingTermsSchema } from '@house-hunting/domain/listings/listing-schemas';
-import { privateDetailsSchema, unlockedListingSchema } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import {
+  contactAnswersSchema,
+  privateDetailsSchema,
+  unlockedListingSchema,
+} from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { notificationSchema } from '@house-hunting/domain/notifications/notification-schemas';
 import { searchAlertSchema } from '@house-hunting/domain/search/saved-search-schemas';
 import { viewingEventSchema } from '@house-hunting/domain/viewings/viewing-schemas';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
+import { calculateHmac } from '../../hashing.ts';
 import { toBookings } from '../bookings/booking-responses.ts';
 import { applyContactVisibility, getContactVisibility } from '../bookings/contact-visibility.ts';
+import { omitDeclinedContacts } from '../bookings/declined-contacts.ts';
 import { toDispute } from '../bookings/disputes/dispute-mappers.ts';
 import { listOwnerReplies } from '../bookings/disputes/dispute-reply-repository.ts';
 import { listBookingDisputes } from '../bookings/disputes/dispute-repository.ts';
 import { listViewingEventRows } from '../bookings/viewings/viewing-repository.ts';
+import { listPhoneConfirmations } from '../listings/contact-confirmations/confirmation-repository.ts';
+import { getContactAnswers } from '../listings/contact-confirmations/contact-answers.ts';
 import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import { listSearchAlerts } from '../search-alerts/search-alert-service.ts';
 import { countBlockedUsers } from '../users/blocked-user-repository.ts';
@@ -25,6 +33,7 @@ export const userDataSchema = z.object({
   listings: z.array(
     listingTermsSchema.extend({
       ...privateDetailsSchema.shape,
+      ...contactAnswersSchema.shape,
       id: z.string(),
       status: z.string(),
       vacantUnitCount: z.number(),
@@ -53,6 +62,8 @@ export const userDataSchema = z.object({
   listingReports: z.array(
     z.object({ listingId: z.string(), reason: z.string(), note: z.string(), createdAt: z.date() }),
   ),
+  /** The listers' requests to name the user as a contact. */
+  contactRequests: z.array(z.object({ status: z.string(), updatedAt: z.date() })),
   blockedUserCount: z.number(),
 });
 
@@ -63,19 +74,25 @@ export async function exportUserData(dependencies: Dependencies, user: User): Pr
     await getUserRows(database, user.id);
   const bookingIds = bookings.map((booking) => booking.id);
   const disputes = await listBookingDisputes(database, bookingIds);
+  // One listing at a time, so that a large export does not occupy every connection.
+  const exportedListings = [];
+  for (const listing of listings) {
+    exportedListings.push({
+      ...listing,
+      ...toListingTerms(toStoredTerms(listing), config.publicUrl),
+      ...toPrivateDetails(listing, listing.contacts),
+      ...(await getContactAnswers(dependencies, listing, listing.contacts)),
+    });
+  }
 
   return {
     exportedAt: now,
     user: { ...user, createdAt },
-    listings: listings.map((listing) => ({
-      ...listing,
-      ...toListingTerms(toStoredTerms(listing), config.publicUrl),
-      ...toPrivateDetails(listing, listing.contacts),
-    })),
+    listings: exportedListings,
     bookings: await toBookings(dependencies, bookings),
     unlockedListings: bookings.flatMap((booking) => {
       const visibility = getContactVisibility({ viewer: user, isOwner: false, booking, now });
-      const unlockedListing = applyContactVisibility(booking.privateDetails, visibility);
+      const unlockedListing = applyContactVisibility(omitDeclinedContacts(booking), visibility);
       return unlockedListing ? [{ bookingId: booking.id, ...unlockedListing }] : [];
     }),
     disputes: disputes.map(toDispute),
@@ -86,6 +103,7 @@ export async function exportUserData(dependencies: Dependencies, user: User): Pr
     savedListings,
     ...(await listSearchAlerts(dependencies, user)),
     listingReports,
+    contactRequests: await listPhoneConfirmations(database, calculateHmac(config.authSecret, user.phone)),
     blockedUserCount: await countBlockedUsers(database, user.id),
   };
 }

@@ -42,7 +42,12 @@ export async function eraseListings(transaction: Database, ownerId: string, now:
   await transaction.updateTable('listings').set(ERASED_LISTING_COLUMNS).where('ownerId', '=', ownerId).execute();
   await transaction.updateTable('photos').set({ cleanupAt: now }).where('ownerId', '=', ownerId).execute();
   await transaction.deleteFrom('linkTokens').where('listerId', '=', ownerId).execute();
-  for (const table of ['contacts', 'listingReports', 'savedListings', 'viewerFeedback'] as const) {
+  await transaction
+    .deleteFrom('contactConfirmations')
+    .where('listerId', '=', ownerId)
+    .where('status', '<>', 'declined')
+    .execute();
+  for (const table of ['contacts', 'declinedContacts', 'listingReports', 'savedListings', 'viewerFeedback'] as const) {
     await transaction.deleteFrom(table).where('listingId', 'in', listingIds).execute();
   }
 }

@@ -2,6 +2,7 @@ import type { ModerationDecision } from '@house-hunting/domain/reviews/decision-
 import type { QueueReason } from '@house-hunting/domain/reviews/review-schemas';
 import type { Database } from '../../database/database.ts';
 import type { ListingRow } from '../../database/tables.ts';
+import { listDeclinedContacts } from '../listings/contact-confirmations/confirmation-repository.ts';
 
 async function hasUpheldDisputeSince(database: Database, listingId: string, since: Date): Promise<boolean> {
   const dispute = await database
@@ -29,7 +30,8 @@ export async function findQueueReason(
   if (lastDecision.action === 'reject') return 'rejected';
   if (listing.approvedVersion !== null) return 'edited';
 
-  // Besides a takedown, only an upheld dispute and a suspension clear `approvedVersion`.
+  // Besides a takedown, only an upheld dispute, a declined contact and a suspension clear `approvedVersion`.
   const hasUpheldDispute = await hasUpheldDisputeSince(database, listing.id, new Date(lastDecision.createdAt));
-  return hasUpheldDispute ? 'dispute_upheld' : 'lister_suspended';
+  if (hasUpheldDispute) return 'dispute_upheld';
+  return (await listDeclinedContacts(database, listing.id)).length > 0 ? 'contact_declined' : 'lister_suspended';
 }

@@ -10,6 +10,7 @@ import { runTransaction, type Dependencies, type TransactionContext } from '../.
 import { HttpError } from '../../http/http-error.ts';
 import { disputeActiveBookings } from '../bookings/end-booking.ts';
 import { getListing } from '../listing-management/listing-read-service.ts';
+import { deleteDeclinedContacts } from '../listings/contact-confirmations/confirmation-repository.ts';
 import { toListingPreview, toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import { getListingForUpdate, getListingRow, listContacts } from '../listings/listing-repository.ts';
 import { detectReviewFlags } from '../listings/review-flags/review-flags.ts';
@@ -62,17 +63,26 @@ async function approveListing(context: TransactionContext, listing: ListingRow):
   const { transaction, now } = context;
   const { isSuspended } = await getListerRecord(transaction, listing.ownerId);
   if (isSuspended) throw new HttpError('lister_suspended', `Listing's owner is suspended: listingId=${listing.id}`);
+  const contacts = await listContacts(transaction, listing.id);
+  if (contacts.length === 0)
+    throw new HttpError('listing_has_no_contact', `Listing's only contact declined: listingId=${listing.id}`);
 
+  await deleteDeclinedContacts(transaction, listing.id);
   await transitionListing(context, listing, 'approved', {
     approvedVersion: listing.version,
     approvedTerms: toStoredTerms(listing),
-    approvedDetails: toPrivateDetails(listing, await listContacts(transaction, listing.id)),
+    approvedDetails: toPrivateDetails(listing, contacts),
     verifiedAt: now,
     // A long review must not hide the listing. It goes live as due, so the lister has 7 days to confirm it.
     vacancyConfirmedAt: max([listing.vacancyConfirmedAt, getVacancyDueCutoff(now)]),
     publishedAt: listing.publishedAt ?? now,
   });
-  await sendNotification(context, { type: 'listing_approved', userIds: [listing.ownerId], listingId: listing.id });
+  await sendNotification(context, {
+    type: 'listing_approved',
+    userIds: [listing.ownerId],
+    listingId: listing.id,
+    isFeedOnly: listing.publishedAt !== null,
+  });
 }
 
 async function rejectListing(

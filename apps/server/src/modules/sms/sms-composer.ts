@@ -12,7 +12,7 @@ export interface Sms {
 /** Returns undefined when the message is no longer true, or the recipient's account was deleted. */
 export type SmsComposer = (dependencies: Dependencies, job: SmsJob) => Promise<Sms | undefined>;
 
-export function getJobId(job: SmsJob, name: 'userId' | 'listingId' | 'bookingId'): string {
+export function getJobId(job: SmsJob, name: 'userId' | 'listingId' | 'bookingId' | 'confirmationId'): string {
   const id = job[name];
   if (id === undefined) throw new Error(`SMS job has no ${name}: kind=${job.kind}`);
   return id;

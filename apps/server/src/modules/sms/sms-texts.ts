@@ -5,7 +5,7 @@ import { formatNumber } from '@house-hunting/domain/money/kes';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 
-// Each text fits one SMS of 160 GSM-7 characters. One character outside that alphabet would reduce the limit to 70.
+// A text without a link fits one SMS of 160 GSM-7 characters. One other character would reduce the limit to 70.
 const NON_GSM_CHARACTER_PATTERN = /[^A-Za-z0-9 .,'()&+/-]/g;
 
 export function toSmsFragment(userText: string, maxLength: number): string {
@@ -36,8 +36,14 @@ export function formatBookingExpiringSms(
   });
 }
 
-export function formatVacancyDueSms(listingCount: number, language: Language): string {
-  return t('sms.vacancyDue', { count: listingCount, days: VACANCY_STALE_DAYS, lng: language });
+export function formatVacancyDueSms(listingCount: number, url: string, language: Language): string {
+  return t('sms.vacancyDue', { count: listingCount, days: VACANCY_STALE_DAYS, url, lng: language });
+}
+
+/** Omits the listing's text, which no verifier has read yet. */
+export function formatContactRequestSms(listerName: string, url: string, language: Language): string {
+  const lister = toSmsFragment(listerName, 24) || t('sms.unnamedLister', { lng: language });
+  return t('sms.contactRequest', { lister, url, lng: language });
 }
 
 export function formatSearchAlertSms(

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { SmsJob } from '../../jobs/job-queue.ts';
 import { listListerPhones } from '../bookings/booking-notifications.ts';
 import { getBookingRow } from '../bookings/booking-repository.ts';
+import { hasDeclined } from '../bookings/declined-contacts.ts';
 import { listBookingDisputes } from '../bookings/disputes/dispute-repository.ts';
 import { findContactName } from '../bookings/viewings/viewing-mappers.ts';
 import { findViewingRow } from '../bookings/viewings/viewing-repository.ts';
@@ -81,7 +82,7 @@ function createContactComposer(selectText: TextSelector): SmsComposer {
     const textName = selectText(state);
     const fields = findFields(state);
     const phone = (await listListerPhones(database, booking))[job.recipientIndex ?? 0];
-    if (!textName || !fields || !phone) return undefined;
+    if (!textName || !fields || !phone || hasDeclined(booking, phone)) return undefined;
 
     const { ownerId: listerId } = await getListingIncludingDeleted(database, booking.listingId);
     const language = await getContactLanguage(database, phone, listerId);

@@ -51,6 +51,7 @@ export const validation = {
     contactNameRequired: "Enter this contact's name",
     contactRoleRequired: 'Choose landlord, caretaker or agent',
     repeatedContactPhone: 'Another contact has this number',
+    contactDeclined: '{{name}} declined to be listed by you. Use another contact',
     contactConsentRequired: 'Confirm that each contact agreed to be listed',
     disputeReasonRequired: 'Choose what went wrong',
     disputeNoteRequired: 'Tell us what happened',

@@ -52,6 +52,7 @@ export const validation = {
     contactNameRequired: 'Andika jina la mtu huyu',
     contactRoleRequired: 'Chagua landlord, caretaker au agent',
     repeatedContactPhone: 'Umeshaweka namba hii kwa mtu mwingine',
+    contactDeclined: '{{name}} amekataa uweke namba yake. Weka mtu mwingine',
     contactConsentRequired: 'Thibitisha kuwa kila mtu amekubali namba yake iwekwe',
     disputeReasonRequired: 'Chagua tatizo lililotokea',
     disputeNoteRequired: 'Tueleze kilichotokea',

@@ -4,6 +4,7 @@ import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import ClipboardCheckIcon from 'lucide-react-native/icons/clipboard-check';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import ScaleIcon from 'lucide-react-native/icons/scale';
+import UserRoundXIcon from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createEnumLookup } from '../../../components/create-enum-lookup';
@@ -16,6 +17,7 @@ const getNoticeProps = createEnumLookup<Exclude<QueueReason, 'new'>, Pick<Notice
     rejected: { tone: 'warning', icon: CircleXIcon },
     taken_down: { tone: 'error', icon: BanIcon },
     dispute_upheld: { tone: 'error', icon: ScaleIcon },
+    contact_declined: { tone: 'warning', icon: UserRoundXIcon },
     lister_suspended: { tone: 'error', icon: BanIcon },
   },
   { tone: 'warning', icon: ClipboardCheckIcon },

@@ -6,11 +6,17 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { getRequestLanguage } from '../../../http/request-language.ts';
 import type { Server } from '../../../http/server.ts';
 import { findLink } from '../../link-tokens/link-token-service.ts';
+import { CONTACT_LINK_HANDLER } from './contact-link-handler.ts';
 import type { LinkForm, LinkHandler, LinkPage } from './link-handler.ts';
 import { renderExpiredLink, renderFailure, renderLinkPage, renderUnknownLink } from './link-page-parts.ts';
+import { VACANCY_LINK_HANDLER } from './vacancy-link-handler.ts';
 import { VIEWING_LINK_HANDLER } from './viewing-link-handler.ts';
 
-const LINK_HANDLERS: Record<LinkPurpose, LinkHandler> = { viewing: VIEWING_LINK_HANDLER };
+const LINK_HANDLERS: Record<LinkPurpose, LinkHandler> = {
+  viewing: VIEWING_LINK_HANDLER,
+  contact: CONTACT_LINK_HANDLER,
+  vacancy: VACANCY_LINK_HANDLER,
+};
 
 const paramsSchema = z.object({ token: z.string() });
 const querySchema = z.object({ lang: z.enum(LANGUAGES).optional() });

@@ -6,6 +6,7 @@ import type { ViewingRow } from '../../../database/viewing-tables.ts';
 import type { Dependencies } from '../../../dependencies.ts';
 import { findContactIndex, listListerPhones } from '../../bookings/booking-notifications.ts';
 import { getBookingRow } from '../../bookings/booking-repository.ts';
+import { hasDeclined } from '../../bookings/declined-contacts.ts';
 import { findContactName } from '../../bookings/viewings/viewing-mappers.ts';
 import { findViewingRow } from '../../bookings/viewings/viewing-repository.ts';
 import { findLinkPhone } from '../../link-tokens/link-token-service.ts';
@@ -36,7 +37,7 @@ export async function findViewingLinkState(
 ): Promise<ViewingLinkState | undefined> {
   const booking = await getBookingRow(database, link.subjectId);
   const phone = findLinkPhone(config.authSecret, link, await listListerPhones(database, booking));
-  if (!phone || !booking.listingTerms || !booking.expiresAt) return undefined;
+  if (!phone || hasDeclined(booking, phone) || !booking.listingTerms || !booking.expiresAt) return undefined;
 
   const viewing = await findViewingRow(database, booking.id);
   const seeker = await findUser(database, booking.seekerId);
