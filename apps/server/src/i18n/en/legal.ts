@@ -15,6 +15,10 @@ export const legal = {
 <li>A scrambled form of your IP address, for about a day after you ask for a sign-in code or enter a wrong one.</li>
 </ul>
 <p>We collect no analytics and show no adverts. Everything travels encrypted between your phone and our server.</p>
+<h2>If a lister names you as a contact</h2>
+<p>We send you one SMS with a link to confirm or remove your number, and keep your answer with a scrambled form of the number.
+If you remove it, it leaves all of that lister's listings, they cannot add it again, and we stop texting you about their homes.
+The lister and our verifiers see your answer. A booking that was already paid keeps the number as evidence, which only our verifiers see.</p>
 <h2>Your location</h2>
 <p>When you sort by distance, your phone sends its position rounded to about 100 metres. We do not store it. Your workplace is rounded in the same way, and we store it only in a search alert that you create.</p>
 <h2>Who sees what</h2>
@@ -40,11 +44,11 @@ They also get your phone number, if the app told you so when you paid or chose a
 <li>The evidence in an open dispute, until it is decided and for 30 days at most.</li>
 <li>For one year, a scrambled form of your number, linked to your last payment requests, the outcomes of your disputes and
 our decisions about your listings. If the number registers again, its limits still apply and our verifiers see that history.</li>
-<li>For one year, a scrambled form of the contact numbers on a listing of yours that was taken down or refunded.</li>
+<li>For one year, a scrambled form of the contact numbers on a listing of yours that was taken down or refunded, and of those who declined to be your contact.</li>
 <li>A scrambled form of your number for as long as it is suspended.</li>
 <li>Our backups, for less than 30 days. If we restore one, we erase your data again.</li>
 </ul>
-<p>If someone else named you as a contact on their listing, write to us and we will have it removed.</p>`,
+<p>If someone else named you as a contact on their listing, remove your number with the link in our SMS, or write to us and we will have it removed.</p>`,
 
   deletionHtml: `<ol>
 <li>Open House Hunting and sign in with your number.</li>

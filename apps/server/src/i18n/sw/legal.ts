@@ -14,6 +14,10 @@ export const legal = {
 <li>Anwani yako ya IP ikiwa imefichwa isisomeke, kwa karibu siku moja baada ya kuomba code ya kuingia au kuweka code isiyo sahihi.</li>
 </ul>
 <p>Hatukusanyi takwimu za jinsi unavyotumia app wala kuonyesha matangazo ya biashara. Kila kitu kinalindwa kwa encryption kati ya simu yako na server yetu.</p>
+<h2>Mtangazaji akiweka namba yako</h2>
+<p>Tunakutumia SMS moja yenye link ya kukubali au kuondoa namba yako, na tunaweka jibu lako pamoja na namba ikiwa imefichwa isisomeke.
+Ukiiondoa, inatoka kwa matangazo yote ya mtangazaji huyo, hawezi kuiweka tena, na tunaacha kukutumia SMS kuhusu nyumba zake.
+Mtangazaji na wakaguzi wetu wanaona jibu lako. Booking iliyokwisha lipiwa inabaki na namba hiyo kama ushahidi, na ni wakaguzi wetu tu wanaoiona.</p>
 <h2>Mahali ulipo</h2>
 <p>Ukipanga nyumba kwa umbali, simu yako inatuma mahali ilipo kwa makadirio ya karibu mita 100. Hatuweki taarifa hiyo. Mahali pako pa kazi panakadiriwa vivyo hivyo, na tunapaweka tu kwenye alert unayotengeneza.</p>
 <h2>Nani anaona nini</h2>
@@ -39,11 +43,11 @@ Wanapata pia namba yako ya simu, kama app ilikuambia hivyo ukilipa au ukichagua 
 <li>Ushahidi wa malalamiko ambayo hayajaamuliwa, hadi yaamuliwe, na kwa siku zisizozidi 30.</li>
 <li>Kwa mwaka mmoja, namba yako ikiwa imefichwa isisomeke, ikihusishwa na maombi yako ya mwisho ya malipo, matokeo ya malalamiko yako na
 maamuzi yetu kuhusu matangazo yako. Namba hiyo ikijisajili tena, vikomo vyake vinaendelea na wakaguzi wetu wanaona historia hiyo.</li>
-<li>Kwa mwaka mmoja, namba za simu za tangazo lako lililoondolewa au lililosababisha pesa kurudishwa, zikiwa zimefichwa zisisomeke.</li>
+<li>Kwa mwaka mmoja, namba za simu za tangazo lako lililoondolewa au lililosababisha pesa kurudishwa, na za waliokataa uziweke, zikiwa zimefichwa zisisomeke.</li>
 <li>Namba yako ikiwa imefichwa isisomeke, kwa muda wote ambao imesimamishwa.</li>
 <li>Backup zetu, kwa chini ya siku 30. Tukirejesha backup, tunafuta data yako tena.</li>
 </ul>
-<p>Kama mtu mwingine aliweka namba yako kwenye tangazo lake, tuandikie na tutahakikisha imeondolewa.</p>`,
+<p>Kama mtu mwingine aliweka namba yako kwenye tangazo lake, iondoe kwa link iliyo kwa SMS yetu, au tuandikie na tutahakikisha imeondolewa.</p>`,
 
   deletionHtml: `<ol>
 <li>Fungua House Hunting na uingie kwa namba yako.</li>
