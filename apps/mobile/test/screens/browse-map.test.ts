@@ -59,6 +59,18 @@ it('opens on the area when the bounds cannot be loaded', async () => {
   expect(getMapState(app).viewport.center.lat).toBeCloseTo(-1.2, 1);
 });
 
+it('opens on the city with the most results when the search has no area', async () => {
+  const app = await renderBrowse([
+    createListing({ id: 'nairobi', lat: -1.3, lng: 36.8 }),
+    createListing({ id: 'nyali', lat: -4, lng: 39.7 }),
+    createListing({ id: 'bamburi', lat: -4, lng: 39.7 }),
+  ]);
+
+  await pressButton('Map');
+
+  expect(getMapState(app).viewport.center).toEqual({ lat: -4, lng: 39.7 });
+});
+
 it('opens on the nearest homes for a search near the user', async () => {
   const app = await renderBrowse([createListing({ lat: -1.3, lng: 36.8 })]);
   await submitSearch('near me');
