@@ -1,3 +1,4 @@
+import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { ListingReview, QueueReason } from '@house-hunting/domain/reviews/review-schemas';
 import BanIcon from 'lucide-react-native/icons/ban';
 import CircleXIcon from 'lucide-react-native/icons/circle-x';
@@ -8,7 +9,6 @@ import UserRoundXIcon from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createEnumLookup } from '../../../components/create-enum-lookup';
-import { translateReason } from '../../../components/translate-reason';
 import { Notice, type NoticeProps } from '../../../ui/notice';
 
 const getNoticeProps = createEnumLookup<Exclude<QueueReason, 'new'>, Pick<NoticeProps, 'tone' | 'icon'>>(
