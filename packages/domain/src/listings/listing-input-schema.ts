@@ -93,7 +93,7 @@ export const listingInputSchema = z
       .number(PIN_MISSING_MESSAGE)
       .min(KENYA_BOUNDS.west, PIN_OUTSIDE_MESSAGE)
       .max(KENYA_BOUNDS.east, PIN_OUTSIDE_MESSAGE),
-    areaName: createPublicTextSchema('Area', 60).min(2, encodeMessage('areaRequired')),
+    areaName: createPublicTextSchema('area', 60).min(2, encodeMessage('areaRequired')),
     county: z.string(COUNTY_MESSAGE).transform(findCounty).pipe(z.string(COUNTY_MESSAGE)),
     arrivalNote: createOptionalTextSchema('arrivalNote', 300),
     contacts: z

@@ -7,7 +7,7 @@ export const MAX_WALKING_COMMUTE_KM = 2;
 export const MAX_WORKPLACE_NAME_LENGTH = 100;
 const MAX_ORIGIN_COUNT = 50;
 
-const workplaceNameSchema = createTextSchema('Area', MAX_WORKPLACE_NAME_LENGTH);
+const workplaceNameSchema = createTextSchema('area', MAX_WORKPLACE_NAME_LENGTH);
 
 /** `name` is only for display. A search does not send it. */
 export const workplaceSchema = z.object({ lat: latSchema, lng: lngSchema, name: workplaceNameSchema.optional() });

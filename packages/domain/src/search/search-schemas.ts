@@ -34,7 +34,7 @@ export type SearchSort = (typeof SEARCH_SORTS)[number];
 const MAX_RENT_FILTER_KES = 100_000_000;
 
 /** A gazetteer name, or any other text to match against `areaName`. */
-const areaTextSchema = createTextSchema('Area', MAX_AREA_TEXT_LENGTH);
+const areaTextSchema = createTextSchema('area', MAX_AREA_TEXT_LENGTH);
 const areaListSchema = z.array(areaTextSchema).max(MAX_AREA_COUNT);
 const bedroomListSchema = z.array(z.literal(BEDROOM_FILTERS)).max(BEDROOM_FILTERS.length);
 
@@ -43,8 +43,8 @@ export const searchFiltersSchema = z.object({
   /** Takes precedence over `area`. */
   areas: areaListSchema.optional(),
   area: areaTextSchema.optional(),
-  min: createKesSchema('Minimum', 0, MAX_RENT_FILTER_KES).optional(),
-  max: createKesSchema('Maximum', 0, MAX_RENT_FILTER_KES).optional(),
+  min: createKesSchema('minRent', 0, MAX_RENT_FILTER_KES).optional(),
+  max: createKesSchema('maxRent', 0, MAX_RENT_FILTER_KES).optional(),
   /** Takes precedence over `beds`. */
   bedrooms: bedroomListSchema.optional(),
   beds: z.literal(BEDROOM_FILTERS).optional(),

@@ -1,6 +1,6 @@
 export const validation = {
   fields: {
-    Area: 'Area',
+    area: 'Area',
     arrivalNote: 'How to find it',
     bedrooms: 'Bedrooms',
     bookingFee: 'KES',
@@ -8,8 +8,8 @@ export const validation = {
     deposits: 'Deposits',
     description: 'Description',
     floor: 'Floor',
-    Maximum: 'Maximum',
-    Minimum: 'Minimum',
+    maxRent: 'Maximum',
+    minRent: 'Minimum',
     monthlyCharges: 'Monthly extras',
     name: 'Name',
     note: 'Note',

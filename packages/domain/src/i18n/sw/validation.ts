@@ -1,7 +1,7 @@
 // The field stands before a colon, because a verb would have to agree with its noun class.
 export const validation = {
   fields: {
-    Area: 'Eneo',
+    area: 'Eneo',
     arrivalNote: 'Jinsi ya kufika',
     bedrooms: 'Bedroom',
     bookingFee: 'KES',
@@ -9,8 +9,8 @@ export const validation = {
     deposits: 'Deposit',
     description: 'Maelezo',
     floor: 'Ghorofa',
-    Maximum: 'Kodi ya juu',
-    Minimum: 'Kodi ya chini',
+    maxRent: 'Kodi ya juu',
+    minRent: 'Kodi ya chini',
     monthlyCharges: 'Gharama zingine za mwezi',
     name: 'Jina',
     note: 'Maelezo',
