@@ -13,7 +13,7 @@ export const listingDetail = {
   body: {
     contacts: 'Namba za simu',
     reservationEnded: 'Booking imeisha',
-    ownContacts: 'Inaonekana baada ya booking',
+    ownContacts: 'Zinaonekana baada ya booking',
     changedTitle: 'Ilivyokuwa ulipoihifadhi',
     changedMessage: 'Mtangazaji amebadilisha tangazo hili tangu hapo. Booking yako inabaki na maelezo yaliyo hapa.',
     area: 'Eneo',
@@ -23,7 +23,7 @@ export const listingDetail = {
     title: 'Kabla ya kuhifadhi',
     protectionTitle: 'Ada yako imelindwa',
     protectionMessage:
-      'Imeshachukuliwa, si kama ilivyotangazwa, hakuna anayejibu, au umeitishwa ada ya kuiona? Ripoti ndani ya {{duration}} ili udai {{amount}} zako.',
+      'Imeshachukuliwa, si kama ilivyotangazwa, hakuna anayejibu, au umeitishwa ada ya kuiona? Ripoti ndani ya {{duration}} ili udai kurudishiwa {{amount}} zako.',
     verifiedOn: 'Ilithibitishwa {{date}}',
   },
   footer: {

@@ -27,7 +27,7 @@ export const reservations = {
   },
   dispute: {
     title: 'Tatizo limeripotiwa: {{reason}}',
-    deadline: 'Ameomba arudishiwe ada yake. Tutaamua kabla ya {{dateTime}}.',
+    deadline: 'Ameomba arudishiwe ada yake. Tutaamua kufikia {{dateTime}}.',
     overdue: 'Ameomba arudishiwe ada yake. Tutaamua hivi karibuni.',
     reply: 'Eleza upande wako',
     changeReply: 'Badilisha jibu',

@@ -13,7 +13,7 @@ export const review = {
     title: 'Ripoti',
     dismissed: 'Ripoti imefungwa',
     dismiss: 'Funga',
-    emptyTitle: 'Hakuna ripoti mpya.',
+    emptyTitle: 'Hakuna ripoti zinazosubiri.',
     emptyMessage: 'Matangazo ambayo watu wameripoti huonekana hapa. Vuta chini kuangalia tena.',
     dismissReport: 'Funga ripoti',
     reported: 'Liliripotiwa {{timeAgo}}: {{reason}}',
@@ -28,7 +28,7 @@ export const review = {
     open: 'Msimamishe mtangazaji',
     suspendTitle: 'Msimamishe mtangazaji',
     suspendMessage:
-      'Matangazo yake yote yataondolewa, na waliohifadhi nyumba zake watarudishiwa pesa. Unaweza kumrudisha baadaye.',
+      'Matangazo yake yote yatatoka kwa Tafuta, na waliohifadhi nyumba zake watarudishiwa pesa. Unaweza kumrudisha baadaye.',
     suspend: 'Simamisha',
     suspended: 'Mtangazaji amesimamishwa',
     liftMessage: 'Ataweza kutangaza nyumba tena, na matangazo yake yatarudi kwa ukaguzi.',
@@ -108,7 +108,7 @@ export const review = {
     rejectReportedMessage:
       'Mtangazaji ataona sababu hii, na anaweza kurekebisha tangazo na kulituma tena. Limeripotiwa, kwa hivyo yeyote aliyehifadhi nyumba atarudishiwa pesa.',
     rejectReservedMessage:
-      'Mtangazaji ataona sababu hii, na anaweza kurekebisha tangazo na kulituma tena. Aliyehifadhi nyumba atabaki nayo. Ili arudishiwe pesa, ondoa tangazo badala ya kulikataa.',
+      'Mtangazaji ataona sababu hii, na anaweza kurekebisha tangazo na kulituma tena. Aliyehifadhi nyumba atabaki na booking yake. Ili arudishiwe pesa, ondoa tangazo badala ya kulikataa.',
     reject: 'Kataa',
     approve: 'Kubali',
     alreadyTakenDown: 'Tayari limeondolewa',

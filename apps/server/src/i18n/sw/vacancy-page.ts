@@ -20,7 +20,7 @@ export const vacancyPage = {
   question: {
     title: 'Tuiweke imechukuliwa?',
     detail_one: 'Wateja hawataiona tena. Unaweza kuirudisha hewani kwa app.',
-    detail_other: 'Wateja hawataona tena nyumba zote {{count}}. Unaweza kuzirudisha hewani kwa app.',
+    detail_other: 'Nyumba zote {{count}} zitatoka hewani. Unaweza kuzirudisha hewani kwa app.',
     tenants: 'Imechukuliwa na mteja aliyeihifadhi?',
     tenantsDetail: 'Weka alama kwa aliyeichukua. Booking zote zitaisha, na tutaomba wasio na alama warudishiwe pesa.',
     tenant: '{{name}} ameichukua',
@@ -31,9 +31,10 @@ export const vacancyPage = {
     title: 'Hakuna kilichobadilishwa',
     already_decided: 'Tangazo hili limeshajibiwa au limebadilika. Tumia Matangazo kwa app.',
     bookings_changed: 'Booking zake zimebadilika sasa hivi. Ziangalie, kisha ujibu tena.',
-    listing_has_booking: 'Lina booking nyingi sana kwa ukurasa huu. Liweke limechukuliwa kwa app.',
+    listing_has_booking: 'Lina booking nyingi sana kwa ukurasa huu. Tumia app kuweka kuwa imechukuliwa.',
     unit_count_changed: 'Hizo ni nyingi kuliko zilizo kwa tangazo. Ongeza nyumba kwa app.',
-    unit_count_below_bookings: 'Nyumba zilizohifadhiwa ni zaidi ya hizo. Zihesabu pia, au uweke zimechukuliwa kwa app.',
+    unit_count_below_bookings:
+      'Nyumba zilizohifadhiwa ni zaidi ya hizo. Zihesabu pia, au utumie app kuweka kuwa mojawapo imechukuliwa.',
     other: 'Chagua jibu moja hapa chini.',
   },
 } as const;
