@@ -134,7 +134,7 @@ export const review = {
     compare: 'Linganisha',
     compareTitle: 'Linganisha picha',
     thisListing: 'Tangazo hili',
-    contactRecord: 'Namba ya {{number}} ina rekodi mbaya',
+    contactRecord: 'Mtu wa {{number}} ana rekodi mbaya',
     contactRecordMessage: 'Namba hii inahusika na {{disputes}} na {{takedowns}}.',
     upheldDisputeCount_one: 'lalamiko {{count}} lililokubaliwa',
     upheldDisputeCount_other: 'malalamiko {{count}} yaliyokubaliwa',
