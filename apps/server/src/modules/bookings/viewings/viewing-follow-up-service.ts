@@ -12,6 +12,7 @@ import { listViewingRows, recordViewingEvent, upsertViewing } from './viewing-re
 
 interface FollowUp {
   booking: BookingRow;
+  hasDispute: boolean;
   isReminderDue: boolean;
   isOutcomeDue: boolean;
 }
@@ -21,6 +22,7 @@ function toFollowUp(booking: BookingRow, viewing: ViewingRow, hasDispute: boolea
   const outcomeDueAt = findOutcomeDueTime(booking, viewing, hasDispute, now);
   return {
     booking,
+    hasDispute,
     isReminderDue: remindedAt === null && answerDueAt !== null && answerDueAt <= now,
     isOutcomeDue: outcomeAskedAt === null && outcomeDueAt !== undefined && outcomeDueAt <= now,
   };
@@ -39,11 +41,12 @@ async function listDueFollowUps(database: Database, bookings: BookingRow[], now:
     .filter(({ isReminderDue, isOutcomeDue }) => isReminderDue || isOutcomeDue);
 }
 
-async function remindContacts(context: TransactionContext, booking: BookingRow): Promise<void> {
+async function remindContacts(context: TransactionContext, { booking, hasDispute }: FollowUp): Promise<void> {
   await upsertViewing(context.transaction, booking.id, { remindedAt: context.now });
   await recordViewingEvent(context, booking.id, { type: 'reminded' });
   await notifyContacts(context, booking, 'viewing_reminder');
-  await notifySeeker(context, booking, 'viewing_unanswered');
+  // This notification invites her to open a dispute.
+  if (!hasDispute) await notifySeeker(context, booking, 'viewing_unanswered');
 }
 
 async function askForOutcome(context: TransactionContext, booking: BookingRow): Promise<void> {
@@ -61,7 +64,7 @@ export async function followUpViewings(dependencies: Dependencies): Promise<void
       // An answer can arrive between the scan and the lock.
       const { booking } = await lockBooking(context.transaction, candidate.booking.id);
       const [followUp] = await listDueFollowUps(context.transaction, [booking], context.now);
-      if (followUp?.isReminderDue) await remindContacts(context, booking);
+      if (followUp?.isReminderDue) await remindContacts(context, followUp);
       if (followUp?.isOutcomeDue) await askForOutcome(context, booking);
     });
   }

@@ -1,0 +1,24 @@
+import { expect } from 'vitest';
+import { followUpViewings } from '../../src/modules/bookings/viewings/viewing-follow-up-service.ts';
+import { createDispute, listNotificationTypes } from '../support/factories.ts';
+import { it } from '../support/server-test.ts';
+import { createViewingBooking } from '../support/viewing-factories.ts';
+
+it('tells the seeker of an unanswered booking that she can claim', async ({ server }) => {
+  const { seeker } = await createViewingBooking(server);
+  server.clock.advanceTime({ hours: 5 });
+
+  await followUpViewings(server.dependencies);
+
+  expect(await listNotificationTypes(server, seeker)).toContain('viewing_unanswered');
+});
+
+it('does not invite a claim from a seeker who has opened a dispute', async ({ server }) => {
+  const booking = await createViewingBooking(server);
+  await createDispute(server, booking);
+  server.clock.advanceTime({ hours: 5 });
+
+  await followUpViewings(server.dependencies);
+
+  expect(await listNotificationTypes(server, booking.seeker)).not.toContain('viewing_unanswered');
+});
