@@ -5,7 +5,7 @@ import { markListingLet } from '../../src/modules/listing-management/listing-sta
 import { confirmVacancy, sendVacancyReminders } from '../../src/modules/listing-management/vacancy-service.ts';
 import { reportListing } from '../../src/modules/listing-reports/listing-report-service.ts';
 import { reviewListing } from '../../src/modules/reviews/review-service.ts';
-import { addSavedListing } from '../../src/modules/saved-listings/saved-listing-service.ts';
+import { addSavedListing, setSavedNote } from '../../src/modules/saved-listings/saved-listing-service.ts';
 import { createSearchAlert } from '../../src/modules/search-alerts/search-alert-service.ts';
 import {
   approveListing,
@@ -84,10 +84,32 @@ const ACTIVE_BOOKING_EVENTS: DemoEvent[] = [
   { hoursAgo: 1, applyEvent: (context) => bookListing(context, context.users.seeker, 'booked') },
 ];
 
+/** Oldest first. */
+const SAVED_LISTING_KEYS = [
+  'let',
+  'locked',
+  'edited',
+  'also-saved',
+  'saved',
+  'compared-studio',
+  'compared-one-bedroom',
+  'compared-bedsitter',
+];
+
+const SAVED_NOTES_BY_LISTING_KEY = {
+  'compared-bedsitter': 'Close to Mum',
+  'compared-one-bedroom': 'Room for a desk',
+  locked: 'Only if Wanjiru shares with me',
+};
+
 const SEEKER_EVENTS: DemoEvent[] = [
-  ...['let', 'locked', 'also-saved', 'saved'].map((listingKey, index): DemoEvent => ({
+  ...SAVED_LISTING_KEYS.map((listingKey, index): DemoEvent => ({
     hoursAgo: 110 - index,
     applyEvent: (context) => addSavedListing(context, context.users.seeker, getDemoListing(listingKey).id),
+  })),
+  ...Object.entries(SAVED_NOTES_BY_LISTING_KEY).map(([listingKey, note]): DemoEvent => ({
+    hoursAgo: 100,
+    applyEvent: (context) => setSavedNote(context, context.users.seeker, getDemoListing(listingKey).id, { note }),
   })),
   {
     hoursAgo: 96,

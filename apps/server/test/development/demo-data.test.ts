@@ -91,15 +91,21 @@ describe('the seeker', () => {
     ]);
   });
 
-  it('has bookable, locked and unavailable saved listings', async () => {
+  it('has saved listings that are bookable, under review, locked and unavailable', async () => {
     const { savedListings } = await getResource(seeker, '/saved-listings');
 
-    expect(savedListings.map((listing) => listing.availability)).toEqual([
-      'bookable',
-      'bookable',
-      'locked',
-      'unavailable',
+    expect(savedListings).toMatchObject([
+      ...Array(5).fill({ availability: 'bookable' }),
+      { isUnderReview: true },
+      { availability: 'locked' },
+      { availability: 'unavailable', isUnderReview: false },
     ]);
+  });
+
+  it('has notes on saved listings', async () => {
+    const { savedListings } = await getResource(seeker, '/saved-listings');
+
+    expect(savedListings.filter(({ note }) => note !== '')).toHaveLength(3);
   });
 
   it('has a notification from a search alert', async () => {

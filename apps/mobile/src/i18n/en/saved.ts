@@ -7,7 +7,7 @@ export const saved = {
     editFor: 'Edit your note on {{title}}: {{note}}',
     placeholder: 'What you liked, what to ask',
     hint: 'Only you can see it.',
-    unsent: 'Kept on this phone. It goes to your account when it can.',
+    unsent: 'Kept on this phone until you are online.',
     storageFailed: "This phone couldn't store your note. Keep the app open until you are online.",
   },
   remove: {

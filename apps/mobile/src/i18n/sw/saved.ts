@@ -7,7 +7,7 @@ export const saved = {
     editFor: 'Badilisha maelezo yako kuhusu {{title}}: {{note}}',
     placeholder: 'Ulichopenda, cha kuuliza',
     hint: 'Ni wewe tu unayaona.',
-    unsent: 'Yamewekwa kwa simu hii. Yatatumwa kwa akaunti yako baadaye.',
+    unsent: 'Yatabaki kwa simu hii hadi upate intaneti.',
     storageFailed: 'Simu hii imeshindwa kuweka maelezo yako. Usifunge app hadi upate intaneti.',
   },
   remove: {
