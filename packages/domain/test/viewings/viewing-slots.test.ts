@@ -26,9 +26,9 @@ it('lists no slot after the booking expired', () => {
 
 it.each([
   ['2027-01-11T00:30+03:00', 'en', 'Today, 12 to 4 pm'],
-  ['2027-01-10T23:30+03:00', 'sw', 'Kesho, 12 pm - 4 pm'],
+  ['2027-01-10T23:30+03:00', 'sw', 'Kesho, 12pm-4pm'],
   ['2027-01-09T12:00+03:00', 'en', 'Mon 11 Jan, 12 to 4 pm'],
-  [undefined, 'sw', 'Jumatatu 11 Jan, 12 pm - 4 pm'],
+  [undefined, 'sw', 'Jumatatu 11 Jan, 12pm-4pm'],
 ])('formats a slot at now=%s in %s', (now, language, expectedText) => {
   expect(formatViewingSlot({ date: '2027-01-11', period: 'afternoon' }, now, language)).toBe(expectedText);
 });
