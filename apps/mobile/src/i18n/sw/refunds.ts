@@ -71,7 +71,7 @@ export const refunds = {
     searchPlaceholder: 'Risiti, simu au booking',
   },
   deadline: {
-    dueIn: 'baada ya {{duration}}',
+    dueIn: 'ndani ya {{duration}}',
     overdueBy: 'umechelewa {{duration}}',
     badge: 'Uamuzi {{deadline}}',
   },

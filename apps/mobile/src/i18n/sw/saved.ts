@@ -6,7 +6,7 @@ export const saved = {
     addFor: 'Andika maelezo kuhusu {{title}}',
     editFor: 'Badilisha maelezo yako kuhusu {{title}}: {{note}}',
     placeholder: 'Ulichopenda, cha kuuliza',
-    hint: 'Ni wewe tu unayaona.',
+    hint: 'Ni wewe tu unaweza kuyaona.',
     unsent: 'Yatabaki kwa simu hii hadi upate intaneti.',
     storageFailed: 'Simu hii imeshindwa kuweka maelezo yako. Usifunge app hadi upate intaneti.',
   },

@@ -2,6 +2,6 @@ export const viewingSlot = {
   today: 'Leo',
   tomorrow: 'Kesho',
   day: '{{weekday}} {{date}}',
-  hours: { morning: '8 am - 12 pm', afternoon: '12 pm - 4 pm', evening: '4 pm - 6 pm' },
+  hours: { morning: '8am-12pm', afternoon: '12pm-4pm', evening: '4pm-6pm' },
   dayAndHours: '{{day}}, {{hours}}',
 } as const;
