@@ -18,6 +18,7 @@ import * as linkTokens from './migrations/015-link-tokens.ts';
 import * as savedNotes from './migrations/016-saved-notes.ts';
 import * as disputeReplies from './migrations/017-dispute-replies.ts';
 import * as contactConfirmations from './migrations/018-contact-confirmations.ts';
+import * as listingPinIndex from './migrations/019-listing-pin-index.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -38,6 +39,7 @@ const MIGRATIONS = {
   '016-saved-notes': savedNotes,
   '017-dispute-replies': disputeReplies,
   '018-contact-confirmations': contactConfirmations,
+  '019-listing-pin-index': listingPinIndex,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { CELLS_PER_DEGREE, createOneRideGrid } from '../../src/modules/commutes/one-ride-grid.ts';
+import { CELLS_PER_DEGREE, createOneRideGrid, listPinRuns } from '../../src/modules/commutes/one-ride-grid.ts';
 import { createOneRideTest, planCommute, summarizeCommute } from '../../src/modules/commutes/plan-commute.ts';
 import { KANGEMI, NYALI, WESTLANDS } from '../support/search-fixtures.ts';
 
@@ -57,3 +57,12 @@ it.each([UPPER_HILL, WESTLANDS, NYALI])(
     expect(markedIndexes).toEqual(cellIndexes.filter((index) => createOneRideTest(toPin(index))(workplace)));
   },
 );
+
+it('lists each marked pin of the grid in one run', () => {
+  const grid = createOneRideGrid(UPPER_HILL);
+  const markedCount = [...grid.bits].flatMap((byte) => byte.toString(2).match(/1/g) ?? []).length;
+
+  const runLengths = listPinRuns(grid).map(({ west, east }) => Math.round((east - west) * CELLS_PER_DEGREE) + 1);
+
+  expect(runLengths.reduce((sum, length) => sum + length)).toBe(markedCount);
+});

@@ -17,12 +17,13 @@ import {
 import type { Database } from '../../database/database.ts';
 import type { RowPage } from '../../database/paging.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { getOneRideBounds } from '../commutes/one-ride-grid.ts';
 import { summarizeCommute } from '../commutes/plan-commute.ts';
 import { toListingSummary, type SummaryRow } from '../listings/listing-mappers.ts';
 import { listGridCells } from './map-grid.ts';
 import { countListingsByRentBucket, findMatchBounds, listCellMarkers } from './search-aggregate-repository.ts';
 import { toSearchCriteria } from './search-criteria.ts';
-import { selectMatches, type SearchMatches } from './search-matches.ts';
+import { restrictMatches, selectMatches, selectMatchesToCount, type SearchMatches } from './search-matches.ts';
 import { countListings, listCheapestListings, listNearestListings, listNewestListings } from './search-repository.ts';
 
 /** True for a search of the whole country, or of the county that contains `point`. */
@@ -40,7 +41,11 @@ function listSortedListings(
   const near = query.near ?? query.workplace;
   if (sort === 'cheapest') return listCheapestListings(database, matches, query);
   if (sort === 'newest' || !near) return listNewestListings(database, matches, query);
-  return listNearestListings(database, matches, { ...query, near, hasNearbyMatches: coversCountyOf(near, query) });
+
+  // Without bounds, a search with few matches would walk the index of the whole country.
+  const bounds = query.workplace && query.maxRides && getOneRideBounds(query.workplace);
+  const hasNearbyMatches = coversCountyOf(near, query);
+  return listNearestListings(database, restrictMatches(matches, bounds), { ...query, near, hasNearbyMatches });
 }
 
 export async function searchListings(
@@ -48,13 +53,19 @@ export async function searchListings(
   user: User,
   query: SearchQuery,
 ): Promise<SearchPage> {
-  const matches = selectMatches(query, user.id, clock.now());
+  const now = clock.now();
+  const matches = selectMatches(query, user.id, now);
   const { rows, nextCursor } = await listSortedListings(database, matches, query);
   const listings = rows
     .map((row) => toListingSummary(row, config.publicUrl))
     .map((listing) => ({ ...listing, commute: query.workplace && summarizeCommute(listing, query.workplace) }));
   if (query.cursor !== undefined) return { listings, nextCursor };
-  return { listings, nextCursor, listingCount: nextCursor ? await countListings(database, matches) : rows.length };
+  if (!nextCursor) return { listings, nextCursor, listingCount: rows.length };
+  return {
+    listings,
+    nextCursor,
+    listingCount: await countListings(database, selectMatchesToCount(query, user.id, now)),
+  };
 }
 
 export async function getListingCount(
@@ -62,7 +73,7 @@ export async function getListingCount(
   user: User,
   filters: SearchFilters,
 ): Promise<ListingCount> {
-  return { listingCount: await countListings(database, selectMatches(filters, user.id, clock.now())) };
+  return { listingCount: await countListings(database, selectMatchesToCount(filters, user.id, clock.now())) };
 }
 
 /** Ignores `min` and `max`, so that the histogram shows what lies outside the selected range. */
