@@ -1,6 +1,7 @@
 type AccountQueryName = 'account' | 'blockedUserCount' | 'notifications' | 'settings';
 
 type SearchQueryName =
+  | 'commutes'
   | 'listingCount'
   | 'location'
   | 'mapMarkers'
@@ -12,6 +13,7 @@ type SearchQueryName =
   | 'savedListings'
   | 'search'
   | 'searchAlerts'
+  | 'workplaces'
   | 'similarListings';
 
 type ListingQueryName = 'currentDetails' | 'listing' | 'ownListings';

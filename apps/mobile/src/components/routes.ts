@@ -2,6 +2,7 @@ import type { StartBookingInput } from '@house-hunting/domain/bookings/booking-s
 import type { ListingPreview, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import type { PhotoSet } from '@house-hunting/domain/photos/photo-schemas';
 import type { ViewingSlot } from '@house-hunting/domain/viewings/viewing-schemas';
+import type { SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ListingDraft } from '../api/storage/listing-drafts';
@@ -20,6 +21,9 @@ export type StackRoutes = {
   EditName: { isFirstSignIn: boolean };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Search: undefined;
+  /** The chosen workplace is added to `filters`. `text` starts the search for it. */
+  Workplace: { filters: SearchFilters; text?: string };
+  WorkplacePin: { filters: SearchFilters };
   SavedListings: undefined;
   SearchAlerts: undefined;
   /** `summary` lets the screen open before the listing has loaded, and offline. */

@@ -3,6 +3,7 @@ import { bookingParts } from './en/booking-parts';
 import { bookings } from './en/bookings';
 import { browse } from './en/browse';
 import { common } from './en/common';
+import { commute } from './en/commute';
 import { errors } from './en/errors';
 import { listingDetail } from './en/listing-detail';
 import { listingForm } from './en/listing-form';
@@ -22,6 +23,7 @@ export const EN_CATALOG = {
   bookings,
   browse,
   common,
+  commute,
   errors,
   listingDetail,
   listingForm,

@@ -3,6 +3,7 @@ import { bookingParts } from './sw/booking-parts';
 import { bookings } from './sw/bookings';
 import { browse } from './sw/browse';
 import { common } from './sw/common';
+import { commute } from './sw/commute';
 import { errors } from './sw/errors';
 import { listingDetail } from './sw/listing-detail';
 import { listingForm } from './sw/listing-form';
@@ -22,6 +23,7 @@ export const SW_CATALOG = {
   bookings,
   browse,
   common,
+  commute,
   errors,
   listingDetail,
   listingForm,

@@ -8,6 +8,8 @@ import { BookingScreen } from '../features/bookings/booking-screen';
 import { SavedListingsScreen } from '../features/browse/saved/saved-listings-screen';
 import { SearchAlertsScreen } from '../features/browse/saved/search-alerts-screen';
 import { SearchScreen } from '../features/browse/search/search-screen';
+import { WorkplacePinScreen } from '../features/browse/workplace/workplace-pin-screen';
+import { WorkplaceScreen } from '../features/browse/workplace/workplace-screen';
 import { ListingDetailScreen } from '../features/listing-detail/listing-detail-screen';
 import { PhotoViewerScreen } from '../features/listing-detail/photo-viewer-screen';
 import { ListingFormScreen } from '../features/listing-form/listing-form-screen';
@@ -53,6 +55,8 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="EditName" component={EditNameScreen} initialParams={{ isFirstSignIn: true }} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="Workplace" component={WorkplaceScreen} />
+      <Stack.Screen name="WorkplacePin" component={WorkplacePinScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="SavedListings" component={SavedListingsScreen} />
       <Stack.Screen name="SearchAlerts" component={SearchAlertsScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} getId={({ params }) => params.listingId} />

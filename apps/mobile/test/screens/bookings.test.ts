@@ -9,6 +9,7 @@ import { advanceTime, dispatchEvent, openTab, pressButton, pressElement } from '
 
 const DRIVING_URL =
   'https://www.google.com/maps/dir/?api=1&destination=-1.205712,36.776934&travelmode=driving&dir_action=navigate';
+const TRANSIT_URL = 'https://www.google.com/maps/dir/?api=1&destination=-1.205712,36.776934&travelmode=transit';
 const WALKING_URL =
   'https://www.google.com/maps/dir/?api=1&destination=-1.205712,36.776934&travelmode=walking&dir_action=navigate';
 
@@ -28,6 +29,7 @@ function createExpiringBooking(remainingMs: number) {
 describe('Get Directions', () => {
   it.each([
     { mode: 'Driving', expectedUrls: { android: 'google.navigation:q=-1.205712,36.776934&mode=d', ios: DRIVING_URL } },
+    { mode: 'Matatu', expectedUrls: { android: TRANSIT_URL, ios: TRANSIT_URL } },
     { mode: 'Walking', expectedUrls: { android: 'google.navigation:q=-1.205712,36.776934&mode=w', ios: WALKING_URL } },
   ])("opens the platform's URL for $mode", async ({ mode, expectedUrls }) => {
     const { device } = await renderBookingScreen();

@@ -4,6 +4,7 @@ import { listingSchema } from '@house-hunting/domain/listings/listing-schemas';
 import { ownListingPageSchema } from '@house-hunting/domain/listings/own-listing-schemas';
 import { unlockedListingSchema } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { notificationPageSchema } from '@house-hunting/domain/notifications/notification-schemas';
+import { commuteListSchema } from '@house-hunting/domain/search/commute-schemas';
 import { savedListingListSchema, searchAlertListSchema } from '@house-hunting/domain/search/saved-search-schemas';
 import { searchPageSchema } from '@house-hunting/domain/search/search-schemas';
 import { appSettingsSchema } from '@house-hunting/domain/settings/settings-schemas';
@@ -36,6 +37,7 @@ const PERSISTED_QUERY_SCHEMAS = new Map<QueryName, z.ZodType>([
 const EVICTABLE_QUERY_SCHEMAS = new Map<QueryName, z.ZodType>([
   ['search', z.array(searchPageSchema.extend({ fetchedAtMs: z.number() }))],
   ['listing', listingSchema],
+  ['commutes', commuteListSchema],
   ['ownListings', z.array(ownListingPageSchema)],
 ]);
 

@@ -2,13 +2,16 @@ import { SEARCH_SORTS, searchFiltersSchema } from '@house-hunting/domain/search/
 import { z } from 'zod';
 import { parseReadableItems } from './lenient-parsing';
 
+export const BROWSE_SORTS = ['workplace', ...SEARCH_SORTS] as const;
+export type BrowseSort = (typeof BROWSE_SORTS)[number];
+
 export const preferencesSchema = z.object({
   isDataSaverOn: z.boolean(),
   /** The search that Browse shows. */
   filters: searchFiltersSchema,
   /** The typed words of that search that set no filter. */
   unmatchedText: z.string().optional(),
-  sort: z.enum(SEARCH_SORTS),
+  sort: z.enum(BROWSE_SORTS),
   /** The newest notification that the user has seen on this phone. */
   lastSeenNotificationId: z.number().optional(),
   /** The bookings for which "How did it go?" has opened by itself, newest first. */

@@ -1,5 +1,6 @@
 import { calculateDistanceKm, type Coordinates } from '@house-hunting/domain/geography/coordinates';
-import type { Availability, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
+import type { Availability } from '@house-hunting/domain/listings/listing-schemas';
+import type { SearchResult } from '@house-hunting/domain/search/search-schemas';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import LockIcon from 'lucide-react-native/icons/lock';
@@ -13,6 +14,7 @@ import { Caption, Text } from '../../ui/text';
 import { CARD_PHOTO_STYLE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { createEnumLookup } from '../create-enum-lookup';
+import { CommuteLine } from '../commute/commute-line';
 import { formatDaysAgo } from '../format-time';
 import { joinParts } from '../join-parts';
 import { useAppNavigation } from '../routes';
@@ -31,7 +33,7 @@ const getAvailabilityAppearance = createEnumLookup<Availability, Omit<BadgeProps
 );
 
 interface ListingCardProps {
-  listing: ListingSummary;
+  listing: SearchResult;
   availability?: Availability;
   isUnderReview?: boolean;
   /** The user's position, for the distance. */
@@ -47,7 +49,7 @@ export const ListingCard = memo(function ListingCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime();
-  const { waterDaysPerWeek } = listing;
+  const { waterDaysPerWeek, commute } = listing;
   const badge: BadgeProps = isUnderReview
     ? { label: t('listingParts.card.underReview'), tone: 'warning', icon: ClockIcon }
     : {
@@ -79,10 +81,12 @@ export const ListingCard = memo(function ListingCard({
             listing.areaName,
             formatSize(listing),
             origin &&
+              !commute &&
               t('listingParts.card.distance', { distance: formatDistance(calculateDistanceKm(origin, listing)) }),
             waterDaysPerWeek !== null && formatWaterSupply(waterDaysPerWeek),
           ])}
         </Caption>
+        {commute && <CommuteLine commute={commute} />}
         <View style={styles.badge}>
           <Badge {...badge} isOnPhoto />
         </View>

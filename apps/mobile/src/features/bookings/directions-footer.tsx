@@ -1,11 +1,13 @@
 import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
 import type { LucideIcon } from 'lucide-react-native';
+import BusFrontIcon from 'lucide-react-native/icons/bus-front';
 import CarIcon from 'lucide-react-native/icons/car';
 import FootprintsIcon from 'lucide-react-native/icons/footprints';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useOpenUrl } from '../../components/actions/use-open-url';
 import { listDirectionsUrls, type TravelMode } from '../../components/booking/directions';
 import { ScreenFooter } from '../../components/screen/screen';
@@ -15,8 +17,12 @@ import { createThemedStyles, useColors } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
+/** On a narrower screen the button's label needs the space. */
+const MIN_WIDTH_FOR_ICON = 375;
+
 const TRAVEL_MODES: { mode: TravelMode; icon: LucideIcon }[] = [
   { mode: 'driving', icon: CarIcon },
+  { mode: 'transit', icon: BusFrontIcon },
   { mode: 'walking', icon: FootprintsIcon },
 ];
 
@@ -24,6 +30,7 @@ export function DirectionsFooter({ pin }: { pin: Coordinates }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const { width } = useSafeAreaFrame();
   const openUrl = useOpenUrl();
   const [travelMode, setTravelMode] = useState<TravelMode>('driving');
 
@@ -47,7 +54,7 @@ export function DirectionsFooter({ pin }: { pin: Coordinates }): ReactElement {
         </Row>
         <Button
           label={t('bookings.directions.open')}
-          icon={NavigationIcon}
+          icon={width >= MIN_WIDTH_FOR_ICON ? NavigationIcon : undefined}
           fill
           onPress={() => openUrl(...listDirectionsUrls(pin, travelMode))}
         />

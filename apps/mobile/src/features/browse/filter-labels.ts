@@ -3,6 +3,8 @@ import { formatKes, formatNumber } from '@house-hunting/domain/money/kes';
 import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
 import { MAX_LISTING_COUNT, type BedroomFilter, type SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import { t } from 'i18next';
+import type { BrowseSort } from '../../api/storage/preferences';
+import { formatWorkplace, getOneRideLabel } from '../../components/commute/commute-labels';
 import { joinParts } from '../../components/join-parts';
 import { getAmenityAppearance } from '../../components/listing/listing-labels';
 import { toggleBedrooms } from './edit-filters';
@@ -11,6 +13,10 @@ export function getBedroomFilterLabel(beds: BedroomFilter): string {
   if (beds === 0) return t('browse.filters.bedsitter');
   if (beds === 1 || beds === 2) return t('listing.bedrooms', { count: beds });
   return beds === 3 ? t('browse.filters.threeOrMoreBedrooms') : t('browse.filters.otherSize');
+}
+
+export function getSortLabel(sort: BrowseSort): string {
+  return sort === 'workplace' ? t('commute.nearestToWork') : t(`browse.sort.${sort}`);
 }
 
 interface FilterChip {
@@ -77,7 +83,11 @@ export function listFilterChips(activeFilters: SearchFilters): FilterChip[] {
 }
 
 export function formatFilters(filters: SearchFilters): string {
-  return joinParts(listFilterChips(filters).map((chip) => chip.label)) || t('browse.filters.anyHome');
+  const { workplace, maxRides } = filters;
+  const oneRideLabel = workplace && maxRides && getOneRideLabel(workplace);
+  return (
+    joinParts([oneRideLabel, ...listFilterChips(filters).map((chip) => chip.label)]) || t('browse.filters.anyHome')
+  );
 }
 
 export function formatAreaName(areaName: string): string {
@@ -85,9 +95,11 @@ export function formatAreaName(areaName: string): string {
   return area ? getAreaLabel(area) : areaName;
 }
 
-/** `Ruaka, Banana, Kinoo`, `All of Kenya` */
+/** `Ruaka, Banana, Kinoo`, `Work in Upper Hill`, `All of Kenya` */
 export function formatAreas(filters: SearchFilters): string {
-  return normalizeSearchFilters(filters).areas?.map(formatAreaName).join(', ') ?? t('browse.filters.allAreas');
+  const { areas = [], workplace, maxRides } = normalizeSearchFilters(filters);
+  const workplaceLabel = workplace && (maxRides || areas.length === 0) && formatWorkplace(workplace);
+  return joinParts([areas.map(formatAreaName).join(', '), workplaceLabel]) || t('browse.filters.allAreas');
 }
 
 /** `Ruaka, Kiambu`, `Ruaka +2` */

@@ -1,15 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
 import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../components/routes';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
+interface SearchPillProps {
+  text: string | undefined;
+  detail?: string;
+  icon?: LucideIcon;
+}
+
 /** Shows the current search and opens the Search screen. */
-export function SearchPill({ text }: { text: string | undefined }): ReactElement {
+export function SearchPill({ text, detail, icon: Icon = SearchIcon }: SearchPillProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useAppNavigation();
@@ -20,15 +28,17 @@ export function SearchPill({ text }: { text: string | undefined }): ReactElement
       onPress={() => navigation.navigate('Search')}
       style={styles.pill}
     >
-      <SearchIcon size={20} color={colors.text} />
-      <Text
-        weight={text ? 'bold' : 'medium'}
-        color={text ? 'text' : 'textSecondary'}
-        numberOfLines={1}
-        style={styles.text}
-      >
-        {text ?? t('browse.search.pillPlaceholder')}
-      </Text>
+      <Icon size={20} color={colors.text} />
+      <Column fill>
+        <Text weight={text ? 'bold' : 'medium'} color={text ? 'text' : 'textSecondary'} numberOfLines={1}>
+          {text ?? t('browse.search.pillPlaceholder')}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="badge" weight="medium" color="textSecondary" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </Column>
     </Touchable>
   );
 }
@@ -48,6 +58,5 @@ const useStyles = createThemedStyles((colors) =>
       backgroundColor: colors.background,
       boxShadow: '0 2px 8px rgba(0, 0, 0, 0.08)',
     },
-    text: { flex: 1 },
   }),
 );

@@ -17,14 +17,15 @@ export function isSameSearch(first: SearchFilters, second: SearchFilters): boole
   return getSearchKey(first) === getSearchKey(second);
 }
 
-/** The filters of Browse, normalized. They survive a restart. */
+/** The filters of Browse, normalized. They survive a restart, and the workplace also survives a search without one. */
 export function useSearchFilters(): [filters: SearchFilters, applyFilters: ApplyFilters] {
   const storedFilters = usePreference('filters');
   const filters = useMemo(() => normalizeSearchFilters(storedFilters), [storedFilters]);
   const setPreferences = useSetPreferences();
   const reloadQueries = useReloadQueries();
 
-  function applyFilters(nextFilters: SearchFilters, unmatchedText?: string): void {
+  function applyFilters(search: SearchFilters, unmatchedText?: string): void {
+    const nextFilters = { ...search, workplace: search.workplace ?? filters.workplace };
     setPreferences({ filters: normalizeSearchFilters(nextFilters), unmatchedText: unmatchedText || undefined });
     // A repeated search keeps its cache keys, so nothing else would fetch it.
     if (isSameSearch(nextFilters, filters))

@@ -23,6 +23,7 @@ import { Button } from '../../ui/button';
 import { IconText } from '../../ui/icon-text';
 import { Column, Section } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { CommuteSection } from './commute-section';
 import { ReportListingSheet } from './report-listing-sheet';
 import { ListerAnswerRate, ViewerFeedback } from './viewer-feedback';
 
@@ -108,6 +109,7 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
       )}
       {viewerBooking && <BookedContacts listing={listing} booking={viewerBooking} />}
       <ListingTermsView terms={listing} />
+      {!isOwner && <CommuteSection home={listing} />}
       <ViewerFeedback listing={listing} />
       <ListerAnswerRate listing={listing} />
       {isOwner && <OwnContacts listing={listing} />}

@@ -38,6 +38,7 @@ export const bookings = {
   directions: {
     open: 'Get Directions',
     driving: 'Driving',
+    transit: 'Matatu',
     walking: 'Walking',
   },
   report: {

@@ -38,6 +38,7 @@ export const bookings = {
   directions: {
     open: 'Pata maelekezo',
     driving: 'Kwa gari',
+    transit: 'Kwa matatu',
     walking: 'Kwa miguu',
   },
   report: {

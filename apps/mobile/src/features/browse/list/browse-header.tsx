@@ -1,20 +1,24 @@
 import { BEDROOM_FILTERS, type BedroomFilter } from '@house-hunting/domain/search/search-schemas';
 import BellIcon from 'lucide-react-native/icons/bell';
+import BriefcaseIcon from 'lucide-react-native/icons/briefcase';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnreadNotificationCount } from '../../../api/notification-queries';
+import { formatWorkplace } from '../../../components/commute/commute-labels';
+import { joinParts } from '../../../components/join-parts';
 import { useAppNavigation } from '../../../components/routes';
 import { Chip, ChipBar, RemovableChip } from '../../../ui/chip';
 import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/tokens';
 import { toggleBedrooms } from '../edit-filters';
-import { formatAreaSummary, getBedroomFilterLabel, listFilterChips } from '../filter-labels';
+import { formatAreaSummary, formatRentRange, getBedroomFilterLabel, listFilterChips } from '../filter-labels';
 import { SearchPill } from '../search-pill';
 import { useSearchFilters } from '../use-search-filters';
+import { OneRideChip } from '../workplace/one-ride-chip';
 
 function NotificationsButton(): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +38,7 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filters, setFilters] = useSearchFilters();
-  const { bedrooms = [] } = filters;
+  const { bedrooms = [], workplace } = filters;
   const filterCount = listFilterChips(filters).length;
 
   function renderBedroomChip(beds: BedroomFilter): ReactElement {
@@ -51,7 +55,15 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
   return (
     <View>
       <Row gap="sm" style={styles.searchRow}>
-        <SearchPill text={formatAreaSummary(filters)} />
+        {workplace ? (
+          <SearchPill
+            icon={BriefcaseIcon}
+            text={formatWorkplace(workplace)}
+            detail={joinParts([formatAreaSummary(filters), formatRentRange(filters)])}
+          />
+        ) : (
+          <SearchPill text={formatAreaSummary(filters)} />
+        )}
         <IconButton
           icon={HeartIcon}
           label={t('browse.saved.title')}
@@ -66,6 +78,7 @@ export function BrowseHeader({ onOpenFilters }: { onOpenFilters(): void }): Reac
           label={filterCount > 0 ? t('browse.filters.titleWithCount', { filterCount }) : t('browse.filters.title')}
           onPress={onOpenFilters}
         />
+        <OneRideChip />
         {bedrooms.map(renderBedroomChip)}
         {listFilterChips({ ...filters, bedrooms: undefined }).map(({ id, label, removeFilter }) => (
           <RemovableChip key={id} label={label} onRemove={() => setFilters(removeFilter(filters))} />

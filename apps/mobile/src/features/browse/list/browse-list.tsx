@@ -38,7 +38,7 @@ interface BrowseListProps {
 export function BrowseList({ results, onOpenMap, onOpenFilters }: BrowseListProps): ReactElement {
   const { t } = useTranslation();
   const [filters] = useSearchFilters();
-  const { parameters, query, pages, hasSortFailed, position } = results;
+  const { parameters, sort, query, pages, hasSortFailed, position } = results;
   const { ignoredText, isChecking } = useUnmatchedText(filters);
   const listings = useMemo(() => pages?.flatMap((page) => page.listings), [pages]);
   const firstPage = pages?.[0];
@@ -54,7 +54,7 @@ export function BrowseList({ results, onOpenMap, onOpenFilters }: BrowseListProp
           message={t('browse.list.ignoredMessage')}
         />
       )}
-      {listingCount > 0 && <ResultsHeader listingCount={listingCount} sort={parameters.sort} />}
+      {listingCount > 0 && <ResultsHeader listingCount={listingCount} sort={sort} />}
       {listingCount > 0 && hasSortFailed && (
         <Notice
           tone="neutral"

@@ -15,7 +15,9 @@ export function CreateAlertButton(): ReactElement {
   const { t } = useTranslation();
   const apiClient = useApiClient();
   const device = useDevice();
-  const [filters] = useSearchFilters();
+  const [search] = useSearchFilters();
+  // Without `maxRides` the workplace changes no match, so the server need not store it.
+  const filters = search.maxRides ? search : { ...search, workplace: undefined };
   const { data, reloadData } = useSearchAlerts();
   const createAction = useToastAction(async () => {
     await apiClient.createSearchAlert(filters);

@@ -22,6 +22,7 @@ import { Touchable } from '../../../ui/touchable';
 import { clearHomeFilters } from '../edit-filters';
 import { formatAreaName, formatListingCount, formatRentRange, listFilterChips } from '../filter-labels';
 import { useSearchFilters } from '../use-search-filters';
+import { WorkplaceButton } from '../workplace/workplace-offers';
 import { CreateAlertButton } from './create-alert-button';
 import { NearestRent } from './nearest-rent';
 
@@ -98,6 +99,7 @@ export function NoResults(): ReactElement {
           <AlternativeAreas areaText={firstArea} />
         ))}
       <NearestRent />
+      <WorkplaceButton />
       <CreateAlertButton />
       {listFilterChips(filters).length > 0 && (
         <Button

@@ -1,18 +1,18 @@
-import type { SearchSort } from '@house-hunting/domain/search/search-schemas';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { BrowseSort } from '../../../api/storage/preferences';
 import { Row } from '../../../ui/layout';
 import { Caption } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { useAnnouncement } from '../../../ui/use-announcement';
-import { formatCappedCount } from '../filter-labels';
+import { formatCappedCount, getSortLabel } from '../filter-labels';
 import { SortSheet } from './sort-sheet';
 
-export function ResultsHeader({ listingCount, sort }: { listingCount: number; sort: SearchSort }): ReactElement {
+export function ResultsHeader({ listingCount, sort }: { listingCount: number; sort: BrowseSort }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
@@ -25,7 +25,7 @@ export function ResultsHeader({ listingCount, sort }: { listingCount: number; so
         {countText}
       </Caption>
       <Touchable hitSlop={SPACING.md} onPress={() => setIsSortSheetOpen(true)} style={styles.sortButton}>
-        <Caption>{t(`browse.sort.${sort}`)}</Caption>
+        <Caption>{getSortLabel(sort)}</Caption>
         <ChevronDownIcon size={16} color={colors.textSecondary} />
       </Touchable>
       {isSortSheetOpen && <SortSheet sort={sort} onClose={() => setIsSortSheetOpen(false)} />}

@@ -3,6 +3,7 @@ import type { SearchFilters, SearchPage, SearchSort } from '@house-hunting/domai
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useSWRConfig, type Cache } from 'swr';
 import type { SearchParameters } from '../../../api/endpoints/search-endpoints';
+import type { BrowseSort } from '../../../api/storage/preferences';
 import { usePagedQuery, type PagedQuery } from '../../../api/use-paged-query';
 import { usePreference } from '../../../api/use-preferences';
 import { isSameSearch } from '../use-search-filters';
@@ -15,6 +16,8 @@ type ResultPage = SearchPage & { fetchedAtMs: number };
 
 export interface SearchResults {
   parameters: SearchParameters & { sort: SearchSort };
+  /** The order as the user names it. */
+  sort: BrowseSort;
   query: PagedQuery<ResultPage>;
   /** The pages of `query`, or while it cannot load, the cached pages of the same filters in another order. */
   pages: ResultPage[] | undefined;
@@ -39,8 +42,11 @@ export function useSearchResults(filters: SearchFilters): SearchResults {
   const preferredSort = usePreference('sort');
   const lacksPosition = preferredSort === 'nearest' && coordinates === undefined;
   const awaitsPosition = lacksPosition && isLocating;
-  const sort = lacksPosition && !awaitsPosition ? 'newest' : preferredSort;
-  const parameters = { ...filters, sort, near: sort === 'nearest' ? coordinates : undefined };
+  const lacksWorkplace = preferredSort === 'workplace' && filters.workplace === undefined;
+  const sort = lacksWorkplace || (lacksPosition && !awaitsPosition) ? 'newest' : preferredSort;
+  // Without `near`, the server measures `nearest` from the workplace.
+  const serverSort: SearchSort = sort === 'workplace' ? 'nearest' : sort;
+  const parameters = { ...filters, sort: serverSort, near: sort === 'nearest' ? coordinates : undefined };
 
   const query = usePagedQuery(
     awaitsPosition ? null : ['search', parameters],
@@ -57,6 +63,7 @@ export function useSearchResults(filters: SearchFilters): SearchResults {
 
   return {
     parameters,
+    sort,
     query: { ...query, reloadData },
     pages: query.data ?? cachedPages,
     hasSortFailed: hasFailed && cachedPages !== undefined,

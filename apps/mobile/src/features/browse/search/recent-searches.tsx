@@ -11,12 +11,12 @@ import { SuggestionRow } from './suggestion-row';
 
 const MAX_RECENT_SEARCH_COUNT = 4;
 
-/** Returns a function that records a search, unless it has no area. */
+/** Returns a function that records a search, without its workplace, unless it has no area. */
 export function useAddRecentSearch(): (filters: SearchFilters) => void {
   const recentSearches = usePreference('recentSearches');
   const setPreferences = useSetPreferences();
   return (filters) => {
-    const search = normalizeSearchFilters(filters);
+    const search = normalizeSearchFilters({ ...filters, workplace: undefined });
     if (!search.areas) return;
     const otherSearches = recentSearches.filter((recentSearch) => !isSameSearch(recentSearch, search));
     setPreferences({ recentSearches: [search, ...otherSearches].slice(0, MAX_RECENT_SEARCH_COUNT) });

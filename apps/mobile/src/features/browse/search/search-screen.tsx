@@ -22,6 +22,7 @@ import { addAreas } from '../edit-filters';
 import { formatAreas, listAreaChips, listFilterChips } from '../filter-labels';
 import { isSameSearch, useSearchFilters } from '../use-search-filters';
 import { useSortByDistance, useUserLocation } from '../use-user-location';
+import { WorkplaceRow } from '../workplace/workplace-offers';
 import { AreaSuggestions, PopularAreas } from './area-suggestions';
 import { RecentSearches, useAddRecentSearch } from './recent-searches';
 import { SuggestionRow } from './suggestion-row';
@@ -129,6 +130,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
             onPress={submitText}
           />
         )}
+        <WorkplaceRow filters={filters} typedAreas={query.areas} areaText={areaText} />
         {!query.isNearMe && nearMeRow}
         {areaCount > 0 && (
           <SuggestionRow
