@@ -28,5 +28,5 @@ it('merges overlapping markers at the position of the larger one', () => {
 });
 
 it('keeps markers apart at a zoom where they do not overlap', () => {
-  expect(mergeOverlappingMarkers([CLUSTER_MARKER, SINGLE_MARKER], 15)).toEqual([CLUSTER_MARKER, SINGLE_MARKER]);
+  expect(mergeOverlappingMarkers([CLUSTER_MARKER, SINGLE_MARKER], 16)).toEqual([CLUSTER_MARKER, SINGLE_MARKER]);
 });

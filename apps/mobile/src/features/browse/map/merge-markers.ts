@@ -1,7 +1,8 @@
 import type { MapMarker } from '@house-hunting/domain/search/search-schemas';
 import { TILE_SIZE_PX } from './fit-viewport';
 
-const MARKER_SIZE_PX = { width: 84, height: 34 };
+// Fits a two-digit cluster label in Kiswahili, which is wider than in English.
+const MARKER_SIZE_PX = { width: 104, height: 34 };
 
 function mergeMarkers(larger: MapMarker, smaller: MapMarker): MapMarker {
   return {
