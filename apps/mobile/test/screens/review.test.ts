@@ -1,5 +1,6 @@
 import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { changeLanguage } from 'i18next';
 import { ApiError } from '../../src/api/api-error';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import {
@@ -17,6 +18,7 @@ import { createListerHistory, createOverview, createTakedownDecision } from '../
 import {
   advanceFrame,
   advanceTime,
+  dispatchEvent,
   enterText,
   openListItem,
   openTab,
@@ -147,6 +149,23 @@ describe('a pending listing', () => {
 
     expect(screen.getByText('Submitted again after a takedown')).toBeOnTheScreen();
     expect(screen.getByText(/appears to be a scam.*Faith Njeri/s)).toBeOnTheScreen();
+  });
+
+  it("shows an earlier decision's preset reason in Kiswahili", async () => {
+    await renderListingReview({ queueReason: 'taken_down', decisions: [createTakedownDecision()] });
+
+    await dispatchEvent(() => changeLanguage('sw'));
+
+    expect(screen.getByText(/la utapeli.*Faith Njeri/s)).toBeOnTheScreen();
+  });
+
+  it('offers the preset reasons in Kiswahili', async () => {
+    await renderListingReview();
+    await dispatchEvent(() => changeLanguage('sw'));
+
+    await pressButton('Kataa');
+
+    expect(screen.getByRole('radio', { name: 'Kagua kodi na deposit.' })).toBeOnTheScreen();
   });
 
   it('shows an open report until it is dismissed', async () => {
