@@ -22,8 +22,8 @@ export const bookings = {
     openListing: 'Angalia tangazo',
   },
   status: {
-    reversedTitle: 'M-Pesa imerudisha malipo haya',
-    reversedMessage: 'Mnamo {{time}}, {{amount}} zilirudi kwa namba iliyolipa. Hujahifadhiwa nyumba hii.',
+    reversedTitle: 'M-Pesa imefanya reversal ya malipo haya',
+    reversedMessage: '{{amount}} zilirudi kwa namba iliyolipa ({{time}}). Hujahifadhiwa nyumba hii.',
     notReservedTitle: 'Umelipa, lakini nyumba haijahifadhiwa',
     notReservedMessage: 'Pole sana. Utarudishiwa {{amount}} zako.',
     endedTitle: 'Booking imeisha',
@@ -61,10 +61,10 @@ export const bookings = {
     origins: {
       seeker: 'Umeripoti tatizo',
       lister: 'Tumekuombea urudishiwe pesa',
-      system: 'Tumeanza kushughulikia pesa zako',
+      system: 'Tumekufungulia ombi la kurudishiwa pesa',
       unknown: 'Ombi la kurudishiwa pesa',
     },
-    awaitingApproval: 'Inasubiri kuidhinishwa',
+    awaitingApproval: 'Inasubiri kukubaliwa',
     inReview: 'Inakaguliwa',
     verifierMayCall: 'Mkaguzi anaweza kukupigia simu.',
     decisions: {
@@ -149,9 +149,9 @@ export const bookings = {
     markedLet: 'Mtangazaji amesema umechukua nyumba hii.',
     depositTitle: 'Lipa deposit kwa usalama',
     checkRecipient:
-      'Uliza mpangaji mwingine hulipa kodi kwa nani. Hakikisha jina ambalo M-Pesa inaonyesha kabla ya kuweka PIN.',
-    signAgreement: 'Tieni saini mkataba kwanza. Uonyeshe kodi, deposit na jinsi utakavyorudishiwa.',
-    keepReceipt: 'Lipa kwa M-Pesa au benki, si cash, na uweke risiti. Sisi hatuitishi deposit kamwe.',
+      'Muulize mpangaji wa hapo analipa kodi wapi. Angalia jina ambalo M-Pesa inaonyesha kabla ya kuweka PIN.',
+    signAgreement: 'Weka saini kwa mkataba kwanza. Mkataba uonyeshe kodi, deposit na jinsi utakavyorudishiwa.',
+    keepReceipt: 'Lipa kwa M-Pesa au benki, si cash, na ubaki na risiti. Sisi hatuitishi deposit kamwe.',
     otherBookingsTitle: 'Booking zako zingine',
     otherBookingsMessage: 'Achilia nyumba usizohitaji tena, ili mtu mwingine aweze kuziona.',
     release: 'Achilia nyumba hii',
