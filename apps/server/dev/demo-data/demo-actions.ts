@@ -1,11 +1,15 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import { listingInputSchema, type ListingInput } from '@house-hunting/domain/listings/listing-input-schema';
+import { phoneSchema } from '@house-hunting/domain/phones/phone-number';
 import { formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
 import { addDays } from 'date-fns/addDays';
 import type { Dependencies } from '../../src/dependencies.ts';
+import { calculateHmac } from '../../src/hashing.ts';
 import { settlePayment } from '../../src/modules/bookings/payments/settle-payment.ts';
 import { startBooking } from '../../src/modules/bookings/start-booking-service.ts';
+import { answerContactRequest } from '../../src/modules/listing-management/contact-answer-service.ts';
 import { saveListing } from '../../src/modules/listing-management/save-listing-service.ts';
+import { listConfirmations } from '../../src/modules/listings/contact-confirmations/confirmation-repository.ts';
 import { listNotifications, markNotificationsRead } from '../../src/modules/notifications/notification-service.ts';
 import { reviewListing } from '../../src/modules/reviews/review-service.ts';
 import { matchSearchAlerts } from '../../src/modules/search-alerts/search-alert-service.ts';
@@ -49,7 +53,20 @@ export async function submitListing(
   await saveListing(context, owner, listing.id, input);
 }
 
+export async function answerAsContact(
+  context: DemoContext,
+  listing: DemoListing,
+  phone: string,
+  status: 'confirmed' | 'declined',
+): Promise<void> {
+  const phoneHmac = calculateHmac(context.config.authSecret, phoneSchema.parse(phone));
+  const [confirmation] = await listConfirmations(context.database, context.users[listing.owner].id, [phoneHmac]);
+  if (!confirmation) throw new Error(`Demo contact was not asked: listingId=${listing.id}`);
+  await answerContactRequest(context, confirmation, status);
+}
+
 export async function approveListing(context: DemoContext, listing: DemoListing): Promise<void> {
+  await answerAsContact(context, listing, listing.contactPhone, 'confirmed');
   await reviewListing(context, context.users.verifier, listing.id, { version: 1, approve: true });
   await matchSearchAlerts(context, listing.id);
 }

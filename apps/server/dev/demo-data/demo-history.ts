@@ -8,6 +8,7 @@ import { reviewListing } from '../../src/modules/reviews/review-service.ts';
 import { addSavedListing, setSavedNote } from '../../src/modules/saved-listings/saved-listing-service.ts';
 import { createSearchAlert } from '../../src/modules/search-alerts/search-alert-service.ts';
 import {
+  answerAsContact,
   approveListing,
   bookListing,
   getBookingId,
@@ -83,6 +84,18 @@ const ACTIVE_BOOKING_EVENTS: DemoEvent[] = [
   { hoursAgo: 5, applyEvent: (context) => bookListing(context, context.users.otherSeeker, 'locked') },
   { hoursAgo: 1, applyEvent: (context) => bookListing(context, context.users.seeker, 'booked') },
 ];
+
+/** The flagged lister names a landlord, who declines. */
+const DECLINED_CONTACT_EVENTS = DEMO_LISTINGS.filter(({ owner }) => owner === 'flaggedLister').flatMap(
+  (listing): DemoEvent[] => {
+    const caretaker = { name: listing.contactName, role: 'caretaker', phone: listing.contactPhone } as const;
+    const landlord = { name: 'Samuel Kiptoo', role: 'landlord', phone: '0700 000 399' } as const;
+    return [
+      { hoursAgo: 15, applyEvent: (context) => submitListing(context, listing, { contacts: [caretaker, landlord] }) },
+      { hoursAgo: 13, applyEvent: (context) => answerAsContact(context, listing, landlord.phone, 'declined') },
+    ];
+  },
+);
 
 /** Oldest first. */
 const SAVED_LISTING_KEYS = [
@@ -174,4 +187,5 @@ export const DEMO_HISTORY = [
   ...SEEKER_EVENTS,
   ...LISTER_EVENTS,
   ...REVIEW_QUEUE_EVENTS,
+  ...DECLINED_CONTACT_EVENTS,
 ].toSorted((first, second) => second.hoursAgo - first.hoursAgo);

@@ -4,6 +4,7 @@ import {
   callApi,
   createApprovedListing,
   createPaidBooking,
+  createUser,
   getBooking,
   searchListingIds,
 } from '../support/factories.ts';
@@ -47,6 +48,17 @@ describe('the page', () => {
       listingId: listing.id,
     });
 
+    expect(Buffer.byteLength(html)).toBeLessThan(10_000);
+  });
+
+  it('keeps the question under 10 kB with 10 bookings', async ({ server }) => {
+    const listing = await createRemindedListing(server, { title: '"'.repeat(80), vacantUnitCount: 10 });
+    for (let index = 0; index < 10; index += 1)
+      await createPaidBooking(server, { listing, seeker: await createUser(server, { displayName: '"'.repeat(50) }) });
+
+    const { html } = await submitAnswer(server, listing, { answer: 'taken' });
+
+    expect(html.match(/type="checkbox"/g)).toHaveLength(10);
     expect(Buffer.byteLength(html)).toBeLessThan(10_000);
   });
 

@@ -15,7 +15,7 @@ export const contactPage = {
   roles: { landlord: 'Listed as the landlord', caretaker: 'Listed as the caretaker', agent: 'Listed as the agent' },
   otherListings_one: 'Your number is on {{count}} other listing too.',
   otherListings_other: 'Your number is on {{count}} other listings too.',
-  notListed: 'Your number is on none of their listings now.',
+  notListed: 'Your number is on none of their listings now. They can add it.',
   confirm: 'Yes, list my number',
   decline: 'No, remove my number',
   declineLater: 'Remove my number',

@@ -6,7 +6,7 @@ export const vacancyPage = {
   confirm_other: 'All {{count}} still vacant',
   taken_one: 'Taken',
   taken_other: 'All taken',
-  unitsLeft: 'Or how many are left?',
+  unitsLeft: 'How many are left?',
   saveCount: 'Save',
   showOthers: 'Show other listings',
   confirmAll: 'All {{count}} listings are still vacant',

@@ -36,10 +36,9 @@ details[open] summary, summary::-webkit-details-marker { display: none; }
 details button.danger { border: 1px solid; }
 .note { display: block; padding: 12px 0; text-align: center; }
 section { margin-top: 16px; border-top: 2px solid var(--surface); }
-.row { display: flex; align-items: end; gap: 8px; }
-.row .action { flex: 1; align-self: stretch; margin: 0; }
-.row .field + .action { align-self: end; }
-.field { flex: 2; margin-top: 12px; color: var(--secondary); }
+.row { display: flex; flex-wrap: wrap; align-items: end; gap: 8px; }
+.row .action { flex: auto; width: auto; margin: 0; }
+.field { flex: 11rem; margin-top: 12px; color: var(--secondary); }
 .field input { box-sizing: border-box; width: 100%; height: 52px; padding: 0 16px; border: 1px solid var(--secondary);
   border-radius: 14px; font: inherit; background: none; color: var(--text); }
 .card input { flex: none; width: 24px; height: 24px; accent-color: var(--primary); }
