@@ -14,6 +14,8 @@ export const DEMO_ACCOUNTS = {
 export const SEEDED_ACCOUNTS = {
   ...DEMO_ACCOUNTS,
   otherSeeker: { phone: '+254700000103', displayName: 'Brian Kiptoo' },
+  firstViewer: { phone: '+254700000105', displayName: 'Mercy Atieno' },
+  secondViewer: { phone: '+254700000106', displayName: 'Kevin Mutua' },
   flaggedLister: { phone: '+254700000104', displayName: 'Quick Homes' },
   bedsitterAgent: { phone: '+254700000110', displayName: 'Stephen Muriuki' },
   studioAgent: { phone: '+254700000111', displayName: 'Amina Hassan' },

@@ -1,7 +1,7 @@
 import { getVacancyDueCutoff, getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { DEMO_ACCOUNTS } from '../../dev/demo-data/demo-accounts.ts';
-import { DEMO_LISTINGS } from '../../dev/demo-data/demo-listings.ts';
+import { DEMO_LISTINGS, getDemoListing } from '../../dev/demo-data/demo-listings.ts';
 import { refreshDemoVacancies } from '../../dev/demo-data/refresh-demo-vacancies.ts';
 import { seedDemoData } from '../../dev/demo-data/seed-demo-data.ts';
 import { runTransaction } from '../../src/dependencies.ts';
@@ -84,7 +84,7 @@ describe('the seeker', () => {
     const { bookings } = await getResource(seeker, '/bookings');
 
     expect(bookings).toMatchObject([
-      { status: 'paid', dispute: null },
+      { status: 'paid', dispute: null, viewing: { status: 'confirmed' } },
       { status: 'paid', dispute: { status: 'open' } },
       { status: 'refunded' },
       { status: 'expired' },
@@ -108,6 +108,13 @@ describe('the seeker', () => {
     expect(savedListings.filter(({ note }) => note !== '')).toHaveLength(3);
   });
 
+  it("has a saved listing with viewers' counts and an answer rate", async () => {
+    expect(await getResource(seeker, `/listings/${getDemoListing('saved').id}`)).toMatchObject({
+      viewerFeedback: { hadWater: { yesCount: 2, answerCount: 3 } },
+      listerAnswerRate: { answeredCount: 3, bookingCount: 3 },
+    });
+  });
+
   it('has a notification from a search alert', async () => {
     const { notifications } = await getResource(seeker, '/notifications');
 
@@ -129,7 +136,7 @@ describe('the lister', () => {
 
     expect(listings.filter((listing) => listing.reservations.length > 0)).toMatchObject([
       { vacantUnitCount: 1 },
-      { vacantUnitCount: 4 },
+      { vacantUnitCount: 4, reservations: [{ viewing: { status: 'requested' } }] },
     ]);
   });
 

@@ -3,7 +3,7 @@ import { getNairobiDayStart } from '../time/nairobi-time.ts';
 import type { ViewingSlot } from './viewing-schemas.ts';
 import { getSlotEnd, PERIOD_HOURS } from './viewing-slots.ts';
 
-export const ANSWER_TIMEOUT_DAYTIME_HOURS = 4;
+const ANSWER_TIMEOUT_DAYTIME_HOURS = 4;
 
 // A dispute must be opened before `expiresAt`, so the question leaves time for one.
 const OUTCOME_LEAD_MS = 3 * millisecondsInHour;

@@ -10,7 +10,7 @@ export const MAX_VIEWING_CHANGE_COUNT = 3;
 export const viewingSlotSchema = z.object({ date: z.iso.date(), period: z.enum(VIEWING_PERIODS) });
 export type ViewingSlot = z.infer<typeof viewingSlotSchema>;
 
-export const viewingSchema = viewingSlotSchema.extend({
+const viewingSchema = viewingSlotSchema.extend({
   /** `requested` awaits a contact's answer, and `proposed` the seeker's. */
   status: z.enum(['requested', 'confirmed', 'proposed']),
   /** The contact who confirmed or proposed the slot. Null for a lister who is not one of the contacts. */
