@@ -6,6 +6,7 @@ import { AccountLanguageSync } from './account-language-sync';
 import { useConnectionStore } from './api-context';
 import { BUSY_BACKOFF_CONFIGURATION } from './busy-backoff';
 import { isOfflineState, type ConnectionStore } from './connection-store';
+import { SavedNoteSync } from './saved-note-sync';
 import type { SignedInState } from './session-provider';
 import { PersistentCache } from './storage/persistent-cache';
 
@@ -45,6 +46,7 @@ export function SignedInProvider({ state, children }: PropsWithChildren<{ state:
     <SignedInContext value={state}>
       <SWRConfig value={swrConfiguration}>
         <AccountLanguageSync />
+        <SavedNoteSync state={state} />
         {children}
       </SWRConfig>
     </SignedInContext>

@@ -25,6 +25,7 @@ export type StackRoutes = {
   Workplace: { filters: SearchFilters; text?: string };
   WorkplacePin: { filters: SearchFilters };
   SavedListings: undefined;
+  Comparison: { listingIds: string[] };
   SearchAlerts: undefined;
   /** `summary` lets the screen open before the listing has loaded, and offline. */
   ListingDetail: { listingId: string; summary?: ListingSummary };

@@ -5,7 +5,6 @@ import type { StackRoutes } from '../components/routes';
 import { EditNameScreen } from '../features/account/edit-name-screen';
 import { HelpScreen } from '../features/account/help-screen';
 import { BookingScreen } from '../features/bookings/booking-screen';
-import { SavedListingsScreen } from '../features/browse/saved/saved-listings-screen';
 import { SearchAlertsScreen } from '../features/browse/saved/search-alerts-screen';
 import { SearchScreen } from '../features/browse/search/search-screen';
 import { WorkplacePinScreen } from '../features/browse/workplace/workplace-pin-screen';
@@ -27,6 +26,8 @@ import {
 } from '../features/review/list-screens';
 import { ListerScreen } from '../features/review/listers/lister-screen';
 import { ReviewListingScreen } from '../features/review/listings/review-listing-screen';
+import { ComparisonScreen } from '../features/saved-listings/comparison/comparison-screen';
+import { SavedListingsScreen } from '../features/saved-listings/saved-listings-screen';
 import { EnterCodeScreen } from '../features/sign-in/enter-code-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
 import { MainTabs } from './main-tabs';
@@ -58,6 +59,7 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="Workplace" component={WorkplaceScreen} />
       <Stack.Screen name="WorkplacePin" component={WorkplacePinScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="SavedListings" component={SavedListingsScreen} />
+      <Stack.Screen name="Comparison" component={ComparisonScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="SearchAlerts" component={SearchAlertsScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} getId={({ params }) => params.listingId} />
       <Stack.Screen

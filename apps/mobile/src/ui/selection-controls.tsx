@@ -14,14 +14,22 @@ interface SelectionRowProps {
   onPress(): void;
 }
 
-export function SelectionRow({ role, label, isChecked, onPress }: SelectionRowProps): ReactElement {
+/** The box or circle alone. Its parent has the role and handles the press. */
+export function SelectionIndicator({ role, isChecked }: Pick<SelectionRowProps, 'role' | 'isChecked'>): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   return (
+    <View style={[styles.indicator, role === 'radio' && styles.round, isChecked && styles.checked]}>
+      {isChecked && <CheckIcon size={15} strokeWidth={3} color={colors.onPrimary} />}
+    </View>
+  );
+}
+
+export function SelectionRow({ role, label, isChecked, onPress }: SelectionRowProps): ReactElement {
+  const styles = useStyles();
+  return (
     <Touchable role={role} aria-checked={isChecked} onPress={onPress} style={styles.row}>
-      <View style={[styles.indicator, role === 'radio' && styles.round, isChecked && styles.checked]}>
-        {isChecked && <CheckIcon size={15} strokeWidth={3} color={colors.onPrimary} />}
-      </View>
+      <SelectionIndicator role={role} isChecked={isChecked} />
       <Text style={styles.label}>{label}</Text>
     </Touchable>
   );

@@ -3,22 +3,25 @@ import { draftStateSchema, EMPTY_DRAFT_STATE, listDraftPhotoKeys, type DraftStor
 import { loadPersistedStore, type PersistedStore } from './persisted-store';
 import { PersistentCache } from './persistent-cache';
 import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from './preferences';
+import { EMPTY_UNSENT_NOTE_STATE, unsentNoteStateSchema, type UnsentNoteStore } from './unsent-notes';
 
 /** Everything that the phone stores for one user, apart from the session token. */
 export interface UserStorage {
   cache: PersistentCache;
   preferenceStore: PersistedStore<Preferences>;
   draftStore: DraftStore;
+  unsentNoteStore: UnsentNoteStore;
 }
 
 export async function loadUserStorage(storage: KeyValueStorage, userId: string): Promise<UserStorage> {
   const cache = new PersistentCache(storage, userId);
-  const [preferenceStore, draftStore] = await Promise.all([
+  const [preferenceStore, draftStore, unsentNoteStore] = await Promise.all([
     loadPersistedStore(storage, `preferences.v1.${userId}`, preferencesSchema, DEFAULT_PREFERENCES),
     loadPersistedStore(storage, `drafts.v1.${userId}`, draftStateSchema, EMPTY_DRAFT_STATE),
+    loadPersistedStore(storage, `unsent-notes.v1.${userId}`, unsentNoteStateSchema, EMPTY_UNSENT_NOTE_STATE),
     cache.readEntries(),
   ]);
-  return { cache, preferenceStore, draftStore };
+  return { cache, preferenceStore, draftStore, unsentNoteStore };
 }
 
 async function resetPreferences(preferenceStore: UserStorage['preferenceStore']): Promise<void> {
@@ -29,18 +32,23 @@ async function resetPreferences(preferenceStore: UserStorage['preferenceStore'])
   return preferenceStore.saveState({ isDataSaverOn });
 }
 
-/** Drafts remain, because they are the user's unsaved work. So does Data saver, which reveals nothing about them. */
+/** Drafts and unsent notes remain, as the user's unsaved work. So does Data saver, which reveals nothing about them. */
 export async function clearCachedData({ cache, preferenceStore }: UserStorage): Promise<void> {
   await Promise.all([cache.deleteStoredEntries(), resetPreferences(preferenceStore)]);
 }
 
 /** Deletes what `clearCachedData` keeps. */
 export async function deleteRetainedData(
-  { draftStore, preferenceStore }: UserStorage,
+  { draftStore, preferenceStore, unsentNoteStore }: UserStorage,
   devicePhotos: DevicePhotos,
 ): Promise<void> {
   const photoKeys = listDraftPhotoKeys(draftStore.getState());
   draftStore.setState(EMPTY_DRAFT_STATE);
+  unsentNoteStore.setState(EMPTY_UNSENT_NOTE_STATE);
   await Promise.all(photoKeys.map((photoKey) => devicePhotos.deletePhoto(photoKey)));
-  await Promise.all([draftStore.deleteStoredState(), preferenceStore.deleteStoredState()]);
+  await Promise.all([
+    draftStore.deleteStoredState(),
+    preferenceStore.deleteStoredState(),
+    unsentNoteStore.deleteStoredState(),
+  ]);
 }

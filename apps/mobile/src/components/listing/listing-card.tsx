@@ -1,19 +1,15 @@
 import { calculateDistanceKm, type Coordinates } from '@house-hunting/domain/geography/coordinates';
-import type { Availability } from '@house-hunting/domain/listings/listing-schemas';
 import type { SearchResult } from '@house-hunting/domain/search/search-schemas';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
-import ClockIcon from 'lucide-react-native/icons/clock';
-import LockIcon from 'lucide-react-native/icons/lock';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
-import { Badge, type BadgeProps } from '../../ui/badge';
+import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { CARD_PHOTO_STYLE, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { createEnumLookup } from '../create-enum-lookup';
 import { CommuteLine } from '../commute/commute-line';
 import { formatDaysAgo } from '../format-time';
 import { joinParts } from '../join-parts';
@@ -23,39 +19,17 @@ import { ListingPhoto } from './listing-photo';
 import { RentText } from './rent-text';
 import { SaveButton } from './save-button';
 
-const getAvailabilityAppearance = createEnumLookup<Availability, Omit<BadgeProps, 'label'>>(
-  {
-    bookable: { tone: 'primary', icon: BadgeCheckIcon },
-    locked: { tone: 'warning', icon: LockIcon },
-    unavailable: { tone: 'neutral' },
-  },
-  { tone: 'neutral' },
-);
-
 interface ListingCardProps {
   listing: SearchResult;
-  availability?: Availability;
-  isUnderReview?: boolean;
   /** The user's position, for the distance. */
   origin?: Coordinates;
 }
 
-export const ListingCard = memo(function ListingCard({
-  listing,
-  availability = 'bookable',
-  isUnderReview,
-  origin,
-}: ListingCardProps): ReactElement {
+export const ListingCard = memo(function ListingCard({ listing, origin }: ListingCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime();
   const { waterDaysPerWeek, commute } = listing;
-  const badge: BadgeProps = isUnderReview
-    ? { label: t('listingParts.card.underReview'), tone: 'warning', icon: ClockIcon }
-    : {
-        label: t([`listingParts.availability.${availability}`, 'listingParts.availability.unknown']),
-        ...getAvailabilityAppearance(availability),
-      };
 
   return (
     <View>
@@ -63,15 +37,12 @@ export const ListingCard = memo(function ListingCard({
         onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id, summary: listing })}
         style={styles.card}
       >
-        <ListingPhoto photos={listing} style={[styles.photo, availability === 'unavailable' && styles.faded]} />
+        <ListingPhoto photos={listing} style={styles.photo} />
         <Row justify="space-between" wrap style={styles.priceRow}>
           <RentText rentKes={listing.rentKes} />
-          {availability === 'bookable' && (
-            <Caption weight="bold" color="primary">
-              {t('listingParts.card.confirmed', { daysAgo: formatDaysAgo(listing.vacancyConfirmedAt, now) })}
-            </Caption>
-          )}
-          {isUnderReview && <Caption weight="bold">{t('listingParts.card.backSoon')}</Caption>}
+          <Caption weight="bold" color="primary">
+            {t('listingParts.card.confirmed', { daysAgo: formatDaysAgo(listing.vacancyConfirmedAt, now) })}
+          </Caption>
         </Row>
         <Text weight="semibold" numberOfLines={2}>
           {listing.title}
@@ -88,7 +59,7 @@ export const ListingCard = memo(function ListingCard({
         </Caption>
         {commute && <CommuteLine commute={commute} />}
         <View style={styles.badge}>
-          <Badge {...badge} isOnPhoto />
+          <Badge label={t('listingParts.availability.bookable')} tone="primary" icon={BadgeCheckIcon} isOnPhoto />
         </View>
       </Touchable>
       <View style={styles.saveButton}>
@@ -101,7 +72,6 @@ export const ListingCard = memo(function ListingCard({
 const styles = StyleSheet.create({
   card: { gap: 1 },
   photo: { ...CARD_PHOTO_STYLE, marginBottom: SPACING.sm },
-  faded: { opacity: 0.45 },
   priceRow: { columnGap: SPACING.sm },
   badge: { position: 'absolute', top: SPACING.md, left: SPACING.md },
   saveButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },

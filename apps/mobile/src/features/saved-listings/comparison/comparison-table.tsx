@@ -1,0 +1,108 @@
+import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
+import CheckIcon from 'lucide-react-native/icons/check';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ScreenFooter } from '../../../components/screen/screen';
+import { IconText } from '../../../ui/icon-text';
+import { Row } from '../../../ui/layout';
+import { Caption, Text } from '../../../ui/text';
+import { createThemedStyles } from '../../../ui/theme';
+import { SPACING } from '../../../ui/tokens';
+import { NameCell, NoteCell, PhotoCell, ValueCell, ViewCell } from './comparison-cells';
+import type { ComparisonRow } from './comparison-rows';
+
+/** Fits a name such as Kawangware on one line. Four columns fit a screen of 390 dp, and three one of 320 dp. */
+const MIN_COLUMN_WIDTH = 81;
+const COLUMN_GAP = SPACING.sm;
+const NAME_ROW_INDEX = 1;
+
+interface ComparisonTableProps {
+  listings: SavedListing[];
+  rows: ComparisonRow[];
+}
+
+/** When the columns do not fit, they scroll sideways and the row labels stay in place. */
+export function ComparisonTable({ listings, rows }: ComparisonTableProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width: screenWidth } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const minWidth = listings.length * (MIN_COLUMN_WIDTH * fontScale + COLUMN_GAP) - COLUMN_GAP + 2 * SPACING.screen;
+
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const translationStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+  const pinnedStyle = [{ width: screenWidth - 2 * SPACING.screen }, translationStyle];
+
+  const renderLabel = (label: string): ReactElement => (
+    <Animated.View style={pinnedStyle}>
+      <Text variant="badge" color="textSecondary" role="heading">
+        {label}
+      </Text>
+    </Animated.View>
+  );
+  const renderCells = (Cell: ComponentType<{ listing: SavedListing }>): ReactElement => (
+    <Row align="flex-start" style={styles.cells}>
+      {listings.map((listing) => (
+        <Cell key={listing.id} listing={listing} />
+      ))}
+    </Row>
+  );
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      onScroll={handleScroll}
+      scrollEventThrottle={16}
+    >
+      <View style={{ width: Math.max(screenWidth, minWidth) }}>
+        <ScrollView
+          stickyHeaderIndices={[NAME_ROW_INDEX]}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {renderCells(PhotoCell)}
+          <View style={[styles.row, styles.nameRow]}>{renderCells(NameCell)}</View>
+          {rows.map(({ name, label, cells }) => (
+            <View key={name} style={styles.row}>
+              {renderLabel(label)}
+              <Row align="flex-start" style={styles.cells}>
+                {cells.map((cell) => (
+                  <ValueCell key={cell.listing.id} cell={cell} />
+                ))}
+              </Row>
+            </View>
+          ))}
+          <View style={styles.row}>
+            {renderLabel(t('saved.note.title'))}
+            {renderCells(NoteCell)}
+          </View>
+          <Animated.View style={[styles.legend, pinnedStyle]}>
+            <IconText icon={CheckIcon} iconColor="primary" color="textSecondary">
+              {t('saved.comparison.legend')}
+            </IconText>
+            {rows.some(({ cells }) => cells.some((cell) => cell.isLowerBound)) && (
+              <Caption>{t('saved.comparison.minimumLegend')}</Caption>
+            )}
+          </Animated.View>
+        </ScrollView>
+        <ScreenFooter>{renderCells(ViewCell)}</ScreenFooter>
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    content: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+    row: { gap: SPACING.xs, paddingVertical: 10, borderBottomWidth: 1, borderColor: colors.border },
+    nameRow: { paddingTop: SPACING.sm, backgroundColor: colors.background },
+    cells: { gap: COLUMN_GAP },
+    legend: { gap: SPACING.xs, paddingTop: SPACING.md },
+  }),
+);

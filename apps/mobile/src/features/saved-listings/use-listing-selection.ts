@@ -1,0 +1,40 @@
+import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/device-context';
+import { useToast } from '../../ui/toast';
+
+export const MIN_COMPARED_COUNT = 2;
+export const MAX_COMPARED_COUNT = 4;
+
+interface ListingSelection {
+  /** In the order of selection. Undefined while the user is not selecting. */
+  selectedIds: string[] | undefined;
+  startSelection(): void;
+  endSelection(): void;
+  toggleListing(listingId: string): void;
+}
+
+/** A listing that leaves `listings` also leaves the selection. */
+export function useListingSelection(listings: SavedListing[]): ListingSelection {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const showToast = useToast();
+  const [chosenIds, setChosenIds] = useState<string[]>();
+  const selectedIds = chosenIds?.filter((id) => listings.some((listing) => listing.id === id));
+
+  function toggleListing(listingId: string): void {
+    const ids = selectedIds ?? [];
+    device.triggerHaptic('selection');
+    if (ids.includes(listingId)) setChosenIds(ids.filter((id) => id !== listingId));
+    else if (ids.length < MAX_COMPARED_COUNT) setChosenIds([...ids, listingId]);
+    else showToast(t('saved.selection.limit', { max: MAX_COMPARED_COUNT }));
+  }
+
+  return {
+    selectedIds,
+    startSelection: () => setChosenIds([]),
+    endSelection: () => setChosenIds(undefined),
+    toggleListing,
+  };
+}
