@@ -56,7 +56,8 @@ export function toFormValues(
     lat: lat ?? null,
     lng: lng ?? null,
     arrivalNote,
-    contacts: contacts.map(toFormContact),
+    // A listing has no contact after its only one declined.
+    contacts: contacts.length > 0 ? contacts.map(toFormContact) : EMPTY_FORM_VALUES.contacts,
     hasContactConsent: true,
   };
 }
