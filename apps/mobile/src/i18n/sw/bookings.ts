@@ -88,7 +88,7 @@ export const bookings = {
   },
   viewing: {
     unscheduledTitle: 'Unaweza kuiona lini?',
-    unscheduledDetail: 'Chagua wakati, nasi tutawatumia wahusika SMS.',
+    unscheduledDetail: 'Chagua wakati, na wahusika watapata SMS.',
     available: 'Wamesema iko wazi. Chagua wakati.',
     waiting: 'Tunasubiri jibu',
     confirmed: 'Mtangazaji amekubali uje',
@@ -118,7 +118,7 @@ export const bookings = {
     agreedByPhone: 'Tumeshakubaliana kwa simu',
     request: 'Omba wakati huu',
     confirm: 'Thibitisha wakati huu',
-    requested: 'Tumewatumia wahusika SMS',
+    requested: 'Wahusika wametumiwa SMS',
     noSlots: 'Hakuna wakati uliobaki kabla booking yako iishe. Piga simu mkubaliane.',
   },
   outcome: {

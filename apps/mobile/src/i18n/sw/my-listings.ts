@@ -6,7 +6,7 @@ export const myListings = {
   duplicate: 'Tengeneza kama hili',
   search: {
     label: 'Tafuta matangazo yangu',
-    placeholder: 'Tafuta kichwa au eneo',
+    placeholder: 'Tafuta kwa kichwa au eneo',
     all: 'Yote',
     vacancyDue: 'Ya kuthibitisha',
     showAll: 'Onyesha matangazo yote',
