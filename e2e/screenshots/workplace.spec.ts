@@ -6,7 +6,10 @@ demoTest('workplace and commutes', async ({ app, demo, captureScreen }) => {
     await app.page.mouse.wheel(0, -100_000);
     while (!(await app.getText(title).isVisible())) await app.page.mouse.wheel(0, 400);
     await app.getText(title).click();
-    await captureScreen(screenName, expectedText, { scrollTarget: app.getText('To Upper Hill') });
+    const scrollTarget = app.getText('To Upper Hill');
+    // The screen's header overlays the top of the scroll view.
+    await scrollTarget.evaluate((element) => (element.style.scrollMarginTop = '130px'));
+    await captureScreen(screenName, expectedText, { scrollTarget });
     await app.tapButton('Go back');
   }
 
