@@ -1,4 +1,5 @@
 import { expireBookings, warnExpiringBookings } from '../../src/modules/bookings/booking-expiry-service.ts';
+import { replyToDispute } from '../../src/modules/bookings/disputes/dispute-reply-service.ts';
 import { openDispute, resolveDispute } from '../../src/modules/bookings/disputes/dispute-service.ts';
 import { recordPaybillPayment } from '../../src/modules/bookings/payments/record-paybill-payment.ts';
 import { markListingLet } from '../../src/modules/listing-management/listing-status-service.ts';
@@ -75,6 +76,13 @@ const DISPUTED_BOOKING_EVENTS: DemoEvent[] = [
       openDispute(context, context.users.seeker, await getBookingId(context, 'disputed'), {
         reason: 'not_as_listed',
         note: 'I was shown a smaller flat on the ground floor. It has no balcony.',
+      }),
+  },
+  {
+    hoursAgo: 18,
+    applyEvent: async (context) =>
+      replyToDispute(context, context.users.oneBedroomAgent, await getDisputeId(context, 'disputed'), {
+        reply: 'The key to 2C was with the landlord, so the caretaker showed another flat. 2C is still vacant.',
       }),
   },
 ];
