@@ -14,7 +14,7 @@ export interface RouteData {
 }
 
 /** One route in one direction. */
-export interface Trip {
+interface Trip {
   route: string;
   stops: TripStop[];
 }
