@@ -197,6 +197,7 @@ it.each<[string, Partial<Booking>]>([
   ['No answer yet', { answerDueAt: START_TIME }],
   ['How did it go?', { outcomeDueAt: START_TIME }],
   ['How did it go?', { status: 'expired', outcomeDueAt: START_TIME }],
+  ['Reservation ended', { status: 'expired', outcomeDueAt: START_TIME }],
   ['You took this home', { status: 'expired', endReason: 'let_to_seeker' }],
 ])('My Bookings says %j for %j', async (expectedText, overrides) => {
   await renderSignedInApp({ apiClient: createInMemoryApiClient({ bookings: [createPaidBooking(overrides)] }) });

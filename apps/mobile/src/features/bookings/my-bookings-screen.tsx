@@ -17,7 +17,7 @@ import { useAppNavigation } from '../../components/routes';
 import { Screen, TabHeader } from '../../components/screen/screen';
 import { Badge, type BadgeProps } from '../../ui/badge';
 import { EmptyState } from '../../ui/empty-state';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { ActiveBookingCard } from './active-booking-card';
 import { hasTakenListing } from './has-taken-listing';
@@ -40,17 +40,18 @@ function BookingRow({ booking: storedBooking }: { booking: Booking }): ReactElem
   const navigation = useAppNavigation();
   const booking = useCurrentBooking(storedBooking);
   const isOutcomeDue = useHasPassed(booking.outcomeDueAt);
-  const badge =
-    getPaymentStateBadge(usePaymentState(booking)) ??
-    getOutcomeBadge(booking, isOutcomeDue) ??
-    getBookingBadge(booking);
+  const badge = getPaymentStateBadge(usePaymentState(booking)) ?? getBookingBadge(booking);
+  const outcomeBadge = getOutcomeBadge(booking, isOutcomeDue);
   return (
     <ListingRow
       listing={booking.listing}
       subtitle={joinParts([booking.listing?.areaName, formatDate(booking.createdAt)])}
       onPress={() => navigation.navigate(booking.paidAt ? 'Booking' : 'PaymentStatus', { bookingId: booking.id })}
     >
-      <Badge {...badge} />
+      <Row gap="xs" wrap>
+        <Badge {...badge} />
+        {outcomeBadge && <Badge {...outcomeBadge} />}
+      </Row>
     </ListingRow>
   );
 }
