@@ -17,7 +17,7 @@ export const bookings = {
   screen: {
     title: 'Booking yako',
     confirmedTitle: 'Booking imethibitishwa',
-    reservedUntil: 'Imehifadhiwa hadi {{time}}',
+    reservedUntil: 'Booking hadi {{time}}',
     costs: 'Gharama ulipohifadhi',
     openListing: 'Angalia tangazo',
   },
