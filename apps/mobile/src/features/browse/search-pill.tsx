@@ -3,6 +3,7 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { joinParts } from '../../components/join-parts';
 import { useAppNavigation } from '../../components/routes';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -24,7 +25,7 @@ export function SearchPill({ text, detail, icon: Icon = SearchIcon }: SearchPill
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={text ? t('browse.search.openWithText', { text }) : t('browse.search.open')}
+      aria-label={text ? t('browse.search.openWithText', { text: joinParts([text, detail]) }) : t('browse.search.open')}
       onPress={() => navigation.navigate('Search')}
       style={styles.pill}
     >
