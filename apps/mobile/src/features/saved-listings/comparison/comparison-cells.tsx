@@ -63,14 +63,14 @@ export function ValueCell({ cell }: { cell: ComparisonCell }): ReactElement {
   return (
     <View accessible aria-label={label} style={styles.cell}>
       <Row align="flex-start" style={styles.value}>
-        <Caption color={isBest ? 'primary' : plainColor} weight={isBest ? 'bold' : undefined} style={styles.valueText}>
-          {text}
-        </Caption>
         {isBest && (
           <View style={styles.bestMark}>
             <CheckIcon size={14} strokeWidth={3} color={colors.primary} />
           </View>
         )}
+        <Caption color={isBest ? 'primary' : plainColor} weight={isBest ? 'bold' : undefined} style={styles.valueText}>
+          {text}
+        </Caption>
       </Row>
       {detail !== undefined && <Caption>{detail}</Caption>}
     </View>
