@@ -5,25 +5,34 @@ import { SW_CATALOG as SW_APP } from '../../../apps/mobile/src/i18n/sw-catalog.t
 
 // A shorter fragment, such as "a month", can also be part of a lister's own text.
 const MIN_DISTINCTIVE_LENGTH = 25;
+const PLACEHOLDER_PATTERN = /\{\{.*?\}\}/;
 
-/** The parts of each text between its placeholders and tags. */
-function listFragments(catalog) {
-  return Object.values(catalog).flatMap((value) =>
-    typeof value === 'string'
-      ? value.split(/\{\{.*?\}\}|<\/?\w+>/).map((fragment) => fragment.trim())
-      : listFragments(value),
-  );
+/** Each text of `catalog` that has a word of its own, without its tags. */
+function listTemplates(catalog) {
+  return Object.values(catalog)
+    .flatMap((value) => (typeof value === 'string' ? value.replace(/<\/?\w+>/g, '') : listTemplates(value)))
+    .filter((template) => /[a-z]{3}/i.test(template.split(PLACEHOLDER_PATTERN).join(' ')));
 }
 
-const KISWAHILI_FRAGMENTS = new Set(listFragments([SW_DOMAIN, SW_APP]));
-const ENGLISH_FRAGMENTS = listFragments([EN_DOMAIN, EN_APP]).filter(
-  (fragment) => /[a-z]{3}/i.test(fragment) && !KISWAHILI_FRAGMENTS.has(fragment),
-);
+/** Matches `template` as a whole, with any values in its placeholders. */
+function createPattern(template) {
+  return new RegExp(`^${template.split(PLACEHOLDER_PATTERN).map(RegExp.escape).join('.+')}$`, 's');
+}
+
+const ENGLISH_TEMPLATES = listTemplates([EN_DOMAIN, EN_APP]);
+const ENGLISH_PATTERNS = ENGLISH_TEMPLATES.map(createPattern);
+const KISWAHILI_PATTERNS = listTemplates([SW_DOMAIN, SW_APP]).map(createPattern);
+const DISTINCTIVE_ENGLISH_FRAGMENTS = ENGLISH_TEMPLATES.flatMap((template) =>
+  template.split(PLACEHOLDER_PATTERN),
+).filter((fragment) => fragment.length >= MIN_DISTINCTIVE_LENGTH);
+
+const matchesAny = (patterns, text) => patterns.some((pattern) => pattern.test(text));
 
 function isEnglish(text) {
   const parts = text.split(' · ').map((part) => part.trim());
-  return ENGLISH_FRAGMENTS.some(
-    (fragment) => parts.includes(fragment) || (fragment.length >= MIN_DISTINCTIVE_LENGTH && text.includes(fragment)),
+  return (
+    parts.some((part) => matchesAny(ENGLISH_PATTERNS, part) && !matchesAny(KISWAHILI_PATTERNS, part)) ||
+    DISTINCTIVE_ENGLISH_FRAGMENTS.some((fragment) => text.includes(fragment))
   );
 }
 
@@ -44,7 +53,7 @@ export async function listKiswahiliProblems(page) {
   return [
     ...texts.filter(({ text }) => isEnglish(text)).map(({ text }) => `English: ${text}`),
     ...texts
-      .filter(({ text, isClipped }) => isClipped && text !== '' && KISWAHILI_FRAGMENTS.has(text))
+      .filter(({ text, isClipped }) => isClipped && matchesAny(KISWAHILI_PATTERNS, text))
       .map(({ text }) => `Clipped: ${text}`),
   ];
 }
