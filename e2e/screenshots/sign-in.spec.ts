@@ -43,8 +43,10 @@ test('sign-in and a new account', async ({ app, server, captureScreen }) => {
   await app.tapButton(/Search alerts/);
   await captureScreen('empty-alerts', 'No alerts yet.');
 
+  // Each capture changes the language, whose request would end the session before the restart.
+  await app.page.goto('about:blank');
   await server.database.deleteFrom('sessions').execute();
-  await app.page.reload();
+  await app.page.goBack();
   await captureScreen('sign-in-session-expired', /Your session has ended/);
 });
 
