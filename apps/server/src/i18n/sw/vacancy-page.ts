@@ -6,7 +6,7 @@ export const vacancyPage = {
   confirm_other: 'Zote {{count}} bado ziko wazi',
   taken_one: 'Imechukuliwa',
   taken_other: 'Zote zimechukuliwa',
-  unitsLeft: 'Au zimebaki ngapi?',
+  unitsLeft: 'Zimebaki ngapi?',
   saveCount: 'Weka',
   showOthers: 'Onyesha matangazo mengine',
   confirmAll: 'Matangazo yote {{count}} bado yako wazi',
