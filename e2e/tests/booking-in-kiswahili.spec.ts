@@ -16,6 +16,6 @@ test('a seeker books a home in Kiswahili', async ({ app, server }) => {
   await server.daraja.answerPrompt(server.daraja.prompts[0].accountReference, 0);
 
   await expect(app.getText('Booking imethibitishwa')).toBeVisible();
-  await expect(app.getButton('Pigia Joseph Mwangi')).toBeVisible();
-  await expect(app.getButton('Pata maelekezo')).toBeVisible();
+  await expect(app.getButton('Mpigie Joseph Mwangi')).toBeVisible();
+  await expect(app.getButton('Maelekezo')).toBeVisible();
 });
