@@ -36,7 +36,7 @@ export const bookings = {
     unknown: 'Iliisha mapema.',
   },
   directions: {
-    open: 'Pata maelekezo',
+    open: 'Maelekezo',
     driving: 'Kwa gari',
     transit: 'Kwa matatu',
     walking: 'Kwa miguu',

@@ -1,6 +1,6 @@
 export const commute = {
-  workIn: 'Kazi: {{name}}',
-  workAt: 'Kazi: {{name}}',
+  workIn: 'Kazi {{name}}',
+  workAt: 'Kazi {{name}}',
   unnamed: 'kazini',
   nearestToWork: 'Karibu na kazi',
   oneRide: 'Matatu moja',
