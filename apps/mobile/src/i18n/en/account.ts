@@ -59,9 +59,9 @@ export const account = {
     verifiedQuestion: 'What does Verified mean?',
     refundQuestion: 'How do I get a refund?',
     refundAnswer:
-      'If the home is already let, not as listed or has wrong contacts, open the booking and tap Report problem within {{duration}} of paying. A verifier decides, and we send refunds to the number that paid.',
+      'If the home is already let, not as listed or has wrong contacts, if nobody answers or comes, or if you are asked for a viewing fee, open the booking and tap Report problem within {{duration}} of paying. A verifier decides, and we send refunds to the number that paid.',
     refundAnswerWithoutDuration:
-      'If the home is already let, not as listed or has wrong contacts, open the booking and tap Report problem before the reservation ends. A verifier decides, and we send refunds to the number that paid.',
+      'If the home is already let, not as listed or has wrong contacts, if nobody answers or comes, or if you are asked for a viewing fee, open the booking and tap Report problem before the reservation ends. A verifier decides, and we send refunds to the number that paid.',
     missingBookingQuestion: 'I paid and got nothing',
     missingBookingAnswer:
       'M-Pesa can take a few minutes to confirm, so look in My Bookings first. Every payment ends as a reservation or a refund. If yours has not, email us the M-Pesa receipt.',

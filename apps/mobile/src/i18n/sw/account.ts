@@ -59,9 +59,9 @@ export const account = {
     verifiedQuestion: '“Imethibitishwa” inamaanisha nini?',
     refundQuestion: 'Nitarudishiwaje pesa?',
     refundAnswer:
-      'Kama nyumba imeshachukuliwa, si kama ilivyotangazwa au namba za simu si sahihi, fungua booking ubonyeze Ripoti tatizo ndani ya {{duration}} tangu ulipe. Mkaguzi ataamua, na akikubali tunarudisha pesa kwa namba iliyolipa.',
+      'Kama nyumba imeshachukuliwa, si kama ilivyotangazwa, namba za simu si sahihi, hakuna anayejibu au kufika, au umeitishwa ada ya kuiona, fungua booking ubonyeze Ripoti tatizo ndani ya {{duration}} tangu ulipe. Mkaguzi ataamua, na akikubali tunarudisha pesa kwa namba iliyolipa.',
     refundAnswerWithoutDuration:
-      'Kama nyumba imeshachukuliwa, si kama ilivyotangazwa au namba za simu si sahihi, fungua booking ubonyeze Ripoti tatizo kabla booking iishe. Mkaguzi ataamua, na akikubali tunarudisha pesa kwa namba iliyolipa.',
+      'Kama nyumba imeshachukuliwa, si kama ilivyotangazwa, namba za simu si sahihi, hakuna anayejibu au kufika, au umeitishwa ada ya kuiona, fungua booking ubonyeze Ripoti tatizo kabla booking iishe. Mkaguzi ataamua, na akikubali tunarudisha pesa kwa namba iliyolipa.',
     missingBookingQuestion: 'Nimelipa na sijapata kitu',
     missingBookingAnswer:
       'M-Pesa inaweza kuchukua dakika chache kuthibitisha, kwa hivyo angalia kwanza kwenye Booking. Kwa kila malipo, tunakuhifadhia nyumba au tunakurudishia pesa. Kama hujapata lolote, tutumie risiti ya M-Pesa kwa email.',
