@@ -18,7 +18,8 @@ function CommuteDetails({ home, workplace }: { home: Coordinates; workplace: Wor
   const { t } = useTranslation();
   const { data, error, reloadData } = useCommutes([home]);
   const [firstRide, secondRide] = data?.commutes[0]?.rides ?? [];
-  const distanceKm = calculateDistanceKm(home, workplace);
+  // The server's distance is the one on the home's card. Offline, the phone calculates it.
+  const distanceKm = data?.commutes[0]?.distanceKm ?? calculateDistanceKm(home, workplace);
   const title = t('commute.card.distance', { distance: formatDistance(distanceKm) });
 
   if (data && firstRide)

@@ -20,7 +20,7 @@ export function ResultsHeader({ listingCount, sort }: { listingCount: number; so
   useAnnouncement(countText);
 
   return (
-    <Row justify="space-between" wrap>
+    <Row justify="space-between" wrap style={styles.row}>
       <Caption weight="bold" color="text">
         {countText}
       </Caption>
@@ -34,5 +34,6 @@ export function ResultsHeader({ listingCount, sort }: { listingCount: number; so
 }
 
 const styles = StyleSheet.create({
+  row: { columnGap: SPACING.md },
   sortButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 32 },
 });
