@@ -17,7 +17,16 @@ function serializeError(error: Error & { code?: string }): object {
   };
 }
 
+/** Logs nothing for a shed request, because under overload that would cost more than answering it. */
 export class UrlOmittingLogController extends LogController {
+  override incomingRequest(): void {
+    // `registerLoadShedding` logs the requests that it admits.
+  }
+
+  override isLogDisabled(request: FastifyRequest): boolean {
+    return request.isShed;
+  }
+
   /** Called when a handler returns after its timeout. Fastify's own message quotes the URL. */
   override replyAlreadySent(_error: Error, request: FastifyRequest): void {
     request.log.warn({ req: request }, 'Reply was already sent');

@@ -15,6 +15,9 @@ declare module 'fastify' {
     /** The default is `read` for GET and HEAD, and `unlimited` for the other methods. */
     workload?: Workload;
   }
+  interface FastifyRequest {
+    isShed: boolean;
+  }
 }
 
 // The limits count requests, so a slow machine sheds nothing while its queues are short.
@@ -27,13 +30,20 @@ export const READ_LIMITS = {
 };
 const PHOTO_LIMITS = { concurrency: 8, queueLength: 500 };
 const READ_TIMEOUT_MS = 15_000;
+const SHED_LOG_INTERVAL_MS = 10_000;
 
 const { statusCode, code, message, details } = createServerBusyError('The request queue is full');
 const BUSY_BODY = JSON.stringify({ code, message, ...details } satisfies ErrorBody);
+const BUSY_HEADERS = {
+  'content-type': 'application/json',
+  'content-length': BUSY_BODY.length,
+  'retry-after': details.retryAfterSeconds,
+};
 
 /** Bypasses the error handler and the hooks, because under overload most requests end here. */
 function sendBusyResponse(reply: FastifyReply): void {
-  reply.headers({ 'content-type': 'application/json', 'retry-after': details.retryAfterSeconds }).hijack();
+  reply.request.isShed = true;
+  reply.headers(BUSY_HEADERS).hijack();
   reply.raw.writeHead(statusCode, reply.getHeaders() as OutgoingHttpHeaders).end(BUSY_BODY);
 }
 
@@ -55,6 +65,14 @@ export function registerLoadShedding(server: Server): void {
     return policy.queueSlots > (isSignedOutRead ? READ_LIMITS.signedInSlotCount : 0);
   }
 
+  let shedCount = 0;
+  const logTimer = setInterval(() => {
+    if (shedCount > 0) server.log.warn({ shedCount }, 'Requests were shed');
+    shedCount = 0;
+  }, SHED_LOG_INTERVAL_MS).unref();
+  server.addHook('onClose', async () => clearInterval(logTimer));
+
+  server.decorateRequest('isShed', false);
   server.addHook('onRoute', (route) => {
     const workload = route.config?.workload ?? getDefaultWorkload(route.method);
     route.config = { ...route.config, workload };
@@ -64,8 +82,12 @@ export function registerLoadShedding(server: Server): void {
   server.addHook('onRequest', (request, reply, done) => {
     const { workload = 'unlimited' } = request.routeOptions.config;
     const policy = bulkheads[workload];
+    if (policy && !hasQueueSlot(policy, request)) {
+      shedCount += 1;
+      return sendBusyResponse(reply);
+    }
+    request.log.info({ req: request }, 'incoming request');
     if (!policy) return done();
-    if (!hasQueueSlot(policy, request)) return sendBusyResponse(reply);
 
     async function runRequest(): Promise<void> {
       await waitForEmptyAcceptQueue();

@@ -46,6 +46,14 @@ describe('with the read queue full and the general pool exhausted', () => {
     });
   });
 
+  it('logs no line for a shed read', async ({ server }) => {
+    await using overload = await overloadServer(server);
+
+    const { headers } = await server.sendRequest(overload.user, 'GET', '/account');
+
+    expect(server.logLines.filter((line) => line.includes(headers['x-request-id']))).toEqual([]);
+  });
+
   it('starts a booking', async ({ server }) => {
     const listing = await createApprovedListing(server);
     await using overload = await overloadServer(server);
