@@ -9,8 +9,13 @@ import type { Server } from '../../http/server.ts';
 import { renderLegalPage } from './legal-pages.ts';
 import { renderSharePage, renderUnlistedPage } from './share-page.ts';
 
-/** The pages' language switch sets `lang`, which overrides `Accept-Language`. An unsupported value is ignored. */
-const pageQuerySchema = z.object({ lang: z.string().optional() });
+/** The pages' language switch sets `lang`, which overrides `Accept-Language`. An unsupported tag is ignored. */
+const pageQuerySchema = z.object({
+  lang: z
+    .string()
+    .regex(/^[\w-]{0,35}$/)
+    .optional(),
+});
 
 function getPageLanguage(request: FastifyRequest<{ Querystring: z.infer<typeof pageQuerySchema> }>): Language {
   return LANGUAGES.find((language) => language === request.query.lang) ?? getRequestLanguage(request);
