@@ -41,7 +41,7 @@ async function payAndLoseResponse({ apiClient }: TestApp, errorCode: ApiErrorCod
   await pressButton(/^Pay/);
 }
 
-async function reconnect({ apiClient }: TestApp) {
+async function restoreConnection({ apiClient }: TestApp) {
   apiClient.state.isReachable = true;
   await advanceTime(5000);
 }
@@ -137,7 +137,7 @@ describe('a lost response to Pay', () => {
     const app = await renderPayScreen();
     await payAndLoseResponse(app, 'offline', [booking]);
 
-    await reconnect(app);
+    await restoreConnection(app);
 
     expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   });
@@ -157,7 +157,7 @@ describe('a lost response to Pay', () => {
     const app = await renderPayScreen(bookings);
     await payAndLoseResponse(app, 'offline', bookings);
 
-    await reconnect(app);
+    await restoreConnection(app);
 
     expect(screen.getByRole('button', { name: /^Pay/ })).toBeEnabled();
     expect(screen.getByText('The connection dropped. Try again.')).toBeOnTheScreen();

@@ -11,7 +11,7 @@ async function submitNumber(buttonName: string) {
   await pressButton(buttonName);
 }
 
-function reconnect({ apiClient }: TestApp) {
+function restoreConnection({ apiClient }: TestApp) {
   apiClient.state.isReachable = true;
   return advanceTime(6000);
 }
@@ -85,7 +85,7 @@ describe('a code that could not be checked', () => {
   });
 
   it('signs in on reconnection', async () => {
-    await reconnect(await enterCodeOffline());
+    await restoreConnection(await enterCodeOffline());
 
     expect(screen.getByRole('tab', { name: 'Browse' })).toBeSelected();
   });
@@ -126,7 +126,7 @@ describe('the token of an offline sign-out', () => {
   it('is revoked on reconnection', async () => {
     const app = await signOutOffline();
 
-    await reconnect(app);
+    await restoreConnection(app);
 
     expect(app.apiClient.signOut.mock.calls).toEqual([['token']]);
   });
@@ -143,7 +143,7 @@ describe('the token of an offline sign-out', () => {
   it('is revoked a minute after a timeout', async () => {
     const app = await signOutOffline();
     app.apiClient.signOut.mockRejectedValueOnce(new ApiError('timeout'));
-    await reconnect(app);
+    await restoreConnection(app);
 
     await advanceTime(60_000);
 
@@ -154,7 +154,7 @@ describe('the token of an offline sign-out', () => {
     const app = await signOutOffline();
     app.apiClient.signOut.mockRejectedValue(new ApiError('unauthenticated'));
 
-    await reconnect(app);
+    await restoreConnection(app);
 
     expect(app.device.secureStorage.valuesByKey).toEqual(new Map());
   });

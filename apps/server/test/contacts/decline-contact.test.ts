@@ -31,13 +31,13 @@ async function createLiveListing(server, contacts = [CARETAKER, LANDLORD]) {
   return approveListing(server, await createListingWithContactLink(server, { contacts }));
 }
 
-function decline(server, { linkPath }) {
+function declineContact(server, { linkPath }) {
   return requestLinkPage(server, linkPath, { answer: 'decline' });
 }
 
 async function createDeclinedListing(server, contacts) {
   const listing = await createLiveListing(server, contacts);
-  await decline(server, listing);
+  await declineContact(server, listing);
   return { ...listing, ...(await getOwnListing(server, listing)) };
 }
 
@@ -77,7 +77,7 @@ describe('the listing', () => {
     const withoutNumber = await createApprovedListing(server, { owner: listing.owner, contacts: [LANDLORD] });
     const ofOtherLister = await createApprovedListing(server);
 
-    await decline(server, listing);
+    await declineContact(server, listing);
 
     expect((await searchListingIds(server)).toSorted()).toEqual([withoutNumber.id, ofOtherLister.id].toSorted());
   });
@@ -85,7 +85,7 @@ describe('the listing', () => {
   it('refuses an approval of the version before the refusal', async ({ server }) => {
     const listing = await createListingWithContactLink(server, { contacts: [CARETAKER, LANDLORD] });
 
-    await decline(server, listing);
+    await declineContact(server, listing);
 
     expect((await requestApproval(server, listing)).body.code).toBe('listing_changed');
   });
@@ -108,7 +108,7 @@ describe('the listing', () => {
     const listing = await createLiveListing(server);
     await callApi(server, listing.owner, 'POST', `/listings/${listing.id}/mark-let`, {});
 
-    await decline(server, listing);
+    await declineContact(server, listing);
 
     const { status } = await callApi(server, listing.owner, 'POST', `/listings/${listing.id}/mark-available`, {});
     expect(status).toBe('pending');
@@ -119,7 +119,7 @@ describe('the lister', () => {
   it('is told once, however often the form is sent', async ({ server }) => {
     const listing = await createLiveListing(server);
 
-    await Promise.all([decline(server, listing), decline(server, listing)]);
+    await Promise.all([declineContact(server, listing), decline(server, listing)]);
     await server.runQueuedJobs();
 
     expect(await listNotificationTypes(server, listing.owner)).toEqual(['contact_declined', 'listing_approved']);
@@ -159,7 +159,7 @@ describe('an active booking', () => {
     const listing = await createLiveListing(server);
     const { seeker } = await createViewingBooking(server, { listing });
 
-    await decline(server, listing);
+    await declineContact(server, listing);
 
     expect((await callApi(server, seeker, 'GET', `/listings/${listing.id}/unlocked`)).contacts).toEqual([LANDLORD]);
   });
@@ -168,7 +168,7 @@ describe('an active booking', () => {
     const listing = await createLiveListing(server);
     const { id } = await createViewingBooking(server, { listing });
 
-    await decline(server, listing);
+    await declineContact(server, listing);
 
     const { contacts } = await callApiAsVerifier(server, 'GET', `/listings/${listing.id}/unlocked?bookingId=${id}`);
     expect(contacts).toEqual([CARETAKER, LANDLORD]);
@@ -178,7 +178,7 @@ describe('an active booking', () => {
     const listing = await createLiveListing(server);
     await createViewingBooking(server, { listing });
 
-    await decline(server, listing);
+    await declineContact(server, listing);
     await server.runQueuedJobs();
 
     expect(server.inbox.listTexts(CARETAKER.phone).join()).not.toContain('reserved');
@@ -189,7 +189,7 @@ describe('an active booking', () => {
     const listing = await createLiveListing(server);
     const booking = await createLinkedBooking(server, { listing });
 
-    await decline(server, listing);
+    await declineContact(server, listing);
 
     expect((await requestLinkPage(server, booking.linkPath)).status).toBe(410);
   });
@@ -198,7 +198,7 @@ describe('an active booking', () => {
     const listing = await createLiveListing(server, [CARETAKER]);
     const booking = await createViewingBooking(server, { listing });
 
-    await decline(server, listing);
+    await declineContact(server, listing);
 
     expect((await getBooking(server, booking)).status).toBe('disputed');
   });
@@ -208,7 +208,7 @@ it('makes a refund case of a payment that was in progress', async ({ server }) =
   const listing = await createLiveListing(server);
   const booking = await createPendingBooking(server, { listing });
 
-  await decline(server, listing);
+  await declineContact(server, listing);
   await server.daraja.answerPrompt(booking.id, 0);
 
   expect((await getBooking(server, booking)).status).toBe('disputed');
@@ -236,7 +236,7 @@ describe('personal data', () => {
     const listing = await createLiveListing(server);
     const { seeker } = await createViewingBooking(server, { listing });
 
-    await decline(server, listing);
+    await declineContact(server, listing);
 
     expect(JSON.stringify(await callApi(server, seeker, 'GET', '/account/data'))).not.toContain(CARETAKER.phone);
   });
