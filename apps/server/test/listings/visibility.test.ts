@@ -106,7 +106,13 @@ describe('getUnlockedListing', () => {
 
     const { body } = await getUnlockedListing(server, await createVerifier(server), listingId);
 
-    expect(body).toEqual({ ...EDITED_DETAILS, approvedDetails: BOOKED_DETAILS, revision: expect.any(String) });
+    expect(body).toEqual({
+      ...EDITED_DETAILS,
+      approvedDetails: BOOKED_DETAILS,
+      revision: expect.any(String),
+      contactAnswers: [{ phone: '+254700000202', status: 'waiting' }],
+      declinedContacts: [],
+    });
   });
 
   it("returns a booking's copy to a verifier who passes bookingId", async ({ server }) => {
