@@ -119,7 +119,7 @@ describe('the lister', () => {
   it('is told once, however often the form is sent', async ({ server }) => {
     const listing = await createLiveListing(server);
 
-    await Promise.all([declineContact(server, listing), decline(server, listing)]);
+    await Promise.all([declineContact(server, listing), declineContact(server, listing)]);
     await server.runQueuedJobs();
 
     expect(await listNotificationTypes(server, listing.owner)).toEqual(['contact_declined', 'listing_approved']);
