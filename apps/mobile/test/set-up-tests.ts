@@ -9,5 +9,6 @@ beforeEach(() => {
 
 // React reports a crash that the error boundary caught, or an update outside `act`, only through the console.
 afterEach(() => {
-  expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+  // As text, because the diff of a React fiber takes minutes to print.
+  expect(consoleSpies.flatMap((spy) => spy.mock.calls).map(String)).toEqual([]);
 });

@@ -200,6 +200,8 @@ describe('Review', () => {
       dispute,
       booking: createPaidBooking(),
       bookedTerms: null,
+      viewingEvents: [],
+      listerReply: null,
       isListingDeleted: false,
       seeker: null,
       lister: null,
