@@ -25,7 +25,7 @@ test('a listing that its lister changed', async ({ app, server, captureScreen })
   await app.launchApp(saver);
   await app.tapButton('Saved homes');
   await captureScreen('saved-under-review', 'Under review');
-  await app.tapButton(new RegExp(listing.title));
+  await app.tapButton(/Under review/);
   await captureScreen('detail-under-review', 'This home is under review.');
 
   await app.launchApp(await createVerifier(server));
