@@ -164,7 +164,8 @@ describe('with a workplace', () => {
 describe("a listing's commute", () => {
   async function openListing(rides: Ride[], workplaceName = 'Upper Hill') {
     const { apiClient } = await renderBrowse();
-    apiClient.listCommutes.mockResolvedValue({ commutes: [{ distanceKm: 11, rides }], source: SOURCE });
+    if (rides.length > 0)
+      apiClient.listCommutes.mockResolvedValue({ commutes: [{ distanceKm: 11, rides }], source: SOURCE });
     await setWorkplace(workplaceName);
     await openListItem(LISTING_TITLE);
   }
