@@ -1,3 +1,4 @@
+import { importFields } from './en/import-fields.ts';
 import { legalTitles } from './en/legal-titles.ts';
 import { listing } from './en/listing.ts';
 import { moderation } from './en/moderation.ts';
@@ -5,4 +6,4 @@ import { time } from './en/time.ts';
 import { validation } from './en/validation.ts';
 import { viewingSlot } from './en/viewing-slot.ts';
 
-export const EN_CATALOG = { legalTitles, listing, moderation, time, validation, viewingSlot };
+export const EN_CATALOG = { importFields, legalTitles, listing, moderation, time, validation, viewingSlot };

@@ -57,6 +57,10 @@ export const errors = {
     code_send_failed: "Couldn't send code, try again",
     photo_invalid: "We couldn't read that photo. Choose another one.",
     photo_missing: 'A photo is no longer available. Remove it and add it again.',
+    already_imported: 'This home is already in My Listings.',
+    sheet_too_large: 'This file is too large. Copy the homes into a new spreadsheet of under 5 MB.',
+    sheet_too_many_rows: 'This sheet has more than 1,000 rows. Split it into smaller files.',
+    sheet_unreadable: 'We couldn’t read this file. Save it as CSV or XLSX, without a password, and try again.',
     photo_quota_reached:
       'Your photo storage is full. Delete listings you no longer need; their space is free a week later.',
     listing_limit_reached: 'You have reached the limit of 1,000 listings. Delete some to add more.',

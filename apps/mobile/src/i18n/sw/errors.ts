@@ -57,6 +57,10 @@ export const errors = {
     code_send_failed: 'Code haikutumwa, jaribu tena',
     photo_invalid: 'Hatukuweza kufungua picha hiyo. Chagua nyingine.',
     photo_missing: 'Picha moja haipatikani tena. Iondoe, kisha uiweke tena.',
+    already_imported: 'Nyumba hii tayari iko kwenye matangazo yako.',
+    sheet_too_large: 'Faili hii ni kubwa mno. Nakili nyumba kwenye spreadsheet mpya ya chini ya MB 5.',
+    sheet_too_many_rows: 'Faili hii ina zaidi ya mistari 1,000. Igawanye iwe faili ndogo.',
+    sheet_unreadable: 'Hatukuweza kusoma faili hii. Ihifadhi kama CSV au XLSX, bila password, kisha ujaribu tena.',
     photo_quota_reached:
       'Nafasi yako ya picha imejaa. Futa matangazo usiyohitaji; nafasi yake itarudi baada ya wiki moja.',
     listing_limit_reached: 'Umefikisha matangazo 1,000, ambayo ndiyo mwisho. Futa mengine ili uongeze.',
