@@ -8,6 +8,7 @@ test('listing form', async ({ app, server, captureScreen }) => {
   await app.launchApp(await createUser(server, { displayName: 'Grace Wanjiru' }));
   await app.openTab('My Listings');
   await app.tapButton('Add listing');
+  await app.tapButton('Step by step');
   await app.tapButton('Next');
   await captureScreen('form-photos-missing', 'Add at least 1 photo');
   await app.addGalleryPhotos(['one-bedroom-1', 'one-bedroom-2'].map(getDemoPhotoPath));

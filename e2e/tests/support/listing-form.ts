@@ -5,6 +5,7 @@ import { launchTab } from './screens.ts';
 export async function openListingForm(app, lister) {
   await launchTab(app, lister, 'My Listings');
   await app.tapButton('Add listing');
+  await app.tapButton('Step by step');
 }
 
 /** Resolves when every photo is uploaded. */

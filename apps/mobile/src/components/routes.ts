@@ -41,6 +41,7 @@ export type StackRoutes = {
   };
   PaymentStatus: { bookingId: string; input?: StartBookingInput };
   Booking: { bookingId: string };
+  AddListing: undefined;
   /** A stored draft with the same `listingId` takes precedence over `draft`. */
   ListingForm: { draft: ListingDraft };
   ReviewQueue: undefined;

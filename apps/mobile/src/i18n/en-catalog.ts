@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { addListing } from './en/add-listing';
 import { bookingParts } from './en/booking-parts';
 import { bookings } from './en/bookings';
 import { browse } from './en/browse';
@@ -19,6 +20,7 @@ import { signIn } from './en/sign-in';
 
 export const EN_CATALOG = {
   account,
+  addListing,
   bookingParts,
   bookings,
   browse,

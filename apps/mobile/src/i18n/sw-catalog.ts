@@ -1,4 +1,5 @@
 import { account } from './sw/account';
+import { addListing } from './sw/add-listing';
 import { bookingParts } from './sw/booking-parts';
 import { bookings } from './sw/bookings';
 import { browse } from './sw/browse';
@@ -19,6 +20,7 @@ import { signIn } from './sw/sign-in';
 
 export const SW_CATALOG = {
   account,
+  addListing,
   bookingParts,
   bookings,
   browse,

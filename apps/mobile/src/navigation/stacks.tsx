@@ -4,6 +4,7 @@ import { useSignedInState } from '../api/signed-in-provider';
 import type { StackRoutes } from '../components/routes';
 import { EditNameScreen } from '../features/account/edit-name-screen';
 import { HelpScreen } from '../features/account/help-screen';
+import { AddListingScreen } from '../features/add-listing/add-listing-screen';
 import { BookingScreen } from '../features/bookings/booking-screen';
 import { SearchAlertsScreen } from '../features/browse/saved/search-alerts-screen';
 import { SearchScreen } from '../features/browse/search/search-screen';
@@ -70,6 +71,7 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="Pay" component={PayScreen} />
       <Stack.Screen name="PaymentStatus" component={PaymentStatusScreen} />
       <Stack.Screen name="Booking" component={BookingScreen} />
+      <Stack.Screen name="AddListing" component={AddListingScreen} />
       <Stack.Screen name="ListingForm" component={ListingFormScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
       <Stack.Screen name="Disputes" component={DisputesScreen} />

@@ -26,6 +26,7 @@ it("announces a stepper's value only after it changes", async () => {
   await renderSignedInApp();
   await openTab('My Listings');
   await pressButton('Add listing');
+  await pressButton('Step by step');
   await pressButton('Add photo');
   await pressButton('Next');
 

@@ -2,7 +2,7 @@ import { useApiClient } from '../../api/api-context';
 import { useDevice } from '../../device/device-context';
 import { useAppNavigation } from '../routes';
 import { fetchDraftOriginal } from './fetch-draft-original';
-import { EMPTY_FORM_VALUES, STEP_INDEXES } from './listing-form-values';
+import { STEP_INDEXES } from './listing-form-values';
 
 interface ListingFormOpener {
   addListing(): void;
@@ -17,9 +17,7 @@ export function useListingFormOpener(): ListingFormOpener {
 
   return {
     addListing() {
-      navigation.navigate('ListingForm', {
-        draft: { listingId: device.createUuid(), stepIndex: STEP_INDEXES.photos, values: EMPTY_FORM_VALUES },
-      });
+      navigation.navigate('AddListing');
     },
     async editListing(listingId) {
       const original = await fetchDraftOriginal(apiClient, listingId);
