@@ -19,6 +19,7 @@ import * as savedNotes from './migrations/016-saved-notes.ts';
 import * as disputeReplies from './migrations/017-dispute-replies.ts';
 import * as contactConfirmations from './migrations/018-contact-confirmations.ts';
 import * as listingPinIndex from './migrations/019-listing-pin-index.ts';
+import * as furnishingAndAgentFee from './migrations/020-furnishing-and-agent-fee.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -40,6 +41,7 @@ const MIGRATIONS = {
   '017-dispute-replies': disputeReplies,
   '018-contact-confirmations': contactConfirmations,
   '019-listing-pin-index': listingPinIndex,
+  '020-furnishing-and-agent-fee': furnishingAndAgentFee,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

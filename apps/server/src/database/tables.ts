@@ -244,6 +244,7 @@ export interface SearchCriteria extends AreaCriteria {
   amenities?: string[];
   minWaterDaysPerWeek?: number;
   toilet?: string;
+  furnishings?: string[];
 }
 
 export interface Tables extends ContactTables, ViewingTables {

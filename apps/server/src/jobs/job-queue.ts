@@ -23,9 +23,10 @@ export interface PreviousOffer {
   rentKes: number;
   bedrooms: number;
   amenities: string[];
-  /** These two are absent from a job that an earlier release queued. */
+  /** These three are absent from a job that an earlier release queued. */
   waterDaysPerWeek?: number | null;
   toilet?: string | null;
+  furnishing?: string | null;
   listedUntil: string;
 }
 

@@ -12,6 +12,8 @@ const OPTIONAL_FIELDS = [
   ['floor', 2, null],
   ['hasLift', true, null],
   ['toilet', 'private', null],
+  ['furnishing', 'partial', null],
+  ['agentFeeKes', 5000, null],
   ['stageWalkMinutes', 5, null],
   ['availableFrom', '2027-02-01', null],
 ];

@@ -43,6 +43,7 @@ it('refuses a sixth area', async ({ server }) => {
 it.for([
   { filters: { hasDailyWater: true }, changes: { waterDaysPerWeek: 7 }, expectedTypes: ['search_alert_matched'] },
   { filters: { hasPrivateToilet: true }, changes: { toilet: 'private' }, expectedTypes: ['search_alert_matched'] },
+  { filters: { isFurnished: true }, changes: { furnishing: 'full' }, expectedTypes: ['search_alert_matched'] },
   { filters: { area: 'Ruaka' }, changes: { toilet: 'private' }, expectedTypes: [] },
 ])(
   'sends $expectedTypes for $filters after the edit $changes',

@@ -48,6 +48,8 @@ export const MATCHING_CASES = [
   { name: 'no route and no maxRides', filters: { workplace: ONE_RIDE_TO_NYALI.workplace }, overrides: {} },
   { name: 'water every day', filters: { hasDailyWater: true }, overrides: { waterDaysPerWeek: 7 } },
   { name: 'a private toilet', filters: { hasPrivateToilet: true }, overrides: { toilet: 'private' } },
+  { name: 'full furnishing', filters: { isFurnished: true }, overrides: { furnishing: 'full' } },
+  { name: 'partial furnishing', filters: { isFurnished: true }, overrides: { furnishing: 'partial' } },
   {
     name: 'a shared toilet for hasPrivateToilet=false',
     filters: { hasPrivateToilet: false },
@@ -86,6 +88,8 @@ export const NON_MATCHING_CASES = [
   { name: 'unstated water', filters: { hasDailyWater: true }, overrides: { waterDaysPerWeek: null } },
   { name: 'a shared toilet', filters: { hasPrivateToilet: true }, overrides: { toilet: 'shared' } },
   { name: 'an unstated toilet', filters: { hasPrivateToilet: true }, overrides: { toilet: null } },
+  { name: 'no furnishing', filters: { isFurnished: true }, overrides: { furnishing: 'none' } },
+  { name: 'unstated furnishing', filters: { isFurnished: true }, overrides: { furnishing: null } },
 ];
 
 export async function getSearchResult(server, path, query = {}) {

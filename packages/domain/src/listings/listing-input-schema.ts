@@ -6,7 +6,14 @@ import { createKesSchema } from '../money/kes.ts';
 import { phoneSchema } from '../phones/phone-number.ts';
 import { MAX_PHOTO_COUNT } from '../photos/photo-limits.ts';
 import { createPublicTextSchema } from '../text/text-schemas.ts';
-import { AMENITIES, CONTACT_ROLES, hasSeparateBedrooms, LISTING_TYPES, TOILET_TYPES } from './listing-enums.ts';
+import {
+  AMENITIES,
+  CONTACT_ROLES,
+  FURNISHINGS,
+  hasSeparateBedrooms,
+  LISTING_TYPES,
+  TOILET_TYPES,
+} from './listing-enums.ts';
 
 export const MAX_RENT_KES = 1_000_000;
 export const MAX_BEDROOM_COUNT = 20;
@@ -71,6 +78,7 @@ export const listingInputSchema = z
     monthlyChargesKes: createOptionalKesSchema('monthlyCharges', 200_000),
     depositKes: createOptionalKesSchema('deposits', 6_000_000),
     depositNote: createOptionalTextSchema('depositNote', 200),
+    agentFeeKes: createOptionalKesSchema('agentFee', MAX_RENT_KES),
     amenities: z
       .array(z.enum(AMENITIES))
       .overwrite((amenities) => AMENITIES.filter((amenity) => amenities.includes(amenity)))
@@ -83,6 +91,7 @@ export const listingInputSchema = z
     floor: createIntegerSchema('floor', 0, MAX_FLOOR).nullish(),
     hasLift: z.boolean().nullish(),
     toilet: z.enum(TOILET_TYPES).nullish(),
+    furnishing: z.enum(FURNISHINGS).nullish(),
     stageWalkMinutes: createIntegerSchema('stageWalk', 1, 120).nullish(),
     availableFrom: z.iso.date(encodeMessage('invalidDate')).nullish(),
     lat: z

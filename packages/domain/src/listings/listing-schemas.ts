@@ -4,7 +4,14 @@ import { photoSetSchema } from '../photos/photo-schemas.ts';
 import { reasonPartsSchema } from '../reviews/moderation-reasons.ts';
 import { bookingSettingsSchema } from '../settings/settings-schemas.ts';
 import { viewingStatisticsSchema } from '../viewings/viewing-schemas.ts';
-import { AMENITIES, CONTACT_ROLES, LISTING_STATUSES, LISTING_TYPES, TOILET_TYPES } from './listing-enums.ts';
+import {
+  AMENITIES,
+  CONTACT_ROLES,
+  FURNISHINGS,
+  LISTING_STATUSES,
+  LISTING_TYPES,
+  TOILET_TYPES,
+} from './listing-enums.ts';
 
 /** What a listing offers. `lat` and `lng` are rounded to 3 decimals. */
 export const listingTermsSchema = photoSetSchema.extend({
@@ -15,12 +22,15 @@ export const listingTermsSchema = photoSetSchema.extend({
   monthlyChargesKes: z.number().nullable(),
   depositKes: z.number().nullable(),
   depositNote: z.string(),
+  /** Paid once, on moving in. */
+  agentFeeKes: z.number().nullable().default(null),
   amenities: z.array(z.enum(AMENITIES)),
   description: z.string(),
   waterDaysPerWeek: z.number().nullable(),
   floor: z.number().nullable(),
   hasLift: z.boolean().nullable(),
   toilet: z.enum(TOILET_TYPES).nullable(),
+  furnishing: z.enum(FURNISHINGS).nullable().default(null),
   stageWalkMinutes: z.number().nullable(),
   availableFrom: z.string().nullable(),
   lat: z.number(),

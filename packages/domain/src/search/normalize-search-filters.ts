@@ -17,6 +17,7 @@ export function normalizeSearchFilters(filters: SearchFilters): SearchFilters {
     amenities: omitIfEmpty(AMENITIES.filter((amenity) => amenities.includes(amenity))),
     hasDailyWater: filters.hasDailyWater || undefined,
     hasPrivateToilet: filters.hasPrivateToilet || undefined,
+    isFurnished: filters.isFurnished || undefined,
     workplace: workplace && { ...roundCoordinates(workplace), name: workplace.name || undefined },
     maxRides: workplace && filters.maxRides,
   };

@@ -51,6 +51,8 @@ export const searchFiltersSchema = z.object({
   amenities: z.array(z.enum(AMENITIES)).max(AMENITIES.length).optional(),
   hasDailyWater: z.boolean().optional(),
   hasPrivateToilet: z.boolean().optional(),
+  /** Fully or partly. */
+  isFurnished: z.boolean().optional(),
   /** Omits no listing without `maxRides`. */
   workplace: workplaceSchema.optional(),
   maxRides: z.literal(1).optional(),
@@ -64,6 +66,7 @@ const filterParametersSchema = searchFiltersSchema.extend({
   bedrooms: numberListSchema.pipe(bedroomListSchema).optional(),
   hasDailyWater: z.stringbool().optional(),
   hasPrivateToilet: z.stringbool().optional(),
+  isFurnished: z.stringbool().optional(),
   workplace: coordinatesParameterSchema.optional(),
   maxRides: z.string().transform(Number).pipe(z.literal(1)).optional(),
   beds: z

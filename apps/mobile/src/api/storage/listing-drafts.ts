@@ -22,6 +22,7 @@ const listingFormValuesSchema = listingTermsSchema.omit({ photoUrls: true, photo
   rentKes: z.string(),
   monthlyChargesKes: z.string(),
   depositKes: z.string(),
+  agentFeeKes: z.string().default(''),
   vacantUnitCount: z.number(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),

@@ -2,6 +2,7 @@ import type { CostTotal } from '@house-hunting/domain/listings/listing-costs';
 import type {
   Amenity,
   ContactRole,
+  Furnishing,
   ListingStatus,
   ListingType,
   ToiletType,
@@ -33,6 +34,10 @@ export function getContactRoleLabel(role: ContactRole): string {
 
 export function getToiletLabel(toilet: ToiletType): string {
   return t([`listing.toilets.${toilet}`, 'listing.toilets.unknown']);
+}
+
+export function getFurnishingLabel(furnishing: Furnishing): string {
+  return t([`listing.furnishings.${furnishing}`, 'listing.furnishings.unknown']);
 }
 
 const getAmenityIcon = createEnumLookup<Amenity, LucideIcon>(

@@ -8,6 +8,7 @@ import {
   formatSize,
   formatWaterDays,
   getAmenityAppearance,
+  getFurnishingLabel,
   getListingTypeLabel,
   getToiletLabel,
 } from './listing-labels';
@@ -40,12 +41,14 @@ const TERM_FORMATTERS: Record<TermName, (terms: ListingTerms) => string> = {
   monthlyChargesKes: (terms) => formatOptional(terms.monthlyChargesKes, formatNumber),
   depositKes: (terms) => formatOptional(terms.depositKes, formatNumber),
   depositNote: (terms) => terms.depositNote,
+  agentFeeKes: (terms) => formatOptional(terms.agentFeeKes, formatNumber),
   amenities: (terms) => terms.amenities.map((amenity) => getAmenityAppearance(amenity).label).join(', '),
   description: (terms) => terms.description,
   waterDaysPerWeek: (terms) => formatOptional(terms.waterDaysPerWeek, formatWaterDays),
   floor: (terms) => formatOptional(terms.floor, formatFloor),
   hasLift: (terms) => formatOptional(terms.hasLift, (hasLift) => t(hasLift ? 'common.yes' : 'common.no')),
   toilet: (terms) => formatOptional(terms.toilet, getToiletLabel),
+  furnishing: (terms) => formatOptional(terms.furnishing, getFurnishingLabel),
   stageWalkMinutes: (terms) =>
     formatOptional(terms.stageWalkMinutes, (count) => t('common.duration.shortMinutes', { count })),
   availableFrom: (terms) => formatOptional(terms.availableFrom, formatDate),

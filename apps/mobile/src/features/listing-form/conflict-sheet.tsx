@@ -9,6 +9,7 @@ import {
   formatSize,
   formatWaterDays,
   getAmenityAppearance,
+  getFurnishingLabel,
   getListingTypeLabel,
   getToiletLabel,
 } from '../../components/listing/listing-labels';
@@ -45,6 +46,7 @@ function getGroupRows(): Record<FieldGroup, GroupRow> {
     ],
     depositKes: [t('listingForm.details.deposits'), ({ depositKes }) => formatAmount(depositKes)],
     depositNote: [t('listingForm.details.depositNote'), ({ depositNote }) => depositNote],
+    agentFeeKes: [t('listingParts.fields.agentFeeKes'), ({ agentFeeKes }) => formatAmount(agentFeeKes)],
     amenities: [
       t('listingForm.details.amenities'),
       ({ amenities }) => amenities.map((amenity) => getAmenityAppearance(amenity).label).join(', '),
@@ -61,6 +63,10 @@ function getGroupRows(): Record<FieldGroup, GroupRow> {
       ({ hasLift }) => hasLift !== null && (hasLift ? t('listingForm.facts.hasLift') : t('listingForm.facts.noLift')),
     ],
     toilet: [t('listingForm.facts.toilet'), ({ toilet }) => toilet !== null && getToiletLabel(toilet)],
+    furnishing: [
+      t('listingParts.fields.furnishing'),
+      ({ furnishing }) => furnishing !== null && getFurnishingLabel(furnishing),
+    ],
     stageWalkMinutes: [
       t('listingForm.facts.stageWalk'),
       ({ stageWalkMinutes }) =>

@@ -1,4 +1,4 @@
-import { AMENITIES, TOILET_TYPES } from '@house-hunting/domain/listings/listing-enums';
+import { AMENITIES, FURNISHINGS, TOILET_TYPES } from '@house-hunting/domain/listings/listing-enums';
 import {
   listingInputSchema,
   MAX_CONTACT_COUNT,
@@ -37,21 +37,23 @@ export function listInvalidFields(errors: FormikErrors<FieldValues>): string[] {
 }
 
 /**
- * The input of `listingInputSchema`. A photo that is not uploaded yet is represented by its draft id. An amenity or
- * toilet type that only a newer server knows is left out, because the schema would refuse it.
+ * The input of `listingInputSchema`. A photo that is not uploaded yet is represented by its draft id. An enum value
+ * that only a newer server knows is left out, because the schema would refuse it.
  */
-export function toSchemaInput({ photos, amenities, toilet, ...fieldValues }: ListingFormValues): object {
+export function toSchemaInput({ photos, amenities, toilet, furnishing, ...fieldValues }: ListingFormValues): object {
   return {
     ...fieldValues,
     photoIds: photos.map((photo) => photo.upload?.id ?? photo.id),
     amenities: amenities.filter((amenity) => AMENITIES.includes(amenity)),
     toilet: toilet && TOILET_TYPES.includes(toilet) ? toilet : null,
+    furnishing: furnishing && FURNISHINGS.includes(furnishing) ? furnishing : null,
   };
 }
 
 /** The request body for valid `values`. It restores what `toSchemaInput` leaves out, so that an edit erases nothing. */
 export function parseFormValues(values: ListingFormValues): ListingInput {
-  return { ...listingInputSchema.parse(toSchemaInput(values)), amenities: values.amenities, toilet: values.toilet };
+  const { amenities, toilet, furnishing } = values;
+  return { ...listingInputSchema.parse(toSchemaInput(values)), amenities, toilet, furnishing };
 }
 
 /** Whether saving `values` takes an approved listing out of Browse until it is reviewed. */

@@ -64,6 +64,8 @@ export const listingParts = {
     monthlyChargesKes: 'Monthly extras',
     depositKes: 'Deposits',
     depositNote: 'Deposit note',
+    agentFeeKes: "Agent's fee",
+    furnishing: 'Furniture',
     amenities: 'Amenities',
     description: 'Description',
     waterDaysPerWeek: 'Water',

@@ -64,6 +64,8 @@ export const listingParts = {
     monthlyChargesKes: 'Gharama zingine za mwezi',
     depositKes: 'Deposit',
     depositNote: 'Maelezo ya deposit',
+    agentFeeKes: 'Ada ya agent',
+    furnishing: 'Fanicha',
     amenities: 'Huduma',
     description: 'Maelezo',
     waterDaysPerWeek: 'Maji',

@@ -16,8 +16,8 @@ function isListed({ status, vacancyConfirmedAt }: ListingRow, now: Date): boolea
 }
 
 function toPreviousOffer(terms: Omit<PreviousOffer, 'listedUntil'>, listedUntil: Date): PreviousOffer {
-  const { rentKes, bedrooms, amenities, waterDaysPerWeek, toilet } = terms;
-  return { rentKes, bedrooms, amenities, waterDaysPerWeek, toilet, listedUntil: listedUntil.toISOString() };
+  const { rentKes, bedrooms, amenities, waterDaysPerWeek, toilet, furnishing } = terms;
+  return { rentKes, bedrooms, amenities, waterDaysPerWeek, toilet, furnishing, listedUntil: listedUntil.toISOString() };
 }
 
 /** Compares the searchable fields that change without a review. */
@@ -25,7 +25,8 @@ function canMatchMoreAlerts(listing: ListingRow, previous: ListingRow): boolean 
   return (
     listing.amenities.some((amenity) => !previous.amenities.includes(amenity)) ||
     listing.waterDaysPerWeek !== previous.waterDaysPerWeek ||
-    listing.toilet !== previous.toilet
+    listing.toilet !== previous.toilet ||
+    listing.furnishing !== previous.furnishing
   );
 }
 

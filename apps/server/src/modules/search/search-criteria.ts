@@ -40,5 +40,6 @@ export function toSearchCriteria(input: SearchFilters): SearchCriteria {
     amenities: filters.amenities,
     minWaterDaysPerWeek: filters.hasDailyWater ? DAYS_PER_WEEK : undefined,
     toilet: filters.hasPrivateToilet ? 'private' : undefined,
+    furnishings: filters.isFurnished ? ['full', 'partial'] : undefined,
   };
 }

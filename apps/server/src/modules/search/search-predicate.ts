@@ -22,6 +22,7 @@ function listConditions(getOperand: GetOperand): [CriterionName, SearchPredicate
     ['amenities', sql`listings.amenities @> ${getOperand('amenities')}`],
     ['minWaterDaysPerWeek', sql`listings.water_days_per_week >= ${getOperand('minWaterDaysPerWeek')}`],
     ['toilet', sql`listings.toilet = ${getOperand('toilet')}`],
+    ['furnishings', sql`listings.furnishing = ANY(${getOperand('furnishings')})`],
   ];
 }
 

@@ -18,6 +18,12 @@ export const listing = {
     shared: 'Shared',
     unknown: 'Other',
   },
+  furnishings: {
+    full: 'Fully furnished',
+    partial: 'Partly furnished',
+    none: 'Unfurnished',
+    unknown: 'Other',
+  },
   amenities: {
     water: 'Water',
     wifi: 'Wi-Fi',

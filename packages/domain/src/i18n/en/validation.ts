@@ -1,5 +1,6 @@
 export const validation = {
   fields: {
+    agentFee: "Agent's fee",
     area: 'Area',
     arrivalNote: 'How to find it',
     bedrooms: 'Bedrooms',

@@ -18,6 +18,12 @@ export const listing = {
     shared: 'Cha pamoja',
     unknown: 'Kingine',
   },
+  furnishings: {
+    full: 'Fanicha zote',
+    partial: 'Fanicha kiasi',
+    none: 'Bila fanicha',
+    unknown: 'Nyingine',
+  },
   amenities: {
     water: 'Maji',
     wifi: 'Wi-Fi',

@@ -1,6 +1,7 @@
 // The field stands before a colon, because a verb would have to agree with its noun class.
 export const validation = {
   fields: {
+    agentFee: 'Ada ya agent',
     area: 'Eneo',
     arrivalNote: 'Jinsi ya kufika',
     bedrooms: 'Bedroom',
