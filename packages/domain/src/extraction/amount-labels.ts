@@ -1,6 +1,7 @@
 export type AmountRole =
   | 'rent'
   | 'deposit'
+  | 'utilityDeposit'
   | 'serviceCharge'
   | 'water'
   | 'garbage'
@@ -16,13 +17,21 @@ export interface AmountLabel {
   length: number;
 }
 
+/** Pattern source. */
+export const AGENT_FEE_LABEL =
+  "(?:agent|agency|finder|broker)(?:['’]?s)? (?:fees?|commission|charges?)|commission|(?:ada|pesa|fee) ya (?:agent|wakala|broker)";
+const DEPOSIT = '(?:deposit[ios]?|depo|dep|amana)';
+const UTILITY = '(?:water|maji|electricity|power|stima|tokens?|met(?:er|re)|utilit(?:y|ies))';
+
 const ROLE_LABELS: [AmountRole, string][] = [
-  ['deposit', '(?:(?:rent|water|security|electricity) )?(?:deposit[io]?|depo|dep|amana)'],
+  ['utilityDeposit', `${UTILITY} ${DEPOSIT}|${DEPOSIT} (?:ya|for) ${UTILITY}`],
+  ['deposit', `(?:(?:rent|security) )?${DEPOSIT}`],
   ['serviceCharge', '(?<!and )service(?: (?:charges?|fees?))?|s/c'],
   ['water', '(?:water|maji)(?: bills?)?'],
-  ['garbage', '(?:garbage|taka(?:taka)?)(?: collection| fees?)?'],
+  ['garbage', '(?:garbage|trash|taka(?:taka)?)(?: collection| fees?)?'],
   ['otherUtility', '(?:electricity|stima|tokens?|wi-?fi|internet|parking|security)(?: bills?| fees?)?|bills'],
-  ['agentFee', "(?:agent'?s?|agency|viewing|booking) fees?|commission"],
+  ['agentFee', AGENT_FEE_LABEL],
+  ['other', '(?:viewing|booking|registration)(?: fees?| charges?)?|(?:ada ya )?ku(?:ona|view)(?: nyumba)?'],
   ['salePrice', 'sale price|selling(?: price)?|for sale'],
   ['nightlyRate', '(?:per|a) (?:night|day)|nightly|kwa (?:siku|usiku)'],
   ['other', 'salary|income|earn(?:ing|s)?|mshahara|fare|nauli|transport'],

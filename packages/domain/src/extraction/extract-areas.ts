@@ -44,6 +44,10 @@ export function splitLastAlternative(text: string): { earlierAreas: Area[]; last
   };
 }
 
+export function isEverydayWord(mention: Mention): boolean {
+  return AMBIGUOUS_NAMES.has(mention.key);
+}
+
 function resolveAlternatives(alternatives: Mention[][]): AreaExtraction {
   const names = alternatives.map((mentions) => mentions.filter((mention) => isName(mention, mentions)));
   const areas = alternatives.flatMap((mentions, index) => resolveAreas(names[index] ?? [], mentions));
@@ -64,7 +68,7 @@ function isName(mention: Mention, mentions: Mention[]): boolean {
   if (EXCLUSION_PATTERN.test(getTextBefore(mention, mentions))) return false;
   if (TOWN_CENTER_WORDS.has(mention.key)) return true;
   if (mention.candidates.length === 0) return false;
-  if (!AMBIGUOUS_NAMES.has(mention.key)) return true;
+  if (!isEverydayWord(mention)) return true;
 
   const otherWords = mentions.filter((other) => other !== mention && isContentWord(other));
   return (

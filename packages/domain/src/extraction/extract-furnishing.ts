@@ -1,8 +1,9 @@
+import type { Furnishing } from '../listings/listing-enums.ts';
 import { GAP } from './text-gap.ts';
 
 export interface FurnishingExtraction {
   /** Undefined when the text names none, or several, as in "furnished and unfurnished". */
-  furnishing: 'unfurnished' | 'partly' | 'fully' | undefined;
+  furnishing: Furnishing | undefined;
   remainingText: string;
 }
 
@@ -10,7 +11,7 @@ const FURNISHED = 'f[ue]rn?ish?ed';
 const FURNITURE = '(?:furniture|fanicha|samani)';
 
 /** Applied in order: "semi-furnished" is removed before "furnished" is tested. */
-const FURNISHING_PATTERNS: [FurnishingExtraction['furnishing'], RegExp][] = [
+const FURNISHING_PATTERNS: [Furnishing | undefined, RegExp][] = [
   // These describe a part of the building: "furnished gym", "furnished with wardrobes".
   [
     undefined,
@@ -18,14 +19,14 @@ const FURNISHING_PATTERNS: [FurnishingExtraction['furnishing'], RegExp][] = [
       `(?:fully |well )?${FURNISHED} (?:gym|kitchen|lobby|reception|club ?house|with (?:wardrobes|cabinets|tiles))|(?:can be|gym(?: is)?) (?:fully )?${FURNISHED}`,
     ),
   ],
-  ['unfurnished', createPattern(`(?:un|non|not)[ -]?${FURNISHED}|(?:no|without|bila|haina) ${FURNITURE}`)],
-  ['partly', createPattern(`(?:semi|part(?:ial)?ly|part|half)[ -]?${FURNISHED}|${FURNITURE} (?:kiasi|chache)`)],
-  ['fully', createPattern(`(?:full?y?[ -]?)?${FURNISHED}|(?:with|yenye|ina|iko na) ${FURNITURE}`)],
+  ['none', createPattern(`(?:un|non|not)[ -]?${FURNISHED}|(?:no|without|bila|haina) ${FURNITURE}`)],
+  ['partial', createPattern(`(?:semi|part(?:ial)?ly|part|half)[ -]?${FURNISHED}|${FURNITURE} (?:kiasi|chache)`)],
+  ['full', createPattern(`(?:full?y?[ -]?)?${FURNISHED}|(?:with|yenye|ina|iko na) ${FURNITURE}`)],
 ];
 
 /** Removes "furnished", "semi-furnished" and "bila fanicha" from `text`. */
 export function extractFurnishing(text: string): FurnishingExtraction {
-  const furnishings: FurnishingExtraction['furnishing'][] = [];
+  const furnishings: Furnishing[] = [];
   let remainingText = text;
 
   for (const [furnishing, pattern] of FURNISHING_PATTERNS) {

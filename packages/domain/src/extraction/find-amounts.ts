@@ -10,6 +10,8 @@ export interface AmountSpan {
   values: number[];
   /** True if a currency or a multiplier marks it as money. */
   isMarked: boolean;
+  /** True if "per month" or the like follows it. */
+  isMonthly: boolean;
 }
 
 const CURRENCY = String.raw`(?:kshs?|kes|shs?|shillings?|shilingi|bob)`;
@@ -43,6 +45,7 @@ export function findAmounts(text: string): AmountSpan[] {
       previousSpan.endIndex = span.endIndex;
       previousSpan.values.push(...span.values);
       previousSpan.isMarked ||= span.isMarked;
+      previousSpan.isMonthly ||= span.isMonthly;
     } else {
       spans.push(span);
     }
@@ -61,6 +64,7 @@ function parseSpan(match: RegExpExecArray): AmountSpan {
     endIndex: match.index + phrase.length,
     values: [value],
     isMarked: multiplier > 1 || (prefix ?? suffix ?? perMonth) !== undefined,
+    isMonthly: perMonth !== undefined,
   };
 }
 

@@ -9,7 +9,10 @@ const DAY = String.raw`(?:[12]?\d|3[01])(?:st|nd|rd|th)?`;
 const YEAR = String.raw`20[2-4]\d`;
 const LIMIT = String.raw`(?:(?:from|by|within|under|max|about|less than|not more than|at (?:least|most)|up ?to|kuanzia|chini ya) )?`;
 
-const UNIT = String.raw`min(?:ute)?s|minute|min(?= (?:walk|drive|from|to|away))|h(?:ou)?rs?|days?|weeks?|months?|years?|yrs?|kms?|kilomet\w+|met(?:er|re)s?|mtrs?|sq\.? ?(?:ft|feet|m)|sqm|square \w+|acres?|bath\w*|toilets?|floors?|cars?|people|persons?|adults?|kids?|children|students?|units?`;
+const UNIT = String.raw`min(?:ute)?s|minute|min(?= (?:walk|drive|from|to|away))|h(?:ou)?rs?|days?|weeks?|years?|yrs?|kms?|kilomet\w+|met(?:er|re)s?|mtrs?|sq\.? ?(?:ft|feet|m)|sqm|square \w+|acres?|lit(?:er|re)s?|ltr?s?`;
+/** These follow only a small number, so that "8,000 toilet inside" keeps its rent. */
+const COUNTED_NOUN = String.raw`months?|bath\w*|toilets?|floors?|cars?|people|persons?|adults?|kids?|children|students?|units?`;
+const COUNT = String.raw`(?<!\d[,.])(?:\d{1,2}(?:\.5)?|${NUMBER_WORDS})`;
 /** Nouns that precede their number, as Kiswahili units and English labels do. */
 const LEADING_UNIT = String.raw`dakika|saa|siku|wiki|mi?w?ezi(?: wa)?|mwaka|miaka|tarehe|kilomita|mita|watu|watoto|gari|magari|ghorofa(?: ya)?|floor|phase|gate|block|plot|route|exit|house no\.?|number|namba|(?:family|familia) (?:of|ya)`;
 
@@ -27,7 +30,7 @@ const MEASUREMENT_PATTERN = new RegExp(
       String.raw`(?:next|this|end(?: of(?: the)?)?) (?:week|month|year)|(?:mwisho|mwanzo) wa mwezi|mwezi (?:ujao|huu|wa (?:kwanza|pili))`,
       String.raw`\d{1,2}(?:st|nd|rd|th)(?: floor)?`,
       YEAR,
-      String.raw`(?:\d{1,2} ?(?:-|to) ?)?${NUMBER}[ -]?(?:${UNIT})(?: (?:walk|drive|away))?`,
+      String.raw`(?:\d{1,2} ?(?:-|to) ?)?(?:${NUMBER}[ -]?(?:${UNIT})|${COUNT}[ -]?(?:${COUNTED_NOUN}))(?: (?:walk|drive|away))?`,
       String.raw`\d{2,4} ?m(?= (?:from|to|off|away|walk|kutoka))`,
       String.raw`(?:${LEADING_UNIT}) (?:\d{1,3}|${NUMBER_WORDS})\b${NOT_MONEY}`,
     ].join('|')})\b`,

@@ -15,11 +15,13 @@ import {
   TOILET_TYPES,
 } from './listing-enums.ts';
 
+export const MIN_RENT_KES = 1000;
 export const MAX_RENT_KES = 1_000_000;
 export const MAX_BEDROOM_COUNT = 20;
 export const MAX_CONTACT_COUNT = 3;
 export const MAX_VACANT_UNIT_COUNT = 99;
 export const MAX_FLOOR = 60;
+export const MAX_DESCRIPTION_LENGTH = 1000;
 
 const PIN_MISSING_MESSAGE = encodeMessage('pinRequired');
 const PIN_OUTSIDE_MESSAGE = encodeMessage('pinOutsideKenya');
@@ -74,7 +76,7 @@ export const listingInputSchema = z
     title: createPublicTextSchema('title', 80)
       .overwrite((title) => title.replace(/\s+/g, ' '))
       .min(5, encodeMessage('titleTooShort')),
-    rentKes: createKesSchema('rent', 1000, MAX_RENT_KES),
+    rentKes: createKesSchema('rent', MIN_RENT_KES, MAX_RENT_KES),
     monthlyChargesKes: createOptionalKesSchema('monthlyCharges', 200_000),
     depositKes: createOptionalKesSchema('deposits', 6_000_000),
     depositNote: createOptionalTextSchema('depositNote', 200),
@@ -85,7 +87,7 @@ export const listingInputSchema = z
       .nullable()
       .transform((amenities) => amenities ?? [])
       .optional(),
-    description: createOptionalTextSchema('description', 1000),
+    description: createOptionalTextSchema('description', MAX_DESCRIPTION_LENGTH),
     vacantUnitCount: vacantUnitCountSchema.optional(),
     waterDaysPerWeek: createIntegerSchema('waterDays', 0, 7).nullish(),
     floor: createIntegerSchema('floor', 0, MAX_FLOOR).nullish(),

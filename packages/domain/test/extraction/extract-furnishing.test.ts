@@ -2,13 +2,13 @@ import { expect, it } from 'vitest';
 import { extractFurnishing } from '../../src/extraction/extract-furnishing.ts';
 
 it.each([
-  ['Fully furnished studio', 'fully'],
-  ['nyumba yenye fanicha', 'fully'],
-  ['Semi-Furnished', 'partly'],
-  ['partially furnished 2br', 'partly'],
-  ['Unfurnished', 'unfurnished'],
-  ['not furnished', 'unfurnished'],
-  ['bila fanicha', 'unfurnished'],
+  ['Fully furnished studio', 'full'],
+  ['nyumba yenye fanicha', 'full'],
+  ['Semi-Furnished', 'partial'],
+  ['partially furnished 2br', 'partial'],
+  ['Unfurnished', 'none'],
+  ['not furnished', 'none'],
+  ['bila fanicha', 'none'],
   ['furnished and unfurnished units', undefined],
   ['has a fully furnished gym', undefined],
   ['2br in Ruaka', undefined],
