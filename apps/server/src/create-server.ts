@@ -5,7 +5,7 @@ import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies.ts';
 import { registerAuthentication } from './http/authentication.ts';
-import { registerErrorHandlers, sendErrorResponse } from './http/error-handlers.ts';
+import { createErrorHandler, registerErrorHandlers } from './http/error-handlers.ts';
 import { limitBodyValues } from './http/limit-body-values.ts';
 import { registerLoadShedding } from './http/load-shedding.ts';
 import { trackRequestCompletion } from './http/request-completion.ts';
@@ -28,6 +28,7 @@ import { registerNotificationRoutes } from './modules/notifications/notification
 import { registerOverviewRoutes } from './modules/overview/overview-routes.ts';
 import { registerLinkRoutes } from './modules/pages/links/link-routes.ts';
 import { registerPageRoutes } from './modules/pages/page-routes.ts';
+import { registerStaticRoutes } from './modules/pages/static-routes.ts';
 import { registerPhotoRoutes } from './modules/photos/photo-routes.ts';
 import { registerPrivacyRoutes } from './modules/privacy/privacy-routes.ts';
 import { registerListerRoutes } from './modules/reviews/listers/lister-routes.ts';
@@ -45,6 +46,8 @@ const MAX_SYNC_COMPRESSION_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 // Closes a connection that transfers nothing during a request, such as an upload that withholds its last byte.
 const INACTIVITY_TIMEOUT_MS = 60_000;
+// A comparison's link has four ids in one parameter.
+const MAX_PATH_PARAMETER_LENGTH = 200;
 
 const ROUTE_MODULES = [
   registerAccountRoutes,
@@ -71,6 +74,7 @@ const ROUTE_MODULES = [
   registerSearchRoutes,
   registerCommuteRoutes,
   registerSettingsRoutes,
+  registerStaticRoutes,
   registerViewingRoutes,
 ];
 
@@ -85,14 +89,15 @@ export function createServer(dependencies: Dependencies): Server {
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: INACTIVITY_TIMEOUT_MS,
-    frameworkErrors: sendErrorResponse,
+    frameworkErrors: createErrorHandler(config),
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
     // Daraja does not retry a callback, so one that arrives during shutdown must be served.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
-  registerErrorHandlers(server);
+  registerErrorHandlers(server, config);
 
   server.addHook('onRequest', async (request, reply) => {
     reply.headers({ 'x-request-id': request.id, 'x-server-time': clock.now().getTime(), 'cache-control': 'no-store' });
@@ -101,8 +106,12 @@ export function createServer(dependencies: Dependencies): Server {
   registerLoadShedding(server);
   trackRequestCompletion(server);
 
-  // Photos are public, and other origins embed them in link previews.
-  server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  server.register(helmet, {
+    // Photos are public, and other origins embed them in link previews.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    // A page's URLs already have the scheme of `publicUrl`, which is HTTP in development.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
   server.register(compress, { globalDecompression: false, syncThreshold: MAX_SYNC_COMPRESSION_BYTES });
   if (config.trustedProxy) server.addHook('onRequest', requireHttps);
   registerAuthentication(server, dependencies);

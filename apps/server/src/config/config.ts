@@ -16,6 +16,15 @@ export interface SmsConfig {
   gatewayAddress: string;
 }
 
+/** What identifies the published app. Each setting is absent until the app is in that platform's store. */
+interface PublishedAppConfig {
+  /** The SHA-256 fingerprints of the Android signing certificates. */
+  androidFingerprints?: string[];
+  appleTeamId?: string;
+  playStoreUrl?: string;
+  appStoreUrl?: string;
+}
+
 export interface Config {
   databaseUrl: string;
   host: string;
@@ -28,6 +37,7 @@ export interface Config {
   supportEmail: string;
   sms: SmsConfig;
   daraja: DarajaConfig;
+  publishedApp?: PublishedAppConfig;
   tls?: { cert: Buffer; key: Buffer };
   /** Comma-separated addresses or CIDR ranges of the proxy that terminates TLS. */
   trustedProxy?: string;

@@ -3,6 +3,8 @@ import { FORBIDDEN_CALLBACK_WORDS, hasForbiddenCallbackWord, hasPublicHost } fro
 import { isCertificateFile, isKeyOfCertificate, isPrivateKeyFile, isWritableDirectory } from './file-checks.ts';
 import { isLoopbackUrl } from './loopback.ts';
 
+const SHA256_FINGERPRINT_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/;
+
 const settingSchema = z.string('is missing');
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
@@ -60,6 +62,16 @@ export const environmentSchema = databaseEnvironmentSchema
     DARAJA_CONSUMER_SECRET: settingSchema,
     DARAJA_SHORTCODE: settingSchema.regex(/^\d{5,7}$/, 'must be a Paybill number of 5 to 7 digits'),
     DARAJA_PASSKEY: settingSchema,
+    ANDROID_CERT_FINGERPRINTS: settingSchema
+      .transform((text) => text.split(',').map((fingerprint) => fingerprint.trim().toUpperCase()))
+      .refine(
+        (fingerprints) => fingerprints.every((fingerprint) => SHA256_FINGERPRINT_PATTERN.test(fingerprint)),
+        'must be comma-separated SHA-256 fingerprints, each of 32 bytes such as 14:6D:E9',
+      )
+      .optional(),
+    APPLE_TEAM_ID: settingSchema.regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters and digits').optional(),
+    PLAY_STORE_URL: createUrlSchema(/^https$/, 'https://play.google.com/store/apps/details?id=ID').optional(),
+    APP_STORE_URL: createUrlSchema(/^https$/, 'https://apps.apple.com/app/ID').optional(),
     TLS_CERT_PATH: settingSchema.refine(isCertificateFile, 'must be a readable PEM certificate').optional(),
     TLS_KEY_PATH: settingSchema.refine(isPrivateKeyFile, 'must be a readable, unencrypted PEM key').optional(),
     TRUSTED_PROXY: settingSchema

@@ -44,6 +44,12 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
       requestTimeoutMs: DARAJA_REQUEST_TIMEOUT_MS,
       pushWaitMs: DARAJA_PUSH_WAIT_MS,
     },
+    publishedApp: {
+      androidFingerprints: settings.ANDROID_CERT_FINGERPRINTS,
+      appleTeamId: settings.APPLE_TEAM_ID,
+      playStoreUrl: settings.PLAY_STORE_URL,
+      appStoreUrl: settings.APP_STORE_URL,
+    },
     tls:
       TLS_CERT_PATH && TLS_KEY_PATH
         ? { cert: readFileSync(TLS_CERT_PATH), key: readFileSync(TLS_KEY_PATH) }

@@ -2,10 +2,14 @@ import type { ErrorBody } from '@house-hunting/domain/errors/error-codes';
 import type { Language } from '@house-hunting/domain/i18n/languages';
 import { encodeMessage, isEncodedMessage, translateMessage } from '@house-hunting/domain/i18n/validation-messages';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Config } from '../config/config.ts';
+import { isPageRequest, sendErrorPage } from '../modules/pages/error-page.ts';
 import { HttpError } from './http-error.ts';
 import { getRequestLanguage } from './request-language.ts';
 import { createServerBusyError } from './server-busy-error.ts';
 import type { Server } from './server.ts';
+
+type ErrorHandler = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => FastifyReply;
 
 // A message can quote the request, and a request can have an error in every value.
 const MAX_MESSAGE_LENGTH = 500;
@@ -46,17 +50,21 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
 }
 
 /** Also serves as Fastify's `frameworkErrors` option, which receives the URL errors raised before routing. */
-export function sendErrorResponse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { statusCode, code, message, details } = toHttpError(error, request);
-  if (details.retryAfterSeconds !== undefined) reply.header('retry-after', details.retryAfterSeconds);
-  const fieldErrors = details.fieldErrors && translateFieldErrors(details.fieldErrors, getRequestLanguage(request));
-  return reply
-    .code(statusCode)
-    .send({ code, message: message.slice(0, MAX_MESSAGE_LENGTH), ...details, fieldErrors } satisfies ErrorBody);
+export function createErrorHandler(config: Config): ErrorHandler {
+  return (error, request, reply) => {
+    const { statusCode, code, message, details } = toHttpError(error, request);
+    if (details.retryAfterSeconds !== undefined) reply.header('retry-after', details.retryAfterSeconds);
+    if (isPageRequest(request)) return sendErrorPage(config, reply, statusCode);
+
+    const fieldErrors = details.fieldErrors && translateFieldErrors(details.fieldErrors, getRequestLanguage(request));
+    return reply
+      .code(statusCode)
+      .send({ code, message: message.slice(0, MAX_MESSAGE_LENGTH), ...details, fieldErrors } satisfies ErrorBody);
+  };
 }
 
-export function registerErrorHandlers(server: Server): void {
-  server.setErrorHandler(sendErrorResponse);
+export function registerErrorHandlers(server: Server, config: Config): void {
+  server.setErrorHandler(createErrorHandler(config));
   server.setNotFoundHandler((request) => {
     throw new HttpError('not_found', `No such route: method=${request.method}`);
   });

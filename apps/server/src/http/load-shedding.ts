@@ -2,6 +2,8 @@ import type { OutgoingHttpHeaders } from 'node:http';
 import type { ErrorBody } from '@house-hunting/domain/errors/error-codes';
 import { bulkhead, type BulkheadPolicy } from 'cockatiel';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { getPageLanguage, setPageHeaders } from '../modules/pages/page-reply.ts';
+import { renderRetryPage } from '../modules/pages/public-page.ts';
 import { monitorAcceptQueue } from './accept-queue.ts';
 import { waitForCompletion } from './request-completion.ts';
 import { createServerBusyError } from './server-busy-error.ts';
@@ -40,9 +42,16 @@ const BUSY_HEADERS = {
   'retry-after': details.retryAfterSeconds,
 };
 
+function sendBusyPage(reply: FastifyReply): void {
+  const language = getPageLanguage(reply.request);
+  setPageHeaders(reply.header('retry-after', details.retryAfterSeconds).hijack(), language);
+  reply.raw.writeHead(statusCode, reply.getHeaders() as OutgoingHttpHeaders).end(renderRetryPage(language, 'busy'));
+}
+
 /** Bypasses the error handler and the hooks, because under overload most requests end here. */
 function sendBusyResponse(reply: FastifyReply): void {
   reply.request.isShed = true;
+  if (reply.request.routeOptions.config.isPage) return sendBusyPage(reply);
   reply.headers(BUSY_HEADERS).hijack();
   reply.raw.writeHead(statusCode, reply.getHeaders() as OutgoingHttpHeaders).end(BUSY_BODY);
 }

@@ -2,6 +2,7 @@
 // `parameter`, and the request's `body` when that depends on the resource.
 import { createConfirmationBody } from '../../dev/daraja-simulator/daraja-paybill.ts';
 import { createCallbackBody } from '../../dev/daraja-simulator/daraja-prompt.ts';
+import { FONT_FILES } from '../../src/modules/pages/page-fonts.ts';
 import {
   callApi,
   callApiAsVerifier,
@@ -39,6 +40,10 @@ export async function arrangeSignInCode(server) {
 
 export async function arrangeLegalPage(server) {
   return { owner: await createUser(server), parameter: 'privacy' };
+}
+
+export async function arrangeFont(server) {
+  return { owner: await createUser(server), parameter: FONT_FILES[0].name };
 }
 
 export async function arrangePhotoUpload(server) {

@@ -37,7 +37,7 @@ describe('share page', () => {
 
     expect(html).toContain(`property="og:title" content="${title}"`);
     expect(html).toContain('property="og:description" content="KES\u00a024,000 / month · Ruaka"');
-    expect(html).toContain(`property="og:image" content="${photoUrls[0]}"`);
+    expect(html).toContain(`property="og:image" content="${photoUrls[0]}/preview.jpg"`);
   });
 
   it('links to the listing in the app', async ({ server }) => {

@@ -1,4 +1,22 @@
 export const pages = {
+  app: {
+    openHere: 'Open in the app',
+    open: 'Open the app',
+    get: 'Get the app',
+  },
+  brokenLink: {
+    title: 'This link is incomplete',
+    detail: 'Part of it may have been cut off or changed. Ask the person who sent it to share it again.',
+  },
+  busy: {
+    title: 'Many people are here right now',
+    detail: 'Wait a moment, then try again.',
+  },
+  failure: {
+    title: "We couldn't open this page",
+    detail: 'The problem is on our side. Try again in a few minutes.',
+  },
+  retry: 'Try again',
   share: {
     summary: '{{rent}} / month · {{area}}',
     coverPhoto: 'Cover photo',

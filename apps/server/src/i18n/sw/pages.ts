@@ -1,4 +1,22 @@
 export const pages = {
+  app: {
+    openHere: 'Fungua kwa app',
+    open: 'Fungua app',
+    get: 'Pata app',
+  },
+  brokenLink: {
+    title: 'Link hii haijakamilika',
+    detail: 'Huenda sehemu yake imekatika au imebadilika. Mwombe aliyekutumia aitume tena.',
+  },
+  busy: {
+    title: 'Watu ni wengi kwa sasa',
+    detail: 'Subiri kidogo, kisha ujaribu tena.',
+  },
+  failure: {
+    title: 'Tumeshindwa kufungua ukurasa huu',
+    detail: 'Tatizo liko upande wetu. Jaribu tena baada ya dakika chache.',
+  },
+  retry: 'Jaribu tena',
   share: {
     summary: '{{rent}} kwa mwezi · {{area}}',
     coverPhoto: 'Picha kuu',

@@ -1,15 +1,13 @@
-import { LANGUAGES, type Language } from '@house-hunting/domain/i18n/languages';
 import { LEGAL_PAGE_NAMES } from '@house-hunting/domain/settings/settings-schemas';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
-import { getRequestLanguage } from '../../http/request-language.ts';
+import { createAddressLimit } from '../../http/address-limit.ts';
 import { idParamsSchema } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
 import { renderLegalPage } from './legal-pages.ts';
+import { getPageLanguage, setPageHeaders } from './page-reply.ts';
 import { renderSharePage, renderUnlistedPage } from './share-page.ts';
 
-/** The pages' language switch sets `lang`, which overrides `Accept-Language`. An unsupported tag is ignored. */
 const pageQuerySchema = z.object({
   lang: z
     .string()
@@ -17,19 +15,15 @@ const pageQuerySchema = z.object({
     .optional(),
 });
 
-function getPageLanguage(request: FastifyRequest<{ Querystring: z.infer<typeof pageQuerySchema> }>): Language {
-  return LANGUAGES.find((language) => language === request.query.lang) ?? getRequestLanguage(request);
-}
-
-function getPageHeaders(language: Language): Record<string, string> {
-  return { 'content-type': 'text/html; charset=utf-8', 'content-language': language, vary: 'Accept-Language' };
-}
+const config = { isPublic: true, isPage: true };
 
 export function registerPageRoutes(server: Server, dependencies: Dependencies): void {
+  server.addHook('onRequest', createAddressLimit(server));
+
   server.get(
     '/legal/:name',
     {
-      config: { isPublic: true },
+      config,
       schema: {
         operationId: 'getLegalPage',
         params: z.object({ name: z.enum(LEGAL_PAGE_NAMES) }),
@@ -39,15 +33,15 @@ export function registerPageRoutes(server: Server, dependencies: Dependencies): 
     },
     async (request, reply) => {
       const language = getPageLanguage(request);
-      const html = await renderLegalPage(dependencies, request.params.name, language);
-      return reply.headers(getPageHeaders(language)).send(html);
+      setPageHeaders(reply, language);
+      return renderLegalPage(dependencies, request.params.name, language);
     },
   );
 
   server.get(
     '/homes/:id',
     {
-      config: { isPublic: true },
+      config,
       schema: {
         operationId: 'getSharePage',
         params: idParamsSchema,
@@ -58,10 +52,8 @@ export function registerPageRoutes(server: Server, dependencies: Dependencies): 
     async (request, reply) => {
       const language = getPageLanguage(request);
       const html = await renderSharePage(dependencies, request.params.id, language);
-      return reply
-        .code(html ? 200 : 404)
-        .headers(getPageHeaders(language))
-        .send(html ?? renderUnlistedPage(language));
+      setPageHeaders(reply, language, html ? 200 : 404);
+      return html ?? renderUnlistedPage(language);
     },
   );
 }

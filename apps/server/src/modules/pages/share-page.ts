@@ -13,7 +13,7 @@ export function renderUnlistedPage(language: Language): string {
     title: t('pages.unlisted.title', { lng: language }),
     bodyHtml: `<h1>${escapeHtml(t('pages.unlisted.heading', { lng: language }))}</h1>
 <p class="secondary">${escapeHtml(t('pages.unlisted.message', { lng: language }))}</p>
-<a class="button" href="househunting://">${escapeHtml(t('pages.unlisted.openApp', { lng: language }))}</a>`,
+<a class="action primary" href="househunting://">${escapeHtml(t('pages.unlisted.openApp', { lng: language }))}</a>`,
   });
 }
 
@@ -39,11 +39,11 @@ export async function renderSharePage(
 <meta property="og:url" content="${escapeHtml(config.publicUrl)}/homes/${listing.id}">
 <meta property="og:title" content="${title}">
 <meta property="og:description" content="${summary}">
-<meta property="og:image" content="${coverUrl}">`,
-    bodyHtml: `<img src="${coverUrl}" alt="${escapeHtml(t('pages.share.coverPhoto', { lng: language }))}">
+<meta property="og:image" content="${coverUrl}/preview.jpg">`,
+    bodyHtml: `<img width="100%" src="${coverUrl}" alt="${escapeHtml(t('pages.share.coverPhoto', { lng: language }))}">
 <h1>${title}</h1>
 <p>${summary}</p>
-<a class="button" href="househunting://homes/${listing.id}">${escapeHtml(t('pages.share.openInApp', { lng: language }))}</a>
+<a class="action primary" href="househunting://homes/${listing.id}">${escapeHtml(t('pages.share.openInApp', { lng: language }))}</a>
 <p class="secondary">${escapeHtml(t('pages.share.advice', { lng: language }))}</p>`,
   });
 }

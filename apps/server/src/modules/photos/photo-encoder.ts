@@ -17,6 +17,7 @@ const MAX_MEGAPIXELS = 64;
 const MAX_BUFFERED_MEGAPIXELS = 16;
 // A decoder holds hundreds of rows, so its memory grows with the width.
 const MAX_EDGE_PX = 16_384;
+const JPEG_QUALITY = 75;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
 // Cards and carousels crop to about 4:3, so the smaller sizes omit the pixels that would not be displayed.
@@ -85,4 +86,9 @@ export function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
     }
     return { files, thumbhash: await calculateThumbhash(image), perceptualHash: await calculatePerceptualHash(image) };
   });
+}
+
+/** `storedBytes` is a file that `encodePhoto` produced. */
+export function convertToJpeg(storedBytes: Buffer): Promise<Buffer> {
+  return sharp(storedBytes).jpeg({ quality: JPEG_QUALITY }).toBuffer();
 }

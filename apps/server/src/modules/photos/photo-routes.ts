@@ -1,8 +1,10 @@
 import { PHOTO_SIZES, uploadedPhotoSchema } from '@house-hunting/domain/photos/photo-schemas';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
+import { createAddressLimit } from '../../http/address-limit.ts';
 import { idParamsSchema } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
+import { convertToJpeg } from './photo-encoder.ts';
 import { getPhoto, uploadPhoto } from './photo-service.ts';
 import { createUploadLimiter, MAX_UPLOAD_BYTES } from './upload-limiter.ts';
 
@@ -47,6 +49,21 @@ export function registerPhotoRoutes(server: Server, dependencies: Dependencies):
     async (request, reply) => {
       const bytes = await getPhoto(dependencies, request.params.id, request.query.size);
       return reply.type('image/webp').header('cache-control', PHOTO_CACHE_CONTROL).send(bytes);
+    },
+  );
+
+  // Link previews do not all display WebP. The JPEG is never stored, so it is erased with its photo. Converting costs
+  // more than reading a file, so this route is limited and shed as a page is.
+  server.get(
+    '/photos/:id/preview.jpg',
+    {
+      config: { isPublic: true },
+      onRequest: createAddressLimit(server),
+      schema: { operationId: 'getPreviewPhoto', params: idParamsSchema, response: { 200: bytesSchema } },
+    },
+    async (request, reply) => {
+      const bytes = await convertToJpeg(await getPhoto(dependencies, request.params.id, 'medium'));
+      return reply.type('image/jpeg').header('cache-control', PHOTO_CACHE_CONTROL).send(bytes);
     },
   );
 }

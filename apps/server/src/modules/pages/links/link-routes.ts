@@ -3,9 +3,11 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { LinkPurpose } from '../../../database/tables.ts';
 import type { Dependencies } from '../../../dependencies.ts';
+import { createAddressLimit } from '../../../http/address-limit.ts';
 import { getRequestLanguage } from '../../../http/request-language.ts';
 import type { Server } from '../../../http/server.ts';
 import { findLink } from '../../link-tokens/link-token-service.ts';
+import { setPageHeaders } from '../page-reply.ts';
 import { CONTACT_LINK_HANDLER } from './contact-link-handler.ts';
 import type { LinkForm, LinkHandler, LinkPage } from './link-handler.ts';
 import { renderExpiredLink, renderFailure, renderLinkPage, renderUnknownLink } from './link-page-parts.ts';
@@ -29,14 +31,15 @@ type LinkRouteRequest = FastifyRequest<{
 
 /** Sets the status and headers of `reply`, and returns its body. */
 function preparePage(reply: FastifyReply, language: Language, { statusCode = 200, bodyHtml }: LinkPage): string {
-  reply.code(statusCode).headers({ 'content-type': 'text/html; charset=utf-8', 'content-language': language });
+  setPageHeaders(reply, language, statusCode);
   return renderLinkPage(bodyHtml, language);
 }
 
 /** The token is the only credential. Helmet's `Referrer-Policy: no-referrer` keeps it out of other requests. */
 export function registerLinkRoutes(server: Server, dependencies: Dependencies): void {
   async function serveLink(request: LinkRouteRequest, reply: FastifyReply, form?: LinkForm): Promise<string> {
-    const link = await findLink(dependencies, request.params.token);
+    // Some SMS apps include the punctuation that follows a link.
+    const link = await findLink(dependencies, request.params.token.replace(/\W+$/, ''));
     const language = request.query.lang ?? link?.language ?? getRequestLanguage(request);
     if (!link) return preparePage(reply, language, renderUnknownLink(language));
     if (link.expiresAt <= dependencies.clock.now()) return preparePage(reply, language, renderExpiredLink(language));
@@ -46,7 +49,8 @@ export function registerLinkRoutes(server: Server, dependencies: Dependencies): 
     return preparePage(reply, language, await page);
   }
 
-  // The parser and the error handler apply to this module's routes only.
+  // The limit, the parser and the error handler apply to this module's routes only.
+  server.addHook('onRequest', createAddressLimit(server));
   server.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, body, done) =>
     done(null, Object.fromEntries(new URLSearchParams(String(body)))),
   );
@@ -59,7 +63,7 @@ export function registerLinkRoutes(server: Server, dependencies: Dependencies): 
   server.get(
     '/r/:token',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, isPage: true },
       schema: { operationId: 'getLinkPage', params: paramsSchema, querystring: querySchema, response },
     },
     (request, reply) => serveLink(request, reply),
@@ -68,7 +72,7 @@ export function registerLinkRoutes(server: Server, dependencies: Dependencies): 
   server.post(
     '/r/:token',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, isPage: true },
       schema: {
         operationId: 'submitLinkForm',
         consumes: ['application/x-www-form-urlencoded'],
