@@ -92,6 +92,19 @@ export const SEARCH_CASES = {
     expect(await callMethod(user)).toMatchObject({ savedListings: [{ id: listing.id }] });
   },
 
+  async listListingSummaries(server, callMethod) {
+    const ids = [(await createApprovedListing(server)).id, (await createApprovedListing(server)).id];
+    expect(await callMethod(null, ids)).toMatchObject({ savedListings: [{ id: ids[0] }, { id: ids[1] }] });
+  },
+
+  async mergeSavedListings(server, callMethod) {
+    const savedListings = [{ id: (await createApprovedListing(server)).id, note: 'Close to Mum' }];
+    expect(await callMethod(await createUser(server), { savedListings })).toMatchObject({
+      savedListings,
+      excessCount: 0,
+    });
+  },
+
   async addSavedListing(server, callMethod) {
     const user = await createUser(server);
     const { id } = await createApprovedListing(server);

@@ -1,13 +1,22 @@
 import { calculateDistanceKm, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import { listingSummarySchema } from '@house-hunting/domain/listings/listing-schemas';
 import type { CommuteList, WorkplaceSuggestionList } from '@house-hunting/domain/search/commute-schemas';
-import { savedListingListSchema } from '@house-hunting/domain/search/saved-search-schemas';
+import { savedListingListSchema, type SavedListingMerge } from '@house-hunting/domain/search/saved-search-schemas';
 import type { NearestRent, ResultBounds } from '@house-hunting/domain/search/search-schemas';
 import type { SearchEndpoints } from '../../src/api/endpoints/search-endpoints';
 import { throwMissingResult, type InMemoryServer } from './in-memory-server';
 
 export function mockSearchEndpoints(server: InMemoryServer) {
   const { state, mockRequest, mockWrite, mockEmptyWrite, getListing } = server;
+
+  function toSavedListingList(ids: string[], notesByListingId: Record<string, string> = {}) {
+    return savedListingListSchema.parse({
+      savedListings: ids
+        .map(getListing)
+        .map((listing) => ({ ...listing, terms: listing, note: notesByListingId[listing.id] ?? '' })),
+    });
+  }
+
   return {
     searchListings: mockRequest(() => ({
       listings: state.listings.map((listing) => listingSummarySchema.parse(listing)),
@@ -25,13 +34,15 @@ export function mockSearchEndpoints(server: InMemoryServer) {
       source: { name: 'Digital Matatus', year: 2019 },
     })),
     suggestWorkplaces: mockRequest((): WorkplaceSuggestionList => ({ workplaces: [] })),
-    listSavedListings: mockRequest(() =>
-      savedListingListSchema.parse({
-        savedListings: state.savedListingIds
-          .map(getListing)
-          .map((listing) => ({ ...listing, terms: listing, note: state.notesByListingId[listing.id] ?? '' })),
-      }),
+    listSavedListings: mockRequest(() => toSavedListingList(state.savedListingIds, state.notesByListingId)),
+    listListingSummaries: mockRequest((ids: string[]) =>
+      toSavedListingList(ids.filter((id) => state.listings.some((listing) => listing.id === id))),
     ),
+    mergeSavedListings: mockWrite(({ savedListings }: SavedListingMerge) => {
+      state.savedListingIds = [...new Set([...savedListings.map(({ id }) => id), ...state.savedListingIds])];
+      savedListings.forEach(({ id, note }) => (state.notesByListingId[id] = note));
+      return { ...toSavedListingList(state.savedListingIds, state.notesByListingId), excessCount: 0 };
+    }),
     addSavedListing: mockWrite((id: string) => {
       state.savedListingIds = [id, ...state.savedListingIds];
     }),

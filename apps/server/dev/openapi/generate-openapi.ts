@@ -1,6 +1,6 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { ERROR_STATUSES } from '@house-hunting/domain/errors/error-codes';
-import Fastify from 'fastify';
+import Fastify, { type FastifyContextConfig } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { listRoutes } from './list-routes.ts';
 
@@ -32,6 +32,12 @@ const MEDIA_TYPES: Record<string, { consumes?: string[]; produces?: string[] }> 
   getSharePage: { produces: ['text/html'] },
 };
 
+/** An empty requirement makes the token optional. */
+function listSecurityOptions(config: FastifyContextConfig = {}): Record<string, string[]>[] {
+  if (config.isPublic) return [];
+  return config.allowsGuests ? [{ bearerToken: [] }, {}] : [{ bearerToken: [] }];
+}
+
 const transformRoute: SwaggerTransform = (document) => {
   const { schema, url } = jsonSchemaTransform(document);
   const errorResponse = { description: 'Error', content: { 'application/json': { schema: { $ref: 'ErrorBody#' } } } };
@@ -40,7 +46,7 @@ const transformRoute: SwaggerTransform = (document) => {
     schema: {
       ...schema,
       ...MEDIA_TYPES[document.schema.operationId ?? ''],
-      security: document.route.config?.isPublic ? [] : [{ bearerToken: [] }],
+      security: listSecurityOptions(document.route.config),
       response: { ...(schema.response as object), default: errorResponse },
     },
   };

@@ -21,7 +21,7 @@ it.for(ROUTE_TABLE)('answers %s with %j', async (row, { server }) => {
 
   // The owner is last, because their request can delete the resource.
   const statuses = {
-    signedOut: await getResponseStatus(server, null, request),
+    guest: await getResponseStatus(server, null, request),
     unrelated: await getResponseStatus(server, await createUser(server), request),
     verifier: await getResponseStatus(server, await createVerifier(server), request),
     owner: await getResponseStatus(server, request.owner, request),

@@ -97,11 +97,14 @@ it('serves every queued read once connections are free', async ({ server }) => {
   expect((await overload.responses).map(({ status }) => status)).toEqual(Array(READ_CAPACITY).fill(200));
 });
 
-it('sheds a signed-out read while the queue still admits signed-in ones', async ({ server }) => {
-  await using _overload = await overloadServer(server, READ_CAPACITY - READ_LIMITS.signedInSlotCount);
+it.for(['/legal/privacy', '/listings'])(
+  'sheds a signed-out read of %s while the queue still admits signed-in ones',
+  async (path, { server }) => {
+    await using _overload = await overloadServer(server, READ_CAPACITY - READ_LIMITS.signedInSlotCount);
 
-  expect((await server.sendRequest(null, 'GET', '/legal/privacy')).status).toBe(503);
-});
+    expect((await server.sendRequest(null, 'GET', path)).status).toBe(503);
+  },
+);
 
 it('frees the slots of clients that disconnect', async ({ server }) => {
   const user = await createUser(server);

@@ -25,12 +25,12 @@ import {
   arrangeViewingLink,
 } from './route-fixtures.ts';
 
-const allowAnyone = (status) => ({ signedOut: status, unrelated: status, verifier: status, owner: status });
-const allowSignedIn = (status) => ({ signedOut: 401, unrelated: status, verifier: status, owner: status });
-const allowNonOwner = (status) => ({ signedOut: 401, unrelated: status, verifier: status, owner: 403 });
-const allowLister = (status) => ({ signedOut: 401, unrelated: 403, verifier: 403, owner: status });
-const allowSeeker = (status) => ({ signedOut: 401, unrelated: 404, verifier: 404, owner: status });
-const allowVerifier = (status) => ({ signedOut: 401, unrelated: 403, verifier: status, owner: 403 });
+const allowAnyone = (status) => ({ guest: status, unrelated: status, verifier: status, owner: status });
+const allowSignedIn = (status) => ({ guest: 401, unrelated: status, verifier: status, owner: status });
+const allowNonOwner = (status) => ({ guest: 401, unrelated: status, verifier: status, owner: 403 });
+const allowLister = (status) => ({ guest: 401, unrelated: 403, verifier: 403, owner: status });
+const allowSeeker = (status) => ({ guest: 401, unrelated: 404, verifier: 404, owner: status });
+const allowVerifier = (status) => ({ guest: 401, unrelated: 403, verifier: status, owner: 403 });
 
 /** One row for each route: its method and URL, the status that each viewer gets, its fixture, and a valid body. */
 export const ROUTE_TABLE = [
@@ -42,16 +42,16 @@ export const ROUTE_TABLE = [
   ['GET /.well-known/apple-app-site-association', allowAnyone(200), arrangeUser],
   ['GET /r/:token', allowAnyone(200), arrangeViewingLink],
   ['POST /r/:token', allowAnyone(200), arrangeViewingLink, { answer: 'confirm' }],
-  ['GET /settings', allowSignedIn(200), arrangeUser],
+  ['GET /settings', allowAnyone(200), arrangeUser],
 
   // The four requests use one number and one code, so only the first succeeds.
   [
     'POST /auth/send-code',
-    { signedOut: 204, unrelated: 429, verifier: 429, owner: 429 },
+    { guest: 204, unrelated: 429, verifier: 429, owner: 429 },
     arrangeUser,
     { phone: '0712345678' },
   ],
-  ['POST /auth/verify', { signedOut: 200, unrelated: 422, verifier: 422, owner: 422 }, arrangeSignInCode],
+  ['POST /auth/verify', { guest: 200, unrelated: 422, verifier: 422, owner: 422 }, arrangeSignInCode],
   ['POST /auth/sign-out', allowSignedIn(204), arrangeUser],
 
   ['GET /account', allowSignedIn(200), arrangeUser],
@@ -65,16 +65,18 @@ export const ROUTE_TABLE = [
   ['GET /notifications', allowSignedIn(200), arrangeUser],
   ['POST /notifications/mark-read', allowSignedIn(204), arrangeUser, { lastId: 1 }],
 
-  ['GET /listings', allowSignedIn(200), arrangeUser],
-  ['GET /search/count', allowSignedIn(200), arrangeUser],
-  ['GET /search/rent-histogram', allowSignedIn(200), arrangeUser],
-  ['GET /search/nearby-areas', allowSignedIn(200), arrangeUser],
-  ['GET /search/nearest-rent', allowSignedIn(200), arrangeUser],
-  ['GET /search/bounds', allowSignedIn(200), arrangeUser],
-  ['GET /search/map-markers?bounds=-2,36,-1,37', allowSignedIn(200), arrangeUser],
-  ['GET /commutes?workplace=-1.298,36.814&origins=-1.287,36.751', allowSignedIn(200), arrangeUser],
-  ['GET /workplaces?text=Britam', allowSignedIn(200), arrangeUser],
+  ['GET /listings', allowAnyone(200), arrangeUser],
+  ['GET /search/count', allowAnyone(200), arrangeUser],
+  ['GET /search/rent-histogram', allowAnyone(200), arrangeUser],
+  ['GET /search/nearby-areas', allowAnyone(200), arrangeUser],
+  ['GET /search/nearest-rent', allowAnyone(200), arrangeUser],
+  ['GET /search/bounds', allowAnyone(200), arrangeUser],
+  ['GET /search/map-markers?bounds=-2,36,-1,37', allowAnyone(200), arrangeUser],
+  ['GET /commutes?workplace=-1.298,36.814&origins=-1.287,36.751', allowAnyone(200), arrangeUser],
+  ['GET /workplaces?text=Britam', allowAnyone(200), arrangeUser],
   ['GET /saved-listings', allowSignedIn(200), arrangeUser],
+  ['GET /listing-summaries?ids=00000000-0000-4000-8000-000000000000', allowAnyone(200), arrangeUser],
+  ['POST /saved-listings/merge', allowSignedIn(200), arrangeUser, { savedListings: [] }],
   ['PUT /saved-listings/:id', allowSignedIn(204), arrangeListing],
   ['PUT /saved-listings/:id/note', allowSignedIn(204), arrangeSavedNote],
   ['DELETE /saved-listings/:id', allowSignedIn(204), arrangeListing],
@@ -86,8 +88,8 @@ export const ROUTE_TABLE = [
   ['POST /photos', allowSignedIn(201), arrangePhotoUpload],
   ['GET /photos/:id', allowAnyone(200), arrangePhoto],
   ['GET /photos/:id/preview.jpg', allowAnyone(200), arrangePhoto],
-  ['GET /listings/:id', allowSignedIn(200), arrangeListing],
-  ['GET /listings/:id/unlocked', { signedOut: 401, unrelated: 403, verifier: 200, owner: 200 }, arrangeListing],
+  ['GET /listings/:id', allowAnyone(200), arrangeListing],
+  ['GET /listings/:id/unlocked', { guest: 401, unrelated: 403, verifier: 200, owner: 200 }, arrangeListing],
   ['PUT /listings/:id', allowLister(200), arrangeListingEdit],
   ['DELETE /listings/:id', allowLister(204), arrangeListing],
   ['POST /listings/:id/mark-let', allowLister(200), arrangeListing, { tenantBookingIds: [] }],
@@ -99,7 +101,7 @@ export const ROUTE_TABLE = [
   ['POST /listings/:id/block-owner', allowNonOwner(204), arrangeListing],
 
   // The verifier's request conflicts with the unrelated user's pending booking.
-  ['POST /bookings', { signedOut: 401, unrelated: 201, verifier: 409, owner: 403 }, arrangeBookingStart],
+  ['POST /bookings', { guest: 401, unrelated: 201, verifier: 409, owner: 403 }, arrangeBookingStart],
   ['GET /bookings', allowSignedIn(200), arrangeUser],
   ['GET /bookings/:id', allowSeeker(200), arrangeBooking],
   ['POST /bookings/:id/release', allowSeeker(200), arrangeBooking],

@@ -63,10 +63,14 @@ export async function createTestServer(databaseUrl, { clock = createTestClock(),
       };
     },
 
-    /** A signed-out POST request that is injected with `remoteAddress` as its IP address. */
-    async sendRequestFrom(remoteAddress, url, payload) {
-      const response = await httpServer.inject({ method: 'POST', url, payload, remoteAddress });
-      return { status: response.statusCode, body: response.body === '' ? undefined : response.json() };
+    /** A signed-out request that is injected with `remoteAddress` as its IP address. */
+    async sendRequestFrom(remoteAddress, url, payload, method = 'POST') {
+      const response = await httpServer.inject({ method, url, payload, remoteAddress });
+      return {
+        status: response.statusCode,
+        headers: response.headers,
+        body: response.body === '' ? undefined : response.json(),
+      };
     },
 
     async stopServer() {

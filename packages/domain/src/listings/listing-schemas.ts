@@ -83,6 +83,8 @@ export const listingSchema = listingTermsSchema.extend({
   createdAt: z.string(),
   updatedAt: z.string(),
   isOwner: z.boolean(),
+  /** Whether the viewer has hidden this lister. A listing that an earlier release cached lacks it. */
+  isOwnerBlocked: z.boolean().optional(),
   /** Present when the terms are the copy on the viewer's booking. */
   hasChangedSinceBooking: z.boolean().optional(),
   /** The viewer's active or pending booking, otherwise their latest expired one. */

@@ -1,7 +1,9 @@
 import { roundCoordinates, type Bounds, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import type { CommuteList, WorkplaceSuggestionList } from '@house-hunting/domain/search/commute-schemas';
 import type {
+  MergedListingList,
   SavedListingList,
+  SavedListingMerge,
   SavedNoteInput,
   SearchAlert,
   SearchAlertList,
@@ -38,6 +40,9 @@ export interface SearchEndpoints {
   listCommutes(workplace: Coordinates, origins: Coordinates[]): Promise<CommuteList>;
   suggestWorkplaces(text: string): Promise<WorkplaceSuggestionList>;
   listSavedListings(): Promise<SavedListingList>;
+  /** Needs no session. Gives up to 50 listings as saved ones, in the order of `listingIds`, without deleted ones. */
+  listListingSummaries(listingIds: string[]): Promise<SavedListingList>;
+  mergeSavedListings(input: SavedListingMerge): Promise<MergedListingList>;
   addSavedListing(listingId: string): Promise<void>;
   setSavedNote(listingId: string, input: SavedNoteInput): Promise<void>;
   removeSavedListing(listingId: string): Promise<void>;
@@ -79,6 +84,8 @@ export function createSearchEndpoints({ sendRequest }: HttpClient): SearchEndpoi
       }),
     suggestWorkplaces: (text) => sendRequest('GET', '/workplaces', { params: { text } }),
     listSavedListings: () => sendRequest('GET', '/saved-listings'),
+    listListingSummaries: (ids) => sendRequest('GET', '/listing-summaries', { params: { ids } }),
+    mergeSavedListings: (data) => sendRequest('POST', '/saved-listings/merge', { data }),
     addSavedListing: (id) => sendRequest('PUT', `/saved-listings/${id}`),
     setSavedNote: (id, data) => sendRequest('PUT', `/saved-listings/${id}/note`, { data }),
     removeSavedListing: (id) => sendRequest('DELETE', `/saved-listings/${id}`),

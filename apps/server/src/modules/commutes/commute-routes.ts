@@ -11,13 +11,17 @@ import { suggestWorkplaces } from './suggest-workplaces.ts';
 export function registerCommuteRoutes(server: Server): void {
   server.get(
     '/commutes',
-    { schema: { operationId: 'listCommutes', querystring: commuteQuerySchema, response: { 200: commuteListSchema } } },
+    {
+      config: { allowsGuests: true },
+      schema: { operationId: 'listCommutes', querystring: commuteQuerySchema, response: { 200: commuteListSchema } },
+    },
     (request) => listCommutes(request.query),
   );
 
   server.get(
     '/workplaces',
     {
+      config: { allowsGuests: true },
       schema: {
         operationId: 'suggestWorkplaces',
         querystring: workplaceQuerySchema,

@@ -23,6 +23,7 @@ import {
   listContacts,
 } from '../listings/listing-repository.ts';
 import { getBookingSettings } from '../settings/settings-repository.ts';
+import { hasBlockedUser } from '../users/blocked-user-repository.ts';
 import { calculateRevision, toListingInput } from './listing-edit-rules.ts';
 import { findBookedFields } from './booked-listing.ts';
 
@@ -36,24 +37,26 @@ function findUnlockingBooking(bookings: BookingRow[], now: Date): BookingRow | u
 
 export async function getListing(
   { database, clock, config }: Dependencies,
-  viewer: User,
+  viewer: User | undefined,
   listingId: string,
 ): Promise<Listing> {
   const listing = await getListingIncludingDeleted(database, listingId);
-  const isOwner = listing.ownerId === viewer.id;
-  const isSeeker = !isOwner && viewer.role !== 'verifier';
+  const isOwner = listing.ownerId === viewer?.id;
+  const isSeeker = !isOwner && viewer?.role !== 'verifier';
   const isVisible = listing.status !== 'deleted' && (listing.approvedVersion === listing.version || !isSeeker);
 
   const now = clock.now();
-  const [availability, contacts, settings, currentBookings, viewerBookings, viewingStatistics] = await Promise.all([
-    getListingAvailability(database, listingId, now),
-    listContacts(database, listingId),
-    getBookingSettings(database),
-    listPendingOrActiveBookings(database, listingId, now),
-    listSeekerListingBookings(database, viewer.id, listingId),
-    getViewingStatistics(database, listing, now),
-  ]);
-  const currentBooking = currentBookings.find((booking) => booking.seekerId === viewer.id);
+  const [availability, contacts, settings, currentBookings, viewerBookings, viewingStatistics, isOwnerBlocked] =
+    await Promise.all([
+      getListingAvailability(database, listingId, now),
+      listContacts(database, listingId),
+      getBookingSettings(database),
+      listPendingOrActiveBookings(database, listingId, now),
+      viewer ? listSeekerListingBookings(database, viewer.id, listingId) : [],
+      getViewingStatistics(database, listing, now),
+      viewer ? hasBlockedUser(database, viewer.id, listing.ownerId) : false,
+    ]);
+  const currentBooking = currentBookings.find((booking) => booking.seekerId === viewer?.id);
   const viewerBooking = currentBooking ?? findUnlockingBooking(viewerBookings, now);
 
   // After a booking ends, a visible listing shows its current terms, because the seeker can book those.
@@ -83,6 +86,7 @@ export async function getListing(
     createdAt: listing.createdAt.toISOString(),
     updatedAt: listing.updatedAt.toISOString(),
     isOwner,
+    isOwnerBlocked,
     viewerBooking: viewerBooking ? { id: viewerBooking.id, status: getBookingStatus(viewerBooking, now) } : null,
     ...bookedFields,
   };

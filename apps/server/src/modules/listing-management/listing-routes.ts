@@ -28,8 +28,10 @@ import { confirmDueVacancies, confirmVacancy } from './vacancy-service.ts';
 const listingRouteSchema = { params: idParamsSchema, response: { 200: listingSchema } };
 
 export function registerListingRoutes(server: Server, dependencies: Dependencies): void {
-  server.get('/listings/:id', { schema: { operationId: 'getListing', ...listingRouteSchema } }, (request) =>
-    getListing(dependencies, request.user, request.params.id),
+  server.get(
+    '/listings/:id',
+    { config: { allowsGuests: true }, schema: { operationId: 'getListing', ...listingRouteSchema } },
+    (request) => getListing(dependencies, request.viewer, request.params.id),
   );
 
   server.get(

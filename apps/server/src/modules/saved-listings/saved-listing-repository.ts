@@ -14,25 +14,50 @@ export type SavedListingRow = SummaryRow &
     note: string;
   };
 
+const LISTING_COLUMNS = [
+  ...SUMMARY_COLUMNS,
+  'monthlyChargesKes',
+  'depositKes',
+  'toilet',
+  'floor',
+  'hasLift',
+  'status',
+  'version',
+  'approvedVersion',
+  'approvedTerms',
+] as const;
+
+/** The listings among `listingIds` that any account can save: those published once and not deleted. */
+export function listSavableListingRows(
+  database: Database,
+  listingIds: string[],
+  now: Date,
+): Promise<SavedListingRow[]> {
+  return database
+    .selectFrom('listings')
+    .select([...LISTING_COLUMNS, sql.lit('').as('note'), selectAvailability(now).as('availability')])
+    .where(sql<boolean>`listings.id = ANY(${listingIds})`)
+    .where('publishedAt', 'is not', null)
+    .where('status', '<>', 'deleted')
+    .execute();
+}
+
+/** Includes the listings of hidden listers. */
+export async function getNotesByListingId(database: Database, userId: string): Promise<Map<string, string>> {
+  const rows = await database
+    .selectFrom('savedListings')
+    .select(['listingId', 'note'])
+    .where('userId', '=', userId)
+    .execute();
+  return new Map(rows.map(({ listingId, note }) => [listingId, note]));
+}
+
 /** The listings of a hidden lister stay saved, and return when the user unhides that lister. */
 export function listSavedListingRows(database: Database, userId: string, now: Date): Promise<SavedListingRow[]> {
   return database
     .selectFrom('savedListings')
     .innerJoin('listings', 'listings.id', 'savedListings.listingId')
-    .select([
-      ...SUMMARY_COLUMNS,
-      'monthlyChargesKes',
-      'depositKes',
-      'toilet',
-      'floor',
-      'hasLift',
-      'note',
-      'status',
-      'version',
-      'approvedVersion',
-      'approvedTerms',
-      selectAvailability(now).as('availability'),
-    ])
+    .select([...LISTING_COLUMNS, 'note', selectAvailability(now).as('availability')])
     .where('userId', '=', userId)
     .where(isOwnerNotBlockedBy(userId))
     .orderBy('savedListings.createdAt', 'desc')

@@ -1,14 +1,52 @@
-import { savedListingListSchema, savedNoteInputSchema } from '@house-hunting/domain/search/saved-search-schemas';
+import {
+  listingSummaryQuerySchema,
+  mergedListingListSchema,
+  savedListingListSchema,
+  savedListingMergeSchema,
+  savedNoteInputSchema,
+} from '@house-hunting/domain/search/saved-search-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import { idParamsSchema, noContentResponse } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
-import { addSavedListing, listSavedListings, removeSavedListing, setSavedNote } from './saved-listing-service.ts';
+import { mergeSavedListings } from './merge-service.ts';
+import {
+  addSavedListing,
+  listListingSummaries,
+  listSavedListings,
+  removeSavedListing,
+  setSavedNote,
+} from './saved-listing-service.ts';
 
 export function registerSavedListingRoutes(server: Server, dependencies: Dependencies): void {
   server.get(
     '/saved-listings',
     { schema: { operationId: 'listSavedListings', response: { 200: savedListingListSchema } } },
     (request) => listSavedListings(dependencies, request.user),
+  );
+
+  server.get(
+    '/listing-summaries',
+    {
+      config: { allowsGuests: true },
+      schema: {
+        operationId: 'listListingSummaries',
+        querystring: listingSummaryQuerySchema,
+        response: { 200: savedListingListSchema },
+      },
+    },
+    (request) => listListingSummaries(dependencies, request.query.ids),
+  );
+
+  server.post(
+    '/saved-listings/merge',
+    {
+      schema: {
+        operationId: 'mergeSavedListings',
+        body: savedListingMergeSchema,
+        response: { 200: mergedListingListSchema },
+      },
+    },
+    (request) => mergeSavedListings(dependencies, request.user, request.body),
   );
 
   server.put(

@@ -19,6 +19,7 @@ import {
   countSavedListings,
   deleteSavedListing,
   insertSavedListing,
+  listSavableListingRows,
   listSavedListingRows,
   listSaverIds,
   updateNote,
@@ -45,6 +46,16 @@ export async function listSavedListings(
 ): Promise<SavedListingList> {
   const rows = await listSavedListingRows(database, user.id, clock.now());
   return { savedListings: rows.map((row) => toSavedListing(row, config.publicUrl)) };
+}
+
+/** What saving `listingIds` would show, in their order. A listing that cannot be saved is omitted. */
+export async function listListingSummaries(
+  { database, clock, config }: Dependencies,
+  listingIds: string[],
+): Promise<SavedListingList> {
+  const rows = await listSavableListingRows(database, listingIds, clock.now());
+  const orderedRows = rows.toSorted((first, second) => listingIds.indexOf(first.id) - listingIds.indexOf(second.id));
+  return { savedListings: orderedRows.map((row) => toSavedListing(row, config.publicUrl)) };
 }
 
 async function insertWithinLimit(transaction: Database, savedListing: Tables['savedListings']): Promise<void> {

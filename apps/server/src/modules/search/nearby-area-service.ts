@@ -20,7 +20,7 @@ function getListingArea(row: SummaryRow): Area {
 /** Lists other areas around the searched ones in which the other filters match, each with its own search's count. */
 export async function listNearbyAreas(
   { database, clock }: Dependencies,
-  user: User,
+  viewer: User | undefined,
   input: SearchFilters,
 ): Promise<NearbyAreaList> {
   const { areas: areaTexts = [], ...filters } = normalizeSearchFilters(input);
@@ -29,7 +29,7 @@ export async function listNearbyAreas(
 
   const rows: SummaryRow[] = [];
   for (const origin of origins) {
-    const matches = selectMatches({ ...filters, bounds: getBoundsAround(origin, MAX_DISTANCE_KM) }, user.id, now);
+    const matches = selectMatches({ ...filters, bounds: getBoundsAround(origin, MAX_DISTANCE_KM) }, viewer?.id, now);
     const query = { near: origin, hasNearbyMatches: true, limit: NEAREST_LISTING_COUNT };
     rows.push(...(await listNearestListings(database, matches, query)).rows);
   }
@@ -46,7 +46,10 @@ export async function listNearbyAreas(
   const areas = await Promise.all(
     candidates.map(async (candidate) => ({
       ...candidate,
-      listingCount: await countListings(database, selectMatches({ ...filters, areas: [candidate.name] }, user.id, now)),
+      listingCount: await countListings(
+        database,
+        selectMatches({ ...filters, areas: [candidate.name] }, viewer?.id, now),
+      ),
     })),
   );
   return { areas: areas.filter(({ listingCount }) => listingCount > 0) };

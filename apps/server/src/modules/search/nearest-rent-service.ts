@@ -8,17 +8,17 @@ import { getListingCount } from './search-service.ts';
 
 async function findNearestRentKes(
   { database, clock }: Dependencies,
-  user: User,
+  viewer: User | undefined,
   { min, max, ...filters }: SearchFilters,
 ): Promise<number | undefined> {
   const candidates = [];
   if (min !== undefined) {
-    const cheaperMatches = selectMatches({ ...filters, max: min - 1 }, user.id, clock.now());
+    const cheaperMatches = selectMatches({ ...filters, max: min - 1 }, viewer?.id, clock.now());
     const rentKes = await findExtremeRentKes(database, cheaperMatches, 'desc');
     if (rentKes !== undefined) candidates.push({ rentKes, differenceKes: min - rentKes });
   }
   if (max !== undefined) {
-    const costlierMatches = selectMatches({ ...filters, min: max + 1 }, user.id, clock.now());
+    const costlierMatches = selectMatches({ ...filters, min: max + 1 }, viewer?.id, clock.now());
     const rentKes = await findExtremeRentKes(database, costlierMatches, 'asc');
     if (rentKes !== undefined) candidates.push({ rentKes, differenceKes: rentKes - max });
   }
@@ -28,14 +28,14 @@ async function findNearestRentKes(
 /** Looks in the searched areas first, and then in the whole country if nothing there is within the range either. */
 export async function getNearestRent(
   dependencies: Dependencies,
-  user: User,
+  viewer: User | undefined,
   input: SearchFilters,
 ): Promise<NearestRent> {
   const { areas, ...nationwideFilters } = normalizeSearchFilters(input);
-  const localRentKes = await findNearestRentKes(dependencies, user, { ...nationwideFilters, areas });
+  const localRentKes = await findNearestRentKes(dependencies, viewer, { ...nationwideFilters, areas });
   if (localRentKes !== undefined || !areas) return { rentKes: localRentKes ?? null, isOutsideAreas: false };
 
-  const { listingCount } = await getListingCount(dependencies, user, nationwideFilters);
-  const rentKes = listingCount > 0 ? undefined : await findNearestRentKes(dependencies, user, nationwideFilters);
+  const { listingCount } = await getListingCount(dependencies, viewer, nationwideFilters);
+  const rentKes = listingCount > 0 ? undefined : await findNearestRentKes(dependencies, viewer, nationwideFilters);
   return { rentKes: rentKes ?? null, isOutsideAreas: rentKes !== undefined };
 }

@@ -18,7 +18,7 @@ function selectUnion(source: RawBuilder<unknown>, predicates: RawBuilder<boolean
 
 export function selectMatches(
   filters: SearchFilters & Pick<SearchQuery, 'bounds'>,
-  viewerId: string,
+  viewerId: string | undefined,
   now: Date,
 ): SearchMatches {
   return selectUnion(sql`listings`, listSearchPredicates(filters, viewerId, now));
@@ -27,7 +27,7 @@ export function selectMatches(
 /** The same listings as `selectMatches`. With `maxRides` this is twice as fast to count, and slower to page through. */
 export function selectMatchesToCount(
   { maxRides, ...filters }: SearchFilters & Pick<SearchQuery, 'bounds'>,
-  viewerId: string,
+  viewerId: string | undefined,
   now: Date,
 ): SearchMatches {
   const source = filters.workplace && maxRides ? sql`listings ${createOneRideJoin(filters.workplace)}` : sql`listings`;

@@ -55,10 +55,10 @@ function joinConditions(conditions: RawBuilder<unknown>[]): SearchPredicate {
   return sql`(${sql.join(conditions, sql` AND `)})`;
 }
 
-/** `viewerId` finds a `listings` row if one of these predicates is true for it. At most one is. */
+/** A search finds a `listings` row if one of these predicates is true for it. At most one is. A guest has no id. */
 export function listSearchPredicates(
   filters: SearchFilters & Pick<SearchQuery, 'bounds'>,
-  viewerId: string,
+  viewerId: string | undefined,
   now: Date,
 ): SearchPredicate[] {
   const criteria = toSearchCriteria(filters);
@@ -66,7 +66,8 @@ export function listSearchPredicates(
     .filter(([name]) => criteria[name] !== undefined)
     .map(([, condition]) => condition);
   if (filters.bounds) conditions.push(sql`listings.public_point <@ ${toBox(filters.bounds)}::box`);
-  conditions.push(isBookable(now), isOwnerNotBlockedBy(viewerId));
+  conditions.push(isBookable(now));
+  if (viewerId !== undefined) conditions.push(isOwnerNotBlockedBy(viewerId));
   if (filters.workplace && filters.maxRides) conditions.push(createOneRidePredicate(filters.workplace));
 
   const areaConditions = listAreaConditions(criteria);

@@ -25,59 +25,72 @@ import {
 export function registerSearchRoutes(server: Server, dependencies: Dependencies): void {
   server.get(
     '/listings',
-    { schema: { operationId: 'searchListings', querystring: searchQuerySchema, response: { 200: searchPageSchema } } },
-    (request) => searchListings(dependencies, request.user, request.query),
+    {
+      config: { allowsGuests: true },
+      schema: { operationId: 'searchListings', querystring: searchQuerySchema, response: { 200: searchPageSchema } },
+    },
+    (request) => searchListings(dependencies, request.viewer, request.query),
   );
 
   server.get(
     '/search/count',
     {
+      config: { allowsGuests: true },
       schema: { operationId: 'getListingCount', querystring: filterQuerySchema, response: { 200: listingCountSchema } },
     },
-    (request) => getListingCount(dependencies, request.user, request.query),
+    (request) => getListingCount(dependencies, request.viewer, request.query),
   );
 
   server.get(
     '/search/rent-histogram',
     {
+      config: { allowsGuests: true },
       schema: {
         operationId: 'getRentHistogram',
         querystring: filterQuerySchema,
         response: { 200: rentHistogramSchema },
       },
     },
-    (request) => getRentHistogram(dependencies, request.user, request.query),
+    (request) => getRentHistogram(dependencies, request.viewer, request.query),
   );
 
   server.get(
     '/search/nearby-areas',
     {
+      config: { allowsGuests: true },
       schema: {
         operationId: 'listNearbyAreas',
         querystring: filterQuerySchema,
         response: { 200: nearbyAreaListSchema },
       },
     },
-    (request) => listNearbyAreas(dependencies, request.user, request.query),
+    (request) => listNearbyAreas(dependencies, request.viewer, request.query),
   );
 
   server.get(
     '/search/nearest-rent',
-    { schema: { operationId: 'getNearestRent', querystring: filterQuerySchema, response: { 200: nearestRentSchema } } },
-    (request) => getNearestRent(dependencies, request.user, request.query),
+    {
+      config: { allowsGuests: true },
+      schema: { operationId: 'getNearestRent', querystring: filterQuerySchema, response: { 200: nearestRentSchema } },
+    },
+    (request) => getNearestRent(dependencies, request.viewer, request.query),
   );
 
   server.get(
     '/search/bounds',
     {
+      config: { allowsGuests: true },
       schema: { operationId: 'getResultBounds', querystring: filterQuerySchema, response: { 200: resultBoundsSchema } },
     },
-    (request) => getResultBounds(dependencies, request.user, request.query),
+    (request) => getResultBounds(dependencies, request.viewer, request.query),
   );
 
   server.get(
     '/search/map-markers',
-    { schema: { operationId: 'listMapMarkers', querystring: mapQuerySchema, response: { 200: mapMarkerListSchema } } },
-    (request) => listMapMarkers(dependencies, request.user, request.query),
+    {
+      config: { allowsGuests: true },
+      schema: { operationId: 'listMapMarkers', querystring: mapQuerySchema, response: { 200: mapMarkerListSchema } },
+    },
+    (request) => listMapMarkers(dependencies, request.viewer, request.query),
   );
 }

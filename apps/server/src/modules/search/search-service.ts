@@ -50,11 +50,11 @@ function listSortedListings(
 
 export async function searchListings(
   { database, clock, config }: Dependencies,
-  user: User,
+  viewer: User | undefined,
   query: SearchQuery,
 ): Promise<SearchPage> {
   const now = clock.now();
-  const matches = selectMatches(query, user.id, now);
+  const matches = selectMatches(query, viewer?.id, now);
   const { rows, nextCursor } = await listSortedListings(database, matches, query);
   const listings = rows
     .map((row) => toListingSummary(row, config.publicUrl))
@@ -64,25 +64,25 @@ export async function searchListings(
   return {
     listings,
     nextCursor,
-    listingCount: await countListings(database, selectMatchesToCount(query, user.id, now)),
+    listingCount: await countListings(database, selectMatchesToCount(query, viewer?.id, now)),
   };
 }
 
 export async function getListingCount(
   { database, clock }: Dependencies,
-  user: User,
+  viewer: User | undefined,
   filters: SearchFilters,
 ): Promise<ListingCount> {
-  return { listingCount: await countListings(database, selectMatchesToCount(filters, user.id, clock.now())) };
+  return { listingCount: await countListings(database, selectMatchesToCount(filters, viewer?.id, clock.now())) };
 }
 
 /** Ignores `min` and `max`, so that the histogram shows what lies outside the selected range. */
 export async function getRentHistogram(
   { database, clock }: Dependencies,
-  user: User,
+  viewer: User | undefined,
   { min, max, ...filters }: SearchFilters,
 ): Promise<RentHistogram> {
-  const rows = await countListingsByRentBucket(database, selectMatches(filters, user.id, clock.now()));
+  const rows = await countListingsByRentBucket(database, selectMatches(filters, viewer?.id, clock.now()));
   return {
     bucketCounts: RENT_BUCKET_BOUNDS_KES.map(
       (_, index) => rows.find((row) => row.bucketNumber === index + 1)?.listingCount ?? 0,
@@ -92,18 +92,18 @@ export async function getRentHistogram(
 
 export async function getResultBounds(
   { database, clock }: Dependencies,
-  user: User,
+  viewer: User | undefined,
   filters: SearchFilters,
 ): Promise<ResultBounds> {
-  return { bounds: (await findMatchBounds(database, selectMatches(filters, user.id, clock.now()))) ?? null };
+  return { bounds: (await findMatchBounds(database, selectMatches(filters, viewer?.id, clock.now()))) ?? null };
 }
 
 export async function listMapMarkers(
   { database, clock }: Dependencies,
-  user: User,
+  viewer: User | undefined,
   { bounds, ...filters }: MapQuery,
 ): Promise<MapMarkerList> {
-  const matches = selectMatches(filters, user.id, clock.now());
+  const matches = selectMatches(filters, viewer?.id, clock.now());
   const { areaCircles, counties } = toSearchCriteria(filters);
   const isSmallArea = areaCircles.length > 0 && counties.length === 0;
   return { markers: await listCellMarkers(database, matches, { cells: listGridCells(bounds), isSmallArea }) };

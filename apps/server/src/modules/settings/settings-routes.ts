@@ -6,7 +6,7 @@ import { getBookingSettings } from './settings-repository.ts';
 export function registerSettingsRoutes(server: Server, { database, config }: Dependencies): void {
   server.get(
     '/settings',
-    { schema: { operationId: 'getAppSettings', response: { 200: appSettingsSchema } } },
+    { config: { allowsGuests: true }, schema: { operationId: 'getAppSettings', response: { 200: appSettingsSchema } } },
     async () => ({
       ...(await getBookingSettings(database)),
       mapTileUrl: config.mapTileUrl,

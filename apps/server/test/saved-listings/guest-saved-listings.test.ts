@@ -1,0 +1,104 @@
+import { MAX_SAVED_LISTING_COUNT } from '@house-hunting/domain/search/saved-search-schemas';
+import { describe, expect } from 'vitest';
+import { callApi, createApprovedListing, createPendingListing, createUser, editListing } from '../support/factories.ts';
+import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { KILIMANI } from '../support/search-fixtures.ts';
+import { it } from '../support/server-test.ts';
+
+async function listSummaries(server, listings) {
+  const query = listings.map(({ id }) => `ids=${id}`).join('&');
+  return (await callApi(server, null, 'GET', `/listing-summaries?${query}`)).savedListings;
+}
+
+function mergeListings(server, user, listings) {
+  const savedListings = listings.map(({ id, note = '' }) => ({ id, note }));
+  return callApi(server, user, 'POST', '/saved-listings/merge', { savedListings });
+}
+
+async function createDeletedListing(server) {
+  const listing = await createApprovedListing(server);
+  await callApi(server, listing.owner, 'DELETE', `/listings/${listing.id}`);
+  return listing;
+}
+
+describe('listing summaries', () => {
+  it('are in the requested order', async ({ server }) => {
+    const first = await createApprovedListing(server);
+    const second = await createApprovedListing(server);
+
+    expect(await listSummaries(server, [second, first])).toMatchObject([{ id: second.id }, { id: first.id }]);
+  });
+
+  it('show the approved terms while an edit awaits review', async ({ server }) => {
+    const listing = await createApprovedListing(server);
+
+    await editListing(server, listing, KILIMANI);
+
+    expect(await listSummaries(server, [listing])).toMatchObject([{ areaName: 'Ruaka', isUnderReview: true }]);
+  });
+
+  it("omit a saver's note", async ({ server }) => {
+    const listing = await createApprovedListing(server);
+    await mergeListings(server, await createUser(server), [{ id: listing.id, note: 'Close to Mum' }]);
+
+    expect(await listSummaries(server, [listing])).toMatchObject([{ note: '' }]);
+  });
+
+  it('omit unpublished and deleted listings', async ({ server }) => {
+    const listings = [await createPendingListing(server), await createDeletedListing(server)];
+
+    expect(await listSummaries(server, listings)).toEqual([]);
+  });
+});
+
+describe('merging', () => {
+  it("puts the guest's listings above the account's, in their order", async ({ server }) => {
+    const user = await createUser(server);
+    const [ownId, firstId, secondId] = await insertListingCopies(server, await createApprovedListing(server), [
+      {},
+      {},
+      {},
+    ]);
+    await callApi(server, user, 'PUT', `/saved-listings/${ownId}`);
+    server.clock.advanceTime({ minutes: 1 });
+
+    const { savedListings } = await mergeListings(server, user, [{ id: firstId }, { id: secondId }]);
+
+    expect(savedListings.map(({ id }) => id)).toEqual([firstId, secondId, ownId]);
+  });
+
+  it("appends the guest's note to the account's once", async ({ server }) => {
+    const user = await createUser(server);
+    const { id } = await createApprovedListing(server);
+    await callApi(server, user, 'PUT', `/saved-listings/${id}/note`, { note: 'Close to Mum' });
+    await mergeListings(server, user, [{ id, note: 'Noisy road' }]);
+
+    const { savedListings } = await mergeListings(server, user, [{ id, note: 'Noisy road' }]);
+
+    expect(savedListings).toMatchObject([{ id, note: 'Close to Mum\nNoisy road' }]);
+  });
+
+  it('skips unpublished and deleted listings', async ({ server }) => {
+    const listings = [await createPendingListing(server), await createDeletedListing(server)];
+
+    expect(await mergeListings(server, await createUser(server), listings)).toEqual({
+      savedListings: [],
+      excessCount: 0,
+    });
+  });
+
+  it('counts the listings beyond the limit', async ({ server }) => {
+    const user = await createUser(server);
+    const listing = await createApprovedListing(server);
+    await callApi(server, user, 'PUT', `/saved-listings/${listing.id}`);
+    const copyIds = await insertListingCopies(server, listing, Array(MAX_SAVED_LISTING_COUNT).fill({}));
+
+    const { savedListings, excessCount } = await mergeListings(
+      server,
+      user,
+      copyIds.map((id) => ({ id })),
+    );
+
+    expect([savedListings.length, excessCount]).toEqual([MAX_SAVED_LISTING_COUNT, 1]);
+  });
+});
