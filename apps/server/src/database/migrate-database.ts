@@ -20,6 +20,7 @@ import * as disputeReplies from './migrations/017-dispute-replies.ts';
 import * as contactConfirmations from './migrations/018-contact-confirmations.ts';
 import * as listingPinIndex from './migrations/019-listing-pin-index.ts';
 import * as furnishingAndAgentFee from './migrations/020-furnishing-and-agent-fee.ts';
+import * as importKeys from './migrations/021-import-keys.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -42,6 +43,7 @@ const MIGRATIONS = {
   '018-contact-confirmations': contactConfirmations,
   '019-listing-pin-index': listingPinIndex,
   '020-furnishing-and-agent-fee': furnishingAndAgentFee,
+  '021-import-keys': importKeys,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

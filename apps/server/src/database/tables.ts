@@ -62,6 +62,8 @@ interface ListingTable extends Omit<StoredTerms, 'photos' | 'lat' | 'lng'> {
   /** `normalizeAreaName(areaName)` */
   areaKey: string;
   arrivalNote: string;
+  /** Identifies the spreadsheet row that the listing came from. Unique for its owner, and null once deleted. */
+  importKey: string | null;
   vacantUnitCount: number;
   /** Set while every unit is locked: the earliest expiry among the active bookings. */
   lockedUntil: Date | null;

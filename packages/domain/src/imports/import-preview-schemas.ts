@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AMENITIES, CONTACT_ROLES, LISTING_TYPES } from '../listings/listing-enums.ts';
+import { AMENITIES, CONTACT_ROLES, FURNISHINGS, LISTING_TYPES } from '../listings/listing-enums.ts';
 import { IMPORT_FIELDS } from './import-fields.ts';
 import { importUpdateSchema } from './import-update-schemas.ts';
 
@@ -68,6 +68,7 @@ const importedFieldsSchema = z
     depositKes: z.number(),
     monthlyChargesKes: z.number(),
     agentFeeKes: z.number(),
+    furnishing: z.enum(FURNISHINGS),
     floor: z.number(),
     waterDaysPerWeek: z.number(),
     amenities: z.array(z.enum(AMENITIES)),

@@ -127,5 +127,10 @@ export const saveListingSchema = listingInputSchema.safeExtend({
     .string()
     .regex(/^[\w-]{1,100}$/)
     .optional(),
+  /** From the import preview. A new listing stores it, and an edit ignores it. */
+  importKey: z
+    .string()
+    .regex(/^[\w:-]{1,200}$/)
+    .optional(),
 });
 export type SaveListingInput = z.infer<typeof saveListingSchema>;

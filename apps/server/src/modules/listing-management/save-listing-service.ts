@@ -21,6 +21,7 @@ import {
   countOwnerListings,
   createListingNotFoundError,
   findListingForUpdate,
+  hasImportKey,
   insertListing,
   listContacts,
   replaceContacts,
@@ -69,8 +70,12 @@ async function createListing(
   owner: User,
   listingId: string,
   input: CompleteListingInput,
+  importKey: string | undefined,
 ): Promise<void> {
   const { transaction, now } = context;
+  // The owner's row lock serializes this check with her other submissions.
+  if (importKey && (await hasImportKey(transaction, owner.id, importKey)))
+    throw new HttpError('already_imported', `Another listing of the owner has this importKey: listingId=${listingId}`);
   if ((await countOwnerListings(transaction, owner.id)) >= MAX_LISTINGS_PER_ACCOUNT) {
     throw new HttpError('listing_limit_reached', `Limit of ${MAX_LISTINGS_PER_ACCOUNT} listings per account reached`);
   }
@@ -80,6 +85,7 @@ async function createListing(
     ...toContentColumns(input, photos, now),
     id: listingId,
     ownerId: owner.id,
+    importKey,
     status: 'pending',
     version: 1,
     vacantUnitCount: input.vacantUnitCount,
@@ -91,11 +97,12 @@ async function createListing(
   await queueForReview(context, listing);
 }
 
-async function editListing(
+/** The transaction must hold the row locks of the owner and the listing. */
+export async function editListing(
   context: TransactionContext,
   listing: ListingRow,
   changes: ListingInput,
-  expectedRevision: string | undefined,
+  expectedRevision?: string,
 ): Promise<void> {
   const { transaction, now } = context;
   const currentInput = toListingInput(listing, await listContacts(transaction, listing.id));
@@ -133,7 +140,7 @@ export async function saveListing(
   dependencies: Dependencies,
   user: User,
   listingId: string,
-  { expectedRevision, ...input }: SaveListingInput,
+  { expectedRevision, importKey, ...input }: SaveListingInput,
 ): Promise<Listing> {
   await runTransaction(dependencies, async (context) => {
     requireNotSuspended(await lockCurrentUser(context.transaction, user));
@@ -145,7 +152,7 @@ export async function saveListing(
     const previousContacts = await listContacts(context.transaction, listingId);
 
     if (listing) await editListing(context, listing, input, expectedRevision);
-    else await createListing(context, user, listingId, applyListingChanges(DEFAULT_LISTING_INPUT, input));
+    else await createListing(context, user, listingId, applyListingChanges(DEFAULT_LISTING_INPUT, input), importKey);
 
     const phones = input.contacts.map(({ phone }) => phone);
     const addedPhones = phones.filter((phone) => !previousContacts.some((contact) => contact.phone === phone));

@@ -26,6 +26,7 @@ export const DELETED_LISTING_COLUMNS = {
   description: '',
   depositNote: '',
   arrivalNote: '',
+  importKey: null,
   exactLat: 0,
   exactLng: 0,
   photos: '[]',

@@ -89,6 +89,16 @@ export async function countOwnerListings(database: Database, ownerId: string): P
   return listingCount;
 }
 
+export async function hasImportKey(database: Database, ownerId: string, importKey: string): Promise<boolean> {
+  const listing = await database
+    .selectFrom('listings')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('importKey', '=', importKey)
+    .executeTakeFirst();
+  return listing !== undefined;
+}
+
 export function insertListing(database: Database, listing: Insertable<Tables['listings']>): Promise<ListingRow> {
   return database.insertInto('listings').values(listing).returningAll().executeTakeFirstOrThrow();
 }
@@ -117,6 +127,8 @@ export async function deleteContacts(database: Database, listingId: string): Pro
 
 export async function replaceContacts(transaction: Database, listingId: string, contacts: Contact[]): Promise<void> {
   await deleteContacts(transaction, listingId);
+  // A listing has none after its last contact declined.
+  if (contacts.length === 0) return;
   await transaction
     .insertInto('contacts')
     .values(contacts.map((contact, position) => ({ ...contact, listingId, position })))

@@ -37,6 +37,7 @@ export const userDataSchema = z.object({
       id: z.string(),
       status: z.string(),
       vacantUnitCount: z.number(),
+      importKey: z.string().nullable(),
       createdAt: z.date(),
     }),
   ),
