@@ -32,14 +32,17 @@ test('listing form', async ({ app, server, captureScreen }) => {
   await captureScreen('form-details', 'Describe the home');
   await app.fillField('Title', 'Call 0712 345 678');
   await app.fillField('Rent per month', '500');
+  await app.tapCheckbox('Apartment');
+  await app.tapCheckbox('Other');
   await app.fillField('Deposits', 'two');
   await app.tapButton('Next');
   await captureScreen('form-details-errors', 'Rent must be between 1,000 and 1,000,000');
+  await app.tapButton('Increase bedrooms');
   await app.fillField('Title', 'Sunny one-bedroom with balcony');
   await app.fillField('Rent per month', '24,000');
   await app.fillField('Deposits', '26,000');
-  await app.tapButton('Add water, floor and more');
-  await app.tapCheckbox('Every day');
+  await app.tapButton('Add toilet, floor and more');
+  await app.tapCheckbox('7');
   await scrollToText(app, 'Lift');
   await captureScreen('form-optional-facts', 'Available from');
 
@@ -58,10 +61,15 @@ test('listing form', async ({ app, server, captureScreen }) => {
   await captureScreen('form-location', 'County');
 
   await app.tapButton('Next');
+  await captureScreen('form-contacts', 'Add another contact');
+  await app.tapCheckbox('Agent');
+  await app.tapButton('Submit');
+  await captureScreen('form-agent-fee', /^Enter the agent's fee/);
+  await app.fillField("Agent's fee", '5,000');
+  await app.tapButton('Add another contact');
   await app.tapButton('Submit');
   await captureScreen('form-contacts-errors', "Enter this contact's name");
-  await app.tapButton('Grace Wanjiru');
-  await app.tapCheckbox('Each contact agreed to be listed');
+  await app.getText('Remove').last().click();
   await scrollToText(app, 'How it will look');
   await captureScreen('form-preview', 'How it will look');
   await app.tapButton('Close');

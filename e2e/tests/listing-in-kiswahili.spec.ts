@@ -17,7 +17,8 @@ test('a caretaker lists a home in Kiswahili, with the suggested title', async ({
   await app.getText('Picha kuu').waitFor();
   await app.tapButton('Endelea');
 
-  await app.tapButton('Tumia “Apartment ya bedroom 1 ya kukodisha”');
+  await app.tapCheckbox('Apartment');
+  await app.tapButton('Ongeza bedroom ngapi');
   await app.fillField('Kodi kwa mwezi', '24,000');
   await app.tapButton('Endelea');
 

@@ -21,6 +21,7 @@ export async function completePhotosStep(app, photoNames = ['one-bedroom-1']) {
 }
 
 export async function completeDetailsStep(app, { title = 'Garden flat near the stage', rent = '24,000' } = {}) {
+  await app.tapCheckbox('Bedsitter');
   await app.fillField('Title', title);
   await app.fillField('Rent per month', rent);
   await app.tapButton('Next');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createListing, createUnlockedListing, LISTING_ID } from '../factories';
 import { renderOwnListing, selectListingAction, startButtonAction } from '../render-own-listing';
-import { dispatchEvent, enterText, pressButton } from '../user-actions';
+import { dispatchEvent, enterText, pressButton, pressElement } from '../user-actions';
 
 /** Opens a listing's edit form at the details step. */
 async function renderEditForm(overrides = {}) {
@@ -187,7 +187,7 @@ it('draws no pin until one is set', async () => {
   await pressButton('Step by step');
   await pressButton('Add photo');
   await pressButton('Next');
-  await enterText('Title', 'Garden flat');
+  await pressElement('checkbox', 'Bedsitter');
   await enterText('Rent per month', '24,000');
 
   await pressButton('Next');

@@ -6,7 +6,14 @@ import { getAreaChanges, getPinChanges } from '../../src/features/listing-form/l
 import { applyChangesWithTitle } from '../../src/features/listing-form/suggested-title';
 
 const KILIMANI_PIN = { lat: -1.2897, lng: 36.7856 };
-const KILIMANI_VALUES = { ...EMPTY_FORM_VALUES, ...KILIMANI_PIN, areaName: 'Kilimani', county: 'Nairobi' };
+const KILIMANI_VALUES = {
+  ...EMPTY_FORM_VALUES,
+  ...KILIMANI_PIN,
+  type: 'apartment',
+  bedrooms: 1,
+  areaName: 'Kilimani',
+  county: 'Nairobi',
+};
 const RUAKA_PIN = { lat: -1.2057, lng: 36.7812 };
 
 describe('getAreaChanges', () => {
@@ -42,6 +49,9 @@ it.each([
   ['1-bedroom apartment in Kilimani', { areaName: 'Ruaka' }, '1-bedroom apartment in Ruaka'],
   ['1-bedroom apartment with a view', { bedrooms: 2 }, '2-bedroom apartment with a view'],
   ['Garden flat', { bedrooms: 2 }, 'Garden flat'],
+  ['', { bedrooms: 2 }, '2-bedroom apartment in Kilimani'],
+  ['', { bedrooms: null }, 'Apartment in Kilimani'],
+  ['', { type: null }, ''],
   ['Apartment ya bedroom 1 eneo la Kilimani', { areaName: 'Ruaka' }, 'Apartment ya bedroom 1 eneo la Ruaka'],
   ['Apartment ya bedroom 1 karibu na stage', { type: 'house' }, 'Nyumba ya bedroom 1 karibu na stage'],
 ])('applyChangesWithTitle turns "%s" with %j into "%s"', (title, changes, expectedTitle) => {

@@ -19,6 +19,9 @@ export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
 /** The Listing Form's values as they were typed, valid or not. */
 const listingFormValuesSchema = listingTermsSchema.omit({ photoUrls: true, photoThumbhashes: true }).extend({
   photos: z.array(draftPhotoSchema),
+  /** These two are null until the lister, an advert or a spreadsheet states them. */
+  type: listingTermsSchema.shape.type.nullable(),
+  bedrooms: z.number().nullable(),
   rentKes: z.string(),
   monthlyChargesKes: z.string(),
   depositKes: z.string(),

@@ -5,12 +5,14 @@ import { parseWithUnknownEnums } from '../../api/storage/lenient-parsing';
 import type { ListingFormValues } from '../../api/storage/listing-drafts';
 import { formatAmountInput } from '../forms/format-amount-input';
 
+export type ListingSize = Pick<Listing, 'type' | 'bedrooms'>;
+
 export const STEP_INDEXES = { photos: 0, details: 1, location: 2, contacts: 3 };
 
 export const EMPTY_FORM_VALUES: ListingFormValues = {
   photos: [],
-  type: 'apartment',
-  bedrooms: 1,
+  type: null,
+  bedrooms: null,
   title: '',
   rentKes: '',
   monthlyChargesKes: '',
@@ -35,6 +37,17 @@ export const EMPTY_FORM_VALUES: ListingFormValues = {
   contacts: [{ name: '', role: 'caretaker', phone: '' }],
   hasContactConsent: false,
 };
+
+/** The values of another home in the building that `values` describes. */
+export function toAnotherUnitValues(values: ListingFormValues): ListingFormValues {
+  const { lat, lng, areaName, county, arrivalNote, contacts, hasContactConsent } = values;
+  return { ...EMPTY_FORM_VALUES, lat, lng, areaName, county, arrivalNote, contacts, hasContactConsent };
+}
+
+/** Returns undefined while `type` or `bedrooms` is not stated. */
+export function findSize({ type, bedrooms }: Pick<ListingFormValues, 'type' | 'bedrooms'>): ListingSize | undefined {
+  return type === null || bedrooms === null ? undefined : { type, bedrooms };
+}
 
 export function toFormContact(contact: Contact): Contact {
   return { ...contact, phone: formatSubscriberNumber(contact.phone) };

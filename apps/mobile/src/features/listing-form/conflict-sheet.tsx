@@ -6,7 +6,6 @@ import type { ListingFormValues } from '../../api/storage/listing-drafts';
 import { joinParts } from '../../components/join-parts';
 import {
   formatFloor,
-  formatSize,
   formatWaterDays,
   getAmenityAppearance,
   getFurnishingLabel,
@@ -36,7 +35,8 @@ function getGroupRows(): Record<FieldGroup, GroupRow> {
     ],
     size: [
       t('listingForm.details.type'),
-      (values) => joinParts([getListingTypeLabel(values.type), values.bedrooms > 0 && formatSize(values)]),
+      ({ type, bedrooms }) =>
+        joinParts([type && getListingTypeLabel(type), bedrooms ? t('listing.bedrooms', { count: bedrooms }) : false]),
     ],
     title: [t('listingForm.details.title'), ({ title }) => title],
     rentKes: [t('listingForm.details.rent'), ({ rentKes }) => formatAmount(rentKes)],

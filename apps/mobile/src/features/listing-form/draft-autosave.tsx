@@ -5,8 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import isEqual from 'react-fast-compare';
 import { useTranslation } from 'react-i18next';
 import { useSignedInState } from '../../api/signed-in-provider';
-import { deleteDraft, saveDraft, type ListingDraft } from '../../api/storage/listing-drafts';
-import { EMPTY_FORM_VALUES } from '../../components/listing/listing-form-values';
+import { deleteDraft, saveDraft, type ListingDraft, type ListingFormValues } from '../../api/storage/listing-drafts';
 import { useDevice } from '../../device/device-context';
 import { useOnBackground } from '../../device/use-on-background';
 import { IconText } from '../../ui/icon-text';
@@ -20,12 +19,19 @@ interface DraftAutosaveProps {
   /** Everything except the values that Formik holds. */
   draft: Omit<ListingDraft, 'values'>;
   draftPhotos: DraftPhotos;
+  /** A form with these values holds nothing to store. */
+  unchangedValues: ListingFormValues;
   /** Returns true once the listing is saved on the server, after which no draft may be written. */
   isSubmitted(): boolean;
 }
 
 /** Stores the form as a draft whenever it changes and when it closes, and shows whether that worked. */
-export function DraftAutosave({ draft, draftPhotos, isSubmitted }: DraftAutosaveProps): ReactElement | null {
+export function DraftAutosave({
+  draft,
+  draftPhotos,
+  unchangedValues,
+  isSubmitted,
+}: DraftAutosaveProps): ReactElement | null {
   const { t } = useTranslation();
   const device = useDevice();
   const { draftStore } = useSignedInState().storage;
@@ -36,7 +42,7 @@ export function DraftAutosave({ draft, draftPhotos, isSubmitted }: DraftAutosave
     if (isSubmitted()) return;
     const values = { ...fieldValues, photos: draftPhotos.getPhotos() };
     const isPickerOpen = draftStore.getState().pickerListingId === draft.listingId;
-    const isUnchanged = !isPickerOpen && isEqual(values, draft.original?.values ?? EMPTY_FORM_VALUES);
+    const isUnchanged = !isPickerOpen && isEqual(values, unchangedValues);
     try {
       await (isUnchanged
         ? deleteDraft(draftStore, device.photos, draft.listingId)

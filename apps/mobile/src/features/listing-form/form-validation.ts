@@ -6,7 +6,9 @@ import {
 } from '@house-hunting/domain/listings/listing-input-schema';
 import { requiresReview } from '@house-hunting/domain/listings/requires-review';
 import { getIn, type FormikErrors } from 'formik';
+import { t } from 'i18next';
 import type { ListingDraft, ListingFormValues } from '../../api/storage/listing-drafts';
+import { getSchemaErrors } from '../../components/forms/schema-errors';
 import { STEP_INDEXES } from '../../components/listing/listing-form-values';
 import { toComparableInput } from '../../components/listing/rebase-draft';
 
@@ -20,9 +22,9 @@ const CONTACT_FIELD_NAMES = Array.from({ length: MAX_CONTACT_COUNT }, (_, index)
 /** For each step, the fields that can be invalid, from the top of the screen down. */
 const FIELD_NAMES_BY_STEP = [
   ['photoIds'],
-  ['type', 'bedrooms', 'title', 'rentKes', 'monthlyChargesKes', 'depositKes', 'description', 'depositNote'],
+  ['type', 'bedrooms', 'rentKes', 'depositKes', 'monthlyChargesKes', 'description', 'depositNote', 'title'],
   ['lat', 'lng', 'areaName', 'county', 'arrivalNote'],
-  [...CONTACT_FIELD_NAMES, 'hasContactConsent'],
+  [...CONTACT_FIELD_NAMES, 'agentFeeKes', 'hasContactConsent'],
 ];
 
 export function getFieldStepIndex(fieldName: string): number {
@@ -40,7 +42,7 @@ export function listInvalidFields(errors: FormikErrors<FieldValues>): string[] {
  * The input of `listingInputSchema`. A photo that is not uploaded yet is represented by its draft id. An enum value
  * that only a newer server knows is left out, because the schema would refuse it.
  */
-export function toSchemaInput({ photos, amenities, toilet, furnishing, ...fieldValues }: ListingFormValues): object {
+function toSchemaInput({ photos, amenities, toilet, furnishing, ...fieldValues }: ListingFormValues): object {
   return {
     ...fieldValues,
     photoIds: photos.map((photo) => photo.upload?.id ?? photo.id),
@@ -48,6 +50,19 @@ export function toSchemaInput({ photos, amenities, toilet, furnishing, ...fieldV
     toilet: toilet && TOILET_TYPES.includes(toilet) ? toilet : null,
     furnishing: furnishing && FURNISHINGS.includes(furnishing) ? furnishing : null,
   };
+}
+
+export function hasAgentContact({ contacts }: Pick<FieldValues, 'contacts'>): boolean {
+  return contacts.some(({ role }) => role === 'agent');
+}
+
+/** The errors of `listingInputSchema`, and a missing agent's fee, which the API must accept from release 1.0.0. */
+export function getFormErrors(values: ListingFormValues): FormikErrors<FieldValues> {
+  const errors = getSchemaErrors<FieldValues>(listingInputSchema, toSchemaInput(values));
+  if (values.bedrooms === null) errors.bedrooms = t('listingForm.details.bedroomsRequired');
+  if (hasAgentContact(values) && values.agentFeeKes.trim() === '')
+    errors.agentFeeKes = t('listingForm.contacts.agentFeeRequired');
+  return errors;
 }
 
 /** The request body for valid `values`. It restores what `toSchemaInput` leaves out, so that an edit erases nothing. */

@@ -1,5 +1,5 @@
-import { listingInputSchema } from '@house-hunting/domain/listings/listing-input-schema';
 import { Formik, type FormikProps } from 'formik';
+import HousePlusIcon from 'lucide-react-native/icons/house-plus';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,12 +7,11 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useIsOffline } from '../../api/api-context';
 import { ignoreError } from '../../api/ignore-error';
 import { useSignedInState } from '../../api/signed-in-provider';
-import { findDraft, saveDraft, type ListingFormValues } from '../../api/storage/listing-drafts';
+import { findDraft, saveDraft, type ListingDraft, type ListingFormValues } from '../../api/storage/listing-drafts';
 import { useAction } from '../../api/use-action';
 import { ActionButton } from '../../components/actions/action-button';
 import { ActionStatus } from '../../components/actions/action-status';
-import { getSchemaErrors } from '../../components/forms/schema-errors';
-import { STEP_INDEXES } from '../../components/listing/listing-form-values';
+import { EMPTY_FORM_VALUES, STEP_INDEXES, toAnotherUnitValues } from '../../components/listing/listing-form-values';
 import { RejectionNotice } from '../../components/listing/rejection-notice';
 import type { ScreenProps } from '../../components/routes';
 import { Screen, ScreenFooter, ScreenHeader } from '../../components/screen/screen';
@@ -25,17 +24,19 @@ import { SPACING } from '../../ui/tokens';
 import { ConflictSheet } from './conflict-sheet';
 import { ContactsStep } from './contacts/contacts-step';
 import { ReviewWarning, SubmissionPreview } from './contacts/submission-preview';
+import { useKnownContacts } from './contacts/use-known-contacts';
 import { DetailsStep } from './details/details-step';
 import { DraftAutosave } from './draft-autosave';
 import { ErrorFocusArea } from './error-focus';
 import { ErrorSummary } from './error-summary';
-import { toSchemaInput, type FieldValues } from './form-validation';
+import { getFormErrors, type FieldValues } from './form-validation';
 import { LocationStep } from './location/location-step';
 import { PhotosStep } from './photos/photos-step';
 import { useDraftPhotos } from './photos/use-draft-photos';
 import { usePhotoDownloads } from './photos/use-photo-downloads';
 import { usePhotoPicker } from './photos/use-photo-picker';
 import { usePhotoUploads } from './photos/use-photo-uploads';
+import { prefillValues } from './prefill-values';
 import { StepHeading } from './step-heading';
 import { StepProgress } from './step-progress';
 import { useDraftOriginal } from './use-draft-original';
@@ -47,7 +48,14 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
   const device = useDevice();
   const isOffline = useIsOffline();
   const { draftStore } = useSignedInState().storage;
-  const [initialDraft] = useState(() => findDraft(draftStore, route.params.draft.listingId) ?? route.params.draft);
+  const { listerContact } = useKnownContacts();
+  const [emptyValues] = useState(() => prefillValues(EMPTY_FORM_VALUES, listerContact));
+  const [initialDraft] = useState(() => {
+    const openedDraft = findDraft(draftStore, route.params.draft.listingId) ?? route.params.draft;
+    return openedDraft.original
+      ? openedDraft
+      : { ...openedDraft, values: prefillValues(openedDraft.values, listerContact) };
+  });
   const formikRef = useRef<FormikProps<FieldValues>>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { stepIndex, focusRequest, openStep, validateSteps } = useFormSteps(initialDraft.stepIndex, formikRef);
@@ -93,17 +101,22 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
   }, [i18n]);
 
   const { submitListing, isSubmitted } = useListingSubmitter(draft.listingId, uploads);
-  const submitAction = useAction(async () => {
+  const submitAction = useAction(async (nextDraft?: ListingDraft) => {
     if (!(await validateSteps())) return;
     const values = getValues();
     await storeDraft();
     const latestOriginal = await refreshOriginal();
     const hasConflict = original !== undefined && latestOriginal === undefined;
-    if (!hasConflict) await submitListing(values, latestOriginal);
+    if (!hasConflict) await submitListing(values, latestOriginal, nextDraft);
   });
   const nextAction = useAction(async () => {
     if (await validateSteps()) openStep(stepIndex + 1);
   });
+
+  function submitAndAddUnit(): void {
+    const values = toAnotherUnitValues(getValues());
+    submitAction.runAction({ listingId: device.createUuid(), stepIndex: STEP_INDEXES.photos, values });
+  }
 
   function goBack(): void {
     if (stepIndex === 0) navigation.goBack();
@@ -131,12 +144,17 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
     <Formik<FieldValues>
       innerRef={formikRef}
       initialValues={draft.values}
-      validate={(values) => getSchemaErrors(listingInputSchema, toSchemaInput({ ...values, photos }))}
+      validate={(values) => getFormErrors({ ...values, photos })}
       onSubmit={() => submitAction.runAction()}
     >
       <Screen>
         <ScreenHeader title={draft.original ? t('listingForm.editTitle') : t('listingForm.addTitle')} isClose>
-          <DraftAutosave draft={draft} draftPhotos={uploads} isSubmitted={isSubmitted} />
+          <DraftAutosave
+            draft={draft}
+            draftPhotos={uploads}
+            unchangedValues={original?.values ?? emptyValues}
+            isSubmitted={isSubmitted}
+          />
         </ScreenHeader>
         <StepProgress stepIndex={stepIndex} stepCount={Object.keys(STEP_INDEXES).length} />
         <FormBody key={stepIndex} footer={footer} scrollRef={scrollRef}>
@@ -148,6 +166,15 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
             {stepIndex === STEP_INDEXES.location && <LocationStep />}
             {isLastStep && <ContactsStep />}
             {isLastStep && <SubmissionPreview photos={photos} />}
+            {isLastStep && !original && (
+              <Button
+                label={t('listingForm.submitAndAddUnit')}
+                icon={HousePlusIcon}
+                variant="secondary"
+                isDisabled={isOffline || submitAction.isRunning}
+                onPress={submitAndAddUnit}
+              />
+            )}
           </ErrorFocusArea>
         </FormBody>
         {conflict && <ConflictSheet conflict={conflict} onResolve={resolveConflict} onClose={dismissConflict} />}

@@ -3,9 +3,10 @@ import { LISTING_TYPES } from '@house-hunting/domain/listings/listing-enums';
 import { t } from 'i18next';
 import type { FieldValues } from './form-validation';
 
-/** `2-bedroom apartment` */
+/** `2-bedroom apartment`, or `Apartment` while `bedrooms` is not stated. */
 function formatSizePhrase({ type, bedrooms }: FieldValues, language: Language | undefined): string {
-  const typeKey = LISTING_TYPES.includes(type) ? type : 'unknown';
+  const typeKey = type !== null && LISTING_TYPES.includes(type) ? type : 'unknown';
+  if (bedrooms === null) return t(`listing.types.${typeKey}`, { lng: language });
   return t(`listingForm.suggestedTitle.sizes.${typeKey}`, { bedrooms, lng: language });
 }
 
@@ -18,11 +19,13 @@ export function suggestTitle(values: FieldValues, language?: Language): string {
 }
 
 /**
- * Applies `changes`, and updates the part of the title that was suggested from the previous values. The title keeps
- * its language, which differs from the app's if the user has switched since.
+ * Applies `changes`, and updates the part of the title that was suggested from the previous values. An empty title
+ * becomes the suggestion. The title keeps its language, which differs from the app's if the user has switched since.
  */
 export function applyChangesWithTitle(previous: FieldValues, changes: Partial<FieldValues>): FieldValues {
   const values = { ...previous, ...changes };
+  if (previous.title === '') return values.type === null ? values : { ...values, title: suggestTitle(values) };
+
   const titleLanguage = LANGUAGES.find((language) => previous.title === suggestTitle(previous, language));
   if (titleLanguage) return { ...values, title: suggestTitle(values, titleLanguage) };
 

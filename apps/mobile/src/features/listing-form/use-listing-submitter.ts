@@ -8,7 +8,13 @@ import { useApiClient } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
 import { ignoreError } from '../../api/ignore-error';
 import { useSignedInState } from '../../api/signed-in-provider';
-import { deleteDraft, findDraft, type DraftOriginal, type ListingFormValues } from '../../api/storage/listing-drafts';
+import {
+  deleteDraft,
+  findDraft,
+  type DraftOriginal,
+  type ListingDraft,
+  type ListingFormValues,
+} from '../../api/storage/listing-drafts';
 import { useReloadQueries } from '../../api/use-api-query';
 import { useSuccessToast } from '../../components/actions/use-toast-action';
 import { useAppNavigation } from '../../components/routes';
@@ -20,7 +26,12 @@ import type { PhotoUploads } from './photos/use-photo-uploads';
 const MAX_RECENT_CONTACT_COUNT = 5;
 
 interface ListingSubmitter {
-  submitListing(values: ListingFormValues, original: DraftOriginal | undefined): Promise<void>;
+  /** After a success, `nextDraft` replaces the form. Without it, the form closes. */
+  submitListing(
+    values: ListingFormValues,
+    original: DraftOriginal | undefined,
+    nextDraft?: ListingDraft,
+  ): Promise<void>;
   isSubmitted(): boolean;
 }
 
@@ -39,13 +50,15 @@ export function useListingSubmitter(listingId: string, uploads: PhotoUploads): L
   const reloadQueries = useReloadQueries();
   // The ref stops an autosave that runs before the next render.
   const isSubmittedRef = useRef(false);
-  const [shouldClose, setShouldClose] = useState(false);
+  const [closeRequest, setCloseRequest] = useState<{ nextDraft?: ListingDraft }>();
 
   // The response can arrive when another screen is in front, which must stay open.
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (shouldClose && isFocused) navigation.goBack();
-  }, [shouldClose, isFocused, navigation]);
+    if (!closeRequest || !isFocused) return;
+    if (closeRequest.nextDraft) navigation.replace('ListingForm', { draft: closeRequest.nextDraft });
+    else navigation.goBack();
+  }, [closeRequest, isFocused, navigation]);
 
   async function saveWithPhotos(input: SaveListingInput): Promise<Listing> {
     try {
@@ -60,7 +73,11 @@ export function useListingSubmitter(listingId: string, uploads: PhotoUploads): L
     }
   }
 
-  async function submitListing(values: ListingFormValues, original: DraftOriginal | undefined): Promise<void> {
+  async function submitListing(
+    values: ListingFormValues,
+    original: DraftOriginal | undefined,
+    nextDraft?: ListingDraft,
+  ): Promise<void> {
     const input = { ...parseFormValues(values), expectedRevision: original?.revision };
     const listing = await saveWithPhotos(input).finally(() => void reloadQueries('ownListings'));
 
@@ -76,7 +93,7 @@ export function useListingSubmitter(listingId: string, uploads: PhotoUploads): L
       hasSameContent(storedValues, values) && deleteDraft(draftStore, device.photos, listingId),
     ]).catch(ignoreError);
     showSuccess(listing.status === 'pending' ? t('listingForm.sentForReview') : t('listingForm.changesSaved'));
-    setShouldClose(true);
+    setCloseRequest({ nextDraft });
   }
 
   return { submitListing, isSubmitted: () => isSubmittedRef.current };

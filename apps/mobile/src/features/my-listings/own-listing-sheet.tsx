@@ -4,6 +4,7 @@ import { formatKes } from '@house-hunting/domain/money/kes';
 import BuildingComplexIcon from 'lucide-react-native/icons/building-complex';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import DoorOpenIcon from 'lucide-react-native/icons/door-open';
+import HousePlusIcon from 'lucide-react-native/icons/house-plus';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash';
@@ -39,7 +40,7 @@ interface ListingSheetProps {
 
 function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { editListing, duplicateListing } = useListingFormOpener();
+  const { editListing, addAnotherUnit, duplicateListing } = useListingFormOpener();
   const { runAction, isRunning, error } = useAction((performAction: () => Promise<void>) =>
     performAction().then(onClose),
   );
@@ -80,6 +81,12 @@ function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactE
             onPress={() => onOpenSheet({ kind: 'unitCount' })}
           />
         )}
+        <MenuRow
+          icon={HousePlusIcon}
+          label={t('listingForm.addAnotherUnit')}
+          isDisabled={isDisabled}
+          onPress={() => runAction(() => addAnotherUnit(listing.id))}
+        />
         <MenuRow
           icon={CopyIcon}
           label={t('myListings.duplicate')}

@@ -7,9 +7,6 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import UserRoundPlusIcon from 'lucide-react-native/icons/user-round-plus';
 import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useCurrentUser } from '../../../api/shared-queries';
-import { useSignedInState } from '../../../api/signed-in-provider';
 import { PhoneField } from '../../../components/forms/phone-field';
 import { toFormContact } from '../../../components/listing/listing-form-values';
 import { getContactRoleLabel } from '../../../components/listing/listing-labels';
@@ -23,27 +20,37 @@ import { Text } from '../../../ui/text';
 import { TextLink } from '../../../ui/text-link';
 import { FormField, FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
+import { AgentFeeField } from './agent-fee-field';
+import { applyContacts, isListerOnlyContact } from './contact-consent';
 import { dedupeContacts } from './dedupe-contacts';
+import { useKnownContacts } from './use-known-contacts';
 
-const ContactFields = memo(function ContactFields({
-  index,
-  onRemove,
-}: {
+interface ContactFieldsProps {
   index: number;
-  onRemove?(index: number): void;
-}): ReactElement {
+  isRemovable: boolean;
+  onUpdate(updateContacts: (contacts: Contact[]) => Contact[]): void;
+}
+
+const ContactFields = memo(function ContactFields({ index, isRemovable, onUpdate }: ContactFieldsProps): ReactElement {
   const { t } = useTranslation();
   const roleChoices = CONTACT_ROLES.map((value) => ({ value, label: getContactRoleLabel(value) }));
+
+  function changePhone(phone: string): void {
+    onUpdate((contacts) =>
+      contacts.map((contact, otherIndex) => (otherIndex === index ? { ...contact, phone } : contact)),
+    );
+  }
+
   return (
     <Card>
       <Row justify="space-between">
         <Text weight="bold">{t('listingForm.contacts.cardTitle', { contactNumber: index + 1 })}</Text>
-        {onRemove && (
+        {isRemovable && (
           <TextLink
             label={t('listingForm.contacts.remove')}
             variant="caption"
             color="error"
-            onPress={() => onRemove(index)}
+            onPress={() => onUpdate((contacts) => contacts.filter((_, otherIndex) => otherIndex !== index))}
           />
         )}
       </Row>
@@ -60,37 +67,31 @@ const ContactFields = memo(function ContactFields({
         autoCapitalize="words"
         autoComplete="name"
       />
-      <FormTextField name={`contacts.${index}.phone`} label={t('listingForm.contacts.phone')} component={PhoneField} />
+      <FormTextField
+        name={`contacts.${index}.phone`}
+        label={t('listingForm.contacts.phone')}
+        component={PhoneField}
+        onChangeText={changePhone}
+      />
     </Card>
   );
 });
 
-/** The user and the contacts of their earlier listings, without those already in the form. */
-function useReusableContacts(formContacts: Contact[]): Contact[] {
-  const user = useCurrentUser();
-  const recentContacts = useStore(useSignedInState().storage.draftStore, (state) => state.recentContacts);
-  const usedPhones = formContacts.map((contact) => normalizePhone(contact.phone));
-  return dedupeContacts([...recentContacts, { name: user.displayName, role: 'landlord', phone: user.phone }]).filter(
-    ({ phone }) => !usedPhones.includes(phone),
-  );
-}
-
 export function ContactsStep(): ReactElement {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext<FieldValues>();
+  const { listerContact, recentContacts } = useKnownContacts();
   const { contacts } = values;
   const filledContacts = contacts.filter(({ name, phone }) => name !== '' || phone !== '');
-  const reusableContacts = useReusableContacts(contacts);
+  const usedPhones = contacts.map(({ phone }) => normalizePhone(phone));
+  const reusableContacts = dedupeContacts([...recentContacts, listerContact]).filter(
+    ({ phone }) => !usedPhones.includes(phone),
+  );
 
-  /** A new contact needs new consent. */
-  function addContact(keptContacts: Contact[], contact: Contact): void {
-    setValues({ ...values, contacts: [...keptContacts, contact], hasContactConsent: false });
-  }
-
-  const removeContact = useCallback(
-    (removedIndex: number) =>
-      setValues((current) => ({ ...current, contacts: current.contacts.filter((_, index) => index !== removedIndex) })),
-    [setValues],
+  const changeContacts = useCallback<ContactFieldsProps['onUpdate']>(
+    (updateContacts) =>
+      setValues((current) => applyContacts(current, updateContacts(current.contacts), listerContact.phone)),
+    [setValues, listerContact.phone],
   );
 
   return (
@@ -102,34 +103,37 @@ export function ContactsStep(): ReactElement {
               key={contact.phone}
               icon={UserRoundPlusIcon}
               label={contact.name || t('listingForm.contacts.ownNumber')}
-              onPress={() => addContact(filledContacts, toFormContact(contact))}
+              onPress={() => changeContacts(() => [...filledContacts, toFormContact(contact)])}
             />
           ))}
         </Row>
       )}
       {contacts.map((_, index) => (
-        <ContactFields key={index} index={index} onRemove={contacts.length > 1 ? removeContact : undefined} />
+        <ContactFields key={index} index={index} isRemovable={contacts.length > 1} onUpdate={changeContacts} />
       ))}
       {contacts.length < MAX_CONTACT_COUNT && (
         <Button
           label={t('listingForm.contacts.add')}
           icon={PlusIcon}
           variant="secondary"
-          onPress={() => addContact(contacts, { name: '', role: 'landlord', phone: '' })}
+          onPress={() => changeContacts(() => [...contacts, { name: '', role: 'caretaker', phone: '' }])}
         />
       )}
-      <FormField<boolean> name="hasContactConsent">
-        {({ value, error, setValue }) => (
-          <Field error={error}>
-            <SelectionRow
-              role="checkbox"
-              label={t('listingForm.contacts.consent')}
-              isChecked={value}
-              onPress={() => setValue(!value)}
-            />
-          </Field>
-        )}
-      </FormField>
+      <AgentFeeField />
+      {!isListerOnlyContact(contacts, listerContact.phone) && (
+        <FormField<boolean> name="hasContactConsent">
+          {({ value, error, setValue }) => (
+            <Field error={error}>
+              <SelectionRow
+                role="checkbox"
+                label={t('listingForm.contacts.consent')}
+                isChecked={value}
+                onPress={() => setValue(!value)}
+              />
+            </Field>
+          )}
+        </FormField>
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DraftPhoto, ListingDraft } from '../../../api/storage/listing-drafts';
 import { joinParts } from '../../../components/join-parts';
 import { DraftPhotoImage } from '../../../components/listing/draft-photo-image';
+import { findSize } from '../../../components/listing/listing-form-values';
 import { formatSize } from '../../../components/listing/listing-labels';
 import { RentText } from '../../../components/listing/rent-text';
 import { IconText } from '../../../ui/icon-text';
@@ -43,12 +44,13 @@ const PreviewCard = memo(function PreviewCard({
 
 export function SubmissionPreview({ photos }: { photos: DraftPhoto[] }): ReactElement {
   const { values } = useFormikContext<FieldValues>();
+  const size = findSize(values);
   return (
     <PreviewCard
       coverPhoto={photos[0]}
       rentKes={parseKes(values.rentKes) ?? 0}
       title={values.title}
-      subtitle={joinParts([values.areaName, formatSize(values)])}
+      subtitle={joinParts([values.areaName, size && formatSize(size)])}
     />
   );
 }

@@ -1,72 +1,29 @@
-import {
-  hasSeparateBedrooms,
-  LISTING_TYPES,
-  type Amenity,
-  type ListingType,
-} from '@house-hunting/domain/listings/listing-enums';
-import { MAX_BEDROOM_COUNT, MAX_VACANT_UNIT_COUNT } from '@house-hunting/domain/listings/listing-input-schema';
+import { FURNISHINGS, type Amenity } from '@house-hunting/domain/listings/listing-enums';
+import { MAX_VACANT_UNIT_COUNT } from '@house-hunting/domain/listings/listing-input-schema';
 import { useFormikContext } from 'formik';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../../components/forms/amount-field';
-import { FieldPair } from '../../../components/forms/field-pair';
 import { AmenityChips } from '../../../components/listing/amenity-chips';
-import { getListingTypeLabel } from '../../../components/listing/listing-labels';
-import { Chip, ChipGroup } from '../../../ui/chip';
+import { getFurnishingLabel } from '../../../components/listing/listing-labels';
+import { Chip } from '../../../ui/chip';
 import { Field } from '../../../ui/field';
 import { Row } from '../../../ui/layout';
 import { Stepper } from '../../../ui/stepper';
 import { FormField, FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
-import { applyChangesWithTitle, suggestTitle } from '../suggested-title';
+import { suggestTitle } from '../suggested-title';
+import { OptionalChoice } from './optional-choice';
 import { OptionalFacts } from './optional-facts';
+import { RentAndDeposit } from './rent-and-deposit';
+import { SizeFields } from './size-fields';
 
-function TypeField(): ReactElement {
-  const { t } = useTranslation();
-  const { values, setValues } = useFormikContext<FieldValues>();
-  const typeChoices = LISTING_TYPES.map((value) => ({ value, label: getListingTypeLabel(value) }));
-
-  function selectType(type: ListingType): void {
-    setValues((current) =>
-      applyChangesWithTitle(current, { type, bedrooms: hasSeparateBedrooms(type) ? Math.max(1, current.bedrooms) : 0 }),
-    );
-  }
-
-  function selectBedrooms(bedrooms: number): void {
-    setValues((current) => applyChangesWithTitle(current, { bedrooms }));
-  }
-
-  return (
-    <>
-      <FormField<ListingType> name="type">
-        {({ value, error }) => (
-          <Field label={t('listingForm.details.type')} error={error}>
-            <ChipGroup choices={typeChoices} selectedValue={value} onSelect={selectType} />
-          </Field>
-        )}
-      </FormField>
-      {hasSeparateBedrooms(values.type) && (
-        <FormField<number> name="bedrooms">
-          {({ value }) => (
-            <Stepper
-              label={t('listingForm.details.bedrooms')}
-              value={value}
-              min={1}
-              max={MAX_BEDROOM_COUNT}
-              onChange={selectBedrooms}
-            />
-          )}
-        </FormField>
-      )}
-    </>
-  );
-}
-
+/** Restores the suggestion after the lister has cleared the title. */
 function TitleSuggestion(): ReactElement | null {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<FieldValues>();
-  if (values.title !== '') return null;
+  if (values.title !== '' || values.type === null) return null;
   const title = suggestTitle(values);
   return (
     <Row>
@@ -83,30 +40,38 @@ export function DetailsStep(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <TypeField />
-      <FormTextField
-        name="title"
-        label={t('listingForm.details.title')}
-        placeholder={t('listingForm.details.titlePlaceholder')}
+      <SizeFields />
+      <FormField<number> name="vacantUnitCount">
+        {({ value, setValue }) => (
+          <Stepper
+            label={t('listingForm.details.vacantUnitCount')}
+            value={value}
+            min={1}
+            max={MAX_VACANT_UNIT_COUNT}
+            onChange={setValue}
+          />
+        )}
+      </FormField>
+      <RentAndDeposit />
+      <OptionalChoice
+        name="waterDaysPerWeek"
+        label={t('listingForm.facts.waterDays')}
+        options={[0, 1, 2, 3, 4, 5, 6, 7]}
+        formatOption={String}
       />
-      <TitleSuggestion />
-      <FormTextField name="rentKes" label={t('listingForm.details.rent')} component={AmountField} />
-      <FieldPair>
-        <FormTextField
-          name="monthlyChargesKes"
-          label={t('listingForm.details.monthlyCharges')}
-          placeholder={t('listingForm.details.optional')}
-          hint={t('listingForm.details.monthlyChargesHint')}
-          component={AmountField}
-        />
-        <FormTextField
-          name="depositKes"
-          label={t('listingForm.details.deposits')}
-          placeholder={t('listingForm.details.optional')}
-          hint={t('listingForm.details.depositsHint')}
-          component={AmountField}
-        />
-      </FieldPair>
+      <FormTextField
+        name="monthlyChargesKes"
+        label={t('listingForm.details.monthlyCharges')}
+        placeholder={t('listingForm.details.optional')}
+        hint={t('listingForm.details.monthlyChargesHint')}
+        component={AmountField}
+      />
+      <OptionalChoice
+        name="furnishing"
+        label={t('listingParts.fields.furnishing')}
+        options={FURNISHINGS}
+        formatOption={getFurnishingLabel}
+      />
       <FormField<Amenity[]> name="amenities">
         {({ value, setValue }) => (
           <Field label={t('listingForm.details.amenities')}>
@@ -125,18 +90,14 @@ export function DetailsStep(): ReactElement {
         label={t('listingForm.details.depositNote')}
         placeholder={t('listingForm.details.depositNotePlaceholder')}
       />
-      <FormField<number> name="vacantUnitCount">
-        {({ value, setValue }) => (
-          <Stepper
-            label={t('listingForm.details.vacantUnitCount')}
-            value={value}
-            min={1}
-            max={MAX_VACANT_UNIT_COUNT}
-            onChange={setValue}
-          />
-        )}
-      </FormField>
       <OptionalFacts />
+      <FormTextField
+        name="title"
+        label={t('listingForm.details.title')}
+        placeholder={t('listingForm.details.titlePlaceholder')}
+        hint={t('listingForm.details.titleHint')}
+      />
+      <TitleSuggestion />
     </>
   );
 }

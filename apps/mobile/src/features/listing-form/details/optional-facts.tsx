@@ -2,19 +2,19 @@ import { TOILET_TYPES } from '@house-hunting/domain/listings/listing-enums';
 import { MAX_FLOOR } from '@house-hunting/domain/listings/listing-input-schema';
 import { formatDate, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
 import { millisecondsInDay } from 'date-fns/constants';
+import { useFormikContext } from 'formik';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../../api/use-server-time';
-import { formatFloor, formatWaterDays, getToiletLabel } from '../../../components/listing/listing-labels';
+import { formatFloor, getToiletLabel } from '../../../components/listing/listing-labels';
 import { Button } from '../../../ui/button';
-import { ChipGroup } from '../../../ui/chip';
-import { Field } from '../../../ui/field';
 import { Section } from '../../../ui/layout';
 import { Stepper } from '../../../ui/stepper';
 import { Caption } from '../../../ui/text';
 import { FormField } from '../form-field';
 import type { FieldValues } from '../form-validation';
+import { OptionalChoice } from './optional-choice';
 
 const MOVE_IN_SEARCH_DAY_COUNT = 75;
 
@@ -26,36 +26,14 @@ function listMoveInDates(now: Date): string[] {
   return dates.filter((date, dayOffset) => dayOffset === 0 || /-(01|15)$/.test(date));
 }
 
-interface OptionalChoiceProps<Value> {
-  name: keyof FieldValues;
-  label: string;
-  options: readonly Value[];
-  formatOption(option: Value): string;
-}
-
-/** Tapping the selected chip clears the field. A stored value that is not among `options` gets a chip too. */
-function OptionalChoice<Value>({ name, label, options, formatOption }: OptionalChoiceProps<Value>): ReactElement {
-  return (
-    <FormField<Value | null> name={name}>
-      {({ value, setValue }) => {
-        const allOptions = value === null || options.includes(value) ? options : [value, ...options];
-        return (
-          <Field label={label}>
-            <ChipGroup
-              choices={allOptions.map((option) => ({ value: option, label: formatOption(option) }))}
-              selectedValue={value}
-              onSelect={(option) => setValue(option === value ? null : option)}
-            />
-          </Field>
-        );
-      }}
-    </FormField>
-  );
+function hasOptionalFact({ toilet, floor, hasLift, stageWalkMinutes, availableFrom }: FieldValues): boolean {
+  return [toilet, floor, hasLift, stageWalkMinutes, availableFrom].some((fact) => fact !== null);
 }
 
 export function OptionalFacts(): ReactElement {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const { values } = useFormikContext<FieldValues>();
+  const [isOpen, setIsOpen] = useState(hasOptionalFact(values));
   const now = useServerTime();
   if (!isOpen)
     return (
@@ -66,12 +44,6 @@ export function OptionalFacts(): ReactElement {
   return (
     <Section title={t('listingForm.facts.heading')}>
       <Caption>{t('listingForm.facts.hint')}</Caption>
-      <OptionalChoice
-        name="waterDaysPerWeek"
-        label={t('listingForm.facts.waterDays')}
-        options={[7, 6, 5, 4, 3, 2, 1, 0]}
-        formatOption={(dayCount) => (dayCount === 7 || dayCount === 0 ? formatWaterDays(dayCount) : String(dayCount))}
-      />
       <OptionalChoice
         name="toilet"
         label={t('listingForm.facts.toilet')}

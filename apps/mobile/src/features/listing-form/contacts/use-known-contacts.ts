@@ -1,0 +1,17 @@
+import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import { useStore } from 'zustand';
+import { useCurrentUser } from '../../../api/shared-queries';
+import { useSignedInState } from '../../../api/signed-in-provider';
+
+interface KnownContacts {
+  /** The user, with the name and role that they last listed themselves under. */
+  listerContact: Contact;
+  recentContacts: Contact[];
+}
+
+export function useKnownContacts(): KnownContacts {
+  const { displayName, phone } = useCurrentUser();
+  const recentContacts = useStore(useSignedInState().storage.draftStore, (state) => state.recentContacts);
+  const recentListerContact = recentContacts.find((contact) => contact.phone === phone);
+  return { listerContact: recentListerContact ?? { name: displayName, role: 'landlord', phone }, recentContacts };
+}
