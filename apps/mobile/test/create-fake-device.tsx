@@ -37,7 +37,10 @@ export function createFakeDevice() {
     getLanguageTags: jest.fn(() => ['en-KE']),
     copyText: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
-    shareJsonFile: jest.fn().mockResolvedValue(undefined),
+    pickFile: jest
+      .fn()
+      .mockResolvedValue({ name: 'units.csv', byteCount: 8, readBytes: async () => new ArrayBuffer(8) }),
+    shareFile: jest.fn().mockResolvedValue(undefined),
     deleteSharedFiles: jest.fn(),
     triggerHaptic: jest.fn(),
     createUuid: jest.fn(() => randomUUID()),

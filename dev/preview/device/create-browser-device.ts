@@ -1,9 +1,10 @@
 import type { Device } from '@house-hunting/mobile/src/device/device';
+import { pickFile } from './files';
 import { HtmlView } from './html-view';
 import { links } from './links';
 import { location } from './location';
 import { photos } from './photos';
-import { copyText, shareJsonFile, shareText } from './sharing';
+import { copyText, shareFile, shareText } from './sharing';
 import { secureStorage, storage } from './storage';
 import { subscribeToConnectivity, subscribeToForeground } from './subscriptions';
 
@@ -20,7 +21,8 @@ export function createBrowserDevice(): Device {
     getLanguageTags: () => navigator.languages,
     copyText,
     shareText,
-    shareJsonFile,
+    pickFile,
+    shareFile,
     // A download leaves no copy in the app.
     deleteSharedFiles: () => undefined,
     // Desktop browsers have no haptic feedback.

@@ -1,5 +1,6 @@
 import { MAX_PHOTO_EDGE_PX } from '@house-hunting/domain/photos/photo-limits';
 import type { DevicePhotos, PhotoSource, PickPhotosResult } from '@house-hunting/mobile/src/device/device';
+import { openFileDialog } from './files';
 
 /** Set this localStorage key to "denied" to preview a denied camera or gallery permission. */
 const PHOTO_PERMISSION_KEY = 'preview.photoPermission';
@@ -21,20 +22,7 @@ async function pickPhotos(source: PhotoSource): Promise<PickPhotosResult> {
   if (localStorage.getItem(PHOTO_PERMISSION_KEY) === 'denied') {
     return { status: 'denied' };
   }
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = 'image/*';
-  input.multiple = source === 'gallery';
-  input.hidden = true;
-  // A detached input can be garbage-collected while its dialog is open.
-  document.body.append(input);
-
-  const files = await new Promise<File[]>((resolve) => {
-    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  });
-  input.remove();
+  const files = await openFileDialog({ accept: 'image/*', multiple: source === 'gallery' });
   return { status: 'picked', uris: files.map((file) => URL.createObjectURL(file)) };
 }
 

@@ -17,9 +17,9 @@ export async function shareText(text: string): Promise<void> {
   }
 }
 
-export async function shareJsonFile(fileName: string, json: string): Promise<void> {
+export async function shareFile(fileName: string, text: string): Promise<void> {
   const anchor = document.createElement('a');
-  anchor.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  anchor.href = URL.createObjectURL(new Blob([text]));
   anchor.download = fileName;
   anchor.click();
   URL.revokeObjectURL(anchor.href);

@@ -57,6 +57,15 @@ export interface HtmlViewProps {
   onMessage(message: string): void;
 }
 
+export interface PickedFile {
+  /** Undefined when the file's provider reveals only an id. */
+  name: string | undefined;
+  byteCount: number;
+  readBytes(): Promise<ArrayBuffer>;
+}
+
+export type TextFileFormat = 'json' | 'csv';
+
 export type HapticKind = 'selection' | 'success' | 'error';
 
 /** Every platform capability that the app uses. The entry point supplies the implementation. */
@@ -74,8 +83,10 @@ export interface Device {
   getLanguageTags(): readonly string[];
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;
-  shareJsonFile(fileName: string, json: string): Promise<void>;
-  /** Deletes the copies that `shareJsonFile` left on the device. */
+  /** Resolves with undefined when the user cancels. */
+  pickFile(): Promise<PickedFile | undefined>;
+  shareFile(fileName: string, text: string, format: TextFileFormat): Promise<void>;
+  /** Deletes the copies that `shareFile` left on the device. */
   deleteSharedFiles(): void;
   triggerHaptic(kind: HapticKind): void;
   createUuid(): string;

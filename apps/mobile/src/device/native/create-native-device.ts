@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { Device } from '../device';
 import { subscribeToConnectivity } from './connectivity';
+import { pickFile } from './file-picker';
 import { subscribeToForeground } from './foreground';
 import { triggerHaptic } from './haptics';
 import { HtmlView } from './html-view';
@@ -11,7 +12,7 @@ import { getCoordinates, getPermission, requestPermission } from './location';
 import { deletePhoto, downloadPhoto, getPhotoUri, readPhoto, storePhoto } from './photo-files';
 import { getPendingPhotos, pickPhotos } from './photo-picker';
 import { secureStorage } from './secure-storage';
-import { copyText, deleteSharedFiles, shareJsonFile, shareText } from './sharing';
+import { copyText, deleteSharedFiles, shareFile, shareText } from './sharing';
 
 export function createNativeDevice(): Device {
   return {
@@ -26,7 +27,8 @@ export function createNativeDevice(): Device {
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     copyText,
     shareText,
-    shareJsonFile,
+    pickFile,
+    shareFile,
     deleteSharedFiles,
     triggerHaptic,
     createUuid: randomUUID,

@@ -51,7 +51,7 @@ export function AccountScreen(): ReactElement {
 
   const exportAction = useToastAction(async () => {
     const userData = await apiClient.exportUserData();
-    await device.shareJsonFile('house-hunting-data.json', JSON.stringify(userData, null, 2));
+    await device.shareFile('house-hunting-data.json', JSON.stringify(userData, null, 2), 'json');
   });
 
   return (
