@@ -6,8 +6,10 @@ import { browse } from './en/browse';
 import { common } from './en/common';
 import { commute } from './en/commute';
 import { errors } from './en/errors';
+import { listingBatch } from './en/listing-batch';
 import { listingDetail } from './en/listing-detail';
 import { listingForm } from './en/listing-form';
+import { listingImport } from './en/listing-import';
 import { listingParts } from './en/listing-parts';
 import { myListings } from './en/my-listings';
 import { notifications } from './en/notifications';
@@ -27,8 +29,10 @@ export const EN_CATALOG = {
   common,
   commute,
   errors,
+  listingBatch,
   listingDetail,
   listingForm,
+  listingImport,
   listingParts,
   myListings,
   notifications,

@@ -6,8 +6,10 @@ import { browse } from './sw/browse';
 import { common } from './sw/common';
 import { commute } from './sw/commute';
 import { errors } from './sw/errors';
+import { listingBatch } from './sw/listing-batch';
 import { listingDetail } from './sw/listing-detail';
 import { listingForm } from './sw/listing-form';
+import { listingImport } from './sw/listing-import';
 import { listingParts } from './sw/listing-parts';
 import { myListings } from './sw/my-listings';
 import { notifications } from './sw/notifications';
@@ -27,8 +29,10 @@ export const SW_CATALOG = {
   common,
   commute,
   errors,
+  listingBatch,
   listingDetail,
   listingForm,
+  listingImport,
   listingParts,
   myListings,
   notifications,

@@ -4,7 +4,6 @@ import { translateReason } from '@house-hunting/domain/reviews/moderation-reason
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import BanIcon from 'lucide-react-native/icons/ban';
 import BuildingComplexIcon from 'lucide-react-native/icons/building-complex';
-import CalendarCheckIcon from 'lucide-react-native/icons/calendar-check';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import SearchIcon from 'lucide-react-native/icons/search';
 import XIcon from 'lucide-react-native/icons/x';
@@ -13,12 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
-import { useApiClient } from '../../api/api-context';
 import { useCurrentUser } from '../../api/shared-queries';
 import { useSignedInState } from '../../api/signed-in-provider';
 import { usePagedQuery } from '../../api/use-paged-query';
-import { useApplyChange } from '../../components/actions/use-apply-change';
-import { useToastAction } from '../../components/actions/use-toast-action';
 import { getListingStatusBadge } from '../../components/listing/listing-labels';
 import { useListingFormOpener } from '../../components/listing/use-listing-form-opener';
 import { QueryList } from '../../components/queries/query-list';
@@ -27,42 +23,23 @@ import { Screen, TabHeader } from '../../components/screen/screen';
 import { Button } from '../../ui/button';
 import { Chip, ChipBar } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
+import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { SearchField } from '../../ui/search-field';
 import { TextLink } from '../../ui/text-link';
 import { SPACING } from '../../ui/tokens';
+import { ConfirmAllNotice } from './confirm-all-notice';
 import { DraftList } from './draft-list';
 import { OpenDisputeList } from './open-dispute-list';
 import { OwnListingSheet } from './own-listing-sheet';
 import { OwnListingCard, type ListingSheet } from './own-listing-card';
+import { SelectableListingCard } from './selection/selectable-listing-card';
+import { SelectionBar } from './selection/selection-bar';
+import { isSelectable, useListingSelection } from './selection/use-listing-selection';
 import { useDraftReconciliation } from './use-draft-reconciliation';
 
 const SEARCH_DEBOUNCE_MS = 300;
 const MIN_LISTING_COUNT_FOR_FILTERS = 6;
-
-function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactElement {
-  const { t } = useTranslation();
-  const apiClient = useApiClient();
-  const applyChange = useApplyChange('ownListings');
-  const confirmAction = useToastAction(() =>
-    applyChange(apiClient.confirmDueVacancies(), t('myListings.vacancy.allConfirmed')),
-  );
-  return (
-    <Notice
-      tone="warning"
-      icon={CalendarCheckIcon}
-      title={t('myListings.vacancy.dueTitle', { count: dueCount })}
-      message={t('myListings.vacancy.dueMessage')}
-    >
-      <TextLink
-        label={confirmAction.isRunning ? t('myListings.vacancy.confirming') : t('myListings.vacancy.confirmAll')}
-        variant="caption"
-        color="warning"
-        onPress={confirmAction.runAction}
-      />
-    </Notice>
-  );
-}
 
 export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'MyListings'>): ReactElement {
   const { t } = useTranslation();
@@ -88,6 +65,8 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
   const dueCount = query.data?.[0]?.vacancyDueCount ?? 0;
   const openDisputes = query.data?.[0]?.openDisputes ?? [];
   const isFiltered = searchText !== '' || text !== undefined || status !== undefined;
+  const selection = useListingSelection(listings);
+  const canSelect = (listings?.filter(isSelectable).length ?? 0) > 1;
   useDraftReconciliation(listings);
 
   /** Clears the filters, which could hide the new listing. */
@@ -124,7 +103,10 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
   return (
     <Screen>
       <TabHeader title={t('myListings.title')}>
-        {suspensionReason === null && (
+        {selection.isSelecting && (
+          <Button label={t('common.cancel')} variant="secondary" isSmall onPress={selection.stopSelecting} />
+        )}
+        {!selection.isSelecting && suspensionReason === null && (
           <Button label={t('myListings.add')} icon={PlusIcon} isSmall onPress={addListing} />
         )}
       </TabHeader>
@@ -176,32 +158,44 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
         query={query}
         items={listings}
         getKey={(listing) => listing.id}
-        renderItem={(listing) => (
-          <OwnListingCard listing={listing} onOpenSheet={(sheet) => setOpenSheet({ listing, sheet })} />
-        )}
+        renderItem={(listing) =>
+          selection.isSelecting ? (
+            <SelectableListingCard listing={listing} selection={selection} />
+          ) : (
+            <OwnListingCard listing={listing} onOpenSheet={(sheet) => setOpenSheet({ listing, sheet })} />
+          )
+        }
         header={
-          <>
-            {suspensionReason !== null && (
-              <Notice
-                tone="error"
-                icon={BanIcon}
-                title={t('myListings.suspension.title')}
-                message={t('myListings.suspension.message', {
-                  reason: translateReason(suspensionReason, suspensionReasonParts),
-                })}
+          !selection.isSelecting && (
+            <>
+              {suspensionReason !== null && (
+                <Notice
+                  tone="error"
+                  icon={BanIcon}
+                  title={t('myListings.suspension.title')}
+                  message={t('myListings.suspension.message', {
+                    reason: translateReason(suspensionReason, suspensionReasonParts),
+                  })}
+                />
+              )}
+              <OpenDisputeList
+                disputes={openDisputes.filter((dispute) => !listingId || dispute.listingId === listingId)}
               />
-            )}
-            <OpenDisputeList
-              disputes={openDisputes.filter((dispute) => !listingId || dispute.listingId === listingId)}
-            />
-            {dueCount > 1 && !listingId && (!isFiltered || status === 'vacancy_due') && (
-              <ConfirmAllNotice dueCount={dueCount} />
-            )}
-            <DraftList listings={listings} />
-          </>
+              {dueCount > 1 && !listingId && (!isFiltered || status === 'vacancy_due') && (
+                <ConfirmAllNotice dueCount={dueCount} />
+              )}
+              <DraftList listings={listings} />
+              {canSelect && (
+                <Row justify="flex-end">
+                  <TextLink label={t('listingBatch.select')} variant="caption" onPress={selection.startSelecting} />
+                </Row>
+              )}
+            </>
+          )
         }
         emptyState={renderEmptyState()}
       />
+      {selection.isSelecting && <SelectionBar selection={selection} filters={filters} />}
       {openSheet && (
         <OwnListingSheet
           sheet={openSheet.sheet}

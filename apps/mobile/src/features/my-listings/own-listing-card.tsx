@@ -97,18 +97,30 @@ function RejectionPrompt({ listing, reason }: { listing: OwnListing; reason: str
   );
 }
 
-export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): ReactElement {
+export function OwnListingSummary({ listing, onPress }: { listing: OwnListing; onPress?(): void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const now = useServerTime();
   const { status, vacantUnitCount } = listing;
-  const isVacancyDue = status === 'approved' && new Date(listing.vacancyConfirmedAt) <= getVacancyDueCutoff(now);
   const subtitle = joinParts([
     formatKes(listing.rentKes),
     vacantUnitCount > 1 && status !== 'let'
       ? t('myListings.card.vacantUnitCount', { count: vacantUnitCount })
       : listing.areaName,
   ]);
+
+  return (
+    <ListingRow listing={listing} subtitle={subtitle} onPress={onPress}>
+      <Badge {...getStatusBadge(listing, now)} />
+    </ListingRow>
+  );
+}
+
+export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const now = useServerTime();
+  const { status, vacantUnitCount } = listing;
+  const isVacancyDue = status === 'approved' && new Date(listing.vacancyConfirmedAt) <= getVacancyDueCutoff(now);
 
   return (
     <MenuCard
@@ -118,13 +130,10 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
         onPress: () => onOpenSheet({ kind: 'menu' }),
       }}
       summary={
-        <ListingRow
+        <OwnListingSummary
           listing={listing}
-          subtitle={subtitle}
           onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
-        >
-          <Badge {...getStatusBadge(listing, now)} />
-        </ListingRow>
+        />
       }
     >
       {listing.reservations.map((booking) => (

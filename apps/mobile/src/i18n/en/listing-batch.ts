@@ -1,0 +1,32 @@
+export const listingBatch = {
+  select: 'Select several',
+  selectAll: 'Select all',
+  selectedCount_one: '{{count}} selected',
+  selectedCount_other: '{{count}} selected',
+  progress: '{{doneCount}} of {{totalCount}} done',
+  waiting: 'That was a lot at once. This continues by itself within a minute.',
+  resume: 'Continue',
+  failed_one: '{{count}} listing was not changed.',
+  failed_other: '{{count}} listings were not changed.',
+  confirm: {
+    action: 'Still vacant',
+    title_one: 'Is {{count}} listing still vacant?',
+    title_other: 'Are {{count}} listings still vacant?',
+    message: 'People pay to reserve these homes, so confirm only the ones that are empty. Reservations are kept.',
+    done_one: '{{count}} listing confirmed as vacant',
+    done_other: '{{count}} listings confirmed as vacant',
+  },
+  markLet: {
+    action: 'Mark let',
+    title_one: 'Mark {{count}} listing as let?',
+    title_other: 'Mark {{count}} listings as let?',
+    message:
+      'All the homes in each listing count as taken, and people stop seeing it. You can mark it available later.',
+    noneTitle: 'Mark reserved homes one by one',
+    reservedTitle_one: '{{count}} reserved listing stays as it is',
+    reservedTitle_other: '{{count}} reserved listings stay as they are',
+    reservedMessage: 'Use Mark let on its own card and say who took the home, so that the right person is refunded.',
+    done_one: '{{count}} listing marked as let',
+    done_other: '{{count}} listings marked as let',
+  },
+} as const;
