@@ -59,5 +59,8 @@ function hasFeature(text: string, pattern: RegExp): boolean {
 }
 
 function createFeaturePattern(synonyms: string): RegExp {
-  return new RegExp(String.raw`\b(not? |without |bila |hakuna |haina )?(?:free |reliable |good |ample )?(?:${synonyms})\b`, 'gi');
+  return new RegExp(
+    String.raw`\b(not? |without |bila |hakuna |haina )?(?:free |reliable |good |ample )?(?:${synonyms})\b`,
+    'gi',
+  );
 }
