@@ -19,7 +19,7 @@ const SERVER_LAYERS = [
   ['listing-management', 'saved-listings'],
   ['moderation', 'search-alerts'],
   ['reviews'],
-  ['overview', 'privacy', 'ledger', 'pages', 'sms'],
+  ['imports', 'overview', 'privacy', 'ledger', 'pages', 'sms'],
 ];
 
 function createServerModuleZone(moduleName) {

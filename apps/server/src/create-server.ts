@@ -21,6 +21,7 @@ import { registerRefundRoutes } from './modules/bookings/refunds/refund-routes.t
 import { registerViewingRoutes } from './modules/bookings/viewings/viewing-routes.ts';
 import { registerCommuteRoutes } from './modules/commutes/commute-routes.ts';
 import { registerHealthRoutes } from './modules/health/health-routes.ts';
+import { registerImportRoutes } from './modules/imports/import-routes.ts';
 import { registerListingRoutes } from './modules/listing-management/listing-routes.ts';
 import { registerListingReportRoutes } from './modules/listing-reports/listing-report-routes.ts';
 import { registerModerationRoutes } from './modules/moderation/moderation-routes.ts';
@@ -55,6 +56,7 @@ const ROUTE_MODULES = [
   registerBookingRoutes,
   registerDisputeRoutes,
   registerHealthRoutes,
+  registerImportRoutes,
   registerLinkRoutes,
   registerListerRoutes,
   registerListingReportRoutes,

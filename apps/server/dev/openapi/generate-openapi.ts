@@ -27,6 +27,7 @@ const ERROR_BODY_SCHEMA = {
 /** The operations whose request or response is not JSON, by `operationId`. */
 const MEDIA_TYPES: Record<string, { consumes?: string[]; produces?: string[] }> = {
   uploadPhoto: { consumes: ['image/*'] },
+  previewImport: { consumes: ['application/octet-stream'] },
   getPhoto: { produces: ['image/webp'] },
   getLegalPage: { produces: ['text/html'] },
   getSharePage: { produces: ['text/html'] },

@@ -1,5 +1,6 @@
 import { contactPage } from './sw/contact-page.ts';
 import { decisionSms } from './sw/decision-sms.ts';
+import { importTemplate } from './sw/import-template.ts';
 import { legal } from './sw/legal.ts';
 import { linkPage } from './sw/link-page.ts';
 import { pages } from './sw/pages.ts';
@@ -11,6 +12,7 @@ import { viewingSms } from './sw/viewing-sms.ts';
 export const SW_CATALOG = {
   contactPage,
   decisionSms,
+  importTemplate,
   legal,
   linkPage,
   pages,

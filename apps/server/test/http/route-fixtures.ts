@@ -46,6 +46,15 @@ export async function arrangeFont(server) {
   return { owner: await createUser(server), parameter: FONT_FILES[0].name };
 }
 
+export async function arrangeImportPreview(server) {
+  return { owner: await createUser(server), body: Buffer.from('Building,Type,Rent\nAcacia Court,Bedsitter,9000') };
+}
+
+export async function arrangeImportUpdate(server) {
+  const { id, owner } = await createApprovedListing(server);
+  return { owner, body: { updates: [{ listingId: id, expectedState: '1:1', rentKes: 25_000, vacantUnitCount: 2 }] } };
+}
+
 export async function arrangePhotoUpload(server) {
   return { owner: await createUser(server), body: await createPhotoBytes() };
 }

@@ -7,6 +7,8 @@ import {
   arrangeConfirmation,
   arrangeDispute,
   arrangeFont,
+  arrangeImportPreview,
+  arrangeImportUpdate,
   arrangeLegalPage,
   arrangeListerDispute,
   arrangeListing,
@@ -84,6 +86,11 @@ export const ROUTE_TABLE = [
   ['POST /search-alerts', allowSignedIn(201), arrangeUser, { area: 'Ruaka' }],
   // The deletion is idempotent and applies to the caller's alerts only.
   ['DELETE /search-alerts/:id', allowSignedIn(204), arrangeSearchAlert],
+
+  ['GET /imports/template', allowSignedIn(200), arrangeUser],
+  ['POST /imports/preview', allowSignedIn(200), arrangeImportPreview],
+  // Anyone but the owner gets the outcome `listing_not_found`.
+  ['POST /imports/updates', allowSignedIn(200), arrangeImportUpdate],
 
   ['POST /photos', allowSignedIn(201), arrangePhotoUpload],
   ['GET /photos/:id', allowAnyone(200), arrangePhoto],
