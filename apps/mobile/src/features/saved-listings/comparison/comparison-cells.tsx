@@ -1,3 +1,4 @@
+import type { ComparisonCell } from '@house-hunting/domain/comparison/mark-best-cells';
 import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
 import CheckIcon from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
@@ -14,7 +15,6 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { NoteButton } from '../note-button';
 import { getStatusBadge } from '../saved-status';
-import type { ComparisonCell } from './mark-best-cells';
 
 const MAX_NOTE_LINE_COUNT = 8;
 
@@ -59,7 +59,7 @@ export function ValueCell({ cell }: { cell: ComparisonCell }): ReactElement {
   const styles = useStyles();
   const { listing, text, detail, isBest, isMissing } = cell;
   const plainColor = isMissing || listing.availability === 'unavailable' ? 'textSecondary' : 'text';
-  const label = [listing.title, text, detail, isBest && t('saved.comparison.best')].filter(Boolean).join(', ');
+  const label = [listing.title, text, detail, isBest && t('comparison.best')].filter(Boolean).join(', ');
   return (
     <View accessible aria-label={label} style={styles.cell}>
       <Row align="flex-start" style={styles.value}>
@@ -96,12 +96,12 @@ export function ViewCell({ listing }: CellProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Touchable
-      aria-label={t('saved.comparison.viewHome', { title: listing.title })}
+      aria-label={t('comparison.viewHome', { title: listing.title })}
       onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id, summary: listing })}
       style={styles.viewButton}
     >
       <Text variant="caption" weight="bold">
-        {t('saved.comparison.view')}
+        {t('comparison.view')}
       </Text>
     </Touchable>
   );

@@ -1,3 +1,4 @@
+import type { ComparisonRow } from '@house-hunting/domain/comparison/term-rows';
 import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
 import CheckIcon from 'lucide-react-native/icons/check';
 import type { ComponentType, ReactElement } from 'react';
@@ -12,7 +13,6 @@ import { Caption, Text } from '../../../ui/text';
 import { createThemedStyles } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { NameCell, NoteCell, PhotoCell, ValueCell, ViewCell } from './comparison-cells';
-import type { ComparisonRow } from './comparison-rows';
 
 /** Fits a name such as Kawangware on one line. Four columns fit a screen of 390 dp, and three one of 320 dp. */
 const MIN_COLUMN_WIDTH = 81;
@@ -84,10 +84,10 @@ export function ComparisonTable({ listings, rows }: ComparisonTableProps): React
           </View>
           <Animated.View style={[styles.legend, pinnedStyle]}>
             <IconText icon={CheckIcon} iconColor="primary" color="textSecondary">
-              {t('saved.comparison.legend')}
+              {t('comparison.legend')}
             </IconText>
             {rows.some(({ cells }) => cells.some((cell) => cell.isLowerBound)) && (
-              <Caption>{t('saved.comparison.minimumLegend')}</Caption>
+              <Caption>{t('comparison.minimumLegend')}</Caption>
             )}
           </Animated.View>
         </ScrollView>

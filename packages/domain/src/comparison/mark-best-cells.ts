@@ -1,4 +1,4 @@
-import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
+import type { SavedListing } from '../search/saved-search-schemas.ts';
 
 export interface CellValue {
   text: string;
