@@ -56,6 +56,7 @@ export function createListing(overrides: Partial<Listing> = {}): Listing {
     status: 'approved',
     version: 1,
     rejectReason: null,
+    listerRole: null,
     contactRoles: ['caretaker'],
     shareUrl: `https://api.example.com/homes/${LISTING_ID}`,
     availability: 'bookable',

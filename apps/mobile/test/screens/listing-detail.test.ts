@@ -20,6 +20,18 @@ it('tells a booker that the listing has changed since the booking', async () => 
   expect(screen.getByText('As you booked it')).toBeOnTheScreen();
 });
 
+it('says in which role the lister is a contact', async () => {
+  await openListing({ listerRole: 'caretaker' });
+
+  expect(screen.getByText('Listed by the caretaker')).toBeOnTheScreen();
+});
+
+it("adds the agent's fee to the move-in total", async () => {
+  await openListing({ monthlyChargesKes: 0, depositKes: 24_000, contactRoles: ['agent'], agentFeeKes: 5000 });
+
+  expect(screen.getByText('KES 53,000')).toBeOnTheScreen();
+});
+
 it("shows the carousel's size in the photo viewer when the large one fails", async () => {
   await openListing();
   await pressButton('Open photo 1');

@@ -126,7 +126,7 @@ describe('several areas', () => {
   });
 });
 
-it('sets several bedroom counts, water and toilet in Filters', async () => {
+it('sets several bedroom counts, water, toilet and furnished in Filters', async () => {
   const app = await renderBrowse();
   await pressButton('Filters');
 
@@ -134,19 +134,20 @@ it('sets several bedroom counts, water and toilet in Filters', async () => {
   await pressElement('checkbox', '1');
   await pressElement('checkbox', 'Water every day');
   await pressElement('checkbox', 'Private toilet');
+  await pressElement('checkbox', 'Furnished');
   await pressButton(/^Show/);
 
-  expectLastSearch(app, { bedrooms: [1, 2], hasDailyWater: true, hasPrivateToilet: true });
+  expectLastSearch(app, { bedrooms: [1, 2], hasDailyWater: true, hasPrivateToilet: true, isFurnished: true });
 });
 
 it('creates an alert with the filters of the search', async () => {
   const { apiClient } = await renderBrowse([]);
   apiClient.createSearchAlert.mockResolvedValue({ id: '1', filters: {}, expiresAt: START_TIME });
-  await submitSearch('2+ Ruaka or Kinoo own toilet');
+  await submitSearch('furnished 2+ Ruaka or Kinoo own toilet');
 
   await pressButton('Tell me when one is listed');
 
-  const expectedFilters = { areas: [RUAKA, KINOO], bedrooms: [2, 3], hasPrivateToilet: true };
+  const expectedFilters = { areas: [RUAKA, KINOO], bedrooms: [2, 3], hasPrivateToilet: true, isFurnished: true };
   expect(apiClient.createSearchAlert).toHaveBeenCalledWith(expectedFilters);
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { disputeSchema } from '../disputes/dispute-schemas.ts';
-import { listingPreviewSchema, listingTermsSchema } from '../listings/listing-schemas.ts';
+import { contactRolesSchema, listingPreviewSchema, listingTermsSchema } from '../listings/listing-schemas.ts';
 import { pageSchema } from '../paging/page-schemas.ts';
 import { mpesaPhoneSchema } from '../phones/phone-number.ts';
 import { MAX_VIEWING_CHANGE_COUNT, viewingSlotSchema, viewingStateSchema } from '../viewings/viewing-schemas.ts';
@@ -33,7 +33,11 @@ export const bookingSchema = z.object({
   listingId: z.string(),
   /** The listing as it was booked. Null after its owner's data is erased. */
   listing: listingPreviewSchema
-    .extend(listingTermsSchema.pick({ monthlyChargesKes: true, depositKes: true, depositNote: true }).shape)
+    .extend(
+      listingTermsSchema.pick({ monthlyChargesKes: true, depositKes: true, depositNote: true, agentFeeKes: true })
+        .shape,
+    )
+    .extend({ contactRoles: contactRolesSchema })
     .nullable(),
   /** The listing's version when the booking started. */
   listingVersion: z.number().optional(),

@@ -1,7 +1,11 @@
+import type { ContactRole } from './listing-enums.ts';
+
 export interface ListingCosts {
   rentKes: number;
   monthlyChargesKes: number | null;
   depositKes: number | null;
+  agentFeeKes: number | null;
+  contactRoles: ContactRole[];
 }
 
 export interface CostTotal {
@@ -22,6 +26,12 @@ export function calculateMonthlyCost({ rentKes, monthlyChargesKes }: ListingCost
   return sumCosts([rentKes, monthlyChargesKes]);
 }
 
-export function calculateMoveInCost({ rentKes, monthlyChargesKes, depositKes }: ListingCosts): CostTotal {
-  return sumCosts([rentKes, monthlyChargesKes, depositKes]);
+/** An agent among the contacts may charge a fee that the listing does not state. */
+export function isAgentFeeRelevant({ agentFeeKes, contactRoles }: ListingCosts): boolean {
+  return agentFeeKes !== null || contactRoles.includes('agent');
+}
+
+export function calculateMoveInCost(costs: ListingCosts): CostTotal {
+  const { rentKes, monthlyChargesKes, depositKes, agentFeeKes } = costs;
+  return sumCosts([rentKes, monthlyChargesKes, depositKes, isAgentFeeRelevant(costs) ? agentFeeKes : 0]);
 }

@@ -59,6 +59,9 @@ export const listingSummarySchema = listingPreviewSchema.extend({
 });
 export type ListingSummary = z.infer<typeof listingSummarySchema>;
 
+/** The default is for a response that an earlier release cached. */
+export const contactRolesSchema = z.array(z.enum(CONTACT_ROLES)).default([]);
+
 export const availabilitySchema = z.enum(['bookable', 'locked', 'unavailable']);
 export type Availability = z.infer<typeof availabilitySchema>;
 
@@ -71,7 +74,9 @@ export const listingSchema = listingTermsSchema.extend({
   rejectReason: z.string().nullable(),
   rejectReasonParts: reasonPartsSchema.nullish(),
   photoIds: z.array(z.string()),
-  contactRoles: z.array(z.enum(CONTACT_ROLES)),
+  contactRoles: contactRolesSchema,
+  /** The role of the contact who has the lister's own number, if one does. */
+  listerRole: z.enum(CONTACT_ROLES).nullable().default(null),
   shareUrl: z.string(),
   availability: availabilitySchema,
   hasPendingBooking: z.boolean(),

@@ -2,6 +2,7 @@ import { extractAmenities, extractFacilities } from '../extraction/extract-ameni
 import { extractAmounts, type Amount } from '../extraction/extract-amounts.ts';
 import { extractAreas, splitLastAlternative } from '../extraction/extract-areas.ts';
 import { extractBedrooms, type BedroomRange } from '../extraction/extract-bedrooms.ts';
+import { extractFurnishing } from '../extraction/extract-furnishing.ts';
 import { removeMeasurements } from '../extraction/remove-measurements.ts';
 import { GAP } from '../extraction/text-gap.ts';
 import { findArea } from '../gazetteer/areas.ts';
@@ -18,6 +19,7 @@ export interface ParsedSearchQuery {
   amenities: Amenity[];
   hasDailyWater?: true;
   hasPrivateToilet?: true;
+  isFurnished?: true;
   isNearMe?: true;
   /** The words that set no filter, in their original case. */
   unmatchedText: string;
@@ -52,7 +54,8 @@ function extractFilters(text: string): {
   remainingText: string;
 } {
   const facilities = extractFacilities(text.replace(/\s+/g, ' ').trim());
-  const bedrooms = extractBedrooms(removeMeasurements(facilities.remainingText));
+  const { furnishing, remainingText: textWithoutFurnishing } = extractFurnishing(facilities.remainingText);
+  const bedrooms = extractBedrooms(removeMeasurements(textWithoutFurnishing));
   const amounts = extractAmounts(bedrooms.remainingText);
   const amenities = extractAmenities(amounts.remainingText);
   const remainingText = amenities.remainingText.replace(NEAR_ME_PATTERN, GAP);
@@ -63,6 +66,7 @@ function extractFilters(text: string): {
       amenities: amenities.amenities,
       ...(facilities.hasDailyWater && { hasDailyWater: true }),
       ...(facilities.hasPrivateToilet && { hasPrivateToilet: true }),
+      ...((furnishing === 'full' || furnishing === 'partial') && { isFurnished: true }),
       ...(remainingText !== amenities.remainingText && { isNearMe: true }),
     },
     remainingText,

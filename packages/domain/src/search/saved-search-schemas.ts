@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { availabilitySchema, listingSummarySchema, listingTermsSchema } from '../listings/listing-schemas.ts';
+import {
+  availabilitySchema,
+  contactRolesSchema,
+  listingSummarySchema,
+  listingTermsSchema,
+} from '../listings/listing-schemas.ts';
 import { createTextSchema } from '../text/text-schemas.ts';
 import { repeatedParameterSchema } from './parameter-schemas.ts';
 import { searchFiltersSchema } from './search-schemas.ts';
@@ -10,13 +15,17 @@ export const MAX_SEARCH_ALERT_COUNT = 10;
 export const SEARCH_ALERT_LIFETIME_DAYS = 30;
 
 /** What a comparison needs beyond the summary. */
-export const comparedTermsSchema = listingTermsSchema.pick({
-  monthlyChargesKes: true,
-  depositKes: true,
-  toilet: true,
-  floor: true,
-  hasLift: true,
-});
+export const comparedTermsSchema = listingTermsSchema
+  .pick({
+    monthlyChargesKes: true,
+    depositKes: true,
+    agentFeeKes: true,
+    furnishing: true,
+    toilet: true,
+    floor: true,
+    hasLift: true,
+  })
+  .extend({ contactRoles: contactRolesSchema });
 export type ComparedTerms = z.infer<typeof comparedTermsSchema>;
 
 export const savedListingSchema = listingSummarySchema.extend({

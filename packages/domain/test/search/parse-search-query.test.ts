@@ -182,6 +182,17 @@ describe('amenities', () => {
     expect(parseSearchQuery(text)).toEqual({ ...EMPTY_QUERY, hasDailyWater: true });
   });
 
+  it.each(['furnished', 'fully furnished', 'semi-furnished', 'yenye fanicha'])('reads "%s" as furnished', (text) => {
+    expect(parseSearchQuery(text)).toEqual({ ...EMPTY_QUERY, isFurnished: true });
+  });
+
+  it.each(['unfurnished', 'not furnished', 'furnished or unfurnished', 'bila fanicha'])(
+    'reads no filter in "%s"',
+    (text) => {
+      expect(parseSearchQuery(text)).toEqual(EMPTY_QUERY);
+    },
+  );
+
   it.each(['own toilet', 'choo ndani', 'self-contained'])('reads "%s" as a private toilet', (text) => {
     expect(parseSearchQuery(text)).toEqual({ ...EMPTY_QUERY, hasPrivateToilet: true });
   });

@@ -1,6 +1,7 @@
 import {
   calculateMonthlyCost,
   calculateMoveInCost,
+  isAgentFeeRelevant,
   type ListingCosts,
 } from '@house-hunting/domain/listings/listing-costs';
 import { formatNumber } from '@house-hunting/domain/money/kes';
@@ -27,6 +28,9 @@ export function CostBreakdown({ costs }: { costs: ListingCosts & { depositNote: 
       <DetailRow label={t('listingParts.costs.monthly')} value={formatCostTotal(calculateMonthlyCost(costs))} isTotal />
       <Divider />
       <DetailRow label={t('listingParts.fields.depositKes')} value={formatOptionalAmount(costs.depositKes)} />
+      {isAgentFeeRelevant(costs) && (
+        <DetailRow label={t('listingParts.fields.agentFeeKes')} value={formatOptionalAmount(costs.agentFeeKes)} />
+      )}
       <DetailRow label={t('listingParts.costs.moveIn')} value={formatCostTotal(calculateMoveInCost(costs))} isTotal />
       {costs.depositNote !== '' && <Caption>{costs.depositNote}</Caption>}
     </Card>

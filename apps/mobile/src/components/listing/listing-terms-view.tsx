@@ -1,4 +1,4 @@
-import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
+import type { Listing, ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import { countCalendarDays, formatDate } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
@@ -6,6 +6,7 @@ import BedDoubleIcon from 'lucide-react-native/icons/bed-double';
 import BusFrontIcon from 'lucide-react-native/icons/bus-front';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import DropletsIcon from 'lucide-react-native/icons/droplets';
+import SofaIcon from 'lucide-react-native/icons/sofa';
 import ToiletIcon from 'lucide-react-native/icons/toilet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,12 +23,13 @@ import {
   formatSize,
   formatWaterDays,
   getAmenityAppearance,
+  getFurnishingLabel,
   getListingTypeLabel,
   getToiletLabel,
 } from './listing-labels';
 
 function listFacts(terms: ListingTerms, now: Date): Fact[] {
-  const { floor, hasLift, waterDaysPerWeek, stageWalkMinutes, toilet, availableFrom } = terms;
+  const { floor, hasLift, waterDaysPerWeek, stageWalkMinutes, toilet, furnishing, availableFrom } = terms;
   const sizeDetail = terms.bedrooms > 0 ? getListingTypeLabel(terms.type) : t('listingParts.facts.oneRoom');
 
   const facts = [
@@ -47,6 +49,8 @@ function listFacts(terms: ListingTerms, now: Date): Fact[] {
     });
   if (toilet !== null)
     facts.push({ icon: ToiletIcon, title: t('listingParts.fields.toilet'), detail: getToiletLabel(toilet) });
+  if (furnishing !== null)
+    facts.push({ icon: SofaIcon, title: t('listingParts.fields.furnishing'), detail: getFurnishingLabel(furnishing) });
   if (hasLift !== null)
     facts.push({
       icon: ArrowUpDownIcon,
@@ -67,7 +71,7 @@ function listFacts(terms: ListingTerms, now: Date): Fact[] {
 }
 
 /** A listing's facts, amenities, description and costs, as seekers and verifiers both see them. */
-export function ListingTermsView({ terms }: { terms: ListingTerms }): ReactElement {
+export function ListingTermsView({ terms }: { terms: ListingTerms & Pick<Listing, 'contactRoles'> }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const now = useServerTime();

@@ -19,6 +19,12 @@ export function getSortLabel(sort: BrowseSort): string {
   return sort === 'workplace' ? t('commute.nearestToWork') : t(`browse.sort.${sort}`);
 }
 
+const BOOLEAN_FILTERS = [
+  ['hasDailyWater', 'dailyWater'],
+  ['hasPrivateToilet', 'privateToilet'],
+  ['isFurnished', 'furnished'],
+] as const;
+
 interface FilterChip {
   /** Identifies the filter and its value in every language. */
   id: string;
@@ -44,7 +50,7 @@ export function listAreaChips({ areas = [] }: SearchFilters): FilterChip[] {
 
 /** One chip for each filter other than the areas. */
 export function listFilterChips(activeFilters: SearchFilters): FilterChip[] {
-  const { min, max, amenities = [], hasDailyWater, hasPrivateToilet } = activeFilters;
+  const { min, max, amenities = [] } = activeFilters;
   // Alerts and recent searches of release 1.0 have `beds`.
   const bedrooms = activeFilters.bedrooms ?? (activeFilters.beds === undefined ? [] : [activeFilters.beds]);
   const rentLabel = formatRentRange(activeFilters);
@@ -60,18 +66,14 @@ export function listFilterChips(activeFilters: SearchFilters): FilterChip[] {
       label: rentLabel,
       removeFilter: (filters) => ({ ...filters, min: undefined, max: undefined }),
     });
-  if (hasDailyWater)
-    chips.push({
-      id: 'dailyWater',
-      label: t('browse.filters.dailyWater'),
-      removeFilter: (filters) => ({ ...filters, hasDailyWater: undefined }),
-    });
-  if (hasPrivateToilet)
-    chips.push({
-      id: 'privateToilet',
-      label: t('browse.filters.privateToilet'),
-      removeFilter: (filters) => ({ ...filters, hasPrivateToilet: undefined }),
-    });
+  for (const [name, labelKey] of BOOLEAN_FILTERS) {
+    if (activeFilters[name])
+      chips.push({
+        id: labelKey,
+        label: t(`browse.filters.${labelKey}`),
+        removeFilter: (filters) => ({ ...filters, [name]: undefined }),
+      });
+  }
   for (const amenity of amenities) {
     chips.push({
       id: `amenity:${amenity}`,

@@ -25,7 +25,7 @@ import { Column, Section } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { CommuteSection } from './commute-section';
 import { ReportListingSheet } from './report-listing-sheet';
-import { ListerAnswerRate, ViewerFeedback } from './viewer-feedback';
+import { ListerCard, ViewerFeedback } from './viewer-feedback';
 
 function BookedContacts({
   listing,
@@ -111,7 +111,7 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
       <ListingTermsView terms={listing} />
       {!isOwner && <CommuteSection home={listing} />}
       <ViewerFeedback listing={listing} />
-      <ListerAnswerRate listing={listing} />
+      <ListerCard listing={listing} />
       {isOwner && <OwnContacts listing={listing} />}
       {!isUnlocked && (
         <>

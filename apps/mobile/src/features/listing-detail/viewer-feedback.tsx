@@ -43,16 +43,18 @@ export function ViewerFeedback({ listing: { viewerFeedback } }: { listing: Listi
   );
 }
 
-export function ListerAnswerRate({
-  listing: { listerAnswerRate, listerSince },
+export function ListerCard({
+  listing: { listerRole, listerAnswerRate, listerSince },
 }: {
   listing: Listing;
 }): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
-  if (!listerAnswerRate) return null;
+  if (!listerRole && !listerAnswerRate) return null;
 
-  const isLow = listerAnswerRate.answeredCount < listerAnswerRate.bookingCount / 2;
+  const answerRateText = listerAnswerRate && t('listingDetail.lister.answerRate', listerAnswerRate);
+  const roleText = listerRole && t([`listingDetail.lister.roles.${listerRole}`, 'listingDetail.lister.roles.unknown']);
+  const isLow = listerAnswerRate && listerAnswerRate.answeredCount < listerAnswerRate.bookingCount / 2;
   const { container, content } = TONES[isLow ? 'warning' : 'primary'];
   const Icon = isLow ? UserXIcon : UserCheckIcon;
   return (
@@ -62,7 +64,8 @@ export function ListerAnswerRate({
           <Icon size={20} color={colors[content]} />
         </View>
         <Column fill>
-          <Text weight="bold">{t('listingDetail.lister.answerRate', listerAnswerRate)}</Text>
+          <Text weight="bold">{roleText ?? answerRateText}</Text>
+          {roleText && answerRateText && <Caption>{answerRateText}</Caption>}
           {listerSince !== null && (
             <Caption>
               {t('listingDetail.lister.since', {

@@ -30,6 +30,7 @@ export const browse = {
     waterAndToilet: 'Water and toilet',
     dailyWater: 'Water every day',
     privateToilet: 'Private toilet',
+    furnished: 'Furnished',
     clearAll: 'Clear all',
     showCount_one: 'Show {{countText}} home',
     showCount_other: 'Show {{countText}} homes',

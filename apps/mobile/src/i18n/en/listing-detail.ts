@@ -62,6 +62,12 @@ export const listingDetail = {
     latest: 'Latest viewing on {{date}}.',
   },
   lister: {
+    roles: {
+      landlord: 'Listed by the landlord',
+      caretaker: 'Listed by the caretaker',
+      agent: 'Listed by an agent',
+      unknown: 'Listed by one of the contacts',
+    },
     answerRate: 'The lister answered {{answeredCount}} of {{bookingCount}} recent bookings',
     since: 'On House Hunting since {{date}} {{year}}',
   },

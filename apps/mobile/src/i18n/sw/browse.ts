@@ -30,6 +30,7 @@ export const browse = {
     waterAndToilet: 'Maji na choo',
     dailyWater: 'Maji kila siku',
     privateToilet: 'Choo chako pekee',
+    furnished: 'Yenye fanicha',
     clearAll: 'Ondoa zote',
     showCount_one: 'Ona nyumba {{countText}}',
     showCount_other: 'Ona nyumba {{countText}}',

@@ -62,6 +62,12 @@ export const listingDetail = {
     latest: 'Jibu la mwisho ni la {{date}}.',
   },
   lister: {
+    roles: {
+      landlord: 'Imetangazwa na landlord',
+      caretaker: 'Imetangazwa na caretaker',
+      agent: 'Imetangazwa na agent',
+      unknown: 'Imetangazwa na mmoja wa wahusika',
+    },
     answerRate: 'Mtangazaji alijibu booking {{answeredCount}} kati ya {{bookingCount}} za karibuni',
     since: 'Yuko House Hunting tangu {{date}} {{year}}',
   },

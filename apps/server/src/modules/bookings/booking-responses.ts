@@ -4,7 +4,7 @@ import { MAX_VIEWING_CHANGE_COUNT } from '@house-hunting/domain/viewings/viewing
 import type { BookingRow, DisputeRow, RefundPayoutRow } from '../../database/tables.ts';
 import type { ViewingRow } from '../../database/viewing-tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { toListingPreview } from '../listings/listing-mappers.ts';
+import { toContactRoles, toListingPreview } from '../listings/listing-mappers.ts';
 import { toDispute } from './disputes/dispute-mappers.ts';
 import { listBookingDisputes } from './disputes/dispute-repository.ts';
 import { findPaybillInstructions } from './payments/paybill-instructions.ts';
@@ -59,7 +59,11 @@ async function mapBooking(
   return {
     id: row.id,
     listingId: row.listingId,
-    listing: row.listingTerms && { ...row.listingTerms, ...toListingPreview(row.listingTerms, config.publicUrl) },
+    listing: row.listingTerms && {
+      ...row.listingTerms,
+      ...toListingPreview(row.listingTerms, config.publicUrl),
+      contactRoles: toContactRoles(row.privateDetails?.contacts ?? []),
+    },
     listingVersion: row.listingVersion,
     status: getBookingStatus(row, now),
     feeKes: row.feeKes,

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { BookingRow, ListingRow } from '../../database/tables.ts';
-import { toListingTerms, toStoredTerms } from '../listings/listing-mappers.ts';
+import { toContactRoles, toListingTerms, toStoredTerms } from '../listings/listing-mappers.ts';
 
 /** The fields of `Listing` that a seeker reads from the booking's copy. Undefined once that copy is erased. */
 export function findBookedFields(
@@ -12,7 +12,7 @@ export function findBookedFields(
   if (!listingTerms) return undefined;
   return {
     ...toListingTerms(listingTerms, publicUrl),
-    ...(privateDetails && { contactRoles: [...new Set(privateDetails.contacts.map((contact) => contact.role))] }),
+    ...(privateDetails && { contactRoles: toContactRoles(privateDetails.contacts) }),
     photoIds: listingTerms.photos.map((photo) => photo.id),
     version: listingVersion,
     rejectReason: null,

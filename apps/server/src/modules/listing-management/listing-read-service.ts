@@ -15,9 +15,10 @@ import { omitDeclinedContacts } from '../bookings/declined-contacts.ts';
 import { isEveryFreeUnitPending } from '../bookings/payments/payment-timeout.ts';
 import { getViewingStatistics } from '../bookings/viewings/viewing-statistics.ts';
 import { getContactAnswers } from '../listings/contact-confirmations/contact-answers.ts';
-import { toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
+import { toContactRoles, toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import {
   createListingNotFoundError,
+  findListerRole,
   getListingAvailability,
   getListingIncludingDeleted,
   listContacts,
@@ -46,16 +47,25 @@ export async function getListing(
   const isVisible = listing.status !== 'deleted' && (listing.approvedVersion === listing.version || !isSeeker);
 
   const now = clock.now();
-  const [availability, contacts, settings, currentBookings, viewerBookings, viewingStatistics, isOwnerBlocked] =
-    await Promise.all([
-      getListingAvailability(database, listingId, now),
-      listContacts(database, listingId),
-      getBookingSettings(database),
-      listPendingOrActiveBookings(database, listingId, now),
-      viewer ? listSeekerListingBookings(database, viewer.id, listingId) : [],
-      getViewingStatistics(database, listing, now),
-      viewer ? hasBlockedUser(database, viewer.id, listing.ownerId) : false,
-    ]);
+  const [
+    availability,
+    contacts,
+    settings,
+    currentBookings,
+    viewerBookings,
+    viewingStatistics,
+    listerRole,
+    isOwnerBlocked,
+  ] = await Promise.all([
+    getListingAvailability(database, listingId, now),
+    listContacts(database, listingId),
+    getBookingSettings(database),
+    listPendingOrActiveBookings(database, listingId, now),
+    viewer ? listSeekerListingBookings(database, viewer.id, listingId) : [],
+    getViewingStatistics(database, listing, now),
+    findListerRole(database, listing),
+    viewer ? hasBlockedUser(database, viewer.id, listing.ownerId) : false,
+  ]);
   const currentBooking = currentBookings.find((booking) => booking.seekerId === viewer?.id);
   const viewerBooking = currentBooking ?? findUnlockingBooking(viewerBookings, now);
 
@@ -74,7 +84,9 @@ export async function getListing(
     rejectReason: listing.rejectReason,
     rejectReasonParts: listing.rejectReasonParts,
     photoIds: listing.photos.map((photo) => photo.id),
-    contactRoles: [...new Set(contacts.map((contact) => contact.role))],
+    contactRoles: toContactRoles(contacts),
+    // The contacts of a listing that is not visible may await review.
+    listerRole: isVisible ? listerRole : null,
     shareUrl: `${config.publicUrl}/homes/${listing.id}`,
     availability,
     hasPendingBooking: isEveryFreeUnitPending(listing, currentBookings, now),

@@ -1,3 +1,4 @@
+import type { ContactRole } from '@house-hunting/domain/listings/listing-enums';
 import type { ListingPreview, ListingSummary, ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import type { Contact, PrivateDetails } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { sql } from 'kysely';
@@ -13,6 +14,10 @@ export type SummaryRow = PreviewRow &
   >;
 
 const COVER_PHOTO_COLUMN = sql<StoredPhoto[]>`jsonb_path_query_array(listings.photos, '$[0]')`.as('photos');
+
+export const CONTACT_ROLES_COLUMN = sql<ContactRole[]>`
+  ARRAY(SELECT DISTINCT role FROM contacts WHERE listing_id = listings.id)
+`.as('contactRoles');
 
 export const PREVIEW_COLUMNS = ['title', 'areaName', 'rentKes', COVER_PHOTO_COLUMN] as const;
 export const SUMMARY_COLUMNS = [
@@ -74,6 +79,10 @@ export function toStoredTerms(listing: ListingRow): StoredTerms {
 
 export function toListingTerms({ photos, ...terms }: StoredTerms, publicUrl: string): ListingTerms {
   return { ...terms, ...toPhotoSet(photos, publicUrl) };
+}
+
+export function toContactRoles(contacts: Contact[]): ContactRole[] {
+  return [...new Set(contacts.map((contact) => contact.role))];
 }
 
 export function toPrivateDetails(listing: ListingRow, contacts: Contact[]): PrivateDetails {

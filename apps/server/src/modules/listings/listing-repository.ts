@@ -1,3 +1,4 @@
+import type { ContactRole } from '@house-hunting/domain/listings/listing-enums';
 import type { Availability } from '@house-hunting/domain/listings/listing-schemas';
 import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
@@ -119,6 +120,16 @@ export function listContacts(database: Database, listingId: string): Promise<Con
     .where('listingId', '=', listingId)
     .orderBy('position')
     .execute();
+}
+
+export async function findListerRole(database: Database, { id, ownerId }: ListingRow): Promise<ContactRole | null> {
+  const contact = await database
+    .selectFrom('contacts')
+    .select('role')
+    .where('listingId', '=', id)
+    .where('phone', '=', database.selectFrom('users').select('phone').where('id', '=', ownerId))
+    .executeTakeFirst();
+  return contact?.role ?? null;
 }
 
 export async function deleteContacts(database: Database, listingId: string): Promise<void> {

@@ -4,12 +4,12 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { ListingRow, Tables } from '../../database/tables.ts';
 import { selectAvailability } from '../listings/bookable.ts';
-import { SUMMARY_COLUMNS, type SummaryRow } from '../listings/listing-mappers.ts';
+import { CONTACT_ROLES_COLUMN, SUMMARY_COLUMNS, type SummaryRow } from '../listings/listing-mappers.ts';
 import { isOwnerNotBlockedBy } from '../users/blocked-user-repository.ts';
 
 export type SavedListingRow = SummaryRow &
   ComparedTerms &
-  Pick<ListingRow, 'status' | 'version' | 'approvedVersion' | 'approvedTerms'> & {
+  Pick<ListingRow, 'status' | 'version' | 'approvedVersion' | 'approvedTerms' | 'approvedDetails'> & {
     availability: Availability;
     note: string;
   };
@@ -18,6 +18,9 @@ const LISTING_COLUMNS = [
   ...SUMMARY_COLUMNS,
   'monthlyChargesKes',
   'depositKes',
+  'agentFeeKes',
+  CONTACT_ROLES_COLUMN,
+  'furnishing',
   'toilet',
   'floor',
   'hasLift',
@@ -25,6 +28,7 @@ const LISTING_COLUMNS = [
   'version',
   'approvedVersion',
   'approvedTerms',
+  'approvedDetails',
 ] as const;
 
 /** The listings among `listingIds` that any account can save: those published once and not deleted. */

@@ -11,7 +11,7 @@ import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
 import type { JobPayloads } from '../../jobs/job-queue.ts';
 import { getBookingRow } from '../bookings/booking-repository.ts';
-import { toListingSummary } from '../listings/listing-mappers.ts';
+import { toContactRoles, toListingSummary } from '../listings/listing-mappers.ts';
 import { createListingNotFoundError, getListingAvailability, getListingRow } from '../listings/listing-repository.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { lockCurrentUser } from '../users/account-service.ts';
@@ -30,13 +30,14 @@ import {
 function toSavedListing(row: SavedListingRow, publicUrl: string): SavedListing {
   const terms = row.approvedVersion === row.version ? null : row.approvedTerms;
   const reviewedRow = terms ? { ...row, ...terms, publicLat: terms.lat, publicLng: terms.lng } : row;
-  const { monthlyChargesKes, depositKes, toilet, floor, hasLift } = reviewedRow;
+  const { monthlyChargesKes, depositKes, agentFeeKes, furnishing, toilet, floor, hasLift } = reviewedRow;
+  const contactRoles = terms && row.approvedDetails ? toContactRoles(row.approvedDetails.contacts) : row.contactRoles;
   return {
     ...toListingSummary(reviewedRow, publicUrl),
     availability: row.availability,
     isUnderReview: row.status === 'pending',
     note: row.note,
-    terms: { monthlyChargesKes, depositKes, toilet, floor, hasLift },
+    terms: { monthlyChargesKes, depositKes, agentFeeKes, contactRoles, furnishing, toilet, floor, hasLift },
   };
 }
 

@@ -1,5 +1,6 @@
 import { BEDROOM_FILTERS, type SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import DropletsIcon from 'lucide-react-native/icons/droplets';
+import SofaIcon from 'lucide-react-native/icons/sofa';
 import ToiletIcon from 'lucide-react-native/icons/toilet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,13 @@ export function HomeFilters({
   onChange(filters: SearchFilters): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { bedrooms = [], amenities = [], hasDailyWater = false, hasPrivateToilet = false } = filters;
+  const {
+    bedrooms = [],
+    amenities = [],
+    hasDailyWater = false,
+    hasPrivateToilet = false,
+    isFurnished = false,
+  } = filters;
   const bedroomLabels = [t('browse.filters.bedsitter'), '1', '2', '3+'] as const;
 
   return (
@@ -54,6 +61,16 @@ export function HomeFilters({
             label={t('browse.filters.privateToilet')}
             isSelected={hasPrivateToilet}
             onPress={() => onChange({ ...filters, hasPrivateToilet: !hasPrivateToilet })}
+          />
+        </Row>
+      </Section>
+      <Section title={t('listingParts.fields.furnishing')}>
+        <Row>
+          <Chip
+            icon={SofaIcon}
+            label={t('browse.filters.furnished')}
+            isSelected={isFurnished}
+            onPress={() => onChange({ ...filters, isFurnished: !isFurnished })}
           />
         </Row>
       </Section>

@@ -13,5 +13,6 @@ export function combineFilters(filters: SearchFilters, query: ParsedSearchQuery)
     amenities: [...(filters.amenities ?? []), ...query.amenities],
     hasDailyWater: query.hasDailyWater ?? filters.hasDailyWater,
     hasPrivateToilet: query.hasPrivateToilet ?? filters.hasPrivateToilet,
+    isFurnished: query.isFurnished ?? filters.isFurnished,
   });
 }

@@ -52,7 +52,7 @@ function BookedListing({ booking, terms }: { booking: Booking; terms: ListingTer
       </View>
       {/* A payment that never locked the listing has no copy of its contacts. */}
       {!hasErrorCode(query.error, 'forbidden') && <UnlockedDetails query={query} />}
-      <ListingTermsView terms={terms} />
+      <ListingTermsView terms={{ ...terms, contactRoles: booking.listing?.contactRoles ?? [] }} />
     </Section>
   );
 }
