@@ -4,6 +4,7 @@ import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useServerTime } from '../../api/use-server-time';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
@@ -14,8 +15,8 @@ import { CommuteLine } from '../commute/commute-line';
 import { formatDaysAgo } from '../format-time';
 import { joinParts } from '../join-parts';
 import { useAppNavigation } from '../routes';
+import { CardPhotos } from './card-photos';
 import { formatDistance, formatSize, formatWaterSupply } from './listing-labels';
-import { ListingPhoto } from './listing-photo';
 import { RentText } from './rent-text';
 import { SaveButton } from './save-button';
 
@@ -25,19 +26,20 @@ interface ListingCardProps {
   origin?: Coordinates;
 }
 
+/** Fills the width between the screen's margins. */
 export const ListingCard = memo(function ListingCard({ listing, origin }: ListingCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime();
   const { waterDaysPerWeek, commute } = listing;
+  const photoWidth = useSafeAreaFrame().width - 2 * SPACING.screen;
+  const photoHeight = photoWidth / CARD_PHOTO_STYLE.aspectRatio;
+  const openListing = (): void => navigation.navigate('ListingDetail', { listingId: listing.id, summary: listing });
 
   return (
     <View>
-      <Touchable
-        onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id, summary: listing })}
-        style={styles.card}
-      >
-        <ListingPhoto photos={listing} style={styles.photo} />
+      <CardPhotos listing={listing} size={{ width: photoWidth, height: photoHeight }} onPress={openListing} />
+      <Touchable onPress={openListing} style={styles.details}>
         <Row justify="space-between" wrap style={styles.priceRow}>
           <RentText rentKes={listing.rentKes} />
           <Caption weight="bold" color="primary">
@@ -58,7 +60,8 @@ export const ListingCard = memo(function ListingCard({ listing, origin }: Listin
           ])}
         </Caption>
         {commute && <CommuteLine commute={commute} />}
-        <View style={styles.badge}>
+        {/* The badge lies on the photo, but screen readers read it as part of this button. */}
+        <View style={[styles.badge, { top: SPACING.md - photoHeight }]}>
           <Badge label={t('listingParts.availability.bookable')} tone="primary" icon={BadgeCheckIcon} isOnPhoto />
         </View>
       </Touchable>
@@ -70,9 +73,8 @@ export const ListingCard = memo(function ListingCard({ listing, origin }: Listin
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 1 },
-  photo: { ...CARD_PHOTO_STYLE, marginBottom: SPACING.sm },
+  details: { gap: 1, paddingTop: SPACING.sm },
   priceRow: { columnGap: SPACING.sm },
-  badge: { position: 'absolute', top: SPACING.md, left: SPACING.md },
+  badge: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
   saveButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });

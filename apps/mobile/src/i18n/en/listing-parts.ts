@@ -32,6 +32,8 @@ export const listingParts = {
     backSoon: "We'll tell you when it is back",
     confirmed: 'Confirmed {{daysAgo}}',
     distance: '{{distance}} away',
+    onlyPhoto: 'That is the only photo. Tap to see the home.',
+    photosOffline: "You're offline. Connect to see more photos.",
     waterNever: 'Water not piped',
     waterDaily: 'Water every day',
     waterWeekly_one: 'Water {{count}} day a week',

@@ -32,6 +32,8 @@ export const listingParts = {
     backSoon: 'Tutakuambia ikirudi',
     confirmed: 'Ilithibitishwa {{daysAgo}}',
     distance: '{{distance}} kutoka ulipo',
+    onlyPhoto: 'Hiyo ndiyo picha pekee. Bonyeza uone nyumba.',
+    photosOffline: 'Huna intaneti. Unganisha uone picha zaidi.',
     waterNever: 'Hakuna maji ya mfereji',
     waterDaily: 'Maji kila siku',
     waterWeekly_one: 'Maji siku {{count}} kwa wiki',
