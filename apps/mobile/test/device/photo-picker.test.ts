@@ -1,7 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CodedError } from 'expo';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { getPendingPhotos, pickPhotos } from '../../src/device/native/photo-picker';
 
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('expo-image-picker');
 
 const picker = jest.mocked(ImagePicker);
@@ -13,7 +18,8 @@ function setCameraPermission(status: ImagePicker.PermissionStatus) {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ status, granted, canAskAgain: true, expires: 'never' });
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  await AsyncStorage.clear();
   setCameraPermission(ImagePicker.PermissionStatus.GRANTED);
   picker.launchCameraAsync.mockResolvedValue(PICKED_RESULT);
   picker.launchImageLibraryAsync.mockResolvedValue(PICKED_RESULT);
@@ -78,6 +84,60 @@ describe('getPendingPhotos', () => {
 
   it.each([null, { code: 'ERR_FAILED_TO_PICK_MEDIA', message: 'Failed' }])('returns no URIs for %j', async (result) => {
     picker.getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await getPendingPhotos()).toEqual([]);
+  });
+});
+
+describe('getPendingPhotos, after Android killed the process,', () => {
+  const OPENED_AT_MS = Date.UTC(2027, 0, 10);
+  const pickerDirectory = new Directory(Paths.cache, 'ImagePicker');
+
+  function createPickerFile(name: string, properties: { size: number; lastModified: number }) {
+    const file = new File(pickerDirectory, name);
+    return Object.defineProperties(file, {
+      size: { value: properties.size },
+      lastModified: { value: properties.lastModified },
+    });
+  }
+
+  function setPickerFiles(files: File[]) {
+    pickerDirectory.create({ idempotent: true });
+    jest.spyOn(Directory.prototype, 'list').mockReturnValue(files);
+  }
+
+  beforeEach(async () => {
+    jest.useFakeTimers({ now: OPENED_AT_MS });
+    picker.getPendingResultAsync.mockResolvedValue(null);
+    await pickPhotos('camera', 1);
+  });
+
+  it('returns the photo that the camera wrote', async () => {
+    const photoFile = createPickerFile('photo.jpg', { size: 3000, lastModified: OPENED_AT_MS + 5000 });
+    setPickerFiles([photoFile]);
+
+    expect(await getPendingPhotos()).toEqual([photoFile.uri]);
+  });
+
+  it('prefers the photo to an incomplete copy', async () => {
+    const photoFile = createPickerFile('photo.jpg', { size: 3000, lastModified: OPENED_AT_MS + 5000 });
+    setPickerFiles([createPickerFile('copy.jpg', { size: 1000, lastModified: OPENED_AT_MS + 6000 }), photoFile]);
+
+    expect(await getPendingPhotos()).toEqual([photoFile.uri]);
+  });
+
+  it.each([
+    { description: 'an earlier photo', size: 3000, lastModified: OPENED_AT_MS - 1 },
+    { description: 'the empty file of a cancelled camera', size: 0, lastModified: OPENED_AT_MS + 1 },
+  ])('ignores $description', async (properties) => {
+    setPickerFiles([createPickerFile('photo.jpg', properties)]);
+
+    expect(await getPendingPhotos()).toEqual([]);
+  });
+
+  it("ignores the camera's last photo if the gallery was opened since", async () => {
+    setPickerFiles([createPickerFile('photo.jpg', { size: 3000, lastModified: OPENED_AT_MS + 5000 })]);
+    await pickPhotos('gallery', 1);
 
     expect(await getPendingPhotos()).toEqual([]);
   });
