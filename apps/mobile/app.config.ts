@@ -43,7 +43,6 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
-      'android.permission.USE_LOCATION_BUTTON',
     ],
   },
   ios: {
@@ -83,6 +82,8 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,
+        // Google Play requires the system's location button for a one-time precise location.
+        isAndroidPreciseLocationOnlyForLocationButton: true,
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'sw'] }],

@@ -7,7 +7,8 @@ import { createNativeDevice } from './src/device/native/create-native-device';
 
 preventAutoHideAsync();
 
-const device = createNativeDevice();
-const apiClient = createApiClient(parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ }));
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ });
+const device = createNativeDevice(apiUrl);
+const apiClient = createApiClient(apiUrl);
 
 registerRootComponent(() => <App device={device} apiClient={apiClient} />);

@@ -1,5 +1,11 @@
 @import 'leaflet/dist/leaflet.css';
 
+@font-face {
+  font-family: Figtree;
+  font-weight: 300 900;
+  src: url('@fontsource-variable/figtree/files/figtree-latin-wght-normal.woff2');
+}
+
 html,
 body,
 #map {
@@ -8,7 +14,7 @@ body,
 }
 #map {
   background: var(--surface);
-  font-family: system-ui, sans-serif;
+  font-family: Figtree, sans-serif;
   outline: none;
   -webkit-tap-highlight-color: transparent;
 }
@@ -52,7 +58,7 @@ body,
   border: 0;
   border-radius: 999px;
   font:
-    700 13px/16px system-ui,
+    700 13px/16px Figtree,
     sans-serif;
   color: var(--text);
   background: var(--background);

@@ -35,3 +35,11 @@ it.each(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription', 'NSLocati
     });
   },
 );
+
+it("allows the permission of the system's location button", () => {
+  expect(config.android?.blockedPermissions).not.toContain('android.permission.USE_LOCATION_BUTTON');
+});
+
+it('limits the precise location on Android to that button', () => {
+  expect(getPluginOptions('expo-location').isAndroidPreciseLocationOnlyForLocationButton).toBe(true);
+});

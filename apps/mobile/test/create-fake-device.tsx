@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { NAIROBI_CENTER } from '@house-hunting/domain/geography/coordinates';
 import { useImperativeHandle } from 'react';
-import { View } from 'react-native';
-import type { Device, HtmlViewProps, PermissionStatus } from '../src/device/device';
+import { Pressable, View } from 'react-native';
+import type { Device, HtmlViewProps, PermissionStatus, PreciseLocationButtonProps } from '../src/device/device';
 
 /** An in-memory Device. Call setConnected, setForeground and openDeepLink inside `act` once the app is rendered. */
 export function createFakeDevice() {
@@ -29,6 +29,7 @@ export function createFakeDevice() {
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
     HtmlView,
+    readMapPage: jest.fn().mockResolvedValue('<p>Map</p>'),
     subscribeToConnectivity: jest.fn((listener: (isConnected: boolean) => void) => {
       listener(isConnected);
       return connectivityEmitter.subscribe(listener);
@@ -104,6 +105,11 @@ function createFakePhotos() {
   };
 }
 
+/** A press grants the precise location. Fire `result` or `error` for the system's other answers. */
+function PreciseLocationButton({ label, onResult, onError }: PreciseLocationButtonProps) {
+  return <Pressable role="button" aria-label={label} onPress={() => onResult('precise')} {...{ onResult, onError }} />;
+}
+
 function createFakeLocation() {
   let permission: PermissionStatus = 'undetermined';
   return {
@@ -113,5 +119,6 @@ function createFakeLocation() {
       return permission;
     }),
     getCoordinates: jest.fn().mockResolvedValue(NAIROBI_CENTER),
+    PreciseLocationButton,
   };
 }

@@ -1,3 +1,4 @@
+import mapPage from '@house-hunting/mobile/assets/generated/map-page.json';
 import type { Device } from '@house-hunting/mobile/src/device/device';
 import { pickFile } from './files';
 import { HtmlView } from './html-view';
@@ -16,6 +17,7 @@ export function createBrowserDevice(): Device {
     location,
     links,
     HtmlView,
+    readMapPage: async () => mapPage.html,
     subscribeToConnectivity,
     subscribeToForeground,
     getLanguageTags: () => navigator.languages,

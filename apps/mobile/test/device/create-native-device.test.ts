@@ -13,21 +13,23 @@ jest.mock('expo-haptics');
 jest.mock('expo-secure-store');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
+const API_URL = 'https://api.example.com';
+
 it('writes a storage value to AsyncStorage', async () => {
-  await createNativeDevice().storage.setItem('draft', '{}');
+  await createNativeDevice(API_URL).storage.setItem('draft', '{}');
 
   expect(await AsyncStorage.getItem('draft')).toBe('{}');
 });
 
 it('writes a secureStorage value only to SecureStore', async () => {
-  await createNativeDevice().secureStorage.setItem('token', 'secret');
+  await createNativeDevice(API_URL).secureStorage.setItem('token', 'secret');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('token', 'secret', expect.anything());
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
 it.each(['success', 'error'] as const)('triggers the %s notification haptic', (kind) => {
-  createNativeDevice().triggerHaptic(kind);
+  createNativeDevice(API_URL).triggerHaptic(kind);
 
   expect(Haptics.notificationAsync).toHaveBeenCalledWith(kind);
 });

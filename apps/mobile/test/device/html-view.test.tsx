@@ -8,6 +8,7 @@ import { HtmlView } from '../../src/device/native/html-view';
 jest.mock('react-native-webview', () => ({ WebView: MockWebView }));
 
 const pageWindow = { dispatchEvent: jest.fn() };
+const BASE_URL = 'https://api.example.com/';
 const ATTRIBUTION_URL = 'https://tiles.example.com/copyright';
 
 function MockWebView({ ref, ...props }: { ref: Ref<unknown> }) {
@@ -19,7 +20,7 @@ function MockWebView({ ref, ...props }: { ref: Ref<unknown> }) {
 
 async function renderHtmlView({ isInteractive = true } = {}) {
   const props = { ref: createRef<HtmlViewHandle>(), onMessage: jest.fn(), isInteractive };
-  await render(<HtmlView html="<p>Map</p>" accessibilityLabel="Map" {...props} />);
+  await render(<HtmlView html="<p>Map</p>" baseUrl={BASE_URL} accessibilityLabel="Map" {...props} />);
   return props;
 }
 
@@ -67,12 +68,27 @@ it('names the app in the User-Agent', async () => {
 
 it.each([
   { url: 'about:blank', isAllowed: true },
+  { url: BASE_URL, isAllowed: true },
   { url: ATTRIBUTION_URL, isAllowed: false },
   { url: 'file:///photos/photo.jpg', isAllowed: false },
 ])('answers $isAllowed to a navigation to $url', async ({ url, isAllowed }) => {
   await renderHtmlView();
 
   expect(getWebView().props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);
+});
+
+it('gives the page a URL, so that its tile requests have a Referer', async () => {
+  await renderHtmlView();
+
+  expect(getWebView()).toHaveProp('source', { html: '<p>Map</p>', baseUrl: BASE_URL });
+});
+
+it("does not open the page's own URL in the browser", async () => {
+  await renderHtmlView();
+
+  getWebView().props.onShouldStartLoadWithRequest({ url: BASE_URL });
+
+  expect(Linking.openURL).not.toHaveBeenCalled();
 });
 
 it('opens an HTTPS link in the browser', async () => {

@@ -37,8 +37,11 @@ export interface MapState extends MapContent {
   areaLabels: (Coordinates & { label: string })[];
 }
 
+export type MapFailureCause = 'outdatedWebView' | 'unreadablePage';
+
 export type MapEvent =
   | { type: 'ready' }
+  | { type: 'failed'; cause: MapFailureCause }
   | ({ type: 'moved'; bounds: Bounds } & MapViewport)
   | { type: 'pinMoved'; coordinates: Coordinates }
   | { type: 'markerPressed'; markerId: string }

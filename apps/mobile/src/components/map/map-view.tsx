@@ -1,6 +1,6 @@
 import { getAreaLabel } from '@house-hunting/domain/gazetteer/areas';
 import { listAreasNear } from '@house-hunting/domain/gazetteer/nearby-areas';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSettings } from '../../api/shared-queries';
 import type { HtmlViewHandle } from '../../device/device';
@@ -8,8 +8,8 @@ import { useDevice } from '../../device/device-context';
 import { useLanguage } from '../../i18n/language-provider';
 import { Column } from '../../ui/layout';
 import { useColors, useIsDarkTheme } from '../../ui/theme';
-import mapPage from './generated/map-page.json';
-import type { MapContent, MapEvent, MapState } from './map-messages';
+import { MapFailure } from './map-failure';
+import type { MapContent, MapEvent, MapFailureCause, MapState } from './map-messages';
 
 const AREA_LABEL_COUNT = 16;
 
@@ -22,12 +22,14 @@ interface MapViewProps extends MapContent {
 /** Fills its parent. */
 export function MapView({ label, onEvent, ...content }: MapViewProps): ReactElement {
   const { t } = useTranslation();
-  const { HtmlView } = useDevice();
+  const { HtmlView, readMapPage } = useDevice();
   const { language } = useLanguage();
   const colors = useColors();
   const isDark = useIsDarkTheme();
   const tileUrl = useAppSettings()?.mapTileUrl;
   const htmlViewRef = useRef<HtmlViewHandle>(null);
+  const [html, setHtml] = useState<string>();
+  const [failureCause, setFailureCause] = useState<MapFailureCause>();
   const [{ lat, lng }, setCenter] = useState(content.viewport.center);
   const areaLabels = useMemo(
     () =>
@@ -51,24 +53,32 @@ export function MapView({ label, onEvent, ...content }: MapViewProps): ReactElem
     areaLabels,
   };
   const stateJson = JSON.stringify(state);
-  useEffect(() => htmlViewRef.current?.postMessage(stateJson), [stateJson]);
+  useEffect(() => htmlViewRef.current?.postMessage(stateJson), [stateJson, html]);
 
-  function handleMessage(message: string): void {
-    const event: MapEvent = JSON.parse(message);
+  function handleEvent(event: MapEvent): void {
+    if (event.type === 'failed') setFailureCause(event.cause);
     if (event.type === 'ready') htmlViewRef.current?.postMessage(stateJson);
     if (event.type === 'moved') setCenter(event.center);
     onEvent?.(event);
   }
 
+  const handleReadError = useEffectEvent(() => handleEvent({ type: 'failed', cause: 'unreadablePage' }));
+  useEffect(() => {
+    readMapPage().then(setHtml, () => handleReadError());
+  }, [readMapPage]);
+
   return (
     <Column fill style={{ backgroundColor: colors.surface }}>
-      <HtmlView
-        ref={htmlViewRef}
-        html={mapPage.html}
-        accessibilityLabel={label}
-        isInteractive={onEvent !== undefined}
-        onMessage={handleMessage}
-      />
+      {failureCause && <MapFailure cause={failureCause} />}
+      {!failureCause && html !== undefined && (
+        <HtmlView
+          ref={htmlViewRef}
+          html={html}
+          accessibilityLabel={label}
+          isInteractive={onEvent !== undefined}
+          onMessage={(message) => handleEvent(JSON.parse(message))}
+        />
+      )}
     </Column>
   );
 }

@@ -5,14 +5,25 @@ import type { HtmlViewProps } from '../device';
 
 /** Tile providers require a User-Agent that identifies the app. */
 const USER_AGENT_SUFFIX = 'HouseHunting (ke.househunting.app)';
-const INLINE_PAGE_URL = 'about:blank';
 /**
  * Routes every link to onOpenWindow. Android navigates anyway when onShouldStartLoadWithRequest takes more than
  * 250 ms, which a busy JavaScript thread can cause.
  */
 const SET_LINK_TARGET_SCRIPT = `document.head.insertAdjacentHTML('beforeend', '<base target="_blank">'); true;`;
 
-export function HtmlView({ ref, html, accessibilityLabel, isInteractive, onMessage }: HtmlViewProps): ReactElement {
+interface NativeHtmlViewProps extends HtmlViewProps {
+  /** The page's URL, which is never fetched. Its origin is the Referer that tile providers require. */
+  baseUrl: string;
+}
+
+export function HtmlView({
+  ref,
+  html,
+  baseUrl,
+  accessibilityLabel,
+  isInteractive,
+  onMessage,
+}: NativeHtmlViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
   const [webViewKey, setWebViewKey] = useState(0);
 
@@ -43,7 +54,7 @@ export function HtmlView({ ref, html, accessibilityLabel, isInteractive, onMessa
       <WebView
         key={webViewKey}
         ref={webViewRef}
-        source={{ html }}
+        source={{ html, baseUrl }}
         style={styles.webView}
         applicationNameForUserAgent={USER_AGENT_SUFFIX}
         importantForAccessibility={isInteractive ? 'auto' : 'no-hide-descendants'}
@@ -56,8 +67,10 @@ export function HtmlView({ ref, html, accessibilityLabel, isInteractive, onMessa
         // WebView passes a URL outside originWhitelist to another app without calling the handler below.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={({ url }) => {
-          openExternalLink(url);
-          return url === INLINE_PAGE_URL;
+          // iOS asks about the page's own load too.
+          const isOwnPage = url === baseUrl || url === 'about:blank';
+          if (!isOwnPage) openExternalLink(url);
+          return isOwnPage;
         }}
         onOpenWindow={({ nativeEvent }) => openExternalLink(nativeEvent.targetUrl)}
         onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}

@@ -18,8 +18,12 @@ export async function getPermission(): Promise<PermissionStatus> {
 
 export async function requestPermission(): Promise<PermissionStatus> {
   const { status } = await Location.requestForegroundPermissionsAsync();
-  await AsyncStorage.setItem(LAST_REQUEST_STATUS_KEY, status);
+  await storeRequestStatus(status);
   return status;
+}
+
+export function storeRequestStatus(status: PermissionStatus): Promise<void> {
+  return AsyncStorage.setItem(LAST_REQUEST_STATUS_KEY, status);
 }
 
 export async function getCoordinates(accuracy: 'approximate' | 'precise'): Promise<Coordinates | null> {

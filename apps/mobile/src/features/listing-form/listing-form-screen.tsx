@@ -30,7 +30,8 @@ import { DraftAutosave } from './draft-autosave';
 import { ErrorFocusArea } from './error-focus';
 import { ErrorSummary } from './error-summary';
 import { getFormErrors, type FieldValues } from './form-validation';
-import { LocationStep } from './location/location-step';
+import { LocateButton } from './location/locate-button';
+import { LocationStep, type LocationStepHandle } from './location/location-step';
 import { PhotosStep } from './photos/photos-step';
 import { useDraftPhotos } from './photos/use-draft-photos';
 import { usePhotoDownloads } from './photos/use-photo-downloads';
@@ -58,6 +59,7 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
   });
   const formikRef = useRef<FormikProps<FieldValues>>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const locationStepRef = useRef<LocationStepHandle>(null);
   const { stepIndex, focusRequest, openStep, validateSteps } = useFormSteps(initialDraft.stepIndex, formikRef);
   const isLastStep = stepIndex === STEP_INDEXES.contacts;
 
@@ -129,6 +131,9 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
       <ErrorSummary />
       <ReviewWarning draft={draft} photos={photos} />
       {isLastStep && <ActionStatus error={submitAction.error} />}
+      {stepIndex === STEP_INDEXES.location && (
+        <LocateButton onLocate={(coordinates) => locationStepRef.current?.showPin(coordinates)} />
+      )}
       <Row justify="space-between">
         <Button label={t('listingForm.back')} variant="plain" onPress={goBack} style={styles.backButton} />
         {isLastStep ? (
@@ -163,7 +168,7 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
             <StepHeading stepIndex={stepIndex} />
             {stepIndex === STEP_INDEXES.photos && <PhotosStep uploads={uploads} picker={picker} />}
             {stepIndex === STEP_INDEXES.details && <DetailsStep />}
-            {stepIndex === STEP_INDEXES.location && <LocationStep />}
+            {stepIndex === STEP_INDEXES.location && <LocationStep ref={locationStepRef} />}
             {isLastStep && <ContactsStep />}
             {isLastStep && <SubmissionPreview photos={photos} />}
             {isLastStep && !original && (

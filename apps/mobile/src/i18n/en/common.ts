@@ -78,5 +78,10 @@ export const common = {
     show: 'Show map',
     exact: 'Map with the exact pin',
     approximate: 'Map of the approximate area',
+    failures: {
+      outdatedWebView: 'To see the map, update Android System WebView and Chrome on this phone.',
+      unreadablePage: "The map couldn't open. Free up some space on this phone, and try again.",
+    },
+    openStore: 'Open Play Store',
   },
 } as const;

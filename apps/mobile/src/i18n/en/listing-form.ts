@@ -78,6 +78,11 @@ export const listingForm = {
     mapWithoutPin: 'Map. Tap where the home is.',
     setPin: 'Tap the map to set the pin',
     locate: 'Use my location',
+    locating: 'Finding your location…',
+    failures: {
+      approximate: 'The pin needs your precise location. Allow it, or tap the map.',
+      unavailable: "We couldn't find your location. Check that location is on, or tap the map.",
+    },
     distantPin: 'The pin is near {{pinArea}}, far from {{namedArea}}. Check both.',
     area: 'Area',
     areaPlaceholder: 'Estate or town',

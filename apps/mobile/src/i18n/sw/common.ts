@@ -78,5 +78,10 @@ export const common = {
     show: 'Onyesha ramani',
     exact: 'Ramani yenye pini ya mahali kamili',
     approximate: 'Ramani ya eneo kwa kukadiria',
+    failures: {
+      outdatedWebView: 'Ili uone ramani, sasisha Android System WebView na Chrome kwenye simu hii.',
+      unreadablePage: 'Ramani haikufunguka. Ongeza nafasi kwenye simu hii, kisha ujaribu tena.',
+    },
+    openStore: 'Fungua Play Store',
   },
 } as const;

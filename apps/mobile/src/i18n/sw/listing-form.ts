@@ -78,6 +78,11 @@ export const listingForm = {
     mapWithoutPin: 'Ramani. Bonyeza mahali nyumba ilipo.',
     setPin: 'Bonyeza ramani uweke pini',
     locate: 'Tumia mahali nilipo',
+    locating: 'Tunatafuta mahali ulipo…',
+    failures: {
+      approximate: 'Pini inahitaji mahali kamili ulipo. Ruhusu, au bonyeza ramani.',
+      unavailable: 'Hatukuweza kujua ulipo. Hakikisha location imewashwa, au bonyeza ramani.',
+    },
     distantPin: 'Pini iko karibu na {{pinArea}}, mbali na {{namedArea}}. Hakikisha pini na eneo ni sawa.',
     area: 'Eneo',
     areaPlaceholder: 'Mtaa au mji',

@@ -25,8 +25,10 @@ export function WorkplacePinScreen({ route }: ScreenProps<'WorkplacePin'>): Reac
   const { coordinates } = useUserLocation();
   const [viewport] = useState({ center: filters.workplace ?? coordinates ?? NAIROBI_CENTER, zoom: INITIAL_ZOOM });
   const [pin, setPin] = useState<Coordinates & { name: string }>();
+  const [hasMapFailed, setHasMapFailed] = useState(false);
 
   function handleMapEvent(event: MapEvent): void {
+    if (event.type === 'failed') setHasMapFailed(true);
     if (event.type !== 'pinMoved' && event.type !== 'backgroundPressed') return;
     setPin({ ...event.coordinates, name: getAreaLabel(findNearestArea(event.coordinates)) });
   }
@@ -41,14 +43,16 @@ export function WorkplacePinScreen({ route }: ScreenProps<'WorkplacePin'>): Reac
           pin={pin && { lat: pin.lat, lng: pin.lng, isDraggable: true }}
           onEvent={handleMapEvent}
         />
-        <View style={styles.hint}>
-          <Badge
-            label={pin ? t('commute.pin.near', { name: pin.name }) : t('commute.pin.hint')}
-            tone="neutral"
-            icon={MapPinIcon}
-            isOnPhoto
-          />
-        </View>
+        {!hasMapFailed && (
+          <View style={styles.hint}>
+            <Badge
+              label={pin ? t('commute.pin.near', { name: pin.name }) : t('commute.pin.hint')}
+              tone="neutral"
+              icon={MapPinIcon}
+              isOnPhoto
+            />
+          </View>
+        )}
       </Column>
       <ScreenFooter>
         <Button label={t('commute.pin.confirm')} isDisabled={!pin} onPress={() => pin && searchFromWorkplace(pin)} />

@@ -5,7 +5,7 @@ import { NAIROBI_CENTER, type Coordinates } from '@house-hunting/domain/geograph
 import { useFormikContext } from 'formik';
 import { t } from 'i18next';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { FieldPair } from '../../../components/forms/field-pair';
@@ -18,9 +18,10 @@ import { FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
 import { applyChangesWithTitle } from '../suggested-title';
 import { findNamedArea, getAreaChanges, getPin, getPinChanges } from './location-changes';
-import { PIN_ZOOM, PinMap } from './pin-map';
+import { PinMap } from './pin-map';
 
 const UNSET_PIN_VIEWPORT: MapViewport = { center: NAIROBI_CENTER, zoom: 12 };
+const PIN_ZOOM = 16;
 const AREA_ZOOM = 15;
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -52,7 +53,12 @@ function AreaChips({ areaText, onSelect }: { areaText: string; onSelect(area: Ar
   );
 }
 
-export function LocationStep(): ReactElement {
+export interface LocationStepHandle {
+  /** Sets the pin and centers the map on it. */
+  showPin(coordinates: Coordinates): void;
+}
+
+export function LocationStep({ ref }: { ref: Ref<LocationStepHandle> }): ReactElement {
   const { t } = useTranslation();
   const { values, errors, touched, setValues } = useFormikContext<FieldValues>();
   const [viewport, setViewport] = useState(() => getInitialViewport(values));
@@ -63,13 +69,21 @@ export function LocationStep(): ReactElement {
     [setValues],
   );
 
+  function centerMap({ lat, lng }: Coordinates, zoom: number): void {
+    setViewport(({ requestCount = 0 }) => ({ center: { lat, lng }, zoom, requestCount: requestCount + 1 }));
+  }
+
+  useImperativeHandle(ref, () => ({
+    showPin(coordinates) {
+      centerMap(coordinates, PIN_ZOOM);
+      movePin(coordinates);
+    },
+  }));
+
   function selectArea(area: Area): void {
     const changes = getAreaChanges(values, area);
     setValues((current) => applyChangesWithTitle(current, changes));
-    if (!getPin(changes)) {
-      const center = { lat: area.lat, lng: area.lng };
-      setViewport({ center, zoom: AREA_ZOOM, requestCount: (viewport.requestCount ?? 0) + 1 });
-    }
+    if (!getPin(changes)) centerMap(area, AREA_ZOOM);
     setIsEditingArea(false);
     Keyboard.dismiss();
   }
@@ -81,13 +95,7 @@ export function LocationStep(): ReactElement {
           hint={getDistantPinHint(values)}
           error={touched.lat || touched.lng ? (errors.lat ?? errors.lng) : undefined}
         >
-          <PinMap
-            viewport={viewport}
-            lat={values.lat}
-            lng={values.lng}
-            onMovePin={movePin}
-            onChangeViewport={setViewport}
-          />
+          <PinMap viewport={viewport} lat={values.lat} lng={values.lng} onMovePin={movePin} />
         </Field>
       </ErrorAnchor>
       <FieldPair>

@@ -1,9 +1,15 @@
 import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
-import type { DeviceLocation, PermissionStatus } from '@house-hunting/mobile/src/device/device';
+import type {
+  DeviceLocation,
+  PermissionStatus,
+  PreciseLocationButtonProps,
+} from '@house-hunting/mobile/src/device/device';
+import { Button } from '@house-hunting/mobile/src/ui/button';
+import type { ReactElement } from 'react';
 
 const POSITION_TIMEOUT_MS = 5_000;
 
-export const location: DeviceLocation = { getPermission, requestPermission, getCoordinates };
+export const location: DeviceLocation = { getPermission, requestPermission, getCoordinates, PreciseLocationButton };
 
 async function getPermission(): Promise<PermissionStatus> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
@@ -30,4 +36,12 @@ function getCoordinates(accuracy: 'approximate' | 'precise'): Promise<Coordinate
       { timeout: POSITION_TIMEOUT_MS, enableHighAccuracy: isPrecise, maximumAge: isPrecise ? 0 : Infinity },
     );
   });
+}
+
+/** A browser has no system button, and no approximate permission. */
+function PreciseLocationButton({ label, onResult }: PreciseLocationButtonProps): ReactElement {
+  async function requestPreciseLocation(): Promise<void> {
+    onResult((await requestPermission()) === 'granted' ? 'precise' : 'denied');
+  }
+  return <Button label={label} variant="secondary" onPress={requestPreciseLocation} />;
 }

@@ -1,0 +1,86 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createDeviceWithStorageV1 } from '../fixtures/storage-v1';
+import { renderApp } from '../render-app';
+import { advanceFrame, openListItem, openTab, pressButton } from '../user-actions';
+
+const GATE = { lat: -1.2065, lng: 36.7845 };
+
+/** The fixture's draft is at the step after the location. */
+async function renderLocationStep(device = createDeviceWithStorageV1()) {
+  const app = await renderApp({ device });
+  await openTab('My Listings');
+  await openListItem('Bedsitter near the stage');
+  await pressButton('Back');
+  return app;
+}
+
+function getLocationButton() {
+  return screen.getByRole('button', { name: 'Use my location' });
+}
+
+describe('the location button', () => {
+  it('is outside every scroll view', async () => {
+    await renderLocationStep();
+
+    const scrolledElements = screen.container
+      .queryAll(({ type }) => type === 'RCTScrollView')
+      .flatMap((scrollView) => scrollView.queryAll(() => true));
+
+    expect(scrolledElements).toContain(screen.getByLabelText('County'));
+    expect(scrolledElements).not.toContain(getLocationButton());
+  });
+
+  it("moves the pin and the map to the phone's position", async () => {
+    const { device } = await renderLocationStep();
+    device.location.getCoordinates.mockResolvedValue(GATE);
+
+    await pressButton('Use my location');
+
+    expect(JSON.parse(device.postHtmlViewMessage.mock.lastCall[0])).toMatchObject({
+      pin: GATE,
+      viewport: { center: GATE },
+    });
+  });
+
+  it('says when the phone has no position', async () => {
+    const { device } = await renderLocationStep();
+    device.location.getCoordinates.mockResolvedValue(null);
+
+    await pressButton('Use my location');
+
+    expect(screen.getByText(/couldn't find your location/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    { event: ['result', 'approximate'], expectedText: /needs your precise location/ },
+    { event: ['result', 'denied'], expectedText: 'Open Settings' },
+    { event: ['error'], expectedText: /or tap the map/ },
+  ])('shows $expectedText after $event', async ({ event, expectedText }) => {
+    await renderLocationStep();
+
+    await fireEvent(getLocationButton(), ...event);
+    await advanceFrame();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('the map', () => {
+  it('asks for an update when the WebView is too old', async () => {
+    await renderLocationStep();
+
+    const message = JSON.stringify({ type: 'failed', cause: 'outdatedWebView' });
+    await fireEvent(screen.getByLabelText(/^Map\./), 'message', message);
+
+    expect(screen.getByText(/update Android System WebView/)).toBeOnTheScreen();
+  });
+
+  it('says when its page cannot be read', async () => {
+    const device = createDeviceWithStorageV1();
+    device.readMapPage.mockRejectedValue(new Error('No space left on device'));
+
+    await renderLocationStep(device);
+
+    expect(screen.getByText(/The map couldn't open/)).toBeOnTheScreen();
+  });
+});
