@@ -10,6 +10,7 @@ test.use({ locale: 'sw-KE' });
 test('a caretaker lists a home in Kiswahili, with the suggested title', async ({ app, server }) => {
   await launchTab(app, await createUser(server), 'Matangazo');
   await app.tapButton('Tangaza nyumba');
+  await app.tapButton('Hatua kwa hatua');
 
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.tapButton('Ongeza picha');

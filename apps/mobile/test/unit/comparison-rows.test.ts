@@ -44,6 +44,12 @@ describe('the monthly cost', () => {
 
 it.each([
   ['moveIn', [{ rentKes: 5000, depositKes: null }, {}], ['Not stated', '20,000*']],
+  [
+    'moveIn',
+    [{ agentFeeKes: 5000 }, { contactRoles: ['agent'], rentKes: 11_000 }, {}],
+    ['25,000', 'From 21,000', '20,000*'],
+  ],
+  ['furnishing', [{}, { furnishing: 'full' }], ['Not stated', 'Fully furnished']],
   ['water', [{}, { waterDaysPerWeek: 7 }, { waterDaysPerWeek: 5 }], ['Not stated', 'Every day*', '5 days a week']],
   ['water', [{}, { waterDaysPerWeek: 0 }], ['Not stated', 'Not piped']],
   ['water', [{}, {}], ['Not stated', 'Not stated']],

@@ -14,7 +14,7 @@ export interface ComparisonRow {
   cells: ComparisonCell[];
 }
 
-type RowName = 'monthly' | 'moveIn' | 'water' | 'toilet' | 'floor' | 'vacancy';
+type RowName = 'monthly' | 'moveIn' | 'water' | 'toilet' | 'furnishing' | 'floor' | 'vacancy';
 type Terms = ComparedTerms & { rentKes: number };
 /** It returns undefined for a value that is not stated. */
 type CellFactory<Source> = (source: Source, lng?: Language) => CellValue | undefined;
@@ -42,6 +42,12 @@ function createToiletCell({ toilet }: Terms, lng?: Language): CellValue | undefi
   if (toilet === null) return undefined;
   const text = t([`listing.toilets.${toilet}`, 'listing.toilets.unknown'], { lng });
   return { text, score: toilet === 'private' ? 0 : undefined };
+}
+
+/** It has no score, because someone who owns furniture prefers none. */
+function createFurnishingCell({ furnishing }: Terms, lng?: Language): CellValue | undefined {
+  if (furnishing === null) return undefined;
+  return { text: t([`listing.furnishings.${furnishing}`, 'listing.furnishings.unknown'], { lng }) };
 }
 
 /** It has no score, because no floor is best for everyone. */
@@ -79,6 +85,7 @@ export function listTermRows(listings: SavedListing[], now: Date, lng?: Language
     createRow('moveIn', readTerms(createMoveInCell)),
     createRow('water', createWaterCell),
     createRow('toilet', readTerms(createToiletCell)),
+    createRow('furnishing', readTerms(createFurnishingCell)),
     createRow('floor', readTerms(createFloorCell)),
     createRow('vacancy', (listing) => createVacancyCell(listing, now, lng)),
   ];

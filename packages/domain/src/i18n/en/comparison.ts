@@ -4,6 +4,7 @@ export const comparison = {
     moveIn: 'To move in, KES',
     water: 'Water',
     toilet: 'Toilet',
+    furnishing: 'Furniture',
     floor: 'Floor',
     vacancy: 'Vacancy confirmed',
   },

@@ -4,6 +4,7 @@ export const comparison = {
     moveIn: 'Ili kuhamia, KES',
     water: 'Maji',
     toilet: 'Choo',
+    furnishing: 'Fanicha',
     floor: 'Ghorofa',
     vacancy: 'Ilithibitishwa iko wazi',
   },
