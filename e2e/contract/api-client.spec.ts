@@ -5,6 +5,7 @@ import { createTestServer } from '../../apps/server/test/support/create-test-ser
 import { test as databaseTest } from '../support/database-test.ts';
 import { ACCOUNT_CASES } from './cases/account-cases.ts';
 import { BOOKING_CASES } from './cases/booking-cases.ts';
+import { IMPORT_CASES } from './cases/import-cases.ts';
 import { LISTING_CASES } from './cases/listing-cases.ts';
 import { REVIEW_CASES } from './cases/review-cases.ts';
 import { SEARCH_CASES } from './cases/search-cases.ts';
@@ -17,6 +18,7 @@ import { VIEWING_CASES } from './cases/viewing-cases.ts';
 const CASES = {
   ...ACCOUNT_CASES,
   ...BOOKING_CASES,
+  ...IMPORT_CASES,
   ...LISTING_CASES,
   ...REVIEW_CASES,
   ...SEARCH_CASES,

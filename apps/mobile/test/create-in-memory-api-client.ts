@@ -1,6 +1,7 @@
 import type { ApiClient } from '../src/api/api-client';
 import { mockAccountEndpoints } from './in-memory-api/account-endpoints';
 import { mockBookingEndpoints } from './in-memory-api/booking-endpoints';
+import { mockImportEndpoints } from './in-memory-api/import-endpoints';
 import { createInMemoryServer, type ServerState } from './in-memory-api/in-memory-server';
 import { mockListingEndpoints } from './in-memory-api/listing-endpoints';
 import { mockReviewEndpoints } from './in-memory-api/review-endpoints';
@@ -18,6 +19,7 @@ export function createInMemoryApiClient(initialState: Partial<ServerState> = {})
     subscribeToEvents: server.subscribeToEvents,
     ...mockAccountEndpoints(server),
     ...mockBookingEndpoints(server),
+    ...mockImportEndpoints(server),
     ...mockListingEndpoints(server),
     ...mockReviewEndpoints(server),
     ...mockSearchEndpoints(server),

@@ -1,5 +1,6 @@
 import { createAccountEndpoints, type AccountEndpoints } from './endpoints/account-endpoints';
 import { createBookingEndpoints, type BookingEndpoints } from './endpoints/booking-endpoints';
+import { createImportEndpoints, type ImportEndpoints } from './endpoints/import-endpoints';
 import { createListingEndpoints, type ListingEndpoints } from './endpoints/listing-endpoints';
 import { createReviewEndpoints, type ReviewEndpoints } from './endpoints/review-endpoints';
 import { createSearchEndpoints, type SearchEndpoints } from './endpoints/search-endpoints';
@@ -10,6 +11,7 @@ import { createHttpClient, type HttpClient } from './http-client';
 export type ApiClient = Pick<HttpClient, 'setToken' | 'subscribeToEvents'> &
   AccountEndpoints &
   BookingEndpoints &
+  ImportEndpoints &
   ListingEndpoints &
   ReviewEndpoints &
   SearchEndpoints &
@@ -22,6 +24,7 @@ export function createApiClient(baseUrl: string): ApiClient {
     subscribeToEvents: httpClient.subscribeToEvents,
     ...createAccountEndpoints(httpClient, baseUrl),
     ...createBookingEndpoints(httpClient),
+    ...createImportEndpoints(httpClient),
     ...createListingEndpoints(httpClient),
     ...createReviewEndpoints(httpClient),
     ...createSearchEndpoints(httpClient),

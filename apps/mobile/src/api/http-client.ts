@@ -16,7 +16,7 @@ interface RequestOptions {
   token?: string;
   /** The JSON body. */
   data?: object;
-  upload?: { jpegBytes: ArrayBuffer; onProgress(fraction: number): void };
+  upload?: { bytes: ArrayBuffer; contentType: string; onProgress?(fraction: number): void };
 }
 
 export interface HttpClient {
@@ -44,9 +44,9 @@ function toXhrRequest(
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(data && { 'content-type': 'application/json' }),
-      ...(upload && { 'content-type': 'image/jpeg' }),
+      ...(upload && { 'content-type': upload.contentType }),
     },
-    body: upload?.jpegBytes ?? JSON.stringify(data),
+    body: upload?.bytes ?? JSON.stringify(data),
     timeoutMs: upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
     onUploadProgress: upload?.onProgress,
   };

@@ -20,7 +20,7 @@ export interface ListingEndpoints {
     filters: Pick<OwnListingQuery, 'listingId' | 'text' | 'status'>,
     cursor?: string,
   ): Promise<OwnListingPage>;
-  uploadPhoto(jpegBytes: ArrayBuffer, onProgress: (fraction: number) => void): Promise<UploadedPhoto>;
+  uploadPhoto(jpegBytes: ArrayBuffer, onProgress?: (fraction: number) => void): Promise<UploadedPhoto>;
   saveListing(listingId: string, input: SaveListingInput): Promise<Listing>;
   deleteListing(listingId: string): Promise<void>;
   markListingLet(listingId: string, input: MarkLetInput): Promise<Listing>;
@@ -42,7 +42,8 @@ export function createListingEndpoints({ sendRequest }: HttpClient): ListingEndp
     unblockUsers: () => sendRequest('DELETE', '/account/blocked-users'),
 
     listOwnListings: (filters, cursor) => sendRequest('GET', '/account/listings', { params: { ...filters, cursor } }),
-    uploadPhoto: (jpegBytes, onProgress) => sendRequest('POST', '/photos', { upload: { jpegBytes, onProgress } }),
+    uploadPhoto: (bytes, onProgress) =>
+      sendRequest('POST', '/photos', { upload: { bytes, contentType: 'image/jpeg', onProgress } }),
     saveListing: (id, data) => sendRequest('PUT', `/listings/${id}`, { data }),
     deleteListing: (id) => sendRequest('DELETE', `/listings/${id}`),
     markListingLet: (id, data) => sendRequest('POST', `/listings/${id}/mark-let`, { data }),

@@ -45,14 +45,32 @@ const draftOriginalSchema = z.object({
 /** The listing as the server had it when the draft was last based on it. */
 export type DraftOriginal = z.infer<typeof draftOriginalSchema>;
 
+const importedRowSchema = z.object({
+  importKey: z.string(),
+  rowNumber: z.number(),
+  buildingKey: z.string(),
+  buildingName: z.string().nullable(),
+  /** By field name. The next import compares them, to apply only the cells that changed. */
+  sheetHashes: z.record(z.string(), z.number()),
+});
+
 const listingDraftSchema = z.object({
   listingId: z.string(),
   /** Present when the draft holds unsaved changes to an existing listing. */
   original: draftOriginalSchema.optional(),
+  /** Present when the draft came from a spreadsheet. */
+  importedRow: importedRowSchema.optional(),
   stepIndex: z.number(),
   values: listingFormValuesSchema,
 });
 export type ListingDraft = z.infer<typeof listingDraftSchema>;
+
+export type ImportedDraft = ListingDraft & { importedRow: z.infer<typeof importedRowSchema> };
+
+/** A draft with `original` was submitted after all, and is an ordinary edit. */
+export function isImportedDraft(draft: ListingDraft): draft is ImportedDraft {
+  return draft.importedRow !== undefined && draft.original === undefined;
+}
 
 export interface DraftState {
   drafts: ListingDraft[];
@@ -68,14 +86,14 @@ export const EMPTY_DRAFT_STATE: DraftState = { drafts: [], unreadableDrafts: [],
 
 /** `storedDrafts` are newest first. Of two readable drafts of one listing, the newer one is kept. */
 function parseDrafts(storedDrafts: unknown[]): Pick<DraftState, 'drafts' | 'unreadableDrafts'> {
-  const drafts: ListingDraft[] = [];
+  const draftsById = new Map<string, ListingDraft>();
   const unreadableDrafts: unknown[] = [];
   for (const storedDraft of storedDrafts) {
     const draft = parseWithUnknownEnums(storedDraft, listingDraftSchema);
     if (!draft) unreadableDrafts.push(storedDraft);
-    else if (!drafts.some(({ listingId }) => listingId === draft.listingId)) drafts.push(draft);
+    else if (!draftsById.has(draft.listingId)) draftsById.set(draft.listingId, draft);
   }
-  return { drafts, unreadableDrafts };
+  return { drafts: [...draftsById.values()], unreadableDrafts };
 }
 
 const storedListSchema = z.array(z.unknown()).catch([]);
@@ -97,19 +115,27 @@ export function findDraft(store: DraftStore, listingId: string): ListingDraft | 
   return store.getState().drafts.find((draft) => draft.listingId === listingId);
 }
 
-function listOtherDrafts(store: DraftStore, listingId: string): ListingDraft[] {
-  return store.getState().drafts.filter((draft) => draft.listingId !== listingId);
+export function saveDrafts(store: DraftStore, drafts: ListingDraft[]): Promise<void> {
+  const savedIds = new Set(drafts.map(({ listingId }) => listingId));
+  const otherDrafts = store.getState().drafts.filter(({ listingId }) => !savedIds.has(listingId));
+  return store.saveState({ drafts: [...drafts, ...otherDrafts] });
 }
 
 export function saveDraft(store: DraftStore, draft: ListingDraft): Promise<void> {
-  return store.saveState({ drafts: [draft, ...listOtherDrafts(store, draft.listingId)] });
+  return saveDrafts(store, [draft]);
 }
 
-/** Also deletes the draft's photo files. */
-export async function deleteDraft(store: DraftStore, devicePhotos: DevicePhotos, listingId: string): Promise<void> {
-  const photoKeys = findDraft(store, listingId)?.values.photos.flatMap((photo) => photo.photoKey ?? []) ?? [];
-  await store.saveState({ drafts: listOtherDrafts(store, listingId) });
-  await Promise.all(photoKeys.map((photoKey) => devicePhotos.deletePhoto(photoKey)));
+/** Also deletes the drafts' photo files. */
+export async function deleteDrafts(store: DraftStore, devicePhotos: DevicePhotos, listingIds: string[]): Promise<void> {
+  const deletedIds = new Set(listingIds);
+  const { drafts } = store.getState();
+  const photos = drafts.flatMap(({ listingId, values }) => (deletedIds.has(listingId) ? values.photos : []));
+  await store.saveState({ drafts: drafts.filter(({ listingId }) => !deletedIds.has(listingId)) });
+  await Promise.all(photos.map(({ photoKey }) => photoKey && devicePhotos.deletePhoto(photoKey)));
+}
+
+export function deleteDraft(store: DraftStore, devicePhotos: DevicePhotos, listingId: string): Promise<void> {
+  return deleteDrafts(store, devicePhotos, [listingId]);
 }
 
 const draftPhotosSchema = z.object({ values: z.object({ photos: z.array(draftPhotoSchema) }) });

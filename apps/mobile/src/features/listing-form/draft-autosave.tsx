@@ -11,6 +11,7 @@ import { useOnBackground } from '../../device/use-on-background';
 import { IconText } from '../../ui/icon-text';
 import { COMPACT_MAX_FONT_SCALE } from '../../ui/tokens';
 import type { FieldValues } from './form-validation';
+import { useBuildingSharing } from './import/building-details';
 import type { DraftPhotos } from './photos/use-draft-photos';
 
 const AUTOSAVE_DELAY_MS = 400;
@@ -60,6 +61,7 @@ export function DraftAutosave({
   }, [fieldValues, draftPhotos.photos, draft.stepIndex, draft.original]);
   useEffect(() => () => void writeLatestDraft(), []);
   useOnBackground(writeDraft);
+  useBuildingSharing(draft, fieldValues);
 
   if (status === 'failed')
     return (

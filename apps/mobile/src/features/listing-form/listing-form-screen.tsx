@@ -53,7 +53,8 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
   const [emptyValues] = useState(() => prefillValues(EMPTY_FORM_VALUES, listerContact));
   const [initialDraft] = useState(() => {
     const openedDraft = findDraft(draftStore, route.params.draft.listingId) ?? route.params.draft;
-    return openedDraft.original
+    // An imported draft is submitted without its contacts step being seen, so it must not gain a contact unasked.
+    return openedDraft.original || openedDraft.importedRow
       ? openedDraft
       : { ...openedDraft, values: prefillValues(openedDraft.values, listerContact) };
   });

@@ -78,7 +78,8 @@ export function useListingSubmitter(listingId: string, uploads: PhotoUploads): L
     original: DraftOriginal | undefined,
     nextDraft?: ListingDraft,
   ): Promise<void> {
-    const input = { ...parseFormValues(values), expectedRevision: original?.revision };
+    const importKey = findDraft(draftStore, listingId)?.importedRow?.importKey;
+    const input = { ...parseFormValues(values), importKey, expectedRevision: original?.revision };
     const listing = await saveWithPhotos(input).finally(() => void reloadQueries('ownListings'));
 
     isSubmittedRef.current = true;
