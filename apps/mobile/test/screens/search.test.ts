@@ -42,6 +42,15 @@ describe('a typed search', () => {
     expectLastSearch(app, { areas: [KINOO] });
   });
 
+  it('leaves the previous area when it rules it out', async () => {
+    const app = await renderBrowse();
+    await submitSearch('ruaka');
+
+    await submitSearch('1br not Ruaka');
+
+    expectLastSearch(app, { bedrooms: [1] });
+  });
+
   it('stays in the previous area when it names none', async () => {
     const app = await renderBrowse();
     await submitSearch('bedsitter ruaka 10k');

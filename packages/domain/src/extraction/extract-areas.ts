@@ -3,6 +3,7 @@ import { isEnclosedBy } from '../gazetteer/suggest-areas.ts';
 import { calculateDistanceKm } from '../geography/coordinates.ts';
 import { findAreaMentions, type Mention } from './find-area-mentions.ts';
 import { isGrammarWord } from './grammar-words.ts';
+import { splitExclusions } from './split-exclusions.ts';
 
 export interface AreaExtraction {
   /** Only the areas that the text names beyond reasonable doubt, in its order. */
@@ -22,7 +23,6 @@ const AMBIGUOUS_NAMES = new Set(
   ].flatMap((names) => names.split(' ')),
 );
 const LOCATIVE_PATTERN = /\b(?:in|at|around|near|huko|pale|(?:maeneo|eneo|mtaa) [ylw]a|karibu na)$/;
-const EXCLUSION_PATTERN = /\b(?:not|except|excluding|avoid|apart from|outside|sio?|sitaki|isiwe|isipokuwa)(?: in)?$/;
 /** Introduces a point of reference: "Kinoo near Westlands", "I work in Westlands". */
 const REFERENCE_PATTERN =
   /\b(?:near|from|(?:close|next|access|commute) to|(?:work\w*|job|kazi)(?: \w\w)?|karibu(?: na)?|kutoka)$/;
@@ -32,16 +32,22 @@ const MAX_WELL_KNOWN_RANK = 2;
 
 /** Reads the areas of `text`. Call the other extractors first, so that their words are gone. */
 export function extractAreas(text: string): AreaExtraction {
-  return resolveAlternatives(splitAlternatives(findAreaMentions(text)));
+  return resolveAlternatives(splitAlternatives(splitExclusions(findAreaMentions(text)).keptMentions));
 }
 
 /** Splits "Ruaka or kaha" into the areas before the last "or", and the words after it, which may be unfinished. */
 export function splitLastAlternative(text: string): { earlierAreas: Area[]; lastText: string } {
-  const alternatives = splitAlternatives(findAreaMentions(text));
+  const alternatives = splitAlternatives(splitExclusions(findAreaMentions(text)).keptMentions);
   return {
     earlierAreas: resolveAlternatives(alternatives.slice(0, -1)).areas,
     lastText: joinUnmatchedWords(alternatives.slice(-1), []),
   };
+}
+
+/** The names of the areas that `text` rules out: Kayole in "Umoja, not Kayole". */
+export function listExcludedAreas(text: string): string[] {
+  const { excludedMentions } = splitExclusions(findAreaMentions(text));
+  return excludedMentions.flatMap(({ candidates }) => candidates.map(({ name }) => name));
 }
 
 export function isEverydayWord(mention: Mention): boolean {
@@ -65,7 +71,6 @@ function splitAlternatives(mentions: Mention[]): Mention[][] {
 }
 
 function isName(mention: Mention, mentions: Mention[]): boolean {
-  if (EXCLUSION_PATTERN.test(getTextBefore(mention, mentions))) return false;
   if (TOWN_CENTER_WORDS.has(mention.key)) return true;
   if (mention.candidates.length === 0) return false;
   if (!isEverydayWord(mention)) return true;

@@ -7,7 +7,7 @@ const GRAMMAR_WORDS = new Set(
     'a an the any some i im me my we our you it is am are be do have has can that which there not no please pls hi hello',
     'in at near around along off within with without and or n for to from of on by next close per but either about max',
     'ya za wa la cha vya kwa na au ama kama tu ni si sio iko kuna iwe hapo huko pale hapa ndani karibu katika bila',
-    'maeneo eneo mtaa side sides area yangu wangu yoyote tafadhali mambo niaje',
+    'maeneo eneo mtaa side sides area yangu wangu yoyote anywhere popote tafadhali mambo niaje',
     'want need looking find show get rent rental rentals let vacant available budget ksh kshs kes',
     'house houses home homes apartment apartments flat flats room rooms unit place nyumba keja hao panga chumba kodi',
   ].flatMap((words) => words.split(' ')),

@@ -1,3 +1,4 @@
+import { listExcludedAreas } from '@house-hunting/domain/extraction/extract-areas';
 import {
   findTypedArea,
   parseSearchQuery,
@@ -24,20 +25,22 @@ interface SearchDraft {
 
 /**
  * The search being composed. It opens as `appliedFilters`. Typing starts a new search, which inherits the areas
- * until it names one, and no size, rent or amenity.
+ * until it names one or rules it out, and no size, rent or amenity.
  */
 export function useSearchDraft(appliedFilters: SearchFilters): SearchDraft {
   const [text, setText] = useState('');
   const [kept, setKept] = useState<{ filters: SearchFilters; hasInheritedAreas: boolean }>();
   const query = useMemo(() => parseSearchQuery(text), [text]);
   const { areaText, earlierAreas } = useMemo(() => findTypedArea(text), [text]);
+  const excludedAreas = useMemo(() => listExcludedAreas(text), [text]);
 
   const { areas, workplace, maxRides } = appliedFilters;
   const baseFilters = kept?.filters ?? (text.trim() === '' ? appliedFilters : { areas, workplace, maxRides });
   const areAreasFromApplied = kept?.hasInheritedAreas ?? true;
   const namesArea = areaText !== '' || earlierAreas.length > 0 || query.isNearMe === true;
   const hasInheritedAreas = areAreasFromApplied && !namesArea;
-  const baseAreas = areAreasFromApplied && namesArea ? undefined : baseFilters.areas;
+  const baseAreas =
+    areAreasFromApplied && namesArea ? undefined : baseFilters.areas?.filter((name) => !excludedAreas.includes(name));
   const filters = addAreas(combineFilters({ ...baseFilters, areas: baseAreas }, query), earlierAreas);
 
   function keepFilters(nextFilters: SearchFilters, nextText: string): void {
