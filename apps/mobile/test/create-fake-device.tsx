@@ -36,6 +36,7 @@ export function createFakeDevice() {
     }),
     subscribeToForeground: jest.fn(foregroundEmitter.subscribe),
     getLanguageTags: jest.fn(() => ['en-KE']),
+    readClipboard: jest.fn().mockResolvedValue(''),
     copyText: jest.fn().mockResolvedValue(undefined),
     shareText: jest.fn().mockResolvedValue(undefined),
     pickFile: jest

@@ -5,7 +5,7 @@ import { HtmlView } from './html-view';
 import { links } from './links';
 import { location } from './location';
 import { photos } from './photos';
-import { copyText, shareFile, shareText } from './sharing';
+import { copyText, readClipboard, shareFile, shareText } from './sharing';
 import { secureStorage, storage } from './storage';
 import { subscribeToConnectivity, subscribeToForeground } from './subscriptions';
 
@@ -22,6 +22,7 @@ export function createBrowserDevice(): Device {
     subscribeToForeground,
     getLanguageTags: () => navigator.languages,
     copyText,
+    readClipboard,
     shareText,
     pickFile,
     shareFile,

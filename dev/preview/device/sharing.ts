@@ -2,6 +2,11 @@ export function copyText(text: string): Promise<void> {
   return navigator.clipboard.writeText(text);
 }
 
+export function readClipboard(): Promise<string> {
+  // A phone returns no text when the user refuses, and a browser rejects.
+  return navigator.clipboard.readText().catch(() => '');
+}
+
 export async function shareText(text: string): Promise<void> {
   // Desktop Firefox and Chromium on Linux lack the Web Share API.
   if (navigator.share === undefined) {

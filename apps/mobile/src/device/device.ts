@@ -97,6 +97,8 @@ export interface Device {
   /** The phone's languages in order of preference, such as `sw-KE`. */
   getLanguageTags(): readonly string[];
   copyText(text: string): Promise<void>;
+  /** Empty when the clipboard holds no text, or the user refuses to paste. */
+  readClipboard(): Promise<string>;
   shareText(text: string): Promise<void>;
   /** Resolves with undefined when the user cancels. */
   pickFile(): Promise<PickedFile | undefined>;

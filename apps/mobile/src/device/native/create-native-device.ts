@@ -15,7 +15,7 @@ import { deletePhoto, downloadPhoto, getPhotoUri, readPhoto, storePhoto } from '
 import { getPendingPhotos, pickPhotos } from './photo-picker';
 import { PreciseLocationButton } from './precise-location-button';
 import { secureStorage } from './secure-storage';
-import { copyText, deleteSharedFiles, shareFile, shareText } from './sharing';
+import { copyText, deleteSharedFiles, readClipboard, shareFile, shareText } from './sharing';
 
 export function createNativeDevice(apiUrl: string): Device {
   const baseUrl = new URL('/', apiUrl).href;
@@ -31,6 +31,7 @@ export function createNativeDevice(apiUrl: string): Device {
     subscribeToForeground,
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     copyText,
+    readClipboard,
     shareText,
     pickFile,
     shareFile,

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -12,6 +12,10 @@ const MEDIA_TYPES = {
 
 export async function copyText(text: string): Promise<void> {
   await setStringAsync(text);
+}
+
+export function readClipboard(): Promise<string> {
+  return getStringAsync();
 }
 
 export async function shareText(text: string): Promise<void> {
