@@ -2,6 +2,7 @@ type AccountQueryName = 'account' | 'blockedUserCount' | 'notifications' | 'sett
 
 type SearchQueryName =
   | 'commutes'
+  | 'guestSavedListings'
   | 'listingCount'
   | 'location'
   | 'mapMarkers'

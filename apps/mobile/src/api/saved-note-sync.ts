@@ -6,7 +6,7 @@ import { useApiClient, useIsOffline } from './api-context';
 import { hasErrorCode } from './api-error';
 import { ignoreError } from './ignore-error';
 import { toCacheKey } from './query-key';
-import type { SignedInState } from './session-provider';
+import type { SignedInState } from './session-state';
 import { deleteUnsentNote, getUnsentNote } from './storage/unsent-notes';
 
 const RETRY_INTERVAL_MS = 60_000;

@@ -1,34 +1,27 @@
-import { sessionSchema, type Session, type User } from '@house-hunting/domain/accounts/account-schemas';
+import type { Session } from '@house-hunting/domain/accounts/account-schemas';
 import { createContext, useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactElement } from 'react';
-import type { Device } from '../device/device';
 import { useDevice } from '../device/device-context';
 import { useRequiredContext } from '../ui/use-required-context';
-import type { ApiClient } from './api-client';
 import { useApiClient } from './api-context';
 import type { HttpEvent } from './http-client';
-import { createRequestQueue, type RequestQueue } from './request-queue';
-import { parseJson } from './storage/parse-json';
-import { clearCachedData, deleteRetainedData, loadUserStorage, type UserStorage } from './storage/user-storage';
+import { ignoreError } from './ignore-error';
+import {
+  loadGuestState,
+  loadSignedInState,
+  restoreViewerState,
+  SESSION_STORAGE_KEY,
+  type SessionEndReason,
+  type ViewerState,
+} from './session-state';
+import { copyGuestData, deleteGuestData, hasBrowsed } from './storage/guest-storage';
+import { clearCachedData, deleteRetainedData } from './storage/user-storage';
 import { useRevocationQueue } from './token-revocation';
 
-const SESSION_STORAGE_KEY = 'session.v1';
-
-type SessionEndReason = 'signed_out' | 'expired' | 'deleted';
-
-export interface SignedInState {
-  status: 'signed_in';
-  token: string;
-  user: User;
-  storage: UserStorage;
-  requestQueue: RequestQueue;
-  /** False when the session was restored at launch. */
-  isNew: boolean;
-}
-
-type SessionState = { status: 'loading' } | { status: 'signed_out'; endReason?: SessionEndReason } | SignedInState;
-
 interface SessionContextValue {
-  state: SessionState;
+  /** Undefined until storage has been read. */
+  state: ViewerState | undefined;
+  /** A key for the screens and their cache, which survive a sign-in and must not survive the end of a session. */
+  endedSessionCount: number;
   startSession(session: Session): Promise<void>;
   endSession(endReason: SessionEndReason): Promise<void>;
 }
@@ -39,38 +32,40 @@ export function useSession(): SessionContextValue {
   return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
-async function openSession(
-  device: Device,
-  apiClient: ApiClient,
-  { token, user }: Session,
-  isNew: boolean,
-): Promise<SessionState> {
-  const storage = await loadUserStorage(device.storage, user.id);
-  apiClient.setToken(token);
-  return { status: 'signed_in', token, user, storage, requestQueue: createRequestQueue(), isNew };
-}
-
-async function restoreSession(device: Device, apiClient: ApiClient): Promise<SessionState> {
-  const session = parseJson(await device.secureStorage.getItem(SESSION_STORAGE_KEY), sessionSchema);
-  return session ? openSession(device, apiClient, session, false) : { status: 'signed_out' };
-}
-
 export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   const device = useDevice();
   const apiClient = useApiClient();
   const revocationQueue = useRevocationQueue();
-  const [state, setState] = useState<SessionState>({ status: 'loading' });
+  const [state, setState] = useState<ViewerState>();
+  const [endedSessionCount, setEndedSessionCount] = useState(0);
 
   async function startSession(session: Session): Promise<void> {
+    if (state?.status !== 'guest') return;
+    const guestStorage = state.storage;
     await device.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
-    setState(await openSession(device, apiClient, session, true));
+    const signedInState = await loadSignedInState(device, session, true);
+    // A failed copy still applies in memory, and the next launch repeats it.
+    const isCopied =
+      hasBrowsed(guestStorage) &&
+      (await copyGuestData(guestStorage, signedInState.storage).then(
+        () => true,
+        () => false,
+      ));
+
+    // The mounted screens keep the guest's cache.
+    const { cache } = guestStorage;
+    await cache.changeOwner(session.user.id);
+    apiClient.setToken(session.token);
+    setState({ ...signedInState, storage: { ...signedInState.storage, cache } });
+    if (isCopied) await deleteGuestData(guestStorage).catch(ignoreError);
   }
 
   async function endSession(endReason: SessionEndReason): Promise<void> {
-    if (state.status !== 'signed_in') return;
+    if (state?.status !== 'signed_in') return;
     state.requestQueue.close();
     apiClient.setToken(undefined);
-    setState({ status: 'signed_out', endReason });
+    setState(await loadGuestState(device, endReason));
+    setEndedSessionCount((count) => count + 1);
 
     if (endReason === 'signed_out') await revocationQueue.enqueueToken(state.token);
     await Promise.all([device.secureStorage.removeItem(SESSION_STORAGE_KEY), clearCachedData(state.storage)]);
@@ -83,9 +78,14 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   });
 
   useEffect(() => {
-    restoreSession(device, apiClient).then(setState, () => setState({ status: 'signed_out' }));
+    restoreViewerState(device)
+      .catch(() => loadGuestState(device))
+      .then((restoredState) => {
+        if (restoredState.status === 'signed_in') apiClient.setToken(restoredState.token);
+        setState(restoredState);
+      });
     return apiClient.subscribeToEvents((event) => handleHttpEvent(event));
   }, [device, apiClient]);
 
-  return <SessionContext value={{ state, startSession, endSession }}>{children}</SessionContext>;
+  return <SessionContext value={{ state, endedSessionCount, startSession, endSession }}>{children}</SessionContext>;
 }

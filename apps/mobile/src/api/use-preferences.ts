@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { ignoreError } from './ignore-error';
-import { useSignedInState } from './signed-in-provider';
+import { useViewerState } from './viewer-context';
 import type { Preferences } from './storage/preferences';
 
 export function usePreference<Name extends keyof Preferences>(name: Name): Preferences[Name] {
-  return useStore(useSignedInState().storage.preferenceStore, (preferences) => preferences[name]);
+  return useStore(useViewerState().storage.preferenceStore, (preferences) => preferences[name]);
 }
 
 /** A preference that cannot be stored still applies until the app closes. */
 export function useSetPreferences(): (changes: Partial<Preferences>) => void {
-  const { preferenceStore } = useSignedInState().storage;
+  const { preferenceStore } = useViewerState().storage;
   return useCallback((changes) => void preferenceStore.saveState(changes).catch(ignoreError), [preferenceStore]);
 }

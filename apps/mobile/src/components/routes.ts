@@ -6,17 +6,26 @@ import type { SearchFilters } from '@house-hunting/domain/search/search-schemas'
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ListingDraft } from '../api/storage/listing-drafts';
+import type { SignInRequest } from '../api/storage/preferences';
+
+export type AccountActionName = Exclude<SignInRequest['reason'], 'account'>;
+
+export type PendingActionParams = {
+  /** The action for which a guest left this screen to sign in. */
+  pendingAction?: AccountActionName;
+};
 
 export type TabRoutes = {
-  Browse: undefined;
+  Browse: PendingActionParams | undefined;
   MyBookings: undefined;
-  MyListings: { listingId?: string } | undefined;
+  MyListings: (PendingActionParams & { listingId?: string }) | undefined;
   Review: undefined;
   Account: undefined;
 };
 
 export type StackRoutes = {
-  SignIn: undefined;
+  /** It has no params as the app's first screen. */
+  SignIn: SignInRequest | undefined;
   EnterCode: { phone: string; isCodeSent: boolean };
   EditName: { isFirstSignIn: boolean };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -28,7 +37,7 @@ export type StackRoutes = {
   Comparison: { listingIds: string[] };
   SearchAlerts: undefined;
   /** `summary` lets the screen open before the listing has loaded, and offline. */
-  ListingDetail: { listingId: string; summary?: ListingSummary };
+  ListingDetail: PendingActionParams & { listingId: string; summary?: ListingSummary };
   PhotoViewer: { photos: PhotoSet; initialIndex: number };
   /** `phone` defaults to the account's number. Null leaves the field blank. */
   /** `seenVersion` is the listing's version in the attempt that this one follows. */

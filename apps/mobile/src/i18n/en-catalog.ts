@@ -7,6 +7,7 @@ import { common } from './en/common';
 import { commute } from './en/commute';
 import { errors } from './en/errors';
 import { listingBatch } from './en/listing-batch';
+import { guest } from './en/guest';
 import { listingDetail } from './en/listing-detail';
 import { listingForm } from './en/listing-form';
 import { listingImport } from './en/listing-import';
@@ -30,6 +31,7 @@ export const EN_CATALOG = {
   commute,
   errors,
   listingBatch,
+  guest,
   listingDetail,
   listingForm,
   listingImport,

@@ -7,6 +7,7 @@ import { common } from './sw/common';
 import { commute } from './sw/commute';
 import { errors } from './sw/errors';
 import { listingBatch } from './sw/listing-batch';
+import { guest } from './sw/guest';
 import { listingDetail } from './sw/listing-detail';
 import { listingForm } from './sw/listing-form';
 import { listingImport } from './sw/listing-import';
@@ -30,6 +31,7 @@ export const SW_CATALOG = {
   commute,
   errors,
   listingBatch,
+  guest,
   listingDetail,
   listingForm,
   listingImport,

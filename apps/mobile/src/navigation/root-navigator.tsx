@@ -1,12 +1,24 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+  type Theme,
+} from '@react-navigation/native';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useSession } from '../api/session-provider';
-import { SignedInProvider } from '../api/signed-in-provider';
+import { ViewerProvider } from '../api/viewer-provider';
 import type { StackRoutes } from '../components/routes';
 import { useColors, useIsDarkTheme } from '../ui/theme';
 import { useAppFonts } from '../ui/use-app-fonts';
-import { SignedInStack, SignedOutStack } from './stacks';
+import {
+  findOpenListingId,
+  getGuestInitialState,
+  removeSignInRoutes,
+  storeGuestNavigation,
+} from './sign-in-navigation';
+import { AppStack } from './stacks';
 import { useDeepLinks } from './use-deep-links';
 
 function useNavigationTheme(): Theme {
@@ -19,27 +31,44 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator(): ReactElement | null {
-  const { state } = useSession();
+  const { state, endedSessionCount } = useSession();
   const theme = useNavigationTheme();
   const areFontsReady = useAppFonts();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const openPendingLink = useDeepLinks(navigationRef);
-  if (!areFontsReady || state.status === 'loading') return null;
+  const [openListingId, setOpenListingId] = useState<string>();
 
-  function handleReady(): void {
-    hideSplashScreen();
+  const newUser = state?.status === 'signed_in' && state.isNew ? state.user : undefined;
+  useEffect(() => {
+    const navigationState = newUser && navigationRef.isReady() && navigationRef.getRootState();
+    if (navigationState) navigationRef.reset(removeSignInRoutes(navigationState, newUser));
+  }, [navigationRef, newUser]);
+
+  if (!areFontsReady || !state) return null;
+
+  function handleStateChange(navigationState: NavigationState | undefined): void {
+    if (!navigationState) return;
+    setOpenListingId(findOpenListingId(navigationState));
+    if (state?.status === 'guest') storeGuestNavigation(state, navigationState);
     openPendingLink();
   }
 
+  function handleReady(): void {
+    hideSplashScreen();
+    handleStateChange(navigationRef.getRootState());
+  }
+
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady} onStateChange={openPendingLink}>
-      {state.status === 'signed_in' ? (
-        <SignedInProvider key={state.user.id} state={state}>
-          <SignedInStack />
-        </SignedInProvider>
-      ) : (
-        <SignedOutStack />
-      )}
-    </NavigationContainer>
+    <ViewerProvider key={endedSessionCount} state={state}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        initialState={state.status === 'guest' ? getGuestInitialState(state, openListingId) : undefined}
+        onReady={handleReady}
+        onStateChange={handleStateChange}
+      >
+        <AppStack />
+      </NavigationContainer>
+    </ViewerProvider>
   );
 }

@@ -44,6 +44,10 @@ const EVICTABLE_QUERY_SCHEMAS = new Map<QueryName, z.ZodType>([
 const storedLineSchema = z.object({ key: z.string(), data: z.unknown() });
 const queryKeySchema = z.array(z.unknown());
 
+function getStorageKey(userId: string): string {
+  return `cache.v${CACHE_FORMAT_VERSION}.${userId}`;
+}
+
 /** Returns undefined when `cacheKey` is not that of a query in `schemas`. */
 function findQuerySchema(schemas: Map<unknown, z.ZodType>, cacheKey: string): z.ZodType | undefined {
   return schemas.get(parseJson(cacheKey, queryKeySchema)?.[0]);
@@ -53,13 +57,13 @@ function findQuerySchema(schemas: Map<unknown, z.ZodType>, cacheKey: string): z.
 export class PersistentCache {
   private readonly entries = new Map<string, CacheEntry>();
   private readonly storage: KeyValueStorage;
-  private readonly storageKey: string;
+  private storageKey: string;
   private writeTimer: ReturnType<typeof setTimeout> | undefined;
   private isDeleted = false;
 
   constructor(storage: KeyValueStorage, userId: string) {
     this.storage = storage;
-    this.storageKey = `cache.v${CACHE_FORMAT_VERSION}.${userId}`;
+    this.storageKey = getStorageKey(userId);
   }
 
   // `keys`, `get`, `set` and `delete` are SWR's Cache interface.
@@ -100,6 +104,13 @@ export class PersistentCache {
     clearTimeout(this.writeTimer);
     this.writeTimer = undefined;
     if (!this.isDeleted) await this.storage.setItem(this.storageKey, this.serializeEntries()).catch(ignoreError);
+  }
+
+  /** Keeps the entries, and stores them as those of `userId` from now on. */
+  async changeOwner(userId: string): Promise<void> {
+    const previousKey = this.storageKey;
+    this.storageKey = getStorageKey(userId);
+    await Promise.all([this.storage.removeItem(previousKey).catch(ignoreError), this.writeEntries()]);
   }
 
   /** Nothing is stored afterwards, even if a request that was in flight completes. */

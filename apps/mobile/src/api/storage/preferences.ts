@@ -5,6 +5,14 @@ import { parseReadableItems } from './lenient-parsing';
 export const BROWSE_SORTS = ['workplace', ...SEARCH_SORTS] as const;
 export type BrowseSort = (typeof BROWSE_SORTS)[number];
 
+const signInRequestSchema = z.object({
+  /** The action that a guest tried. `account` is any other reason, and resumes nothing. */
+  reason: z.enum(['book', 'report', 'alert', 'list', 'account']),
+  /** The listing that she was reading. */
+  listingId: z.string().optional(),
+});
+export type SignInRequest = z.infer<typeof signInRequestSchema>;
+
 export const preferencesSchema = z.object({
   isDataSaverOn: z.boolean(),
   /** The search that Browse shows. */
@@ -16,6 +24,10 @@ export const preferencesSchema = z.object({
   lastSeenNotificationId: z.number().optional(),
   /** The bookings for which "How did it go?" has opened by itself, newest first. */
   outcomePromptBookingIds: z.array(z.string()).optional(),
+  /** A guest who has left Sign-in starts in Browse. */
+  isBrowsingAsGuest: z.boolean().optional(),
+  /** Set while a guest signs in, because Android can kill the app while she reads the code. */
+  openSignIn: signInRequestSchema.extend({ updatedAtMs: z.number() }).optional(),
   recentSearches: z.array(z.unknown()).transform((searches) => parseReadableItems(searches, searchFiltersSchema)),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -15,6 +15,7 @@ import { useApiClient } from '../../api/api-context';
 import { useSavedListings, useSearchAlerts } from '../../api/shared-queries';
 import { useApiQuery } from '../../api/use-api-query';
 import { usePreference } from '../../api/use-preferences';
+import { useIsGuest } from '../../api/viewer-context';
 import { useToastAction } from '../../components/actions/use-toast-action';
 import { useAppNavigation } from '../../components/routes';
 import { Screen, TabHeader } from '../../components/screen/screen';
@@ -31,6 +32,7 @@ import {
   LegalSheet,
   SignOutSheet,
 } from './account-sheets';
+import { GuestCard } from './guest-card';
 import { ProfileCard } from './profile-card';
 
 type SheetName = 'language' | 'dataSaver' | 'blockedUsers' | 'legal' | 'signOut' | 'deletion';
@@ -41,11 +43,13 @@ export function AccountScreen(): ReactElement {
   const apiClient = useApiClient();
   const device = useDevice();
   const { language } = useLanguage();
+  const isGuest = useIsGuest();
   const isDataSaverOn = usePreference('isDataSaverOn');
   const savedCount = useSavedListings().data?.savedListings.length;
   const alertCount = useSearchAlerts().data?.searchAlerts.length;
   const blockedUserCount =
-    useApiQuery(['blockedUserCount'], () => apiClient.getBlockedUserCount()).data?.blockedUserCount ?? 0;
+    useApiQuery(isGuest ? null : ['blockedUserCount'], () => apiClient.getBlockedUserCount()).data?.blockedUserCount ??
+    0;
   const [openSheet, setOpenSheet] = useState<SheetName>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -58,7 +62,7 @@ export function AccountScreen(): ReactElement {
     <Screen>
       <TabHeader title={t('account.title')} />
       <ScreenBody>
-        <ProfileCard />
+        {isGuest ? <GuestCard /> : <ProfileCard />}
         <Column gap="xs">
           <MenuRow
             icon={HeartIcon}
@@ -66,12 +70,14 @@ export function AccountScreen(): ReactElement {
             value={savedCount?.toString()}
             onPress={() => navigation.navigate('SavedListings')}
           />
-          <MenuRow
-            icon={BellIcon}
-            label={t('account.searchAlerts')}
-            value={alertCount?.toString()}
-            onPress={() => navigation.navigate('SearchAlerts')}
-          />
+          {!isGuest && (
+            <MenuRow
+              icon={BellIcon}
+              label={t('account.searchAlerts')}
+              value={alertCount?.toString()}
+              onPress={() => navigation.navigate('SearchAlerts')}
+            />
+          )}
           {blockedUserCount > 0 && (
             <MenuRow
               icon={EyeOffIcon}
@@ -95,20 +101,24 @@ export function AccountScreen(): ReactElement {
           <Divider />
           <MenuRow icon={LifeBuoyIcon} label={t('account.help.title')} onPress={() => navigation.navigate('Help')} />
           <MenuRow icon={FileTextIcon} label={t('account.legal.title')} onPress={() => setOpenSheet('legal')} />
-          <MenuRow
-            icon={DownloadIcon}
-            label={t('account.exportData')}
-            value={exportAction.isRunning ? t('account.preparingExport') : undefined}
-            onPress={exportAction.runAction}
-          />
-          <Divider />
-          <MenuRow icon={LogOutIcon} label={t('account.signOut.action')} onPress={() => setOpenSheet('signOut')} />
-          <MenuRow
-            icon={TrashIcon}
-            label={t('account.deletion.action')}
-            isDestructive
-            onPress={() => setOpenSheet('deletion')}
-          />
+          {!isGuest && (
+            <>
+              <MenuRow
+                icon={DownloadIcon}
+                label={t('account.exportData')}
+                value={exportAction.isRunning ? t('account.preparingExport') : undefined}
+                onPress={exportAction.runAction}
+              />
+              <Divider />
+              <MenuRow icon={LogOutIcon} label={t('account.signOut.action')} onPress={() => setOpenSheet('signOut')} />
+              <MenuRow
+                icon={TrashIcon}
+                label={t('account.deletion.action')}
+                isDestructive
+                onPress={() => setOpenSheet('deletion')}
+              />
+            </>
+          )}
         </Column>
       </ScreenBody>
       {openSheet === 'language' && <LanguageSheet onClose={closeSheet} />}

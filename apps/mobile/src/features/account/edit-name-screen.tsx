@@ -20,7 +20,7 @@ export function EditNameScreen({ navigation, route }: ScreenProps<'EditName'>): 
   const apiClient = useApiClient();
   const user = useCurrentUser();
   const reloadQueries = useReloadQueries();
-  const closeScreen = (): void => (isFirstSignIn ? navigation.replace('Tabs') : navigation.goBack());
+  const closeScreen = (): void => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
 
   const { getTextProps, submitAction } = useSchemaForm(
     updateAccountSchema,

@@ -1,5 +1,6 @@
 import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
+import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
@@ -17,16 +18,20 @@ import { useAppNavigation } from '../../components/routes';
 import { ScreenFooter } from '../../components/screen/screen';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Caption, Text } from '../../ui/text';
 import { CONTROL_HEIGHT } from '../../ui/tokens';
+import { useBookAction, type BookAction } from './use-book-action';
 
 function FooterBar({
   title,
   detail,
+  notice,
   children,
-}: PropsWithChildren<{ title: ReactNode; detail?: string }>): ReactElement {
+}: PropsWithChildren<{ title: ReactNode; detail?: string; notice?: ReactNode }>): ReactElement {
   return (
     <ScreenFooter>
+      {notice}
       <Row gap="sm" wrap style={styles.bar}>
         <View style={styles.text}>
           <Text weight="bold">{title}</Text>
@@ -38,9 +43,8 @@ function FooterBar({
   );
 }
 
-function BookFooter({ summary, listing }: { summary: ListingSummary; listing?: Listing }): ReactElement {
+function BookFooter({ action, listing }: { action: BookAction; listing?: Listing }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const appSettings = useAppSettings();
   const settings = listing ?? appSettings;
   const title = settings && (
@@ -48,17 +52,23 @@ function BookFooter({ summary, listing }: { summary: ListingSummary; listing?: L
   );
   return (
     <FooterBar
+      notice={
+        listing?.isOwnerBlocked && (
+          <Notice
+            tone="warning"
+            icon={EyeOffIcon}
+            title={t('guest.hiddenLister')}
+            message={t('guest.hiddenListerMessage')}
+          />
+        )
+      }
       title={title ?? t('listingDetail.footer.reserve')}
       detail={
         settings &&
         t('listingDetail.footer.lockDuration', { duration: t('common.duration.hours', { count: settings.lockHours }) })
       }
     >
-      <Button
-        label={t('listingDetail.footer.book')}
-        fill
-        onPress={() => navigation.navigate('Pay', { listingId: summary.id, preview: summary })}
-      />
+      <Button label={t('listingDetail.footer.book')} fill onPress={action.startBooking} isBusy={action.isResuming} />
     </FooterBar>
   );
 }
@@ -119,7 +129,8 @@ export function DetailFooter({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (!listing) return <BookFooter summary={summary} />;
+  const bookAction = useBookAction(summary);
+  if (!listing) return <BookFooter action={bookAction} />;
 
   const { viewerBooking, availability } = listing;
   if (listing.isOwner) return <OwnerFooter listing={listing} />;
@@ -141,7 +152,7 @@ export function DetailFooter({
   if (availability === 'unavailable') return <FooterBar title={t('errors.codes.listing_unavailable')} />;
   if (availability !== 'bookable') return <FooterBar title={t('listingDetail.footer.notBookable')} />;
   if (listing.hasPendingBooking) return <FooterBar title={t('errors.codes.payment_in_progress')} />;
-  return <BookFooter summary={summary} listing={listing} />;
+  return <BookFooter action={bookAction} listing={listing} />;
 }
 
 const styles = StyleSheet.create({

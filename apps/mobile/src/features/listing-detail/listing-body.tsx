@@ -12,6 +12,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canViewContacts, useBookedDetails, useLatestStatus } from '../../api/booking-queries';
 import { useCurrentDetails } from '../../api/shared-queries';
+import { useAccountAction } from '../../components/actions/use-account-action';
 import { formatBookingGreeting } from '../../components/booking/contact-list';
 import { DepositWarning } from '../../components/booking/safety-notices';
 import { UnlockedDetails } from '../../components/booking/unlocked-details';
@@ -86,6 +87,7 @@ function BeforeYouBook({ listing }: { listing: Listing }): ReactElement {
 export function ListingBody({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const [isReportOpen, setIsReportOpen] = useState(false);
+  const openReport = useAccountAction('report', () => setIsReportOpen(true));
   const { viewerBooking, isOwner, rejectReason } = listing;
   const isUnlocked = isOwner || viewerBooking?.status === 'paid';
 
@@ -127,14 +129,9 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
         </>
       )}
       {!isOwner && (
-        <Button
-          label={t('listingDetail.report.title')}
-          icon={FlagIcon}
-          variant="plain"
-          onPress={() => setIsReportOpen(true)}
-        />
+        <Button label={t('listingDetail.report.title')} icon={FlagIcon} variant="plain" onPress={openReport} />
       )}
-      {isReportOpen && <ReportListingSheet listingId={listing.id} onClose={() => setIsReportOpen(false)} />}
+      {isReportOpen && !isOwner && <ReportListingSheet listingId={listing.id} onClose={() => setIsReportOpen(false)} />}
     </Column>
   );
 }

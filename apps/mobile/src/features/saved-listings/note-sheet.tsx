@@ -1,7 +1,7 @@
 import { MAX_SAVED_NOTE_LENGTH, type SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignedInState } from '../../api/signed-in-provider';
+import { useViewerState } from '../../api/viewer-context';
 import { saveUnsentNote } from '../../api/storage/unsent-notes';
 import { useSavedNote } from '../../api/use-saved-note';
 import { useOnBackground } from '../../device/use-on-background';
@@ -13,7 +13,7 @@ import { useToast } from '../../ui/toast';
 /** Every way of leaving the sheet saves the text, including leaving the app. */
 export function NoteSheet({ listing, onClose }: { listing: SavedListing; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const { unsentNoteStore } = useSignedInState().storage;
+  const { unsentNoteStore } = useViewerState().storage;
   const showToast = useToast();
   const savedText = useSavedNote(listing).text;
   const [editedText, setEditedText] = useState<string>();

@@ -1,11 +1,13 @@
 import { sendCodeSchema } from '@house-hunting/domain/accounts/account-schemas';
 import type { LegalPageName } from '@house-hunting/domain/settings/settings-schemas';
 import { Image } from 'expo-image';
+import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import signInPhoto from '../../../assets/sign-in.webp';
 import { useApiClient } from '../../api/api-context';
@@ -19,6 +21,7 @@ import { ScreenFooter } from '../../components/screen/screen';
 import { FormBody } from '../../components/screen/screen-body';
 import { StatusBarScrim } from '../../components/screen/status-bar-scrim';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Caption, Heading, Text } from '../../ui/text';
@@ -28,14 +31,16 @@ import { RADIUS, SPACING } from '../../ui/tokens';
 import { LanguageSwitch } from './language-switch';
 import { sendCode } from './send-code';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   const { state } = useSession();
-  const endReason = state.status === 'signed_out' ? state.endReason : undefined;
+  const endReason = state?.status === 'guest' ? state.endReason : undefined;
+  const reason = route.params?.reason;
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   const { values, getTextProps, submitAction } = useSchemaForm(sendCodeSchema, { phone: '' }, async ({ phone }) => {
     await sendCode(apiClient, phone);
@@ -58,6 +63,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const footer = (
     <ScreenFooter isPlain>
       <Button label={t('signIn.sendCode')} onPress={submitAction.runAction} isBusy={submitAction.isRunning} />
+      {!reason && !isKeyboardVisible && (
+        <Button label={t('guest.browseFirst')} variant="secondary" onPress={() => navigation.replace('Tabs')} />
+      )}
       <Caption align="center">
         <Trans
           t={t}
@@ -73,17 +81,29 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <View style={[styles.photo, { minHeight: insets.top + 96, paddingTop: insets.top + SPACING.sm }]}>
         <Image source={signInPhoto} accessibilityLabel="" style={StyleSheet.absoluteFill} />
         <StatusBarScrim />
-        <LanguageSwitch />
+        <Row justify={reason ? 'space-between' : 'flex-end'}>
+          {reason && (
+            <IconButton
+              icon={ArrowLeftIcon}
+              label={t('common.goBack')}
+              variant="floating"
+              onPress={navigation.goBack}
+            />
+          )}
+          <LanguageSwitch />
+        </Row>
       </View>
       <Column gap="lg" style={styles.panel}>
         <Column gap="sm">
-          <Heading variant="display">{t('signIn.title')}</Heading>
-          <Text color="textSecondary">{t('signIn.subtitle')}</Text>
+          <Heading variant="display">{reason ? t(`guest.reasons.${reason}`) : t('signIn.title')}</Heading>
+          <Text color="textSecondary">{reason ? t('guest.returnNote') : t('signIn.subtitle')}</Text>
         </Column>
         {endReason === 'expired' && (
           <Notice tone="warning" icon={ClockIcon} title={t('errors.codes.unauthenticated')} />
         )}
-        {endReason === 'deleted' && <Notice tone="primary" icon={CircleCheckIcon} title={t('signIn.dataDeleted')} />}
+        {endReason === 'deleted' && !reason && (
+          <Notice tone="primary" icon={CircleCheckIcon} title={t('signIn.dataDeleted')} />
+        )}
         <PhoneField
           label={t('signIn.phoneLabel')}
           hint={t('signIn.phoneHint')}

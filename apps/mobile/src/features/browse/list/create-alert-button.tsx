@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../api/api-context';
 import { useSearchAlerts } from '../../../api/shared-queries';
 import { ActionButton } from '../../../components/actions/action-button';
+import { useAccountAction } from '../../../components/actions/use-account-action';
 import { useToastAction } from '../../../components/actions/use-toast-action';
 import { useDevice } from '../../../device/device-context';
 import { Notice } from '../../../ui/notice';
@@ -25,6 +26,8 @@ export function CreateAlertButton(): ReactElement {
     await reloadData();
   });
 
+  const createAlert = useAccountAction('alert', createAction.runAction);
+
   const alert = data?.searchAlerts.find((candidate) => isSameSearch(candidate.filters, filters));
   if (alert)
     return (
@@ -36,6 +39,11 @@ export function CreateAlertButton(): ReactElement {
       />
     );
   return (
-    <ActionButton label={t('browse.alerts.create')} icon={BellPlusIcon} variant="secondary" action={createAction} />
+    <ActionButton
+      label={t('browse.alerts.create')}
+      icon={BellPlusIcon}
+      variant="secondary"
+      action={{ ...createAction, runAction: async () => createAlert() }}
+    />
   );
 }

@@ -1,0 +1,65 @@
+import type { InitialState, NavigationState, PartialState } from '@react-navigation/native';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { ignoreError } from '../api/ignore-error';
+import type { GuestState, SignedInState } from '../api/session-state';
+import { hasBrowsed } from '../api/storage/guest-storage';
+import type { SignInRequest } from '../api/storage/preferences';
+import type { StackRoutes } from '../components/routes';
+
+type RouteList = InitialState['routes'];
+
+const OPEN_SIGN_IN_LIFETIME_MS = 30 * millisecondsInMinute;
+const SIGN_IN_ROUTE_NAMES = ['SignIn', 'EnterCode'];
+
+/** The screens beneath Sign-in, as `useAccountAction` leaves them. */
+function listOriginRoutes({ reason, listingId }: SignInRequest): RouteList {
+  const params = reason === 'account' ? undefined : { pendingAction: reason };
+  if (listingId) return [{ name: 'Tabs' }, { name: 'ListingDetail', params: { listingId, ...params } }];
+  return [{ name: 'Tabs', state: { routes: [{ name: reason === 'list' ? 'MyListings' : 'Browse', params }] } }];
+}
+
+function createSignInState(request: SignInRequest): InitialState {
+  return { routes: [...listOriginRoutes(request), { name: 'SignIn', params: request }] };
+}
+
+export function findOpenListingId({ routes }: NavigationState): string | undefined {
+  const params = routes.filter(({ name }) => name === 'ListingDetail').at(-1)?.params;
+  return (params as StackRoutes['ListingDetail'] | undefined)?.listingId;
+}
+
+/** `openListingId` is the listing that was open when the session ended, to which an expired session returns. */
+export function getGuestInitialState({ storage, endReason }: GuestState, openListingId?: string): InitialState {
+  if (endReason === 'expired' && openListingId)
+    return createSignInState({ reason: 'account', listingId: openListingId });
+
+  const { openSignIn } = storage.preferenceStore.getState();
+  if (openSignIn && Date.now() - openSignIn.updatedAtMs < OPEN_SIGN_IN_LIFETIME_MS)
+    return createSignInState(openSignIn);
+  return { routes: [{ name: hasBrowsed(storage) ? 'Tabs' : 'SignIn' }] };
+}
+
+/** Stores what `getGuestInitialState` needs at the next launch. */
+export function storeGuestNavigation({ storage }: GuestState, { routes }: NavigationState): void {
+  const { preferenceStore } = storage;
+  const request = routes.find(({ name }) => name === 'SignIn')?.params as SignInRequest | undefined;
+  const isUnchanged = hasBrowsed(storage) && !request && !preferenceStore.getState().openSignIn;
+  if (routes[0]?.name !== 'Tabs' || isUnchanged) return;
+
+  const openSignIn = request && { ...request, updatedAtMs: Date.now() };
+  preferenceStore.saveState({ isBrowsingAsGuest: true, openSignIn }).catch(ignoreError);
+}
+
+export function isSigningIn({ routes }: NavigationState): boolean {
+  return routes.some(({ name }) => SIGN_IN_ROUTE_NAMES.includes(name));
+}
+
+/** Keeps the screens beneath Sign-in mounted. A `user` without a name is asked for one first. */
+export function removeSignInRoutes(
+  { routes }: NavigationState,
+  user?: SignedInState['user'],
+): PartialState<NavigationState> {
+  const originRoutes = routes.filter(({ name }) => !SIGN_IN_ROUTE_NAMES.includes(name)) as RouteList;
+  if (user?.displayName === '')
+    return { routes: [...originRoutes, { name: 'EditName', params: { isFirstSignIn: true } }] };
+  return { routes: originRoutes.length > 0 ? originRoutes : [{ name: 'Tabs' }] };
+}
