@@ -15,10 +15,10 @@ export interface Visitor {
 }
 
 interface PublicPage {
-  /** A link preview shows `title`, `description` and `imageUrl`. */
+  /** A link preview shows `title`, `description` and the photo at `coverUrl`. */
   title: string;
   description: string;
-  imageUrl?: string;
+  coverUrl?: string;
   /** The path that the app opens. Without it the app opens its first screen. */
   appPath?: string;
   stylesHtml?: string;
@@ -37,7 +37,7 @@ const STYLES_HTML = renderStyles(`
 .message h1 { margin-bottom: 8px; }
 footer { position: sticky; bottom: 0; z-index: 1; display: flex; gap: 12px; padding: 12px 20px;
   border-top: 1px solid var(--border); background: var(--background); }
-footer .action { margin: 0; padding: 8px; }
+footer .action { flex: auto; width: auto; min-width: 35%; margin: 0; padding: 8px; }
 `);
 
 export function getVisitor(request: FastifyRequest, { publishedApp = {} }: Config): Visitor {
@@ -66,7 +66,8 @@ function renderAppActions({ language: lng, storeUrl }: Visitor, appPath: string 
   return `<footer>${links.join('')}</footer>`;
 }
 
-function renderPreviewTags({ title, description, imageUrl }: PublicPage): string {
+function renderPreviewTags({ title, description, coverUrl }: PublicPage): string {
+  const imageUrl = coverUrl && `${coverUrl}/preview.jpg`;
   const properties = { site_name: 'House Hunting', type: 'website', title, description, image: imageUrl };
   const tags = Object.entries(properties).map(
     ([name, content]) => content && `<meta property="og:${name}" content="${escapeHtml(content)}">`,

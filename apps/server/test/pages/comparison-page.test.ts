@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { getComparisonPath } from '@house-hunting/domain/links/shared-links';
+import { expect } from 'vitest';
+import { createApprovedListing, createPaidBooking, createPendingListing } from '../support/factories.ts';
+import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { takeDownListing } from '../support/moderation-requests.ts';
+import { getPage } from '../support/page-requests.ts';
+import { it } from '../support/server-test.ts';
+
+it('compares four listings in the order of the link, and marks the cheapest', async ({ server }) => {
+  const listing = await createApprovedListing(server, { monthlyChargesKes: 0 });
+  const rents = [30_000, 9000, 20_000, 10_000].map((rentKes) => ({ rentKes }));
+  const path = getComparisonPath(await insertListingCopies(server, listing, rents));
+
+  const { text, html } = await getPage(server, path);
+
+  expect(text).toContain('Every month, KES 30,000 9,000 20,000 10,000');
+  expect(html).toMatch(/aria-label="Best">((?!<td).)*9,000/);
+  expect(html).toContain(`href="househunting:/${path}"`);
+});
+
+it('says in the preview which listing is reserved', async ({ server }) => {
+  const listing = await createApprovedListing(server);
+  const [otherId] = await insertListingCopies(server, listing, [{ rentKes: 9000 }]);
+  await createPaidBooking(server, { listing });
+
+  const { preview } = await getPage(server, getComparisonPath([listing.id, otherId]));
+
+  expect(preview.description).toBe('Ruaka, KES\u00a024,000 (reserved) · Ruaka, KES\u00a09,000');
+});
+
+it('omits and counts the listings that are gone or were never public', async ({ server }) => {
+  const listings = [
+    await createApprovedListing(server),
+    await createApprovedListing(server),
+    await createPendingListing(server),
+  ];
+  await takeDownListing(server, listings[1]);
+
+  const { text, listingIds } = await getPage(server, getComparisonPath(listings.map(({ id }) => id)));
+
+  expect(listingIds).toEqual([listings[0].id]);
+  expect(text).toContain('2 homes in this link are not listed now.');
+});
+
+it('offers other listings when none is listed', async ({ server }) => {
+  const { id } = await createApprovedListing(server);
+
+  expect(await getPage(server, getComparisonPath([randomUUID(), randomUUID()]))).toMatchObject({
+    status: 404,
+    preview: { title: 'These homes are not listed now' },
+    listingIds: [id],
+  });
+});
+
+it("escapes the lister's text", async ({ server }) => {
+  const { id } = await createApprovedListing(server, { title: '"><script>1', areaName: '"><script>2' });
+
+  expect((await getPage(server, getComparisonPath([id]))).html).not.toContain('<script');
+});
