@@ -17,6 +17,12 @@ const IOS_PERMISSION_TEXTS = {
   },
 };
 
+/** The server's host, whose shared links open the app. A development server has no HTTPS, so it gives none. */
+const linkHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_API_URL ?? '')?.[1];
+// Each dot matches one character of a listing's id, so a truncated link stays in the browser, which explains it. So
+// does every other page, such as a contact's /r/TOKEN. For iOS the server's association file has these rules.
+const LINK_PATH_PATTERNS = ['/homes/', '/compare/'].map((prefix) => `${prefix}${'.'.repeat(36)}.*`);
+
 const config: ExpoConfig = {
   name: 'House Hunting',
   slug: 'house-hunting',
@@ -30,6 +36,16 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: LINK_PATH_PATTERNS.map((pathPattern) => ({ scheme: 'https', host: linkHost, pathPattern })),
+          },
+        ]
+      : undefined,
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive-icon.png',
       monochromeImage: './assets/icons/adaptive-icon.png',
@@ -47,6 +63,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,

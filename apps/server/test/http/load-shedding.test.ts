@@ -106,6 +106,15 @@ it.for(['/legal/privacy', '/listings'])(
   },
 );
 
+it.for(['/homes/1', '/r/1'])('answers a shed request for %s with a page', async (url, { server }) => {
+  await using _overload = await overloadServer(server, READ_CAPACITY - READ_LIMITS.signedInSlotCount);
+
+  const { status, headers, body } = await server.sendRequest(null, 'GET', url);
+
+  expect({ status, ...headers }).toMatchObject({ status: 503, 'retry-after': '3' });
+  expect(String(body)).toContain('<h1>Many people are here right now</h1>');
+});
+
 it('frees the slots of clients that disconnect', async ({ server }) => {
   const user = await createUser(server);
   const connections = await holdGeneralConnections(server);

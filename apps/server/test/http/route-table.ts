@@ -39,6 +39,7 @@ export const ROUTE_TABLE = [
   ['GET /health', allowAnyone(200), arrangeUser],
   ['GET /legal/:name', allowAnyone(200), arrangeLegalPage],
   ['GET /homes/:id', allowAnyone(200), arrangeListing],
+  ['GET /compare/:ids', allowAnyone(200), arrangeListing],
   ['GET /fonts/:name', allowAnyone(200), arrangeFont],
   ['GET /.well-known/assetlinks.json', allowAnyone(200), arrangeUser],
   ['GET /.well-known/apple-app-site-association', allowAnyone(200), arrangeUser],

@@ -28,6 +28,11 @@ export const pages = {
       days: 'Vacancy confirmed {{count}} days ago',
     },
     vacantCount: '{{count}}\u00a0units vacant',
+    listerRoles: {
+      landlord: 'Listed by the landlord',
+      caretaker: 'Listed by the caretaker',
+      agent: 'Listed by an agent',
+    },
     noDeposit: 'Deposit not stated',
     moveInCost: '{{amount}} to move in',
     amenities: 'Amenities',

@@ -28,6 +28,11 @@ export const pages = {
       days: 'Ilithibitishwa iko wazi siku {{count}} zilizopita',
     },
     vacantCount: 'Nyumba\u00a0{{count}} ziko wazi',
+    listerRoles: {
+      landlord: 'Imetangazwa na landlord',
+      caretaker: 'Imetangazwa na caretaker',
+      agent: 'Imetangazwa na agent',
+    },
     noDeposit: 'Deposit haijatajwa',
     moveInCost: '{{amount}} ili kuhamia',
     amenities: 'Huduma',

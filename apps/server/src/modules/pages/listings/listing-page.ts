@@ -66,9 +66,11 @@ function renderHeading(listing: Listing, now: Date, lng: Language): string {
   const freeUnitCount = listing.vacantUnitCount - listing.lockedUnitCount;
   const parts = [
     escapeHtml(formatTypeAndArea(listing, lng)),
+    listing.listerRole && t(`pages.listing.listerRoles.${listing.listerRole}`, { lng }),
     freeUnitCount > 1 && t('pages.listing.vacantCount', { count: freeUnitCount, lng }),
   ];
-  const vacancy = listing.availability === 'bookable' ? `<b class="vacancy">${formatVacancy(listing, now, lng)}</b>` : '';
+  const vacancy =
+    listing.availability === 'bookable' ? `<b class="vacancy">${formatVacancy(listing, now, lng)}</b>` : '';
   const moveInCost =
     listing.depositKes === null
       ? t('pages.listing.noDeposit', { lng })

@@ -3,6 +3,7 @@ import type { Language } from '@house-hunting/domain/i18n/languages';
 import {
   calculateMonthlyCost,
   calculateMoveInCost,
+  isAgentFeeRelevant,
   type CostTotal,
 } from '@house-hunting/domain/listings/listing-costs';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
@@ -80,14 +81,13 @@ export function renderCosts(listing: Listing, lng: Language): string {
     return amountKes === 0 ? t('pages.costs.none', { lng }) : formatNumber(amountKes);
   }
 
-  const hasAgentFeeRow = listing.agentFeeKes !== null || listing.contactRoles.includes('agent');
   return `<h2>${t('pages.costs.title', { lng })}</h2><div class="costs"><dl>
 ${renderRow('rent', formatAmount(listing.rentKes))}
 ${renderRow('charges', formatAmount(listing.monthlyChargesKes))}
 ${renderRow('monthly', formatCostTotal(calculateMonthlyCost(listing), lng))}
 </dl><dl>
 ${renderRow('deposit', formatAmount(listing.depositKes))}
-${hasAgentFeeRow ? renderRow('agentFee', formatAmount(listing.agentFeeKes)) : ''}
+${isAgentFeeRelevant(listing) ? renderRow('agentFee', formatAmount(listing.agentFeeKes)) : ''}
 ${renderRow('moveIn', formatCostTotal(calculateMoveInCost(listing), lng))}
 </dl><p class="small secondary">${escapeHtml(listing.depositNote)}</p></div>`;
 }
