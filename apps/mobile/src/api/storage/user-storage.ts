@@ -1,6 +1,7 @@
 import type { DevicePhotos, KeyValueStorage } from '../../device/device';
 import { draftStateSchema, EMPTY_DRAFT_STATE, listDraftPhotoKeys, type DraftStore } from './listing-drafts';
 import { EMPTY_LOCAL_SAVED_STATE, localSavedStateSchema, type LocalSavedStore } from './local-saved-listings';
+import { EMPTY_PASTED_ADVERT_STATE, pastedAdvertStateSchema, type PastedAdvertState } from './pasted-advert';
 import { loadPersistedStore, type PersistedStore } from './persisted-store';
 import { PersistentCache } from './persistent-cache';
 import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from './preferences';
@@ -13,18 +14,20 @@ export interface UserStorage {
   draftStore: DraftStore;
   unsentNoteStore: UnsentNoteStore;
   localSavedStore: LocalSavedStore;
+  pastedAdvertStore: PersistedStore<PastedAdvertState>;
 }
 
 export async function loadUserStorage(storage: KeyValueStorage, userId: string): Promise<UserStorage> {
   const cache = new PersistentCache(storage, userId);
-  const [preferenceStore, draftStore, unsentNoteStore, localSavedStore] = await Promise.all([
+  const [preferenceStore, draftStore, unsentNoteStore, localSavedStore, pastedAdvertStore] = await Promise.all([
     loadPersistedStore(storage, `preferences.v1.${userId}`, preferencesSchema, DEFAULT_PREFERENCES),
     loadPersistedStore(storage, `drafts.v1.${userId}`, draftStateSchema, EMPTY_DRAFT_STATE),
     loadPersistedStore(storage, `unsent-notes.v1.${userId}`, unsentNoteStateSchema, EMPTY_UNSENT_NOTE_STATE),
     loadPersistedStore(storage, `saved-listings.v1.${userId}`, localSavedStateSchema, EMPTY_LOCAL_SAVED_STATE),
+    loadPersistedStore(storage, `pasted-advert.v1.${userId}`, pastedAdvertStateSchema, EMPTY_PASTED_ADVERT_STATE),
     cache.readEntries(),
   ]);
-  return { cache, preferenceStore, draftStore, unsentNoteStore, localSavedStore };
+  return { cache, preferenceStore, draftStore, unsentNoteStore, localSavedStore, pastedAdvertStore };
 }
 
 async function resetPreferences(preferenceStore: UserStorage['preferenceStore']): Promise<void> {
@@ -35,25 +38,27 @@ async function resetPreferences(preferenceStore: UserStorage['preferenceStore'])
   return preferenceStore.saveState({ isDataSaverOn });
 }
 
-/** Drafts, unsent notes and unmerged listings remain, as unsaved work. So does Data saver, which reveals nothing. */
+/** Unsaved work remains, such as drafts and unsent notes. So does Data saver, which reveals nothing. */
 export async function clearCachedData({ cache, preferenceStore }: UserStorage): Promise<void> {
   await Promise.all([cache.deleteStoredEntries(), resetPreferences(preferenceStore)]);
 }
 
 /** Deletes what `clearCachedData` keeps. */
 export async function deleteRetainedData(
-  { draftStore, preferenceStore, unsentNoteStore, localSavedStore }: UserStorage,
+  { draftStore, preferenceStore, unsentNoteStore, localSavedStore, pastedAdvertStore }: UserStorage,
   devicePhotos: DevicePhotos,
 ): Promise<void> {
   const photoKeys = listDraftPhotoKeys(draftStore.getState());
   draftStore.setState(EMPTY_DRAFT_STATE);
   unsentNoteStore.setState(EMPTY_UNSENT_NOTE_STATE);
   localSavedStore.setState(EMPTY_LOCAL_SAVED_STATE);
+  pastedAdvertStore.setState(EMPTY_PASTED_ADVERT_STATE);
   await Promise.all(photoKeys.map((photoKey) => devicePhotos.deletePhoto(photoKey)));
   await Promise.all([
     draftStore.deleteStoredState(),
     preferenceStore.deleteStoredState(),
     unsentNoteStore.deleteStoredState(),
     localSavedStore.deleteStoredState(),
+    pastedAdvertStore.deleteStoredState(),
   ]);
 }
