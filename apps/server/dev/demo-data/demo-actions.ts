@@ -7,6 +7,7 @@ import type { Dependencies } from '../../src/dependencies.ts';
 import { calculateHmac } from '../../src/hashing.ts';
 import { settlePayment } from '../../src/modules/bookings/payments/settle-payment.ts';
 import { startBooking } from '../../src/modules/bookings/start-booking-service.ts';
+import { createBuildingKey } from '../../src/modules/imports/rows/import-keys.ts';
 import { answerContactRequest } from '../../src/modules/listing-management/contact-answer-service.ts';
 import { saveListing } from '../../src/modules/listing-management/save-listing-service.ts';
 import { listConfirmations } from '../../src/modules/listings/contact-confirmations/confirmation-repository.ts';
@@ -50,7 +51,12 @@ export async function submitListing(
     ],
     ...changes,
   });
-  await saveListing(context, owner, listing.id, input);
+  // The lister's listings match the rows of `vacant-units.csv`. Each arrival note starts with its building's name.
+  const buildingName = listing.owner === 'lister' ? input.arrivalNote?.split(',')[0] : undefined;
+  await saveListing(context, owner, listing.id, {
+    ...input,
+    importKey: buildingName && createBuildingKey(buildingName, input),
+  });
 }
 
 export async function answerAsContact(

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { getVacancyDueCutoff, getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { DEMO_ACCOUNTS } from '../../dev/demo-data/demo-accounts.ts';
@@ -8,6 +9,7 @@ import { runTransaction } from '../../src/dependencies.ts';
 import { createSession } from '../../src/modules/auth/session-service.ts';
 import { isBookable } from '../../src/modules/listings/bookable.ts';
 import { findUserByPhone } from '../../src/modules/users/user-repository.ts';
+import { previewFile } from '../imports/import-requests.ts';
 import { createTestServer } from '../support/create-test-server.ts';
 import { callApi } from '../support/factories.ts';
 import { createTestClock } from '../support/test-clock.ts';
@@ -31,10 +33,13 @@ afterAll(async () => {
   await testDatabase.dropDatabase();
 });
 
-async function getResource(account, url) {
+async function signIn(account) {
   const user = await findUserByPhone(server.database, account.phone);
-  const session = await runTransaction(server.dependencies, (context) => createSession(context, user));
-  return callApi(server, session, 'GET', url);
+  return runTransaction(server.dependencies, (context) => createSession(context, user));
+}
+
+async function getResource(account, url) {
+  return callApi(server, await signIn(account), 'GET', url);
 }
 
 async function listRepeatedCovers(query) {
@@ -202,4 +207,13 @@ it('keeps the listings bookable when their vacancies are refreshed after 30 days
 
   const listings = await transaction.selectFrom('listings').select('id').where(isBookable(clock.now())).execute();
   expect(listings.length).toBeGreaterThanOrEqual(100);
+});
+
+it('gives the lister new, updated, unchanged, faulty and missing homes for the demo spreadsheet', async () => {
+  const file = await readFile(new URL('../../dev/demo-data/vacant-units.csv', import.meta.url));
+
+  const { rows, missingListings } = await previewFile(server, await signIn(lister), file);
+
+  expect(new Set(rows.map(({ status }) => status))).toEqual(new Set(['new', 'updated', 'unchanged', 'faulty']));
+  expect(missingListings).toHaveLength(1);
 });

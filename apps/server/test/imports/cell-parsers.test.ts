@@ -112,6 +112,7 @@ it.each([
 it.each([
   [{ type: 'Bedsitter', bedrooms: '1' }, 'bedsitter', 0],
   [{ title: 'Bedsitors to let', bedrooms: '1' }, 'bedsitter', 0],
+  [{ title: '1bdrm Bedsitter in Juja', bedrooms: '1' }, 'bedsitter', 0],
   [{ type: 'Studio (1 bedroom)' }, 'studio', 0],
   [{ type: 'Single room' }, 'room', 0],
   [{ type: '2br' }, 'apartment', 2],

@@ -133,6 +133,12 @@ describe('buildings', () => {
     expect(buildings.map(({ areaName }) => areaName)).toEqual(['Ruaka', 'Kasarani']);
   });
 
+  it.each(['Ruaka near Joyland', 'Kiambu / Ruaka', 'RUAKA'])('reads the area %s', async (areaText) => {
+    const { buildings } = await previewLines([HEADER, `Acacia,${areaText},Studio,9000,1`]);
+
+    expect(buildings[0]).toMatchObject({ areaName: 'Ruaka', county: 'Kiambu' });
+  });
+
   it('takes a missing area from the pin', async () => {
     const { buildings } = await previewLines(['Building,Type,Rent,Lat,Lng', 'Acacia,Studio,9000,-1.2057,36.7812']);
 

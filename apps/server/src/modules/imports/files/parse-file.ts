@@ -15,6 +15,8 @@ export class WorkbookTooLargeError extends Error {}
 const ZIP_SIGNATURE = 'PK\x03\x04';
 // 1,000 rows of 30 columns take about 2 MB.
 const MAX_EXPANDED_BYTES = 20_000_000;
+// Covers a usual sheet of 1,000 rows. Detection takes seconds for the largest file.
+const ENCODING_SAMPLE_BYTES = 400_000;
 const XML_ENTRY_PATTERN = /\.(?:xml|rels)$/;
 
 /**
@@ -41,7 +43,8 @@ async function parseWorkbook(bytes: Buffer): Promise<Grid[]> {
 }
 
 function parseCsv(bytes: Buffer): Grid {
-  const text = new TextDecoder(chardet.detect(bytes) ?? undefined).decode(bytes).replace(/\r\n?/g, '\n');
+  const encoding = chardet.detect(bytes.subarray(0, ENCODING_SAMPLE_BYTES));
+  const text = new TextDecoder(encoding ?? undefined).decode(bytes).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new Error('File is neither text nor an XLSX workbook');
 
   // Blank rows mislead the delimiter detection, but the second pass keeps them for the row numbers.

@@ -21,8 +21,13 @@ function parseBuildingName(text: string): string | undefined {
   return text.length <= MAX_NAME_LENGTH && /[a-z\d]/i.test(text) ? text.replace(/\s+/g, ' ') : undefined;
 }
 
+/** Reads "Ruaka near Joyland", and the smallest area of "Nairobi, Kilimani". */
+function findMentionedArea(text: string): Area | undefined {
+  return extractAreas(text).areas.toSorted((first, second) => first.radiusKm - second.radiusKm)[0];
+}
+
 function findStatedArea(text: string, county: string | undefined): Area | undefined {
-  const area = (county ? findAreaInCounty(text, county) : undefined) ?? findArea(text) ?? extractAreas(text).areas[0];
+  const area = (county ? findAreaInCounty(text, county) : undefined) ?? findArea(text) ?? findMentionedArea(text);
   return county && area?.county !== county ? undefined : area;
 }
 

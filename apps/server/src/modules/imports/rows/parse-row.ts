@@ -1,4 +1,3 @@
-import { normalizeAreaName, splitWords } from '@house-hunting/domain/gazetteer/normalize-area-name';
 import type { Language } from '@house-hunting/domain/i18n/languages';
 import type { ImportField } from '@house-hunting/domain/imports/import-fields';
 import type { ImportedFields, ImportFault } from '@house-hunting/domain/imports/import-preview-schemas';
@@ -11,9 +10,9 @@ import {
   parseRentMultiple,
   parseVacantCount,
   parseWaterDays,
-  removeNumberFormat,
 } from './cell-parsers.ts';
 import { CellReader } from './cell-reader.ts';
+import { createBuildingKey, createReferenceKey } from './import-keys.ts';
 import { parseBuilding, type BuildingValues } from './parse-building.ts';
 import { parseUnitType, type UnitType } from './parse-unit-type.ts';
 import type { SheetRecord } from './sheet-records.ts';
@@ -29,28 +28,13 @@ export interface ParsedRow {
 }
 
 const { shape } = listingInputSchema;
-const MAX_REFERENCE_LENGTH = 60;
 /** A fault in any other field only leaves its value out. */
 const ESSENTIAL_FIELDS: ImportField[] = ['reference', 'building', 'type', 'bedrooms', 'rent', 'vacantUnits'];
 
-/** Ignores case, punctuation and the leading zeros that spreadsheets drop: "AC/007" and "ac 7" give "ac-7". */
-function normalizeReference(text: string): string | undefined {
-  if (text.length > MAX_REFERENCE_LENGTH) return undefined;
-  const parts = splitWords(removeNumberFormat(text))
-    .join(' ')
-    .match(/[a-z]+|\d+/g);
-  return parts?.map((part) => part.replace(/^0+(?=\d)/, '')).join('-');
-}
-
-/** Listings store this key, so a change of its format or normalization needs a migration. */
 function readImportKey(reader: CellReader, building: BuildingValues, unitType?: UnitType): string | undefined {
-  if (reader.cells.reference) {
-    const reference = reader.readCell('reference', normalizeReference);
-    return reference && `reference:${reference}`;
-  }
+  if (reader.cells.reference) return reader.readCell('reference', createReferenceKey);
   if (!reader.cells.building) reader.addFault('missing_value', 'building');
-  if (!building.name || !unitType) return undefined;
-  return `building:${normalizeAreaName(building.name)}:${unitType.type}:${unitType.bedrooms}`;
+  return building.name && unitType ? createBuildingKey(building.name, unitType) : undefined;
 }
 
 function readUnitType(reader: CellReader): UnitType | undefined {

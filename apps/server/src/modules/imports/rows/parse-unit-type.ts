@@ -50,7 +50,7 @@ export function parseUnitType(cells: Cells): UnitType | undefined {
 
   const [bedrooms = 0] = source.bedroomCounts;
   if (source.singleRoomType) return bedrooms <= 1 ? { type: source.singleRoomType, bedrooms: 0 } : undefined;
-  if (source === fromBedrooms && bedrooms <= 1 && fromTitle.singleRoomType && fromTitle.bedroomCounts.length === 0)
+  if (source === fromBedrooms && fromTitle.singleRoomType && Math.max(bedrooms, ...fromTitle.bedroomCounts) <= 1)
     return { type: fromTitle.singleRoomType, bedrooms: 0 };
   if (bedrooms === 0) return { type: 'bedsitter', bedrooms };
   // With a type cell the title is ignored, so that rewording it does not change the row's identity.
