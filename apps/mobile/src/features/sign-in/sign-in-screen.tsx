@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import signInPhoto from '../../../assets/sign-in.webp';
 import { useApiClient } from '../../api/api-context';
 import { getErrorMessage } from '../../api/error-messages';
@@ -31,10 +31,14 @@ import { RADIUS, SPACING } from '../../ui/tokens';
 import { LanguageSwitch } from './language-switch';
 import { sendCode } from './send-code';
 
+/** On a shorter screen the subtitle would push the field's error and its link beneath the two buttons. */
+const MIN_SUBTITLE_SCREEN_HEIGHT = 640;
+
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTallScreen = useSafeAreaFrame().height >= MIN_SUBTITLE_SCREEN_HEIGHT;
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   const { state } = useSession();
@@ -96,7 +100,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       <Column gap="lg" style={styles.panel}>
         <Column gap="sm">
           <Heading variant="display">{reason ? t(`guest.reasons.${reason}`) : t('signIn.title')}</Heading>
-          <Text color="textSecondary">{reason ? t('guest.returnNote') : t('signIn.subtitle')}</Text>
+          {reason && <Text color="textSecondary">{t('guest.returnNote')}</Text>}
+          {!reason && isTallScreen && <Text color="textSecondary">{t('signIn.subtitle')}</Text>}
         </Column>
         {endReason === 'expired' && (
           <Notice tone="warning" icon={ClockIcon} title={t('errors.codes.unauthenticated')} />

@@ -11,8 +11,8 @@ export const guest = {
   returnNote: "New here? Your number is all you need. You'll continue where you left off.",
   bookings: {
     title: 'Your bookings live here',
-    reserve: 'A small fee by M-\u2060Pesa reserves a home for you.',
-    contacts: 'You get its contacts, directions and a viewing time.',
+    reserve: 'A small fee by M-\u2060Pesa reserves a home.',
+    contacts: 'Get contacts, directions and a viewing.',
     refund: 'Claim your fee back if the home is taken.',
   },
   listings: {
