@@ -51,6 +51,8 @@ export type StackRoutes = {
   PaymentStatus: { bookingId: string; input?: StartBookingInput };
   Booking: { bookingId: string };
   AddListing: undefined;
+  Import: undefined;
+  ImportedDrafts: undefined;
   /** A stored draft with the same `listingId` takes precedence over `draft`. */
   ListingForm: { draft: ListingDraft };
   ReviewQueue: undefined;

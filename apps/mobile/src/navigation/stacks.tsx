@@ -13,6 +13,8 @@ import { WorkplaceScreen } from '../features/browse/workplace/workplace-screen';
 import { GuestNotificationsScreen } from '../features/guest/guest-screens';
 import { ListingDetailScreen } from '../features/listing-detail/listing-detail-screen';
 import { PhotoViewerScreen } from '../features/listing-detail/photo-viewer-screen';
+import { ImportedDraftsScreen } from '../features/listing-form/import/drafts/imported-drafts-screen';
+import { ImportScreen } from '../features/listing-form/import/import-screen';
 import { ListingFormScreen } from '../features/listing-form/listing-form-screen';
 import { NotificationsScreen } from '../features/notifications/notifications-screen';
 import { PayScreen } from '../features/payment/pay-screen';
@@ -68,6 +70,8 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="PaymentStatus" component={PaymentStatusScreen} />
           <Stack.Screen name="Booking" component={BookingScreen} />
           <Stack.Screen name="AddListing" component={AddListingScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="ImportedDrafts" component={ImportedDraftsScreen} />
           <Stack.Screen name="ListingForm" component={ListingFormScreen} options={EDGE_SWIPE_OPTIONS} />
           <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
           <Stack.Screen name="Disputes" component={DisputesScreen} />

@@ -1,3 +1,4 @@
+import { IMPORT_FIELDS } from '@house-hunting/domain/imports/import-fields';
 import { SEARCH_SORTS, searchFiltersSchema } from '@house-hunting/domain/search/search-schemas';
 import { z } from 'zod';
 import { parseReadableItems } from './lenient-parsing';
@@ -28,6 +29,10 @@ export const preferencesSchema = z.object({
   isBrowsingAsGuest: z.boolean().optional(),
   /** Set while a guest signs in, because Android can kill the app while she reads the code. */
   openSignIn: signInRequestSchema.extend({ updatedAtMs: z.number() }).optional(),
+  /** The columns that the user assigned in her last spreadsheet. */
+  importColumns: z
+    .array(z.object({ header: z.string(), columnIndex: z.number(), field: z.enum(IMPORT_FIELDS).nullable() }))
+    .optional(),
   recentSearches: z.array(z.unknown()).transform((searches) => parseReadableItems(searches, searchFiltersSchema)),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

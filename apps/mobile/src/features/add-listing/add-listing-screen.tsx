@@ -22,10 +22,6 @@ export function AddListingScreen({ navigation }: ScreenProps<'AddListing'>): Rea
     });
   }
 
-  function openImport(): void {
-    // TODO: replace this screen with the import screen.
-  }
-
   return (
     <Screen>
       <ScreenHeader title={t('listingForm.addTitle')} isClose />
@@ -42,7 +38,7 @@ export function AddListingScreen({ navigation }: ScreenProps<'AddListing'>): Rea
             icon={SheetIcon}
             title={t('addListing.import.title')}
             detail={t('addListing.import.detail')}
-            onPress={openImport}
+            onPress={() => navigation.replace('Import')}
           />
         </Column>
       </FormBody>

@@ -1,20 +1,24 @@
 import type { OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import PencilIcon from 'lucide-react-native/icons/pencil';
+import SheetIcon from 'lucide-react-native/icons/sheet';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useSignedInState } from '../../api/signed-in-provider';
-import { deleteDraft, type ListingDraft } from '../../api/storage/listing-drafts';
+import { deleteDraft, isImportedDraft, type ListingDraft } from '../../api/storage/listing-drafts';
 import { useAction } from '../../api/use-action';
 import { ActionSheet } from '../../components/actions/action-sheet';
 import { DraftPhotoImage } from '../../components/listing/draft-photo-image';
 import { useAppNavigation } from '../../components/routes';
 import { useDevice } from '../../device/device-context';
 import { Badge } from '../../ui/badge';
+import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { MenuCard } from './menu-card';
@@ -50,6 +54,26 @@ function DraftCard({ draft, onDiscard }: { draft: ListingDraft; onDiscard(): voi
   );
 }
 
+function ImportedDraftsCard({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const navigation = useAppNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('ImportedDrafts')}>
+      <Card isFilled>
+        <Row gap="md">
+          <SheetIcon size={24} color={colors.primary} />
+          <Column fill>
+            <Text weight="bold">{t('listingImport.drafts.count', { count })}</Text>
+            <Caption>{t('listingImport.drafts.open')}</Caption>
+          </Column>
+          <ChevronRightIcon size={18} color={colors.textSecondary} />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
 /** A new draft whose listing is in `listings` was submitted after all, so only the listing shows. */
 export function DraftList({ listings = [] }: { listings: OwnListing[] | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -58,6 +82,7 @@ export function DraftList({ listings = [] }: { listings: OwnListing[] | undefine
   const drafts = useStore(draftStore, (state) => state.drafts).filter(
     (draft) => draft.original || !listings.some(({ id }) => id === draft.listingId),
   );
+  const importedCount = drafts.filter(isImportedDraft).length;
   const [listingIdToDiscard, setListingIdToDiscard] = useState<string>();
   const discardAction = useAction(async () => {
     if (listingIdToDiscard) await deleteDraft(draftStore, device.photos, listingIdToDiscard);
@@ -66,9 +91,12 @@ export function DraftList({ listings = [] }: { listings: OwnListing[] | undefine
 
   return (
     <>
-      {drafts.map((draft) => (
-        <DraftCard key={draft.listingId} draft={draft} onDiscard={() => setListingIdToDiscard(draft.listingId)} />
-      ))}
+      {importedCount > 0 && <ImportedDraftsCard count={importedCount} />}
+      {drafts
+        .filter((draft) => !isImportedDraft(draft))
+        .map((draft) => (
+          <DraftCard key={draft.listingId} draft={draft} onDiscard={() => setListingIdToDiscard(draft.listingId)} />
+        ))}
       {listingIdToDiscard !== undefined && (
         <ActionSheet
           title={t('myListings.draft.discardTitle')}
