@@ -24,7 +24,7 @@ export interface CostTerms {
 const MIN_SHORT_STAY_RENT_KES = 25_000;
 const MONTHLY_CHARGE_ROLES: Price['role'][] = ['serviceCharge', 'water', 'garbage', 'otherUtility'];
 const SHORT_STAY_PATTERN = /\b(?:air ?bnb|bnb|short[ -](?:stays?|term)|per night|holiday home|staycation)\b/i;
-const SALE_PATTERN = /\b(?:for sale|on sale|selling|inauzwa|zinauzwa)\b/i;
+const SALE_PATTERN = /\b(?:for sale|on sale|selling|off[ -]plan|inauzwa|zinauzwa)\b/i;
 const RENTAL_PATTERN = /\b(?:to[ -]?let|rent\w*|kodi|kukodi\w*|kupangisha)\b/i;
 
 const COUNT = String.raw`(?:\d(?:\.5)?|${UNIT_WORD}|half(?: a)?|a)`;

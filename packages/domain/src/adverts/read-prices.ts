@@ -34,6 +34,7 @@ const OTHER_PERIOD_BEFORE_PATTERN = new RegExp(
 /** A sum, a former price, a discount or a capacity. */
 const NOT_A_PRICE_PATTERN =
   /\b(?:total|jumla|to move in|was|down from|reduced from|ilikuwa|instead of|save|discount|(?:rent|kodi) ?(?:and|na|plus|[+&]) ?deposit|deposit ?(?:and|na|plus|[+&]) ?(?:rent|kodi)|tanks?|storage|capacity|size|box|ref|code|lease|legal|agreement|cleaning|penalty)(?: (?:fees?|of|is|ni|no|cost|amount))*\W*$/i;
+const UNKNOWN_FEE_PATTERN = /\b(?:fees?|(?<!\b(?:no|bila|hakuna) )agent|ada|bills?|goodwill)\W*$/i;
 const BARE_AMOUNT_END_PATTERN =
   /^ ?(?:$|[^a-z ]|(?:only|tu|no|bila|neg\w*|ono|inc\w*|excl\w*|plus|and|na|with|in|at|for|near|deposit|water|maji|choo|toilet)\b)/i;
 
@@ -95,6 +96,7 @@ function readRole(
   if (OTHER_PERIOD_AFTER_PATTERN.test(textAfter) || NOT_A_PRICE_PATTERN.test(textBefore)) return 'other';
   if (!isMonthly && !isPeriodOfPrevious && OTHER_PERIOD_BEFORE_PATTERN.test(textBefore)) return 'other';
   if (labelRole && labelRole !== 'rent' && labelRole !== 'nightlyRate') return labelRole;
+  if (!labelRole && UNKNOWN_FEE_PATTERN.test(textBefore)) return 'other';
 
   const kes = Math.max(...amount.values);
   const isRound = kes >= MIN_BARE_RENT_KES && kes % MIN_PRICE_KES === 0;

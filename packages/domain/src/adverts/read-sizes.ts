@@ -15,7 +15,7 @@ const ONE_BEDROOM = String.raw`(?:1|one)[ -]?(?:bdrm|br|bed(?:room)?)`;
 const PART_PATTERN = new RegExp(
   [
     String.raw`\b(?:d?sq|servants?'?s? quarters?)\b(?! (?:to let|for rent|in |at ))|(?<=bed.*)\bd?sq\b`,
-    String.raw`\b(?:yoga|dance|fitness|gym|art|music|aerobics?) studio|\b(?:a|${COUNT})[ -]?rooms?\b(?! (?:to let|for rent))|^room\b`,
+    String.raw`\b(?:yoga|dance|fitness|gym|art|music|aerobics?) studio|\b(?:a|${COUNT})[ -]?rooms?\b(?! (?:to let|for rent))|^room\b(?! (?:to let|for rent))`,
     String.raw`\b${COUNT}[ -]?(?:bed ?rooms?|br) (?:(?:is |are )?(?:up|down) ?stairs|on the \w+ floor|guest|shar(?:e|ing)|staff)`,
     String.raw`\b(?:other|remaining|extra|additional|sleeps) ${COUNT} bed\w*|\b(?:block|phase|house|no\.?) \d ?b\b`,
     String.raw`\bsingles? (?!rooms?\b|to let|for rent|available|at\b|ksh|kes|iko|ziko)(?=[a-z])`,

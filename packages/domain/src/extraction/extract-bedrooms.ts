@@ -43,7 +43,7 @@ const SINGLE_ROOM_PATTERNS: [ListingType, RegExp][] = [
 ];
 /** These nouns stay in the text, because they also occur in names such as "State House". */
 const BUILDING_PATTERNS: [ListingType, RegExp][] = [
-  ['apartment', /\b(?:apartments?|apts?|flats?|penthouses?)\b/i],
+  ['apartment', /\b(?:apartments?|apts?|flats?(?! (?:rate|screen|fee|roof))|penthouses?)\b/i],
   ['house', /\b(?:bungalows?|ma[in]+sonn?ett?es?|town ?houses?|villas?|mansions?|own compound)\b/i],
 ];
 
