@@ -1,12 +1,11 @@
-import { formatDaysAgo, formatTimeAgo, formatTimeLeft } from '../../src/components/format-time';
 import {
-  formatContactRoles,
-  formatDistance,
   formatFloor,
   formatSize,
   formatTypeAndArea,
   formatWaterDays,
-} from '../../src/components/listing/listing-labels';
+} from '@house-hunting/domain/listings/listing-texts';
+import { formatDaysAgo, formatTimeAgo, formatTimeLeft } from '../../src/components/format-time';
+import { formatContactRoles, formatDistance } from '../../src/components/listing/listing-labels';
 import { formatFilters, formatListingCount } from '../../src/features/browse/filter-labels';
 import { formatCountdown } from '../../src/features/sign-in/countdown';
 

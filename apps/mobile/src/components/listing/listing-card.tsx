@@ -1,4 +1,5 @@
 import { calculateDistanceKm, type Coordinates } from '@house-hunting/domain/geography/coordinates';
+import { formatSize } from '@house-hunting/domain/listings/listing-texts';
 import type { SearchResult } from '@house-hunting/domain/search/search-schemas';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import { memo, type ReactElement } from 'react';
@@ -16,7 +17,7 @@ import { formatDaysAgo } from '../format-time';
 import { joinParts } from '../join-parts';
 import { useAppNavigation } from '../routes';
 import { CardPhotos } from './card-photos';
-import { formatDistance, formatSize, formatWaterSupply } from './listing-labels';
+import { formatDistance, formatWaterSupply } from './listing-labels';
 import { RentText } from './rent-text';
 import { SaveButton } from './save-button';
 

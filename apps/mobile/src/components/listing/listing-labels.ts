@@ -7,7 +7,6 @@ import type {
   ListingType,
   ToiletType,
 } from '@house-hunting/domain/listings/listing-enums';
-import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { ListingReportReason } from '@house-hunting/domain/reviews/moderation-schemas';
 import { t } from 'i18next';
@@ -69,37 +68,12 @@ export function getListingReportReasonLabel(reason: ListingReportReason): string
   return t([`listingParts.reportReasons.${reason}`, 'listingParts.reportReasons.unknown']);
 }
 
-/** `2 bedrooms`, `Bedsitter` */
-export function formatSize({ type, bedrooms }: Pick<ListingTerms, 'type' | 'bedrooms'>): string {
-  return bedrooms > 0 ? t('listing.bedrooms', { count: bedrooms }) : getListingTypeLabel(type);
-}
-
-/** `Apartment in Ruaka, Kiambu` */
-export function formatTypeAndArea({
-  type,
-  areaName,
-  county,
-}: Pick<ListingTerms, 'type' | 'areaName' | 'county'>): string {
-  const countySuffix = areaName === county || areaName.endsWith(`, ${county}`) ? '' : `, ${county}`;
-  return t('listing.typeInArea', { type: getListingTypeLabel(type), area: `${areaName}${countySuffix}` });
-}
-
-export function formatWaterDays(daysPerWeek: number): string {
-  if (daysPerWeek === 0) return t('listing.waterDays.never');
-  return daysPerWeek === 7 ? t('listing.waterDays.daily') : t('listing.waterDays.weekly', { count: daysPerWeek });
-}
-
 /** `Water 3 days a week` */
 export function formatWaterSupply(daysPerWeek: number): string {
   if (daysPerWeek === 0) return t('listingParts.card.waterNever');
   return daysPerWeek === 7
     ? t('listingParts.card.waterDaily')
     : t('listingParts.card.waterWeekly', { count: daysPerWeek });
-}
-
-/** `Ground floor`, `3rd floor` */
-export function formatFloor(floor: number): string {
-  return floor === 0 ? t('listing.groundFloor') : t('listing.floor', { count: floor, ordinal: true });
 }
 
 /** `300 m`, `1.2 km`, `14 km`, with a no-break space. */

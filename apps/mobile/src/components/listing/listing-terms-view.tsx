@@ -1,4 +1,5 @@
 import type { Listing, ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
+import { formatFloor, formatSize, formatWaterDays } from '@house-hunting/domain/listings/listing-texts';
 import { countCalendarDays, formatDate } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
@@ -18,15 +19,7 @@ import { useColors } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { CostBreakdown } from './cost-breakdown';
 import { FactTiles, type Fact } from './fact-tiles';
-import {
-  formatFloor,
-  formatSize,
-  formatWaterDays,
-  getAmenityAppearance,
-  getFurnishingLabel,
-  getListingTypeLabel,
-  getToiletLabel,
-} from './listing-labels';
+import { getAmenityAppearance, getFurnishingLabel, getListingTypeLabel, getToiletLabel } from './listing-labels';
 
 function listFacts(terms: ListingTerms, now: Date): Fact[] {
   const { floor, hasLift, waterDaysPerWeek, stageWalkMinutes, toilet, furnishing, availableFrom } = terms;

@@ -1,17 +1,10 @@
 import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
+import { formatFloor, formatSize, formatWaterDays } from '@house-hunting/domain/listings/listing-texts';
 import { formatNumber } from '@house-hunting/domain/money/kes';
 import { formatDate } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 import { joinParts } from '../join-parts';
-import {
-  formatFloor,
-  formatSize,
-  formatWaterDays,
-  getAmenityAppearance,
-  getFurnishingLabel,
-  getListingTypeLabel,
-  getToiletLabel,
-} from './listing-labels';
+import { getAmenityAppearance, getFurnishingLabel, getListingTypeLabel, getToiletLabel } from './listing-labels';
 
 export interface ChangedField {
   label: string;

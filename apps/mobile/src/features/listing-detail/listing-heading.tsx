@@ -1,5 +1,6 @@
 import { calculateMoveInCost } from '@house-hunting/domain/listings/listing-costs';
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
+import { formatTypeAndArea } from '@house-hunting/domain/listings/listing-texts';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { View } from 'react-native';
 import { useServerTime } from '../../api/use-server-time';
 import { formatDaysAgo } from '../../components/format-time';
 import { joinParts } from '../../components/join-parts';
-import { formatCostTotal, formatTypeAndArea, getListingStatusBadge } from '../../components/listing/listing-labels';
+import { formatCostTotal, getListingStatusBadge } from '../../components/listing/listing-labels';
 import { RentText } from '../../components/listing/rent-text';
 import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';

@@ -1,3 +1,4 @@
+import { formatFloor, formatWaterDays } from '@house-hunting/domain/listings/listing-texts';
 import { formatDate } from '@house-hunting/domain/time/nairobi-time';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -5,8 +6,6 @@ import { useTranslation } from 'react-i18next';
 import type { ListingFormValues } from '../../api/storage/listing-drafts';
 import { joinParts } from '../../components/join-parts';
 import {
-  formatFloor,
-  formatWaterDays,
   getAmenityAppearance,
   getFurnishingLabel,
   getListingTypeLabel,

@@ -1,3 +1,4 @@
+import { formatSize } from '@house-hunting/domain/listings/listing-texts';
 import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
 import PencilLineIcon from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
@@ -6,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../api/api-context';
 import { useSavedNote } from '../../api/use-saved-note';
 import { joinParts } from '../../components/join-parts';
-import { formatSize } from '../../components/listing/listing-labels';
 import { ListingPhoto } from '../../components/listing/listing-photo';
 import { RentText } from '../../components/listing/rent-text';
 import { SaveButton } from '../../components/listing/save-button';

@@ -32,7 +32,7 @@ They also get your phone number, if the app told you so when you paid or chose a
 <li>Our verifiers see names, numbers, payments and the history of a viewing in order to decide disputes and pay refunds.</li>
 <li>Safaricom gets the number that pays. Our SMS provider gets the numbers we text, and the messages.</li>
 <li>Our map provider sees your IP address and which part of the map you open.</li>
-<li>Anyone with a shared link sees that home's cover photo, title, area and rent.</li>
+<li>Anyone with a shared link sees that home's listing, without its contacts or exact pin. A shared comparison has none of your notes and not your workplace.</li>
 </ul>
 <h2>Your choices</h2>
 <p>In Account you can change your name, download your data and <a href="/legal/delete-account?lang=en">delete it</a>.</p>`,

@@ -31,7 +31,7 @@ Wanapata pia namba yako ya simu, kama app ilikuambia hivyo ukilipa au ukichagua 
 <li>Wakaguzi wetu wanaona majina, namba, malipo na historia ya kuona nyumba ili waamue malalamiko na warudishe pesa.</li>
 <li>Safaricom inapata namba inayolipa. Kampuni inayotuma SMS zetu inapata namba za wanaotumiwa SMS, na ujumbe wenyewe.</li>
 <li>Kampuni inayotupatia ramani inaona anwani yako ya IP na sehemu ya ramani unayofungua.</li>
-<li>Yeyote aliye na link ya nyumba anaona picha yake kuu, kichwa cha tangazo, eneo na kodi.</li>
+<li>Yeyote aliye na link ya nyumba anaona tangazo lake, bila namba za simu wala pini kamili ya ramani. Link ya kulinganisha nyumba haina maelezo yako wala mahali pako pa kazi.</li>
 </ul>
 <h2>Unachoweza kuchagua</h2>
 <p>Kwenye Akaunti unaweza kubadilisha jina lako, kudownload data yako na <a href="/legal/delete-account?lang=sw">kuifuta</a>.</p>`,

@@ -1,4 +1,5 @@
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
+import { formatSize } from '@house-hunting/domain/listings/listing-texts';
 import { BEDROOM_FILTERS } from '@house-hunting/domain/search/search-schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { useListing } from '../../../api/shared-queries';
 import { useApiQuery } from '../../../api/use-api-query';
 import { BrowseButton } from '../../../components/browse-button';
 import { joinParts } from '../../../components/join-parts';
-import { formatSize } from '../../../components/listing/listing-labels';
 import { ListingRow } from '../../../components/listing/listing-row';
 import { RentText } from '../../../components/listing/rent-text';
 import { useAppNavigation } from '../../../components/routes';

@@ -1,3 +1,4 @@
+import { formatSize } from '@house-hunting/domain/listings/listing-texts';
 import { parseKes } from '@house-hunting/domain/money/kes';
 import { useFormikContext } from 'formik';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
@@ -8,7 +9,6 @@ import type { DraftPhoto, ListingDraft } from '../../../api/storage/listing-draf
 import { joinParts } from '../../../components/join-parts';
 import { DraftPhotoImage } from '../../../components/listing/draft-photo-image';
 import { findSize } from '../../../components/listing/listing-form-values';
-import { formatSize } from '../../../components/listing/listing-labels';
 import { RentText } from '../../../components/listing/rent-text';
 import { IconText } from '../../../ui/icon-text';
 import { Section } from '../../../ui/layout';

@@ -1,5 +1,6 @@
 import { TOILET_TYPES } from '@house-hunting/domain/listings/listing-enums';
 import { MAX_FLOOR } from '@house-hunting/domain/listings/listing-input-schema';
+import { formatFloor } from '@house-hunting/domain/listings/listing-texts';
 import { formatDate, formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
 import { millisecondsInDay } from 'date-fns/constants';
 import { useFormikContext } from 'formik';
@@ -7,7 +8,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../../api/use-server-time';
-import { formatFloor, getToiletLabel } from '../../../components/listing/listing-labels';
+import { getToiletLabel } from '../../../components/listing/listing-labels';
 import { Button } from '../../../ui/button';
 import { Section } from '../../../ui/layout';
 import { Stepper } from '../../../ui/stepper';

@@ -2,6 +2,7 @@ import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import type { DisputeCase } from '@house-hunting/domain/disputes/dispute-case-schemas';
 import { resolveDisputeSchema } from '@house-hunting/domain/disputes/dispute-schemas';
 import type { ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
+import { formatTypeAndArea } from '@house-hunting/domain/listings/listing-texts';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
@@ -19,7 +20,6 @@ import { getDisputeReasonLabel } from '../../../components/booking/booking-label
 import { ReceiptCard } from '../../../components/booking/receipt-card';
 import { UnlockedDetails } from '../../../components/booking/unlocked-details';
 import { useSchemaForm } from '../../../components/forms/use-schema-form';
-import { formatTypeAndArea } from '../../../components/listing/listing-labels';
 import { ListingTermsView } from '../../../components/listing/listing-terms-view';
 import { QueryFallbackScreen } from '../../../components/queries/query-fallback-screen';
 import { useAppNavigation, type ScreenProps } from '../../../components/routes';

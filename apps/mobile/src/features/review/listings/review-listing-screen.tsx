@@ -1,3 +1,4 @@
+import { formatTypeAndArea } from '@house-hunting/domain/listings/listing-texts';
 import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
@@ -9,7 +10,7 @@ import { useApiQuery, type ApiQuery, type MutableQuery } from '../../../api/use-
 import { useServerTime } from '../../../api/use-server-time';
 import { UnlockedDetails } from '../../../components/booking/unlocked-details';
 import { joinParts } from '../../../components/join-parts';
-import { formatTypeAndArea, getListingStatusBadge } from '../../../components/listing/listing-labels';
+import { getListingStatusBadge } from '../../../components/listing/listing-labels';
 import { ListingTermsView } from '../../../components/listing/listing-terms-view';
 import { ReloadNotice } from '../../../components/queries/error-state';
 import { QueryFallbackScreen } from '../../../components/queries/query-fallback-screen';

@@ -1,11 +1,11 @@
 import type { ComparisonCell } from '@house-hunting/domain/comparison/mark-best-cells';
+import { formatSize } from '@house-hunting/domain/listings/listing-texts';
 import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
 import CheckIcon from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSavedNote } from '../../../api/use-saved-note';
-import { formatSize } from '../../../components/listing/listing-labels';
 import { ListingPhoto } from '../../../components/listing/listing-photo';
 import { useAppNavigation } from '../../../components/routes';
 import { Row } from '../../../ui/layout';
