@@ -64,6 +64,12 @@ export const SEARCH_CASES = {
     expect(nearestRent).toEqual({ rentKes: 24_000, isOutsideAreas: false });
   },
 
+  async getUsualRent(server, callMethod) {
+    for (const rentKes of [18_000, 20_000, 22_000, 26_000, 30_000]) await createApprovedListing(server, { rentKes });
+    const query = { near: { lat: -1.206, lng: 36.781 }, type: 'apartment', bedrooms: 1 };
+    expect(await callMethod(await createUser(server), query)).toEqual({ range: { minKes: 20_000, maxKes: 26_000 } });
+  },
+
   async getResultBounds(server, callMethod) {
     const { lat, lng } = await createMatchingAndOtherListing(server);
     const { bounds } = await callMethod(await createUser(server), FILTERS);

@@ -17,7 +17,7 @@ type SearchQueryName =
   | 'workplaces'
   | 'similarListings';
 
-type ListingQueryName = 'currentDetails' | 'listing' | 'ownListings';
+type ListingQueryName = 'currentDetails' | 'listing' | 'ownListings' | 'usualRent';
 
 type BookingQueryName =
   | 'bookedDetails'

@@ -27,6 +27,7 @@ export function mockSearchEndpoints(server: InMemoryServer) {
     getRentHistogram: mockRequest(() => ({ bucketCounts: [] })),
     listNearbyAreas: mockRequest(() => ({ areas: [] })),
     getNearestRent: mockRequest((): NearestRent => ({ rentKes: null, isOutsideAreas: false })),
+    getUsualRent: mockRequest(() => ({ range: null })),
     getResultBounds: mockRequest((): ResultBounds => ({ bounds: null })),
     listMapMarkers: mockRequest(() => ({ markers: [] })),
     listCommutes: mockRequest((workplace: Coordinates, origins: Coordinates[]): CommuteList => ({

@@ -109,6 +109,34 @@ describe('the details step', () => {
   });
 });
 
+describe('the usual rent', () => {
+  const USUAL_RENT_TEXT = 'Homes like this nearby usually ask KES 7,000 to 10,000.';
+
+  async function renderPinnedBedsitter() {
+    const app = await renderDetailsStep();
+    app.apiClient.getUsualRent.mockResolvedValue({ range: { minKes: 7000, maxKes: 10_000 } });
+    await completeDetailsStep();
+    await pressButton('Use my location');
+  }
+
+  it('shows once the pin is set', async () => {
+    await renderPinnedBedsitter();
+
+    expect(screen.getByText(USUAL_RENT_TEXT)).toBeOnTheScreen();
+  });
+
+  it('shows under the rent when the location is known', async () => {
+    await renderPinnedBedsitter();
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Rent per month')).toHaveProp(
+      'accessibilityHint',
+      expect.stringContaining('7,000 to 10,000'),
+    );
+  });
+});
+
 describe('consent', () => {
   it('is not asked of a lister who is the only contact', async () => {
     await renderContactsStep();

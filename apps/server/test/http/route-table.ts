@@ -61,6 +61,7 @@ export const ROUTE_TABLE = [
   ['PATCH /account', allowSignedIn(200), arrangeUser, { displayName: 'Amina' }],
   ['GET /account/data', allowSignedIn(200), arrangeUser],
   ['POST /account/deletion-request', allowSignedIn(202), arrangeUser],
+  ['GET /usual-rent?near=-1.2,36.8&type=room&bedrooms=0', allowSignedIn(200), arrangeUser],
   ['GET /account/listings', allowSignedIn(200), arrangeUser],
   ['POST /account/listings/confirm-vacancy', allowSignedIn(204), arrangeUser],
   ['GET /account/blocked-users', allowSignedIn(200), arrangeUser],

@@ -1,4 +1,5 @@
 import { roundCoordinates, type Bounds, type Coordinates } from '@house-hunting/domain/geography/coordinates';
+import type { UsualRent, UsualRentQuery } from '@house-hunting/domain/listings/usual-rent-schemas';
 import type { CommuteList, WorkplaceSuggestionList } from '@house-hunting/domain/search/commute-schemas';
 import type {
   MergedListingList,
@@ -34,6 +35,7 @@ export interface SearchEndpoints {
   getRentHistogram(filters: SearchFilters): Promise<RentHistogram>;
   listNearbyAreas(filters: SearchFilters): Promise<NearbyAreaList>;
   getNearestRent(filters: SearchFilters): Promise<NearestRent>;
+  getUsualRent(query: UsualRentQuery): Promise<UsualRent>;
   getResultBounds(filters: SearchFilters): Promise<ResultBounds>;
   listMapMarkers(parameters: SearchParameters): Promise<MapMarkerList>;
   /** Gives one commute for each of up to 50 `origins`, in their order. */
@@ -76,6 +78,8 @@ export function createSearchEndpoints({ sendRequest }: HttpClient): SearchEndpoi
     getRentHistogram: (filters) => sendRequest('GET', '/search/rent-histogram', { params: toQueryParameters(filters) }),
     listNearbyAreas: (filters) => sendRequest('GET', '/search/nearby-areas', { params: toQueryParameters(filters) }),
     getNearestRent: (filters) => sendRequest('GET', '/search/nearest-rent', { params: toQueryParameters(filters) }),
+    getUsualRent: ({ near, ...size }) =>
+      sendRequest('GET', '/usual-rent', { params: { ...size, near: toCoordinatesParameter(near) } }),
     getResultBounds: (filters) => sendRequest('GET', '/search/bounds', { params: toQueryParameters(filters) }),
     listMapMarkers: (filters) => sendRequest('GET', '/search/map-markers', { params: toQueryParameters(filters) }),
     listCommutes: (workplace, origins) =>

@@ -56,6 +56,11 @@ export const listingForm = {
     depositNotePlaceholder: 'Optional. What they are for',
     vacantUnitCount: 'How many are vacant?',
   },
+  usualRent: {
+    range: 'Homes like this nearby usually ask {{min}} to {{max}}.',
+    amount: 'Homes like this nearby usually ask about {{amount}}.',
+    ownRent: 'You ask {{amount}}',
+  },
   facts: {
     open: 'Add toilet, floor and more',
     heading: 'What people phone to ask',

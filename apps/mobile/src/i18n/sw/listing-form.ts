@@ -56,6 +56,11 @@ export const listingForm = {
     depositNotePlaceholder: 'Si lazima. Deposit ni ya nini?',
     vacantUnitCount: 'Ngapi ziko wazi?',
   },
+  usualRent: {
+    range: 'Kodi ya kawaida ya nyumba kama hii hapa karibu ni {{min}} hadi {{max}}.',
+    amount: 'Kodi ya kawaida ya nyumba kama hii hapa karibu ni kama {{amount}}.',
+    ownRent: 'Kodi yako ni {{amount}}',
+  },
   facts: {
     open: 'Ongeza choo, ghorofa na mengine',
     heading: 'Maswali ambayo watu huuliza',

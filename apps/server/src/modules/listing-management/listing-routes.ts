@@ -8,6 +8,7 @@ import {
   ownListingQuerySchema,
 } from '@house-hunting/domain/listings/own-listing-schemas';
 import { unlockedListingSchema } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import { usualRentQuerySchema, usualRentSchema } from '@house-hunting/domain/listings/usual-rent-schemas';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import { bookingParamsSchema, idParamsSchema, noContentResponse } from '../../http/route-schemas.ts';
@@ -23,6 +24,7 @@ import {
 } from './listing-status-service.ts';
 import { listOwnListings } from './own-listing-service.ts';
 import { saveListing } from './save-listing-service.ts';
+import { getUsualRent } from './usual-rent-service.ts';
 import { confirmDueVacancies, confirmVacancy } from './vacancy-service.ts';
 
 const listingRouteSchema = { params: idParamsSchema, response: { 200: listingSchema } };
@@ -45,6 +47,12 @@ export function registerListingRoutes(server: Server, dependencies: Dependencies
       },
     },
     (request) => getUnlockedListing(dependencies, request.user, request.params.id, request.query.bookingId),
+  );
+
+  server.get(
+    '/usual-rent',
+    { schema: { operationId: 'getUsualRent', querystring: usualRentQuerySchema, response: { 200: usualRentSchema } } },
+    (request) => getUsualRent(dependencies, request.user, request.query),
   );
 
   server.put(

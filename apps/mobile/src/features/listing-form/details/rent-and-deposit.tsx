@@ -9,12 +9,14 @@ import type { TextFieldHandle } from '../../../ui/text-field';
 import { ErrorAnchor } from '../error-focus';
 import { FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
+import { useUsualRentText } from '../use-usual-rent-text';
 import { DEPOSIT_MONTH_COUNTS, formatDeposit, getDepositChoice, type DepositChoice } from './deposit-choices';
 
 /** A deposit that was chosen in months follows the rent. */
 export function RentAndDeposit(): ReactElement {
   const { t } = useTranslation();
   const { values, errors, touched, setValues, setFieldValue } = useFormikContext<FieldValues>();
+  const usualRentText = useUsualRentText();
   const rentInputRef = useRef<TextFieldHandle>(null);
   const [lastChoice, setLastChoice] = useState(() => getDepositChoice(values, null));
   const choice = getDepositChoice(values, lastChoice);
@@ -46,6 +48,7 @@ export function RentAndDeposit(): ReactElement {
         <AmountField
           ref={rentInputRef}
           label={t('listingForm.details.rent')}
+          hint={usualRentText}
           value={values.rentKes}
           error={touched.rentKes ? errors.rentKes : undefined}
           onChangeText={changeRent}

@@ -19,6 +19,7 @@ import type { FieldValues } from '../form-validation';
 import { applyChangesWithTitle } from '../suggested-title';
 import { findNamedArea, getAreaChanges, getPin, getPinChanges } from './location-changes';
 import { PinMap } from './pin-map';
+import { UsualRentNotice } from './usual-rent-notice';
 
 const UNSET_PIN_VIEWPORT: MapViewport = { center: NAIROBI_CENTER, zoom: 12 };
 const PIN_ZOOM = 16;
@@ -116,6 +117,7 @@ export function LocationStep({ ref }: { ref: Ref<LocationStepHandle> }): ReactEl
         />
       </FieldPair>
       {isEditingArea && values.areaName !== '' && <AreaChips areaText={values.areaName} onSelect={selectArea} />}
+      <UsualRentNotice />
       <FormTextField
         name="arrivalNote"
         label={t('listingForm.location.arrivalNote')}
