@@ -18,6 +18,11 @@ export const ACCOUNT_CASES = {
     expect(await response.text()).toContain('Privacy notice');
   },
 
+  async getPageUrl(_server, callMethod) {
+    const response = await fetch(callMethod(null, '/legal/terms'));
+    expect(await response.text()).toContain('Terms of use');
+  },
+
   async sendCode(server, callMethod) {
     await callMethod(null, PHONE);
     expect(server.inbox.getSignInCode(PHONE)).toMatch(/^\d{6}$/);

@@ -14,6 +14,7 @@ type SearchQueryName =
   | 'savedListings'
   | 'search'
   | 'searchAlerts'
+  | 'sharedComparison'
   | 'workplaces'
   | 'similarListings';
 

@@ -35,6 +35,7 @@ export type StackRoutes = {
   WorkplacePin: { filters: SearchFilters };
   SavedListings: undefined;
   Comparison: { listingIds: string[] };
+  SharedComparison: { listingIds: string[] };
   SearchAlerts: undefined;
   /** `summary` lets the screen open before the listing has loaded, and offline. */
   ListingDetail: PendingActionParams & { listingId: string; summary?: ListingSummary };

@@ -30,7 +30,7 @@ import {
 } from '../features/review/list-screens';
 import { ListerScreen } from '../features/review/listers/lister-screen';
 import { ReviewListingScreen } from '../features/review/listings/review-listing-screen';
-import { ComparisonScreen } from '../features/saved-listings/comparison/comparison-screen';
+import { ComparisonScreen, SharedComparisonScreen } from '../features/saved-listings/comparison/comparison-screen';
 import { SavedListingsScreen } from '../features/saved-listings/saved-listings-screen';
 import { EnterCodeScreen } from '../features/sign-in/enter-code-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
@@ -52,6 +52,7 @@ export function AppStack(): ReactElement {
       <Stack.Screen name="WorkplacePin" component={WorkplacePinScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="SavedListings" component={SavedListingsScreen} />
       <Stack.Screen name="Comparison" component={ComparisonScreen} options={EDGE_SWIPE_OPTIONS} />
+      <Stack.Screen name="SharedComparison" component={SharedComparisonScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} getId={({ params }) => params.listingId} />
       <Stack.Screen
         name="PhotoViewer"

@@ -12,6 +12,7 @@ export function mockAccountEndpoints(server: InMemoryServer) {
       mapTileUrl: 'https://tiles.example.com/{z}/{x}/{y}.png',
       supportEmail: 'support@example.com',
     })),
+    getPageUrl: (path: string) => `https://api.example.com${path}`,
     getLegalPageUrl: (pageName: string) => `https://api.example.com/legal/${pageName}`,
 
     sendCode: mockEmptyWrite(),

@@ -1,3 +1,5 @@
+import type { SavedListing } from '../search/saved-search-schemas.ts';
+
 export const MIN_COMPARED_COUNT = 2;
 export const MAX_COMPARED_COUNT = 4;
 
@@ -11,6 +13,11 @@ export function getListingPath(listingId: string): string {
 /** The path holds the ids only, so it reveals nothing about the person who compared the listings. */
 export function getComparisonPath(listingIds: string[]): string {
   return `/compare/${listingIds.join(',')}`;
+}
+
+/** A shared comparison shows a listing only while it is bookable or reserved, as the listing's own page does. */
+export function isShownAtLink({ availability, isUnderReview }: SavedListing): boolean {
+  return availability !== 'unavailable' && !isUnderReview;
 }
 
 /**

@@ -14,6 +14,8 @@ export interface AccountEndpoints {
   getHealth(): Promise<unknown>;
   getAppSettings(): Promise<AppSettings>;
   getLegalPageUrl(pageName: LegalPageName): string;
+  /** The URL of a public page, for sharing. It has no language, so the recipient's applies. */
+  getPageUrl(path: string): string;
 
   sendCode(phone: string): Promise<void>;
   verifyCode(input: VerifyCodeInput): Promise<Session>;
@@ -30,6 +32,7 @@ export function createAccountEndpoints({ sendRequest }: HttpClient, baseUrl: str
   return {
     getHealth: () => sendRequest('GET', '/health'),
     getAppSettings: () => sendRequest('GET', '/settings'),
+    getPageUrl: (path) => baseUrl + path,
     getLegalPageUrl: (pageName) => `${baseUrl}/legal/${pageName}?lang=${getCurrentLanguage()}`,
 
     sendCode: (phone) => sendRequest('POST', '/auth/send-code', { data: { phone } }),

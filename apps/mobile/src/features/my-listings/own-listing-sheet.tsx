@@ -1,5 +1,7 @@
+import { getListingPath } from '@house-hunting/domain/links/shared-links';
 import { MAX_VACANT_UNIT_COUNT } from '@house-hunting/domain/listings/listing-input-schema';
 import type { OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
+import { getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import BuildingComplexIcon from 'lucide-react-native/icons/building-complex';
 import CopyIcon from 'lucide-react-native/icons/copy';
@@ -7,6 +9,7 @@ import DoorOpenIcon from 'lucide-react-native/icons/door-open';
 import HousePlusIcon from 'lucide-react-native/icons/house-plus';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import PencilIcon from 'lucide-react-native/icons/pencil';
+import Share2Icon from 'lucide-react-native/icons/share-2';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +18,7 @@ import { useApiClient, useIsOffline } from '../../api/api-context';
 import { useSignedInState } from '../../api/signed-in-provider';
 import { deleteDraft } from '../../api/storage/listing-drafts';
 import { useAction } from '../../api/use-action';
+import { useServerTime } from '../../api/use-server-time';
 import { ActionSheet } from '../../components/actions/action-sheet';
 import { ActionStatus } from '../../components/actions/action-status';
 import { useApplyChange } from '../../components/actions/use-apply-change';
@@ -45,12 +49,30 @@ function MenuSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): ReactE
     performAction().then(onClose),
   );
   const isDisabled = useIsOffline() || isRunning;
+  const apiClient = useApiClient();
+  const device = useDevice();
+  const staleCutoff = getVacancyStaleCutoff(useServerTime());
+  const hasPublicPage = listing.status === 'approved' && new Date(listing.vacancyConfirmedAt) > staleCutoff;
+
+  function shareListing(): Promise<void> {
+    const { id, title, areaName, rentKes } = listing;
+    const url = apiClient.getPageUrl(getListingPath(id));
+    return device.shareText(t('listingDetail.shareText', { title, area: areaName, rent: formatKes(rentKes), url }));
+  }
 
   return (
     <Sheet title={listing.title} isTitleHidden onClose={onClose}>
       <ListingRow listing={listing} subtitle={joinParts([formatKes(listing.rentKes), listing.areaName])} />
       <ActionStatus error={error} />
       <View>
+        {hasPublicPage && (
+          <MenuRow
+            icon={Share2Icon}
+            label={t('listingDetail.share')}
+            isDisabled={isRunning}
+            onPress={() => runAction(shareListing)}
+          />
+        )}
         <MenuRow
           icon={PencilIcon}
           label={t('myListings.edit')}

@@ -1,3 +1,4 @@
+import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@house-hunting/domain/links/shared-links';
 import Columns3Icon from 'lucide-react-native/icons/columns-3';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
@@ -12,7 +13,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { TextLink } from '../../ui/text-link';
 import { SavedListingRow } from './saved-listing-row';
-import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT, useListingSelection } from './use-listing-selection';
+import { useListingSelection } from './use-listing-selection';
 import { useSavedCommutes } from './use-saved-commutes';
 
 function CompareButton({ listingIds, onCancel }: { listingIds: string[]; onCancel(): void }): ReactElement {

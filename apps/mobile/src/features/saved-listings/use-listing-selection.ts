@@ -1,11 +1,9 @@
+import { MAX_COMPARED_COUNT } from '@house-hunting/domain/links/shared-links';
 import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import { useToast } from '../../ui/toast';
-
-export const MIN_COMPARED_COUNT = 2;
-export const MAX_COMPARED_COUNT = 4;
 
 interface ListingSelection {
   /** In the order of selection. Undefined while the user is not selecting. */

@@ -24,6 +24,7 @@ export const saved = {
   },
   comparison: {
     title: 'Compare',
+    shareText: 'Which of these homes would you choose?\n{{url}}',
     commute: 'To {{workplace}}',
     commuteToPin: 'To work',
     walk: 'Walk',

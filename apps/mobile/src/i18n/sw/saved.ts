@@ -24,6 +24,7 @@ export const saved = {
   },
   comparison: {
     title: 'Linganisha',
+    shareText: 'Ungechagua nyumba gani kati ya hizi?\n{{url}}',
     commute: 'Hadi {{workplace}}',
     commuteToPin: 'Hadi kazini',
     walk: 'Kwa miguu',

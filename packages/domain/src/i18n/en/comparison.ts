@@ -28,5 +28,4 @@ export const comparison = {
   viewHome: 'View {{title}}',
   omitted_one: '{{count}} home in this link is not listed now.',
   omitted_other: '{{count}} homes in this link are not listed now.',
-  noneListed: 'These homes are no longer listed',
 } as const;

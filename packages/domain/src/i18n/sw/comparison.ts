@@ -28,5 +28,4 @@ export const comparison = {
   viewHome: 'Ona {{title}}',
   omitted_one: 'Nyumba {{count}} kwa link hii haitangazwi kwa sasa.',
   omitted_other: 'Nyumba {{count}} kwa link hii hazitangazwi kwa sasa.',
-  noneListed: 'Nyumba hizi hazitangazwi tena',
 } as const;

@@ -22,10 +22,12 @@ const NAME_ROW_INDEX = 1;
 interface ComparisonTableProps {
   listings: SavedListing[];
   rows: ComparisonRow[];
+  /** Only a saved listing has a note. */
+  hasNotes?: boolean;
 }
 
 /** When the columns do not fit, they scroll sideways and the row labels stay in place. */
-export function ComparisonTable({ listings, rows }: ComparisonTableProps): ReactElement {
+export function ComparisonTable({ listings, rows, hasNotes }: ComparisonTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width: screenWidth } = useSafeAreaFrame();
@@ -78,10 +80,12 @@ export function ComparisonTable({ listings, rows }: ComparisonTableProps): React
               </Row>
             </View>
           ))}
-          <View style={styles.row}>
-            {renderLabel(t('saved.note.title'))}
-            {renderCells(NoteCell)}
-          </View>
+          {hasNotes && (
+            <View style={styles.row}>
+              {renderLabel(t('saved.note.title'))}
+              {renderCells(NoteCell)}
+            </View>
+          )}
           <Animated.View style={[styles.legend, pinnedStyle]}>
             <IconText icon={CheckIcon} iconColor="primary" color="textSecondary">
               {t('comparison.legend')}

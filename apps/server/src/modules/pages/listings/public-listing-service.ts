@@ -1,3 +1,4 @@
+import { isShownAtLink } from '@house-hunting/domain/links/shared-links';
 import type { Listing, ListingSummary, ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
 import { BEDROOM_FILTERS, type SearchQuery } from '@house-hunting/domain/search/search-schemas';
@@ -71,8 +72,7 @@ export async function getPublicListing(dependencies: Dependencies, listingId: st
   return { goneReason: getGoneReason(row), alternatives };
 }
 
-/** Those of `listingIds` whose own page shows them, in the same order. */
 export async function listComparedListings(dependencies: Dependencies, listingIds: string[]): Promise<SavedListing[]> {
   const { savedListings } = await listListingSummaries(dependencies, listingIds);
-  return savedListings.filter(({ availability, isUnderReview }) => availability !== 'unavailable' && !isUnderReview);
+  return savedListings.filter(isShownAtLink);
 }
