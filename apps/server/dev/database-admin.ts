@@ -49,19 +49,26 @@ export function runAdminQuery(statement: string, values: string[] = []): Promise
   return runQuery('postgres', statement, values);
 }
 
-export async function createDatabaseIfMissing(databaseName: string, templateName = 'template0'): Promise<void> {
+async function hasDatabase(databaseName: string): Promise<boolean> {
   const { rowCount } = await runAdminQuery('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
-  if (rowCount === 0)
-    await runAdminQuery(
-      `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
-    );
+  return rowCount === 1;
+}
+
+export async function createDatabaseIfMissing(databaseName: string, templateName = 'template0'): Promise<void> {
+  if (await hasDatabase(databaseName)) return;
+  await runAdminQuery(
+    `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
+  );
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
+  if (!(await hasDatabase(databaseName))) return;
   // `WITH (FORCE)` fails for a role that is not a superuser while an autovacuum worker is connected.
+  // A running server would otherwise reconnect between the termination and the drop, which then fails.
+  await runAdminQuery(`ALTER DATABASE ${pg.escapeIdentifier(databaseName)} ALLOW_CONNECTIONS false`);
   await runAdminQuery(
     'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
     [databaseName],
   );
-  await runAdminQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
+  await runAdminQuery(`DROP DATABASE ${pg.escapeIdentifier(databaseName)}`);
 }
