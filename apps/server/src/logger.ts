@@ -1,4 +1,4 @@
-import { LogController, type FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 const PHONE_NUMBER_PATTERN = /\d{9,}/g;
@@ -17,10 +17,17 @@ function serializeError(error: Error & { code?: string }): object {
   };
 }
 
-/** Logs nothing for a shed request, because under overload that would cost more than answering it. */
+/** Logs one line for a request, and none for a shed one, because under overload that would cost more than answering it. */
 export class UrlOmittingLogController extends LogController {
   override incomingRequest(): void {
-    // `registerLoadShedding` logs the requests that it admits.
+    // `requestCompleted` logs the method and route.
+  }
+
+  override requestCompleted(error: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
+    if (request.isShed) return;
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+    else reply.log.info(fields, 'request completed');
   }
 
   override isLogDisabled(request: FastifyRequest): boolean {

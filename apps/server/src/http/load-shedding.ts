@@ -95,7 +95,7 @@ export function registerLoadShedding(server: Server): void {
       shedCount += 1;
       return sendBusyResponse(reply);
     }
-    request.log.info({ req: request }, 'incoming request');
+    request.log.debug({ req: request }, 'Request was admitted');
     if (!policy) return done();
 
     async function runRequest(): Promise<void> {

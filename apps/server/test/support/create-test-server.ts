@@ -35,7 +35,7 @@ export async function createTestServer(databaseUrl, { clock = createTestClock(),
   const dependencies = await createDependencies(
     config,
     clock,
-    createLogger('info', { write: (line) => logLines.push(line) }),
+    createLogger('debug', { write: (line) => logLines.push(line) }),
   );
   const httpServer = createServer(dependencies);
   configureServer?.(httpServer);
