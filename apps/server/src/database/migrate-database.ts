@@ -21,6 +21,7 @@ import * as contactConfirmations from './migrations/018-contact-confirmations.ts
 import * as listingPinIndex from './migrations/019-listing-pin-index.ts';
 import * as furnishingAndAgentFee from './migrations/020-furnishing-and-agent-fee.ts';
 import * as importKeys from './migrations/021-import-keys.ts';
+import * as listingCells from './migrations/022-listing-cells.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -44,6 +45,7 @@ const MIGRATIONS = {
   '019-listing-pin-index': listingPinIndex,
   '020-furnishing-and-agent-fee': furnishingAndAgentFee,
   '021-import-keys': importKeys,
+  '022-listing-cells': listingCells,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 /** Inserts one copy of `listing` for each element of `columnOverrides`, and returns the ids. */
 export async function insertListingCopies({ database }, listing, columnOverrides) {
-  const { publicPoint, ...row } = await database
+  const { publicPoint, publicCell, ...row } = await database
     .selectFrom('listings')
     .selectAll()
     .where('id', '=', listing.id)

@@ -88,11 +88,6 @@ export function toBounds({ firstRow, lastRow, firstColumn, lastColumn }: GridExt
   };
 }
 
-/** Encloses every home within a walk or one ride of `workplace`. */
-export function getOneRideBounds(workplace: Coordinates): Bounds {
-  return toBounds(getExtent(listCircles(workplace)));
-}
-
 /**
  * Marks every rounded pin that is within a walk or one ride of `workplace`. PostgreSQL then reads one bit for a
  * listing, where it would otherwise measure the distance to as many as 2,500 stops.

@@ -7,7 +7,9 @@ import type { NearbyAreaList, SearchFilters } from '@house-hunting/domain/search
 import type { Dependencies } from '../../dependencies.ts';
 import type { SummaryRow } from '../listings/listing-mappers.ts';
 import { selectMatches } from './search-matches.ts';
-import { countListings, listNearestListings } from './search-repository.ts';
+import { createNearestFirstOrder } from './search-orders.ts';
+import { selectWideAreaPage } from './search-page-queries.ts';
+import { countListings, readPage } from './search-repository.ts';
 
 const NEAREST_LISTING_COUNT = 60;
 const MAX_NEARBY_AREA_COUNT = 4;
@@ -29,9 +31,11 @@ export async function listNearbyAreas(
 
   const rows: SummaryRow[] = [];
   for (const origin of origins) {
-    const matches = selectMatches({ ...filters, bounds: getBoundsAround(origin, MAX_DISTANCE_KM) }, viewer?.id, now);
-    const query = { near: origin, hasNearbyMatches: true, limit: NEAREST_LISTING_COUNT };
-    rows.push(...(await listNearestListings(database, matches, query)).rows);
+    const bounds = getBoundsAround(origin, MAX_DISTANCE_KM);
+    const matches = selectMatches({ ...filters, bounds }, viewer?.id, now);
+    const pageQuery = { order: createNearestFirstOrder(origin, true), limit: NEAREST_LISTING_COUNT };
+    const page = selectWideAreaPage({ matchesToCount: matches, subsets: [matches] }, pageQuery);
+    rows.push(...(await readPage(database, page, pageQuery)).rows);
   }
   const candidates = [...new Set(rows.map(getListingArea))]
     .filter((area) => !origins.includes(area))

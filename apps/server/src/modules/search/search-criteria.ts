@@ -10,11 +10,21 @@ import type { AreaCriteria, SearchCriteria } from '../../database/tables.ts';
 const DAYS_PER_WEEK = 7;
 const THREE_OR_MORE_BEDROOMS = Array.from({ length: MAX_BEDROOM_COUNT - 2 }, (_, index) => index + 3);
 
+function listAreas(areaTexts: string[]): Area[] {
+  return [...new Set(areaTexts.flatMap((text): Area | [] => findArea(text) ?? []))];
+}
+
+/** The estates and towns that `areaTexts` name, in the order of `areaCircles`. */
+export function listSmallAreas(areaTexts: string[]): Area[] {
+  return listAreas(areaTexts).filter((area) => area.kind !== 'county');
+}
+
 function toAreaCriteria(areaTexts: string[]): AreaCriteria {
-  const areas = [...new Set(areaTexts.flatMap((text): Area | [] => findArea(text) ?? []))];
-  const smallAreas = areas.filter((area) => area.kind !== 'county');
+  const smallAreas = listSmallAreas(areaTexts);
   return {
-    counties: areas.filter((area) => area.kind === 'county').map((area) => area.county),
+    counties: listAreas(areaTexts)
+      .filter((area) => area.kind === 'county')
+      .map((area) => area.county),
     areaCircles: smallAreas.map((area) => toCircle(area, area.radiusKm)),
     areaCounties: smallAreas.map((area) => area.county),
     areaKeys: smallAreas.map((area) => normalizeAreaName(getAreaLabel(area))),

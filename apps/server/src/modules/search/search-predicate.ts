@@ -1,3 +1,5 @@
+import type { Area } from '@house-hunting/domain/gazetteer/areas';
+import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
 import type { SearchFilters, SearchQuery } from '@house-hunting/domain/search/search-schemas';
 import { sql, type RawBuilder } from 'kysely';
 import { toBox } from '../../database/geometry.ts';
@@ -5,12 +7,19 @@ import type { AreaCriteria, SearchCriteria } from '../../database/tables.ts';
 import { createOneRidePredicate } from '../commutes/one-ride-predicate.ts';
 import { isBookable } from '../listings/bookable.ts';
 import { isOwnerNotBlockedBy } from '../users/blocked-user-repository.ts';
-import { toSearchCriteria } from './search-criteria.ts';
+import { listAreaCells } from './area-cells.ts';
+import { listSmallAreas, toSearchCriteria } from './search-criteria.ts';
 
 type SearchPredicate = RawBuilder<boolean>;
 type CriterionName = keyof SearchCriteria;
 /** Gives a query parameter for a search, and a column for an alert. */
 type GetOperand = (name: CriterionName) => unknown;
+
+interface AreaCondition {
+  isInArea: SearchPredicate;
+  /** Follows from `isInArea`, and lets an index find its rows. */
+  indexCondition?: SearchPredicate;
+}
 
 function listConditions(getOperand: GetOperand): [CriterionName, SearchPredicate][] {
   return [
@@ -27,15 +36,19 @@ function listConditions(getOperand: GetOperand): [CriterionName, SearchPredicate
 }
 
 /** A listing is in the searched areas if one of these is true. Each has an index of its own. */
-function listAreaConditions(criteria: AreaCriteria): SearchPredicate[] {
+function listAreaConditions(criteria: AreaCriteria, smallAreas: Area[]): AreaCondition[] {
   const { counties, areaCircles, areaCounties, areaKeys, areaPatterns } = criteria;
   return [
-    ...counties.map((county) => sql<boolean>`listings.county = ${county}`),
-    ...areaCircles.map((circle) => sql<boolean>`listings.public_point <@ ${circle}::circle`),
-    ...areaKeys.map(
-      (key, index) => sql<boolean>`listings.county = ${areaCounties[index]} AND listings.area_key = ${key}`,
-    ),
-    ...areaPatterns.map((pattern) => sql<boolean>`listings.area_name ILIKE ${pattern}`),
+    ...counties.map((county) => ({ isInArea: sql<boolean>`listings.county = ${county}` })),
+    // The operator `<@` would select the GiST index, which cannot skip entries by bedrooms or rent.
+    ...smallAreas.map((area, index) => ({
+      isInArea: sql<boolean>`pt_contained_circle(listings.public_point, ${areaCircles[index]}::circle)`,
+      indexCondition: sql<boolean>`listings.public_cell = ANY(${listAreaCells(area)})`,
+    })),
+    ...areaKeys.map((key, index) => ({
+      isInArea: sql<boolean>`listings.county = ${areaCounties[index]} AND listings.area_key = ${key}`,
+    })),
+    ...areaPatterns.map((pattern) => ({ isInArea: sql<boolean>`listings.area_name ILIKE ${pattern}` })),
   ];
 }
 
@@ -70,11 +83,11 @@ export function listSearchPredicates(
   if (viewerId !== undefined) conditions.push(isOwnerNotBlockedBy(viewerId));
   if (filters.workplace && filters.maxRides) conditions.push(createOneRidePredicate(filters.workplace));
 
-  const areaConditions = listAreaConditions(criteria);
+  const areaConditions = listAreaConditions(criteria, listSmallAreas(normalizeSearchFilters(filters).areas ?? []));
   if (areaConditions.length === 0) return [joinConditions(conditions)];
-  return areaConditions.map((areaCondition, index) => {
-    const exclusions = areaConditions.slice(0, index).map((earlierCondition) => sql`(${earlierCondition}) IS NOT TRUE`);
-    return joinConditions([areaCondition, ...exclusions, ...conditions]);
+  return areaConditions.map(({ isInArea, indexCondition }, index) => {
+    const exclusions = areaConditions.slice(0, index).map((earlier) => sql`(${earlier.isInArea}) IS NOT TRUE`);
+    return joinConditions([...(indexCondition ? [indexCondition] : []), isInArea, ...exclusions, ...conditions]);
   });
 }
 

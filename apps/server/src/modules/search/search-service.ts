@@ -14,17 +14,21 @@ import {
   type SearchPage,
   type SearchQuery,
 } from '@house-hunting/domain/search/search-schemas';
-import type { Database } from '../../database/database.ts';
-import type { RowPage } from '../../database/paging.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getOneRideBounds } from '../commutes/one-ride-grid.ts';
 import { summarizeCommute } from '../commutes/plan-commute.ts';
-import { toListingSummary, type SummaryRow } from '../listings/listing-mappers.ts';
+import { toListingSummary } from '../listings/listing-mappers.ts';
 import { listGridCells } from './map-grid.ts';
 import { countListingsByRentBucket, findMatchBounds, listCellMarkers } from './search-aggregate-repository.ts';
-import { toSearchCriteria } from './search-criteria.ts';
-import { restrictMatches, selectMatches, selectMatchesToCount, type SearchMatches } from './search-matches.ts';
-import { countListings, listCheapestListings, listNearestListings, listNewestListings } from './search-repository.ts';
+import { listMatchSubsets, selectMatches, selectMatchesToCount } from './search-matches.ts';
+import { CHEAPEST_FIRST, createNearestFirstOrder, NEWEST_FIRST, type SearchOrder } from './search-orders.ts';
+import { selectSmallAreaPage, selectWideAreaPage } from './search-page-queries.ts';
+import { countListings, readPage } from './search-repository.ts';
+
+/** True for a search of estates and towns only, whose matches are few enough to read in full. */
+function isSmallArea(filters: SearchFilters): boolean {
+  const { areas } = normalizeSearchFilters(filters);
+  return areas !== undefined && areas.map(findArea).every((area) => area !== undefined && area.kind !== 'county');
+}
 
 /** True for a search of the whole country, or of the county that contains `point`. */
 function coversCountyOf(point: Coordinates, filters: SearchFilters): boolean {
@@ -32,20 +36,11 @@ function coversCountyOf(point: Coordinates, filters: SearchFilters): boolean {
   return areas.map(findArea).every((area) => area?.kind === 'county' && area.county === findNearestArea(point).county);
 }
 
-function listSortedListings(
-  database: Database,
-  matches: SearchMatches,
-  query: SearchQuery,
-): Promise<RowPage<SummaryRow>> {
-  const { sort } = query;
+function getSearchOrder(query: SearchQuery): SearchOrder {
   const near = query.near ?? query.workplace;
-  if (sort === 'cheapest') return listCheapestListings(database, matches, query);
-  if (sort === 'newest' || !near) return listNewestListings(database, matches, query);
-
-  // Without bounds, a search with few matches would walk the index of the whole country.
-  const bounds = query.workplace && query.maxRides && getOneRideBounds(query.workplace);
-  const hasNearbyMatches = coversCountyOf(near, query);
-  return listNearestListings(database, restrictMatches(matches, bounds), { ...query, near, hasNearbyMatches });
+  if (query.sort === 'cheapest') return CHEAPEST_FIRST;
+  if (query.sort === 'newest' || !near) return NEWEST_FIRST;
+  return createNearestFirstOrder(near, coversCountyOf(near, query));
 }
 
 export async function searchListings(
@@ -54,18 +49,17 @@ export async function searchListings(
   query: SearchQuery,
 ): Promise<SearchPage> {
   const now = clock.now();
-  const matches = selectMatches(query, viewer?.id, now);
-  const { rows, nextCursor } = await listSortedListings(database, matches, query);
+  const pageQuery = { order: getSearchOrder(query), cursor: query.cursor, limit: query.limit };
+  const matchesToCount = selectMatchesToCount(query, viewer?.id, now);
+  const candidates = isSmallArea(query)
+    ? selectSmallAreaPage(matchesToCount, pageQuery)
+    : selectWideAreaPage({ matchesToCount, subsets: listMatchSubsets(query, viewer?.id, now) }, pageQuery);
+
+  const { rows, nextCursor, listingCount } = await readPage(database, candidates, pageQuery);
   const listings = rows
     .map((row) => toListingSummary(row, config.publicUrl))
     .map((listing) => ({ ...listing, commute: query.workplace && summarizeCommute(listing, query.workplace) }));
-  if (query.cursor !== undefined) return { listings, nextCursor };
-  if (!nextCursor) return { listings, nextCursor, listingCount: rows.length };
-  return {
-    listings,
-    nextCursor,
-    listingCount: await countListings(database, selectMatchesToCount(query, viewer?.id, now)),
-  };
+  return { listings, nextCursor, listingCount: query.cursor === undefined ? listingCount : undefined };
 }
 
 export async function getListingCount(
@@ -104,7 +98,6 @@ export async function listMapMarkers(
   { bounds, ...filters }: MapQuery,
 ): Promise<MapMarkerList> {
   const matches = selectMatches(filters, viewer?.id, clock.now());
-  const { areaCircles, counties } = toSearchCriteria(filters);
-  const isSmallArea = areaCircles.length > 0 && counties.length === 0;
-  return { markers: await listCellMarkers(database, matches, { cells: listGridCells(bounds), isSmallArea }) };
+  const grid = { cells: listGridCells(bounds), isSmallArea: isSmallArea(filters) };
+  return { markers: await listCellMarkers(database, matches, grid) };
 }
