@@ -1,5 +1,6 @@
 import type { DevicePhotos, KeyValueStorage } from '../../device/device';
-import { draftStateSchema, EMPTY_DRAFT_STATE, listDraftPhotoKeys, type DraftStore } from './listing-drafts';
+import { EMPTY_DRAFT_STATE, listDraftPhotoKeys, type DraftStore } from './listing-drafts';
+import { loadDraftStore } from './load-draft-store';
 import { EMPTY_LOCAL_SAVED_STATE, localSavedStateSchema, type LocalSavedStore } from './local-saved-listings';
 import { EMPTY_PASTED_ADVERT_STATE, pastedAdvertStateSchema, type PastedAdvertState } from './pasted-advert';
 import { loadPersistedStore, type PersistedStore } from './persisted-store';
@@ -21,7 +22,7 @@ export async function loadUserStorage(storage: KeyValueStorage, userId: string):
   const cache = new PersistentCache(storage, userId);
   const [preferenceStore, draftStore, unsentNoteStore, localSavedStore, pastedAdvertStore] = await Promise.all([
     loadPersistedStore(storage, `preferences.v1.${userId}`, preferencesSchema, DEFAULT_PREFERENCES),
-    loadPersistedStore(storage, `drafts.v1.${userId}`, draftStateSchema, EMPTY_DRAFT_STATE),
+    loadDraftStore(storage, userId),
     loadPersistedStore(storage, `unsent-notes.v1.${userId}`, unsentNoteStateSchema, EMPTY_UNSENT_NOTE_STATE),
     loadPersistedStore(storage, `saved-listings.v1.${userId}`, localSavedStateSchema, EMPTY_LOCAL_SAVED_STATE),
     loadPersistedStore(storage, `pasted-advert.v1.${userId}`, pastedAdvertStateSchema, EMPTY_PASTED_ADVERT_STATE),

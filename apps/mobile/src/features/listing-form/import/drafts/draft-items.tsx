@@ -1,3 +1,4 @@
+import { formatSize } from '@house-hunting/domain/listings/listing-texts';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { useSignedInState } from '../../../../api/signed-in-provider';
 import { saveDraft, type ImportedDraft } from '../../../../api/storage/listing-drafts';
 import { joinParts } from '../../../../components/join-parts';
 import { STEP_INDEXES } from '../../../../components/listing/listing-form-values';
-import { formatSize } from '../../../../components/listing/listing-labels';
 import { useAppNavigation } from '../../../../components/routes';
 import { Button } from '../../../../ui/button';
 import { IconButton } from '../../../../ui/icon-button';

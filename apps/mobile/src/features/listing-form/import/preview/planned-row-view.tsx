@@ -1,10 +1,10 @@
+import { formatSize } from '@house-hunting/domain/listings/listing-texts';
 import { formatKes, formatNumber } from '@house-hunting/domain/money/kes';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatAmountInput } from '../../../../components/forms/format-amount-input';
-import { formatSize } from '../../../../components/listing/listing-labels';
 import type { BadgeProps } from '../../../../ui/badge';
 import { Caption } from '../../../../ui/text';
 import { UnitSummary } from '../building-list';
