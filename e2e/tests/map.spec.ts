@@ -5,6 +5,7 @@ import { getListingCard, submitSearch } from './support/browse.ts';
 import { recordRequests } from './support/device.ts';
 import { dragElement } from './support/gestures.ts';
 import { LOCATIONS } from './support/locations.ts';
+import { simulateOutdatedWebView } from './support/outdated-web-view.ts';
 
 function getMarker(app, label) {
   return app.getMap().getByRole('button', { name: label, exact: true });
@@ -82,4 +83,26 @@ test('the map shows the circle and area names when tiles return 403', async ({ a
   await expect(app.getMap().locator('.approximate-circle')).toBeVisible();
   await expect(app.getMap().getByText('Ruaka', { exact: true })).toBeVisible();
   await expect(app.getMap().locator('img').filter({ visible: true })).toHaveCount(0);
+});
+
+test("the map's labels use the app's font", async ({ app, server }) => {
+  const listing = await createApprovedListing(server, LOCATIONS.ruaka);
+
+  await app.launchApp(await createUser(server), { listingId: listing.id });
+
+  const label = app.getMap().getByText('Ruaka', { exact: true });
+  const loadedFamilies = await label.evaluate(async (element) => {
+    const fontFaces = await document.fonts.load(getComputedStyle(element).font);
+    return fontFaces.map(({ family }) => family);
+  });
+  expect(loadedFamilies).toEqual(['Figtree']);
+});
+
+test('the map asks for an update in a WebView older than Chrome 69', async ({ app, server }) => {
+  const listing = await createApprovedListing(server, LOCATIONS.ruaka);
+  await simulateOutdatedWebView(app);
+
+  await app.launchApp(await createUser(server), { listingId: listing.id });
+
+  await expect(app.getText(/update Android System WebView/)).toBeVisible();
 });
