@@ -115,6 +115,14 @@ describe('Book', () => {
     expect(screen.getByRole('button', { name: PAY_LABEL })).toBeOnTheScreen();
   });
 
+  it("continues to Pay when the restart repeats the listing's link", async () => {
+    await restartApp(await tapBookAsGuest(), createLinkedDevice(LISTING_URL));
+
+    await completeSignIn();
+
+    expect(screen.getByRole('button', { name: PAY_LABEL })).toBeOnTheScreen();
+  });
+
   it('is forgotten at a launch 30 minutes later', async () => {
     const app = await tapBookAsGuest();
     jest.setSystemTime(Date.now() + 30 * millisecondsInMinute);
