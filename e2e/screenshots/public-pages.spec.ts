@@ -59,3 +59,21 @@ for (const language of LANGUAGES) {
     await capturePage('broken-link', listingPath.slice(0, -9));
   });
 }
+
+test('sharing in the app', async ({ app, server, captureScreen }) => {
+  const listings = await createListings(server);
+  await markListingLet(server, listings[3]);
+
+  await app.page.goto(`${server.url}/#${getComparisonPath(listings.map(({ id }) => id))}`);
+  await captureScreen('compare-from-link', '1 home in this link is not listed now.');
+
+  await app.launchApp(listings[0].owner);
+  await app.openTab('My Listings');
+  await app.tapButton(/^Actions for/);
+  await captureScreen('my-listings-menu-share', 'Share');
+});
+
+test('a legal page', async ({ app, server, captureScreen }) => {
+  await app.page.goto(`${server.url}/legal/refunds`);
+  await captureScreen('page-legal', 'Refund policy');
+});
