@@ -23,7 +23,7 @@ demoTest('maps in an outdated WebView', async ({ app, demo, captureScreen }) => 
   await simulateOutdatedWebView(app);
   await app.launchApp(demo.seeker);
   await getListingCards(app).first().click();
-  await captureScreen('detail-outdated-web-view', 'Open Play Store', { scrollTarget: app.getText(/To see the map/) });
+  await captureScreen('detail-outdated-web-view', 'Open Play Store', { scrollTarget: app.getText('The area') });
   await app.tapButton('Go back');
   await app.tapButton('Map');
   await captureScreen('map-outdated-web-view', 'Open Play Store');
