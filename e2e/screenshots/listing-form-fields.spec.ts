@@ -17,11 +17,17 @@ test('another unit, with the usual rent', async ({ app, server, captureScreen })
   await app.fillField('Rent per month', '24,000');
   await app.tapCheckbox('1 month');
   await app.tapCheckbox('7');
-  await captureScreen('form-usual-rent', /usually ask/);
-  await captureScreen('form-suggested-title', /^We suggest one/, { scrollTarget: app.getText('Description') });
+  await captureScreen('form-usual-rent', /^Similar homes nearby/);
+  await captureScreen('form-suggested-title', /^We suggest one/, {
+    scrollTarget: app.getText('Add toilet, floor and more'),
+  });
 
   await app.tapButton('Next');
-  await captureScreen('form-location-usual-rent', /^You ask/, { scrollTarget: app.getText('County') });
+  await captureScreen('form-location-usual-rent', /^You ask/, { scrollTarget: app.getText(/^You ask/) });
+
+  await app.tapButton('Next');
+  const addUnitLabel = 'Send, then add another unit here';
+  await captureScreen('form-add-another-unit', addUnitLabel, { scrollTarget: app.getText(addUnitLabel) });
 });
 
 test("an agent's furnished listing", async ({ app, server, captureScreen }) => {
@@ -37,6 +43,6 @@ test("an agent's furnished listing", async ({ app, server, captureScreen }) => {
   });
   await app.launchApp(await createUser(server), { listingId: id });
 
-  await captureScreen('detail-furnished', 'Partly furnished', { scrollTarget: app.getText('Furniture') });
+  await captureScreen('detail-furnished', 'Partly furnished', { scrollTarget: app.getText('Verified') });
   await captureScreen('detail-agent-fee', 'Listed by an agent', { scrollTarget: app.getText('Amenities') });
 });

@@ -110,7 +110,7 @@ describe('the details step', () => {
 });
 
 describe('the usual rent', () => {
-  const USUAL_RENT_TEXT = 'Homes like this nearby usually ask KES 7,000 to 10,000.';
+  const USUAL_RENT_TEXT = 'Similar homes nearby ask KES 7,000 to 10,000.';
 
   async function renderPinnedBedsitter() {
     const app = await renderDetailsStep();

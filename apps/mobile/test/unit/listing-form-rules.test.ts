@@ -3,6 +3,7 @@ import { EMPTY_FORM_VALUES } from '../../src/components/listing/listing-form-val
 import { rebaseDraft } from '../../src/components/listing/rebase-draft';
 import { listInvalidFields } from '../../src/features/listing-form/form-validation';
 import { getAreaChanges, getPinChanges } from '../../src/features/listing-form/location/location-changes';
+import { prefillDraft } from '../../src/features/listing-form/prefill-values';
 import { applyChangesWithTitle } from '../../src/features/listing-form/suggested-title';
 
 const KILIMANI_PIN = { lat: -1.2897, lng: 36.7856 };
@@ -62,6 +63,13 @@ it('listInvalidFields returns the fields in the order of the form', () => {
   const errors = { contacts: [undefined, { phone: 'Invalid' }], depositNote: 'Invalid', description: 'Invalid' };
 
   expect(listInvalidFields(errors)).toEqual(['description', 'depositNote', 'contacts.1.phone']);
+});
+
+it('prefillDraft sets the consent of an edit whose only contact is the lister', () => {
+  const listerContact = { name: 'Amina Otieno', role: 'landlord', phone: '+254712345678' };
+  const values = { ...KILIMANI_VALUES, contacts: [listerContact], hasContactConsent: false };
+
+  expect(prefillDraft({ values, original: { values } }, listerContact).values.hasContactConsent).toBe(true);
 });
 
 describe('rebaseDraft', () => {

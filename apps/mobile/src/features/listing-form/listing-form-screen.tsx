@@ -37,7 +37,7 @@ import { useDraftPhotos } from './photos/use-draft-photos';
 import { usePhotoDownloads } from './photos/use-photo-downloads';
 import { usePhotoPicker } from './photos/use-photo-picker';
 import { usePhotoUploads } from './photos/use-photo-uploads';
-import { prefillValues } from './prefill-values';
+import { prefillDraft, prefillValues } from './prefill-values';
 import { StepHeading } from './step-heading';
 import { StepProgress } from './step-progress';
 import { useDraftOriginal } from './use-draft-original';
@@ -51,13 +51,9 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
   const { draftStore } = useSignedInState().storage;
   const { listerContact } = useKnownContacts();
   const [emptyValues] = useState(() => prefillValues(EMPTY_FORM_VALUES, listerContact));
-  const [initialDraft] = useState(() => {
-    const openedDraft = findDraft(draftStore, route.params.draft.listingId) ?? route.params.draft;
-    // An imported draft is submitted without its contacts step being seen, so it must not gain a contact unasked.
-    return openedDraft.original || openedDraft.importedRow
-      ? openedDraft
-      : { ...openedDraft, values: prefillValues(openedDraft.values, listerContact) };
-  });
+  const [initialDraft] = useState(() =>
+    prefillDraft(findDraft(draftStore, route.params.draft.listingId) ?? route.params.draft, listerContact),
+  );
   const formikRef = useRef<FormikProps<FieldValues>>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const locationStepRef = useRef<LocationStepHandle>(null);

@@ -1,5 +1,5 @@
 import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
-import type { ListingFormValues } from '../../api/storage/listing-drafts';
+import type { ListingDraft, ListingFormValues } from '../../api/storage/listing-drafts';
 import { toFormContact } from '../../components/listing/listing-form-values';
 import { applyContacts } from './contacts/contact-consent';
 import { applyChangesWithTitle } from './suggested-title';
@@ -9,4 +9,15 @@ export function prefillValues(values: ListingFormValues, listerContact: Contact)
   const hasContact = values.contacts.some(({ name, phone }) => name !== '' || phone !== '');
   const contacts = hasContact ? values.contacts : [toFormContact(listerContact)];
   return { ...applyContacts(values, contacts, listerContact.phone), title: applyChangesWithTitle(values, {}).title };
+}
+
+/** An edit keeps its title and contacts, but the form hides the consent of a sole lister there too, so it is set. */
+export function prefillDraft(draft: ListingDraft, listerContact: Contact): ListingDraft {
+  const { values, original } = draft;
+  return {
+    ...draft,
+    values: original
+      ? applyContacts(values, values.contacts, listerContact.phone)
+      : prefillValues(values, listerContact),
+  };
 }

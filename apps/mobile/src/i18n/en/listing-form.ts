@@ -57,8 +57,8 @@ export const listingForm = {
     vacantUnitCount: 'How many are vacant?',
   },
   usualRent: {
-    range: 'Homes like this nearby usually ask {{min}} to {{max}}.',
-    amount: 'Homes like this nearby usually ask about {{amount}}.',
+    range: 'Similar homes nearby ask {{min}} to {{max}}.',
+    amount: 'Similar homes nearby ask about {{amount}}.',
     ownRent: 'You ask {{amount}}',
   },
   facts: {
@@ -105,7 +105,7 @@ export const listingForm = {
     phone: 'Phone number',
     ownNumber: 'My number',
     add: 'Add another contact',
-    agentFeeHint: 'What the tenant pays the agent, once. Enter 0 if nothing.',
+    agentFeeHint: 'The tenant pays it once. Enter 0 if there is none.',
     agentFeeRequired: "Enter the agent's fee, or 0 if there is none",
     consent: 'Each contact agreed to be listed',
     preview: 'How it will look',
