@@ -13,13 +13,16 @@ interface StartOptionHeadingProps {
   icon: LucideIcon;
   title: string;
   detail: string;
+  /** The enclosing button gives `detail` to screen readers as its hint. */
+  isDetailHint?: boolean;
 }
 
 /** `children` go at its end. */
-function StartOptionHeading({
+export function StartOptionHeading({
   icon: Icon,
   title,
   detail,
+  isDetailHint,
   children,
 }: PropsWithChildren<StartOptionHeadingProps>): ReactElement {
   const colors = useColors();
@@ -31,7 +34,7 @@ function StartOptionHeading({
       </Column>
       <Column fill>
         <Text weight="bold">{title}</Text>
-        <Caption>{detail}</Caption>
+        <Caption aria-hidden={isDetailHint}>{detail}</Caption>
       </Column>
       {children}
     </Row>
@@ -43,7 +46,7 @@ export function StartOption({ onPress, ...headingProps }: StartOptionHeadingProp
   return (
     <Touchable aria-label={headingProps.title} accessibilityHint={headingProps.detail} onPress={() => onPress()}>
       <Card>
-        <StartOptionHeading {...headingProps}>
+        <StartOptionHeading {...headingProps} isDetailHint>
           <ChevronRightIcon size={20} color={colors.textSecondary} />
         </StartOptionHeading>
       </Card>
