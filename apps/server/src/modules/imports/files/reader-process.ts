@@ -17,7 +17,7 @@ function formatCell(value: unknown): string {
   if (typeof value === 'number') return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
   return String(value ?? '')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .trim()
     .slice(0, MAX_CELL_LENGTH)
     .replace(/[^\S\n]+/g, ' ')
