@@ -17,8 +17,8 @@ interface PreviewInput {
   publicUrl: string;
 }
 
-// Few enough that a payment callback waits only milliseconds.
-const ITEMS_PER_TURN = 10;
+// Each query of a payment callback can wait for one turn, and an item takes up to 2 ms.
+const ITEMS_PER_TURN = 4;
 
 async function mapInTurns<Item, Result>(
   items: Item[],
