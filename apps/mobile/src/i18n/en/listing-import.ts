@@ -59,7 +59,7 @@ export const listingImport = {
     missing_value: '{{field}} is blank',
     unreadable_value: '{{field}} says “{{value}}”',
     invalid_value: '{{field}} says “{{value}}”',
-    short_map_link: 'The map link is a short one',
+    short_map_link: 'A short map link gives no pin',
     duplicate_row: 'Same home as row {{otherRowNumber}}',
     building_conflict: '{{field}} differs from row {{otherRowNumber}}',
     different_home: 'This reference belongs to another size of home',
@@ -117,6 +117,7 @@ export const listingImport = {
     draftMessage: 'New homes are drafts on this phone. Nobody sees them until you submit them.',
     openDrafts: 'Finish the drafts',
     totals: {
+      refused: 'Not saved, see below',
       new: 'New drafts',
       updated: 'Updated',
       inReview: 'Of those, in review',

@@ -72,7 +72,7 @@ export const listingImport = {
     missing_value: '{{field}} haijajazwa',
     unreadable_value: '{{field}} inasema “{{value}}”',
     invalid_value: '{{field}} inasema “{{value}}”',
-    short_map_link: 'Link ya ramani ni ile fupi',
+    short_map_link: 'Link fupi ya ramani haina pini',
     duplicate_row: 'Ni nyumba ile ile ya mstari {{otherRowNumber}}',
     building_conflict: '{{field}} ni tofauti na mstari {{otherRowNumber}}',
     different_home: 'Namba hii ni ya nyumba ya ukubwa mwingine',
@@ -130,6 +130,7 @@ export const listingImport = {
     draftMessage: 'Nyumba mpya ni draft kwenye simu hii. Hakuna anayeziona hadi uzitume.',
     openDrafts: 'Malizia draft',
     totals: {
+      refused: 'Hazikuwekwa, ona chini',
       new: 'Draft mpya',
       updated: 'Zilizobadilika',
       inReview: 'Kati ya hizo, zinakaguliwa',

@@ -97,11 +97,19 @@ export function BuildingHeader({
 interface UnitSummaryProps {
   photo: DraftPhoto | undefined;
   title: string;
+  /** Tells apart a building's homes of one size. */
+  subtitle: string | undefined;
   badges: BadgeProps[];
 }
 
 /** `children` are the lines below the title. */
-export function UnitSummary({ photo, title, badges, children }: PropsWithChildren<UnitSummaryProps>): ReactElement {
+export function UnitSummary({
+  photo,
+  title,
+  subtitle,
+  badges,
+  children,
+}: PropsWithChildren<UnitSummaryProps>): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -116,6 +124,7 @@ export function UnitSummary({ photo, title, badges, children }: PropsWithChildre
       <Column fill gap="xs">
         <View>
           <Text weight="bold">{title}</Text>
+          {subtitle !== undefined && <Caption numberOfLines={1}>{subtitle}</Caption>}
           {children}
         </View>
         <Row gap="xs" wrap>

@@ -73,6 +73,7 @@ export function DraftRow({ draft, onDiscard }: { draft: ImportedDraft; onDiscard
         <UnitSummary
           photo={values.photos[0]}
           title={type === null || bedrooms === null ? values.title : formatSize({ type, bedrooms })}
+          subtitle={'title' in draft.importedRow.sheetHashes ? values.title : undefined}
           badges={firstGap ? listGapBadges(values) : [{ label: t('listingImport.drafts.ready'), tone: 'primary' }]}
         >
           <Caption>

@@ -1,11 +1,16 @@
+import { useFocusEffect } from '@react-navigation/native';
 import CheckIcon from 'lucide-react-native/icons/check';
 import InfoIcon from 'lucide-react-native/icons/info';
 import TrashIcon from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useSignedInState } from '../../../../api/signed-in-provider';
-import { deleteDrafts, isImportedDraft, type ImportedDraft } from '../../../../api/storage/listing-drafts';
+import {
+  deleteDrafts,
+  isImportedDraft,
+  type DraftStore,
+  type ImportedDraft,
+} from '../../../../api/storage/listing-drafts';
 import { useAction } from '../../../../api/use-action';
 import { ActionSheet } from '../../../../components/actions/action-sheet';
 import type { ScreenProps } from '../../../../components/routes';
@@ -34,13 +39,23 @@ function compareDrafts(first: ImportedDraft, second: ImportedDraft): number {
   return first.importedRow.rowNumber - second.importedRow.rowNumber || (first.listingId < second.listingId ? -1 : 1);
 }
 
+/** Follows the store only while the screen is focused, so that the form's autosave does not render the list behind it. */
+function useImportedDrafts(draftStore: DraftStore): ImportedDraft[] {
+  const [drafts, setDrafts] = useState(draftStore.getState().drafts);
+  useFocusEffect(
+    useCallback(() => {
+      setDrafts(draftStore.getState().drafts);
+      return draftStore.subscribe((state) => setDrafts(state.drafts));
+    }, [draftStore]),
+  );
+  return drafts.filter(isImportedDraft).sort(compareDrafts);
+}
+
 export function ImportedDraftsScreen({ navigation }: ScreenProps<'ImportedDrafts'>): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const { draftStore } = useSignedInState().storage;
-  const drafts = useStore(draftStore, (state) => state.drafts)
-    .filter(isImportedDraft)
-    .sort(compareDrafts);
+  const drafts = useImportedDrafts(draftStore);
   const [selectedFilter, setFilter] = useState<(typeof FILTERS)[number]>();
   const [openSheet, setOpenSheet] = useState<'submit' | (typeof COMMON_GAPS)[number]>();
   const [idsToDiscard, setIdsToDiscard] = useState<string[]>();

@@ -7,7 +7,6 @@ import {
   saveDraft,
   type DraftPhoto,
   type DraftStore,
-  type ListingDraft,
 } from '../../../../api/storage/listing-drafts';
 import type { DevicePhotos } from '../../../../device/device';
 import { parseFormValues } from '../../form-validation';
@@ -21,35 +20,37 @@ interface SubmitContext {
 /** Stores each upload in the draft at once, so that no interruption repeats it. */
 async function uploadPhotos(
   { apiClient, devicePhotos, draftStore }: SubmitContext,
-  initialDraft: ListingDraft,
+  listingId: string,
   needsUpload: (photo: DraftPhoto) => boolean,
-): Promise<ListingDraft> {
-  let draft = initialDraft;
-  for (const { id, photoKey } of initialDraft.values.photos.filter(needsUpload)) {
+): Promise<void> {
+  for (const { id, photoKey } of findDraft(draftStore, listingId)?.values.photos.filter(needsUpload) ?? []) {
     if (photoKey === undefined) continue;
     const upload = await apiClient.uploadPhoto(await devicePhotos.readPhoto(photoKey));
+    // The lister can cancel the batch during an upload, and then edit or delete the draft.
+    const draft = findDraft(draftStore, listingId);
+    if (!draft) return;
     const photos = draft.values.photos.map((photo) => (photo.id === id ? { ...photo, upload } : photo));
-    draft = { ...draft, values: { ...draft.values, photos } };
-    await saveDraft(draftStore, draft).catch(ignoreError);
+    await saveDraft(draftStore, { ...draft, values: { ...draft.values, photos } }).catch(ignoreError);
   }
-  return draft;
+}
+
+async function sendDraft({ apiClient, devicePhotos, draftStore }: SubmitContext, listingId: string): Promise<void> {
+  const draft = findDraft(draftStore, listingId);
+  if (!draft) return;
+  await apiClient.saveListing(listingId, { ...parseFormValues(draft.values), importKey: draft.importedRow?.importKey });
+  if (findDraft(draftStore, listingId) === draft)
+    await deleteDraft(draftStore, devicePhotos, listingId).catch(ignoreError);
 }
 
 /** Safe to repeat, because the draft keeps its `listingId` and is deleted only after the server has answered. */
 export async function submitDraft(context: SubmitContext, listingId: string): Promise<void> {
-  const { apiClient, devicePhotos, draftStore } = context;
-  const storedDraft = findDraft(draftStore, listingId);
-  if (!storedDraft) return;
-  const saveListing = ({ values, importedRow }: ListingDraft): Promise<unknown> =>
-    apiClient.saveListing(listingId, { ...parseFormValues(values), importKey: importedRow?.importKey });
-
-  const draft = await uploadPhotos(context, storedDraft, (photo) => !photo.upload);
+  await uploadPhotos(context, listingId, (photo) => !photo.upload);
   try {
-    await saveListing(draft);
+    await sendDraft(context, listingId);
   } catch (error) {
     if (!hasErrorCode(error, 'photo_missing')) throw error;
     // The server deletes an upload that no listing has used for 7 days.
-    await saveListing(await uploadPhotos(context, draft, () => true));
+    await uploadPhotos(context, listingId, () => true);
+    await sendDraft(context, listingId);
   }
-  await deleteDraft(draftStore, devicePhotos, listingId).catch(ignoreError);
 }

@@ -15,7 +15,14 @@ import { BuildingList, type BuildingListItem } from '../building-list';
 import type { ImportPlan, PlannedRow } from '../import-plan';
 import { needsReview } from './planned-row-view';
 
-export function ImportSummary({ plan, results }: { plan: ImportPlan; results: ImportUpdateResult[] }): ReactElement {
+interface ImportSummaryProps {
+  plan: ImportPlan;
+  results: ImportUpdateResult[];
+  /** The rows that the lister left out, which `plan` lacks. */
+  excludedCount: number;
+}
+
+export function ImportSummary({ plan, results, excludedCount }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const resultsById = new Map(results.map((result) => [result.listingId, result]));
@@ -24,11 +31,12 @@ export function ImportSummary({ plan, results }: { plan: ImportPlan; results: Im
   const savedRows = plan.rows.filter((row) => row.draft ?? findResult(row)?.outcome === 'applied');
 
   const totals = [
+    { name: 'refused', count: results.filter(({ outcome }) => outcome !== 'applied').length },
     { name: 'new', count: savedRows.filter(({ status }) => status === 'new').length },
     { name: 'updated', count: savedRows.filter(({ status }) => status === 'updated').length },
     { name: 'inReview', count: savedRows.filter((row) => needsReview(row) && findResult(row)?.isInReview).length },
     { name: 'confirmed', count: savedRows.filter(({ status, draft }) => status === 'unchanged' && !draft).length },
-    { name: 'faulty', count: plan.rows.filter(({ status }) => status === 'faulty').length },
+    { name: 'faulty', count: plan.rows.filter(({ status }) => status === 'faulty').length + excludedCount },
     { name: 'missing', count: plan.missingItems.length },
   ] as const;
   const shownTotals = totals.filter(({ count }) => count > 0);

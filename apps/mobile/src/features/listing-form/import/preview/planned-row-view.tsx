@@ -12,6 +12,9 @@ import { listGapBadges } from '../gap-badges';
 import type { PlannedRow } from '../import-plan';
 import { getFaultCause } from './fault-messages';
 
+/** More would take a second line. The list of drafts shows them all. */
+const MAX_GAP_BADGE_COUNT = 2;
+
 /** Whether saving the row sends its listing to a verifier. */
 export function needsReview({ row: { changedFields = [], fields } }: PlannedRow): boolean {
   return fields.vacantUnitCount !== 0 && changedFields.some((name) => name !== 'vacantUnitCount');
@@ -25,7 +28,7 @@ function listBadges(plannedRow: PlannedRow): BadgeProps[] {
   ];
   if (needsReview(plannedRow)) badges.push({ label: t('listingImport.row.needsReview'), tone: 'warning' });
   if (row.update?.vacantUnitCount === 0) badges.push({ label: t('listingImport.row.markedLet'), tone: 'neutral' });
-  return draft ? [...badges, ...listGapBadges(draft.values)] : badges;
+  return draft ? [...badges, ...listGapBadges(draft.values).slice(0, MAX_GAP_BADGE_COUNT)] : badges;
 }
 
 function PreviousValue({ value }: { value: string | number }): ReactElement {
@@ -57,6 +60,7 @@ export function PlannedRowView({ plannedRow }: { plannedRow: PlannedRow }): Reac
     <UnitSummary
       photo={draft?.values.photos[0] ?? listingPhoto}
       title={type ? formatSize({ type, bedrooms }) : (listing?.title ?? '')}
+      subtitle={type && (listing?.title ?? row.fields.title)}
       badges={listBadges(plannedRow)}
     >
       <Caption>

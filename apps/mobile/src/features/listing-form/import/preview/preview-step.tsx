@@ -3,9 +3,9 @@ import type { ImportOptions } from '@house-hunting/domain/imports/import-option-
 import type { ImportFault } from '@house-hunting/domain/imports/import-preview-schemas';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../../api/api-context';
 import { useSignedInState } from '../../../../api/signed-in-provider';
 import { isImportedDraft } from '../../../../api/storage/listing-drafts';
-import { ActionButton } from '../../../../components/actions/action-button';
 import { ActionStatus } from '../../../../components/actions/action-status';
 import { BatchProgressBar } from '../../../../components/actions/batch-progress-bar';
 import { useToastAction } from '../../../../components/actions/use-toast-action';
@@ -32,6 +32,7 @@ interface PreviewStepProps {
 export function PreviewStep({ sheet, onChangeOptions, onEditColumns, onChangeFile }: PreviewStepProps): ReactElement {
   const { t } = useTranslation();
   const { createUuid } = useDevice();
+  const isOffline = useIsOffline();
   const { draftStore } = useSignedInState().storage;
   const { corrections = [], excludedRowNumbers = [] } = sheet.options;
   const [openFault, setOpenFault] = useState<RowFault>();
@@ -56,13 +57,14 @@ export function PreviewStep({ sheet, onChangeOptions, onEditColumns, onChangeFil
     return preview.rows.find((row) => row.rowNumber === rowNumber)?.faults?.find((fault) => fault.field === field);
   }
 
-  if (isSaved) return <ImportSummary plan={plan} results={results} />;
+  if (isSaved) return <ImportSummary plan={plan} results={results} excludedCount={excludedRowNumbers.length} />;
 
   const updateCount = plan.rows.filter(({ row }) => row.update).length;
   const saveCount = plan.rows.filter(({ row, draft }) => row.update ?? draft).length;
   const reviewCount = plan.rows.filter(needsReview).length;
   const newCount = plan.rows.filter(({ status }) => status === 'new').length;
   const hasTooManyDrafts = earlierDraftCount - plan.obsoleteDrafts.length + newCount > MAX_IMPORT_ROW_COUNT;
+  const isBlockedOffline = isOffline && updateCount > 0;
   const canFix = corrections.length < MAX_IMPORT_CORRECTION_COUNT;
 
   return (
@@ -96,12 +98,13 @@ export function PreviewStep({ sheet, onChangeOptions, onEditColumns, onChangeFil
           )
         )}
         {hasTooManyDrafts && <Caption color="error">{t('listingImport.preview.tooManyDrafts')}</Caption>}
-        <ActionStatus error={saveAction.error} />
+        {(isBlockedOffline || Boolean(saveAction.error)) && <ActionStatus error={saveAction.error} />}
         {saveCount > 0 ? (
-          <ActionButton
+          <Button
             label={saveAction.error ? t('listingBatch.resume') : t('listingImport.preview.save', { count: saveCount })}
-            action={saveAction}
-            isDisabled={hasTooManyDrafts || excludeAction.isRunning}
+            onPress={saveAction.runAction}
+            isBusy={saveAction.isRunning}
+            isDisabled={isBlockedOffline || hasTooManyDrafts || excludeAction.isRunning}
           />
         ) : (
           <Button label={t('listingImport.file.pickAnother')} onPress={onChangeFile} />
