@@ -7,8 +7,7 @@ interface FontFile {
   bytes: Buffer;
 }
 
-function readFontFile(subset: string): FontFile {
-  const url = import.meta.resolve(`@fontsource-variable/figtree/files/figtree-${subset}-wght-normal.woff2`);
+function readFontFile(url: string): FontFile {
   const bytes = readFileSync(new URL(url));
   return { name: `figtree-${hash('sha256', bytes).slice(0, 8)}.woff2`, bytes };
 }
@@ -18,9 +17,13 @@ function renderFontFace({ name }: FontFile, unicodeRange: string): string {
   src: url(/fonts/${name}); unicode-range: ${unicodeRange}; }`;
 }
 
-const latinFile = readFontFile('latin');
+const latinFile = readFontFile(
+  import.meta.resolve('@fontsource-variable/figtree/files/figtree-latin-wght-normal.woff2'),
+);
 // A browser loads it only for a text with a letter such as the ũ of Kikuyu names.
-const extendedLatinFile = readFontFile('latin-ext');
+const extendedLatinFile = readFontFile(
+  import.meta.resolve('@fontsource-variable/figtree/files/figtree-latin-ext-wght-normal.woff2'),
+);
 
 export const FONT_FILES = [latinFile, extendedLatinFile];
 export const FONT_STYLES =
