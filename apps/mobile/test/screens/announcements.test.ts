@@ -26,11 +26,11 @@ it("announces a stepper's value only after it changes", async () => {
   await renderSignedInApp();
   await openTab('My Listings');
   await pressButton('Add listing');
-  await pressButton('Step by step');
+  await pressButton(/^Step by step/);
   await pressButton('Add photo');
   await pressButton('Next');
 
-  await pressButton('Increase bedrooms');
+  await pressButton('Increase how many are vacant?');
 
   expect(listAnnouncements()).toEqual(['2']);
 });

@@ -31,7 +31,7 @@ it('closes the Listing Form from its first step', async () => {
   await renderSignedInApp();
   await openTab('My Listings');
   await pressButton('Add listing');
-  await pressButton('Step by step');
+  await pressButton(/^Step by step/);
 
   await pressBackButton();
 

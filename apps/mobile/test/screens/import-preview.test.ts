@@ -9,7 +9,7 @@ const UNMATCHED_COLUMN = { index: 0, header: 'Pesa', field: null, sampleValues: 
 
 async function openImport() {
   await pressButton('Add listing');
-  await pressButton('Import a spreadsheet');
+  await pressButton(/^Import a spreadsheet/);
 }
 
 async function renderImport() {

@@ -135,7 +135,7 @@ it('keeps the screen that is open when a late Submit response arrives', async ()
   await startButtonAction('Submit');
   await pressButton('Close');
   await pressButton('Add listing');
-  await pressButton('Step by step');
+  await pressButton(/^Step by step/);
 
   await dispatchEvent(() => response.resolve(createListing({ id: LISTING_ID, status: 'pending' })));
 
@@ -148,7 +148,7 @@ it('keeps the photos that are stored after the form closes', async () => {
   device.photos.pickPhotos.mockResolvedValue({ status: 'picked', uris: ['file:///1', 'file:///2', 'file:///3'] });
   device.photos.storePhoto.mockResolvedValueOnce('first.jpg').mockReturnValueOnce(secondPhoto.promise);
   await pressButton('Add listing');
-  await pressButton('Step by step');
+  await pressButton(/^Step by step/);
   await pressButton('Add photo');
   await pressButton('Close');
 
@@ -184,7 +184,7 @@ it('stops asking for fixes once nothing is marked in red', async () => {
 it('draws no pin until one is set', async () => {
   const { device } = await renderOwnListing();
   await pressButton('Add listing');
-  await pressButton('Step by step');
+  await pressButton(/^Step by step/);
   await pressButton('Add photo');
   await pressButton('Next');
   await pressElement('checkbox', 'Bedsitter');

@@ -30,7 +30,7 @@ async function completeDetailsStep() {
 async function renderDetailsStep() {
   const app = await renderMyListings();
   await pressButton('Add listing');
-  await pressButton('Step by step');
+  await pressButton(/^Step by step/);
   await completePhotosStep();
   return app;
 }
@@ -53,7 +53,7 @@ it('lists three bedsitters with a deposit and water days in 12 taps, besides the
   const pressSpy = jest.spyOn(fireEvent, 'press');
 
   await pressButton('Add listing');
-  await pressButton('Step by step');
+  await pressButton(/^Step by step/);
   await pressButton('Add photo');
   await pressButton('Next');
   await pressElement('checkbox', 'Bedsitter');
@@ -179,7 +179,7 @@ describe("the agent's fee", () => {
 it('stores no draft of a form that holds only the prefilled contact', async () => {
   await renderMyListings();
   await pressButton('Add listing');
-  await pressButton('Step by step');
+  await pressButton(/^Step by step/);
 
   await pressButton('Close');
 

@@ -12,7 +12,7 @@ async function renderEmptyForm() {
   const app = await renderSignedInApp();
   await openTab('My Listings');
   await pressButton('Add listing');
-  await pressButton('Step by step');
+  await pressButton(/^Step by step/);
   return app;
 }
 

@@ -44,7 +44,7 @@ export function StartOptionHeading({
 export function StartOption({ onPress, ...headingProps }: StartOptionHeadingProps & { onPress(): void }): ReactElement {
   const colors = useColors();
   return (
-    <Touchable aria-label={headingProps.title} accessibilityHint={headingProps.detail} onPress={() => onPress()}>
+    <Touchable accessibilityHint={headingProps.detail} onPress={() => onPress()}>
       <Card>
         <StartOptionHeading {...headingProps} isDetailHint>
           <ChevronRightIcon size={20} color={colors.textSecondary} />
