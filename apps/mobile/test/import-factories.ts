@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { planImport } from '../src/features/listing-form/import/import-plan';
 
 export const PIN = { lat: -1.2, lng: 36.78 };
-export const CARETAKER = { name: 'Joseph Mwangi', role: 'caretaker', phone: '+254700000101' };
+const CARETAKER = { name: 'Joseph Mwangi', role: 'caretaker', phone: '+254700000101' };
 
 export function createBuilding(overrides = {}) {
   return {

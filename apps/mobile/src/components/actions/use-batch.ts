@@ -17,7 +17,7 @@ const INTERRUPTING_CODES: ApiErrorCode[] = [
 ];
 const DEFAULT_RETRY_AFTER_SECONDS = 5;
 
-export interface BatchProgress<Item> {
+interface BatchProgress<Item> {
   /** `waiting` is for the request rate limit to reset. `interrupted` is after an error or `stopBatch`. */
   status: 'running' | 'waiting' | 'interrupted' | 'finished';
   totalCount: number;

@@ -1,6 +1,7 @@
 export const listingBatch = {
   select: 'Select several',
   selectAll: 'Select all',
+  clear: 'Clear',
   selectedCount_one: '{{count}} selected',
   selectedCount_other: '{{count}} selected',
   progress: '{{doneCount}} of {{totalCount}} done',

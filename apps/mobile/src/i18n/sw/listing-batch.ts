@@ -1,6 +1,7 @@
 export const listingBatch = {
   select: 'Chagua kadhaa',
   selectAll: 'Chagua yote',
+  clear: 'Acha',
   selectedCount_one: 'Umechagua {{count}}',
   selectedCount_other: 'Umechagua {{count}}',
   progress: '{{doneCount}} kati ya {{totalCount}} tayari',

@@ -38,7 +38,7 @@ export function SelectionBar({ selection, filters }: { selection: ListingSelecti
         <Text weight="bold" style={styles.count}>
           {t('listingBatch.selectedCount', { count })}
         </Text>
-        {count > 0 && <TextLink label={t('common.clear')} variant="caption" onPress={selection.startSelecting} />}
+        {count > 0 && <TextLink label={t('listingBatch.clear')} variant="caption" onPress={selection.startSelecting} />}
         <TextLink
           label={selectAllAction.isRunning ? t('common.loading') : t('listingBatch.selectAll')}
           variant="caption"
