@@ -9,6 +9,7 @@ import { createErrorHandler, registerErrorHandlers } from './http/error-handlers
 import { limitBodyValues } from './http/limit-body-values.ts';
 import { registerLoadShedding } from './http/load-shedding.ts';
 import { trackRequestCompletion } from './http/request-completion.ts';
+import { registerRequestLimits } from './http/request-limits.ts';
 import { requireHttps } from './http/require-https.ts';
 import type { Server } from './http/server.ts';
 import { UrlOmittingLogController } from './logger.ts';
@@ -117,6 +118,7 @@ export function createServer(dependencies: Dependencies): Server {
   server.register(compress, { globalDecompression: false, syncThreshold: MAX_SYNC_COMPRESSION_BYTES });
   if (config.trustedProxy) server.addHook('onRequest', requireHttps);
   registerAuthentication(server, dependencies);
+  registerRequestLimits(server);
   server.addHook('preValidation', limitBodyValues);
 
   for (const registerRoutes of ROUTE_MODULES) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { MAX_PAGE_REQUESTS_PER_MINUTE } from '../../src/http/address-limit.ts';
+import { MAX_PAGE_REQUESTS_PER_MINUTE } from '../../src/http/request-limits.ts';
 import { runDuringDatabaseOutage } from '../support/database-outage.ts';
 import { it } from '../support/server-test.ts';
 

@@ -7,8 +7,6 @@ import { calculateHmac } from '../../hashing.ts';
 import { HttpError } from '../../http/http-error.ts';
 import { checkRateLimit, consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit-service.ts';
 
-const IPV6_PREFIX_LENGTH = 64;
-
 const CODES_PER_PHONE: RateLimit = {
   action: 'code_sent_to_phone',
   errorCode: 'code_rate_limited',
@@ -56,7 +54,7 @@ export interface SignInSubjects {
 /** An IPv6 subscriber has a whole /64, which therefore counts as one address. */
 export function getSignInSubjects(authSecret: string, phone: string, ipAddress: string): SignInSubjects {
   const phoneHmac = calculateHmac(authSecret, phone);
-  const addressHmac = calculateHmac(authSecret, normalizeIP(ipAddress, IPV6_PREFIX_LENGTH));
+  const addressHmac = calculateHmac(authSecret, normalizeIP(ipAddress));
   return { phoneHmac, addressHmac, phoneAndAddress: `${phoneHmac}:${addressHmac}` };
 }
 

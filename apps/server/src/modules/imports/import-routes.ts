@@ -3,8 +3,8 @@ import { importPreviewQuerySchema } from '@house-hunting/domain/imports/import-o
 import { importPreviewSchema, importTemplateSchema } from '@house-hunting/domain/imports/import-preview-schemas';
 import { importUpdateResultsSchema, importUpdatesSchema } from '@house-hunting/domain/imports/import-update-schemas';
 import type { FastifyError } from 'fastify';
-import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
+import { binaryBodySchema, registerBinaryBodyParser } from '../../http/binary-body.ts';
 import { HttpError } from '../../http/http-error.ts';
 import { getRequestLanguage } from '../../http/request-language.ts';
 import type { Server } from '../../http/server.ts';
@@ -19,17 +19,13 @@ const UPLOAD_LIMITS = {
   maxBufferedBytesForLargeUpload: 6 * MAX_IMPORT_BYTES,
 };
 
-const fileSchema = z.custom<Buffer>(Buffer.isBuffer, 'Expected file bytes').meta({ type: 'string', format: 'binary' });
-
 function rethrowAsSheetError(error: FastifyError): never {
   if (error.code !== 'FST_ERR_CTP_BODY_TOO_LARGE') throw error;
   throw new HttpError('sheet_too_large', `File exceeds the limit of ${MAX_IMPORT_BYTES} bytes`);
 }
 
 function registerPreviewRoute(server: Server, dependencies: Dependencies): void {
-  // The bytes determine the format, whatever Content-Type says.
-  server.removeAllContentTypeParsers();
-  server.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  registerBinaryBodyParser(server);
 
   server.post(
     '/imports/preview',
@@ -40,7 +36,7 @@ function registerPreviewRoute(server: Server, dependencies: Dependencies): void 
       schema: {
         operationId: 'previewImport',
         querystring: importPreviewQuerySchema,
-        body: fileSchema,
+        body: binaryBodySchema,
         response: { 200: importPreviewSchema },
       },
     },

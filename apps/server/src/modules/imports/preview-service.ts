@@ -3,9 +3,8 @@ import type { Language } from '@house-hunting/domain/i18n/languages';
 import type { ImportOptions } from '@house-hunting/domain/imports/import-option-schemas';
 import type { ImportPreview } from '@house-hunting/domain/imports/import-preview-schemas';
 import { secondsInHour } from 'date-fns/constants';
-import pLimit from 'p-limit';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
-import { createServerBusyError } from '../../http/server-busy-error.ts';
+import { createSerialQueue } from '../../http/serial-queue.ts';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit-service.ts';
 import { requireNotSuspended } from '../users/authorization.ts';
 import { readWorksheet } from './files/read-worksheet.ts';
@@ -28,7 +27,7 @@ const PREVIEWS_PER_ACCOUNT: RateLimit = {
 };
 const MAX_QUEUED_PREVIEW_COUNT = 8;
 // One at a time, so that previews take at most one core from payments.
-const limitPreviews = pLimit(1);
+const runInPreviewQueue = createSerialQueue('preview', MAX_QUEUED_PREVIEW_COUNT);
 
 async function createPreview(
   { database, clock, config }: Dependencies,
@@ -59,7 +58,5 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   requireNotSuspended(user);
   await runTransaction(dependencies, (context) => consumeRateLimit(context, PREVIEWS_PER_ACCOUNT, user.id));
-  if (limitPreviews.pendingCount >= MAX_QUEUED_PREVIEW_COUNT)
-    throw createServerBusyError(`Limit of ${MAX_QUEUED_PREVIEW_COUNT} queued previews reached`);
-  return limitPreviews(() => createPreview(dependencies, user, request));
+  return runInPreviewQueue(() => createPreview(dependencies, user, request));
 }

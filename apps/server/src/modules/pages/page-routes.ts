@@ -2,8 +2,8 @@ import { parseSharedListingIds } from '@house-hunting/domain/links/shared-links'
 import { LEGAL_PAGE_NAMES } from '@house-hunting/domain/settings/settings-schemas';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
-import { createAddressLimit } from '../../http/address-limit.ts';
 import { HttpError } from '../../http/http-error.ts';
+import { createAddressLimit } from '../../http/request-limits.ts';
 import type { Server } from '../../http/server.ts';
 import { renderLegalPage } from './legal-pages.ts';
 import { renderGonePage } from './listings/alternatives.ts';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
+import { binaryBodySchema } from '../../http/binary-body.ts';
 import { HttpError } from '../../http/http-error.ts';
 import type { Server } from '../../http/server.ts';
 import { FONT_FILES } from './page-fonts.ts';
@@ -29,7 +30,6 @@ const siteAssociationSchema = z.object({
     details: z.array(z.object({ appIDs: z.array(z.string()), components: z.array(z.object({ '/': z.string() })) })),
   }),
 });
-const fontSchema = z.custom<Buffer>(Buffer.isBuffer).meta({ type: 'string', format: 'binary' });
 
 /** The pages' fonts, and the files that let the app open links. Without its setting, a file associates no app. */
 export function registerStaticRoutes(server: Server, dependencies: Dependencies): void {
@@ -58,7 +58,7 @@ export function registerStaticRoutes(server: Server, dependencies: Dependencies)
     '/fonts/:name',
     {
       config,
-      schema: { operationId: 'getFont', params: z.object({ name: z.string() }), response: { 200: fontSchema } },
+      schema: { operationId: 'getFont', params: z.object({ name: z.string() }), response: { 200: binaryBodySchema } },
     },
     async (request, reply) => {
       const file = FONT_FILES.find(({ name }) => name === request.params.name);

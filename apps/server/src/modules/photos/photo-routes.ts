@@ -1,7 +1,8 @@
 import { PHOTO_SIZES, uploadedPhotoSchema } from '@house-hunting/domain/photos/photo-schemas';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
-import { createAddressLimit } from '../../http/address-limit.ts';
+import { binaryBodySchema, registerBinaryBodyParser } from '../../http/binary-body.ts';
+import { createAddressLimit } from '../../http/request-limits.ts';
 import { idParamsSchema } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
 import { convertToJpeg } from './photo-encoder.ts';
@@ -12,14 +13,8 @@ import { createUploadLimiter, MAX_UPLOAD_BYTES } from './upload-limiter.ts';
 // erasure job's interval stays within the hour that the privacy page promises.
 const PHOTO_CACHE_CONTROL = 'public, max-age=2592000, s-maxage=1800, immutable';
 
-const bytesSchema = z
-  .custom<Buffer>(Buffer.isBuffer, 'Expected image bytes')
-  .meta({ type: 'string', format: 'binary' });
-
 export function registerPhotoRoutes(server: Server, dependencies: Dependencies): void {
-  // The bytes determine the format, whatever Content-Type says. This applies to this module's routes only.
-  server.removeAllContentTypeParsers();
-  server.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  registerBinaryBodyParser(server);
 
   server.post(
     '/photos',
@@ -27,7 +22,7 @@ export function registerPhotoRoutes(server: Server, dependencies: Dependencies):
       bodyLimit: MAX_UPLOAD_BYTES,
       config: { rateLimit: false },
       preParsing: createUploadLimiter(),
-      schema: { operationId: 'uploadPhoto', body: bytesSchema, response: { 201: uploadedPhotoSchema } },
+      schema: { operationId: 'uploadPhoto', body: binaryBodySchema, response: { 201: uploadedPhotoSchema } },
     },
     async (request, reply) => {
       const photo = await uploadPhoto(dependencies, request.user, request.body);
@@ -43,7 +38,7 @@ export function registerPhotoRoutes(server: Server, dependencies: Dependencies):
         operationId: 'getPhoto',
         params: idParamsSchema,
         querystring: z.object({ size: z.enum(PHOTO_SIZES).default('medium') }),
-        response: { 200: bytesSchema },
+        response: { 200: binaryBodySchema },
       },
     },
     async (request, reply) => {
@@ -59,7 +54,7 @@ export function registerPhotoRoutes(server: Server, dependencies: Dependencies):
     {
       config: { isPublic: true },
       onRequest: createAddressLimit(server),
-      schema: { operationId: 'getPreviewPhoto', params: idParamsSchema, response: { 200: bytesSchema } },
+      schema: { operationId: 'getPreviewPhoto', params: idParamsSchema, response: { 200: binaryBodySchema } },
     },
     async (request, reply) => {
       const bytes = await convertToJpeg(await getPhoto(dependencies, request.params.id, 'medium'));

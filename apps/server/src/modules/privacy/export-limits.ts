@@ -1,7 +1,6 @@
-import { bulkhead, isBulkheadRejectedError } from 'cockatiel';
 import { secondsInHour } from 'date-fns/constants';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
-import { createServerBusyError } from '../../http/server-busy-error.ts';
+import { createSerialQueue } from '../../http/serial-queue.ts';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit-service.ts';
 
 const EXPORTS_PER_ACCOUNT: RateLimit = {
@@ -12,19 +11,15 @@ const EXPORTS_PER_ACCOUNT: RateLimit = {
 const MAX_QUEUED_EXPORT_COUNT = 3;
 
 // An export holds all of an account's rows in memory, so a process runs one at a time.
-const exportBulkhead = bulkhead(1, MAX_QUEUED_EXPORT_COUNT);
+const runInExportQueue = createSerialQueue('export', MAX_QUEUED_EXPORT_COUNT);
 
-export async function limitExport<Result>(
+export function limitExport<Result>(
   dependencies: Dependencies,
   userId: string,
   runExport: () => Promise<Result>,
 ): Promise<Result> {
-  try {
-    return await exportBulkhead.execute(async () => {
-      await runTransaction(dependencies, (context) => consumeRateLimit(context, EXPORTS_PER_ACCOUNT, userId));
-      return runExport();
-    });
-  } catch (error) {
-    throw isBulkheadRejectedError(error) ? createServerBusyError('The export queue is full') : error;
-  }
+  return runInExportQueue(async () => {
+    await runTransaction(dependencies, (context) => consumeRateLimit(context, EXPORTS_PER_ACCOUNT, userId));
+    return runExport();
+  });
 }
