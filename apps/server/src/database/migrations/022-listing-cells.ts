@@ -9,7 +9,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       GENERATED ALWAYS AS (floor(public_lat * 200) * 100000 + floor(public_lng * 200)) STORED;
 
     CREATE INDEX listings_newest ON listings (published_at, id)
-      INCLUDE (rent_kes, bedrooms, public_point, county, area_name, ${FILTER_COLUMNS}) WHERE status = 'approved';
+      INCLUDE (rent_kes, bedrooms, public_point, county, area_key, area_name, ${FILTER_COLUMNS}) WHERE status = 'approved';
     CREATE INDEX listings_cheapest ON listings (rent_kes, id)
       INCLUDE (bedrooms, published_at, public_point, county, area_name, ${FILTER_COLUMNS}) WHERE status = 'approved';
     CREATE INDEX listings_bedrooms ON listings (bedrooms, rent_kes, id)

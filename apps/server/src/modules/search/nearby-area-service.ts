@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import type { SummaryRow } from '../listings/listing-mappers.ts';
 import { selectMatches } from './search-matches.ts';
 import { createNearestFirstOrder } from './search-orders.ts';
-import { selectWideAreaPage } from './search-page-queries.ts';
+import { selectPageAfterCount } from './search-page-queries.ts';
 import { countListings, readPage } from './search-repository.ts';
 
 const NEAREST_LISTING_COUNT = 60;
@@ -34,7 +34,7 @@ export async function listNearbyAreas(
     const bounds = getBoundsAround(origin, MAX_DISTANCE_KM);
     const matches = selectMatches({ ...filters, bounds }, viewer?.id, now);
     const pageQuery = { order: createNearestFirstOrder(origin, true), limit: NEAREST_LISTING_COUNT };
-    const page = selectWideAreaPage({ matchesToCount: matches, subsets: [matches] }, pageQuery);
+    const page = selectPageAfterCount({ matchesToCount: matches, subsets: [matches] }, pageQuery);
     rows.push(...(await readPage(database, page, pageQuery)).rows);
   }
   const candidates = [...new Set(rows.map(getListingArea))]

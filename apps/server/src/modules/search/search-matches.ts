@@ -1,9 +1,6 @@
-import type { SearchFilters, SearchQuery } from '@house-hunting/domain/search/search-schemas';
 import { sql, type RawBuilder } from 'kysely';
 import { createOneRideJoin } from '../commutes/one-ride-predicate.ts';
-import { listSearchPredicates } from './search-predicate.ts';
-
-type MatchFilters = SearchFilters & Pick<SearchQuery, 'bounds'>;
+import { createSearchPredicate, listSearchPredicates, type MatchFilters } from './search-predicate.ts';
 
 /** A subquery for the listings that a search finds. The search indexes include its columns, so it reads no table row. */
 export type SearchMatches = RawBuilder<{ id: string; publishedAt: Date; rentKes: number; publicPoint: unknown }>;
@@ -24,6 +21,11 @@ export function listMatchSubsets(filters: MatchFilters, viewerId: string | undef
 
 export function selectMatches(filters: MatchFilters, viewerId: string | undefined, now: Date): SearchMatches {
   return selectUnion(listMatchSubsets(filters, viewerId, now));
+}
+
+/** The same listings as `selectMatches`, for one scan of an index that covers every area. */
+export function selectMatchesInOneScan(filters: MatchFilters, viewerId: string | undefined, now: Date): SearchMatches {
+  return selectWhere(sql`listings`, createSearchPredicate(filters, viewerId, now));
 }
 
 /** The same listings as `selectMatches`. With `maxRides` this is twice as fast to count, and slower to page through. */

@@ -30,7 +30,7 @@ function selectNextMatches(matches: SearchMatches, pageQuery: OrderedPageQuery):
 }
 
 /** Reads every match once, for both the page and the count. */
-export function selectSmallAreaPage(matches: SearchMatches, pageQuery: OrderedPageQuery): PageCandidates {
+export function selectPageOfAllMatches(matches: SearchMatches, pageQuery: OrderedPageQuery): PageCandidates {
   return sql`(
     WITH all_matches AS MATERIALIZED ${matches}
     SELECT *, (SELECT least(count(*), ${MAX_LISTING_COUNT + 1}) FROM all_matches) AS listing_count
@@ -42,17 +42,17 @@ export function selectSmallAreaPage(matches: SearchMatches, pageQuery: OrderedPa
  * Counts first. Below the cap, the counted rows are all the matches, and the page is among them. At the cap, matches
  * are frequent, so a scan of each subset in the page's order ends early. With few matches it would read a whole index.
  */
-export function selectWideAreaPage(
+export function selectPageAfterCount(
   { matchesToCount, subsets }: { matchesToCount: SearchMatches; subsets: SearchMatches[] },
   pageQuery: OrderedPageQuery,
 ): PageCandidates {
   return sql`(
-    WITH counted_matches AS MATERIALIZED (SELECT * FROM ${matchesToCount} AS matches LIMIT ${MAX_LISTING_COUNT + 1}),
-      total AS MATERIALIZED (SELECT count(*) FROM counted_matches)
-    SELECT *, (TABLE total) AS listing_count FROM ${selectNextMatches(sql`counted_matches`, pageQuery)} AS next_matches
-    WHERE (TABLE total) <= ${MAX_LISTING_COUNT}
-    UNION ALL
-    SELECT *, (TABLE total) AS listing_count FROM ${selectUnion(subsets.map((subset) => selectNextMatches(subset, pageQuery)))} AS next_matches
-    WHERE (TABLE total) > ${MAX_LISTING_COUNT}
+    WITH counted_matches AS MATERIALIZED (SELECT * FROM ${matchesToCount} AS matches LIMIT ${MAX_LISTING_COUNT + 1})
+    SELECT * FROM (SELECT count(*) AS listing_count FROM counted_matches) AS total, LATERAL (
+      SELECT * FROM ${selectNextMatches(sql`counted_matches`, pageQuery)} AS sorted WHERE listing_count <= ${MAX_LISTING_COUNT}
+      UNION ALL
+      SELECT * FROM ${selectUnion(subsets.map((subset) => selectNextMatches(subset, pageQuery)))} AS scanned
+      WHERE listing_count > ${MAX_LISTING_COUNT}
+    ) AS next_matches
   )`;
 }

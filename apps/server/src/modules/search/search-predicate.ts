@@ -10,6 +10,8 @@ import { isOwnerNotBlockedBy } from '../users/blocked-user-repository.ts';
 import { listAreaCells } from './area-cells.ts';
 import { listSmallAreas, toSearchCriteria } from './search-criteria.ts';
 
+export type MatchFilters = SearchFilters & Pick<SearchQuery, 'bounds'>;
+
 type SearchPredicate = RawBuilder<boolean>;
 type CriterionName = keyof SearchCriteria;
 /** Gives a query parameter for a search, and a column for an alert. */
@@ -68,12 +70,11 @@ function joinConditions(conditions: RawBuilder<unknown>[]): SearchPredicate {
   return sql`(${sql.join(conditions, sql` AND `)})`;
 }
 
-/** A search finds a `listings` row if one of these predicates is true for it. At most one is. A guest has no id. */
-export function listSearchPredicates(
-  filters: SearchFilters & Pick<SearchQuery, 'bounds'>,
+function listSearchConditions(
+  filters: MatchFilters,
   viewerId: string | undefined,
   now: Date,
-): SearchPredicate[] {
+): { conditions: SearchPredicate[]; areaConditions: AreaCondition[] } {
   const criteria = toSearchCriteria(filters);
   const conditions = listConditions((name) => criteria[name])
     .filter(([name]) => criteria[name] !== undefined)
@@ -83,12 +84,30 @@ export function listSearchPredicates(
   if (viewerId !== undefined) conditions.push(isOwnerNotBlockedBy(viewerId));
   if (filters.workplace && filters.maxRides) conditions.push(createOneRidePredicate(filters.workplace));
 
-  const areaConditions = listAreaConditions(criteria, listSmallAreas(normalizeSearchFilters(filters).areas ?? []));
+  const smallAreas = listSmallAreas(normalizeSearchFilters(filters).areas ?? []);
+  return { conditions, areaConditions: listAreaConditions(criteria, smallAreas) };
+}
+
+/** A search finds a `listings` row if one of these predicates is true for it. At most one is. A guest has no id. */
+export function listSearchPredicates(
+  filters: MatchFilters,
+  viewerId: string | undefined,
+  now: Date,
+): SearchPredicate[] {
+  const { conditions, areaConditions } = listSearchConditions(filters, viewerId, now);
   if (areaConditions.length === 0) return [joinConditions(conditions)];
   return areaConditions.map(({ isInArea, indexCondition }, index) => {
     const exclusions = areaConditions.slice(0, index).map((earlier) => sql`(${earlier.isInArea}) IS NOT TRUE`);
     return joinConditions([...(indexCondition ? [indexCondition] : []), isInArea, ...exclusions, ...conditions]);
   });
+}
+
+/** True where one of `listSearchPredicates` is. It suits a single scan that has no use for an area's index. */
+export function createSearchPredicate(filters: MatchFilters, viewerId: string | undefined, now: Date): SearchPredicate {
+  const { conditions, areaConditions } = listSearchConditions(filters, viewerId, now);
+  if (areaConditions.length === 0) return joinConditions(conditions);
+  const areaTests = areaConditions.map(({ isInArea }) => isInArea);
+  return joinConditions([sql`(${sql.join(areaTests, sql` OR `)})`, ...conditions]);
 }
 
 /** The same conditions between a `listings` row and a `search_alerts` row, apart from `maxRides`. */

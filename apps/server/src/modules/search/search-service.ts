@@ -19,9 +19,15 @@ import { summarizeCommute } from '../commutes/plan-commute.ts';
 import { toListingSummary } from '../listings/listing-mappers.ts';
 import { listGridCells } from './map-grid.ts';
 import { countListingsByRentBucket, findMatchBounds, listCellMarkers } from './search-aggregate-repository.ts';
-import { listMatchSubsets, selectMatches, selectMatchesToCount } from './search-matches.ts';
+import { listMatchSubsets, selectMatches, selectMatchesInOneScan, selectMatchesToCount } from './search-matches.ts';
 import { CHEAPEST_FIRST, createNearestFirstOrder, NEWEST_FIRST, type SearchOrder } from './search-orders.ts';
-import { selectSmallAreaPage, selectWideAreaPage } from './search-page-queries.ts';
+import {
+  selectPageAfterCount,
+  selectPageOfAllMatches,
+  type OrderedPageQuery,
+  type PageCandidates,
+} from './search-page-queries.ts';
+import type { MatchFilters } from './search-predicate.ts';
 import { countListings, readPage } from './search-repository.ts';
 
 /** True for a search of estates and towns only, whose matches are few enough to read in full. */
@@ -43,18 +49,31 @@ function getSearchOrder(query: SearchQuery): SearchOrder {
   return createNearestFirstOrder(near, coversCountyOf(near, query));
 }
 
+function selectCandidates(
+  filters: MatchFilters,
+  pageQuery: OrderedPageQuery,
+  viewerId: string | undefined,
+  now: Date,
+): PageCandidates {
+  const matchesToCount = selectMatchesToCount(filters, viewerId, now);
+  // Every area has recent listings, but an area's cheapest or nearest ones can be anywhere in the country's order.
+  if (pageQuery.order === NEWEST_FIRST) {
+    return selectPageAfterCount(
+      { matchesToCount, subsets: [selectMatchesInOneScan(filters, viewerId, now)] },
+      pageQuery,
+    );
+  }
+  if (isSmallArea(filters)) return selectPageOfAllMatches(matchesToCount, pageQuery);
+  return selectPageAfterCount({ matchesToCount, subsets: listMatchSubsets(filters, viewerId, now) }, pageQuery);
+}
+
 export async function searchListings(
   { database, clock, config }: Dependencies,
   viewer: User | undefined,
   query: SearchQuery,
 ): Promise<SearchPage> {
-  const now = clock.now();
   const pageQuery = { order: getSearchOrder(query), cursor: query.cursor, limit: query.limit };
-  const matchesToCount = selectMatchesToCount(query, viewer?.id, now);
-  const candidates = isSmallArea(query)
-    ? selectSmallAreaPage(matchesToCount, pageQuery)
-    : selectWideAreaPage({ matchesToCount, subsets: listMatchSubsets(query, viewer?.id, now) }, pageQuery);
-
+  const candidates = selectCandidates(query, pageQuery, viewer?.id, clock.now());
   const { rows, nextCursor, listingCount } = await readPage(database, candidates, pageQuery);
   const listings = rows
     .map((row) => toListingSummary(row, config.publicUrl))
