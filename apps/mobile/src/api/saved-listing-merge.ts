@@ -1,5 +1,4 @@
 import { MAX_SAVED_LISTING_COUNT } from '@house-hunting/domain/search/saved-search-schemas';
-import { t } from 'i18next';
 import { useEffect } from 'react';
 import { useSWRConfig } from 'swr';
 import { useStore } from 'zustand';
@@ -37,7 +36,8 @@ export function SavedListingMerge({ state }: { state: SignedInState }): null {
       await mutate(toCacheKey(['savedListings']), { savedListings }, { revalidate: false });
       // The cache is written first, so that storage holds the listings at every moment.
       await cache.writeEntries();
-      if (excessCount > 0) showToast(t('guest.mergeExcess', { count: excessCount, max: MAX_SAVED_LISTING_COUNT }));
+      if (excessCount > 0)
+        showToast((t) => t('guest.mergeExcess', { count: excessCount, max: MAX_SAVED_LISTING_COUNT }));
       await deleteLocalListings(
         localSavedStore,
         listings.map(({ id }) => id),

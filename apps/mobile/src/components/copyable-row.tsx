@@ -20,7 +20,7 @@ export function CopyableRow({ label, value, copiedText = value }: CopyableRowPro
   const showSuccess = useSuccessToast();
   const copyAction = useToastAction(async () => {
     await device.copyText(copiedText);
-    showSuccess(t('common.copied', { label }));
+    showSuccess((t) => t('common.copied', { label }));
   });
   return (
     <Row gap="md">

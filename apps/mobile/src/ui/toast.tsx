@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import type { TFunction } from 'i18next';
 import { createContext, useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +14,9 @@ const TOAST_DURATION_MS = 4000;
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 96;
 
-type ShowToast = (message: string) => void;
+/** A function, so that a visible toast follows a change of language. */
+export type ToastMessage = (t: TFunction) => string;
+type ShowToast = (getMessage: ToastMessage) => void;
 
 const ToastContext = createContext<ShowToast | undefined>(undefined);
 
@@ -23,13 +25,14 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const { i18n } = useTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // An object, so that repeating a message restarts its timer.
-  const [toast, setToast] = useState<{ message: string; language: string }>();
-  const showToast = useCallback<ShowToast>((message) => setToast({ message, language: i18next.language }), []);
-  useAnnouncement(toast?.message);
+  const [toast, setToast] = useState<{ getMessage: ToastMessage }>();
+  const showToast = useCallback<ShowToast>((getMessage) => setToast({ getMessage }), []);
+  const message = toast?.getMessage(t);
+  useAnnouncement(message);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -40,11 +43,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      {/* `message` is already translated, so it is hidden in any other language. */}
-      {toast?.language === i18n.language && (
+      {message !== undefined && (
         <KeyboardStickyView style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
           <Caption weight="semibold" color="background">
-            {toast.message}
+            {message}
           </Caption>
         </KeyboardStickyView>
       )}

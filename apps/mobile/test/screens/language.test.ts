@@ -37,18 +37,17 @@ describe("the phone's language", () => {
     expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });
 
-  it('hides a toast that is in the previous language', async () => {
+  it('translates a visible toast', async () => {
     const { device } = await renderApp();
     await enterText('Phone number', '0712 345 678');
     await pressButton('Send code');
     await advanceTime(30_000);
     await pressButton('Send a new code');
-    const toast = screen.getByText('We sent a new code');
     device.getLanguageTags.mockReturnValue(['sw-KE']);
 
     await dispatchEvent(() => device.setForeground(true));
 
-    expect(toast).not.toBeOnTheScreen();
+    expect(screen.getByText('Tumetuma code mpya')).toBeOnTheScreen();
   });
 
   it('is read again when the app returns to the foreground', async () => {

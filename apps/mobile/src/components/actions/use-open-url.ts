@@ -1,4 +1,3 @@
-import { t } from 'i18next';
 import { useDevice } from '../../device/device-context';
 import { useToast } from '../../ui/toast';
 
@@ -8,7 +7,7 @@ export function useOpenUrl(): (...urls: string[]) => Promise<void> {
   const showToast = useToast();
 
   return async function openFirstUrl(...[url, ...fallbackUrls]: string[]): Promise<void> {
-    if (url === undefined) return showToast(t('errors.noAppForLink'));
+    if (url === undefined) return showToast((t) => t('errors.noAppForLink'));
     return device.links.openUrl(url).catch(() => openFirstUrl(...fallbackUrls));
   };
 }

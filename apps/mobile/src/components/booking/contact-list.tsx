@@ -39,7 +39,7 @@ export function ContactList({ contacts, answers = [], greeting = '' }: ContactLi
   const showSuccess = useSuccessToast();
   const copyAction = useToastAction(async (phone: string) => {
     await device.copyText(formatPhone(phone).replace(/\s/g, ''));
-    showSuccess(t('bookingParts.contacts.copied'));
+    showSuccess((t) => t('bookingParts.contacts.copied'));
   });
   const callPhone = (phone: string): Promise<void> => openUrl(`tel:${phone}`);
   const openWhatsApp = (phone: string): Promise<void> =>

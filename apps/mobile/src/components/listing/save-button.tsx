@@ -71,7 +71,7 @@ const SaveToggle = memo(function SaveToggle({
 
   function toggleSaved(): void {
     device.triggerHaptic('selection');
-    setSaved(!isSaved).catch((error: unknown) => showToast(getErrorMessage(error)));
+    setSaved(!isSaved).catch((error: unknown) => showToast(() => getErrorMessage(error)));
   }
 
   return (

@@ -31,7 +31,7 @@ export function AdvertCard({ pastedAdvert }: { pastedAdvert: PastedAdvert }): Re
 
   const pasteAction = useToastAction(async () => {
     const copiedText = (await device.readClipboard()).trim();
-    if (copiedText === '') showToast(t('addListing.advert.emptyClipboard'));
+    if (copiedText === '') showToast((t) => t('addListing.advert.emptyClipboard'));
     else setText(copiedText.slice(0, MAX_ADVERT_LENGTH));
   });
 

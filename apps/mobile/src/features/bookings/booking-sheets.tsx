@@ -2,7 +2,6 @@ import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import type { OpenDisputeInput } from '@house-hunting/domain/disputes/dispute-schemas';
 import type { ViewingOutcomeInput } from '@house-hunting/domain/viewings/viewing-schemas';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSuccessToast } from '../../components/actions/use-toast-action';
 import { OutcomeSheet } from './outcome/outcome-sheet';
 import { ReleaseSheet } from './release-sheet';
@@ -24,7 +23,6 @@ interface BookingSheetsProps {
 
 /** Renders the one sheet that is open over a booking. */
 export function BookingSheets({ booking, sheet, onChange }: BookingSheetsProps): ReactElement {
-  const { t } = useTranslation();
   const showSuccess = useSuccessToast();
   const canReport = useCanReport(booking);
   const closeSheet = (): void => onChange(undefined);
@@ -35,7 +33,7 @@ export function BookingSheets({ booking, sheet, onChange }: BookingSheetsProps):
       return;
     }
     closeSheet();
-    showSuccess(t('bookings.outcome.sent'));
+    showSuccess((t) => t('bookings.outcome.sent'));
   }
 
   switch (sheet.name) {

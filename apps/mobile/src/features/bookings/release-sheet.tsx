@@ -10,7 +10,7 @@ export function ReleaseSheet({ bookingId, onClose }: { bookingId: string; onClos
   const apiClient = useApiClient();
   const applyChange = useApplyChange('booking', 'bookings');
   const releaseAction = useAction(async () => {
-    await applyChange(apiClient.releaseBooking(bookingId), t('bookings.release.done'));
+    await applyChange(apiClient.releaseBooking(bookingId), (t) => t('bookings.release.done'));
     onClose();
   });
   return (

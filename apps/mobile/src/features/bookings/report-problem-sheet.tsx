@@ -24,7 +24,7 @@ export function ReportProblemSheet({ bookingId, initialReason, onClose }: Report
   const applyChange = useApplyChange('booking', 'bookings');
   const choices = SEEKER_DISPUTE_REASONS.map((value) => ({ value, label: getDisputeReasonLabel(value) }));
   const form = useSchemaForm(openDisputeSchema, { reason: initialReason ?? '', note: '' }, async (input) => {
-    await applyChange(apiClient.openDispute(bookingId, input), t('bookings.report.sent'));
+    await applyChange(apiClient.openDispute(bookingId, input), (t) => t('bookings.report.sent'));
     onClose();
   });
   return (

@@ -27,7 +27,7 @@ export function ReportListingSheet({ listingId, onClose }: { listingId: string; 
       reloadQueries('savedListings');
     }
     onClose();
-    showSuccess(t('listingDetail.report.sent'));
+    showSuccess((t) => t('listingDetail.report.sent'));
     if (shouldBlockOwner) navigation.goBack();
   });
 

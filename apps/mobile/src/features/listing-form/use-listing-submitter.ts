@@ -1,7 +1,6 @@
 import type { SaveListingInput } from '@house-hunting/domain/listings/listing-input-schema';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { useIsFocused } from '@react-navigation/native';
-import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import isEqual from 'react-fast-compare';
 import { useApiClient } from '../../api/api-context';
@@ -93,7 +92,7 @@ export function useListingSubmitter(listingId: string, uploads: PhotoUploads): L
       draftStore.saveState({ recentContacts }),
       hasSameContent(storedValues, values) && deleteDraft(draftStore, device.photos, listingId),
     ]).catch(ignoreError);
-    showSuccess(listing.status === 'pending' ? t('listingForm.sentForReview') : t('listingForm.changesSaved'));
+    showSuccess((t) => (listing.status === 'pending' ? t('listingForm.sentForReview') : t('listingForm.changesSaved')));
     setCloseRequest({ nextDraft });
   }
 

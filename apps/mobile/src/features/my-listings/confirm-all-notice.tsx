@@ -12,7 +12,7 @@ export function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactEleme
   const apiClient = useApiClient();
   const applyChange = useApplyChange('ownListings');
   const confirmAction = useToastAction(() =>
-    applyChange(apiClient.confirmDueVacancies(), t('myListings.vacancy.allConfirmed')),
+    applyChange(apiClient.confirmDueVacancies(), (t) => t('myListings.vacancy.allConfirmed')),
   );
   return (
     <Notice

@@ -15,7 +15,7 @@ export function MarkAvailableSheet({ listing, onClose }: { listing: OwnListing; 
   const applyChange = useApplyChange('ownListings');
   const [unitCount, setUnitCount] = useState(1);
   const markAction = useAction(async () => {
-    await applyChange(apiClient.markListingAvailable(listing.id, unitCount), ({ status }) =>
+    await applyChange(apiClient.markListingAvailable(listing.id, unitCount), (t, { status }) =>
       status === 'pending' ? t('listingForm.sentForReview') : t('myListings.markAvailable.done'),
     );
     onClose();

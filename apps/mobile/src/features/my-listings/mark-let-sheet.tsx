@@ -54,10 +54,6 @@ function getMessage(
   return t('myListings.markLet.message');
 }
 
-function getSuccessMessage({ status, vacantUnitCount }: Listing): string {
-  return status === 'let' ? t('myListings.markLet.done') : t('myListings.markLet.unitDone', { count: vacantUnitCount });
-}
-
 interface MarkLetSheetProps {
   /** The latest state, which changes after a refused request. */
   listing: OwnListing;
@@ -97,7 +93,9 @@ export function MarkLetSheet({ listing: latestListing, booking, onClose }: MarkL
   const form = useSchemaForm<TenantAnswers, TenantAnswers>(answersSchema, {}, async (answers) => {
     setSnapshot(listing);
     try {
-      await applyChange(sendRequest(answers), getSuccessMessage);
+      await applyChange(sendRequest(answers), (t, { status, vacantUnitCount }) =>
+        status === 'let' ? t('myListings.markLet.done') : t('myListings.markLet.unitDone', { count: vacantUnitCount }),
+      );
       onClose();
     } catch (error) {
       if (hasErrorCode(error, 'bookings_changed', 'unit_count_changed')) setSnapshot(undefined);

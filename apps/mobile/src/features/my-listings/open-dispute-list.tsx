@@ -25,7 +25,7 @@ function ReplySheet({ dispute, onClose }: { dispute: ListerDispute; onClose(): v
   const apiClient = useApiClient();
   const applyChange = useApplyChange('ownListings');
   const form = useSchemaForm(replyToDisputeSchema, { reply: dispute.replyText ?? '' }, (input) =>
-    applyChange(apiClient.replyToDispute(dispute.id, input), t('reservations.dispute.sent')).then(onClose),
+    applyChange(apiClient.replyToDispute(dispute.id, input), (t) => t('reservations.dispute.sent')).then(onClose),
   );
   return (
     <ActionSheet

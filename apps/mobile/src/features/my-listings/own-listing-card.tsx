@@ -61,7 +61,7 @@ function VacancyPrompt({ listing, onOpenSheet }: OwnListingCardProps): ReactElem
   const apiClient = useApiClient();
   const applyChange = useApplyChange('ownListings');
   const confirmAction = useToastAction(() =>
-    applyChange(apiClient.confirmVacancy(listing.id), t('myListings.vacancy.confirmed')),
+    applyChange(apiClient.confirmVacancy(listing.id), (t) => t('myListings.vacancy.confirmed')),
   );
   return (
     <Row gap="sm" justify="space-between" wrap>

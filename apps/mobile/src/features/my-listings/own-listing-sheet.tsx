@@ -133,7 +133,9 @@ function UnitCountSheet({ listing, onClose }: ListingSheetProps): ReactElement {
   const applyChange = useApplyChange('ownListings');
   const [unitCount, setUnitCount] = useState(listing.vacantUnitCount);
   const saveAction = useAction(() =>
-    applyChange(apiClient.updateVacantUnitCount(listing.id, unitCount), t('myListings.unitCount.done')).then(onClose),
+    applyChange(apiClient.updateVacantUnitCount(listing.id, unitCount), (t) => t('myListings.unitCount.done')).then(
+      onClose,
+    ),
   );
   return (
     <ActionSheet
@@ -161,7 +163,7 @@ function DeleteSheet({ listing, onOpenSheet, onClose }: ListingSheetProps): Reac
   const { draftStore } = useSignedInState().storage;
   const applyChange = useApplyChange('ownListings');
   const deleteAction = useAction(async () => {
-    await applyChange(apiClient.deleteListing(listing.id), t('myListings.deletion.done'));
+    await applyChange(apiClient.deleteListing(listing.id), (t) => t('myListings.deletion.done'));
     await deleteDraft(draftStore, device.photos, listing.id);
     onClose();
   });

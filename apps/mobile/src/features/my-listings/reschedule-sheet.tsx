@@ -24,8 +24,7 @@ export function RescheduleSheet({ booking, onClose }: { booking: ActiveBooking; 
   const now = useServerTime(millisecondsInMinute);
   const schema = z.object({ slot: z.object(viewingSlotSchema.shape, t('reservations.reschedule.slotRequired')) });
   const form = useSchemaForm<{ slot?: ViewingSlot }, { slot: ViewingSlot }>(schema, {}, ({ slot }) =>
-    applyChange(
-      apiClient.answerViewing(booking.bookingId, { answer: 'reschedule', slot }),
+    applyChange(apiClient.answerViewing(booking.bookingId, { answer: 'reschedule', slot }), (t) =>
       t('reservations.answerSent'),
     ).then(onClose),
   );

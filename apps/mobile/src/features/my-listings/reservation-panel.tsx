@@ -36,7 +36,7 @@ function ConfirmButton({ booking: { bookingId, viewing } }: { booking: ActiveBoo
   const applyChange = useApplyChange('ownListings');
   const slot = viewing && { date: viewing.date, period: viewing.period };
   const confirmAction = useToastAction(() =>
-    applyChange(apiClient.answerViewing(bookingId, { answer: 'confirm', slot }), t('reservations.answerSent')),
+    applyChange(apiClient.answerViewing(bookingId, { answer: 'confirm', slot }), (t) => t('reservations.answerSent')),
   );
   return (
     <ActionButton

@@ -1,27 +1,26 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
-import { t } from 'i18next';
 import { getFailReasonTexts } from '../../components/booking/booking-labels';
 import { getFailReason, getPaymentState } from '../../components/booking/payment-attempts';
+import type { ToastMessage } from '../../ui/toast';
 
 export interface PaymentResult {
   bookingId: string;
-  message: string;
+  getMessage: ToastMessage;
   haptic: 'success' | 'error';
 }
 
 function toDebitResult({ id, status }: Booking): PaymentResult {
   return status === 'paid'
-    ? { bookingId: id, message: t('payment.result.paid'), haptic: 'success' }
-    : {
-        bookingId: id,
-        message: t('payment.result.notReserved'),
-        haptic: 'error',
-      };
+    ? { bookingId: id, getMessage: (t) => t('payment.result.paid'), haptic: 'success' }
+    : { bookingId: id, getMessage: (t) => t('payment.result.notReserved'), haptic: 'error' };
 }
 
 function toFailureResult(booking: Booking): PaymentResult {
-  const { title } = getFailReasonTexts(getFailReason(booking));
-  return { bookingId: booking.id, message: t('payment.result.failed', { reason: title }), haptic: 'error' };
+  return {
+    bookingId: booking.id,
+    getMessage: (t) => t('payment.result.failed', { reason: getFailReasonTexts(getFailReason(booking)).title }),
+    haptic: 'error',
+  };
 }
 
 /** Compares two loads of My Bookings, both newest first. A debit takes precedence over a failure. */

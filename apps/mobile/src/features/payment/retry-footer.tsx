@@ -36,7 +36,7 @@ export function RetryFooter({ booking, input, isSecondary = false }: RetryFooter
     if (!input) return openPayScreen();
     return startPayment(input).catch((error: unknown) => {
       if (!hasErrorCode(error, 'terms_changed', 'viewing_slot_unavailable')) throw error;
-      showToast(getErrorMessage(error));
+      showToast(() => getErrorMessage(error));
       openPayScreen();
     });
   });

@@ -60,7 +60,7 @@ export function usePaymentTracking(): void {
     reloadQueries('booking', 'listing', 'notifications');
     if (result.bookingId === visibleBookingId) return;
     device.triggerHaptic(result.haptic);
-    showToast(result.message);
+    showToast(result.getMessage);
   });
 
   useEffect(() => {

@@ -21,7 +21,7 @@ export function NoteSheet({ listing, onClose }: { listing: SavedListing; onClose
   function saveNote(): void {
     if (editedText === undefined || editedText.trim() === savedText) return;
     saveUnsentNote(unsentNoteStore, listing.id, editedText.trim()).catch(() =>
-      showToast(t('saved.note.storageFailed')),
+      showToast((t) => t('saved.note.storageFailed')),
     );
   }
 

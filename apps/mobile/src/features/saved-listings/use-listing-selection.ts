@@ -1,7 +1,6 @@
 import { MAX_COMPARED_COUNT } from '@house-hunting/domain/links/shared-links';
 import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device-context';
 import { useToast } from '../../ui/toast';
 
@@ -15,7 +14,6 @@ interface ListingSelection {
 
 /** A listing that leaves `listings` also leaves the selection. */
 export function useListingSelection(listings: SavedListing[]): ListingSelection {
-  const { t } = useTranslation();
   const device = useDevice();
   const showToast = useToast();
   const [chosenIds, setChosenIds] = useState<string[]>();
@@ -26,7 +24,7 @@ export function useListingSelection(listings: SavedListing[]): ListingSelection 
     device.triggerHaptic('selection');
     if (ids.includes(listingId)) setChosenIds(ids.filter((id) => id !== listingId));
     else if (ids.length < MAX_COMPARED_COUNT) setChosenIds([...ids, listingId]);
-    else showToast(t('saved.selection.limit', { max: MAX_COMPARED_COUNT }));
+    else showToast((t) => t('saved.selection.limit', { max: MAX_COMPARED_COUNT }));
   }
 
   return {

@@ -66,7 +66,7 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
         changeCode('');
         resendDelay.startDelay(CODE_RESEND_INTERVAL_SECONDS);
         navigation.setParams({ isCodeSent: true });
-        showToast(t('signIn.code.resent'));
+        showToast((t) => t('signIn.code.resent'));
       },
       (error) => handleFailure('resend', error),
     ),

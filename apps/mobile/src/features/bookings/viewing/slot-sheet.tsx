@@ -40,7 +40,7 @@ export function SlotSheet({ booking, onClose }: { booking: Booking; onClose(): v
     if (!selectedSlot) return;
     await updateBooking(apiClient.setViewing(booking.id, { ...selectedSlot, isAgreedByPhone }));
     onClose();
-    showSuccess(isAgreement ? t('bookings.viewing.saved') : t('bookings.slotSheet.requested'));
+    showSuccess((t) => (isAgreement ? t('bookings.viewing.saved') : t('bookings.slotSheet.requested')));
   });
 
   if (slots.length === 0)

@@ -24,7 +24,7 @@ function AcceptButton({ bookingId, slot: { date, period } }: { bookingId: string
   const showSuccess = useSuccessToast();
   const acceptAction = useToastAction(async () => {
     await updateBooking(apiClient.setViewing(bookingId, { date, period }));
-    showSuccess(t('bookings.viewing.saved'));
+    showSuccess((t) => t('bookings.viewing.saved'));
   });
   return <ActionButton label={t('bookings.viewing.accept')} isSmall fill action={acceptAction} />;
 }

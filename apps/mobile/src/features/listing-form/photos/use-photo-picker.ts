@@ -1,5 +1,4 @@
 import { MAX_PHOTO_COUNT } from '@house-hunting/domain/photos/photo-limits';
-import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ignoreError } from '../../../api/ignore-error';
 import { useSignedInState } from '../../../api/signed-in-provider';
@@ -30,7 +29,8 @@ export function usePhotoPicker(
   const freeSlotCount = MAX_PHOTO_COUNT - photos.length;
 
   async function addPhotos(uris: string[]): Promise<void> {
-    if (uris.length > freeSlotCount) showToast(t('listingForm.photos.limitReached', { maxCount: MAX_PHOTO_COUNT }));
+    if (uris.length > freeSlotCount)
+      showToast((t) => t('listingForm.photos.limitReached', { maxCount: MAX_PHOTO_COUNT }));
     for (const uri of uris.slice(0, freeSlotCount)) {
       try {
         const photo = { id: device.createUuid(), photoKey: await device.photos.storePhoto(uri) };
@@ -38,7 +38,7 @@ export function usePhotoPicker(
         if (isDraftDiscarded) return await device.photos.deletePhoto(photo.photoKey);
         setPhotos((current) => [...current, photo]);
       } catch {
-        showToast(t('errors.codes.photo_invalid'));
+        showToast((t) => t('errors.codes.photo_invalid'));
       }
     }
   }

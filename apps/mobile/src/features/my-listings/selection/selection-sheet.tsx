@@ -51,7 +51,7 @@ export function SelectionSheet({ action, selection, onClose }: SelectionSheetPro
     const result = await runBatch(remainingListings, changeListing);
     void reloadQueries('ownListings');
     if (result?.status !== 'finished' || result.failures.length > 0) return;
-    showSuccess(t(`listingBatch.${action}.done`, { count }));
+    showSuccess((t) => t(`listingBatch.${action}.done`, { count }));
     selection.stopSelecting();
   }
 

@@ -71,8 +71,7 @@ function ResolutionSheet({
   const navigation = useAppNavigation();
   const applyDecision = useApplyDecision();
   const form = useSchemaForm(resolveDisputeSchema, { refund, note: '' }, async (input) => {
-    await applyDecision(
-      apiClient.resolveDispute(dispute.id, input),
+    await applyDecision(apiClient.resolveDispute(dispute.id, input), (t) =>
       refund ? t('refunds.case.approved') : t('refunds.case.declined'),
     );
     navigation.goBack();

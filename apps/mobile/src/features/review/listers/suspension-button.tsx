@@ -36,7 +36,7 @@ export function SuspensionButton({ listerId, isSuspended }: SuspensionButtonProp
           actionLabel={t('review.suspensions.suspend')}
           presetCodes={SUSPENSION_REASON_CODES}
           onSubmit={(input) =>
-            applyDecision(apiClient.suspendLister(listerId, input), t('review.suspensions.suspended'))
+            applyDecision(apiClient.suspendLister(listerId, input), (t) => t('review.suspensions.suspended'))
           }
           onClose={closeSheet}
         />
@@ -47,7 +47,9 @@ export function SuspensionButton({ listerId, isSuspended }: SuspensionButtonProp
           message={t('review.suspensions.liftMessage')}
           actionLabel={t('review.suspensions.lift')}
           isDestructive={false}
-          onSubmit={(input) => applyDecision(apiClient.liftSuspension(listerId, input), t('review.suspensions.lifted'))}
+          onSubmit={(input) =>
+            applyDecision(apiClient.liftSuspension(listerId, input), (t) => t('review.suspensions.lifted'))
+          }
           onClose={closeSheet}
         />
       )}

@@ -42,8 +42,7 @@ export function DecisionFooter({ review, canApprove, onConflict, onDecided }: De
 
   async function decideReview(approve: boolean, reason?: ModerationReasonInput): Promise<void> {
     try {
-      await applyDecision(
-        apiClient.reviewListing(listing.id, { version: listing.version, approve, ...reason }),
+      await applyDecision(apiClient.reviewListing(listing.id, { version: listing.version, approve, ...reason }), (t) =>
         approve ? t('review.decisions.approve') : t('review.decisions.reject'),
       );
     } catch (error) {

@@ -22,7 +22,7 @@ export function OpenReportNotice({ report, onDismissed }: OpenReportNoticeProps)
   const now = useServerTime();
   const applyDecision = useApplyDecision();
   const dismissAction = useToastAction(() =>
-    applyDecision(apiClient.dismissListingReport(report.id), t('review.reports.dismissed')).then(onDismissed),
+    applyDecision(apiClient.dismissListingReport(report.id), (t) => t('review.reports.dismissed')).then(onDismissed),
   );
   return (
     <Notice

@@ -24,7 +24,7 @@ export function TakeDownSheet({ review: { listing, lister }, onConflict, onClose
 
   async function takeDownListing(input: ModerationReasonInput): Promise<void> {
     try {
-      await applyDecision(apiClient.takeDownListing(listing.id, input), t('review.verdict.takenDown'));
+      await applyDecision(apiClient.takeDownListing(listing.id, input), (t) => t('review.verdict.takenDown'));
     } catch (error) {
       if (hasErrorCode(error, 'already_decided')) await onConflict();
       throw error;

@@ -28,7 +28,7 @@ function ListingReportCard({ report }: { report: ListingReport }): ReactElement 
   const now = useServerTime();
   const applyDecision = useApplyDecision();
   const dismissAction = useToastAction(() =>
-    applyDecision(apiClient.dismissListingReport(report.id), t('review.reports.dismissed')),
+    applyDecision(apiClient.dismissListingReport(report.id), (t) => t('review.reports.dismissed')),
   );
 
   return (

@@ -23,7 +23,7 @@ export function PayRefundSheet({ payout, onClose }: PayoutSheetProps): ReactElem
   const apiClient = useApiClient();
   const applyDecision = useApplyDecision();
   const form = useSchemaForm(recordRefundPayoutSchema, { payoutCode: '' }, ({ payoutCode }) =>
-    applyDecision(apiClient.recordRefundPayout(id, payoutCode), t('refunds.pay.recorded')).then(onClose),
+    applyDecision(apiClient.recordRefundPayout(id, payoutCode), (t) => t('refunds.pay.recorded')).then(onClose),
   );
   const phoneText = phone && formatPhone(phone);
   return (

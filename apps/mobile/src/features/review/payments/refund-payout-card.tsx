@@ -39,7 +39,7 @@ function PayoutActions({ payout, onClaim, onOpenSheet }: RefundPayoutCardProps):
   const applyDecision = useApplyDecision();
   const claimAction = useToastAction(onClaim);
   const releaseAction = useToastAction(() =>
-    applyDecision(apiClient.releaseRefundPayout(id), t('refunds.payouts.released')),
+    applyDecision(apiClient.releaseRefundPayout(id), (t) => t('refunds.payouts.released')),
   );
 
   if (claim && !claim.isOwn) {

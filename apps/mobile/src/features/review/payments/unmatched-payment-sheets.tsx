@@ -20,7 +20,7 @@ export function AssignPaymentSheet({ payout, onClose }: PayoutSheetProps): React
     const { outcome } = await apiClient
       .assignUnmatchedPayment(payout.id, bookingId)
       .finally(() => reloadQueries('refundPayouts', 'disputes'));
-    showSuccess(t([`refunds.assign.outcomes.${outcome}`, 'refunds.assign.outcomes.other']));
+    showSuccess((t) => t([`refunds.assign.outcomes.${outcome}`, 'refunds.assign.outcomes.other']));
     onClose();
   });
   return (
@@ -47,7 +47,9 @@ export function DismissPaymentSheet({ payout, onClose }: PayoutSheetProps): Reac
   const apiClient = useApiClient();
   const applyDecision = useApplyDecision();
   const form = useSchemaForm(dismissPaymentSchema, { note: '' }, ({ note }) =>
-    applyDecision(apiClient.dismissUnmatchedPayment(payout.id, note), t('refunds.dismiss.recorded')).then(onClose),
+    applyDecision(apiClient.dismissUnmatchedPayment(payout.id, note), (t) => t('refunds.dismiss.recorded')).then(
+      onClose,
+    ),
   );
   return (
     <ActionSheet

@@ -55,7 +55,7 @@ export function SubmitSheet({ readyDrafts, onClose }: { readyDrafts: ImportedDra
     void reloadQueries('ownListings');
     if (result?.error) throw result.error;
     if (result?.status !== 'finished' || result.failures.length > 0) return undefined;
-    showSuccess(t('listingImport.submit.done', { count }));
+    showSuccess((t) => t('listingImport.submit.done', { count }));
     return onClose();
   });
 
