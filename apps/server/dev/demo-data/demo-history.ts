@@ -19,6 +19,7 @@ import {
   type DemoEvent,
 } from './demo-actions.ts';
 import { DEMO_LISTINGS, getDemoListing, type DemoListing } from './demo-listings.ts';
+import { VIEWING_EVENTS } from './demo-viewings.ts';
 
 const REVIEW_DELAY_HOURS = 1;
 
@@ -196,4 +197,5 @@ export const DEMO_HISTORY = [
   ...LISTER_EVENTS,
   ...REVIEW_QUEUE_EVENTS,
   ...DECLINED_CONTACT_EVENTS,
+  ...VIEWING_EVENTS,
 ].toSorted((first, second) => second.hoursAgo - first.hoursAgo);

@@ -28,7 +28,7 @@ async function requestViewing(context: DemoContext, viewing: DemoViewing): Promi
   return booking.id;
 }
 
-/** The caretaker confirms, as he would from his SMS. Returns the booking's id. */
+/** Requests the slot, and confirms it as the caretaker. Returns the booking's id. */
 async function arrangeViewing(context: DemoContext, viewing: DemoViewing): Promise<string> {
   const bookingId = await requestViewing(context, viewing);
   const caretakerPhone = phoneSchema.parse(getDemoListing(viewing.listingKey).contactPhone);
@@ -59,8 +59,8 @@ const PAST_VIEWING_EVENTS = ['several-units', 'saved'].flatMap((listingKey) =>
   })),
 );
 
-/** The last three follow bookings of `DEMO_HISTORY`. */
-export const DEMO_VIEWING_EVENTS: DemoEvent[] = [
+/** The last three need bookings that earlier events of `DEMO_HISTORY` create. */
+export const VIEWING_EVENTS: DemoEvent[] = [
   ...PAST_VIEWING_EVENTS,
   {
     hoursAgo: 26.5,

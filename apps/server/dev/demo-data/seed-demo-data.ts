@@ -6,7 +6,6 @@ import type { DarajaSimulator } from '../daraja-simulator/daraja-simulator.ts';
 import { DEMO_HISTORY } from './demo-history.ts';
 import { uploadDemoPhotos } from './demo-photos.ts';
 import { createDemoUsers } from './demo-users.ts';
-import { DEMO_VIEWING_EVENTS } from './demo-viewings.ts';
 
 const ACCOUNT_AGE_DAYS = 60;
 
@@ -19,10 +18,7 @@ export async function seedDemoData(dependencies: Dependencies, daraja: DarajaSim
   const users = await createDemoUsers(dependencies, subDays(now, ACCOUNT_AGE_DAYS));
   const photos = await uploadDemoPhotos(dependencies, users);
 
-  const events = [...DEMO_HISTORY, ...DEMO_VIEWING_EVENTS].toSorted(
-    (first, second) => second.hoursAgo - first.hoursAgo,
-  );
-  for (const { hoursAgo, applyEvent } of events) {
+  for (const { hoursAgo, applyEvent } of DEMO_HISTORY) {
     await applyEvent({ ...dependencies, clock: { now: () => subHours(now, hoursAgo) }, daraja, users, photos });
   }
 

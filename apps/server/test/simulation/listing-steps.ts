@@ -12,7 +12,8 @@ import {
 import { saveListing } from '../../src/modules/listing-management/save-listing-service.ts';
 import { confirmVacancy } from '../../src/modules/listing-management/vacancy-service.ts';
 import { getListingRow } from '../../src/modules/listings/listing-repository.ts';
-import { liftSuspension, suspendLister, takeDownListing } from '../../src/modules/moderation/moderation-service.ts';
+import { liftSuspension, suspendLister } from '../../src/modules/moderation/suspension-service.ts';
+import { takeDownListing } from '../../src/modules/moderation/takedown-service.ts';
 import { reviewListing } from '../../src/modules/reviews/review-service.ts';
 import { createListingModel, listActiveBookings, selectItem } from './simulation-state.ts';
 

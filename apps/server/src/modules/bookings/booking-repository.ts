@@ -1,7 +1,15 @@
 import { INCONCLUSIVE_FAIL_REASONS, PENDING_BOOKING_STATUSES } from '@house-hunting/domain/bookings/booking-enums';
 import { bookingIdSchema } from '@house-hunting/domain/bookings/booking-id';
 import type { PageQuery } from '@house-hunting/domain/paging/page-schemas';
-import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import {
+  expressionBuilder,
+  sql,
+  type Expression,
+  type Insertable,
+  type SelectQueryBuilder,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
 import type { Database } from '../../database/database.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { BookingRow, Tables } from '../../database/tables.ts';
@@ -46,16 +54,20 @@ export function listActiveBookings(database: Database, listingId: string, now: D
     .execute();
 }
 
+/** A condition on a `bookings` row. */
+export function isPendingOrActive(now: Date): Expression<SqlBool> {
+  const builder = expressionBuilder<Tables, 'bookings'>();
+  return builder.or([
+    builder('bookings.status', 'in', PENDING_BOOKING_STATUSES),
+    builder('bookings.status', '=', 'paid').and('bookings.expiresAt', '>', now),
+  ]);
+}
+
 /** An active booking precedes a pending one. */
 export function listPendingOrActiveBookings(database: Database, listingId: string, now: Date): Promise<BookingRow[]> {
   return selectBookings(database)
     .where('listingId', '=', listingId)
-    .where((builder) =>
-      builder.or([
-        builder('status', 'in', PENDING_BOOKING_STATUSES),
-        builder('status', '=', 'paid').and('expiresAt', '>', now),
-      ]),
-    )
+    .where(isPendingOrActive(now))
     .orderBy('expiresAt')
     .execute();
 }

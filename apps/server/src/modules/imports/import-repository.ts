@@ -1,9 +1,8 @@
-import { PENDING_BOOKING_STATUSES } from '@house-hunting/domain/bookings/booking-enums';
 import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import type { ListingRow } from '../../database/tables.ts';
-import { PREVIEW_COLUMNS, type PreviewRow } from '../listings/listing-mappers.ts';
+import { isPendingOrActive } from '../bookings/booking-repository.ts';
+import { CONTACTS_COLUMN, PREVIEW_COLUMNS, type PreviewRow } from '../listings/listing-mappers.ts';
 
 const COLUMNS = [
   'id',
@@ -30,25 +29,14 @@ export interface ImportedListingRow extends PreviewRow, Pick<ListingRow, (typeof
 export function listImportedListings(database: Database, ownerId: string, now: Date): Promise<ImportedListingRow[]> {
   return database
     .selectFrom('listings')
-    .select([...PREVIEW_COLUMNS, ...COLUMNS])
-    .select(({ selectFrom }) => [
-      jsonArrayFrom(
-        selectFrom('contacts')
-          .select(['name', 'role', 'phone'])
-          .whereRef('listingId', '=', 'listings.id')
-          .orderBy('position'),
-      ).as('contacts'),
+    .select([...PREVIEW_COLUMNS, ...COLUMNS, CONTACTS_COLUMN])
+    .select(({ selectFrom }) =>
       selectFrom('bookings')
         .select(({ fn }) => fn.countAll<number>().as('count'))
         .whereRef('listingId', '=', 'listings.id')
-        .where((builder) =>
-          builder.or([
-            builder('bookings.status', 'in', PENDING_BOOKING_STATUSES),
-            builder('bookings.status', '=', 'paid').and('expiresAt', '>', now),
-          ]),
-        )
+        .where(isPendingOrActive(now))
         .as('bookingCount'),
-    ])
+    )
     .where('ownerId', '=', ownerId)
     .where('importKey', 'is not', null)
     .orderBy('importKey')

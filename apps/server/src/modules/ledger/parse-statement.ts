@@ -1,3 +1,4 @@
+import { receiptCodeSchema } from '../../integrations/daraja-results.ts';
 import { StatementError } from './statement-error.ts';
 import { getCell, parseRecords, type ColumnName, type CsvRecord } from './statement-records.ts';
 import { parseStatementAmount } from './statement-values.ts';
@@ -17,7 +18,6 @@ export interface StatementRow {
   accountNumber: string;
 }
 
-const RECEIPT_CODE_PATTERN = /^[A-Z0-9]{6,20}$/;
 const DETAILS_ACCOUNT_PATTERN = /\bAcc\. ?(.+)$/i;
 
 function createCellError(csvRecord: CsvRecord, columnName: ColumnName, expectation: string): StatementError {
@@ -52,7 +52,7 @@ function toStatementRow(csvRecord: CsvRecord): StatementRow {
     accountNumber: getCell(csvRecord, 'A/C No.') || (DETAILS_ACCOUNT_PATTERN.exec(details)?.[1] ?? ''),
   };
 
-  if (!RECEIPT_CODE_PATTERN.test(row.receiptCode))
+  if (!receiptCodeSchema.safeParse(row.receiptCode).success)
     throw createCellError(csvRecord, 'Receipt No.', 'an M-Pesa code such as SBK7XY12AB');
   if (row.status === '') throw createCellError(csvRecord, 'Transaction Status', 'a status such as Completed');
   if (isCompleted(row) && paidInKes !== 0 && withdrawnKes !== 0)

@@ -1,5 +1,5 @@
 import { normalizeBookingId } from '@house-hunting/domain/bookings/booking-id';
-import { formatNairobiTime } from '@house-hunting/domain/time/nairobi-time';
+import { getNairobiDayStart } from '@house-hunting/domain/time/nairobi-time';
 import { addHours } from 'date-fns/addHours';
 import { compareAsc } from 'date-fns/compareAsc';
 import type { Dependencies } from '../../dependencies.ts';
@@ -97,10 +97,6 @@ async function reconcileTransactions(
     results.push({ transaction, ...(await reconcileTransaction(dependencies, transaction, transactions, entry)) });
   }
   return results;
-}
-
-function getNairobiDayStart(time: Date): Date {
-  return new Date(`${formatNairobiTime(time, 'yyyy-MM-dd')}T00:00+03:00`);
 }
 
 function getStatementPeriod(transactions: StatementTransaction[]): Period | undefined {

@@ -1,5 +1,6 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import { getBookingStatus } from '@house-hunting/domain/bookings/booking-status';
+import { getListingPath } from '@house-hunting/domain/links/shared-links';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { PrivateDetails, UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import type { BookingRow } from '../../database/tables.ts';
@@ -87,7 +88,7 @@ export async function getListing(
     contactRoles: toContactRoles(contacts),
     // The contacts of a listing that is not visible may await review.
     listerRole: isVisible ? listerRole : null,
-    shareUrl: `${config.publicUrl}/homes/${listing.id}`,
+    shareUrl: config.publicUrl + getListingPath(listing.id),
     availability,
     hasPendingBooking: isEveryFreeUnitPending(listing, currentBookings, now),
     lockedUntil: availability === 'locked' && listing.lockedUntil ? listing.lockedUntil.toISOString() : null,

@@ -2,6 +2,7 @@ import type { ContactRole } from '@house-hunting/domain/listings/listing-enums';
 import type { ListingPreview, ListingSummary, ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import type { Contact, PrivateDetails } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { StoredPhoto, StoredTerms } from '../../database/stored-json.ts';
 import type { ListingRow } from '../../database/tables.ts';
 import { toPhotoSet } from '../photos/photo-urls.ts';
@@ -18,6 +19,10 @@ const COVER_PHOTO_COLUMN = sql<StoredPhoto[]>`jsonb_path_query_array(listings.ph
 export const CONTACT_ROLES_COLUMN = sql<ContactRole[]>`
   ARRAY(SELECT DISTINCT role FROM contacts WHERE listing_id = listings.id)
 `.as('contactRoles');
+
+export const CONTACTS_COLUMN = jsonArrayFrom(
+  sql<Contact>`(SELECT name, role, phone FROM contacts WHERE listing_id = listings.id ORDER BY position)`,
+).as('contacts');
 
 export const PREVIEW_COLUMNS = ['title', 'areaName', 'rentKes', COVER_PHOTO_COLUMN] as const;
 export const SUMMARY_COLUMNS = [

@@ -5,7 +5,8 @@ import type { Dependencies } from '../../dependencies.ts';
 import { idParamsSchema, noContentResponse } from '../../http/route-schemas.ts';
 import type { Server } from '../../http/server.ts';
 import { blockListingOwner, getBlockedUserCount, unblockUsers } from './blocked-user-service.ts';
-import { liftSuspension, listSuspensions, suspendLister, takeDownListing } from './moderation-service.ts';
+import { liftSuspension, listSuspensions, suspendLister } from './suspension-service.ts';
+import { takeDownListing } from './takedown-service.ts';
 
 const actionSchema = { params: idParamsSchema, response: noContentResponse };
 const decisionSchema = { ...actionSchema, body: moderationReasonSchema };

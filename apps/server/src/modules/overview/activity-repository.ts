@@ -1,6 +1,7 @@
 import type { DailyFees, Overview } from '@house-hunting/domain/reviews/overview-schemas';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database.ts';
+import { COUNTS_IN_ANSWER_RATE } from '../bookings/viewings/viewing-statistics.ts';
 
 /** One element for each of the `dayCount` days from `startsAt`. A reversed fee is not counted. */
 export async function listDailyFees(database: Database, startsAt: Date, dayCount: number): Promise<DailyFees[]> {
@@ -47,14 +48,12 @@ export async function countLetToSeekerSince(database: Database, startsAt: Date):
   return count;
 }
 
-/** A booking is unanswered only after its reminder, as in a lister's own rate. */
 export function countAnswersSince(database: Database, startsAt: Date): Promise<Overview['activity']['answerRate']> {
   return database
     .selectFrom('bookings')
     .innerJoin('viewings', 'viewings.bookingId', 'bookings.id')
     .select(({ fn }) => [fn.count<number>('answeredAt').as('answeredCount'), fn.countAll<number>().as('bookingCount')])
     .where('paidAt', '>=', startsAt)
-    .where('isRated', '=', true)
-    .where((builder) => builder('answeredAt', 'is not', null).or('remindedAt', 'is not', null))
+    .where(COUNTS_IN_ANSWER_RATE)
     .executeTakeFirstOrThrow();
 }

@@ -1,8 +1,8 @@
 import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { sql, type Selectable } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/database.ts';
 import type { BookingRow, ListingRow, Tables } from '../../database/tables.ts';
+import { CONTACTS_COLUMN } from '../listings/listing-mappers.ts';
 
 interface UserRows {
   createdAt: Date;
@@ -25,15 +25,7 @@ export async function getUserRows(database: Database, userId: string): Promise<U
     listings: await database
       .selectFrom('listings')
       .selectAll()
-      .select((builder) =>
-        jsonArrayFrom(
-          builder
-            .selectFrom('contacts')
-            .select(['name', 'role', 'phone'])
-            .whereRef('listingId', '=', 'listings.id')
-            .orderBy('position'),
-        ).as('contacts'),
-      )
+      .select(CONTACTS_COLUMN)
       .where('ownerId', '=', userId)
       .where('status', '<>', 'deleted')
       .orderBy('createdAt')

@@ -7,6 +7,10 @@ const LISTING_IDS_OF_DELETED_USERS = sql<string>`(
   SELECT listings.id FROM listings JOIN deletion_requests ON deletion_requests.user_id = listings.owner_id
 )`;
 
+const HAS_DELETED_PARTY = sql<boolean>`(
+  bookings.seeker_id IS NULL OR bookings.listing_id IN ${LISTING_IDS_OF_DELETED_USERS}
+)`;
+
 function hasOpenDisputeSince(cutoff: Date): RawBuilder<boolean> {
   return sql`bookings.id IN (SELECT booking_id FROM disputes WHERE status = 'open' AND created_at > ${cutoff})`;
 }
@@ -87,9 +91,7 @@ export async function eraseDisputeNotes(transaction: Database, evidenceCutoff: D
     .set({ note: '', resolutionNote: '' })
     .whereRef('bookings.id', '=', 'disputes.bookingId')
     .where((builder) => builder.or([builder('note', '<>', ''), builder('resolutionNote', '<>', '')]))
-    .where((builder) =>
-      builder.or([builder('seekerId', 'is', null), builder('listingId', 'in', LISTING_IDS_OF_DELETED_USERS)]),
-    )
+    .where(HAS_DELETED_PARTY)
     .where((builder) => builder.not(hasOpenDisputeSince(evidenceCutoff)))
     .execute();
   await transaction
@@ -107,9 +109,7 @@ export async function eraseDisputeReplies(transaction: Database, evidenceCutoff:
     .using(['disputes', 'bookings'])
     .whereRef('disputes.id', '=', 'disputeReplies.disputeId')
     .whereRef('bookings.id', '=', 'disputes.bookingId')
-    .where((builder) =>
-      builder.or([builder('seekerId', 'is', null), builder('listingId', 'in', LISTING_IDS_OF_DELETED_USERS)]),
-    )
+    .where(HAS_DELETED_PARTY)
     .where((builder) => builder.not(hasOpenDisputeSince(evidenceCutoff)))
     .execute();
 }

@@ -5,7 +5,7 @@ import {
   type MergedListingList,
   type SavedListingMerge,
 } from '@house-hunting/domain/search/saved-search-schemas';
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { lockCurrentUser } from '../users/account-service.ts';
 import {

@@ -3,7 +3,7 @@ import { SEARCH_ALERT_LIFETIME_DAYS } from '@house-hunting/domain/search/saved-s
 import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
 import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
-import type { Database } from '../../database/database.ts';
+import { acquireAdvisoryLock, type Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { PreviousOffer } from '../../jobs/job-queue.ts';
 import { createAlertPredicate } from '../search/search-predicate.ts';
@@ -51,10 +51,8 @@ export async function deleteSearchAlertsExpiredBy(database: Database, now: Date)
 }
 
 /** Serializes the matching jobs of one listing. The listing's row lock would also block its bookings. */
-export async function lockAlertMatching(transaction: Database, listingId: string): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`match-search-alerts:${listingId}`}, 0))`.execute(
-    transaction,
-  );
+export function lockAlertMatching(transaction: Database, listingId: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, `match-search-alerts:${listingId}`);
 }
 
 /** True for an alert that existed while Browse showed `offer`, and matched it. */

@@ -1,7 +1,7 @@
 import { normalizeBookingId } from '@house-hunting/domain/bookings/booking-id';
 import type { PaymentSource } from '@house-hunting/domain/payments/payment-schemas';
 import { runTransaction, type Dependencies } from '../../../dependencies.ts';
-import { selectBookings } from '../booking-repository.ts';
+import { findBookingRow } from '../booking-repository.ts';
 import { insertRefundPayout } from '../refunds/refund-payout-repository.ts';
 import { applyReversal } from '../transactions/apply-reversal.ts';
 import {
@@ -48,9 +48,7 @@ export async function recordPaybillPayment(
   dependencies: Dependencies,
   payment: PaybillPayment,
 ): Promise<PaybillPaymentOutcome> {
-  const booking = await selectBookings(dependencies.database)
-    .where('id', '=', normalizeBookingId(payment.accountNumber))
-    .executeTakeFirst();
+  const booking = await findBookingRow(dependencies.database, normalizeBookingId(payment.accountNumber));
   if (!booking) return storeUnmatchedPayment(dependencies, payment);
   return settlePayment(dependencies, booking.id, payment.source, payment);
 }

@@ -6,7 +6,7 @@ import type { MpesaTransactionRow } from '../../../database/tables.ts';
 import { runTransaction, type Dependencies } from '../../../dependencies.ts';
 import { HttpError } from '../../../http/http-error.ts';
 import { requireNotParty, requireVerifier } from '../../users/authorization.ts';
-import { selectBookings } from '../booking-repository.ts';
+import { findBookingRow } from '../booking-repository.ts';
 import { lockBooking } from '../lock-booking.ts';
 import { applyPayment } from '../payments/settle-payment.ts';
 import { setDecidingVerifier, updateMpesaTransaction } from '../transactions/mpesa-transaction-repository.ts';
@@ -37,7 +37,7 @@ export function assignUnmatchedPayment(
   return runTransaction(dependencies, async (context) => {
     const { transaction } = context;
     const { receiptCode, amountKes, occurredAt } = await lockUnmatchedPayment(transaction, user, payoutId);
-    if (!(await selectBookings(transaction).where('id', '=', bookingId).executeTakeFirst())) {
+    if (!(await findBookingRow(transaction, bookingId))) {
       throw new HttpError('validation_failed', `No such booking: bookingId=${bookingId}`, {
         fieldErrors: { bookingId: encodeMessage('unknownBookingId') },
       });

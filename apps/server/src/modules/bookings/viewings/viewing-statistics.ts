@@ -1,5 +1,6 @@
 import type { ViewingStatistics } from '@house-hunting/domain/viewings/viewing-schemas';
 import { subDays } from 'date-fns/subDays';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
 import type { ListingRow } from '../../../database/tables.ts';
 import { listViewerFeedback, type ViewerFeedbackRow } from './viewer-feedback-repository.ts';
@@ -8,7 +9,9 @@ const MIN_RATED_BOOKING_COUNT = 3;
 const MAX_RATED_BOOKING_COUNT = 10;
 const RATED_PERIOD_DAYS = 180;
 
-/** Omits a booking that is still within its answer timeout, or that ended within it. */
+/** A condition on a `viewings` row. False for an unanswered booking that is within its timeout, or ended within it. */
+export const COUNTS_IN_ANSWER_RATE = sql<boolean>`(is_rated AND (answered_at IS NOT NULL OR reminded_at IS NOT NULL))`;
+
 function listRatedBookings(database: Database, ownerId: string, now: Date): Promise<{ answeredAt: Date | null }[]> {
   return database
     .selectFrom('listings')
@@ -17,8 +20,7 @@ function listRatedBookings(database: Database, ownerId: string, now: Date): Prom
     .select('answeredAt')
     .where('ownerId', '=', ownerId)
     .where('paidAt', '>', subDays(now, RATED_PERIOD_DAYS))
-    .where('isRated', '=', true)
-    .where((builder) => builder('answeredAt', 'is not', null).or('remindedAt', 'is not', null))
+    .where(COUNTS_IN_ANSWER_RATE)
     .orderBy('paidAt', 'desc')
     .limit(MAX_RATED_BOOKING_COUNT)
     .execute();
