@@ -1,4 +1,4 @@
-import { MAX_SAVED_LISTING_COUNT } from '@house-hunting/domain/search/saved-search-schemas';
+import { MAX_SAVED_LISTING_COUNT, MAX_SAVED_NOTE_LENGTH } from '@house-hunting/domain/search/saved-search-schemas';
 import { describe, expect } from 'vitest';
 import { callApi, createApprovedListing, createPendingListing, createUser, editListing } from '../support/factories.ts';
 import { insertListingCopies } from '../support/insert-listing-copies.ts';
@@ -76,6 +76,17 @@ describe('merging', () => {
     const { savedListings } = await mergeListings(server, user, [{ id, note: 'Noisy road' }]);
 
     expect(savedListings).toMatchObject([{ id, note: 'Close to Mum\nNoisy road' }]);
+  });
+
+  it('does not split an emoji when it truncates the merged note', async ({ server }) => {
+    const user = await createUser(server);
+    const { id } = await createApprovedListing(server);
+    const accountNote = 'a'.repeat(MAX_SAVED_NOTE_LENGTH - 4);
+    await callApi(server, user, 'PUT', `/saved-listings/${id}/note`, { note: accountNote });
+
+    const { savedListings } = await mergeListings(server, user, [{ id, note: 'ok👍' }]);
+
+    expect(savedListings[0].note).toBe(`${accountNote}\nok`);
   });
 
   it('skips unpublished and deleted listings', async ({ server }) => {

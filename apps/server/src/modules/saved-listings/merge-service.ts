@@ -20,7 +20,9 @@ import { listSavedListings } from './saved-listing-service.ts';
 /** Appends as much of `guestNote` as fits, unless `accountNote` already contains it. */
 function mergeNotes(accountNote: string, guestNote: string): string {
   if (accountNote.includes(guestNote)) return accountNote;
-  return `${accountNote}\n${guestNote}`.trim().slice(0, MAX_SAVED_NOTE_LENGTH);
+  const note = `${accountNote}\n${guestNote}`.trim().slice(0, MAX_SAVED_NOTE_LENGTH);
+  // The limit can fall inside a surrogate pair, whose first half would be stored as U+FFFD.
+  return note.isWellFormed() ? note : note.slice(0, -1);
 }
 
 /** Adds a guest's saved listings above the account's own, newest first up to the limit. It is idempotent. */
