@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { MAX_PAGE_REQUESTS_PER_MINUTE } from '../../src/http/request-limits.ts';
+import { SW_CATALOG } from '../../src/i18n/sw-catalog.ts';
 import { runDuringDatabaseOutage } from '../support/database-outage.ts';
 import { it } from '../support/server-test.ts';
 
@@ -43,6 +44,12 @@ it('offers to try again while the database is down', async ({ server }) => {
 
   expect(status).toBe(500);
   expect(String(body)).toContain('The problem is on our side.');
+});
+
+it('offers to try an SMS link again, in the chosen language, while the database is down', async ({ server }) => {
+  const { body } = await runDuringDatabaseOutage(server, () => server.sendRequest(null, 'GET', '/r/0123abc?lang=sw'));
+
+  expect(String(body)).toContain(SW_CATALOG.pages.retry);
 });
 
 it("counts every page against its address's limit", async ({ server }) => {

@@ -8,7 +8,7 @@ import { getListingIncludingDeleted } from '../../listings/listing-repository.ts
 import { findUser } from '../../users/user-repository.ts';
 import { renderContactPage } from './contact-page.ts';
 import type { LinkForm, LinkHandler, LinkPage, LinkRequest } from './link-handler.ts';
-import { renderExpiredLink, renderFailure } from './link-page-parts.ts';
+import { renderExpiredLink, renderInvalidForm } from './link-page-parts.ts';
 
 async function showPage({ database, config }: Dependencies, { link, language }: LinkRequest): Promise<LinkPage> {
   const confirmation = await findConfirmation(database, link.subjectId);
@@ -27,7 +27,7 @@ async function showPage({ database, config }: Dependencies, { link, language }: 
 }
 
 async function submitForm(dependencies: Dependencies, request: LinkRequest, { answer }: LinkForm): Promise<LinkPage> {
-  if (answer !== 'confirm' && answer !== 'decline') return renderFailure(422, request.language);
+  if (answer !== 'confirm' && answer !== 'decline') return renderInvalidForm(request.language);
 
   const confirmation = await findConfirmation(dependencies.database, request.link.subjectId);
   const status = answer === 'confirm' ? 'confirmed' : 'declined';

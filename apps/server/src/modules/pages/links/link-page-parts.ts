@@ -69,6 +69,11 @@ export function renderCard({ icon, title, detail = '', tone }: Card): string {
 <div><b>${escapeHtml(title)}</b><span class="secondary">${escapeHtml(detail)}</span></div></div>`;
 }
 
+/** Explains why a form changed nothing. A screen reader announces it. */
+export function renderRefusalCard(title: string, detail: string): string {
+  return `<div role="alert">${renderCard({ icon: 'alert', tone: 'warning', title, detail })}</div>`;
+}
+
 /** Submits its form with the field `name` set to `value`. */
 export function renderButton(name: string, value: string, { label, icon, variant }: Action): string {
   const attributes = `class="action ${variant ?? ''}" name="${escapeHtml(name)}" value="${escapeHtml(value)}"`;
@@ -104,6 +109,6 @@ export function renderExpiredLink(language: Language): LinkPage {
   return { statusCode: 410, bodyHtml: renderMessage('expired', language) };
 }
 
-export function renderFailure(statusCode: number, language: Language): LinkPage {
-  return { statusCode, bodyHtml: renderMessage('failure', language) + renderBackLink(language) };
+export function renderInvalidForm(language: Language): LinkPage {
+  return { statusCode: 422, bodyHtml: renderMessage('failure', language) + renderBackLink(language) };
 }

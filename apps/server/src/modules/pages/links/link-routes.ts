@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '@house-hunting/domain/i18n/languages';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { LinkPurpose } from '../../../database/tables.ts';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -10,7 +10,7 @@ import { findLink } from '../../link-tokens/link-token-service.ts';
 import { setPageHeaders } from '../page-reply.ts';
 import { CONTACT_LINK_HANDLER } from './contact-link-handler.ts';
 import type { LinkForm, LinkHandler, LinkPage } from './link-handler.ts';
-import { renderExpiredLink, renderFailure, renderLinkPage, renderUnknownLink } from './link-page-parts.ts';
+import { renderExpiredLink, renderLinkPage, renderUnknownLink } from './link-page-parts.ts';
 import { VACANCY_LINK_HANDLER } from './vacancy-link-handler.ts';
 import { VIEWING_LINK_HANDLER } from './viewing-link-handler.ts';
 
@@ -49,16 +49,11 @@ export function registerLinkRoutes(server: Server, dependencies: Dependencies): 
     return preparePage(reply, language, await page);
   }
 
-  // The limit, the parser and the error handler apply to this module's routes only.
+  // The limit and the parser apply to this module's routes only.
   server.addHook('onRequest', createAddressLimit(server));
   server.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, body, done) =>
     done(null, Object.fromEntries(new URLSearchParams(String(body)))),
   );
-  server.setErrorHandler((error: FastifyError, request, reply) => {
-    if (error.statusCode === undefined) request.log.error({ err: error }, 'Unhandled error');
-    const language = getRequestLanguage(request);
-    return preparePage(reply, language, renderFailure(error.statusCode ?? 500, language));
-  });
 
   server.get(
     '/r/:token',

@@ -11,6 +11,7 @@ import {
   renderForm,
   renderHeading,
   renderListing,
+  renderRefusalCard,
 } from './link-page-parts.ts';
 
 export interface VacancyListing extends ListingPreview {
@@ -114,6 +115,5 @@ const EXPLAINED_CODES = [
 
 export function renderVacancyRefusal(errorCode: ErrorCode, lng: Language): string {
   const key = EXPLAINED_CODES.find((code) => code === errorCode) ?? 'other';
-  const title = t('vacancyPage.refusals.title', { lng });
-  return renderCard({ icon: 'alert', tone: 'warning', title, detail: t(`vacancyPage.refusals.${key}`, { lng }) });
+  return renderRefusalCard(t('vacancyPage.refusals.title', { lng }), t(`vacancyPage.refusals.${key}`, { lng }));
 }

@@ -12,6 +12,7 @@ import {
   renderHeading,
   renderLink,
   renderListing,
+  renderRefusalCard,
   type Card,
 } from './link-page-parts.ts';
 import type { ViewingLinkState } from './viewing-link-state.ts';
@@ -109,6 +110,5 @@ export function renderRefusal(code: ErrorCode, lng: Language): string {
   const isExplained =
     code === 'viewing_changed' || code === 'viewing_limit_reached' || code === 'viewing_slot_unavailable';
   const detail = t(`viewingPage.refusals.${isExplained ? code : 'other'}`, { lng });
-  const card = renderCard({ icon: 'alert', tone: 'warning', title: t('viewingPage.refusals.title', { lng }), detail });
-  return `<div role="alert">${card}</div>`;
+  return renderRefusalCard(t('viewingPage.refusals.title', { lng }), detail);
 }
