@@ -24,7 +24,7 @@ async function overloadServer(server, readCount = READ_CAPACITY) {
   const user = await createUser(server);
   const connections = await holdGeneralConnections(server);
   const responses = Promise.all(sendReads(server, user, readCount));
-  await expect.poll(() => countReceivedReads(server), { timeout: 5000 }).toBe(readCount);
+  await expect.poll(() => countReceivedReads(server)).toBe(readCount);
   return {
     user,
     responses,
@@ -120,7 +120,7 @@ it('frees the slots of clients that disconnect', async ({ server }) => {
   const connections = await holdGeneralConnections(server);
   const headers = { authorization: `Bearer ${user.token}` };
   const requests = Array.from({ length: 20 }, () => get(`${server.url}/account`, { headers }));
-  await expect.poll(() => countReceivedReads(server), { timeout: 5000 }).toBe(requests.length);
+  await expect.poll(() => countReceivedReads(server)).toBe(requests.length);
 
   await Promise.all(requests.map((request) => once(request.destroy(), 'error')));
   await connections[Symbol.asyncDispose]();
