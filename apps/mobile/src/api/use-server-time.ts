@@ -2,12 +2,13 @@ import type { Instant } from '@house-hunting/domain/time/nairobi-time';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { useOnForeground } from '../device/use-on-foreground';
 import { useConnectionStore } from './api-context';
 
 // Often enough for text in days, such as "Confirmed yesterday".
 const DEFAULT_TICK_INTERVAL_MS = 15 * millisecondsInMinute;
 
-/** The component re-renders every `tickIntervalMs`. */
+/** The component re-renders every `tickIntervalMs`, and when the app returns to the foreground. */
 export function useDeviceTimeMs(tickIntervalMs = DEFAULT_TICK_INTERVAL_MS): number {
   const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
 
@@ -15,6 +16,7 @@ export function useDeviceTimeMs(tickIntervalMs = DEFAULT_TICK_INTERVAL_MS): numb
     const timer = setInterval(() => setDeviceTimeMs(Date.now()), tickIntervalMs);
     return () => clearInterval(timer);
   }, [tickIntervalMs]);
+  useOnForeground(() => setDeviceTimeMs(Date.now()));
 
   return deviceTimeMs;
 }

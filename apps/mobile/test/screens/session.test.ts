@@ -106,6 +106,19 @@ describe('entering a code', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it('ends a lockout that elapsed while the phone slept', async () => {
+    const { apiClient, device } = await renderApp();
+    apiClient.verifyCode.mockRejectedValue(new ApiError('sign_in_locked', 'Locked', { retryAfterSeconds: 600 }));
+    await signIn();
+    await dispatchEvent(() => device.setForeground(false));
+    // No timer fires, as during Android's deep sleep.
+    jest.setSystemTime(Date.now() + 600_000);
+
+    await dispatchEvent(() => device.setForeground(true));
+
+    expect(screen.queryByText('Too many wrong codes.')).toBeNull();
+  });
+
   it('counts a lockout down', async () => {
     const { apiClient } = await renderApp();
     apiClient.verifyCode.mockRejectedValue(new ApiError('sign_in_locked', 'Locked', { retryAfterSeconds: 600 }));

@@ -206,3 +206,14 @@ it.each<[string, Partial<Booking>]>([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+it('names the day of a viewing correctly after the phone has slept overnight', async () => {
+  const { device } = await renderBooking({ viewing: createViewing({ date: '2027-01-10', status: 'confirmed' }) });
+  await dispatchEvent(() => device.setForeground(false));
+  // No timer fires, as during Android's deep sleep.
+  jest.setSystemTime(new Date('2027-01-10T05:00:00.000Z'));
+
+  await dispatchEvent(() => device.setForeground(true));
+
+  expect(screen.getByText(/^Today,/)).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useDeviceTimeMs } from '../../api/use-server-time';
+import { useOnForeground } from '../../device/use-on-foreground';
 import { Text } from '../../ui/text';
 
 interface Delay {
@@ -23,6 +24,7 @@ export function useDelay(initialSeconds: number): Delay {
     const timer = setTimeout(() => setDelay({ ...delay, isRunning: false }), delay.deadlineMs - Date.now());
     return () => clearTimeout(timer);
   }, [delay]);
+  useOnForeground(() => setDelay({ ...delay, isRunning: delay.isRunning && Date.now() < delay.deadlineMs }));
 
   return { ...delay, startDelay: (seconds) => setDelay(createDelayState(seconds)) };
 }
