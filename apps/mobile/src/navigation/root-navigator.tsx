@@ -7,16 +7,18 @@ import {
 } from '@react-navigation/native';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { useSession } from '../api/session-provider';
 import { ViewerProvider } from '../api/viewer-provider';
 import type { StackRoutes } from '../components/routes';
 import { useColors, useIsDarkTheme } from '../ui/theme';
 import { useAppFonts } from '../ui/use-app-fonts';
 import {
-  findOpenListingId,
   getGuestInitialState,
+  listRestorableRoutes,
   removeSignInRoutes,
   storeGuestNavigation,
+  type RouteList,
 } from './sign-in-navigation';
 import { AppStack } from './stacks';
 import { useDeepLinks } from './use-deep-links';
@@ -36,7 +38,7 @@ export function RootNavigator(): ReactElement | null {
   const areFontsReady = useAppFonts();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const openPendingLink = useDeepLinks(navigationRef);
-  const [openListingId, setOpenListingId] = useState<string>();
+  const [restorableRoutes, setRestorableRoutes] = useState<RouteList>([]);
 
   const newUser = state?.status === 'signed_in' && state.isNew ? state.user : undefined;
   useEffect(() => {
@@ -48,7 +50,8 @@ export function RootNavigator(): ReactElement | null {
 
   function handleStateChange(navigationState: NavigationState | undefined): void {
     if (!navigationState) return;
-    setOpenListingId(findOpenListingId(navigationState));
+    const routes = listRestorableRoutes(navigationState);
+    if (!isEqual(routes, restorableRoutes)) setRestorableRoutes(routes);
     if (state?.status === 'guest') storeGuestNavigation(state, navigationState);
     openPendingLink();
   }
@@ -63,7 +66,7 @@ export function RootNavigator(): ReactElement | null {
       <NavigationContainer
         ref={navigationRef}
         theme={theme}
-        initialState={state.status === 'guest' ? getGuestInitialState(state, openListingId) : undefined}
+        initialState={state.status === 'guest' ? getGuestInitialState(state, restorableRoutes) : undefined}
         onReady={handleReady}
         onStateChange={handleStateChange}
       >

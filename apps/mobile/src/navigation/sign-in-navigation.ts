@@ -6,10 +6,11 @@ import { hasBrowsed } from '../api/storage/guest-storage';
 import type { SignInRequest } from '../api/storage/preferences';
 import type { StackRoutes } from '../components/routes';
 
-type RouteList = InitialState['routes'];
+export type RouteList = InitialState['routes'];
 
 const OPEN_SIGN_IN_LIFETIME_MS = 30 * millisecondsInMinute;
 const SIGN_IN_ROUTE_NAMES = ['SignIn', 'EnterCode'];
+const COMPARISON_ROUTE_NAMES = ['SavedListings', 'Comparison', 'SharedComparison'];
 
 /** The screens beneath Sign-in, as `useAccountAction` leaves them. */
 function listOriginRoutes({ reason, listingId }: SignInRequest): RouteList {
@@ -22,15 +23,26 @@ function createSignInState(request: SignInRequest): InitialState {
   return { routes: [...listOriginRoutes(request), { name: 'SignIn', params: request }] };
 }
 
-export function findOpenListingId({ routes }: NavigationState): string | undefined {
+export function findOpenListingId({ routes }: { routes: { name: string; params?: object }[] }): string | undefined {
   const params = routes.filter(({ name }) => name === 'ListingDetail').at(-1)?.params;
   return (params as StackRoutes['ListingDetail'] | undefined)?.listingId;
 }
 
-/** `openListingId` is the listing that was open when the session ended, to which an expired session returns. */
-export function getGuestInitialState({ storage, endReason }: GuestState, openListingId?: string): InitialState {
-  if (endReason === 'expired' && openListingId)
-    return createSignInState({ reason: 'account', listingId: openListingId });
+/** The open screens to which an expired session returns. A listing keeps only its id, because the account may change. */
+export function listRestorableRoutes({ routes }: NavigationState): RouteList {
+  return routes.flatMap(({ name, params }) => {
+    if (name === 'ListingDetail')
+      return { name, params: { listingId: (params as StackRoutes['ListingDetail']).listingId } };
+    return COMPARISON_ROUTE_NAMES.includes(name) ? { name, params } : [];
+  });
+}
+
+/** `restorableRoutes` are those that were open when the session ended. */
+export function getGuestInitialState({ storage, endReason }: GuestState, restorableRoutes: RouteList): InitialState {
+  if (endReason === 'expired' && restorableRoutes.length > 0) {
+    const request: SignInRequest = { reason: 'account', listingId: findOpenListingId({ routes: restorableRoutes }) };
+    return { routes: [{ name: 'Tabs' }, ...restorableRoutes, { name: 'SignIn', params: request }] };
+  }
 
   const { openSignIn } = storage.preferenceStore.getState();
   if (openSignIn && Date.now() - openSignIn.updatedAtMs < OPEN_SIGN_IN_LIFETIME_MS)

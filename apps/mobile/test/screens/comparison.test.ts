@@ -1,3 +1,4 @@
+import { getComparisonPath } from '@house-hunting/domain/links/shared-links';
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { DEFAULT_PREFERENCES } from '../../src/api/storage/preferences';
@@ -5,6 +6,7 @@ import { createFakeDevice } from '../create-fake-device';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListings } from '../factories';
 import { createDeviceWithStorageV1 } from '../fixtures/storage-v1';
+import { completeSignIn, createLinkedDevice } from '../guest-actions';
 import { renderApp, renderSignedInApp, restartApp } from '../render-app';
 import { advanceTime, dispatchEvent, enterText, pressButton, pressElement } from '../user-actions';
 
@@ -157,4 +159,27 @@ it('shows the list that release 1.0.0 cached', async () => {
   await pressButton('Saved homes');
 
   expect(screen.getByText('Add a note')).toBeOnTheScreen();
+});
+
+describe('an expired session', () => {
+  it('returns to the comparison after sign-in', async () => {
+    const { apiClient } = await renderSignedInApp({ apiClient: createApiClient(2) });
+    await compareTwoListings();
+    await dispatchEvent(() => apiClient.emitEvent({ type: 'session_rejected' }));
+
+    await completeSignIn();
+
+    expect(screen.getByRole('button', { name: /^View .*Home 2/ })).toBeOnTheScreen();
+  });
+
+  it('returns to the comparison of a link after sign-in', async () => {
+    const apiClient = createApiClient(2);
+    const device = createLinkedDevice(`https://api.example.com${getComparisonPath(apiClient.state.savedListingIds)}`);
+    await renderSignedInApp({ apiClient, device });
+    await dispatchEvent(() => apiClient.emitEvent({ type: 'session_rejected' }));
+
+    await completeSignIn();
+
+    expect(screen.getByRole('button', { name: /^View .*Home 2/ })).toBeOnTheScreen();
+  });
 });
