@@ -1,4 +1,5 @@
 import type { StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
+import type { ListingStatus } from '@house-hunting/domain/listings/listing-enums';
 import type { ListingPreview, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import type { PhotoSet } from '@house-hunting/domain/photos/photo-schemas';
 import type { ViewingSlot } from '@house-hunting/domain/viewings/viewing-schemas';
@@ -37,15 +38,15 @@ export type StackRoutes = {
   Comparison: { listingIds: string[] };
   SharedComparison: { listingIds: string[] };
   SearchAlerts: undefined;
-  /** `summary` lets the screen open before the listing has loaded, and offline. */
-  ListingDetail: PendingActionParams & { listingId: string; summary?: ListingSummary };
+  /** `summary` lets the screen open before the listing has loaded, and offline. `ownStatus` marks it as the user's own. */
+  ListingDetail: PendingActionParams & { listingId: string; summary?: ListingSummary; ownStatus?: ListingStatus };
   PhotoViewer: { photos: PhotoSet; initialIndex: number };
-  /** `phone` defaults to the account's number. Null leaves the field blank. */
-  /** `seenVersion` is the listing's version in the attempt that this one follows. */
   Pay: {
     listingId: string;
     preview?: ListingPreview;
+    /** Defaults to the account's number. Null leaves the field blank. */
     phone?: string | null;
+    /** The listing's version in the attempt that this one follows. */
     seenVersion?: number;
     viewing?: ViewingSlot;
   };

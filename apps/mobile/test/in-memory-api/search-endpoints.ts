@@ -19,7 +19,10 @@ export function mockSearchEndpoints(server: InMemoryServer) {
 
   return {
     searchListings: mockRequest(() => ({
-      listings: state.listings.map((listing) => listingSummarySchema.parse(listing)),
+      listings: state.listings.map((listing) => ({
+        ...listingSummarySchema.parse(listing),
+        photoCount: listing.photoUrls.length,
+      })),
       listingCount: state.listings.length,
       nextCursor: null,
     })),

@@ -31,7 +31,20 @@ function listLoadedPhotos(root = getPager()) {
   return root.queryAll(({ props }) => props.recyclingKey).map(({ props }) => props.recyclingKey.split('/').at(-1));
 }
 
+function getPageCount() {
+  return getPager().queryAll(({ props }) => props.role === 'none').length;
+}
+
 describe('before a swipe', () => {
+  it.each([{ photoNames: ['cover'] }, { photoNames: ['cover', 'kitchen', 'bathroom'] }])(
+    'has one page for each of $photoNames',
+    async ({ photoNames }) => {
+      await renderBrowse(photoNames);
+
+      expect(getPageCount()).toBe(photoNames.length);
+    },
+  );
+
   it('loads only the cover', async () => {
     await renderBrowse();
 
@@ -54,8 +67,11 @@ describe('a swipe', () => {
     expect(listLoadedPhotos()).toEqual(['cover?size=medium', 'kitchen?size=medium']);
   });
 
-  it('says that a listing has no second photo', async () => {
-    await renderBrowse(['cover']);
+  it('says that a listing has no second photo, when the server sends no photoCount', async () => {
+    const listing = createListingWithPhotos(['cover']);
+    const apiClient = createInMemoryApiClient({ listings: [listing] });
+    apiClient.searchListings.mockResolvedValue({ listings: [listing], listingCount: 1, nextCursor: null });
+    await renderSignedInApp({ apiClient });
 
     await swipeToPage(1);
 

@@ -3,7 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createListing, LISTING_ID, LISTING_TITLE } from '../factories';
 import { renderOwnListing, selectListingAction, startButtonAction } from '../render-own-listing';
-import { advanceTime, dispatchEvent, enterText, openTab, pressButton, pressElement } from '../user-actions';
+import {
+  advanceTime,
+  dispatchEvent,
+  enterText,
+  openListItem,
+  openTab,
+  pressButton,
+  pressElement,
+} from '../user-actions';
 
 const BOOKING = {
   ...viewingStateSchema.parse({}),
@@ -12,6 +20,33 @@ const BOOKING = {
   seekerPhone: null,
   expiresAt: '2027-01-12T06:00:00.000Z',
 };
+
+describe('a tapped row, while the request for the listing is pending,', () => {
+  async function openOwnListing() {
+    const { apiClient } = await renderOwnListing({ status: 'pending' });
+    apiClient.getListing.mockReturnValue(new Promise(() => {}));
+    await openListItem(LISTING_TITLE);
+  }
+
+  it("shows the listing's title", async () => {
+    await openOwnListing();
+
+    expect(screen.getByRole('heading', { name: LISTING_TITLE })).toBeOnTheScreen();
+  });
+
+  it('does not call a listing in review verified', async () => {
+    await openOwnListing();
+
+    expect(screen.queryByText(/Verified/)).toBeNull();
+  });
+
+  it('offers Edit instead of Book', async () => {
+    await openOwnListing();
+
+    expect(screen.getByRole('button', { name: /^Edit/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
+  });
+});
 
 describe('Mark available', () => {
   it('offers 1 unit unless the lister says more', async () => {

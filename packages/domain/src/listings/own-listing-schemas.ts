@@ -7,7 +7,7 @@ import { createTextSchema } from '../text/text-schemas.ts';
 import { viewingStateSchema } from '../viewings/viewing-schemas.ts';
 import { LISTING_STATUSES } from './listing-enums.ts';
 import { MAX_VACANT_UNIT_COUNT, vacantUnitCountSchema } from './listing-input-schema.ts';
-import { listingPreviewSchema } from './listing-schemas.ts';
+import { listingPreviewSchema, listingSummarySchema } from './listing-schemas.ts';
 
 const activeBookingSchema = viewingStateSchema.extend({
   bookingId: z.string(),
@@ -19,7 +19,10 @@ const activeBookingSchema = viewingStateSchema.extend({
 /** An active booking, as the listing's owner sees it. */
 export type ActiveBooking = z.infer<typeof activeBookingSchema>;
 
-const ownListingSchema = listingPreviewSchema.extend({
+const ownListingSchema = z.object({
+  // An older server, or a page that an earlier release cached, has only the preview's fields.
+  ...listingSummarySchema.partial().shape,
+  ...listingPreviewSchema.shape,
   id: z.string(),
   status: z.enum(LISTING_STATUSES),
   rejectReason: z.string().nullable(),

@@ -106,7 +106,11 @@ export const listingCountSchema = z.object({ listingCount: z.number() });
 export type ListingCount = z.infer<typeof listingCountSchema>;
 
 /** `commute` is present when the search has a `workplace`. */
-const searchResultSchema = listingSummarySchema.extend({ commute: commuteSummarySchema.optional() });
+const searchResultSchema = listingSummarySchema.extend({
+  /** `photoUrls` has only the cover. An older server, or a page that an earlier release cached, lacks the count. */
+  photoCount: z.number().optional(),
+  commute: commuteSummarySchema.optional(),
+});
 export type SearchResult = z.infer<typeof searchResultSchema>;
 
 export const searchPageSchema = pageSchema.extend({

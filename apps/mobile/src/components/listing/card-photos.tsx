@@ -1,4 +1,4 @@
-import type { ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
+import type { SearchResult } from '@house-hunting/domain/search/search-schemas';
 import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,13 +25,13 @@ import { PageDots } from './page-dots';
 const OFFSET_TOLERANCE = 2;
 
 interface CardPhotosProps {
-  listing: ListingSummary;
+  listing: SearchResult;
   size: { width: number; height: number };
   onPress(): void;
 }
 
-/** Takes the place of a second photo that is not known yet, or does not exist. */
-function SecondPageStatus({ isOnlyPhoto, error }: { isOnlyPhoto: boolean; error: unknown }): ReactElement {
+/** The placeholder of a later photo while the listing loads, or when the listing has only its cover. */
+function PagePlaceholder({ isOnlyPhoto, error }: { isOnlyPhoto: boolean; error: unknown }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const isOffline = useIsOffline();
@@ -52,8 +52,10 @@ export function CardPhotos({ listing, size, onPress }: CardPhotosProps): ReactEl
   const [visibleIndex, setVisibleIndex] = useRecyclingState(0, [listing.id]);
   const [lastRevealedIndex, setLastRevealedIndex] = useRecyclingState(0, [listing.id]);
   const { photos, error } = useListingPhotos(lastRevealedIndex > 0 ? listing.id : undefined);
-  const photoCount = photos?.photoUrls.length ?? 1;
-  const pageCount = Math.max(2, photoCount);
+  const photoCount = photos?.photoUrls.length ?? listing.photoCount;
+  // Without `listing.photoCount`, a second page is needed for the swipe that fetches the listing.
+  const minPageCount = listing.photoCount === undefined ? 2 : 1;
+  const pageCount = Math.max(minPageCount, photoCount ?? 0);
 
   // FlashList reuses the ScrollView, with its offset, for another listing.
   useLayoutEffect(() => {
@@ -69,9 +71,9 @@ export function CardPhotos({ listing, size, onPress }: CardPhotosProps): ReactEl
   function renderPage(index: number): ReactElement | null {
     if (index > lastRevealedIndex) return null;
     if (index === 0) return <ListingPhoto photos={listing} style={StyleSheet.absoluteFill} />;
-    if (photos && index < photoCount)
+    if (photos && index < photos.photoUrls.length)
       return <ListingPhoto photos={photos} index={index} style={StyleSheet.absoluteFill} />;
-    return <SecondPageStatus isOnlyPhoto={photos !== undefined} error={error} />;
+    return <PagePlaceholder isOnlyPhoto={photos !== undefined} error={error} />;
   }
 
   return (
@@ -94,8 +96,8 @@ export function CardPhotos({ listing, size, onPress }: CardPhotosProps): ReactEl
           </Touchable>
         ))}
       </ScrollView>
-      {(!photos || photoCount > 1) && (
-        <PageDots pageCount={photos ? photoCount : Infinity} visibleIndex={visibleIndex} />
+      {(photoCount === undefined || photoCount > 1) && (
+        <PageDots pageCount={photoCount ?? Infinity} visibleIndex={visibleIndex} />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import { isPendingStatus } from '@house-hunting/domain/bookings/booking-enums';
-import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
+import type { Availability, Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import PencilIcon from 'lucide-react-native/icons/pencil';
@@ -73,14 +73,16 @@ function BookFooter({ action, listing }: { action: BookAction; listing?: Listing
   );
 }
 
-function OwnerFooter({ listing }: { listing: Listing }): ReactElement {
+function OwnerFooter({ listingId, availability }: { listingId: string; availability?: Availability }): ReactElement {
   const { t } = useTranslation();
   const { editListing } = useListingFormOpener();
-  const editAction = useToastAction(() => editListing(listing.id));
+  const editAction = useToastAction(() => editListing(listingId));
   return (
     <FooterBar
       title={t('listingDetail.footer.ownListing')}
-      detail={listing.availability === 'bookable' ? t('listingDetail.footer.shown') : t('listingDetail.footer.hidden')}
+      detail={
+        availability && t(availability === 'bookable' ? 'listingDetail.footer.shown' : 'listingDetail.footer.hidden')
+      }
     >
       <ActionButton
         label={t('listingDetail.footer.edit')}
@@ -120,20 +122,20 @@ function ActiveBookingFooter({ listingId, bookingId }: { listingId: string; book
   );
 }
 
-export function DetailFooter({
-  summary,
-  listing,
-}: {
+interface DetailFooterProps {
   summary: ListingSummary;
   listing: Listing | undefined;
-}): ReactElement {
+  isOwner: boolean;
+}
+
+export function DetailFooter({ summary, listing, isOwner }: DetailFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const bookAction = useBookAction(summary);
+  if (isOwner) return <OwnerFooter listingId={summary.id} availability={listing?.availability} />;
   if (!listing) return <BookFooter action={bookAction} />;
 
   const { viewerBooking, availability } = listing;
-  if (listing.isOwner) return <OwnerFooter listing={listing} />;
   if (viewerBooking?.status === 'paid')
     return <ActiveBookingFooter listingId={listing.id} bookingId={viewerBooking.id} />;
   if (viewerBooking && isPendingStatus(viewerBooking.status)) {

@@ -1,3 +1,4 @@
+import type { ListingStatus } from '@house-hunting/domain/listings/listing-enums';
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,24 +29,35 @@ const PHOTO_ASPECT_RATIO = 1.18;
 const PENDING_BOOKING_POLL_INTERVAL_MS = 15_000;
 
 export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): ReactElement {
-  const query = useListing(route.params.listingId);
+  const { listingId, ownStatus } = route.params;
+  const query = useListing(listingId);
   const summary = query.data ?? route.params.summary;
   usePolling(query, query.data?.hasPendingBooking ? PENDING_BOOKING_POLL_INTERVAL_MS : undefined);
 
   // The card that led here is out of date when the listing turns out not to be bookable.
   const reloadQueries = useReloadQueries();
   const isRemoved = hasErrorCode(query.error, 'listing_not_found');
-  const isCardStale =
-    route.params.summary !== undefined && (isRemoved || (query.data?.availability ?? 'bookable') !== 'bookable');
+  const isFromCard = route.params.summary !== undefined && ownStatus === undefined;
+  const isCardStale = isFromCard && (isRemoved || (query.data?.availability ?? 'bookable') !== 'bookable');
   useEffect(() => {
     if (isCardStale) reloadQueries('search', 'mapMarkers', 'markerListings', 'savedListings');
   }, [isCardStale, reloadQueries]);
 
-  if (isRemoved) return <MissingListingScreen listingId={route.params.listingId} />;
-  return summary ? <ListingDetail summary={summary} query={query} /> : <QueryFallbackScreen query={query} />;
+  if (isRemoved) return <MissingListingScreen listingId={listingId} />;
+  return summary ? (
+    <ListingDetail summary={summary} ownStatus={ownStatus} query={query} />
+  ) : (
+    <QueryFallbackScreen query={query} />
+  );
 }
 
-function ListingDetail({ summary, query }: { summary: ListingSummary; query: ApiQuery<Listing> }): ReactElement {
+interface ListingDetailProps {
+  summary: ListingSummary;
+  ownStatus: ListingStatus | undefined;
+  query: ApiQuery<Listing>;
+}
+
+function ListingDetail({ summary, ownStatus, query }: ListingDetailProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const photoHeight = useSafeAreaFrame().width / PHOTO_ASPECT_RATIO;
@@ -76,12 +88,12 @@ function ListingDetail({ summary, query }: { summary: ListingSummary; query: Api
           />
         </View>
         <PhotoPanel>
-          <ListingHeading summary={summary} listing={listing} />
+          <ListingHeading summary={summary} listing={listing} status={listing?.status ?? ownStatus ?? 'approved'} />
           {listing && <ReloadNotice query={query} />}
           {listing ? <ListingBody listing={listing} /> : <QueryFallback query={query} skeleton={<DetailSkeleton />} />}
         </PhotoPanel>
       </ScrollView>
-      <DetailFooter summary={summary} listing={listing} />
+      <DetailFooter summary={summary} listing={listing} isOwner={listing?.isOwner ?? ownStatus !== undefined} />
     </Column>
   );
 }

@@ -1,4 +1,5 @@
 import { calculateMoveInCost } from '@house-hunting/domain/listings/listing-costs';
+import type { ListingStatus } from '@house-hunting/domain/listings/listing-enums';
 import type { Listing, ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
 import { formatTypeAndArea } from '@house-hunting/domain/listings/listing-texts';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
@@ -14,22 +15,22 @@ import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Heading, Text } from '../../ui/text';
 
-/** Needs only a card's data, so that it appears at once. */
-export function ListingHeading({
-  summary,
-  listing,
-}: {
+interface ListingHeadingProps {
   summary: ListingSummary;
   listing: Listing | undefined;
-}): ReactElement {
+  status: ListingStatus;
+}
+
+/** Needs only a card's data, so that it appears at once. */
+export function ListingHeading({ summary, listing, status }: ListingHeadingProps): ReactElement {
   const { t } = useTranslation();
   const now = useServerTime();
   const freeUnitCount = listing ? listing.vacantUnitCount - listing.lockedUnitCount : 0;
 
   return (
     <Column gap="md">
-      {listing && listing.status !== 'approved' ? (
-        <Badge {...getListingStatusBadge(listing.status)} />
+      {status !== 'approved' ? (
+        <Badge {...getListingStatusBadge(status)} />
       ) : (
         <Row gap="sm" wrap>
           <Badge label={t('listingDetail.heading.verified')} tone="primary" icon={BadgeCheckIcon} />

@@ -1,3 +1,4 @@
+import { listingSummarySchema } from '@house-hunting/domain/listings/listing-schemas';
 import type { ActiveBooking, OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
 import { getVacancyDueCutoff, getVacancyStaleCutoff } from '@house-hunting/domain/listings/vacancy';
 import { formatKes } from '@house-hunting/domain/money/kes';
@@ -122,6 +123,11 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
   const { status, vacantUnitCount } = listing;
   const isVacancyDue = status === 'approved' && new Date(listing.vacancyConfirmedAt) <= getVacancyDueCutoff(now);
 
+  function openListing(): void {
+    const summary = listingSummarySchema.safeParse(listing).data;
+    navigation.navigate('ListingDetail', { listingId: listing.id, summary, ownStatus: status });
+  }
+
   return (
     <MenuCard
       menuButton={{
@@ -129,12 +135,7 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
         label: t('myListings.card.actions', { title: listing.title }),
         onPress: () => onOpenSheet({ kind: 'menu' }),
       }}
-      summary={
-        <OwnListingSummary
-          listing={listing}
-          onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
-        />
-      }
+      summary={<OwnListingSummary listing={listing} onPress={openListing} />}
     >
       {listing.reservations.map((booking) => (
         <ReservationPanel

@@ -5,11 +5,11 @@ import type { Database } from '../../database/database.ts';
 import { toContainsPattern } from '../../database/like-pattern.ts';
 import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { BookingRow, ListingRow } from '../../database/tables.ts';
-import { PREVIEW_COLUMNS, type PreviewRow } from '../listings/listing-mappers.ts';
+import { SUMMARY_COLUMNS, type SummaryRow } from '../listings/listing-mappers.ts';
 import { selectDueListings } from './vacancy-repository.ts';
 
-type OwnListingRow = PreviewRow &
-  Pick<ListingRow, 'id' | 'rejectReason' | 'rejectReasonParts' | 'vacantUnitCount' | 'vacancyConfirmedAt'> & {
+type OwnListingRow = SummaryRow &
+  Pick<ListingRow, 'rejectReason' | 'rejectReasonParts' | 'vacantUnitCount'> & {
     status: ListingStatus;
   };
 
@@ -28,16 +28,7 @@ export async function listOwnListingRows(
 ): Promise<RowPage<OwnListingRow>> {
   const listings = status === 'vacancy_due' ? selectDueListings(database, now) : database.selectFrom('listings');
   let query = listings
-    .select([
-      ...PREVIEW_COLUMNS,
-      'id',
-      'status',
-      'rejectReason',
-      'rejectReasonParts',
-      'vacantUnitCount',
-      'vacancyConfirmedAt',
-      'createdAt',
-    ])
+    .select([...SUMMARY_COLUMNS, 'status', 'rejectReason', 'rejectReasonParts', 'vacantUnitCount', 'createdAt'])
     .where('ownerId', '=', ownerId)
     .where('status', '<>', 'deleted')
     .$narrowType<{ status: ListingStatus }>();

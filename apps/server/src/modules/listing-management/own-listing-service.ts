@@ -9,7 +9,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { listListerDisputes } from '../bookings/disputes/dispute-reply-repository.ts';
 import { toViewingState } from '../bookings/viewings/viewing-mappers.ts';
 import { listViewingRows } from '../bookings/viewings/viewing-repository.ts';
-import { toListingPreview } from '../listings/listing-mappers.ts';
+import { toListingSummary } from '../listings/listing-mappers.ts';
 import {
   listBookedUnits,
   listOwnListingRows,
@@ -46,8 +46,7 @@ export async function listOwnListings(
 
   const listings = rows.map((row) => ({
     ...row,
-    ...toListingPreview(row, config.publicUrl),
-    vacancyConfirmedAt: row.vacancyConfirmedAt.toISOString(),
+    ...toListingSummary(row, config.publicUrl),
     isReportedTaken: reportedTakenIds.includes(row.id),
     reservations: bookings
       .filter((booking) => booking.listingId === row.id)

@@ -76,7 +76,7 @@ export async function searchListings(
   const candidates = selectCandidates(query, pageQuery, viewer?.id, clock.now());
   const { rows, nextCursor, listingCount } = await readPage(database, candidates, pageQuery);
   const listings = rows
-    .map((row) => toListingSummary(row, config.publicUrl))
+    .map((row) => ({ ...toListingSummary(row, config.publicUrl), photoCount: row.photoCount }))
     .map((listing) => ({ ...listing, commute: query.workplace && summarizeCommute(listing, query.workplace) }));
   return { listings, nextCursor, listingCount: query.cursor === undefined ? listingCount : undefined };
 }
