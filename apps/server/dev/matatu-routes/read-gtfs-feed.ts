@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import type { RouteData } from '../../src/modules/commutes/matatu-network.ts';
-import { tidyRouteName, tidyStopName } from './tidy-names.ts';
+import { normalizeRouteName, normalizeStopName } from './normalize-names.ts';
 
 const routeSchema = z.object({ route_id: z.string(), route_short_name: z.string().min(1) });
 const tripSchema = z.object({ trip_id: z.string(), route_id: z.string() });
@@ -37,7 +37,7 @@ export async function readGtfsFeed(directory: string): Promise<Pick<RouteData, '
     servedStopIds.has(row.stop_id),
   );
 
-  const routeNamesById = new Map(routeRows.map((row) => [row.route_id, tidyRouteName(row.route_short_name)]));
+  const routeNamesById = new Map(routeRows.map((row) => [row.route_id, normalizeRouteName(row.route_short_name)]));
   const stopIndexesById = new Map(stopRows.map((row, index) => [row.stop_id, index]));
   const stopTimesByTripId = Map.groupBy(stopTimeRows, (row) => row.trip_id);
   const trips = tripRows.map((trip) => ({
@@ -48,7 +48,7 @@ export async function readGtfsFeed(directory: string): Promise<Pick<RouteData, '
   }));
 
   return {
-    stops: stopRows.map((row) => ({ name: tidyStopName(row.stop_name), lat: row.stop_lat, lng: row.stop_lon })),
+    stops: stopRows.map((row) => ({ name: normalizeStopName(row.stop_name), lat: row.stop_lat, lng: row.stop_lon })),
     trips: [...new Map(trips.map((trip) => [JSON.stringify(trip), trip])).values()],
   };
 }

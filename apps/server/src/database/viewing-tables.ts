@@ -9,7 +9,7 @@ import type { Generated, Selectable } from 'kysely';
 /** One row for each booking, from its start. A booking of release 1.0.0 gets one on first use. */
 interface ViewingTable {
   bookingId: string;
-  /** The seeker was told that the contacts get her number. */
+  /** The app told the seeker that the contacts get the seeker's number. */
   isPhoneShared: Generated<boolean>;
   slot: ViewingSlot | null;
   status: Viewing['status'] | null;

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { readGtfsFeed } from '../../dev/matatu-routes/read-gtfs-feed.ts';
-import { tidyRouteName, tidyStopName } from '../../dev/matatu-routes/tidy-names.ts';
+import { normalizeRouteName, normalizeStopName } from '../../dev/matatu-routes/normalize-names.ts';
 
 const FEED = {
   'routes.txt': '\ufeffroute_short_name,route_id\r\n046P,R1\r\n',
@@ -42,14 +42,14 @@ it.each([
   ['33UTW', '33'],
   ['3U/3', '3U/3'],
   ['102', '102'],
-])('tidies the route name %s to %s', (feedName, expectedName) => {
-  expect(tidyRouteName(feedName)).toBe(expectedName);
+])('normalizes the route name %s to %s', (feedName, expectedName) => {
+  expect(normalizeRouteName(feedName)).toBe(expectedName);
 });
 
 it.each([
   ['nyambura stage', 'Nyambura'],
   ['Sugar  Board/ Shell', 'Sugar Board / Shell'],
   ['Stage mpya', 'Stage mpya'],
-])('tidies the stop name "%s" to "%s"', (feedName, expectedName) => {
-  expect(tidyStopName(feedName)).toBe(expectedName);
+])('normalizes the stop name "%s" to "%s"', (feedName, expectedName) => {
+  expect(normalizeStopName(feedName)).toBe(expectedName);
 });

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { CELLS_PER_DEGREE, createOneRideGrid, listPinRuns } from '../../src/modules/commutes/one-ride-grid.ts';
-import { createOneRideTest, planCommute, summarizeCommute } from '../../src/modules/commutes/plan-commute.ts';
+import { createOneRideCheck, planCommute, summarizeCommute } from '../../src/modules/commutes/plan-commute.ts';
 import { KANGEMI, NYALI, WESTLANDS } from '../support/search-fixtures.ts';
 
 const RUAKA = { lat: -1.206, lng: 36.779 };
@@ -54,7 +54,7 @@ it.each([UPPER_HILL, WESTLANDS, NYALI])(
 
     const markedIndexes = cellIndexes.filter((index) => bits[index >> 3] & (1 << (index & 7)));
 
-    expect(markedIndexes).toEqual(cellIndexes.filter((index) => createOneRideTest(toPin(index))(workplace)));
+    expect(markedIndexes).toEqual(cellIndexes.filter((index) => createOneRideCheck(toPin(index))(workplace)));
   },
 );
 

@@ -92,14 +92,14 @@ describe('the budget of 5,000 codes an hour for numbers without an account', () 
 });
 
 describe("a number's daily limits", () => {
-  it("let the owner sign in after a stranger's 20 wrong codes", async ({ server }) => {
+  it('let the owner sign in after 20 wrong codes from another address', async ({ server }) => {
     await exhaustWrongCodes(server, STRANGER_ADDRESS);
     await sendCodeFrom(server, OWNER_ADDRESS);
 
     expect((await verifyCodeFrom(server, OWNER_ADDRESS, server.inbox.getSignInCode(PHONE))).status).toBe(200);
   });
 
-  it("send the owner a code after a stranger's 15", async ({ server }) => {
+  it('send the owner a code after 15 requests from another address', async ({ server }) => {
     await exhaustDailyCodes(server, STRANGER_ADDRESS);
 
     expect((await sendCodeFrom(server, OWNER_ADDRESS)).status).toBe(204);

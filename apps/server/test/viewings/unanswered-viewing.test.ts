@@ -4,7 +4,7 @@ import { createDispute, listNotificationTypes } from '../support/factories.ts';
 import { it } from '../support/server-test.ts';
 import { createViewingBooking } from '../support/viewing-factories.ts';
 
-it('tells the seeker of an unanswered booking that she can claim', async ({ server }) => {
+it('offers a dispute to the seeker of an unanswered booking', async ({ server }) => {
   const { seeker } = await createViewingBooking(server);
   server.clock.advanceTime({ hours: 5 });
 

@@ -26,7 +26,7 @@ it("exports a seeker's viewing history and answers", async ({ server }) => {
   });
 });
 
-it("stops counting a seeker's answers as soon as she requests deletion", async ({ server }) => {
+it("stops counting a seeker's answers at the deletion request", async ({ server }) => {
   const { listingId, seeker } = await createViewedBooking(server);
 
   await requestDeletion(server, seeker);

@@ -52,7 +52,7 @@ describe('to a contact', () => {
     expect(await listNewTexts(server, CARETAKER_PHONE)).toEqual([expect.stringContaining(expectedText)]);
   });
 
-  it('does not repeat his own answer', async ({ server }) => {
+  it("omits the recipient's own answer", async ({ server }) => {
     await requestLinkPage(server, (await createLinkedBooking(server)).linkPath, { answer: 'confirm' });
 
     expect(await listNewTexts(server, CARETAKER_PHONE)).toEqual([]);
@@ -73,7 +73,7 @@ describe('to the seeker', () => {
     expect(await listNewTexts(server, seeker.phone)).toEqual([expect.stringContaining(expectedText)]);
   });
 
-  it('omits a confirmation of a slot that she changed before the job ran', async ({ server }) => {
+  it('omits a confirmation of a slot that the seeker changed before the job ran', async ({ server }) => {
     const booking = await createLinkedBooking(server);
     await answerViewing(server, booking);
 

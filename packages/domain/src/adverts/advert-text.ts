@@ -59,7 +59,7 @@ export function listSentences(text: string): string[] {
 }
 
 /** Returns the value that all of `values` share. A text that states two different values states neither. */
-export function findOnlyValue<Value>(values: (Value | undefined)[]): Value | undefined {
+export function findUniqueValue<Value>(values: (Value | undefined)[]): Value | undefined {
   const distinctValues = new Set(values.filter((value) => value !== undefined));
   return distinctValues.size === 1 ? [...distinctValues][0] : undefined;
 }

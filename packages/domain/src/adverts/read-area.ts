@@ -1,4 +1,4 @@
-import { extractAreas, isEverydayWord } from '../extraction/extract-areas.ts';
+import { extractAreas, isAmbiguousName } from '../extraction/extract-areas.ts';
 import { findAreaMentions, type Mention } from '../extraction/find-area-mentions.ts';
 import { GAP } from '../extraction/text-gap.ts';
 import { isAreaLabelOrAlias, type Area } from '../gazetteer/areas.ts';
@@ -25,8 +25,8 @@ export function readArea(sentences: string[]): Area | undefined {
     ...sentences.slice(0, OPENING_SENTENCE_COUNT),
   ]);
   const areaGroups = [...searchedSentences].map(listAreas);
-  const placeGroups = areaGroups.map((areas) => areas.filter(({ kind }) => kind !== 'road'));
-  const [area, ...otherAreas] = [...placeGroups, ...areaGroups].find((areas) => areas.length > 0) ?? [];
+  const nonRoadGroups = areaGroups.map((areas) => areas.filter(({ kind }) => kind !== 'road'));
+  const [area, ...otherAreas] = [...nonRoadGroups, ...areaGroups].find((areas) => areas.length > 0) ?? [];
   return area && otherAreas.every((other) => calculateDistanceKm(area, other) <= MAX_NEIGHBOR_DISTANCE_KM)
     ? area
     : undefined;
@@ -43,7 +43,7 @@ function listAreas(sentence: string): Area[] {
 function isCertainName(mention: Mention, previous: Mention | undefined): boolean {
   const [area] = mention.candidates;
   if (!area || TOWN_CENTER_KEYS.has(mention.key) || !isAreaLabelOrAlias(mention.text)) return false;
-  const isWellKnown = area.rank <= MAX_WELL_KNOWN_RANK && !isEverydayWord(mention);
+  const isWellKnown = area.rank <= MAX_WELL_KNOWN_RANK && !isAmbiguousName(mention);
   const isDistinctive = area.kind !== 'ward' && mention.text.includes(' ');
   return isWellKnown || isDistinctive || area.kind === 'county' || LOCATIVE_KEYS.has(previous?.key ?? '');
 }

@@ -1,7 +1,7 @@
 import { AGENT_FEE_LABEL } from '../extraction/amount-labels.ts';
 import { parseNumber, UNIT_WORD } from '../extraction/number-words.ts';
 import { MAX_RENT_KES, MIN_RENT_KES } from '../listings/listing-input-schema.ts';
-import { findOnlyValue } from './advert-text.ts';
+import { findUniqueValue } from './advert-text.ts';
 import type { Price } from './read-prices.ts';
 
 export interface AdvertCosts {
@@ -56,8 +56,8 @@ function createMonthPatterns(label: string): MonthPatterns {
 export function readCostTerms(sentences: string[]): CostTerms {
   const hasMatch = (pattern: RegExp): boolean => sentences.some((sentence) => pattern.test(sentence));
   return {
-    depositMonthCount: findOnlyValue(sentences.map((sentence) => readMonthCount(sentence, DEPOSIT_PATTERNS))),
-    agentFeeMonthCount: findOnlyValue(sentences.map((sentence) => readMonthCount(sentence, AGENT_FEE_PATTERNS))),
+    depositMonthCount: findUniqueValue(sentences.map((sentence) => readMonthCount(sentence, DEPOSIT_PATTERNS))),
+    agentFeeMonthCount: findUniqueValue(sentences.map((sentence) => readMonthCount(sentence, AGENT_FEE_PATTERNS))),
     unlabelledRentRange: {
       minKes: hasMatch(SHORT_STAY_PATTERN) ? MIN_SHORT_STAY_RENT_KES : MIN_RENT_KES,
       maxKes: hasMatch(SALE_PATTERN) && !hasMatch(RENTAL_PATTERN) ? 0 : MAX_RENT_KES,
@@ -89,19 +89,19 @@ export function listRents(prices: Price[], { unlabelledRentRange }: CostTerms): 
 /** `prices` are those of one home. */
 export function calculateCosts(prices: Price[], terms: CostTerms): AdvertCosts {
   const rents = listRents(prices, terms);
-  const rentKes = findOnlyKes(rents, rents.some(({ role }) => role === 'rent') ? 'rent' : 'unlabelled');
-  const rentDepositKes = findOnlyKes(prices, 'deposit') ?? multiplyRent(rentKes, terms.depositMonthCount);
+  const rentKes = findUniqueKes(rents, rents.some(({ role }) => role === 'rent') ? 'rent' : 'unlabelled');
+  const rentDepositKes = findUniqueKes(prices, 'deposit') ?? multiplyRent(rentKes, terms.depositMonthCount);
   return {
     rentKes,
     monthlyChargesKes: sumKes(prices, MONTHLY_CHARGE_ROLES),
     depositKes: rentDepositKes === undefined ? undefined : rentDepositKes + (sumKes(prices, ['utilityDeposit']) ?? 0),
-    agentFeeKes: findOnlyKes(prices, 'agentFee') ?? multiplyRent(rentKes, terms.agentFeeMonthCount),
+    agentFeeKes: findUniqueKes(prices, 'agentFee') ?? multiplyRent(rentKes, terms.agentFeeMonthCount),
   };
 }
 
-function findOnlyKes(prices: Price[], role: Price['role']): number | undefined {
+function findUniqueKes(prices: Price[], role: Price['role']): number | undefined {
   const amountsKes = prices.filter((price) => price.role === role).map(({ kes }) => kes);
-  return amountsKes.includes(undefined) ? undefined : findOnlyValue(amountsKes);
+  return amountsKes.includes(undefined) ? undefined : findUniqueValue(amountsKes);
 }
 
 /** An advert that repeats a service charge has one, but each utility has its own deposit. */
@@ -109,7 +109,7 @@ function sumKes(prices: Price[], roles: Price['role'][]): number | undefined {
   const amountsKes = roles.flatMap((role) => {
     const pricesOfRole = prices.filter((price) => price.role === role);
     const canRepeat = role === 'utilityDeposit' || role === 'otherUtility';
-    return canRepeat || pricesOfRole.length === 0 ? pricesOfRole.map(({ kes }) => kes) : [findOnlyKes(prices, role)];
+    return canRepeat || pricesOfRole.length === 0 ? pricesOfRole.map(({ kes }) => kes) : [findUniqueKes(prices, role)];
   });
   if (amountsKes.length === 0 || amountsKes.includes(undefined)) return undefined;
   return amountsKes.reduce<number>((totalKes, kes = 0) => totalKes + kes, 0);

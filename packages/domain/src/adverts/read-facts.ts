@@ -4,7 +4,7 @@ import { NUMBER_WORDS, parseNumber } from '../extraction/number-words.ts';
 import { GAP } from '../extraction/text-gap.ts';
 import { AMENITIES, type Amenity, type Furnishing, type ToiletType } from '../listings/listing-enums.ts';
 import { MAX_FLOOR } from '../listings/listing-input-schema.ts';
-import { findOnlyValue } from './advert-text.ts';
+import { findUniqueValue } from './advert-text.ts';
 
 export interface AdvertFacts {
   amenities?: Amenity[];
@@ -57,18 +57,18 @@ const NOT_AMENITY_PATTERN =
   /\b(?:(?:security|water) deposit|hot water|water (?:heat\w+|front|view|fountain|feature|park)|(?:parking|wi-?fi|water)\W{1,3}(?:is )?(?:not available|none|hakuna)|secure (?:your|this|it|yours))\b/gi;
 
 export function readFacts(sentences: string[]): AdvertFacts {
-  const readOnlyValue = <Value>(readValue: (sentence: string) => Value | undefined): Value | undefined =>
-    findOnlyValue(sentences.map(readValue));
+  const readUniqueValue = <Value>(readValue: (sentence: string) => Value | undefined): Value | undefined =>
+    findUniqueValue(sentences.map(readValue));
   const amenities = new Set(sentences.flatMap(listAmenities));
   return {
     amenities: amenities.size > 0 ? AMENITIES.filter((amenity) => amenities.has(amenity)) : undefined,
     furnishing: extractFurnishing(sentences.join(GAP)).furnishing,
-    floor: findOnlyValue(sentences.flatMap(listFloors)),
-    vacantUnitCount: readOnlyValue(readVacantUnitCount),
-    waterDaysPerWeek: readOnlyValue(readWaterDays),
-    hasLift: readOnlyValue(readHasLift),
-    toilet: readOnlyValue(readToilet),
-    stageWalkMinutes: readOnlyValue((sentence) => readCount(sentence, STAGE_WALK_PATTERN)),
+    floor: findUniqueValue(sentences.flatMap(listFloors)),
+    vacantUnitCount: readUniqueValue(readVacantUnitCount),
+    waterDaysPerWeek: readUniqueValue(readWaterDays),
+    hasLift: readUniqueValue(readHasLift),
+    toilet: readUniqueValue(readToilet),
+    stageWalkMinutes: readUniqueValue((sentence) => readCount(sentence, STAGE_WALK_PATTERN)),
   };
 }
 
@@ -91,7 +91,7 @@ function parseFloor(name: string): number {
 }
 
 function readVacantUnitCount(sentence: string): number | undefined {
-  return findOnlyValue(VACANT_COUNT_PATTERNS.map((pattern) => readCount(sentence, pattern)));
+  return findUniqueValue(VACANT_COUNT_PATTERNS.map((pattern) => readCount(sentence, pattern)));
 }
 
 function readWaterDays(sentence: string): number | undefined {

@@ -3,7 +3,7 @@ import { findAmounts, type AmountSpan } from '../extraction/find-amounts.ts';
 import { removeMeasurements } from '../extraction/remove-measurements.ts';
 import { GAP } from '../extraction/text-gap.ts';
 import { listLabelRoles, type AmountContext } from './assign-labels.ts';
-import { listSizes, type HomeSize } from './read-sizes.ts';
+import { listSizes, type UnitSize } from './read-sizes.ts';
 
 export interface Price {
   /** `unlabelled` may be the rent, if nothing else is. */
@@ -11,7 +11,7 @@ export interface Price {
   /** Undefined for a range. */
   kes: number | undefined;
   /** The size that the text named last. */
-  size: HomeSize | undefined;
+  size: UnitSize | undefined;
 }
 
 const MIN_PRICE_KES = 50;
@@ -41,7 +41,7 @@ const BARE_AMOUNT_END_PATTERN =
 /** Lists the amounts of money in `sentences`, each with what it pays for. */
 export function listPrices(sentences: string[]): Price[] {
   const prices: Price[] = [];
-  let size: HomeSize | undefined;
+  let size: UnitSize | undefined;
 
   for (const sentence of sentences) {
     const amounts = listAmounts(sentence);
@@ -58,7 +58,7 @@ export function listPrices(sentences: string[]): Price[] {
   return prices;
 }
 
-function updateSize(previousSize: HomeSize | undefined, text: string): HomeSize | undefined {
+function updateSize(previousSize: UnitSize | undefined, text: string): UnitSize | undefined {
   const sizes = listSizes(text);
   if (sizes.length === 0) return previousSize;
   // In "Bedsitters and 1 bedrooms: bedsitter 7k", the last clause has the price.

@@ -2,9 +2,9 @@ import { extractBedrooms } from '../extraction/extract-bedrooms.ts';
 import { UNIT_WORD } from '../extraction/number-words.ts';
 import { GAP } from '../extraction/text-gap.ts';
 import { hasSeparateBedrooms, type ListingType } from '../listings/listing-enums.ts';
-import { findOnlyValue } from './advert-text.ts';
+import { findUniqueValue } from './advert-text.ts';
 
-export interface HomeSize {
+export interface UnitSize {
   type?: ListingType;
   bedrooms?: number;
 }
@@ -21,7 +21,7 @@ const PART_PATTERN = new RegExp(
     String.raw`\bsingles? (?!rooms?\b|to let|for rent|available|at\b|ksh|kes|iko|ziko)(?=[a-z])`,
     String.raw`(?<=bed[a-z (]+)(?<! (?:and|or) )\b${COUNT} bed ?rooms (?:are )?en[ -]?suite`,
     String.raw`(?<=bed.*)\b${ONE_BEDROOM} d?sq\b`,
-    // A bedsitter is often recorded as one bedroom, and the type wins.
+    // A bedsitter is often recorded as one bedroom, and the type takes precedence.
     String.raw`\b${ONE_BEDROOM}(?= (?:(?!and |or |na |au )[a-z]+ )?(?:bed ?sit|studio))`,
   ].join('|'),
   'gi',
@@ -38,7 +38,7 @@ const MIN_HOUSE_BEDROOM_COUNT = 3;
 const HOUSE_PATTERN = /(?<!\b(?:club|guest|state|pent|gate|in)[ -])\bhouses?\b/i;
 
 /** Lists each size that `text` names. "2 and 3 bedrooms" and "2-3 bedrooms" are two sizes. */
-export function listSizes(text: string): HomeSize[] {
+export function listSizes(text: string): UnitSize[] {
   const { bedroomRanges, types } = extractBedrooms(removeParts(text));
   const bedroomCounts = new Set(bedroomRanges.flatMap(({ min, max }) => (max === Infinity ? [min] : [min, max])));
   // "Studio/bedsitter" is one size under two names.
@@ -52,7 +52,7 @@ export function listSizes(text: string): HomeSize[] {
 }
 
 /** The sizes on offer: those of the first sentence that names any, or of a list with one size on each line. */
-export function listOfferedSizes(sentences: string[]): HomeSize[] {
+export function listOfferedSizes(sentences: string[]): UnitSize[] {
   const firstIndex = sentences.findIndex((sentence) => listSizes(sentence).length > 0);
   const [firstSentence = '', ...laterSentences] = sentences.slice(Math.max(firstIndex, 0));
   const mainSizes = firstSentence
@@ -70,18 +70,18 @@ export function listOfferedSizes(sentences: string[]): HomeSize[] {
 export function findBuildingType(sentences: string[], bedrooms: number | undefined): ListingType | undefined {
   for (const sentence of sentences) {
     const types = extractBedrooms(sentence).types.filter(hasSeparateBedrooms);
-    if (types.length > 0) return findOnlyValue(types);
+    if (types.length > 0) return findUniqueValue(types);
     if ((bedrooms ?? 0) >= MIN_HOUSE_BEDROOM_COUNT && HOUSE_PATTERN.test(sentence))
       return sentences.some((other) => extractBedrooms(other).types.includes('apartment')) ? undefined : 'house';
   }
   return undefined;
 }
 
-export function isSameSize(first: HomeSize | undefined, second: HomeSize): boolean {
+export function isSameSize(first: UnitSize | undefined, second: UnitSize): boolean {
   return first?.bedrooms === second.bedrooms && first?.type === second.type;
 }
 
-export function dedupeSizes(sizes: HomeSize[]): HomeSize[] {
+export function dedupeSizes(sizes: UnitSize[]): UnitSize[] {
   return [...new Map(sizes.map((size) => [size.type ?? size.bedrooms, size])).values()];
 }
 

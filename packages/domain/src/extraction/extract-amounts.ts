@@ -50,8 +50,8 @@ export function extractAmounts(text: string): AmountExtraction {
       : filterLabel(findTrailingLabel(remainingText.slice(endIndex)), span, spans);
     const label = trailingLabel ?? leadingLabel;
 
-    const hasCue = span.isMarked || span.values.length > 1 || (leadingBound ?? label) !== undefined;
-    if (!hasCue && !isBareAmount(remainingText, span, spans)) continue;
+    const hasMoneyMarker = span.isMarked || span.values.length > 1 || (leadingBound ?? label) !== undefined;
+    if (!hasMoneyMarker && !isBareAmount(remainingText, span, spans)) continue;
 
     amounts.unshift(...toAmounts(span, label?.role ?? 'rent', (leadingBound ?? trailingBound)?.bound ?? 'exact'));
     remainingText = trailingLabel

@@ -50,7 +50,7 @@ export function listExcludedAreas(text: string): string[] {
   return excludedMentions.flatMap(({ candidates }) => candidates.map(({ name }) => name));
 }
 
-export function isEverydayWord(mention: Mention): boolean {
+export function isAmbiguousName(mention: Mention): boolean {
   return AMBIGUOUS_NAMES.has(mention.key);
 }
 
@@ -73,7 +73,7 @@ function splitAlternatives(mentions: Mention[]): Mention[][] {
 function isName(mention: Mention, mentions: Mention[]): boolean {
   if (TOWN_CENTER_WORDS.has(mention.key)) return true;
   if (mention.candidates.length === 0) return false;
-  if (!isEverydayWord(mention)) return true;
+  if (!isAmbiguousName(mention)) return true;
 
   const otherWords = mentions.filter((other) => other !== mention && isContentWord(other));
   return (

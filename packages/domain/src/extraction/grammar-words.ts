@@ -1,6 +1,6 @@
 /**
- * Closed word classes, and the words for the search itself. They only tidy `unmatchedText` and are never corrected to
- * a name: any other word is harmless too, because it must match the gazetteer to become an area.
+ * Closed word classes, and the words for the search itself. They are trimmed from `unmatchedText` and never corrected
+ * to a name. The list need not be complete, because a word must match the gazetteer to become an area.
  */
 const GRAMMAR_WORDS = new Set(
   [

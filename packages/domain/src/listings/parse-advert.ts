@@ -1,15 +1,15 @@
 import { removePrivateDetails, shortenText } from '../adverts/advert-description.ts';
-import { findOnlyValue, listSentences, normalizeAdvertText } from '../adverts/advert-text.ts';
+import { findUniqueValue, listSentences, normalizeAdvertText } from '../adverts/advert-text.ts';
 import { extractContacts, type AdvertContact } from '../adverts/extract-contacts.ts';
 import { readArea } from '../adverts/read-area.ts';
 import { calculateCosts, listRents, readCostTerms, type AdvertCosts } from '../adverts/read-costs.ts';
 import { readFacts, type AdvertFacts } from '../adverts/read-facts.ts';
 import { listPrices, type Price } from '../adverts/read-prices.ts';
-import { dedupeSizes, findBuildingType, isSameSize, listOfferedSizes, type HomeSize } from '../adverts/read-sizes.ts';
+import { dedupeSizes, findBuildingType, isSameSize, listOfferedSizes, type UnitSize } from '../adverts/read-sizes.ts';
 import { getAreaLabel } from '../gazetteer/areas.ts';
 import { MAX_CONTACT_COUNT, MAX_DESCRIPTION_LENGTH } from './listing-input-schema.ts';
 
-export type AdvertUnit = HomeSize & AdvertCosts;
+export type AdvertUnit = UnitSize & AdvertCosts;
 
 /** A field is undefined unless the text states exactly one value for it. */
 export interface ParsedAdvert extends AdvertUnit, AdvertFacts {
@@ -34,7 +34,7 @@ export function parseAdvert(text: string): ParsedAdvert {
   const area = readArea(sentences);
   const units = listUnits(sentences);
   const hasSeveralUnits = units.length > 1;
-  const unit = hasSeveralUnits ? findOnlyValue(units.filter(({ rentKes }) => rentKes !== undefined)) : units[0];
+  const unit = hasSeveralUnits ? findUniqueValue(units.filter(({ rentKes }) => rentKes !== undefined)) : units[0];
   const { floor, vacantUnitCount, ...buildingFacts } = readFacts(sentences);
 
   return {
@@ -59,7 +59,7 @@ function listUnits(sentences: string[]): AdvertUnit[] {
   const pricedSizes = hasSeveralRents ? dedupeSizes(rents.flatMap(({ size }) => size ?? [])) : [];
   const sizes = dedupeSizes([...(pricedSizes.length > 1 ? pricedSizes : []), ...listOfferedSizes(sentences)]);
 
-  return (sizes.length > 0 ? sizes : [{}]).map((size: HomeSize) => ({
+  return (sizes.length > 0 ? sizes : [{}]).map((size: UnitSize) => ({
     type: size.type ?? findBuildingType(sentences, size.bedrooms),
     bedrooms: size.bedrooms,
     ...calculateCosts(sizes.length > 1 ? listPricesOfSize(prices, size) : prices, terms),
@@ -67,7 +67,7 @@ function listUnits(sentences: string[]): AdvertUnit[] {
 }
 
 /** A rent or deposit is that of the size before it. Any other cost that is stated once applies to every size. */
-function listPricesOfSize(prices: Price[], size: HomeSize): Price[] {
+function listPricesOfSize(prices: Price[], size: UnitSize): Price[] {
   const sharedRoles: Price['role'][] = [...new Set(prices.map(({ role }) => role))]
     .filter((role) => role !== 'rent' && role !== 'unlabelled' && role !== 'deposit')
     .filter((role) => dedupeSizes(prices.flatMap((price) => (price.role === role && price.size) || [])).length <= 1);

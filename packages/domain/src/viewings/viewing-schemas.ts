@@ -15,7 +15,7 @@ const viewingSchema = viewingSlotSchema.extend({
   status: z.enum(['requested', 'confirmed', 'proposed']),
   /** The contact who confirmed or proposed the slot. Null for a lister who is not one of the contacts. */
   contactName: z.string().nullable(),
-  /** The seeker recorded the slot herself, after a call. */
+  /** The seeker recorded the slot after a call. */
   isAgreedByPhone: z.boolean(),
 });
 export type Viewing = z.infer<typeof viewingSchema>;

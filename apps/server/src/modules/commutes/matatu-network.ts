@@ -28,7 +28,7 @@ export interface TripStop extends Coordinates {
   tripKm: number;
 }
 
-export const MAX_HOME_WALK_KM = 0.8;
+export const MAX_ORIGIN_WALK_KM = 0.8;
 export const MAX_WORKPLACE_WALK_KM = 1;
 const CELL_DEGREES = 0.01;
 

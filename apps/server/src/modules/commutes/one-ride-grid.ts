@@ -1,6 +1,6 @@
 import { KM_PER_DEGREE, type Bounds, type Coordinates } from '@house-hunting/domain/geography/coordinates';
 import { MAX_WALKING_COMMUTE_KM } from '@house-hunting/domain/search/commute-schemas';
-import { listStopsNear, MAX_HOME_WALK_KM, MAX_WORKPLACE_WALK_KM } from './matatu-network.ts';
+import { listStopsNear, MAX_ORIGIN_WALK_KM, MAX_WORKPLACE_WALK_KM } from './matatu-network.ts';
 
 /** A rounded pin times this number is its row and column. */
 export const CELLS_PER_DEGREE = 1000;
@@ -66,7 +66,7 @@ function fillCircle({ firstRow, firstColumn, lastColumn, bits }: OneRideGrid, ci
 function listCircles(workplace: Coordinates): Circle[] {
   return [
     toCircle(workplace, MAX_WALKING_COMMUTE_KM),
-    ...listBoardingPoints(workplace).map((stop) => toCircle(stop, MAX_HOME_WALK_KM)),
+    ...listBoardingPoints(workplace).map((stop) => toCircle(stop, MAX_ORIGIN_WALK_KM)),
   ];
 }
 

@@ -5,9 +5,15 @@ import {
   type CommuteSummary,
   type Ride,
 } from '@house-hunting/domain/search/commute-schemas';
-import { isWithinKm, listStopsNear, MAX_HOME_WALK_KM, MAX_WORKPLACE_WALK_KM, type TripStop } from './matatu-network.ts';
+import {
+  isWithinKm,
+  listStopsNear,
+  MAX_ORIGIN_WALK_KM,
+  MAX_WORKPLACE_WALK_KM,
+  type TripStop,
+} from './matatu-network.ts';
 
-/** A part of one trip. `cost` is in kilometers of riding, and includes the walk at the home or the workplace. */
+/** A part of one trip. `cost` is in kilometers of riding, and includes the walk at the origin or the workplace. */
 interface Leg {
   from: TripStop;
   to: TripStop;
@@ -39,10 +45,10 @@ function sortByCost(legs: Leg[]): Leg[] {
   return legs.toSorted((first, second) => first.cost - second.cost);
 }
 
-/** Every way to ride from a stop near `home` to a later stop. */
-function listLegsFromHome(home: Coordinates): Leg[] {
-  return listStopsNear(home, MAX_HOME_WALK_KM).flatMap((from) =>
-    from.trip.stops.slice(from.index + 1).map((to) => createLeg(from, to, getWalkCost(home, from))),
+/** Every way to ride from a stop near `origin` to a later stop. */
+function listLegsFromOrigin(origin: Coordinates): Leg[] {
+  return listStopsNear(origin, MAX_ORIGIN_WALK_KM).flatMap((from) =>
+    from.trip.stops.slice(from.index + 1).map((to) => createLeg(from, to, getWalkCost(origin, from))),
   );
 }
 
@@ -53,11 +59,11 @@ function listLegsToWorkplace(workplace: Coordinates): Leg[] {
   );
 }
 
-function listDirectLegs(home: Coordinates, workplace: Coordinates): Leg[] {
-  return listStopsNear(home, MAX_HOME_WALK_KM).flatMap((from) =>
+function listDirectLegs(origin: Coordinates, workplace: Coordinates): Leg[] {
+  return listStopsNear(origin, MAX_ORIGIN_WALK_KM).flatMap((from) =>
     from.trip.stops
       .filter((to) => to.index > from.index && isWithinKm(to, workplace, MAX_WORKPLACE_WALK_KM))
-      .map((to) => createLeg(from, to, getWalkCost(home, from) + getWalkCost(to, workplace))),
+      .map((to) => createLeg(from, to, getWalkCost(origin, from) + getWalkCost(to, workplace))),
   );
 }
 
@@ -75,10 +81,10 @@ function toRide(leg: Leg, alternatives: Leg[], walkStart: Coordinates, walkEnd: 
   };
 }
 
-function findDirectRide(home: Coordinates, workplace: Coordinates): Ride | undefined {
-  const legs = listDirectLegs(home, workplace);
+function findDirectRide(origin: Coordinates, workplace: Coordinates): Ride | undefined {
+  const legs = listDirectLegs(origin, workplace);
   const [bestLeg] = sortByCost(legs);
-  return bestLeg && toRide(bestLeg, legs, home, workplace);
+  return bestLeg && toRide(bestLeg, legs, origin, workplace);
 }
 
 /** Many legs share a stop, and only the cheapest of them can be part of the best commute. */
@@ -86,8 +92,8 @@ function listCheapestLegs(legs: Leg[], getStop: (leg: Leg) => TripStop): Leg[] {
   return [...Map.groupBy(sortByCost(legs), getStop).values()].flatMap((group) => group.slice(0, 1));
 }
 
-function listTwoRides(home: Coordinates, workplace: Coordinates): Ride[] {
-  const firstLegs = listLegsFromHome(home);
+function listTwoRides(origin: Coordinates, workplace: Coordinates): Ride[] {
+  const firstLegs = listLegsFromOrigin(origin);
   if (firstLegs.length === 0) return [];
   const secondLegs = listLegsToWorkplace(workplace);
   const secondCandidates = listCheapestLegs(secondLegs, (leg) => leg.from);
@@ -103,35 +109,35 @@ function listTwoRides(home: Coordinates, workplace: Coordinates): Ride[] {
   }
   if (!best) return [];
   return [
-    toRide(best.first, firstLegs, home, best.second.from),
+    toRide(best.first, firstLegs, origin, best.second.from),
     toRide(best.second, secondLegs, best.first.to, workplace),
   ];
 }
 
-function isWalkable(home: Coordinates, workplace: Coordinates): boolean {
-  return isWithinKm(home, workplace, MAX_WALKING_COMMUTE_KM);
+function isWalkable(origin: Coordinates, workplace: Coordinates): boolean {
+  return isWithinKm(origin, workplace, MAX_WALKING_COMMUTE_KM);
 }
 
-function getDistanceKm(home: Coordinates, workplace: Coordinates): number {
-  return roundToTenMeters(calculateDistanceKm(home, workplace));
+function getDistanceKm(origin: Coordinates, workplace: Coordinates): number {
+  return roundToTenMeters(calculateDistanceKm(origin, workplace));
 }
 
-/** The rule of `maxRides=1` for one home. `createOneRideGrid` is the same rule for one workplace. */
-export function createOneRideTest(home: Coordinates): (workplace: Coordinates) => boolean {
-  const reachableStops = [...new Set(listLegsFromHome(home).map((leg) => leg.to))];
+/** The rule of `maxRides=1` for one origin. `createOneRideGrid` is the same rule for one workplace. */
+export function createOneRideCheck(origin: Coordinates): (workplace: Coordinates) => boolean {
+  const reachableStops = [...new Set(listLegsFromOrigin(origin).map((leg) => leg.to))];
   return (workplace) =>
-    isWalkable(home, workplace) || reachableStops.some((stop) => isWithinKm(stop, workplace, MAX_WORKPLACE_WALK_KM));
+    isWalkable(origin, workplace) || reachableStops.some((stop) => isWithinKm(stop, workplace, MAX_WORKPLACE_WALK_KM));
 }
 
-export function summarizeCommute(home: Coordinates, workplace: Coordinates): CommuteSummary {
-  const ride = isWalkable(home, workplace) ? undefined : findDirectRide(home, workplace);
-  return { distanceKm: getDistanceKm(home, workplace), routes: ride?.routes ?? [] };
+export function summarizeCommute(origin: Coordinates, workplace: Coordinates): CommuteSummary {
+  const ride = isWalkable(origin, workplace) ? undefined : findDirectRide(origin, workplace);
+  return { distanceKm: getDistanceKm(origin, workplace), routes: ride?.routes ?? [] };
 }
 
 /** Prefers a walk, then one ride, then two. */
-export function planCommute(home: Coordinates, workplace: Coordinates): Commute {
-  const distanceKm = getDistanceKm(home, workplace);
-  if (isWalkable(home, workplace)) return { distanceKm, rides: [] };
-  const ride = findDirectRide(home, workplace);
-  return { distanceKm, rides: ride ? [ride] : listTwoRides(home, workplace) };
+export function planCommute(origin: Coordinates, workplace: Coordinates): Commute {
+  const distanceKm = getDistanceKm(origin, workplace);
+  if (isWalkable(origin, workplace)) return { distanceKm, rides: [] };
+  const ride = findDirectRide(origin, workplace);
+  return { distanceKm, rides: ride ? [ride] : listTwoRides(origin, workplace) };
 }

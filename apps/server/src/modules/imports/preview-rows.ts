@@ -17,22 +17,22 @@ interface PreviewInput {
   publicUrl: string;
 }
 
-// Each query of a payment callback can wait for one turn, and an item takes up to 2 ms.
-const ITEMS_PER_TURN = 4;
+// Each query of a payment callback can wait for one batch, and an item takes up to 2 ms.
+const ITEMS_PER_BATCH = 4;
 
-async function mapInTurns<Item, Result>(
+async function mapInBatches<Item, Result>(
   items: Item[],
   transform: (item: Item, index: number) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (const [index, item] of items.entries()) {
-    if (index % ITEMS_PER_TURN === 0) await yieldToEventLoop();
+    if (index % ITEMS_PER_BATCH === 0) await yieldToEventLoop();
     results.push(transform(item, index));
   }
   return results;
 }
 
-/** No row of an identity wins, because each could be the outdated one. */
+/** Every row that shares an `importKey` is faulty, because any of them could be the outdated one. */
 function addDuplicateFaults(rows: ParsedRow[]): void {
   for (const [importKey, [first, second, ...others]] of Map.groupBy(rows, (row) => row.importKey)) {
     if (!importKey || !first || !second) continue;
@@ -53,7 +53,7 @@ export async function previewRows(
 ): Promise<Pick<ImportPreview, 'buildings' | 'rows' | 'missingListings'>> {
   const { records, excludedRowNumbers, listings, language, publicUrl } = input;
   const hasVacantCounts = records.some(({ cells }) => cells.vacantUnits);
-  const parsedRows = await mapInTurns(records, (record) => parseRow(record, hasVacantCounts, language));
+  const parsedRows = await mapInBatches(records, (record) => parseRow(record, hasVacantCounts, language));
   const isIncluded = ({ rowNumber }: ParsedRow): boolean => !excludedRowNumbers.has(rowNumber);
   addDuplicateFaults(parsedRows.filter(isIncluded));
 
@@ -76,7 +76,7 @@ export async function previewRows(
 
   // An excluded row still supplies its building's values.
   const groups = [...groupRowsByBuilding(parsedRows)].filter(([, rows]) => rows.some(isIncluded));
-  const buildings = await mapInTurns(groups, ([key, rows]) =>
+  const buildings = await mapInBatches(groups, ([key, rows]) =>
     mergeBuilding(key, rows, rows.map(findListing).find(Boolean)),
   );
   const rows = groups.flatMap(([, groupRows], index) =>

@@ -7,7 +7,7 @@ import { setVacantUnitCount } from '../bookings/unit-locks.ts';
 import { toListingInput } from '../listing-management/listing-edit-rules.ts';
 import { letListing, makeListingAvailable } from '../listing-management/listing-status-service.ts';
 import { editListing } from '../listing-management/save-listing-service.ts';
-import { recordConfirmation } from '../listing-management/vacancy-service.ts';
+import { recordVacancyConfirmation } from '../listing-management/vacancy-service.ts';
 import { findListingForUpdate, getListingRow, listContacts } from '../listings/listing-repository.ts';
 import { lockCurrentUser } from '../users/account-service.ts';
 import { requireNotSuspended } from '../users/authorization.ts';
@@ -30,7 +30,7 @@ async function changeListing(context: TransactionContext, listing: ListingRow, u
       await makeListingAvailable(context, await getListingRow(transaction, listing.id), vacantUnitCount);
   } else if (!hasNewCosts) {
     if (vacantUnitCount) await setVacantUnitCount(context, listing.id, vacantUnitCount);
-    await recordConfirmation(context, listing);
+    await recordVacancyConfirmation(context, listing);
   }
 }
 

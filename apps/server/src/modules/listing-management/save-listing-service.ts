@@ -73,7 +73,7 @@ async function createListing(
   importKey: string | undefined,
 ): Promise<void> {
   const { transaction, now } = context;
-  // The owner's row lock serializes this check with her other submissions.
+  // The owner's row lock serializes this check across concurrent submissions.
   if (importKey && (await hasImportKey(transaction, owner.id, importKey)))
     throw new HttpError('already_imported', `Another listing of the owner has this importKey: listingId=${listingId}`);
   if ((await countOwnerListings(transaction, owner.id)) >= MAX_LISTINGS_PER_ACCOUNT) {

@@ -6,7 +6,7 @@ import { HttpError } from '../../http/http-error.ts';
 import { setVacantUnitCount } from '../bookings/unit-locks.ts';
 import { getListingForUpdate } from '../listings/listing-repository.ts';
 import { letListing } from './listing-status-service.ts';
-import { recordConfirmation } from './vacancy-service.ts';
+import { recordVacancyConfirmation } from './vacancy-service.ts';
 
 function isDue({ status, vacancyConfirmedAt }: ListingRow, now: Date): boolean {
   return status === 'approved' && vacancyConfirmedAt <= getVacancyDueCutoff(now);
@@ -39,7 +39,7 @@ export async function confirmVacancyByReminder(
     }
     // The count changes first, so that a listing whose remaining units are all locked is not announced.
     if (vacantUnitCount !== undefined) await setVacantUnitCount(context, listingId, vacantUnitCount);
-    await recordConfirmation(context, listing);
+    await recordVacancyConfirmation(context, listing);
   });
 }
 

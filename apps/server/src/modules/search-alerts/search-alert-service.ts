@@ -11,7 +11,7 @@ import { addHours } from 'date-fns/addHours';
 import { runTransaction, type Dependencies } from '../../dependencies.ts';
 import { HttpError } from '../../http/http-error.ts';
 import type { PreviousOffer } from '../../jobs/job-queue.ts';
-import { createOneRideTest } from '../commutes/plan-commute.ts';
+import { createOneRideCheck } from '../commutes/plan-commute.ts';
 import { getListingRow } from '../listings/listing-repository.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { toSearchCriteria } from '../search/search-criteria.ts';
@@ -90,7 +90,7 @@ export async function matchSearchAlerts(
     if (candidates.length === 0) return;
 
     const { publicLat, publicLng } = await getListingRow(context.transaction, listingId);
-    const isWithinOneRide = createOneRideTest({ lat: publicLat, lng: publicLng });
+    const isWithinOneRide = createOneRideCheck({ lat: publicLat, lng: publicLng });
     const matches = candidates.filter(({ oneRideWorkplace }) => !oneRideWorkplace || isWithinOneRide(oneRideWorkplace));
     const userIds = [...new Set(matches.map(({ userId }) => userId))];
     await sendNotification(context, { type: 'search_alert_matched', userIds, listingId });

@@ -19,11 +19,11 @@ import { getJobId, type Sms, type SmsComposer } from './sms-composer.ts';
 
 type ListingPredicate = (database: Database, listing: ListingRow) => Promise<boolean>;
 
-function createListerComposer(textName: ListingSmsName, isStillTrue: ListingPredicate): SmsComposer {
+function createListerComposer(textName: ListingSmsName, isCurrent: ListingPredicate): SmsComposer {
   return async ({ database }, job) => {
     const listing = await getListingIncludingDeleted(database, getJobId(job, 'listingId'));
     const lister = await findUser(database, listing.ownerId);
-    if (!lister || !(await isStillTrue(database, listing))) return undefined;
+    if (!lister || !(await isCurrent(database, listing))) return undefined;
     return { phone: lister.phone, text: formatListingSms(textName, listing.title, lister.language) };
   };
 }

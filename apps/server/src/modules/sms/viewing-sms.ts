@@ -51,7 +51,7 @@ async function getBookingState({ database, clock }: Dependencies, job: SmsJob): 
   };
 }
 
-function findFields({ booking, viewing, seeker }: BookingState): ViewingSmsFields | undefined {
+function findSmsFields({ booking, viewing, seeker }: BookingState): ViewingSmsFields | undefined {
   if (!booking.listingTerms || !booking.expiresAt) return undefined;
   return {
     bookingId: booking.id,
@@ -68,7 +68,7 @@ function createSeekerComposer(selectText: TextSelector): SmsComposer {
   return async (dependencies, job) => {
     const state = await getBookingState(dependencies, job);
     const textName = selectText(state);
-    const fields = findFields(state);
+    const fields = findSmsFields(state);
     if (!textName || !fields || !state.seeker) return undefined;
     return { phone: state.seeker.phone, text: formatViewingSms(textName, fields, state.seeker.language) };
   };
@@ -80,7 +80,7 @@ function createContactComposer(selectText: TextSelector): SmsComposer {
     const state = await getBookingState(dependencies, job);
     const { booking } = state;
     const textName = selectText(state);
-    const fields = findFields(state);
+    const fields = findSmsFields(state);
     const phone = (await listListerPhones(database, booking))[job.recipientIndex ?? 0];
     if (!textName || !fields || !phone || hasDeclined(booking, phone)) return undefined;
 

@@ -18,7 +18,7 @@ export async function isIndependentSeeker(database: Database, booking: BookingRo
   return !listerPhones.some((phone) => phone === seeker?.phone || phone === booking.payerPhone);
 }
 
-/** A seeker has one answer to each question of a listing: her latest. The transaction must hold the listing's row lock. */
+/** Keeps a seeker's latest answer to each question of a listing. The transaction must hold the listing's row lock. */
 export async function recordViewerFeedback(
   { transaction, now }: TransactionContext,
   listing: ListingRow,

@@ -45,7 +45,7 @@ async function remindContacts(context: TransactionContext, { booking, hasDispute
   await upsertViewing(context.transaction, booking.id, { remindedAt: context.now });
   await recordViewingEvent(context, booking.id, { type: 'reminded' });
   await notifyContacts(context, booking, 'viewing_reminder');
-  // This notification invites her to open a dispute.
+  // This notification offers to open a dispute.
   if (!hasDispute) await notifySeeker(context, booking, 'viewing_unanswered');
 }
 

@@ -10,7 +10,7 @@ const MAX_READER_HEAP_MB = 96;
 const MAX_OUTPUT_BYTES = 8_000_000;
 
 /** A signal means the timeout or the heap limit. */
-function exceededLimit({ signal, code }: ExecFileException): boolean {
+function hasExceededLimit({ signal, code }: ExecFileException): boolean {
   return Boolean(signal) || code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER';
 }
 
@@ -25,7 +25,7 @@ export async function readWorksheet(bytes: Buffer, worksheetIndex: number | unde
   execution.child.stdin?.on('error', () => undefined).end(bytes);
 
   const { stdout } = await execution.catch((error: ExecFileException) => {
-    if (!exceededLimit(error)) throw error;
+    if (!hasExceededLimit(error)) throw error;
     throw new HttpError('sheet_too_large', `Reader exceeded a limit: signal=${error.signal}, code=${error.code}`);
   });
   const output: ReaderOutput = JSON.parse(stdout);

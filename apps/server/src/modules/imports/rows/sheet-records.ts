@@ -50,7 +50,7 @@ function isTotalRow(row: SheetRow, { type, bedrooms, title }: Cells): boolean {
   return row.cells.some((text) => pattern.test(text));
 }
 
-function describesHome({ type, bedrooms, title, rent, vacantUnits }: Cells): boolean {
+function describesUnit({ type, bedrooms, title, rent, vacantUnits }: Cells): boolean {
   return [type, bedrooms, title, rent, vacantUnits].some(Boolean);
 }
 
@@ -76,7 +76,7 @@ export function listSheetRecords(
     const previousCells = records.at(-1)?.cells ?? {};
     let cells = replaceDittoMarks(toCells(row, columns, corrections), previousCells);
     if (isTotalRow(row, cells)) continue;
-    if (!describesHome(cells)) {
+    if (!describesUnit(cells)) {
       if (cells.building) headingCells = { ...cells, reference: undefined };
       continue;
     }

@@ -71,12 +71,12 @@ export function renderDueListings({ listings, offset, totalCount: count }: DueLi
   ].join('\n');
 }
 
-export interface ReservingSeeker {
+export interface BookedSeeker {
   bookingId: string;
   seekerName: string;
 }
 
-function renderTenantChoice(seekers: ReservingSeeker[], lng: Language): string {
+function renderTenantChoice(seekers: BookedSeeker[], lng: Language): string {
   if (seekers.length === 0) return '';
   const checkboxes = seekers.map(({ bookingId, seekerName }) => {
     const name = seekerName || t('vacancyPage.question.unnamedSeeker', { lng });
@@ -87,7 +87,7 @@ function renderTenantChoice(seekers: ReservingSeeker[], lng: Language): string {
 <p class="secondary">${escapeHtml(t('vacancyPage.question.tenantsDetail', { lng }))}</p>${checkboxes.join('')}`;
 }
 
-export function renderLetQuestion(listing: VacancyListing, seekers: ReservingSeeker[], lng: Language): string {
+export function renderLetQuestion(listing: VacancyListing, seekers: BookedSeeker[], lng: Language): string {
   const { id, vacantUnitCount: count } = listing;
   const label = t('vacancyPage.question.submit', { lng });
   return [

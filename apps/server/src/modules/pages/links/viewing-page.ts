@@ -17,9 +17,9 @@ import {
 } from './link-page-parts.ts';
 import type { ViewingLinkState } from './viewing-link-state.ts';
 
-type Stage = 'unscheduled' | 'available' | 'requested' | 'confirmed' | 'proposed' | 'passed' | 'took_it';
+type ViewingPhase = 'unscheduled' | 'available' | 'requested' | 'confirmed' | 'proposed' | 'passed' | 'took_it';
 
-function getStage({ viewing, now }: ViewingLinkState): Stage {
+function getViewingPhase({ viewing, now }: ViewingLinkState): ViewingPhase {
   if (viewing?.outcome === 'took_it') return 'took_it';
   if (!viewing?.slot || !viewing.status) return viewing?.answeredAt ? 'available' : 'unscheduled';
   return getSlotEnd(viewing.slot) <= now ? 'passed' : viewing.status;
@@ -33,22 +33,22 @@ function toSlotCard({ now, language: lng }: ViewingLinkState, slot: ViewingSlot)
   };
 }
 
-function findStatusCard(state: ViewingLinkState, stage: Stage): Card | undefined {
+function findStatusCard(state: ViewingLinkState, phase: ViewingPhase): Card | undefined {
   const { viewing, otherContactName: contact, seekerName: name, language: lng } = state;
-  if (stage === 'requested' || stage === 'took_it') return undefined;
-  if (stage === 'unscheduled' || stage === 'passed') {
-    const title = t(`viewingPage.status.${stage}.title`, { lng });
-    return { icon: 'clock', title, detail: t(`viewingPage.status.${stage}.detail`, { name, lng }) };
+  if (phase === 'requested' || phase === 'took_it') return undefined;
+  if (phase === 'unscheduled' || phase === 'passed') {
+    const title = t(`viewingPage.status.${phase}.title`, { lng });
+    return { icon: 'clock', title, detail: t(`viewingPage.status.${phase}.detail`, { name, lng }) };
   }
 
-  const detail = t(`viewingPage.status.${stage}.detail`, { name, lng });
+  const detail = t(`viewingPage.status.${phase}.detail`, { name, lng });
   if (viewing?.isAgreedByPhone)
     return { icon: 'check', tone: 'success', title: t('viewingPage.status.agreedByPhone', { lng }), detail };
 
   const title = contact
-    ? t(`viewingPage.status.${stage}.byContact`, { contact, lng })
-    : t(`viewingPage.status.${stage}.byYou`, { lng });
-  return stage === 'proposed'
+    ? t(`viewingPage.status.${phase}.byContact`, { contact, lng })
+    : t(`viewingPage.status.${phase}.byYou`, { lng });
+  return phase === 'proposed'
     ? { icon: 'clock', tone: 'warning', title, detail }
     : { icon: 'check', tone: 'success', title, detail };
 }
@@ -69,7 +69,7 @@ function renderTookIt(state: ViewingLinkState): string {
   ].join('\n');
 }
 
-function renderActions(state: ViewingLinkState, stage: Stage): string {
+function renderActions(state: ViewingLinkState, phase: ViewingPhase): string {
   const { viewing, language: lng } = state;
   const slot = viewing?.slot;
   const confirmButton = renderButton('answer', 'confirm', {
@@ -80,21 +80,21 @@ function renderActions(state: ViewingLinkState, stage: Stage): string {
   const rescheduleButton = renderButton('answer', 'reschedule', {
     label: t(slot ? 'viewingPage.reschedule' : 'viewingPage.schedule', { lng }),
     icon: 'clock',
-    variant: stage === 'passed' ? 'primary' : undefined,
+    variant: phase === 'passed' ? 'primary' : undefined,
   });
   const takenButton = renderButton('answer', 'taken', { label: t('viewingPage.taken', { lng }), variant: 'danger' });
 
-  const awaitsAnswer = stage === 'requested' || stage === 'unscheduled';
+  const awaitsAnswer = phase === 'requested' || phase === 'unscheduled';
   const confirmForm = awaitsAnswer ? renderForm(slot ?? { date: '' }, confirmButton) : '';
   return confirmForm + renderForm({}, rescheduleButton + renderCallLink(state) + takenButton);
 }
 
 export function renderActiveBooking(state: ViewingLinkState): string {
   const { viewing, seekerName: name, expiresAt, language: lng } = state;
-  const stage = getStage(state);
-  if (stage === 'took_it') return renderTookIt(state);
+  const phase = getViewingPhase(state);
+  if (phase === 'took_it') return renderTookIt(state);
 
-  const cards = [viewing?.slot ? toSlotCard(state, viewing.slot) : undefined, findStatusCard(state, stage)];
+  const cards = [viewing?.slot ? toSlotCard(state, viewing.slot) : undefined, findStatusCard(state, phase)];
   return [
     renderHeading(
       t('viewingPage.title', { name, lng }),
@@ -102,7 +102,7 @@ export function renderActiveBooking(state: ViewingLinkState): string {
     ),
     renderListing(state.listing),
     ...cards.filter((card) => card !== undefined).map(renderCard),
-    renderActions(state, stage),
+    renderActions(state, phase),
   ].join('\n');
 }
 

@@ -79,7 +79,7 @@ function renderHeading(listing: Listing, now: Date, lng: Language): string {
 <div class="rent">${renderRent(listing.rentKes, lng)}</div><p class="small secondary">${moveInCost}</p>`;
 }
 
-function renderRefundPromise({ bookingFeeKes }: Listing, lng: Language): string {
+function renderRefundNotice({ bookingFeeKes }: Listing, lng: Language): string {
   const detail = t('pages.trust.refundSummary', { fee: formatKes(bookingFeeKes), lng });
   return renderNotice({ icon: 'security', tone: 'primary', title: t('pages.trust.refundTitle', { lng }), detail });
 }
@@ -118,7 +118,7 @@ export function renderListingPage(visitor: Visitor, listing: Listing, now: Date,
     statusNotice && renderNotice(statusNotice),
     renderHeading(listing, now, lng),
     renderFacts(listing, now, lng),
-    !statusNotice && renderRefundPromise(listing, lng),
+    !statusNotice && renderRefundNotice(listing, lng),
     renderAmenities(listing, lng),
     renderDescription(listing, lng),
     renderCosts(listing, lng),

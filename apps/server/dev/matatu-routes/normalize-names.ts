@@ -2,7 +2,7 @@
  * Returns the number that the matatu displays. The feed pads numbers (`046P`), numbers variants (`11_2`, `19C2`), joins
  * paired routes (`3738`) and appends destination codes (`33UTW`, `17Aky`).
  */
-export function tidyRouteName(feedName: string): string {
+export function normalizeRouteName(feedName: string): string {
   return feedName
     .trim()
     .replace(/_\d+$/, '')
@@ -13,7 +13,7 @@ export function tidyRouteName(feedName: string): string {
 }
 
 /** Omits a final "stage", which the app adds in the reader's language. */
-export function tidyStopName(feedName: string): string {
+export function normalizeStopName(feedName: string): string {
   return feedName
     .replace(/`/g, '')
     .replace(/\s*[/|]\s*/g, ' / ')
