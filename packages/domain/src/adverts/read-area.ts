@@ -1,4 +1,4 @@
-import { extractAreas, isAmbiguousName } from '../extraction/extract-areas.ts';
+import { extractAreas, isAmbiguousName, TOWN_CENTER_KEYS } from '../extraction/extract-areas.ts';
 import { findAreaMentions, type Mention } from '../extraction/find-area-mentions.ts';
 import { GAP } from '../extraction/text-gap.ts';
 import { isAreaLabelOrAlias, type Area } from '../gazetteer/areas.ts';
@@ -14,7 +14,6 @@ const LOCATIVE_KEYS = new Set('in at location area estate mahali eneo mtaa maene
 /** A point of reference, as far as the end of its clause: "near Sarit Centre", "10 minutes to town". */
 const REFERENCE_PATTERN =
   /\b(?:near|opposite|opp|behind|off|from|past|after|before|overlooking|bordering|views? of|karibu|kutoka|hadi|nyuma ya|to(?![ -]?(?:let|rent|lease)\b))\b.*?(?=,| in | at |$)/gi;
-const TOWN_CENTER_KEYS = new Set(['town', 'tao', 'cbd', 'mjini', 'citycentre']);
 
 /** The area of the home. A road counts only if no other area is named, and a county does not count. */
 export function readArea(sentences: string[]): Area | undefined {

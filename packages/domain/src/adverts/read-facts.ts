@@ -1,5 +1,6 @@
 import { extractAmenities, extractFacilities } from '../extraction/extract-amenities.ts';
 import { extractFurnishing } from '../extraction/extract-furnishing.ts';
+import { FLOOR_NAME, parseFloorName } from '../extraction/floor-names.ts';
 import { NUMBER_WORDS, parseNumber } from '../extraction/number-words.ts';
 import { GAP } from '../extraction/text-gap.ts';
 import { AMENITIES, type Amenity, type Furnishing, type ToiletType } from '../listings/listing-enums.ts';
@@ -19,9 +20,6 @@ export interface AdvertFacts {
 
 const DAYS_PER_WEEK = 7;
 const COUNT = String.raw`(?<![\d,.])\b([1-9]\d?|${NUMBER_WORDS})(?![\d,.]\d)`;
-/** The index of each entry is its floor. */
-const FLOOR_NAMES = ['ground|chini', 'first|kwanza', 'second|pili', 'third', 'fourth', 'fifth', 'sixth', 'seventh'];
-const FLOOR_NAME = FLOOR_NAMES.join('|');
 const FLOOR_PATTERN = new RegExp(
   String.raw`\b(\d{1,2}(?= ?(?:st|nd|rd|th))|${FLOOR_NAME})(?: ?(?:st|nd|rd|th))?[ -]?(?:floor|flr)\b|\b(?:(?:gh?orofa|floor) ya|floor(?: no\.?|:)?) (\d{1,2}(?![\d,.]\d| ?(?:k|b|unit))|${FLOOR_NAME}|${NUMBER_WORDS}(?! bed))\b`,
   'gi',
@@ -81,13 +79,9 @@ function listAmenities(sentence: string): Amenity[] {
 function listFloors(sentence: string): number[] {
   if (OTHER_FLOOR_PATTERN.test(sentence)) return [];
   return [...sentence.matchAll(FLOOR_PATTERN)]
-    .map(([, leadingName, trailingName]) => parseFloor((leadingName ?? trailingName ?? '').toLowerCase()))
+    .map(([, leadingName, trailingName]) => leadingName ?? trailingName ?? '')
+    .map((name) => parseFloorName(name) ?? parseNumber(name))
     .filter((floor) => floor <= MAX_FLOOR);
-}
-
-function parseFloor(name: string): number {
-  const floor = FLOOR_NAMES.findIndex((names) => names.split('|').includes(name));
-  return floor === -1 ? parseNumber(name) : floor;
 }
 
 function readVacantUnitCount(sentence: string): number | undefined {

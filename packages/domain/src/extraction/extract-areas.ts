@@ -13,7 +13,7 @@ export interface AreaExtraction {
 }
 
 const ALTERNATIVE_WORDS = new Set(['or', 'and', 'ama', 'au', '/', '&']);
-const TOWN_CENTER_WORDS = new Set(['town', 'tao', 'cbd', 'mjini', 'citycentre']);
+export const TOWN_CENTER_KEYS = new Set(['town', 'tao', 'cbd', 'mjini', 'citycentre']);
 /** The gazetteer's names that are also everyday words. */
 const AMBIGUOUS_NAMES = new Set(
   [
@@ -71,7 +71,7 @@ function splitAlternatives(mentions: Mention[]): Mention[][] {
 }
 
 function isName(mention: Mention, mentions: Mention[]): boolean {
-  if (TOWN_CENTER_WORDS.has(mention.key)) return true;
+  if (TOWN_CENTER_KEYS.has(mention.key)) return true;
   if (mention.candidates.length === 0) return false;
   if (!isAmbiguousName(mention)) return true;
 
@@ -86,7 +86,7 @@ function isName(mention: Mention, mentions: Mention[]): boolean {
 /** Keeps the most specific of `names`: "Ruiru Kimbo" is Kimbo, and "Ngara near town" is Ngara. */
 function resolveAreas(names: Mention[], mentions: Mention[]): Area[] {
   const namedAreas = names
-    .filter((name) => !TOWN_CENTER_WORDS.has(name.key))
+    .filter((name) => !TOWN_CENTER_KEYS.has(name.key))
     .flatMap((name) => {
       const area = findEnclosedCandidate(name, names) ?? name.candidates[0];
       return area ? [{ area, isReference: REFERENCE_PATTERN.test(getTextBefore(name, mentions)) }] : [];
@@ -95,7 +95,7 @@ function resolveAreas(names: Mention[], mentions: Mention[]): Area[] {
   const targetAreas = specificAreas.filter(({ isReference }) => !isReference);
   const areas = (targetAreas.length > 0 ? targetAreas : specificAreas).map(({ area }) => area);
 
-  if (!names.some((name) => TOWN_CENTER_WORDS.has(name.key))) return areas;
+  if (!names.some((name) => TOWN_CENTER_KEYS.has(name.key))) return areas;
   if (areas.length === 0) return [findArea('Nairobi CBD') ?? []].flat();
   return areas.map((area) => (area.kind === 'county' ? (findArea(`${area.county} Town`) ?? area) : area));
 }

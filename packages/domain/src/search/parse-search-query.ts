@@ -7,7 +7,7 @@ import { removeMeasurements } from '../extraction/remove-measurements.ts';
 import { GAP } from '../extraction/text-gap.ts';
 import { findArea } from '../gazetteer/areas.ts';
 import type { Amenity } from '../listings/listing-enums.ts';
-import { MAX_RENT_KES } from '../listings/listing-input-schema.ts';
+import { MAX_RENT_KES, MIN_RENT_KES } from '../listings/listing-input-schema.ts';
 import { BEDROOM_FILTERS, MAX_AREA_COUNT, type BedroomFilter } from './search-schemas.ts';
 
 export interface ParsedSearchQuery {
@@ -25,7 +25,6 @@ export interface ParsedSearchQuery {
   unmatchedText: string;
 }
 
-const MIN_RENT_KES = 1000;
 const LARGEST_BEDROOM_FILTER = 3;
 const NAME_START_PATTERN = /^[a-z]{1,2}$/i;
 const NEAR_ME_PATTERN =

@@ -48,7 +48,8 @@ const LINK_PATTERNS = [
   /(?:@|\bat\b)[)\] ]*(?:gmail|yahoo|hotmail)\b/,
 ];
 
-const SOCIAL_NETWORK = '(?:insta(?:gram)?|ig|facebook|fb|tik ?tok|twitter|telegram|snapchat|youtube)';
+/** Pattern source. */
+export const SOCIAL_NETWORK = '(?:insta(?:gram)?|ig|facebook|fb|tik ?tok|twitter|telegram|snapchat|youtube)';
 
 const SOCIAL_HANDLE_PATTERNS = [
   // `IG: @homes` and `Instagram grace_homes`

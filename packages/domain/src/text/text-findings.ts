@@ -1,5 +1,5 @@
-// Text that can be innocent, and so goes to a verifier. contact-detection.ts holds what is refused.
-import { DIGIT_WORDS, normalizeText } from './contact-detection.ts';
+// Text that can be legitimate, and so needs a review. contact-detection.ts holds what is refused.
+import { DIGIT_WORDS, normalizeText, SOCIAL_NETWORK } from './contact-detection.ts';
 
 export const TEXT_FINDING_TYPES = ['number', 'handle', 'viewing_fee'] as const;
 type TextFindingType = (typeof TEXT_FINDING_TYPES)[number];
@@ -18,7 +18,7 @@ const PATTERNS_BY_TYPE: Record<TextFindingType, RegExp[]> = {
   handle: [
     /@(?!k(?:sh|es))[a-z_][\w.]*\w/g,
     /\b[a-z\d]+(?:_[a-z\d]+)+\b/g,
-    /\b(?:insta(?:gram)?|ig|facebook|fb|tik ?tok|twitter|telegram|snapchat|youtube|whats ?app)\b(?:\W{1,3}\w+){0,2}/g,
+    new RegExp(String.raw`\b(?:${SOCIAL_NETWORK}|whats ?app)\b(?:\W{1,3}\w+){0,2}`, 'g'),
   ],
   viewing_fee: [
     new RegExp(

@@ -1,6 +1,7 @@
 // Each parser returns undefined for text that it cannot read as a whole, so that nothing is guessed from a part.
 import { extractAmenities } from '@house-hunting/domain/extraction/extract-amenities';
 import { extractFurnishing } from '@house-hunting/domain/extraction/extract-furnishing';
+import { parseFloorName } from '@house-hunting/domain/extraction/floor-names';
 import { NUMBER_WORDS, parseNumber } from '@house-hunting/domain/extraction/number-words';
 import type { Amenity, Furnishing } from '@house-hunting/domain/listings/listing-enums';
 import { parseKes } from '@house-hunting/domain/money/kes';
@@ -14,7 +15,7 @@ const VACANT_PATTERN = /^(?:vacant|available|empty|(?:iko )?wazi|tupu)$/i;
 const OCCUPIED_PATTERN = /^(?:[-–—]|n|full|(?:fully )?(?:occupied|let)|taken|rented|imejaa|imechukuliwa|imekodishwa)$/i;
 const MONTHS_PATTERN = /^(?:(.+?)[ -]?(?:months?|mths?|mo)(?:['’]s?)?(?: rent| deposit)?|m(?:w|i)ezi (.+))$/i;
 const MAX_MONTH_COUNT = 6;
-const ORDINAL_WORDS = ['ground|g|gf|chini', 'first|kwanza', 'second|pili', 'third', 'fourth', 'fifth', 'sixth'];
+const GROUND_FLOOR_CODE_PATTERN = /^gf?$/i;
 const PHONE_CANDIDATE_PATTERN = /\+?\(?\d[\d ().-]{7,}\d/g;
 
 /**
@@ -59,8 +60,8 @@ export function parseVacantCount(text: string): number | undefined {
 
 export function parseFloor(text: string): number | undefined {
   const floorText = text.replace(/\b(?:floor|flr|ghorofa|ya)\b|(?<=\d)(?:st|nd|rd|th)\b/gi, '').trim();
-  const floor = ORDINAL_WORDS.findIndex((words) => words.split('|').includes(floorText.toLowerCase()));
-  return floor === -1 ? parseInteger(floorText) : floor;
+  if (GROUND_FLOOR_CODE_PATTERN.test(floorText)) return 0;
+  return parseFloorName(floorText) ?? parseInteger(floorText);
 }
 
 export function parseWaterDays(text: string): number | undefined {
