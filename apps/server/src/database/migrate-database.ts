@@ -22,6 +22,7 @@ import * as listingPinIndex from './migrations/019-listing-pin-index.ts';
 import * as furnishingAndAgentFee from './migrations/020-furnishing-and-agent-fee.ts';
 import * as importKeys from './migrations/021-import-keys.ts';
 import * as listingCells from './migrations/022-listing-cells.ts';
+import * as dropRefundPayoutsCreated from './migrations/023-drop-refund-payouts-created.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -46,6 +47,7 @@ const MIGRATIONS = {
   '020-furnishing-and-agent-fee': furnishingAndAgentFee,
   '021-import-keys': importKeys,
   '022-listing-cells': listingCells,
+  '023-drop-refund-payouts-created': dropRefundPayoutsCreated,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */
