@@ -73,6 +73,10 @@ export default defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-nested-ternary': 'error',
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'The package root loads every function. Import date-fns/NAME.' },
+      ],
     },
   },
   {
