@@ -19,13 +19,10 @@ import { getContactAnswers } from '../listings/contact-confirmations/contact-ans
 import { toContactRoles, toListingTerms, toPrivateDetails, toStoredTerms } from '../listings/listing-mappers.ts';
 import {
   createListingNotFoundError,
-  findListerRole,
-  getListingAvailability,
   getListingIncludingDeleted,
   listContacts,
 } from '../listings/listing-repository.ts';
-import { getBookingSettings } from '../settings/settings-repository.ts';
-import { hasBlockedUser } from '../users/blocked-user-repository.ts';
+import { getListingDetailRow } from './listing-detail-repository.ts';
 import { calculateRevision, toListingInput } from './listing-edit-rules.ts';
 import { findBookedFields } from './booked-listing.ts';
 
@@ -42,31 +39,19 @@ export async function getListing(
   viewer: User | undefined,
   listingId: string,
 ): Promise<Listing> {
-  const listing = await getListingIncludingDeleted(database, listingId);
+  const now = clock.now();
+  const listing = await getListingDetailRow(database, listingId, viewer?.id, now);
+  const { availability, contacts } = listing;
   const isOwner = listing.ownerId === viewer?.id;
   const isSeeker = !isOwner && viewer?.role !== 'verifier';
   const isVisible = listing.status !== 'deleted' && (listing.approvedVersion === listing.version || !isSeeker);
 
-  const now = clock.now();
-  const [
-    availability,
-    contacts,
-    settings,
-    currentBookings,
-    viewerBookings,
-    viewingStatistics,
-    listerRole,
-    isOwnerBlocked,
-  ] = await Promise.all([
-    getListingAvailability(database, listingId, now),
-    listContacts(database, listingId),
-    getBookingSettings(database),
+  const [currentBookings, viewerBookings, viewingStatistics] = await Promise.all([
     listPendingOrActiveBookings(database, listingId, now),
     viewer ? listSeekerListingBookings(database, viewer.id, listingId) : [],
     getViewingStatistics(database, listing, now),
-    findListerRole(database, listing),
-    viewer ? hasBlockedUser(database, viewer.id, listing.ownerId) : false,
   ]);
+  const listerRole = contacts.find((contact) => contact.phone === listing.ownerPhone)?.role ?? null;
   const currentBooking = currentBookings.find((booking) => booking.seekerId === viewer?.id);
   const viewerBooking = currentBooking ?? findUnlockingBooking(viewerBookings, now);
 
@@ -77,8 +62,9 @@ export async function getListing(
 
   return {
     ...toListingTerms(toStoredTerms(listing), config.publicUrl),
-    ...settings,
     ...viewingStatistics,
+    bookingFeeKes: listing.bookingFeeKes,
+    lockHours: listing.lockHours,
     id: listing.id,
     status: listing.status === 'deleted' ? 'let' : listing.status,
     version: listing.version,
@@ -99,7 +85,7 @@ export async function getListing(
     createdAt: listing.createdAt.toISOString(),
     updatedAt: listing.updatedAt.toISOString(),
     isOwner,
-    isOwnerBlocked,
+    isOwnerBlocked: listing.isOwnerBlocked,
     viewerBooking: viewerBooking ? { id: viewerBooking.id, status: getBookingStatus(viewerBooking, now) } : null,
     ...bookedFields,
   };

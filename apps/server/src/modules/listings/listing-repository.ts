@@ -1,7 +1,6 @@
-import type { ContactRole } from '@house-hunting/domain/listings/listing-enums';
 import type { Availability } from '@house-hunting/domain/listings/listing-schemas';
 import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
-import type { Insertable, SelectQueryBuilder, Updateable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database } from '../../database/database.ts';
 import type { ListingRow, Tables } from '../../database/tables.ts';
 import { HttpError } from '../../http/http-error.ts';
@@ -113,23 +112,21 @@ export function updateListing(database: Database, listingId: string, changes: Li
     .executeTakeFirstOrThrow();
 }
 
-export function listContacts(database: Database, listingId: string): Promise<Contact[]> {
+export function selectContacts(database: Database, listingId: string): SelectQueryBuilder<Tables, 'contacts', Contact> {
   return database
     .selectFrom('contacts')
     .select(['name', 'role', 'phone'])
     .where('listingId', '=', listingId)
-    .orderBy('position')
-    .execute();
+    .orderBy('position');
 }
 
-export async function findListerRole(database: Database, { id, ownerId }: ListingRow): Promise<ContactRole | null> {
-  const contact = await database
-    .selectFrom('contacts')
-    .select('role')
-    .where('listingId', '=', id)
-    .where('phone', '=', database.selectFrom('users').select('phone').where('id', '=', ownerId))
-    .executeTakeFirst();
-  return contact?.role ?? null;
+export function listContacts(database: Database, listingId: string): Promise<Contact[]> {
+  return selectContacts(database, listingId).execute();
+}
+
+/** Makes PostgreSQL look each listing up by index. For a lister with hundreds, a join scans the other table instead. */
+export function isListingOfOwner(listingIdColumn: string, ownerId: string): RawBuilder<boolean> {
+  return sql`${sql.ref(listingIdColumn)} = ANY(ARRAY(SELECT id FROM listings WHERE owner_id = ${ownerId}))`;
 }
 
 export async function deleteContacts(database: Database, listingId: string): Promise<void> {

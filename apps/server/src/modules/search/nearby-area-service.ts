@@ -6,10 +6,9 @@ import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-s
 import type { NearbyAreaList, SearchFilters } from '@house-hunting/domain/search/search-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import type { SummaryRow } from '../listings/listing-mappers.ts';
+import { listNearestListings } from './nearest-listing-repository.ts';
 import { selectMatches } from './search-matches.ts';
-import { createNearestFirstOrder } from './search-orders.ts';
-import { selectPageAfterCount } from './search-page-queries.ts';
-import { countListings, readPage } from './search-repository.ts';
+import { countListings } from './search-repository.ts';
 
 const NEAREST_LISTING_COUNT = 60;
 const MAX_NEARBY_AREA_COUNT = 4;
@@ -33,9 +32,7 @@ export async function listNearbyAreas(
   for (const origin of origins) {
     const bounds = getBoundsAround(origin, MAX_DISTANCE_KM);
     const matches = selectMatches({ ...filters, bounds }, viewer?.id, now);
-    const pageQuery = { order: createNearestFirstOrder(origin, true), limit: NEAREST_LISTING_COUNT };
-    const page = selectPageAfterCount({ matchesToCount: matches, subsets: [matches] }, pageQuery);
-    rows.push(...(await readPage(database, page, pageQuery)).rows);
+    rows.push(...(await listNearestListings(database, matches, { near: origin, limit: NEAREST_LISTING_COUNT })));
   }
   const candidates = [...new Set(rows.map(getListingArea))]
     .filter((area) => !origins.includes(area))

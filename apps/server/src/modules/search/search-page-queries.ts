@@ -9,8 +9,13 @@ export interface OrderedPageQuery extends PageQuery {
   order: SearchOrder;
 }
 
+interface SortedMatch {
+  listingId: string;
+  sortValue: number | Date;
+}
+
 /** A subquery that has the page's listings, in no order and possibly with later ones. Each row has the capped count. */
-export type PageCandidates = RawBuilder<{ listingId: string; sortValue: number | Date; listingCount: number }>;
+export type PageCandidates = RawBuilder<SortedMatch & { listingCount: number }>;
 
 function isAfterCursor({ order, cursor }: OrderedPageQuery): RawBuilder<boolean> {
   if (cursor === undefined) return sql`true`;
@@ -20,7 +25,7 @@ function isAfterCursor({ order, cursor }: OrderedPageQuery): RawBuilder<boolean>
 }
 
 /** The `limit + 1` matches after the cursor, and any that tie with the last of them. */
-function selectNextMatches(matches: SearchMatches, pageQuery: OrderedPageQuery): RawBuilder<unknown> {
+export function selectNextMatches(matches: SearchMatches, pageQuery: OrderedPageQuery): RawBuilder<SortedMatch> {
   const { sortValue, direction, isIndexedWithId } = pageQuery.order;
   const sortKeys = isIndexedWithId ? `sort_value ${direction}, id ${direction}` : `sort_value ${direction}`;
   return sql`(

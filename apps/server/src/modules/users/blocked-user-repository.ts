@@ -13,16 +13,6 @@ export async function insertBlockedUser(database: Database, userId: string, bloc
     .execute();
 }
 
-export async function hasBlockedUser(database: Database, userId: string, blockedUserId: string): Promise<boolean> {
-  const row = await database
-    .selectFrom('blockedUsers')
-    .select('userId')
-    .where('userId', '=', userId)
-    .where('blockedUserId', '=', blockedUserId)
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
 export async function countBlockedUsers(database: Database, userId: string): Promise<number> {
   const { blockedUserCount } = await database
     .selectFrom('blockedUsers')

@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database.ts';
 import type { ListingRow } from '../../../database/tables.ts';
+import { isListingOfOwner } from '../../listings/listing-repository.ts';
 import { listViewerFeedback, type ViewerFeedbackRow } from './viewer-feedback-repository.ts';
 
 const MIN_RATED_BOOKING_COUNT = 3;
@@ -14,11 +15,10 @@ export const COUNTS_IN_ANSWER_RATE = sql<boolean>`(is_rated AND (answered_at IS 
 
 function listRatedBookings(database: Database, ownerId: string, now: Date): Promise<{ answeredAt: Date | null }[]> {
   return database
-    .selectFrom('listings')
-    .innerJoin('bookings', 'bookings.listingId', 'listings.id')
+    .selectFrom('bookings')
     .innerJoin('viewings', 'viewings.bookingId', 'bookings.id')
     .select('answeredAt')
-    .where('ownerId', '=', ownerId)
+    .where(isListingOfOwner('listingId', ownerId))
     .where('paidAt', '>', subDays(now, RATED_PERIOD_DAYS))
     .where(COUNTS_IN_ANSWER_RATE)
     .orderBy('paidAt', 'desc')
@@ -43,19 +43,18 @@ function toViewerFeedback(rows: ViewerFeedbackRow[]): ViewingStatistics['viewerF
 
 export async function getViewingStatistics(
   database: Database,
-  { id, ownerId }: ListingRow,
+  { id, ownerId, ownerCreatedAt }: ListingRow & { ownerCreatedAt: Date },
   now: Date,
 ): Promise<ViewingStatistics> {
-  const [feedbackRows, bookings, owner] = await Promise.all([
+  const [feedbackRows, bookings] = await Promise.all([
     listViewerFeedback(database, id),
     listRatedBookings(database, ownerId, now),
-    database.selectFrom('users').select('createdAt').where('id', '=', ownerId).executeTakeFirstOrThrow(),
   ]);
   const answeredCount = bookings.filter(({ answeredAt }) => answeredAt !== null).length;
   const bookingCount = bookings.length;
   return {
     viewerFeedback: toViewerFeedback(feedbackRows),
     listerAnswerRate: bookingCount >= MIN_RATED_BOOKING_COUNT ? { answeredCount, bookingCount } : null,
-    listerSince: owner.createdAt.toISOString(),
+    listerSince: ownerCreatedAt.toISOString(),
   };
 }

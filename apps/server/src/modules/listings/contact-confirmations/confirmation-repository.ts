@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { ContactConfirmationRow } from '../../../database/contact-tables.ts';
 import type { Database } from '../../../database/database.ts';
 import { isUserOrFormerAccount } from '../../users/former-account-repository.ts';
+import { isListingOfOwner } from '../listing-repository.ts';
 
 export function findConfirmation(database: Database, id: string): Promise<ContactConfirmationRow | undefined> {
   return database.selectFrom('contactConfirmations').selectAll().where('id', '=', id).executeTakeFirst();
@@ -91,7 +92,7 @@ export function listListerContacts(database: Database, listerId: string): Promis
     .selectFrom('contacts')
     .innerJoin('listings', 'listings.id', 'contacts.listingId')
     .select(['listingId', 'name', 'role', 'phone'])
-    .where('ownerId', '=', listerId)
+    .where(isListingOfOwner('listingId', listerId))
     .where('status', '<>', 'deleted')
     .orderBy('createdAt')
     .orderBy('listingId')

@@ -1,10 +1,13 @@
 import { isShownAtLink } from '@house-hunting/domain/links/shared-links';
 import type { Listing, ListingSummary, ListingTerms } from '@house-hunting/domain/listings/listing-schemas';
 import type { SavedListing } from '@house-hunting/domain/search/saved-search-schemas';
-import { BEDROOM_FILTERS, type SearchQuery } from '@house-hunting/domain/search/search-schemas';
+import { BEDROOM_FILTERS } from '@house-hunting/domain/search/search-schemas';
 import type { Dependencies } from '../../../dependencies.ts';
 import { getListing } from '../../listing-management/listing-read-service.ts';
+import { toListingSummary } from '../../listings/listing-mappers.ts';
 import { listListingSummaries } from '../../saved-listings/saved-listing-service.ts';
+import { listNearestListings } from '../../search/nearest-listing-repository.ts';
+import { selectMatches } from '../../search/search-matches.ts';
 import { searchListings } from '../../search/search-service.ts';
 import { findPublishedListing, type PublishedListingRow } from './public-listing-repository.ts';
 
@@ -27,17 +30,20 @@ const SIMILAR_RENT_RATIO = 1.25;
 // About 17 km.
 const SIMILAR_RADIUS_DEGREES = 0.15;
 
-function toSimilarQuery({ lat, lng, bedrooms, rentKes }: SimilarityTerms): SearchQuery {
+async function listSimilarListings(
+  { database, clock, config }: Dependencies,
+  { lat, lng, bedrooms, rentKes }: SimilarityTerms,
+): Promise<ListingSummary[]> {
   const radius = SIMILAR_RADIUS_DEGREES;
-  return {
-    sort: 'nearest',
-    near: { lat, lng },
+  const filters = {
     bounds: { south: lat - radius, west: lng - radius, north: lat + radius, east: lng + radius },
     // The largest filter also matches every larger home.
     bedrooms: BEDROOM_FILTERS.filter((size) => size <= bedrooms).slice(-1),
     max: Math.round(rentKes * SIMILAR_RENT_RATIO),
-    limit: ALTERNATIVE_COUNT,
   };
+  const matches = selectMatches(filters, undefined, clock.now());
+  const rows = await listNearestListings(database, matches, { near: { lat, lng }, limit: ALTERNATIVE_COUNT });
+  return rows.map((row) => toListingSummary(row, config.publicUrl));
 }
 
 /** Bookable listings that resemble `terms`, or else the newest ones. */
@@ -45,8 +51,8 @@ export async function listAlternatives(
   dependencies: Dependencies,
   terms?: SimilarityTerms | null,
 ): Promise<Alternatives> {
-  const similarPage = terms && (await searchListings(dependencies, undefined, toSimilarQuery(terms)));
-  if (similarPage?.listings.length) return { kind: 'similar', listings: similarPage.listings };
+  const similarListings = terms ? await listSimilarListings(dependencies, terms) : [];
+  if (similarListings.length > 0) return { kind: 'similar', listings: similarListings };
 
   const { listings } = await searchListings(dependencies, undefined, { sort: 'newest', limit: ALTERNATIVE_COUNT });
   return { kind: 'newest', listings };
