@@ -8,10 +8,10 @@ export function useWorkplace(): Workplace | undefined {
   return usePreference('filters').workplace;
 }
 
-/** The commutes from up to 50 homes, in their order. Fetches nothing without a workplace or a home. Works offline. */
-export function useCommutes(homes: Coordinates[]): ApiQuery<CommuteList> {
+/** The commutes from up to 50 listings, in their order. Fetches nothing without a workplace or a listing. Works offline. */
+export function useCommutes(listings: Coordinates[]): ApiQuery<CommuteList> {
   const workplace = useWorkplace();
-  const origins = homes.map(({ lat, lng }) => ({ lat, lng }));
+  const origins = listings.map(({ lat, lng }) => ({ lat, lng }));
   return useApiQuery(
     workplace && origins.length > 0 ? ['commutes', workplace.lat, workplace.lng, origins] : null,
     async (apiClient) => {

@@ -1,34 +1,28 @@
 import type { SavedListingList } from '@house-hunting/domain/search/saved-search-schemas';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { useSWRConfig } from 'swr';
 import { useStore } from 'zustand';
-import { useApiClient, useIsOffline } from './api-context';
+import { useApiClient } from './api-context';
 import { hasErrorCode } from './api-error';
-import { ignoreError } from './ignore-error';
 import { toCacheKey } from './query-key';
 import type { SignedInState } from './session-state';
 import { deleteUnsentNote, getUnsentNote } from './storage/unsent-notes';
-
-const RETRY_INTERVAL_MS = 60_000;
+import { useBackgroundTask } from './use-background-task';
 
 function replaceNote(list: SavedListingList, listingId: string, note: string): SavedListingList {
   return { savedListings: list.savedListings.map((saved) => (saved.id === listingId ? { ...saved, note } : saved)) };
 }
 
-/** Sends each unsent note to the server. Retries on reconnection and every minute. */
+/** Sends each unsent note to the server. */
 export function SavedNoteSync({ state }: { state: SignedInState }): null {
   const { requestQueue } = state;
   const { unsentNoteStore, cache } = state.storage;
   const apiClient = useApiClient();
-  const isOffline = useIsOffline();
   const { mutate } = useSWRConfig();
   const { notesByListingId } = useStore(unsentNoteStore);
 
-  useEffect(() => {
-    const listingIds = Object.keys(notesByListingId);
-    if (isOffline || listingIds.length === 0) return undefined;
-
-    // Reads the note when its turn comes, because an earlier request may have sent it or removed the listing.
+  const enqueueNotes = useCallback(() => {
+    // Reads the note when it is dequeued, because an earlier request may have sent it or removed the listing.
     async function sendNote(listingId: string): Promise<void> {
       const note = getUnsentNote(unsentNoteStore, listingId);
       if (note === undefined) return;
@@ -45,14 +39,9 @@ export function SavedNoteSync({ state }: { state: SignedInState }): null {
       if (getUnsentNote(unsentNoteStore, listingId) === note) await deleteUnsentNote(unsentNoteStore, listingId);
     }
 
-    function sendNotes(): void {
-      for (const id of listingIds) requestQueue.enqueueRequest(id, () => sendNote(id)).catch(ignoreError);
-    }
-
-    sendNotes();
-    const timer = setInterval(sendNotes, RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [apiClient, cache, isOffline, mutate, notesByListingId, requestQueue, unsentNoteStore]);
+    return Promise.all(Object.keys(notesByListingId).map((id) => requestQueue.enqueueRequest(id, () => sendNote(id))));
+  }, [apiClient, cache, mutate, notesByListingId, requestQueue, unsentNoteStore]);
+  useBackgroundTask(enqueueNotes, Object.keys(notesByListingId).length > 0);
 
   return null;
 }

@@ -1,15 +1,15 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../device/device';
 import { useDevice } from '../device/device-context';
 import type { ApiClient } from './api-client';
-import { useApiClient, useIsOffline } from './api-context';
+import { useApiClient } from './api-context';
 import { hasErrorCode } from './api-error';
 import { ignoreError } from './ignore-error';
 import { parseJson } from './storage/parse-json';
+import { useBackgroundTask } from './use-background-task';
 
 const STORAGE_KEY = 'signed-out-tokens.v1';
-const RETRY_INTERVAL_MS = 60_000;
 
 interface RevocationQueue {
   /** Resolves once `token` is stored, without waiting for the server. */
@@ -50,20 +50,11 @@ function createRevocationQueue(secureStorage: KeyValueStorage, apiClient: ApiCli
   return { enqueueToken, revokeQueuedTokens };
 }
 
-/** Keeps a signed-out token until the server has revoked it. Retries at launch, on reconnection and every minute. */
+/** Keeps a signed-out token until the server has revoked it. */
 export function useRevocationQueue(): RevocationQueue {
   const { secureStorage } = useDevice();
   const apiClient = useApiClient();
-  const isOffline = useIsOffline();
   const queue = useMemo(() => createRevocationQueue(secureStorage, apiClient), [secureStorage, apiClient]);
-
-  useEffect(() => {
-    if (isOffline) return undefined;
-    const retryRevocations = (): Promise<void> => queue.revokeQueuedTokens().catch(ignoreError);
-    retryRevocations();
-    const timer = setInterval(retryRevocations, RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [queue, isOffline]);
-
+  useBackgroundTask(queue.revokeQueuedTokens);
   return queue;
 }

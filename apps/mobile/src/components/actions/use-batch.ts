@@ -18,10 +18,8 @@ const INTERRUPTING_CODES: ApiErrorCode[] = [
 const DEFAULT_RETRY_AFTER_SECONDS = 5;
 
 interface BatchProgress<Item> {
-  /** `waiting` is for the request rate limit to reset. `interrupted` is after an error or `stopBatch`. */
+  /** `waiting` is for the request rate limit to reset. `interrupted` is after an error or an unmount. */
   status: 'running' | 'waiting' | 'interrupted' | 'finished';
-  totalCount: number;
-  succeededItems: Item[];
   failures: { item: Item; error: unknown }[];
   /** What interrupted the batch. */
   error?: unknown;
@@ -33,8 +31,6 @@ export interface Batch<Item> {
   isRunning: boolean;
   /** Never rejects. Resolves with undefined when another run is in progress. */
   runBatch(items: Item[], processItem: (item: Item) => Promise<unknown>): Promise<BatchProgress<Item> | undefined>;
-  /** Takes effect after the current item. Unmounting stops the batch too. */
-  stopBatch(): void;
 }
 
 function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
@@ -53,7 +49,7 @@ async function processItems<Item>(
   signal: AbortSignal,
   onProgress: (progress: BatchProgress<Item>) => void,
 ): Promise<BatchProgress<Item>> {
-  let progress: BatchProgress<Item> = { status: 'running', totalCount: items.length, succeededItems: [], failures: [] };
+  let progress: BatchProgress<Item> = { status: 'running', failures: [] };
   const pendingItems = [...items];
 
   for (let item = pendingItems.shift(); item !== undefined; item = pendingItems.shift()) {
@@ -61,7 +57,6 @@ async function processItems<Item>(
     onProgress(progress);
     try {
       await processItem(item);
-      progress = { ...progress, succeededItems: [...progress.succeededItems, item] };
     } catch (error) {
       if (hasErrorCode(error, 'request_rate_limited')) {
         pendingItems.unshift(item);
@@ -75,7 +70,10 @@ async function processItems<Item>(
   return { ...progress, status: 'finished' };
 }
 
-/** Sends one request after another. `processItem` must be idempotent, because an item is repeated after an error. */
+/**
+ * Sends one request after another, and stops after the current one on unmount. `processItem` must be idempotent,
+ * because an item is repeated after an error.
+ */
 export function useBatch<Item>(): Batch<Item> {
   const [progress, setProgress] = useState<BatchProgress<Item>>();
   const controllerRef = useRef<AbortController>(undefined);
@@ -92,6 +90,5 @@ export function useBatch<Item>(): Batch<Item> {
       setProgress(finalProgress);
       return finalProgress;
     },
-    stopBatch: () => controllerRef.current?.abort(),
   };
 }

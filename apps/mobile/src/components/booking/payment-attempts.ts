@@ -22,7 +22,7 @@ export function getPaybillDeadline({ createdAt }: Booking): Date {
   return addMinutes(createdAt, PAYBILL_OFFER_MINUTES);
 }
 
-/** The time at which `getPaymentState` changes without news from the server. */
+/** The time at which `getPaymentState` changes without an update from the server. */
 export function getPaymentStateDeadline(booking: Booking): Date {
   return booking.paybill ? getPaybillDeadline(booking) : addHours(booking.createdAt, PAYMENT_QUERY_PERIOD_HOURS);
 }

@@ -7,6 +7,7 @@ import type {
   ListingType,
   ToiletType,
 } from '@house-hunting/domain/listings/listing-enums';
+import type { ListingPreview } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { ListingReportReason } from '@house-hunting/domain/reviews/moderation-schemas';
 import { t } from 'i18next';
@@ -95,4 +96,8 @@ export function formatContactRoles(roles: ContactRole[]): string {
       ? t('listingParts.phonesOfRoles', { firstRoles: names.slice(0, -1).join(', '), lastRole })
       : t('listingParts.phoneOfRole', { role: lastRole });
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function formatShareText({ title, areaName, rentKes }: ListingPreview, url: string): string {
+  return t('listingDetail.shareText', { title, area: areaName, rent: formatKes(rentKes), url });
 }

@@ -11,7 +11,7 @@ import type { MapFailureCause } from './map-messages';
 
 const WEB_VIEW_STORE_URL = 'https://play.google.com/store/apps/details?id=com.google.android.webview';
 
-/** Takes the place of a map that cannot be shown. It scrolls, because a small map's height does not fit large text. */
+/** Replaces a map that cannot be shown. It scrolls, because a small map's height does not fit large text. */
 export function MapFailure({ cause }: { cause: MapFailureCause }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();

@@ -97,8 +97,8 @@ function BookingView({ storedBooking, query }: { storedBooking: Booking; query: 
   const { status, listing, dispute, outcome } = booking;
   const greeting = formatBookingGreeting(listing?.title ?? t('listingParts.removedTitle'), booking.id);
 
-  const isAwaitingNews = booking.receiptCode === null || booking.answerDueAt !== null;
-  usePolling(query, isAwaitingNews ? FAST_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
+  const expectsUpdate = booking.receiptCode === null || booking.answerDueAt !== null;
+  usePolling(query, expectsUpdate ? FAST_POLL_INTERVAL_MS : POLL_INTERVAL_MS);
   useOutcomePrompt(booking, sheet === undefined && !query.isValidating, () => setSheet({ name: 'outcome' }));
 
   return (

@@ -15,7 +15,7 @@ interface StatusCardProps {
   link?: ReactNode;
 }
 
-/** Says where a booking stands, with the next step. */
+/** A booking's status, with the next step. */
 export function StatusCard({
   icon: Icon,
   tone,

@@ -13,7 +13,6 @@ export function toggleBedrooms(filters: SearchFilters, beds: BedroomFilter): Sea
   };
 }
 
-/** Keeps where to search, and clears what to search for. */
-export function clearHomeFilters({ areas, workplace }: SearchFilters): SearchFilters {
+export function keepLocationFilters({ areas, workplace }: SearchFilters): SearchFilters {
   return { areas, workplace };
 }

@@ -14,12 +14,12 @@ import { Caption } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
 import { CommuteStep, RideSteps } from './commute-steps';
 
-function CommuteDetails({ home, workplace }: { home: Coordinates; workplace: Workplace }): ReactElement {
+function CommuteDetails({ origin, workplace }: { origin: Coordinates; workplace: Workplace }): ReactElement {
   const { t } = useTranslation();
-  const { data, error, reloadData } = useCommutes([home]);
+  const { data, error, reloadData } = useCommutes([origin]);
   const [firstRide, secondRide] = data?.commutes[0]?.rides ?? [];
   // The server's distance is the one on the home's card. Offline, the phone calculates it.
-  const distanceKm = data?.commutes[0]?.distanceKm ?? calculateDistanceKm(home, workplace);
+  const distanceKm = data?.commutes[0]?.distanceKm ?? calculateDistanceKm(origin, workplace);
   const title = t('commute.card.distance', { distance: formatDistance(distanceKm) });
 
   if (data && firstRide)
@@ -63,13 +63,13 @@ function CommuteDetails({ home, workplace }: { home: Coordinates; workplace: Wor
 }
 
 /** Renders nothing until the user has set a workplace. */
-export function CommuteSection({ home }: { home: Coordinates }): ReactElement | null {
+export function CommuteSection({ origin }: { origin: Coordinates }): ReactElement | null {
   const { t } = useTranslation();
   const workplace = useWorkplace();
   if (!workplace) return null;
   return (
     <Section title={t('commute.section.title', { name: getWorkplaceName(workplace) })}>
-      <CommuteDetails home={home} workplace={workplace} />
+      <CommuteDetails origin={origin} workplace={workplace} />
     </Section>
   );
 }

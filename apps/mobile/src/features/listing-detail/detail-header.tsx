@@ -1,9 +1,9 @@
 import type { ListingSummary } from '@house-hunting/domain/listings/listing-schemas';
-import { formatKes } from '@house-hunting/domain/money/kes';
 import Share2Icon from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToastAction } from '../../components/actions/use-toast-action';
+import { formatShareText } from '../../components/listing/listing-labels';
 import { SaveButton } from '../../components/listing/save-button';
 import { PhotoHeader } from '../../components/screen/photo-header';
 import { useDevice } from '../../device/device-context';
@@ -20,16 +20,7 @@ export function DetailHeader({ summary, shareUrl, isSolid }: DetailHeaderProps):
   const { t } = useTranslation();
   const device = useDevice();
   const variant = isSolid ? 'surface' : 'floating';
-  const shareAction = useToastAction(() =>
-    device.shareText(
-      t('listingDetail.shareText', {
-        title: summary.title,
-        area: summary.areaName,
-        rent: formatKes(summary.rentKes),
-        url: shareUrl ?? '',
-      }),
-    ),
-  );
+  const shareAction = useToastAction(() => device.shareText(formatShareText(summary, shareUrl ?? '')));
 
   return (
     <PhotoHeader title={summary.title} isSolid={isSolid}>

@@ -1,9 +1,7 @@
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
-import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import { formatDate } from '@house-hunting/domain/time/nairobi-time';
 import BadgeCheckIcon from 'lucide-react-native/icons/badge-check';
-import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import HistoryIcon from 'lucide-react-native/icons/history';
 import LockIcon from 'lucide-react-native/icons/lock';
@@ -18,6 +16,7 @@ import { DepositWarning } from '../../components/booking/safety-notices';
 import { UnlockedDetails } from '../../components/booking/unlocked-details';
 import { formatContactRoles } from '../../components/listing/listing-labels';
 import { ListingTermsView } from '../../components/listing/listing-terms-view';
+import { RejectionNotice } from '../../components/listing/rejection-notice';
 import { ListingMap } from '../../components/map/listing-map';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
@@ -25,8 +24,9 @@ import { IconText } from '../../ui/icon-text';
 import { Column, Section } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { CommuteSection } from './commute-section';
+import { ListerCard } from './lister-card';
 import { ReportListingSheet } from './report-listing-sheet';
-import { ListerCard, ViewerFeedback } from './viewer-feedback';
+import { ViewerFeedback } from './viewer-feedback';
 
 function BookedContacts({
   listing,
@@ -88,19 +88,12 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
   const [isReportOpen, setIsReportOpen] = useState(false);
   const openReport = useAccountAction('report', () => setIsReportOpen(true));
-  const { viewerBooking, isOwner, rejectReason } = listing;
+  const { viewerBooking, isOwner } = listing;
   const isUnlocked = isOwner || viewerBooking?.status === 'paid';
 
   return (
     <Column gap="xl">
-      {rejectReason !== null && (
-        <Notice
-          tone="error"
-          icon={CircleXIcon}
-          title={t('listingParts.rejectionTitle')}
-          message={translateReason(rejectReason, listing.rejectReasonParts)}
-        />
-      )}
+      <RejectionNotice reason={listing.rejectReason} reasonParts={listing.rejectReasonParts} />
       {listing.hasChangedSinceBooking && (
         <Notice
           tone="neutral"
@@ -111,7 +104,7 @@ export function ListingBody({ listing }: { listing: Listing }): ReactElement {
       )}
       {viewerBooking && <BookedContacts listing={listing} booking={viewerBooking} />}
       <ListingTermsView terms={listing} />
-      {!isOwner && <CommuteSection home={listing} />}
+      {!isOwner && <CommuteSection origin={listing} />}
       <ViewerFeedback listing={listing} />
       <ListerCard listing={listing} />
       {isOwner && <OwnContacts listing={listing} />}

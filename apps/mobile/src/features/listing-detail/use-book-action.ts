@@ -11,7 +11,7 @@ export interface BookAction {
   isResuming: boolean;
 }
 
-/** Otherwise the footer says what stands in the way. */
+/** When this is false, the footer shows the reason. */
 function canContinueToPay({
   availability,
   hasPendingBooking,

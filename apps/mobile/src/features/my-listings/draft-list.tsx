@@ -8,12 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useSignedInState } from '../../api/signed-in-provider';
-import { deleteDraft, isImportedDraft, type ListingDraft } from '../../api/storage/listing-drafts';
-import { useAction } from '../../api/use-action';
-import { ActionSheet } from '../../components/actions/action-sheet';
+import { isImportedDraft, type ListingDraft } from '../../api/storage/listing-drafts';
+import { DiscardDraftsSheet } from '../../components/listing/discard-drafts-sheet';
 import { DraftPhotoImage } from '../../components/listing/draft-photo-image';
 import { useAppNavigation } from '../../components/routes';
-import { useDevice } from '../../device/device-context';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
@@ -77,17 +75,12 @@ function ImportedDraftsCard({ count }: { count: number }): ReactElement {
 /** A new draft whose listing is in `listings` was submitted after all, so only the listing shows. */
 export function DraftList({ listings = [] }: { listings: OwnListing[] | undefined }): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
   const { draftStore } = useSignedInState().storage;
   const drafts = useStore(draftStore, (state) => state.drafts).filter(
     (draft) => draft.original || !listings.some(({ id }) => id === draft.listingId),
   );
   const importedCount = drafts.filter(isImportedDraft).length;
   const [listingIdToDiscard, setListingIdToDiscard] = useState<string>();
-  const discardAction = useAction(async () => {
-    if (listingIdToDiscard) await deleteDraft(draftStore, device.photos, listingIdToDiscard);
-    setListingIdToDiscard(undefined);
-  });
 
   return (
     <>
@@ -98,13 +91,9 @@ export function DraftList({ listings = [] }: { listings: OwnListing[] | undefine
           <DraftCard key={draft.listingId} draft={draft} onDiscard={() => setListingIdToDiscard(draft.listingId)} />
         ))}
       {listingIdToDiscard !== undefined && (
-        <ActionSheet
+        <DiscardDraftsSheet
           title={t('myListings.draft.discardTitle')}
-          message={t('myListings.draft.discardMessage')}
-          actionLabel={t('myListings.delete')}
-          isDestructive
-          worksOffline
-          action={discardAction}
+          listingIds={[listingIdToDiscard]}
           onClose={() => setListingIdToDiscard(undefined)}
         />
       )}

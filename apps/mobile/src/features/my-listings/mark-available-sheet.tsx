@@ -29,7 +29,7 @@ export function MarkAvailableSheet({ listing, onClose }: { listing: OwnListing; 
       action={markAction}
       onClose={onClose}
     >
-      <RejectionNotice reason={listing.rejectReason} />
+      <RejectionNotice reason={listing.rejectReason} reasonParts={listing.rejectReasonParts} />
       <Stepper
         label={t('myListings.unitCount.title')}
         value={unitCount}

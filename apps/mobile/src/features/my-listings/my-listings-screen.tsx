@@ -1,4 +1,3 @@
-import { LISTING_STATUSES } from '@house-hunting/domain/listings/listing-enums';
 import type { OwnListing, OwnListingQuery } from '@house-hunting/domain/listings/own-listing-schemas';
 import { translateReason } from '@house-hunting/domain/reviews/moderation-reasons';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
@@ -9,13 +8,11 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import XIcon from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
 import { useCurrentUser } from '../../api/shared-queries';
 import { useSignedInState } from '../../api/signed-in-provider';
 import { usePagedQuery } from '../../api/use-paged-query';
-import { getListingStatusBadge } from '../../components/listing/listing-labels';
 import { useListingFormOpener } from '../../components/listing/use-listing-form-opener';
 import { QueryList } from '../../components/queries/query-list';
 import type { TabRoutes } from '../../components/routes';
@@ -25,11 +22,10 @@ import { Chip, ChipBar } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { SearchField } from '../../ui/search-field';
 import { TextLink } from '../../ui/text-link';
-import { SPACING } from '../../ui/tokens';
 import { ConfirmAllNotice } from './confirm-all-notice';
 import { DraftList } from './draft-list';
+import { FilterBar } from './filter-bar';
 import { OpenDisputeList } from './open-dispute-list';
 import { OwnListingSheet } from './own-listing-sheet';
 import { OwnListingCard, type ListingSheet } from './own-listing-card';
@@ -111,39 +107,13 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
         )}
       </TabHeader>
       {!listingId && (isFiltered || (listings?.length ?? 0) >= MIN_LISTING_COUNT_FOR_FILTERS) && (
-        <>
-          <View style={styles.search}>
-            <SearchField
-              label={t('myListings.search.label')}
-              placeholder={t('myListings.search.placeholder')}
-              maxLength={80}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-          </View>
-          <ChipBar>
-            <Chip
-              label={t('myListings.search.all')}
-              isSelected={status === undefined}
-              onPress={() => setStatus(undefined)}
-            />
-            {(dueCount > 0 || status === 'vacancy_due') && (
-              <Chip
-                label={t('myListings.search.vacancyDue')}
-                isSelected={status === 'vacancy_due'}
-                onPress={() => setStatus('vacancy_due')}
-              />
-            )}
-            {LISTING_STATUSES.map((value) => (
-              <Chip
-                key={value}
-                label={getListingStatusBadge(value).label}
-                isSelected={status === value}
-                onPress={() => setStatus(value)}
-              />
-            ))}
-          </ChipBar>
-        </>
+        <FilterBar
+          searchText={searchText}
+          status={status}
+          hasDueListings={dueCount > 0}
+          onChangeSearchText={setSearchText}
+          onChangeStatus={setStatus}
+        />
       )}
       {listingId !== undefined && (
         <ChipBar>
@@ -208,5 +178,3 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.xs } });

@@ -28,7 +28,7 @@ import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Caption } from '../../ui/text';
 import { MenuCard } from './menu-card';
-import { ReservationPanel } from './reservation-panel';
+import { BookingPanel } from './booking-panel';
 
 export type ListingSheet =
   | { kind: 'menu' | 'markLet' | 'markAvailable' | 'unitCount' | 'delete' }
@@ -138,7 +138,7 @@ export function OwnListingCard({ listing, onOpenSheet }: OwnListingCardProps): R
       summary={<OwnListingSummary listing={listing} onPress={openListing} />}
     >
       {listing.reservations.map((booking) => (
-        <ReservationPanel
+        <BookingPanel
           key={booking.bookingId}
           booking={booking}
           markLetLabel={vacantUnitCount > 1 ? t('myListings.card.markUnitLet') : t('myListings.markLet.action')}

@@ -20,7 +20,7 @@ interface PaybillPaymentProps {
   paybill: NonNullable<Booking['paybill']>;
 }
 
-/** Its Retry opens Pay, so that one stray tap cannot send a prompt to someone who has paid by Paybill. */
+/** Its Retry opens Pay, so that an accidental tap cannot send a prompt to someone who has paid by Paybill. */
 export function PaybillPayment({ booking, paybill }: PaybillPaymentProps): ReactElement {
   const { t } = useTranslation();
   const reason = getFailReasonTexts(getFailReason(booking));

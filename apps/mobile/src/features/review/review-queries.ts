@@ -1,7 +1,10 @@
 import type { ReviewQueuePage } from '@house-hunting/domain/reviews/review-schemas';
+import { useApiClient } from '../../api/api-context';
+import type { Action } from '../../api/use-action';
 import { useApiQuery } from '../../api/use-api-query';
 import { usePagedQuery, type PagedQuery } from '../../api/use-paged-query';
 import { useApplyChange, type ApplyChange } from '../../components/actions/use-apply-change';
+import { useToastAction } from '../../components/actions/use-toast-action';
 
 export function useReviewQueue(isEnabled = true): PagedQuery<ReviewQueuePage> {
   return usePagedQuery(isEnabled ? ['reviewQueue'] : null, (apiClient, cursor) => apiClient.listReviewQueue(cursor));
@@ -27,5 +30,13 @@ export function useApplyDecision(): ApplyChange {
     'suspensions',
     'listerHistory',
     'listerListings',
+  );
+}
+
+export function useDismissReport(reportId: string, onDismissed?: () => void): Action {
+  const apiClient = useApiClient();
+  const applyDecision = useApplyDecision();
+  return useToastAction(() =>
+    applyDecision(apiClient.dismissListingReport(reportId), (t) => t('review.reports.dismissed')).then(onDismissed),
   );
 }

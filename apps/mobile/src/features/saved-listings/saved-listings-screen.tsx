@@ -13,7 +13,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { TextLink } from '../../ui/text-link';
 import { SavedListingRow } from './saved-listing-row';
-import { useListingSelection } from './use-listing-selection';
+import { useComparisonSelection } from './use-comparison-selection';
 import { useSavedCommutes } from './use-saved-commutes';
 
 function CompareButton({ listingIds, onCancel }: { listingIds: string[]; onCancel(): void }): ReactElement {
@@ -38,7 +38,7 @@ export function SavedListingsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useSavedListings();
   const listings = query.data?.savedListings ?? [];
-  const { selectedIds, startSelection, endSelection, toggleListing } = useListingSelection(listings);
+  const { selectedIds, startSelection, endSelection, toggleListing } = useComparisonSelection(listings);
   // Caches the routes for a comparison that is opened offline.
   useSavedCommutes(listings);
 

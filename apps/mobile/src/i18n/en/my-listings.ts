@@ -31,7 +31,6 @@ export const myListings = {
     hidden: 'Hidden until confirmed',
     unnamedSeeker: 'A house hunter',
     until: 'Until {{dateTime}}',
-    markLet: 'Mark let',
     markUnitLet: 'Home taken',
     rejectedEarlier: 'Rejected earlier: {{reason}}',
   },

@@ -31,7 +31,6 @@ export const myListings = {
     hidden: 'Limefichwa hadi uthibitishe',
     unnamedSeeker: 'Mteja',
     until: 'Hadi {{dateTime}}',
-    markLet: 'Imechukuliwa?',
     markUnitLet: 'Imechukuliwa?',
     rejectedEarlier: 'Lilikataliwa awali: {{reason}}',
   },

@@ -29,7 +29,7 @@ const OUTCOME_CHOICES: { value: ViewingOutcome; icon: LucideIcon }[] = [
   { value: 'could_not_view', icon: PhoneOffIcon },
 ];
 
-/** Someone who did not get in can only tell whether a fee was demanded. */
+/** After `could_not_view`, the seeker knows only whether a fee was demanded. */
 function listQuestions(outcome: ViewingOutcome | undefined): (keyof Answers)[] {
   return outcome === 'could_not_view' ? ['wasFeeDemanded'] : ['matchedPhotos', 'hadWater', 'wasFeeDemanded'];
 }

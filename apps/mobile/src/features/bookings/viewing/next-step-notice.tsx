@@ -8,7 +8,7 @@ import { Notice } from '../../../ui/notice';
 import { hasTakenListing } from '../has-taken-listing';
 import { useViewingSummary } from './use-viewing-summary';
 
-/** Where an active booking stands, for its card in My Bookings. */
+/** The status of an active booking, for its card in My Bookings. */
 export function NextStepNotice({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const isOutcomeDue = useHasPassed(booking.outcomeDueAt);

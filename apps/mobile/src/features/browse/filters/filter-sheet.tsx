@@ -14,11 +14,11 @@ import { Button } from '../../../ui/button';
 import { Row, Section } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
 import { TextLink } from '../../../ui/text-link';
-import { clearHomeFilters } from '../edit-filters';
+import { keepLocationFilters } from '../edit-filters';
 import { formatCappedCount } from '../filter-labels';
 import { isSameSearch, useSearchFilters } from '../use-search-filters';
 import { AreaFilter } from './area-filter';
-import { HomeFilters } from './home-filters';
+import { AttributeFilters } from './attribute-filters';
 import { RentRangeSlider, type RentRange } from './rent-range-slider';
 
 const COUNT_DEBOUNCE_MS = 250;
@@ -70,7 +70,7 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
 
   function clearFilters(): void {
     setRange({});
-    setOtherFilters(clearHomeFilters(otherFilters));
+    setOtherFilters(keepLocationFilters(otherFilters));
   }
 
   function showResults(): void {
@@ -115,7 +115,7 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
           />
         </FieldPair>
       </Section>
-      <HomeFilters filters={otherFilters} onChange={changeOtherFilters} />
+      <AttributeFilters filters={otherFilters} onChange={changeOtherFilters} />
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ import { Caption, Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { clearHomeFilters } from '../edit-filters';
+import { keepLocationFilters } from '../edit-filters';
 import { formatAreaName, formatListingCount, formatRentRange, listFilterChips } from '../filter-labels';
 import { useSearchFilters } from '../use-search-filters';
 import { WorkplaceButton } from '../workplace/workplace-offers';
@@ -105,7 +105,7 @@ export function NoResults(): ReactElement {
         <Button
           label={t('browse.noResults.clearFilters')}
           variant="plain"
-          onPress={() => setFilters(clearHomeFilters(filters))}
+          onPress={() => setFilters(keepLocationFilters(filters))}
         />
       )}
     </EmptyState>

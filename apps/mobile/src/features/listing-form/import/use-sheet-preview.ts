@@ -55,11 +55,11 @@ export function useSheetPreview(): SheetPreview {
     const bytes = await file.readBytes();
 
     // The headers are unknown until the server answers, so a second upload is needed only if the columns have moved.
-    const guessedAssignments = (rememberedColumns ?? []).map(({ columnIndex, field }) => ({ columnIndex, field }));
-    const firstPreview = await apiClient.previewImport(bytes, { assignments: guessedAssignments });
+    const previousAssignments = (rememberedColumns ?? []).map(({ columnIndex, field }) => ({ columnIndex, field }));
+    const firstPreview = await apiClient.previewImport(bytes, { assignments: previousAssignments });
     const options = { assignments: matchByHeader(firstPreview.columns, rememberedColumns) };
-    const isGuessRight = isEqual(options.assignments, guessedAssignments);
-    const preview = isGuessRight ? firstPreview : await apiClient.previewImport(bytes, options);
+    const isLayoutUnchanged = isEqual(options.assignments, previousAssignments);
+    const preview = isLayoutUnchanged ? firstPreview : await apiClient.previewImport(bytes, options);
     setSheet({ fileName: file.name, bytes, options, preview });
   }
 

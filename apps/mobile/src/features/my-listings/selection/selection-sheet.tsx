@@ -1,19 +1,17 @@
 import type { OwnListing } from '@house-hunting/domain/listings/own-listing-schemas';
-import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import LockIcon from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../api/api-context';
-import { getErrorMessage } from '../../../api/error-messages';
 import { useReloadQueries } from '../../../api/use-api-query';
 import { ActionSheet } from '../../../components/actions/action-sheet';
+import { BatchFailureSheet } from '../../../components/actions/batch-failure-sheet';
 import { BatchProgressBar } from '../../../components/actions/batch-progress-bar';
 import { useBatch } from '../../../components/actions/use-batch';
 import { useSuccessToast } from '../../../components/actions/use-toast-action';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
-import { Text } from '../../../ui/text';
 import type { ListingSelection } from './use-listing-selection';
 
 export type SelectionAction = 'confirm' | 'markLet';
@@ -73,23 +71,15 @@ export function SelectionSheet({ action, selection, onClose }: SelectionSheetPro
     );
   if (progress?.status === 'finished' && progress.failures.length > 0)
     return (
-      <Sheet
-        title={t('listingBatch.progress', { doneCount: doneIds.length, totalCount: count })}
+      <BatchFailureSheet
+        doneCount={doneIds.length}
+        totalCount={count}
+        message={t('listingBatch.failed', { count: progress.failures.length })}
+        failures={progress.failures.map(({ item, error }) => ({ title: item.title, error }))}
         onClose={onClose}
-        footer={closeButton}
-      >
-        <Text color="textSecondary">{t('listingBatch.failed', { count: progress.failures.length })}</Text>
-        {progress.failures.map(({ item, error }) => (
-          <Notice
-            key={item.id}
-            tone="error"
-            icon={CircleAlertIcon}
-            title={item.title}
-            message={getErrorMessage(error)}
-          />
-        ))}
-      </Sheet>
+      />
     );
+
   return (
     <ActionSheet
       title={t(`listingBatch.${action}.title`, { count })}

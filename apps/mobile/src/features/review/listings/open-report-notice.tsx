@@ -2,14 +2,12 @@ import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas
 import FlagIcon from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiClient } from '../../../api/api-context';
 import { useServerTime } from '../../../api/use-server-time';
-import { useToastAction } from '../../../components/actions/use-toast-action';
 import { formatTimeAgo } from '../../../components/format-time';
 import { getListingReportReasonLabel } from '../../../components/listing/listing-labels';
 import { Notice } from '../../../ui/notice';
 import { TextLink } from '../../../ui/text-link';
-import { useApplyDecision } from '../review-queries';
+import { useDismissReport } from '../review-queries';
 
 interface OpenReportNoticeProps {
   report: ListingReview['openReports'][number];
@@ -18,12 +16,8 @@ interface OpenReportNoticeProps {
 
 export function OpenReportNotice({ report, onDismissed }: OpenReportNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const apiClient = useApiClient();
   const now = useServerTime();
-  const applyDecision = useApplyDecision();
-  const dismissAction = useToastAction(() =>
-    applyDecision(apiClient.dismissListingReport(report.id), (t) => t('review.reports.dismissed')).then(onDismissed),
-  );
+  const dismissAction = useDismissReport(report.id, onDismissed);
   return (
     <Notice
       tone="warning"

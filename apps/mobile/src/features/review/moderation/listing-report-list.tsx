@@ -2,11 +2,9 @@ import type { ListingReport } from '@house-hunting/domain/reviews/moderation-sch
 import FlagIcon from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiClient } from '../../../api/api-context';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { useServerTime } from '../../../api/use-server-time';
 import { ActionButton } from '../../../components/actions/action-button';
-import { useToastAction } from '../../../components/actions/use-toast-action';
 import { formatTimeAgo } from '../../../components/format-time';
 import { joinParts } from '../../../components/join-parts';
 import { getListingReportReasonLabel } from '../../../components/listing/listing-labels';
@@ -19,17 +17,13 @@ import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { useApplyDecision } from '../review-queries';
+import { useDismissReport } from '../review-queries';
 
 function ListingReportCard({ report }: { report: ListingReport }): ReactElement {
   const { t } = useTranslation();
-  const apiClient = useApiClient();
   const navigation = useAppNavigation();
   const now = useServerTime();
-  const applyDecision = useApplyDecision();
-  const dismissAction = useToastAction(() =>
-    applyDecision(apiClient.dismissListingReport(report.id), (t) => t('review.reports.dismissed')),
-  );
+  const dismissAction = useDismissReport(report.id);
 
   return (
     <Card>

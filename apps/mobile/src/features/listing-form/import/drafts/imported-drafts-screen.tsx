@@ -5,18 +5,11 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignedInState } from '../../../../api/signed-in-provider';
-import {
-  deleteDrafts,
-  isImportedDraft,
-  type DraftStore,
-  type ImportedDraft,
-} from '../../../../api/storage/listing-drafts';
-import { useAction } from '../../../../api/use-action';
-import { ActionSheet } from '../../../../components/actions/action-sheet';
+import { isImportedDraft, type DraftStore, type ImportedDraft } from '../../../../api/storage/listing-drafts';
+import { DiscardDraftsSheet } from '../../../../components/listing/discard-drafts-sheet';
 import type { ScreenProps } from '../../../../components/routes';
 import { Screen, ScreenFooter, ScreenHeader } from '../../../../components/screen/screen';
 import { ScreenBody } from '../../../../components/screen/screen-body';
-import { useDevice } from '../../../../device/device-context';
 import { Button } from '../../../../ui/button';
 import { EmptyState } from '../../../../ui/empty-state';
 import { IconButton } from '../../../../ui/icon-button';
@@ -53,17 +46,12 @@ function useImportedDrafts(draftStore: DraftStore): ImportedDraft[] {
 
 export function ImportedDraftsScreen({ navigation }: ScreenProps<'ImportedDrafts'>): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
   const { draftStore } = useSignedInState().storage;
   const drafts = useImportedDrafts(draftStore);
   const [selectedFilter, setFilter] = useState<(typeof FILTERS)[number]>();
   const [openSheet, setOpenSheet] = useState<'submit' | (typeof COMMON_GAPS)[number]>();
   const [idsToDiscard, setIdsToDiscard] = useState<string[]>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const discardAction = useAction(async () => {
-    await deleteDrafts(draftStore, device.photos, idsToDiscard ?? []);
-    setIdsToDiscard(undefined);
-  });
 
   const groups = {
     ready: drafts.filter(({ values }) => listDraftGaps(values).length === 0),
@@ -151,13 +139,9 @@ export function ImportedDraftsScreen({ navigation }: ScreenProps<'ImportedDrafts
       {openSheet === 'contact' && <ContactGapSheet drafts={groups.contact} onClose={closeSheet} />}
       {openSheet === 'agentFee' && <AgentFeeGapSheet drafts={groups.agentFee} onClose={closeSheet} />}
       {idsToDiscard && (
-        <ActionSheet
+        <DiscardDraftsSheet
           title={t('listingImport.drafts.discardTitle', { count: idsToDiscard.length })}
-          message={t('myListings.draft.discardMessage')}
-          actionLabel={t('myListings.delete')}
-          isDestructive
-          worksOffline
-          action={discardAction}
+          listingIds={idsToDiscard}
           onClose={() => setIdsToDiscard(undefined)}
         />
       )}

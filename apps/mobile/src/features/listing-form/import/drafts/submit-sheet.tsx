@@ -1,26 +1,21 @@
 import { formatSubscriberNumber } from '@house-hunting/domain/phones/phone-number';
-import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../../../api/api-context';
-import { getErrorMessage } from '../../../../api/error-messages';
 import { useCurrentUser } from '../../../../api/shared-queries';
 import { useSignedInState } from '../../../../api/signed-in-provider';
 import { findDraft, saveDrafts, type ImportedDraft } from '../../../../api/storage/listing-drafts';
 import { useAction } from '../../../../api/use-action';
 import { useReloadQueries } from '../../../../api/use-api-query';
 import { ActionSheet } from '../../../../components/actions/action-sheet';
+import { BatchFailureSheet } from '../../../../components/actions/batch-failure-sheet';
 import { BatchProgressBar } from '../../../../components/actions/batch-progress-bar';
 import { useBatch } from '../../../../components/actions/use-batch';
 import { useSuccessToast } from '../../../../components/actions/use-toast-action';
 import { joinParts } from '../../../../components/join-parts';
 import { useDevice } from '../../../../device/device-context';
-import { Button } from '../../../../ui/button';
 import { Field } from '../../../../ui/field';
-import { Notice } from '../../../../ui/notice';
 import { SelectionRow } from '../../../../ui/selection-controls';
-import { Sheet } from '../../../../ui/sheet';
-import { Text } from '../../../../ui/text';
 import { submitDraft } from './submit-draft';
 
 /** Closing it stops after the current draft. */
@@ -61,23 +56,18 @@ export function SubmitSheet({ readyDrafts, onClose }: { readyDrafts: ImportedDra
 
   if (progress?.status === 'finished' && progress.failures.length > 0)
     return (
-      <Sheet
-        title={t('listingBatch.progress', { doneCount, totalCount: count })}
+      <BatchFailureSheet
+        doneCount={doneCount}
+        totalCount={count}
+        message={t('listingImport.submit.failed', { count: progress.failures.length })}
+        failures={progress.failures.map(({ item, error }) => ({
+          title: joinParts([item.importedRow.buildingName, item.values.title]),
+          error,
+        }))}
         onClose={onClose}
-        footer={<Button label={t('common.close')} variant="secondary" onPress={onClose} />}
-      >
-        <Text color="textSecondary">{t('listingImport.submit.failed', { count: progress.failures.length })}</Text>
-        {progress.failures.map(({ item, error }) => (
-          <Notice
-            key={item.listingId}
-            tone="error"
-            icon={CircleAlertIcon}
-            title={joinParts([item.importedRow.buildingName, item.values.title])}
-            message={getErrorMessage(error)}
-          />
-        ))}
-      </Sheet>
+      />
     );
+
   return (
     <ActionSheet
       title={t('listingImport.submit.title', { count })}

@@ -11,8 +11,8 @@ import { Row, Section } from '../../../ui/layout';
 import { SPACING } from '../../../ui/tokens';
 import { toggleBedrooms } from '../edit-filters';
 
-/** The sections of the filter sheet that describe the home. */
-export function HomeFilters({
+/** The sections of the filter sheet for a listing's size, water, toilet, furnishing and amenities. */
+export function AttributeFilters({
   filters,
   onChange,
 }: {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useDevice } from '../../device/device-context';
 import { useToast } from '../../ui/toast';
 
-interface ListingSelection {
+interface ComparisonSelection {
   /** In the order of selection. Undefined while the user is not selecting. */
   selectedIds: string[] | undefined;
   startSelection(): void;
@@ -13,7 +13,7 @@ interface ListingSelection {
 }
 
 /** A listing that leaves `listings` also leaves the selection. */
-export function useListingSelection(listings: SavedListing[]): ListingSelection {
+export function useComparisonSelection(listings: SavedListing[]): ComparisonSelection {
   const device = useDevice();
   const showToast = useToast();
   const [chosenIds, setChosenIds] = useState<string[]>();

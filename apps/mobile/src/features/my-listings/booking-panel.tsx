@@ -19,7 +19,7 @@ import { Caption } from '../../ui/text';
 import { listOtherSlots } from './reschedule-sheet';
 import { ViewingNotice } from './viewing-notice';
 
-interface ReservationPanelProps {
+interface BookingPanelProps {
   booking: ActiveBooking;
   markLetLabel: string;
   onReschedule(): void;
@@ -49,12 +49,7 @@ function ConfirmButton({ booking: { bookingId, viewing } }: { booking: ActiveBoo
 }
 
 /** One active booking of a listing: its seeker, its viewing, and the lister's answers. */
-export function ReservationPanel({
-  booking,
-  markLetLabel,
-  onReschedule,
-  onMarkLet,
-}: ReservationPanelProps): ReactElement {
+export function BookingPanel({ booking, markLetLabel, onReschedule, onMarkLet }: BookingPanelProps): ReactElement {
   const { t } = useTranslation();
   const now = useServerTime(millisecondsInMinute);
   const { bookingId, seekerPhone, viewing } = booking;
