@@ -29,7 +29,7 @@ const ownListingSchema = z.object({
   rejectReasonParts: reasonPartsSchema.nullish(),
   vacantUnitCount: z.number(),
   vacancyConfirmedAt: z.string(),
-  /** Since `vacancyConfirmedAt`, a seeker said `took_it`, and her booking expired without Mark let. */
+  /** Since `vacancyConfirmedAt`, a booking with the outcome `took_it` expired without Mark let. */
   isReportedTaken: z.boolean().default(false),
   /** The released API gives the active bookings this name. */
   reservations: z.array(activeBookingSchema),
