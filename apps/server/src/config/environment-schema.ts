@@ -37,7 +37,7 @@ export const environmentSchema = databaseEnvironmentSchema
       .transform(Number)
       .default(3000),
     PUBLIC_URL: createUrlSchema(/^https$/, 'https://api.example.com')
-      .refine((url) => !/[?#]/.test(url), 'must have no query or fragment')
+      .refine((url) => /^https:\/\/[^/?#]+\/*$/i.test(url), 'must have no path, query or fragment')
       .refine(
         (url) => !hasForbiddenCallbackWord(url),
         `must contain none of ${FORBIDDEN_CALLBACK_WORDS.join(', ')}, which Daraja refuses in a callback URL`,
