@@ -17,6 +17,14 @@ test('a listing with ten photos loads under 150 kB before scrolling', async ({ p
   await expect(page.getByRole('img', { name: 'Photo 1', exact: true })).not.toHaveJSProperty('naturalWidth', 0);
 });
 
+test('only the first photo loads before scrolling', async ({ page, server }) => {
+  const { id } = await createListingWithPhotos(server, PHOTO_NAMES.slice(0, 2));
+
+  await page.goto(`${server.url}/homes/${id}`, { waitUntil: 'networkidle' });
+
+  await expect(page.getByRole('img', { name: 'Photo 2' })).toHaveJSProperty('naturalWidth', 0);
+});
+
 test('a later photo loads when it is scrolled to', async ({ page, server }) => {
   const { id } = await createListingWithPhotos(server, PHOTO_NAMES.slice(0, 4));
   await page.goto(`${server.url}/homes/${id}`);

@@ -1,14 +1,13 @@
 import { renderStyles } from '../page-layout.ts';
 
 // A browser loads lazy images thousands of pixels ahead, except through an ancestor that clips them. With `main`
-// clipped, a photo loads when its edge appears, so the first view loads two photos of ten.
+// clipped, a photo loads when its edge appears, and the gap keeps the next one out of view: two can exceed 150 kB.
 export const LISTING_STYLES_HTML = renderStyles(`
 main { overflow-x: clip; }
-.photos { display: flex; gap: 8px; margin: 0 -20px; padding: 0 20px; overflow-x: auto; scroll-padding: 20px;
+.photos { display: flex; gap: 24px; margin: 0 -20px; padding: 0 20px; overflow-x: auto; scroll-padding: 20px;
   scroll-snap-type: x mandatory; }
 @media (pointer: coarse) { .photos { scrollbar-width: none; } }
-.photos a { position: relative; flex: 0 0 97%; aspect-ratio: 4 / 3; scroll-snap-align: start; }
-.photos a:only-child { flex-basis: 100%; }
+.photos a { position: relative; flex: 0 0 100%; aspect-ratio: 4 / 3; scroll-snap-align: start; }
 .photos img { display: block; width: 100%; height: 100%; border-radius: 18px; }
 .photos span { position: absolute; display: flex; align-items: center; gap: 4px; padding: 4px 10px; border-radius: 99px;
   font-size: 12px; font-weight: 700; background: var(--background); color: var(--text); }
