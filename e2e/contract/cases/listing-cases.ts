@@ -94,7 +94,7 @@ export const LISTING_CASES = {
 
   async markUnbookedUnitLet(server, callMethod) {
     const { id, owner } = await createApprovedListing(server, { vacantUnitCount: 3 });
-    expect(await callMethod(owner, id, 3)).toMatchObject({ vacantUnitCount: 2 });
+    expect(await callMethod(owner, id, 3, false)).toMatchObject({ vacantUnitCount: 2 });
   },
 
   async markListingAvailable(server, callMethod) {

@@ -90,8 +90,8 @@ describe('Mark let', () => {
     await pressButton('Mark let');
 
     expect(apiClient.markUnbookedUnitLet.mock.calls).toEqual([
-      [LISTING_ID, 3],
-      [LISTING_ID, 3],
+      [LISTING_ID, 3, false],
+      [LISTING_ID, 3, true],
     ]);
   });
 

@@ -14,8 +14,8 @@ function postAsOwner(server, { id, owner }, action, body) {
   return server.sendRequest(owner, 'POST', `/listings/${id}/${action}`, body);
 }
 
-function markUnbookedUnitLet(server, listing, expectedVacantUnitCount) {
-  return postAsOwner(server, listing, 'mark-unit-let', { expectedVacantUnitCount });
+function markUnbookedUnitLet(server, listing, expectedVacantUnitCount, isRetry) {
+  return postAsOwner(server, listing, 'mark-unit-let', { expectedVacantUnitCount, isRetry });
 }
 
 describe('markListingLet', () => {
@@ -74,6 +74,13 @@ describe('markUnbookedUnitLet', () => {
     await markUnbookedUnitLet(server, listing, 3);
 
     expect(await markUnbookedUnitLet(server, listing, 3)).toMatchObject({ status: 200, body: { vacantUnitCount: 2 } });
+  });
+
+  it("refuses a first attempt after another phone's unit", async ({ server }) => {
+    const listing = await createApprovedListing(server, { vacantUnitCount: 3 });
+    await markUnbookedUnitLet(server, listing, 3, false);
+
+    expect((await markUnbookedUnitLet(server, listing, 3, false)).body.code).toBe('unit_count_changed');
   });
 
   it('marks the listing let for its last unit', async ({ server }) => {

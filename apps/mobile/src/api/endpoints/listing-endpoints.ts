@@ -25,7 +25,7 @@ export interface ListingEndpoints {
   deleteListing(listingId: string): Promise<void>;
   markListingLet(listingId: string, input: MarkLetInput): Promise<Listing>;
   markUnitLet(bookingId: string, isLetToSeeker: boolean): Promise<Listing>;
-  markUnbookedUnitLet(listingId: string, expectedVacantUnitCount: number): Promise<Listing>;
+  markUnbookedUnitLet(listingId: string, expectedVacantUnitCount: number, isRetry: boolean): Promise<Listing>;
   markListingAvailable(listingId: string, vacantUnitCount?: number): Promise<Listing>;
   updateVacantUnitCount(listingId: string, vacantUnitCount: number): Promise<Listing>;
   confirmVacancy(listingId: string): Promise<Listing>;
@@ -48,8 +48,8 @@ export function createListingEndpoints({ sendRequest }: HttpClient): ListingEndp
     deleteListing: (id) => sendRequest('DELETE', `/listings/${id}`),
     markListingLet: (id, data) => sendRequest('POST', `/listings/${id}/mark-let`, { data }),
     markUnitLet: (id, isLetToSeeker) => sendRequest('POST', `/bookings/${id}/mark-let`, { data: { isLetToSeeker } }),
-    markUnbookedUnitLet: (id, expectedVacantUnitCount) =>
-      sendRequest('POST', `/listings/${id}/mark-unit-let`, { data: { expectedVacantUnitCount } }),
+    markUnbookedUnitLet: (id, expectedVacantUnitCount, isRetry) =>
+      sendRequest('POST', `/listings/${id}/mark-unit-let`, { data: { expectedVacantUnitCount, isRetry } }),
     markListingAvailable: (id, vacantUnitCount) =>
       sendRequest('POST', `/listings/${id}/mark-available`, { data: { vacantUnitCount } }),
     updateVacantUnitCount: (id, vacantUnitCount) =>

@@ -69,6 +69,7 @@ export function MarkLetSheet({ listing: latestListing, booking, onClose }: MarkL
   // A retry after a lost response must repeat the same request, so the sheet follows the list only after a refusal.
   const [snapshot, setSnapshot] = useState<OwnListing | undefined>(latestListing);
   const listing = snapshot ?? latestListing;
+  const [isRetry, setIsRetry] = useState(false);
   const [scope, setScope] = useState<UnitScope>(listing.vacantUnitCount > 1 ? 'one' : 'all');
 
   const hasSeveralUnits = listing.vacantUnitCount > 1;
@@ -80,7 +81,7 @@ export function MarkLetSheet({ listing: latestListing, booking, onClose }: MarkL
 
   function sendRequest(answers: TenantAnswers): Promise<Listing> {
     if (booking) return apiClient.markUnitLet(booking.bookingId, answers[booking.bookingId] === true);
-    if (isUnbookedUnit) return apiClient.markUnbookedUnitLet(listing.id, listing.vacantUnitCount);
+    if (isUnbookedUnit) return apiClient.markUnbookedUnitLet(listing.id, listing.vacantUnitCount, isRetry);
 
     const expectedBookingIds = bookings.map(({ bookingId }) => bookingId);
     const tenantBookingIds = expectedBookingIds.filter((bookingId) => answers[bookingId]);
@@ -98,7 +99,9 @@ export function MarkLetSheet({ listing: latestListing, booking, onClose }: MarkL
       );
       onClose();
     } catch (error) {
-      if (hasErrorCode(error, 'bookings_changed', 'unit_count_changed')) setSnapshot(undefined);
+      const isRefused = hasErrorCode(error, 'bookings_changed', 'unit_count_changed');
+      if (isRefused) setSnapshot(undefined);
+      setIsRetry(!isRefused);
       throw error;
     }
   });

@@ -10,20 +10,27 @@ export function transitionToLet(context: TransactionContext, listing: ListingRow
   return transitionListing(context, listing, 'marked_let', { updatedAt: context.now });
 }
 
+export interface UnitLetRequest {
+  /** The count that the caller saw. */
+  expectedVacantUnitCount: number;
+  /** Whether the caller sent this request before and got no answer. */
+  isRetry: boolean;
+}
+
 /**
  * Marks one unit that no booking locks as let. Letting the last unit marks the listing let. The transaction must hold
  * the listing's row lock.
  *
- * `expectedVacantUnitCount` is the count that the caller saw. When the count is already one lower, the call is a
- * repeat and changes nothing.
+ * When the count is already one lower, a retry changes nothing. A first attempt is refused, because someone else
+ * lowered it, possibly for another unit.
  */
 export async function letUnbookedUnit(
   context: TransactionContext,
   listing: ListingRow,
-  expectedVacantUnitCount: number,
+  { expectedVacantUnitCount, isRetry }: UnitLetRequest,
 ): Promise<void> {
   const { id, status, vacantUnitCount } = listing;
-  if (status === 'let' || vacantUnitCount === expectedVacantUnitCount - 1) return;
+  if (status === 'let' || (isRetry && vacantUnitCount === expectedVacantUnitCount - 1)) return;
   if (vacantUnitCount !== expectedVacantUnitCount) {
     throw new HttpError(
       'unit_count_changed',

@@ -81,12 +81,12 @@ export function registerListingRoutes(server: Server, dependencies: Dependencies
     {
       schema: {
         operationId: 'markUnbookedUnitLet',
-        body: z.object({ expectedVacantUnitCount: vacantUnitCountSchema }),
+        // An app that omits `isRetry` may be retrying.
+        body: z.object({ expectedVacantUnitCount: vacantUnitCountSchema, isRetry: z.boolean().default(true) }),
         ...listingRouteSchema,
       },
     },
-    (request) =>
-      markUnbookedUnitLet(dependencies, request.user, request.params.id, request.body.expectedVacantUnitCount),
+    (request) => markUnbookedUnitLet(dependencies, request.user, request.params.id, request.body),
   );
 
   server.post(
