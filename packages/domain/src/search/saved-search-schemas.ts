@@ -57,7 +57,7 @@ export const savedListingMergeSchema = z.object({
 export type SavedListingMerge = z.infer<typeof savedListingMergeSchema>;
 
 export const mergedListingListSchema = savedListingListSchema.extend({
-  /** How many listings were left out because the account had reached `MAX_SAVED_LISTING_COUNT`. */
+  /** How many listings were left out because the account had reached twice `MAX_SAVED_LISTING_COUNT`. */
   excessCount: z.number(),
 });
 export type MergedListingList = z.infer<typeof mergedListingListSchema>;

@@ -64,7 +64,7 @@ export const errors = {
     photo_quota_reached:
       'Your photo storage is full. Delete listings you no longer need; their space is free a week later.',
     listing_limit_reached: 'You have reached the limit of 1,000 listings. Delete some to add more.',
-    saved_listing_limit_reached: 'You can save {{maxSavedCount}} homes. Remove one to save another.',
+    saved_listing_limit_reached: 'You can save {{maxSavedCount}} homes. Remove some to save more.',
     search_alert_limit_reached: 'You can have {{maxAlertCount}} alerts. Remove one in Account to add another.',
     sign_in_locked: 'Too many wrong codes.',
     code_rate_limited: 'Too many codes requested.',

@@ -65,7 +65,7 @@ export const errors = {
       'Nafasi yako ya picha imejaa. Futa matangazo usiyohitaji; nafasi yake itarudi baada ya wiki moja.',
     listing_limit_reached: 'Umefikisha matangazo 1,000, ambayo ndiyo mwisho. Futa mengine ili uongeze.',
     saved_listing_limit_reached:
-      'Nyumba ulizopenda haziwezi kuzidi {{maxSavedCount}}. Ondoa moja ili uongeze nyingine.',
+      'Nyumba ulizopenda haziwezi kuzidi {{maxSavedCount}}. Ondoa baadhi ili uongeze nyingine.',
     search_alert_limit_reached:
       'Unaweza kuwa na alert {{maxAlertCount}}. Ondoa moja kwenye Akaunti ili uongeze nyingine.',
     sign_in_locked: 'Umekosea code mara nyingi mno.',

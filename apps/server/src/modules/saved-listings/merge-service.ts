@@ -17,6 +17,9 @@ import {
 } from './saved-listing-repository.ts';
 import { listSavedListings } from './saved-listing-service.ts';
 
+/** Leaves room for a guest's full list beside a full account. Saving one more is still refused from the usual limit. */
+const MAX_MERGED_LISTING_COUNT = 2 * MAX_SAVED_LISTING_COUNT;
+
 /** Appends as much of `guestNote` as fits, unless `accountNote` already contains it. */
 function mergeNotes(accountNote: string, guestNote: string): string {
   if (accountNote.includes(guestNote)) return accountNote;
@@ -42,7 +45,7 @@ export async function mergeSavedListings(
     const newIds = savedListings.map(({ id }) => id).filter((id) => !accountNotes.has(id));
     const savableIds = new Set((await listSavableListingRows(transaction, newIds, now)).map(({ id }) => id));
     const newListings = savedListings.filter(({ id }) => savableIds.has(id));
-    const freeSlotCount = Math.max(0, MAX_SAVED_LISTING_COUNT - (await countSavedListings(transaction, user.id)));
+    const freeSlotCount = Math.max(0, MAX_MERGED_LISTING_COUNT - (await countSavedListings(transaction, user.id)));
     for (const [index, { id, note }] of newListings.slice(0, freeSlotCount).entries()) {
       // The list is ordered by `createdAt`.
       const createdAt = subMilliseconds(now, index);

@@ -18,6 +18,7 @@ import { lockCurrentUser } from '../users/account-service.ts';
 import {
   countSavedListings,
   deleteSavedListing,
+  getNotesByListingId,
   insertSavedListing,
   listSavableListingRows,
   listSavedListingRows,
@@ -72,6 +73,8 @@ async function insertWithinLimit(transaction: Database, savedListing: Tables['sa
 export async function addSavedListing(dependencies: Dependencies, user: User, listingId: string): Promise<void> {
   await runTransaction(dependencies, async ({ transaction, now }) => {
     await lockCurrentUser(transaction, user);
+    // A merge can leave an account above the limit, where a repeat must still succeed.
+    if ((await getNotesByListingId(transaction, user.id)).has(listingId)) return;
     await insertWithinLimit(transaction, { userId: user.id, listingId, note: '', createdAt: now });
   });
 }
