@@ -14,7 +14,9 @@ import type { StackRoutes } from '../components/routes';
 import { useColors, useIsDarkTheme } from '../ui/theme';
 import { useAppFonts } from '../ui/use-app-fonts';
 import {
+  clearFinishedSignIn,
   getGuestInitialState,
+  getSignedInInitialState,
   listRestorableRoutes,
   removeSignInRoutes,
   storeGuestNavigation,
@@ -53,6 +55,7 @@ export function RootNavigator(): ReactElement | null {
     const routes = listRestorableRoutes(navigationState);
     if (!isEqual(routes, restorableRoutes)) setRestorableRoutes(routes);
     if (state?.status === 'guest') storeGuestNavigation(state, navigationState);
+    if (state?.status === 'signed_in') clearFinishedSignIn(state, navigationState);
     openPendingLink();
   }
 
@@ -66,7 +69,9 @@ export function RootNavigator(): ReactElement | null {
       <NavigationContainer
         ref={navigationRef}
         theme={theme}
-        initialState={state.status === 'guest' ? getGuestInitialState(state, restorableRoutes) : undefined}
+        initialState={
+          state.status === 'guest' ? getGuestInitialState(state, restorableRoutes) : getSignedInInitialState(state)
+        }
         onReady={handleReady}
         onStateChange={handleStateChange}
       >

@@ -4,6 +4,7 @@ import { ignoreError } from '../api/ignore-error';
 import type { GuestState, SignedInState } from '../api/session-state';
 import { hasBrowsed } from '../api/storage/guest-storage';
 import type { SignInRequest } from '../api/storage/preferences';
+import type { UserStorage } from '../api/storage/user-storage';
 import type { StackRoutes } from '../components/routes';
 
 export type RouteList = InitialState['routes'];
@@ -21,6 +22,11 @@ function listOriginRoutes({ reason, listingId }: SignInRequest): RouteList {
 
 function createSignInState(request: SignInRequest): InitialState {
   return { routes: [...listOriginRoutes(request), { name: 'SignIn', params: request }] };
+}
+
+function findOpenSignIn({ preferenceStore }: UserStorage): SignInRequest | undefined {
+  const { openSignIn } = preferenceStore.getState();
+  return openSignIn && Date.now() - openSignIn.updatedAtMs < OPEN_SIGN_IN_LIFETIME_MS ? openSignIn : undefined;
 }
 
 export function findOpenListingId({ routes }: { routes: { name: string; params?: object }[] }): string | undefined {
@@ -44,9 +50,8 @@ export function getGuestInitialState({ storage, endReason }: GuestState, restora
     return { routes: [{ name: 'Tabs' }, ...restorableRoutes, { name: 'SignIn', params: request }] };
   }
 
-  const { openSignIn } = storage.preferenceStore.getState();
-  if (openSignIn && Date.now() - openSignIn.updatedAtMs < OPEN_SIGN_IN_LIFETIME_MS)
-    return createSignInState(openSignIn);
+  const openSignIn = findOpenSignIn(storage);
+  if (openSignIn) return createSignInState(openSignIn);
   return { routes: [{ name: hasBrowsed(storage) ? 'Tabs' : 'SignIn' }] };
 }
 
@@ -59,6 +64,18 @@ export function storeGuestNavigation({ storage }: GuestState, { routes }: Naviga
 
   const openSignIn = request && { ...request, updatedAtMs: Date.now() };
   preferenceStore.saveState({ isBrowsingAsGuest: true, openSignIn }).catch(ignoreError);
+}
+
+/** Resumes the action of a new user whose app closed at the name step. */
+export function getSignedInInitialState({ storage }: SignedInState): InitialState | undefined {
+  const openSignIn = findOpenSignIn(storage);
+  return openSignIn && { routes: listOriginRoutes(openSignIn) };
+}
+
+export function clearFinishedSignIn({ storage }: SignedInState, state: NavigationState): void {
+  const isUnfinished = isSigningIn(state) || state.routes.some(({ name }) => name === 'EditName');
+  if (isUnfinished || !storage.preferenceStore.getState().openSignIn) return;
+  storage.preferenceStore.saveState({ openSignIn: undefined }).catch(ignoreError);
 }
 
 export function isSigningIn({ routes }: NavigationState): boolean {

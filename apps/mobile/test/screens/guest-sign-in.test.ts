@@ -107,6 +107,24 @@ describe('Book', () => {
     expect(screen.getByRole('button', { name: PAY_LABEL })).toBeOnTheScreen();
   });
 
+  it('continues to Pay when the app was killed at the name step', async () => {
+    const app = await tapBookAsGuest({ user: createUser({ displayName: '' }) });
+    await completeSignIn();
+
+    await restartApp(app);
+
+    expect(screen.getByRole('button', { name: PAY_LABEL })).toBeOnTheScreen();
+  });
+
+  it('does not repeat at the launch after a finished sign-in', async () => {
+    const app = await tapBookAsGuest();
+    await completeSignIn();
+
+    await restartApp(app);
+
+    expect(screen.getByRole('tab', { name: 'Browse' })).toBeSelected();
+  });
+
   it('continues to Pay when the app was killed during sign-in', async () => {
     await restartApp(await tapBookAsGuest());
 

@@ -21,9 +21,10 @@ export function hasBrowsed(guestStorage: UserStorage): boolean {
   return guestStorage.preferenceStore.getState().isBrowsingAsGuest === true;
 }
 
-/** Gives the user the guest's searches, workplace, Data saver, saved listings and notes. It is idempotent. */
+/** Gives the user the guest's searches, workplace, Data saver, open sign-in, saved listings and notes. It is idempotent. */
 export async function copyGuestData(guestStorage: UserStorage, userStorage: UserStorage): Promise<void> {
-  const { filters, unmatchedText, sort, recentSearches, isDataSaverOn } = guestStorage.preferenceStore.getState();
+  const { filters, unmatchedText, sort, recentSearches, isDataSaverOn, openSignIn } =
+    guestStorage.preferenceStore.getState();
   const savedListings = guestStorage.localSavedStore
     .getState()
     .savedListings.map((listing) => ({ ...listing, note: getUnsentNote(guestStorage.unsentNoteStore, listing.id) }));
@@ -35,6 +36,7 @@ export async function copyGuestData(guestStorage: UserStorage, userStorage: User
       unmatchedText,
       sort,
       recentSearches,
+      openSignIn,
       ...(isDataSaverOn && { isDataSaverOn }),
     }),
   ]);
