@@ -67,6 +67,17 @@ describe('Pay', () => {
     expect(apiClient.startBooking).toHaveBeenCalledTimes(1);
   });
 
+  it('offers no Retry for a listing that was hidden while the screen was open', async () => {
+    const { apiClient } = await renderPayScreen();
+    apiClient.startBooking.mockRejectedValue(new ApiError('listing_unavailable'));
+    apiClient.getListing.mockRejectedValue(new ApiError('listing_not_found'));
+
+    await pressButton(/^Pay/);
+
+    expect(screen.getByText('This home is no longer listed.')).toBeOnTheScreen();
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+
   it('refuses a number that is not a Kenyan mobile number', async () => {
     const { apiClient } = await renderPayScreen();
     await enterText('M-Pesa number', '020 222 2222');

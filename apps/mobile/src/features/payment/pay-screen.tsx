@@ -7,6 +7,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { hasErrorCode } from '../../api/api-error';
 import { useAppSettings, useCurrentUser, useListing } from '../../api/shared-queries';
 import { useServerTime } from '../../api/use-server-time';
 import { ActionButton } from '../../components/actions/action-button';
@@ -107,7 +108,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
     <Screen>
       <ScreenHeader title={t('payment.pay.title')} />
       <FormBody footer={footer} scrollRef={scrollRef}>
-        <ReloadNotice query={query} />
+        {!hasErrorCode(query.error, 'listing_not_found') && <ReloadNotice query={query} />}
         {listing && listing.version !== seenVersion && <ChangedTerms listing={listing} seenListing={seenListing} />}
         <EarlierPaymentNotice listingId={listingId} attempts={attempts} />
         <ListingRow
