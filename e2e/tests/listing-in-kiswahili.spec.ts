@@ -28,6 +28,7 @@ test('a caretaker lists a home in Kiswahili, with the suggested title', async ({
   await app.fillField('Eneo', 'Ngara');
   await app.tapButton('Endelea');
 
+  await app.tapCheckbox('Caretaker');
   await app.fillField('Jina', 'Joseph Mwangi');
   await app.fillField('Namba ya simu', '0700 000 101');
   await app.tapCheckbox('Kila mtu amekubali kuwekwa kwenye tangazo');

@@ -45,6 +45,7 @@ export async function completeLocationStep(app) {
 }
 
 export async function completeContactsStep(app) {
+  await app.tapCheckbox('Caretaker');
   await app.fillField('Name', 'Joseph Mwangi');
   await app.fillField('Phone number', '0700 000 101');
   await app.tapCheckbox('Each contact agreed to be listed');

@@ -77,6 +77,14 @@ describe('Continue', () => {
     expect(listStoredValues(app)).toMatchObject([{ type: null, bedrooms: null }]);
   });
 
+  it('leaves an unstated role for the form to ask', async () => {
+    const app = await renderAdvert('Bedsitter 8k. Call 0712 345 678 or 0700 000 101');
+
+    await pressButton('Continue');
+
+    expect(listStoredValues(app)).toMatchObject([{ contacts: [{ role: null }, { role: null }] }]);
+  });
+
   it("names the lister's own number", async () => {
     const app = await renderAdvert('');
     const { displayName, phone } = app.apiClient.state.user;

@@ -49,6 +49,7 @@ it("gives a draft's pin to the other drafts of its building", async () => {
 it('adds one contact to every draft without one', async () => {
   await renderDrafts(createImportedDrafts({ rows: ROWS, buildings: [createBuilding({ contacts: [] })] }));
   await pressButton('Add one for all');
+  await pressElement('checkbox', 'Caretaker');
   await enterText('Name', 'Grace Wanjiru');
 
   await pressButton('Save');

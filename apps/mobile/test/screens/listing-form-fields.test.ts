@@ -35,12 +35,13 @@ async function renderDetailsStep() {
   return app;
 }
 
-async function renderContactsStep() {
+async function renderContactsStep({ role = 'Landlord' } = {}) {
   const app = await renderDetailsStep();
   await completeDetailsStep();
   await pressButton('Use my location');
   await enterText('How to find it', 'Acacia Court');
   await pressButton('Next');
+  if (role) await pressElement('checkbox', role);
   return app;
 }
 
@@ -48,8 +49,10 @@ function getSubmittedInput({ apiClient }) {
   return apiClient.saveListing.mock.lastCall?.[1];
 }
 
-it('lists three bedsitters with a deposit and water days in 12 taps, besides the photo picker and typing', async () => {
-  const app = await renderMyListings();
+it('lists three bedsitters with a deposit and water days in 12 taps, once the lister has stated a role', async () => {
+  const app = await renderContactsStep();
+  await pressButton('Submit');
+  app.device.photos.pickPhotos.mockClear();
   const pressSpy = jest.spyOn(fireEvent, 'press');
 
   await pressButton('Add listing');
@@ -137,6 +140,26 @@ describe('the usual rent', () => {
   });
 });
 
+describe("a contact's role", () => {
+  it('is asked of a new lister', async () => {
+    const { apiClient } = await renderContactsStep({ role: null });
+
+    await pressButton('Submit');
+
+    expect(screen.getByText('Choose landlord, caretaker or agent')).toBeOnTheScreen();
+    expect(apiClient.saveListing).not.toHaveBeenCalled();
+  });
+
+  it('is asked for an added contact', async () => {
+    await renderContactsStep();
+    await pressButton('Add another contact');
+
+    await pressButton('Submit');
+
+    expect(screen.getByText('Choose landlord, caretaker or agent')).toBeOnTheScreen();
+  });
+});
+
 describe('consent', () => {
   it('is not asked of a lister who is the only contact', async () => {
     await renderContactsStep();
@@ -157,8 +180,7 @@ describe('consent', () => {
 
 describe("the agent's fee", () => {
   it('is required when a contact is an agent', async () => {
-    await renderContactsStep();
-    await pressElement('checkbox', 'Agent');
+    await renderContactsStep({ role: 'Agent' });
 
     await pressButton('Submit');
 
@@ -166,8 +188,7 @@ describe("the agent's fee", () => {
   });
 
   it('can be zero', async () => {
-    const app = await renderContactsStep();
-    await pressElement('checkbox', 'Agent');
+    const app = await renderContactsStep({ role: 'Agent' });
     await enterText("Agent's fee", '0');
 
     await pressButton('Submit');

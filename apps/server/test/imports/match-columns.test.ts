@@ -11,6 +11,7 @@ it.each([
   ['Jina la jengo,Aina,Kodi kwa mwezi,Wazi', ['building', 'type', 'rent', 'vacantUnits']],
   ['Landlord,Phone,Caretaker,Phone', ['landlordName', 'landlordPhone', 'caretakerName', 'caretakerPhone']],
   ['Building,Type,Tenant,Phone', ['building', 'type', null, null]],
+  ['Building,Rent,Contact person,Phone', ['building', 'rent', null, null]],
   ['No.,Building,Rent,Units', [null, 'building', 'rent', null]],
   ['Building,Amount,Rent', ['building', null, 'rent']],
   ['Building,Type,Rent,Rent', ['building', 'type', null, null]],

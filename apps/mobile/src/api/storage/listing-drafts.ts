@@ -16,6 +16,11 @@ const draftPhotoSchema = z.object({
 });
 export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
 
+const contactSchema = privateDetailsSchema.shape.contacts.element;
+/** `role` is null until the lister, an advert or a spreadsheet states it, because seekers read it as a claim. */
+const formContactSchema = contactSchema.extend({ role: contactSchema.shape.role.nullable() });
+export type FormContact = z.infer<typeof formContactSchema>;
+
 /** The Listing Form's values as they were typed, valid or not. */
 const listingFormValuesSchema = listingTermsSchema.omit({ photoUrls: true, photoThumbhashes: true }).extend({
   photos: z.array(draftPhotoSchema),
@@ -30,7 +35,7 @@ const listingFormValuesSchema = listingTermsSchema.omit({ photoUrls: true, photo
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   arrivalNote: z.string(),
-  contacts: privateDetailsSchema.shape.contacts,
+  contacts: z.array(formContactSchema),
   hasContactConsent: z.boolean(),
 });
 export type ListingFormValues = z.infer<typeof listingFormValuesSchema>;
@@ -108,7 +113,7 @@ export const draftStateSchema: z.ZodType<DraftState> = z
   .transform(({ drafts, unreadableDrafts, pickerListingId, recentContacts }) => ({
     ...parseDrafts([...drafts, ...unreadableDrafts]),
     pickerListingId,
-    recentContacts: parseReadableItems(recentContacts, privateDetailsSchema.shape.contacts.element),
+    recentContacts: parseReadableItems(recentContacts, contactSchema),
   }));
 
 export function findDraft(store: DraftStore, listingId: string): ListingDraft | undefined {

@@ -1,13 +1,15 @@
 import { listingTermsSchema, type Listing } from '@house-hunting/domain/listings/listing-schemas';
-import type { Contact, UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { formatSubscriberNumber } from '@house-hunting/domain/phones/phone-number';
 import { parseWithUnknownEnums } from '../../api/storage/lenient-parsing';
-import type { ListingFormValues } from '../../api/storage/listing-drafts';
+import type { FormContact, ListingFormValues } from '../../api/storage/listing-drafts';
 import { formatAmountInput } from '../forms/format-amount-input';
 
 export type ListingSize = Pick<Listing, 'type' | 'bedrooms'>;
 
 export const STEP_INDEXES = { photos: 0, details: 1, location: 2, contacts: 3 };
+
+export const EMPTY_CONTACT: FormContact = { name: '', role: null, phone: '' };
 
 export const EMPTY_FORM_VALUES: ListingFormValues = {
   photos: [],
@@ -34,7 +36,7 @@ export const EMPTY_FORM_VALUES: ListingFormValues = {
   areaName: '',
   county: '',
   arrivalNote: '',
-  contacts: [{ name: '', role: 'caretaker', phone: '' }],
+  contacts: [EMPTY_CONTACT],
   hasContactConsent: false,
 };
 
@@ -49,7 +51,7 @@ export function findSize({ type, bedrooms }: Pick<ListingFormValues, 'type' | 'b
   return type === null || bedrooms === null ? undefined : { type, bedrooms };
 }
 
-export function toFormContact(contact: Contact): Contact {
+export function toFormContact(contact: FormContact): FormContact {
   return { ...contact, phone: formatSubscriberNumber(contact.phone) };
 }
 

@@ -1,19 +1,17 @@
 import type { AdvertContact } from '@house-hunting/domain/adverts/extract-contacts';
 import type { ParsedAdvert } from '@house-hunting/domain/listings/parse-advert';
-import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
-import type { ListingFormValues } from '../../api/storage/listing-drafts';
+import type { FormContact, ListingFormValues } from '../../api/storage/listing-drafts';
 import { formatAmountInput } from '../../components/forms/format-amount-input';
 import { EMPTY_FORM_VALUES, toFormContact } from '../../components/listing/listing-form-values';
 
 /** `knownContacts` supply the name and role that the advert omits for one of their numbers. */
-export function toAdvertFormValues(advert: ParsedAdvert, knownContacts: Contact[]): ListingFormValues {
-  function completeContact({ phone, name, role }: AdvertContact): Contact {
+export function toAdvertFormValues(advert: ParsedAdvert, knownContacts: FormContact[]): ListingFormValues {
+  function completeContact({ phone, name, role }: AdvertContact): FormContact {
     const knownContact = knownContacts.find((contact) => contact.phone === phone);
-    const defaultRole = advert.agentFeeKes ? 'agent' : 'caretaker';
     return toFormContact({
       phone,
       name: name ?? knownContact?.name ?? '',
-      role: role ?? knownContact?.role ?? defaultRole,
+      role: role ?? knownContact?.role ?? null,
     });
   }
 

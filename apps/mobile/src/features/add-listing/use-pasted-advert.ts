@@ -69,7 +69,7 @@ export function usePastedAdvert(onDraftStarted: (draft: ListingDraft) => void): 
 
     const knownContacts = [
       ...draftStore.getState().recentContacts,
-      { phone: user.phone, name: user.displayName, role: 'landlord' as const },
+      { phone: user.phone, name: user.displayName, role: null },
     ];
     const values = toAdvertFormValues({ ...latestAdvert, ...latestUnit }, knownContacts);
     const draft = { listingId: device.createUuid(), stepIndex: STEP_INDEXES.photos, values };

@@ -1,14 +1,14 @@
 import { CONTACT_ROLES, type ContactRole } from '@house-hunting/domain/listings/listing-enums';
 import { MAX_CONTACT_COUNT } from '@house-hunting/domain/listings/listing-input-schema';
-import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { normalizePhone } from '@house-hunting/domain/phones/phone-number';
 import { useFormikContext } from 'formik';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import UserRoundPlusIcon from 'lucide-react-native/icons/user-round-plus';
 import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FormContact } from '../../../api/storage/listing-drafts';
 import { PhoneField } from '../../../components/forms/phone-field';
-import { toFormContact } from '../../../components/listing/listing-form-values';
+import { EMPTY_CONTACT, toFormContact } from '../../../components/listing/listing-form-values';
 import { getContactRoleLabel } from '../../../components/listing/listing-labels';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -28,7 +28,7 @@ import { useKnownContacts } from './use-known-contacts';
 interface ContactFieldsProps {
   index: number;
   isRemovable: boolean;
-  onUpdate(updateContacts: (contacts: Contact[]) => Contact[]): void;
+  onUpdate(updateContacts: (contacts: FormContact[]) => FormContact[]): void;
 }
 
 const ContactFields = memo(function ContactFields({ index, isRemovable, onUpdate }: ContactFieldsProps): ReactElement {
@@ -54,7 +54,7 @@ const ContactFields = memo(function ContactFields({ index, isRemovable, onUpdate
           />
         )}
       </Row>
-      <FormField<ContactRole> name={`contacts.${index}.role`}>
+      <FormField<ContactRole | null> name={`contacts.${index}.role`}>
         {({ value, error, setValue }) => (
           <Field error={error}>
             <ChipGroup choices={roleChoices} selectedValue={value} onSelect={setValue} />
@@ -116,7 +116,7 @@ export function ContactsStep(): ReactElement {
           label={t('listingForm.contacts.add')}
           icon={PlusIcon}
           variant="secondary"
-          onPress={() => changeContacts(() => [...contacts, { name: '', role: 'caretaker', phone: '' }])}
+          onPress={() => changeContacts(() => [...contacts, EMPTY_CONTACT])}
         />
       )}
       <AgentFeeField />

@@ -1,6 +1,6 @@
-import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
+import type { FormContact } from '../../../api/storage/listing-drafts';
 
 /** Keeps the first contact of each phone number. */
-export function dedupeContacts(contacts: Contact[]): Contact[] {
+export function dedupeContacts<Item extends FormContact>(contacts: Item[]): Item[] {
   return contacts.filter((contact, index) => contacts.findIndex(({ phone }) => phone === contact.phone) === index);
 }

@@ -2,10 +2,11 @@ import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-sc
 import { useStore } from 'zustand';
 import { useCurrentUser } from '../../../api/shared-queries';
 import { useSignedInState } from '../../../api/signed-in-provider';
+import type { FormContact } from '../../../api/storage/listing-drafts';
 
 interface KnownContacts {
-  /** The user, with the name and role that they last listed themselves under. */
-  listerContact: Contact;
+  /** The user, with the name and role that they last listed themselves under. Until then there is no role. */
+  listerContact: FormContact;
   recentContacts: Contact[];
 }
 
@@ -13,5 +14,5 @@ export function useKnownContacts(): KnownContacts {
   const { displayName, phone } = useCurrentUser();
   const recentContacts = useStore(useSignedInState().storage.draftStore, (state) => state.recentContacts);
   const recentListerContact = recentContacts.find((contact) => contact.phone === phone);
-  return { listerContact: recentListerContact ?? { name: displayName, role: 'landlord', phone }, recentContacts };
+  return { listerContact: recentListerContact ?? { name: displayName, role: null, phone }, recentContacts };
 }

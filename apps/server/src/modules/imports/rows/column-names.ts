@@ -49,7 +49,7 @@ export const COLUMN_NAMES: Record<ImportField, string> = {
   latitude: 'latitude, lat, latitudo',
   longitude: 'longitude, lng, lon, long, longitudo',
   arrivalNote: 'how to find it, directions, arrival note, landmark, jinsi ya kufika, maelekezo',
-  caretakerName: listContactNames(`${CARETAKER}, contact person`, `${NAME}, contact name`),
+  caretakerName: listContactNames(CARETAKER, NAME),
   caretakerPhone: listContactNames(CARETAKER, PHONE),
   landlordName: listContactNames(LANDLORD, NAME),
   landlordPhone: listContactNames(LANDLORD, PHONE),

@@ -30,16 +30,14 @@ const MATCHES_BY_KEY = new Map(
 );
 const PHONE_KEYS = new Set(PHONE_COLUMN_NAMES.split(',').map(toHeaderKey));
 
-/** A plain "Phone" belongs to the contact named in the column before it, or else to the caretaker. */
+/** A plain "Phone" belongs to the contact named in the column before it, or else is left for the lister to assign. */
 function matchHeader(header: string, previousHeader = ''): HeaderMatch | undefined {
   const key = toHeaderKey(header);
   if (!PHONE_KEYS.has(key)) return MATCHES_BY_KEY.get(key);
 
   const previousField = MATCHES_BY_KEY.get(toHeaderKey(previousHeader))?.field;
   const role = CONTACT_ROLES.find((candidate) => previousField === `${candidate}Name`);
-  // Without a role it may be a tenant's number.
-  if (!role && /tenant|mpangaji/i.test(previousHeader)) return undefined;
-  return { field: `${role ?? 'caretaker'}Phone`, rank: Infinity };
+  return role && { field: `${role}Phone`, rank: Infinity };
 }
 
 /** Two columns with the same header are both left for the lister to assign. */

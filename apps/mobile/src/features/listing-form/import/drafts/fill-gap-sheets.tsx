@@ -14,6 +14,7 @@ import { useSchemaForm } from '../../../../components/forms/use-schema-form';
 import { toFormContact } from '../../../../components/listing/listing-form-values';
 import { getContactRoleLabel } from '../../../../components/listing/listing-labels';
 import { ChipGroup } from '../../../../ui/chip';
+import { Field } from '../../../../ui/field';
 import { TextField } from '../../../../ui/text-field';
 import { useKnownContacts } from '../../contacts/use-known-contacts';
 
@@ -49,11 +50,13 @@ export function ContactGapSheet(props: FillGapSheetProps): ReactElement {
       worksOffline
       onClose={props.onClose}
     >
-      <ChipGroup<ContactRole>
-        choices={CONTACT_ROLES.map((value) => ({ value, label: getContactRoleLabel(value) }))}
-        selectedValue={form.values.role}
-        onSelect={(role) => form.setValue('role', role)}
-      />
+      <Field error={form.getError('role')}>
+        <ChipGroup<ContactRole | null>
+          choices={CONTACT_ROLES.map((value) => ({ value, label: getContactRoleLabel(value) }))}
+          selectedValue={form.values.role}
+          onSelect={(role) => form.setValue('role', role)}
+        />
+      </Field>
       <TextField label={t('listingImport.fill.contact.name')} autoCapitalize="words" {...form.getTextProps('name')} />
       <PhoneField label={t('listingImport.fill.contact.phone')} {...form.getTextProps('phone')} />
     </ActionSheet>
