@@ -11,11 +11,10 @@ import { useStore } from 'zustand';
 import { useApiClient } from './api-context';
 import { toCacheKey } from './query-key';
 import { fetchSavedListings, getSavedListingsKey } from './saved-listing-queries';
-import { useSignedInState } from './signed-in-provider';
 import { prependListings } from './storage/local-saved-listings';
 import { useApiQuery, type ApiQuery, type MutableQuery } from './use-api-query';
 import { usePagedQuery, type PagedQuery } from './use-paged-query';
-import { useIsGuest, useViewerState } from './viewer-context';
+import { useIsGuest, useSignedInState, useViewerState } from './viewer-context';
 
 // The queries that several features use. Those of bookings are in booking-queries.ts.
 

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import { useRequiredContext } from '../ui/use-required-context';
-import type { ViewerState } from './session-state';
+import type { SignedInState, ViewerState } from './session-state';
 
 export const ViewerContext = createContext<ViewerState | undefined>(undefined);
 
@@ -10,4 +10,11 @@ export function useViewerState(): ViewerState {
 
 export function useIsGuest(): boolean {
   return useViewerState().status === 'guest';
+}
+
+/** For the screens that a guest cannot open. */
+export function useSignedInState(): SignedInState {
+  const state = useViewerState();
+  if (state.status !== 'signed_in') throw new Error(`useSignedInState needs a session: status=${state.status}`);
+  return state;
 }

@@ -21,7 +21,7 @@ export function formatWorkplace(workplace: Workplace): string {
   return findArea(name) ? t('commute.workIn', { name }) : t('commute.workAt', { name });
 }
 
-/** Where no route is known, `maxRides` keeps only the homes within a walk. */
+/** Where no route is known, `maxRides` keeps only the listings within a walk. */
 export function getOneRideLabel(workplace: Coordinates): string {
   if (hasRouteCoverage(workplace)) return t('commute.oneRide');
   return t('commute.withinWalk', { distance: formatDistance(MAX_WALKING_COMMUTE_KM) });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignedInState } from '../../api/signed-in-provider';
 import { deleteDrafts } from '../../api/storage/listing-drafts';
 import { useAction } from '../../api/use-action';
+import { useSignedInState } from '../../api/viewer-context';
 import { useDevice } from '../../device/device-context';
 import { ActionSheet } from '../actions/action-sheet';
 

@@ -18,7 +18,7 @@ function CommuteDetails({ origin, workplace }: { origin: Coordinates; workplace:
   const { t } = useTranslation();
   const { data, error, reloadData } = useCommutes([origin]);
   const [firstRide, secondRide] = data?.commutes[0]?.rides ?? [];
-  // The server's distance is the one on the home's card. Offline, the phone calculates it.
+  // The server's distance is the one on the listing's card. Offline, the phone calculates it.
   const distanceKm = data?.commutes[0]?.distanceKm ?? calculateDistanceKm(origin, workplace);
   const title = t('commute.card.distance', { distance: formatDistance(distanceKm) });
 

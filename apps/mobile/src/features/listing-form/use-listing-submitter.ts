@@ -6,7 +6,6 @@ import isEqual from 'react-fast-compare';
 import { useApiClient } from '../../api/api-context';
 import { hasErrorCode } from '../../api/api-error';
 import { ignoreError } from '../../api/ignore-error';
-import { useSignedInState } from '../../api/signed-in-provider';
 import {
   deleteDraft,
   findDraft,
@@ -15,6 +14,7 @@ import {
   type ListingFormValues,
 } from '../../api/storage/listing-drafts';
 import { useReloadQueries } from '../../api/use-api-query';
+import { useSignedInState } from '../../api/viewer-context';
 import { useSuccessToast } from '../../components/actions/use-toast-action';
 import { useAppNavigation } from '../../components/routes';
 import { useDevice } from '../../device/device-context';

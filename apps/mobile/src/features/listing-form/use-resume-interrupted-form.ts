@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useSignedInState } from '../../api/signed-in-provider';
 import { findDraft } from '../../api/storage/listing-drafts';
+import { useSignedInState } from '../../api/viewer-context';
 import { useAppNavigation } from '../../components/routes';
 
 /** At launch, reopens the form if Android killed the app while its camera or gallery was open. */

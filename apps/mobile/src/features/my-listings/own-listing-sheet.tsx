@@ -2,9 +2,9 @@ import { MAX_VACANT_UNIT_COUNT } from '@house-hunting/domain/listings/listing-in
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/api-context';
-import { useSignedInState } from '../../api/signed-in-provider';
 import { deleteDraft } from '../../api/storage/listing-drafts';
 import { useAction } from '../../api/use-action';
+import { useSignedInState } from '../../api/viewer-context';
 import { ActionSheet } from '../../components/actions/action-sheet';
 import { useApplyChange } from '../../components/actions/use-apply-change';
 import { useDevice } from '../../device/device-context';

@@ -22,13 +22,13 @@ function toSimilarSearch({ lat, lng, bedrooms, rentKes }: Listing): SearchParame
   return {
     sort: 'nearest',
     near: { lat, lng },
-    // The largest filter also matches every larger home.
+    // The largest filter also matches every larger listing.
     bedrooms: BEDROOM_FILTERS.filter((size) => size <= bedrooms).slice(-1),
     max: Math.round(rentKes * MAX_RENT_RATIO),
   };
 }
 
-/** The nearest bookable homes of the same size, at up to a little more rent. */
+/** The nearest bookable listings of the same size, at up to a little more rent. */
 export function SimilarListings({ listingId }: { listingId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -32,7 +32,7 @@ import { CITY_ZOOM, useInitialViewport } from './use-initial-viewport';
 
 // Below `CITY_ZOOM`, tapping a cluster zooms in by up to this many levels.
 const COUNTRY_ZOOM_STEP = 3;
-// From this zoom on, a cluster lists its homes. Homes with the same rounded coordinates never separate.
+// From this zoom on, a cluster lists its listings. Listings with the same rounded coordinates never separate.
 const CLUSTER_LIST_ZOOM = 17;
 // Leaflet rounds a center to whole pixels. This is a fraction of the map's width.
 const CENTER_TOLERANCE_FRACTION = 0.02;
@@ -58,7 +58,7 @@ function hasMovedFrom(viewport: MapViewport, { center, zoom, bounds }: MapPositi
   return zoom !== viewport.zoom || calculateDistanceKm(center, viewport.center) > toleranceKm;
 }
 
-/** Shows the homes of the searched areas until the map is moved, and then those of every area in view. */
+/** Shows the listings of the searched areas until the map is moved, and then those of every area in view. */
 function MarkerMap({
   searchFilters,
   initialViewport,
@@ -80,7 +80,7 @@ function MarkerMap({
     { keepPreviousData: true },
   );
   const zoom = view?.zoom ?? viewport.zoom;
-  // A marker of earlier filters may have no home that matches the current ones.
+  // A marker of earlier filters may have no listing that matches the current ones.
   const markers = query.data?.searchKey === searchKey ? mergeOverlappingMarkers(query.data.markers, zoom) : [];
   const selectedMarker = selection?.searchKey === searchKey ? selection.marker : undefined;
 

@@ -17,7 +17,7 @@ import { MapMessage, MapRetryButton } from './map-status';
 // The visible part of the next card shows that the row scrolls.
 const NEXT_CARD_PEEK = 28;
 
-/** The homes of the selected marker. */
+/** The listings of the selected marker. */
 export function MarkerCards({ parameters }: { parameters: SearchParameters }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -18,7 +18,7 @@ function getAreaViewport({ areas = [] }: SearchFilters): MapViewport {
   return { center: { lat: area.lat, lng: area.lng }, zoom: area.kind === 'county' ? CITY_ZOOM : AREA_ZOOM };
 }
 
-/** Homes all over the country fit only a map without streets, so this keeps the nearest, or the city with the most. */
+/** Countrywide results fit only a map without streets, so this keeps the nearest, or the city with the most. */
 function selectListingsToFit(listings: Coordinates[], sort: SearchSort): Coordinates[] {
   if (sort === 'nearest') return listings.slice(0, NEAREST_LISTING_COUNT);
   return listings

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import isEqual from 'react-fast-compare';
 import { ignoreError } from '../../../api/ignore-error';
-import { useSignedInState } from '../../../api/signed-in-provider';
 import { isImportedDraft, type ListingDraft, type ListingFormValues } from '../../../api/storage/listing-drafts';
+import { useSignedInState } from '../../../api/viewer-context';
 import { useOnBackground } from '../../../device/use-on-background';
 import type { FieldValues } from '../form-validation';
 import { applyChangesWithTitle } from '../suggested-title';

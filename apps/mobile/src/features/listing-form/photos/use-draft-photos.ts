@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { ignoreError } from '../../../api/ignore-error';
-import { useSignedInState } from '../../../api/signed-in-provider';
 import { findDraft, saveDraft, type DraftPhoto, type ListingDraft } from '../../../api/storage/listing-drafts';
+import { useSignedInState } from '../../../api/viewer-context';
 
 export interface DraftPhotos {
   photos: DraftPhoto[];

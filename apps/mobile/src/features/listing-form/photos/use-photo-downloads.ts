@@ -2,8 +2,8 @@ import { getSizedPhotoUrl } from '@house-hunting/domain/photos/photo-schemas';
 import { useEffect, useEffectEvent } from 'react';
 import { useIsOffline } from '../../../api/api-context';
 import { ignoreError } from '../../../api/ignore-error';
-import { useSignedInState } from '../../../api/signed-in-provider';
 import { findDraft, type ListingDraft } from '../../../api/storage/listing-drafts';
+import { useSignedInState } from '../../../api/viewer-context';
 import { useDevice } from '../../../device/device-context';
 import type { DraftPhotos } from './use-draft-photos';
 

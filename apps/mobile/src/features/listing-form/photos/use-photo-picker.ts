@@ -1,9 +1,9 @@
 import { MAX_PHOTO_COUNT } from '@house-hunting/domain/photos/photo-limits';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ignoreError } from '../../../api/ignore-error';
-import { useSignedInState } from '../../../api/signed-in-provider';
 import { findDraft } from '../../../api/storage/listing-drafts';
 import type { Action } from '../../../api/use-action';
+import { useSignedInState } from '../../../api/viewer-context';
 import { useToastAction } from '../../../components/actions/use-toast-action';
 import type { PhotoSource } from '../../../device/device';
 import { useDevice } from '../../../device/device-context';

@@ -4,8 +4,8 @@ import type { ImportFault } from '@house-hunting/domain/imports/import-preview-s
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../../../api/api-context';
-import { useSignedInState } from '../../../../api/signed-in-provider';
 import { isImportedDraft } from '../../../../api/storage/listing-drafts';
+import { useSignedInState } from '../../../../api/viewer-context';
 import { ActionStatus } from '../../../../components/actions/action-status';
 import { BatchProgressBar } from '../../../../components/actions/batch-progress-bar';
 import { useToastAction } from '../../../../components/actions/use-toast-action';

@@ -2,10 +2,10 @@ import { MAX_IMPORT_BATCH_SIZE } from '@house-hunting/domain/imports/import-limi
 import type { ImportUpdate, ImportUpdateResult } from '@house-hunting/domain/imports/import-update-schemas';
 import { useState } from 'react';
 import { useApiClient } from '../../../../api/api-context';
-import { useSignedInState } from '../../../../api/signed-in-provider';
 import { deleteDrafts, saveDrafts } from '../../../../api/storage/listing-drafts';
 import { useAction, type Action } from '../../../../api/use-action';
 import { useReloadQueries } from '../../../../api/use-api-query';
+import { useSignedInState } from '../../../../api/viewer-context';
 import { useBatch } from '../../../../components/actions/use-batch';
 import { useDevice } from '../../../../device/device-context';
 import type { ImportPlan } from '../import-plan';
