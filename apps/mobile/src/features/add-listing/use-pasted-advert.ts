@@ -2,11 +2,11 @@ import { parseAdvert, type AdvertUnit, type ParsedAdvert } from '@house-hunting/
 import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useStore } from 'zustand';
-import { useCurrentUser } from '../../api/shared-queries';
 import { saveDraft, type ListingDraft } from '../../api/storage/listing-drafts';
 import { useAction } from '../../api/use-action';
 import { useSignedInState } from '../../api/viewer-context';
 import { STEP_INDEXES } from '../../components/listing/listing-form-values';
+import { useKnownContacts } from '../../components/listing/use-known-contacts';
 import { useDevice } from '../../device/device-context';
 import { toAdvertFormValues } from './advert-form-values';
 
@@ -37,7 +37,7 @@ function findUnit(advert: ParsedAdvert, choice: AdvertUnit | undefined): AdvertU
 
 export function usePastedAdvert(onDraftStarted: (draft: ListingDraft) => void): PastedAdvert {
   const device = useDevice();
-  const user = useCurrentUser();
+  const { listerContact, recentContacts } = useKnownContacts();
   const { draftStore, pastedAdvertStore } = useSignedInState().storage;
   const text = useStore(pastedAdvertStore, (state) => state.text);
   const [isUnsaved, setIsUnsaved] = useState(false);
@@ -67,11 +67,7 @@ export function usePastedAdvert(onDraftStarted: (draft: ListingDraft) => void): 
       return;
     }
 
-    const knownContacts = [
-      ...draftStore.getState().recentContacts,
-      { phone: user.phone, name: user.displayName, role: null },
-    ];
-    const values = toAdvertFormValues({ ...latestAdvert, ...latestUnit }, knownContacts);
+    const values = toAdvertFormValues({ ...latestAdvert, ...latestUnit }, [...recentContacts, listerContact]);
     const draft = { listingId: device.createUuid(), stepIndex: STEP_INDEXES.photos, values };
     // The form reports a failed write and retries it, and the text stays until a write has succeeded.
     const isDraftSaved = await saveDraft(draftStore, draft).then(

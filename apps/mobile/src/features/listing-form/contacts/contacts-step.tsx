@@ -10,6 +10,7 @@ import type { FormContact } from '../../../api/storage/listing-drafts';
 import { PhoneField } from '../../../components/forms/phone-field';
 import { EMPTY_CONTACT, toFormContact } from '../../../components/listing/listing-form-values';
 import { getContactRoleLabel } from '../../../components/listing/listing-labels';
+import { useKnownContacts } from '../../../components/listing/use-known-contacts';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Chip, ChipGroup } from '../../../ui/chip';
@@ -23,7 +24,6 @@ import type { FieldValues } from '../form-validation';
 import { AgentFeeField } from './agent-fee-field';
 import { applyContacts, isListerOnlyContact } from './contact-consent';
 import { dedupeContacts } from './dedupe-contacts';
-import { useKnownContacts } from './use-known-contacts';
 
 interface ContactFieldsProps {
   index: number;

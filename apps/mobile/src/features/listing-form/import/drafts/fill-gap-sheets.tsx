@@ -13,10 +13,10 @@ import { PhoneField } from '../../../../components/forms/phone-field';
 import { useSchemaForm } from '../../../../components/forms/use-schema-form';
 import { toFormContact } from '../../../../components/listing/listing-form-values';
 import { getContactRoleLabel } from '../../../../components/listing/listing-labels';
+import { useKnownContacts } from '../../../../components/listing/use-known-contacts';
 import { ChipGroup } from '../../../../ui/chip';
 import { Field } from '../../../../ui/field';
 import { TextField } from '../../../../ui/text-field';
-import { useKnownContacts } from '../../contacts/use-known-contacts';
 
 interface FillGapSheetProps {
   /** Those that have the gap. */

@@ -1,8 +1,8 @@
 import type { Contact } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { useStore } from 'zustand';
-import { useCurrentUser } from '../../../api/shared-queries';
-import type { FormContact } from '../../../api/storage/listing-drafts';
-import { useSignedInState } from '../../../api/viewer-context';
+import { useCurrentUser } from '../../api/shared-queries';
+import type { FormContact } from '../../api/storage/listing-drafts';
+import { useSignedInState } from '../../api/viewer-context';
 
 interface KnownContacts {
   /** The user, with the name and role that they last listed themselves under. Until then there is no role. */
