@@ -2,6 +2,7 @@ import { getComparisonPath, getListingPath } from '@house-hunting/domain/links/s
 import { LANGUAGES } from '@house-hunting/domain/i18n/languages';
 import { EN_CATALOG } from '../../apps/server/src/i18n/en-catalog.ts';
 import { SW_CATALOG } from '../../apps/server/src/i18n/sw-catalog.ts';
+import { renderRetryPage } from '../../apps/server/src/modules/pages/public-page.ts';
 import { createPaidBooking } from '../../apps/server/test/support/factories.ts';
 import { markListingLet } from '../../apps/server/test/support/listing-requests.ts';
 import { createListingWithPhotos } from '../support/listing-with-photos.ts';
@@ -57,6 +58,13 @@ for (const language of LANGUAGES) {
     await markListingLet(server, listings[0]);
     await capturePage('listing-let', listingPath);
     await capturePage('broken-link', listingPath.slice(0, -9));
+
+    for (const reason of ['busy', 'failure']) {
+      const body = renderRetryPage(language, reason);
+      await app.page.route('**/homes/*', (route) => route.fulfill({ contentType: 'text/html', body }));
+      await app.page.reload();
+      await captureScreen(`page-${language}-${reason}`, texts[reason].title);
+    }
   });
 }
 

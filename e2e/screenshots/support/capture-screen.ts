@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { enableFontScale, setFontScale } from './font-scale.ts';
 import { listKiswahiliProblems, setDeviceLanguage } from './kiswahili-checks.ts';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../../screenshots', import.meta.url));
@@ -10,11 +11,13 @@ const BROWSER_ONLY_AXE_RULES = ['scrollable-region-focusable', 'aria-hidden-focu
 
 const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+const ANDROID_PHONE = { viewport: { width: 360, height: 780 }, insets: { top: 24, bottom: 16 } };
 // The flow continues in this variant.
 const LIGHT_VARIANT = { name: 'light', colorScheme: 'light', languageTag: 'en-KE', ...PHONE };
 const VARIANTS = [
   { name: 'small', colorScheme: 'light', languageTag: 'en-KE', ...SMALL_PHONE },
   { name: 'kiswahili', colorScheme: 'light', languageTag: 'sw-KE', ...SMALL_PHONE },
+  { name: 'large-text', colorScheme: 'light', languageTag: 'en-KE', fontScale: 2, ...ANDROID_PHONE },
   { name: 'dark', colorScheme: 'dark', languageTag: 'en-KE', ...PHONE },
   LIGHT_VARIANT,
 ].filter(({ name }) => process.env.SCREENSHOT_VARIANTS?.split(',').includes(name) ?? true);
@@ -40,13 +43,15 @@ async function listSeriousViolations(page) {
 export async function createScreenCapturer(page) {
   const devtools = await page.context().newCDPSession(page);
 
-  async function applyVariant({ colorScheme, languageTag, viewport, insets }) {
+  async function applyVariant({ colorScheme, languageTag, fontScale = 1, viewport, insets }) {
+    await setFontScale(page, fontScale);
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await setDeviceLanguage(page, languageTag);
   }
 
+  if (VARIANTS.some(({ fontScale }) => fontScale)) await enableFontScale(page);
   await applyVariant(LIGHT_VARIANT);
   return async (screenName, scrollTarget) => {
     // A locator names its element by an English text, so it is resolved before the language changes.

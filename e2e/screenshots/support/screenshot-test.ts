@@ -7,15 +7,18 @@ import { getDemoPhotoPath } from '../../support/demo-photos.ts';
 import { createScreenCapturer } from './capture-screen.ts';
 
 export const test = appTest.extend({
-  /** Waits for `expectedText`, then saves the screen. Public tile servers forbid automated use, so only a loopback one is used. */
+  /**
+   * Waits for `expected`, a text or a locator, then saves the screen. Public tile servers forbid automated use, so only
+   * a loopback one is used.
+   */
   async captureScreen({ app, server }, provideFixture) {
     const tileUrl = process.env.MAP_TILE_URL;
     if (tileUrl && isLoopbackUrl(tileUrl)) server.dependencies.config.mapTileUrl = tileUrl;
     app.allowConsoleError(/^Failed to load resource/);
 
     const saveScreen = await createScreenCapturer(app.page);
-    await provideFixture(async (screenName, expectedText, { scrollTarget } = {}) => {
-      await app.getText(expectedText).waitFor();
+    await provideFixture(async (screenName, expected, { scrollTarget } = {}) => {
+      await (expected.waitFor ? expected : app.getText(expected)).waitFor();
       await saveScreen(screenName, scrollTarget);
     });
   },

@@ -1,10 +1,27 @@
 import PhoneIcon from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { IconButton } from '../ui/icon-button';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../ui/button';
+import { SPACING } from '../ui/tokens';
 import { useOpenUrl } from './actions/use-open-url';
 
+/** `label` names the person for a screen reader. */
 export function CallButton({ phone, label }: { phone: string; label: string }): ReactElement {
+  const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const url = `tel:${phone}`;
-  return <IconButton icon={PhoneIcon} label={label} variant="primary" onPress={() => openUrl(url)} />;
+  return (
+    <Button
+      label={t('bookingParts.contacts.callShort')}
+      accessibilityLabel={label}
+      icon={PhoneIcon}
+      variant="tonal"
+      isSmall
+      onPress={() => openUrl(url)}
+      style={styles.button}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.md } });

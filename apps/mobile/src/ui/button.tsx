@@ -10,6 +10,7 @@ import { Touchable } from './touchable';
 const VARIANT_COLORS = {
   primary: { container: 'primary', content: 'onPrimary' },
   secondary: { container: 'surface', content: 'text' },
+  tonal: { container: 'primaryContainer', content: 'primary' },
   destructive: { container: 'errorContainer', content: 'error' },
   inverse: { container: 'text', content: 'background' },
   floating: { container: 'background', content: 'text' },
@@ -21,6 +22,8 @@ const SMALL_BUTTON_HEIGHT = 40;
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader says, where `label` alone is ambiguous. */
+  accessibilityLabel?: string;
   onPress(): void;
   variant?: keyof typeof VARIANT_COLORS;
   icon?: LucideIcon;
@@ -34,6 +37,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon: Icon,
@@ -47,7 +51,7 @@ export function Button({
   const { container, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       hitSlop={isSmall ? (MIN_TOUCH_SIZE - SMALL_BUTTON_HEIGHT) / 2 : undefined}

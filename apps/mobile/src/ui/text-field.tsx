@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { Row } from './layout';
 import { Text } from './text';
@@ -13,6 +13,8 @@ export interface TextFieldHandle {
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   label: string;
   prefix?: string;
+  /** Separates `prefix` from the input, for a prefix that is part of the value. */
+  hasPrefixDivider?: boolean;
   ref?: Ref<TextFieldHandle>;
 }
 
@@ -21,6 +23,7 @@ export function TextField({
   hint,
   error,
   prefix,
+  hasPrefixDivider,
   ref,
   onFocus,
   onBlur,
@@ -43,10 +46,17 @@ export function TextField({
         ]}
       >
         {prefix !== undefined && (
-          <Text color="textSecondary" aria-hidden suppressHighlighting onPress={() => inputRef.current?.focus()}>
+          <Text
+            weight={hasPrefixDivider ? 'bold' : undefined}
+            color={hasPrefixDivider ? 'text' : 'textSecondary'}
+            aria-hidden
+            suppressHighlighting
+            onPress={() => inputRef.current?.focus()}
+          >
             {prefix}
           </Text>
         )}
+        {hasPrefixDivider && <View style={styles.divider} />}
         <TextInput
           ref={inputRef}
           aria-label={label}
@@ -81,6 +91,7 @@ const useStyles = createThemedStyles((colors) =>
     },
     emphasized: { paddingHorizontal: SPACING.lg - 1, paddingVertical: 0, borderWidth: 2, borderColor: colors.primary },
     invalid: { borderColor: colors.error },
+    divider: { width: 1, height: SPACING.screen, marginHorizontal: SPACING.xs, backgroundColor: colors.border },
     input: {
       flex: 1,
       minWidth: 0,

@@ -94,6 +94,7 @@ export const bookingParts = {
     copy: 'Copy number of {{name}}',
     whatsApp: 'WhatsApp {{name}}',
     call: 'Call {{name}}',
+    callShort: 'Call',
     answers: {
       own_number: "Lister's own number",
       confirmed: 'Confirmed by SMS',

@@ -95,6 +95,7 @@ export const bookingParts = {
     copy: 'Nakili namba ya {{name}}',
     whatsApp: 'Mwandikie {{name}} kwa WhatsApp',
     call: 'Mpigie {{name}}',
+    callShort: 'Mpigie',
     answers: {
       own_number: 'Namba ya mtangazaji',
       confirmed: 'Amethibitisha kwa SMS',

@@ -1,0 +1,115 @@
+import { getComparisonPath } from '@house-hunting/domain/links/shared-links';
+import { getDemoListing } from '../../apps/server/dev/demo-data/demo-listings.ts';
+import { createVerifier } from '../../apps/server/test/support/factories.ts';
+import { demoTest } from './support/demo-test.ts';
+import { test } from './support/screenshot-test.ts';
+
+const SAVED_LISTING = getDemoListing('saved');
+const COMPARED_LISTING_IDS = ['compared-studio', 'compared-bedsitter'].map((key) => getDemoListing(key).id);
+const SERVER_ERROR_RESPONSE = {
+  status: 500,
+  headers: { 'x-server-time': String(Date.now()) },
+  json: { code: 'internal_error' },
+};
+
+/** The app opens at `link` or `tab`, then `buttons` lead to the screen. `path` matches the request that it needs. */
+const SCREENS_BY_ROLE = {
+  seeker: [
+    { name: 'detail', path: /^\/listings\/[^/]+$/, link: `/homes/${SAVED_LISTING.id}` },
+    { name: 'detail-from-card', path: /^\/listings\/[^/]+$/, buttons: [/Sunny one-bedroom with balcony/] },
+    { name: 'saved', path: /^\/saved-listings$/, buttons: ['Saved homes'] },
+    { name: 'compare', path: /^\/listing-summaries$/, link: getComparisonPath(COMPARED_LISTING_IDS) },
+    { name: 'notifications', path: /^\/notifications$/, buttons: [/^Notifications/] },
+    { name: 'alerts', path: /^\/search-alerts$/, tab: 'Account', buttons: [/Search alerts/] },
+    { name: 'my-bookings', path: /^\/bookings$/, tab: 'My Bookings' },
+    { name: 'booking', path: /^\/bookings/, buttons: [/^Notifications/, /refund/i] },
+  ],
+  lister: [{ name: 'my-listings', path: /^\/account\/listings$/, tab: 'My Listings' }],
+  verifier: [
+    { name: 'overview', path: /^\/review\/overview$/ },
+    { name: 'review-queue', path: /^\/review\/listings$/, buttons: [/^Listings/] },
+    { name: 'review-listing', path: /^\/review\/listings\//, buttons: [/^Listings/, /quick deal/] },
+    { name: 'lister', path: /^\/review\/listers\//, buttons: [/^Listings/, /quick deal/, 'View lister'] },
+    { name: 'disputes', path: /^\/disputes$/, buttons: [/^Disputes/] },
+    { name: 'dispute', path: /^\/disputes\//, buttons: [/^Disputes/, /Not as listed/] },
+    { name: 'reports', path: /^\/listing-reports$/, buttons: [/^Reports/] },
+    { name: 'refunds', path: /^\/refund-payouts$/, buttons: [/^Refunds to pay/] },
+    { name: 'suspensions', path: /^\/suspensions$/, buttons: [/^Suspended listers/] },
+    { name: 'payments', path: /^\/payments$/, buttons: ['Find a payment or lister'], searchText: '0712 345 678' },
+  ].map((screen) => ({ tab: 'Review', ...screen })),
+};
+
+/** Leaves the requests for `path` unanswered. The returned function fails them, and every later one. */
+async function delayRequests(page, path) {
+  const failure = Promise.withResolvers();
+  // The app's request timeout would end the loading state before every variant is captured.
+  await page.addInitScript('XMLHttpRequest.prototype.abort = () => {}');
+  await page.route(
+    ({ pathname }) => path.test(pathname),
+    (route) => failure.promise.then(() => route.fulfill(SERVER_ERROR_RESPONSE)),
+  );
+  return failure.resolve;
+}
+
+async function openScreen(app, server, user, { link, tab, buttons = [], searchText }) {
+  await app.launchApp(user);
+  if (link) await app.page.goto(`${server.url}/#${link}`);
+  if (tab) await app.openTab(tab);
+  for (const name of buttons) await app.tapButton(name);
+  if (searchText) await app.fillField('Receipt, phone or booking number', searchText);
+}
+
+for (const [role, screens] of Object.entries(SCREENS_BY_ROLE)) {
+  for (const screen of screens) {
+    demoTest(`query states of ${screen.name}`, async ({ app, server, demo, captureScreen }) => {
+      const loadingIndicator = app.getByRole('progressbar', 'Loading');
+      const failRequests = await delayRequests(app.page, screen.path);
+      await openScreen(app, server, demo[role], screen);
+      await captureScreen(`state-${screen.name}-loading`, loadingIndicator);
+
+      failRequests();
+      await captureScreen(`state-${screen.name}-error`, "Couldn't load this");
+
+      await app.page.unrouteAll();
+      await app.page.context().setOffline(true);
+      await app.tapButton('Retry');
+      await captureScreen(`state-${screen.name}-offline`, 'No connection');
+
+      await app.page.context().setOffline(false);
+      await app.getText('No connection').waitFor({ state: 'hidden' });
+      await loadingIndicator.waitFor({ state: 'hidden' });
+      await app.page.context().setOffline(true);
+      await captureScreen(`state-${screen.name}-offline-cached`, 'Offline');
+    });
+  }
+}
+
+demoTest('query states of the map', async ({ app, demo, captureScreen }) => {
+  const failRequests = await delayRequests(app.page, /map-markers$/);
+  await app.launchApp(demo.seeker);
+  await app.tapButton('Map');
+  await captureScreen('state-map-loading', 'Searching this area…');
+
+  failRequests();
+  await captureScreen('state-map-error', "Couldn't load homes. Retry");
+
+  await app.page.context().setOffline(true);
+  await captureScreen('state-map-offline', 'Offline');
+});
+
+test("query states of a verifier's empty queues", async ({ app, server, captureScreen }) => {
+  await app.launchApp(await createVerifier(server));
+  await app.openTab('Review');
+
+  for (const [name, buttonName, expectedText] of [
+    ['review-queue', /^Listings/, 'No listings to review.'],
+    ['disputes', /^Disputes/, 'No open disputes.'],
+    ['reports', /^Reports/, 'No open reports.'],
+    ['refunds', /^Refunds to pay/, 'No refunds to pay.'],
+    ['suspensions', /^Suspended listers/, 'Nobody is suspended.'],
+  ]) {
+    await app.tapButton(buttonName);
+    await captureScreen(`state-${name}-empty`, expectedText);
+    await app.tapButton('Go back');
+  }
+});

@@ -1,0 +1,46 @@
+import { TYPOGRAPHY } from '../../../apps/mobile/src/ui/tokens.ts';
+
+// react-native-web has no font scale: it reports 1, and ignores `maxFontSizeMultiplier`. This module emulates a phone's.
+
+function createStyleSheet(fontScale) {
+  const scaleLength = (length) => `calc(${length}px * min(${fontScale}, var(--max-font-scale, ${fontScale})))`;
+  const textRules = Object.values(TYPOGRAPHY).map(
+    ({ fontSize, lineHeight }) => `#root [style*="font-size: ${fontSize}px"] {
+      font-size: ${scaleLength(fontSize)} !important;
+      line-height: ${scaleLength(lineHeight)} !important;
+    }`,
+  );
+  return `${textRules.join('\n')}
+    #root :is(input, textarea) { font-size: ${scaleLength(TYPOGRAPHY.body.fontSize)} !important; }
+    html { font-size: ${fontScale * 100}%; }`;
+}
+
+/** Runs in the page. */
+function applyStyleSheet({ fontScale, styleSheet }) {
+  window.fontScale = fontScale;
+  document.adoptedStyleSheets = [new CSSStyleSheet()];
+  document.adoptedStyleSheets[0].replaceSync(styleSheet);
+}
+
+/** Runs in the page. */
+function copyMaxFontScales() {
+  for (const element of document.querySelectorAll('#root :is([dir="auto"], input)')) {
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    if (fiber) element.style.setProperty('--max-font-scale', fiber.memoizedProps.maxFontSizeMultiplier);
+  }
+}
+
+/** Makes `useWindowDimensions` report the scale of `setFontScale`, from the next resize of the viewport. */
+export function enableFontScale(page) {
+  return page.context().route('**/_expo/static/js/web/*.js', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('{fontScale:1,', '{fontScale:window.fontScale??1,');
+    await route.fulfill({ response, body });
+  });
+}
+
+export async function setFontScale(page, fontScale) {
+  await page.evaluate(applyStyleSheet, { fontScale, styleSheet: fontScale === 1 ? '' : createStyleSheet(fontScale) });
+  if (fontScale !== 1) await page.evaluate(copyMaxFontScales);
+}
