@@ -12,7 +12,7 @@ export interface IconButtonProps {
   label: string;
   onPress(): void;
   /** `floating` is for a button over a photo or map. */
-  variant?: 'surface' | 'floating' | 'primary' | 'plain';
+  variant?: 'surface' | 'floating' | 'plain';
   /** Fills the icon with this color. */
   fillColor?: ColorName;
   hasDot?: boolean;
@@ -28,7 +28,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  const strokeColor = fillColor ?? (variant === 'primary' ? 'primary' : 'text');
+  const strokeColor = fillColor ?? 'text';
   return (
     <Touchable
       aria-label={label}
@@ -53,7 +53,6 @@ const useStyles = createThemedStyles((colors) =>
     },
     surface: { backgroundColor: colors.surface },
     floating: { backgroundColor: colors.background, boxShadow: FLOATING_SHADOW },
-    primary: { backgroundColor: colors.primaryContainer },
     plain: {},
     dot: {
       position: 'absolute',

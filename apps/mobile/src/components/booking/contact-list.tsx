@@ -3,7 +3,6 @@ import { formatPhone, toMsisdn } from '@house-hunting/domain/phones/phone-number
 import { t } from 'i18next';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
-import PhoneIcon from 'lucide-react-native/icons/phone';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Divider, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useOpenUrl } from '../actions/use-open-url';
 import { useSuccessToast, useToastAction } from '../actions/use-toast-action';
+import { CallButton } from '../call-button';
 import { getContactRoleLabel } from '../listing/listing-labels';
 import { ContactAnswerBadge } from './contact-answers';
 
@@ -41,7 +41,6 @@ export function ContactList({ contacts, answers = [], greeting = '' }: ContactLi
     await device.copyText(formatPhone(phone).replace(/\s/g, ''));
     showSuccess((t) => t('bookingParts.contacts.copied'));
   });
-  const callPhone = (phone: string): Promise<void> => openUrl(`tel:${phone}`);
   const openWhatsApp = (phone: string): Promise<void> =>
     openUrl(`https://wa.me/${toMsisdn(phone)}?text=${encodeURIComponent(greeting)}`);
   if (contacts.length === 0) return null;
@@ -59,23 +58,20 @@ export function ContactList({ contacts, answers = [], greeting = '' }: ContactLi
                 {formatPhone(phone)}
               </Caption>
             </View>
-            <Row gap="sm">
+            <Row>
               <IconButton
                 icon={CopyIcon}
+                variant="plain"
                 label={t('bookingParts.contacts.copy', { name })}
                 onPress={() => copyAction.runAction(phone)}
               />
               <IconButton
                 icon={MessageCircleIcon}
+                variant="plain"
                 label={t('bookingParts.contacts.whatsApp', { name })}
                 onPress={() => openWhatsApp(phone)}
               />
-              <IconButton
-                icon={PhoneIcon}
-                label={t('bookingParts.contacts.call', { name })}
-                variant="primary"
-                onPress={() => callPhone(phone)}
-              />
+              <CallButton phone={phone} label={t('bookingParts.contacts.call', { name })} />
             </Row>
           </Row>
           {answers[index] && (
