@@ -53,7 +53,10 @@ async function delayRequests(page, path) {
 
 async function openScreen(app, server, user, { link, tab, buttons = [], searchText }) {
   await app.launchApp(user);
-  if (link) await app.page.goto(`${server.url}/#${link}`);
+  if (link) {
+    await app.page.goto(`${server.url}/#${link}`);
+    await app.page.reload();
+  }
   if (tab) await app.openTab(tab);
   for (const name of buttons) await app.tapButton(name);
   if (searchText) await app.fillField('Receipt, phone or booking number', searchText);

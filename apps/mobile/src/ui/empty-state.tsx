@@ -25,7 +25,7 @@ export function EmptyState({
   const { container, content } = TONES[tone];
   return (
     <Column gap="screen" style={styles.container}>
-      <Column gap="sm" align="center">
+      <Column gap="sm" align="center" style={styles.summary}>
         <View style={[styles.circle, { backgroundColor: colors[container] }]}>
           <Icon size={40} color={colors[content]} />
         </View>
@@ -45,6 +45,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { paddingTop: SPACING.screen },
+  summary: { paddingHorizontal: SPACING.md },
   circle: {
     width: 92,
     height: 92,

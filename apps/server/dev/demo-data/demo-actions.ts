@@ -91,11 +91,13 @@ export async function bookListing(context: DemoContext, seeker: User, listingKey
   });
 }
 
+/** Of the listing's latest booking. */
 export async function getBookingId({ database }: DemoContext, listingKey: string): Promise<string> {
   const { id } = await database
     .selectFrom('bookings')
     .select('id')
     .where('listingId', '=', getDemoListing(listingKey).id)
+    .orderBy('createdAt', 'desc')
     .executeTakeFirstOrThrow();
   return id;
 }

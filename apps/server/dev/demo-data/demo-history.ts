@@ -19,6 +19,7 @@ import {
   type DemoEvent,
 } from './demo-actions.ts';
 import { DEMO_LISTINGS, getDemoListing, type DemoListing } from './demo-listings.ts';
+import { PAST_BOOKING_EVENTS } from './demo-past-bookings.ts';
 import { VIEWING_EVENTS } from './demo-viewings.ts';
 
 const REVIEW_DELAY_HOURS = 1;
@@ -192,6 +193,7 @@ export const DEMO_HISTORY = [
   ...EXPIRED_BOOKING_EVENTS,
   ...REFUNDED_BOOKING_EVENTS,
   ...DISPUTED_BOOKING_EVENTS,
+  ...PAST_BOOKING_EVENTS,
   ...ACTIVE_BOOKING_EVENTS,
   ...SEEKER_EVENTS,
   ...LISTER_EVENTS,

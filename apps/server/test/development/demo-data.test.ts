@@ -136,6 +136,12 @@ describe('the lister', () => {
     );
   });
 
+  it('has a dispute to reply to', async () => {
+    const { openDisputes } = await getResource(lister, '/account/listings');
+
+    expect(openDisputes).toMatchObject([{ reason: 'no_answer' }]);
+  });
+
   it('has reservations of a single unit and of one of several', async () => {
     const { listings } = await getResource(lister, '/account/listings');
 
@@ -162,12 +168,18 @@ describe('the verifier', () => {
     return Promise.all(listings.map(({ id }) => getResource(verifier, `/review/listings/${id}`)));
   }
 
-  it('has a dispute, a report and a refund to pay', async () => {
+  it('has two disputes, a report and a refund to pay', async () => {
     expect(await getResource(verifier, '/review/counts')).toMatchObject({
-      disputeCount: 1,
+      disputeCount: 2,
       listingReportCount: 1,
       refundPayoutCount: 2,
     });
+  });
+
+  it('has a sent refund and a taken home in the overview', async () => {
+    const { activity } = await getResource(verifier, '/review/overview');
+
+    expect(activity).toMatchObject({ refunds: { count: 1 }, letToSeekerCount: 1 });
   });
 
   it('has each kind of review flag in the queue', async () => {

@@ -29,11 +29,12 @@ export function FactTiles({ facts }: { facts: Fact[] }): ReactElement {
           style={[
             styles.fact,
             { minWidth: MIN_FACT_WIDTH * fontScale },
+            facts.length === 1 && styles.onlyFact,
             isWarning && { backgroundColor: colors.warningContainer },
           ]}
         >
           <Icon size={22} color={isWarning ? colors.warning : colors.primary} />
-          <View>
+          <View style={styles.texts}>
             <Caption weight="bold" color="text">
               {title}
             </Caption>
@@ -47,4 +48,6 @@ export function FactTiles({ facts }: { facts: Fact[] }): ReactElement {
 
 const styles = StyleSheet.create({
   fact: { flexGrow: 1, flexBasis: '30%', padding: SPACING.md, paddingRight: SPACING.xs },
+  onlyFact: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md, paddingLeft: SPACING.lg },
+  texts: { flexShrink: 1 },
 });

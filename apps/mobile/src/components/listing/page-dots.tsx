@@ -35,19 +35,23 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     row: {
       position: 'absolute',
-      bottom: SPACING.md,
+      bottom: SPACING.sm,
       alignSelf: 'center',
       flexDirection: 'row',
       alignItems: 'center',
       gap: 5,
+      paddingHorizontal: 7,
+      paddingVertical: 5,
+      borderRadius: RADIUS.pill,
+      // White dots alone vanish on a white wall or floor.
+      backgroundColor: colors.scrim,
       pointerEvents: 'none',
     },
     dot: {
-      width: 7,
-      height: 7,
+      width: 6,
+      height: 6,
       borderRadius: RADIUS.pill,
       backgroundColor: colors.onScrim,
-      boxShadow: `0 0 2px ${colors.scrim}`,
     },
     small: { width: 4, height: 4 },
     dim: { opacity: 0.6 },

@@ -30,7 +30,7 @@ export function ListingMap({
       <Button label={t('common.map.show')} icon={MapIcon} variant="secondary" onPress={() => setIsRequested(true)} />
     );
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isExact && styles.exactFrame]}>
       {isExact ? (
         <MapView
           label={t('common.map.exact')}
@@ -51,5 +51,7 @@ export function ListingMap({
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     frame: { height: 170, borderRadius: RADIUS.card, overflow: 'hidden', backgroundColor: colors.surface },
+    // A pin needs less room than a circle, and the arrival note follows it.
+    exactFrame: { height: 120 },
   }),
 );

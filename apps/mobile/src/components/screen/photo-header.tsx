@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../../ui/tokens';
 import { useAppNavigation } from '../routes';
 import { OfflineBanner } from './offline-banner';
 import { StatusBarScrim } from './status-bar-scrim';
@@ -44,7 +44,13 @@ export function PhotoHeader({ title, isSolid, isClose, children }: PropsWithChil
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top }, isSolid && { backgroundColor: colors.background }]}>
+    <View
+      style={[
+        styles.header,
+        { paddingTop: insets.top },
+        isSolid && { backgroundColor: colors.background, borderBottomWidth: 1, borderColor: colors.border },
+      ]}
+    >
       {!isSolid && <StatusBarScrim />}
       <OfflineBanner />
       <Row gap="sm" style={styles.buttons}>
@@ -56,7 +62,7 @@ export function PhotoHeader({ title, isSolid, isClose, children }: PropsWithChil
         />
         <Column fill>
           {isSolid && (
-            <Text variant="heading" numberOfLines={1}>
+            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {title}
             </Text>
           )}

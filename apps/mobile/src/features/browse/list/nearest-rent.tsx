@@ -3,8 +3,8 @@ import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/use-api-query';
-import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
+import { TextLink } from '../../../ui/text-link';
 import { useSearchFilters } from '../use-search-filters';
 
 /** Names the rent nearest to a range that has no home, and widens the range to it. */
@@ -32,7 +32,12 @@ export function NearestRent(): ReactElement | null {
         amount: formatKes(rentKes),
       })}
     >
-      <Button label={t('browse.noResults.showNearestRent')} isSmall onPress={() => applyFilters(widerFilters)} />
+      <TextLink
+        label={t('browse.noResults.showNearestRent')}
+        variant="caption"
+        color="text"
+        onPress={() => applyFilters(widerFilters)}
+      />
     </Notice>
   );
 }
