@@ -41,4 +41,4 @@ export function ActivitySection({ activity }: { activity: Overview['activity'] }
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, gap: 0 } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: '48%', gap: 0 } });
