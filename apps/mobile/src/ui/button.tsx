@@ -62,6 +62,8 @@ export function Button({
         container && { backgroundColor: colors[container] },
         (variant === 'floating' || variant === 'inverse') && styles.floating,
         variant === 'outlined' && [styles.outlined, { borderColor: colors.border }],
+        // The outline separates it from a dark photo.
+        variant === 'inverse' && [styles.outlined, { borderColor: colors.background }],
         fill && styles.fill,
         isDisabled && styles.disabled,
         style,

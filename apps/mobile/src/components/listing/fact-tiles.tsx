@@ -48,6 +48,6 @@ export function FactTiles({ facts }: { facts: Fact[] }): ReactElement {
 
 const styles = StyleSheet.create({
   fact: { flexGrow: 1, flexBasis: '30%', padding: SPACING.md, paddingRight: SPACING.xs },
-  onlyFact: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md, paddingLeft: SPACING.lg },
+  onlyFact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: SPACING.lg },
   texts: { flexShrink: 1 },
 });

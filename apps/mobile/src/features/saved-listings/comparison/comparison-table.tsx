@@ -33,6 +33,7 @@ export function ComparisonTable({ listings, rows, hasNotes }: ComparisonTablePro
   const { width: screenWidth } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();
   const minWidth = listings.length * (MIN_COLUMN_WIDTH * fontScale + COLUMN_GAP) - COLUMN_GAP + 2 * SPACING.screen;
+  const allCells = rows.flatMap((row) => row.cells);
 
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
@@ -87,12 +88,12 @@ export function ComparisonTable({ listings, rows, hasNotes }: ComparisonTablePro
             </View>
           )}
           <Animated.View style={[styles.legend, pinnedStyle]}>
-            <IconText icon={CheckIcon} iconColor="primary" color="textSecondary">
-              {t('comparison.legend')}
-            </IconText>
-            {rows.some(({ cells }) => cells.some((cell) => cell.isLowerBound)) && (
-              <Caption>{t('comparison.minimumLegend')}</Caption>
+            {allCells.some((cell) => cell.isBest) && (
+              <IconText icon={CheckIcon} iconColor="primary" color="textSecondary">
+                {t('comparison.legend')}
+              </IconText>
             )}
+            {allCells.some((cell) => cell.isLowerBound) && <Caption>{t('comparison.minimumLegend')}</Caption>}
           </Animated.View>
         </ScrollView>
         <ScreenFooter>{renderCells(ViewCell)}</ScreenFooter>
