@@ -57,6 +57,16 @@ it('adds one contact to every draft without one', async () => {
   expect(screen.queryByText('Needs contact')).toBeNull();
 });
 
+it('adds no contact to a draft that is opened for its pin', async () => {
+  await renderDrafts(createImportedDrafts({ rows: ROWS, buildings: [createBuilding({ contacts: [] })] }));
+  await pressButton('Set pin');
+
+  await pressButton('Use my location');
+  await pressButton('Close');
+
+  expect(screen.getByText('2 drafts have no contact')).toBeOnTheScreen();
+});
+
 it('submits nothing without consent', async () => {
   const { apiClient } = await renderDrafts(createReadyDrafts());
   await pressButton('Submit 2 ready homes');

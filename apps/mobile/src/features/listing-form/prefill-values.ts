@@ -10,13 +10,17 @@ export function prefillValues(values: ListingFormValues, listerContact: FormCont
   return { ...applyContacts(values, contacts, listerContact.phone), title: applyChangesWithTitle(values, {}).title };
 }
 
-/** An edit keeps its title and contacts, but the form hides the consent of a sole lister there too, so it is set. */
+/**
+ * An edit keeps its title and contacts, and so does an imported draft, which can be submitted without its contacts step
+ * being seen. The form hides the consent of a sole lister there too, so it is set.
+ */
 export function prefillDraft(draft: ListingDraft, listerContact: FormContact): ListingDraft {
-  const { values, original } = draft;
+  const { values, original, importedRow } = draft;
   return {
     ...draft,
-    values: original
-      ? applyContacts(values, values.contacts, listerContact.phone)
-      : prefillValues(values, listerContact),
+    values:
+      original || importedRow
+        ? applyContacts(values, values.contacts, listerContact.phone)
+        : prefillValues(values, listerContact),
   };
 }

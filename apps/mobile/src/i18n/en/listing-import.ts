@@ -109,7 +109,8 @@ export const listingImport = {
     listing_changed: 'Not saved, because it has just changed. Import the sheet again.',
     listing_not_found: 'Not saved, because it was deleted.',
     listing_rejected: 'Not saved, because it was rejected. Edit it in My Listings.',
-    units_reserved: 'Not saved, because more homes are reserved than your sheet has vacant.',
+    units_reserved:
+      'Not saved, because more homes are reserved than your sheet has vacant. Say who took them in My Listings.',
   },
   summary: {
     title_one: '{{count}} home saved',

@@ -122,7 +122,8 @@ export const listingImport = {
     listing_changed: 'Haikuwekwa, kwa sababu imebadilika sasa hivi. Leta sheet tena.',
     listing_not_found: 'Haikuwekwa, kwa sababu tangazo lilifutwa.',
     listing_rejected: 'Haikuwekwa, kwa sababu tangazo lilikataliwa. Libadilishe kwenye Matangazo.',
-    units_reserved: 'Haikuwekwa, kwa sababu zilizohifadhiwa ni nyingi kuliko zilizo wazi kwenye sheet.',
+    units_reserved:
+      'Haikuwekwa, kwa sababu zilizohifadhiwa ni nyingi kuliko zilizo wazi kwenye sheet. Sema nani alizichukua kwenye Matangazo.',
   },
   summary: {
     title_one: 'Nyumba {{count}} imewekwa',
