@@ -6,11 +6,6 @@ import { test } from './support/screenshot-test.ts';
 
 const SAVED_LISTING = getDemoListing('saved');
 const COMPARED_LISTING_IDS = ['compared-studio', 'compared-bedsitter'].map((key) => getDemoListing(key).id);
-const SERVER_ERROR_RESPONSE = {
-  status: 500,
-  headers: { 'x-server-time': String(Date.now()) },
-  json: { code: 'internal_error' },
-};
 
 /** The app opens at `link` or `tab`, then `buttons` lead to the screen. `path` matches the request that it needs. */
 const SCREENS_BY_ROLE = {
@@ -40,13 +35,14 @@ const SCREENS_BY_ROLE = {
 };
 
 /** Leaves the requests for `path` unanswered. The returned function fails them, and every later one. */
-async function delayRequests(page, path) {
+async function delayRequests(page, server, path) {
+  const headers = { 'x-server-time': String(server.clock.now().getTime()) };
   const failure = Promise.withResolvers();
   // The app's request timeout would end the loading state before every variant is captured.
   await page.addInitScript('XMLHttpRequest.prototype.abort = () => {}');
   await page.route(
     ({ pathname }) => path.test(pathname),
-    (route) => failure.promise.then(() => route.fulfill(SERVER_ERROR_RESPONSE)),
+    (route) => failure.promise.then(() => route.fulfill({ status: 500, headers, json: { code: 'internal_error' } })),
   );
   return failure.resolve;
 }
@@ -66,7 +62,7 @@ for (const [role, screens] of Object.entries(SCREENS_BY_ROLE)) {
   for (const screen of screens) {
     demoTest(`query states of ${screen.name}`, async ({ app, server, demo, captureScreen }) => {
       const loadingIndicator = app.getByRole('progressbar', 'Loading');
-      const failRequests = await delayRequests(app.page, screen.path);
+      const failRequests = await delayRequests(app.page, server, screen.path);
       await openScreen(app, server, demo[role], screen);
       await captureScreen(`state-${screen.name}-loading`, loadingIndicator);
 
@@ -88,7 +84,7 @@ for (const [role, screens] of Object.entries(SCREENS_BY_ROLE)) {
 }
 
 demoTest('query states of the map', async ({ app, demo, captureScreen }) => {
-  const failRequests = await delayRequests(app.page, /map-markers$/);
+  const failRequests = await delayRequests(app.page, server, /map-markers$/);
   await app.launchApp(demo.seeker);
   await app.tapButton('Map');
   await captureScreen('state-map-loading', 'Searching this area…');

@@ -5,13 +5,13 @@ import { TYPOGRAPHY } from '../../../apps/mobile/src/ui/tokens.ts';
 function createStyleSheet(fontScale) {
   const scaleLength = (length) => `calc(${length}px * min(${fontScale}, var(--max-font-scale, ${fontScale})))`;
   const textRules = Object.values(TYPOGRAPHY).map(
-    ({ fontSize, lineHeight }) => `#root [style*="font-size: ${fontSize}px"] {
+    ({ fontSize, lineHeight }) => `[style*="font-size: ${fontSize}px"] {
       font-size: ${scaleLength(fontSize)} !important;
       line-height: ${scaleLength(lineHeight)} !important;
     }`,
   );
   return `${textRules.join('\n')}
-    #root :is(input, textarea) { font-size: ${scaleLength(TYPOGRAPHY.body.fontSize)} !important; }
+    :is(input, textarea) { font-size: ${scaleLength(TYPOGRAPHY.body.fontSize)} !important; }
     html { font-size: ${fontScale * 100}%; }`;
 }
 
@@ -24,7 +24,7 @@ function applyStyleSheet({ fontScale, styleSheet }) {
 
 /** Runs in the page. */
 function copyMaxFontScales() {
-  for (const element of document.querySelectorAll('#root :is([dir="auto"], input)')) {
+  for (const element of document.querySelectorAll(':is([dir="auto"], input)')) {
     let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1];
     while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
     if (fiber) element.style.setProperty('--max-font-scale', fiber.memoizedProps.maxFontSizeMultiplier);

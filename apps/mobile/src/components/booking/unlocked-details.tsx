@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import type { ApiQuery } from '../../api/use-api-query';
 import { IconText } from '../../ui/icon-text';
 import { ListingMap } from '../map/listing-map';
-import { QueryFallback } from '../queries/error-state';
-import { DetailSkeleton } from '../queries/skeletons';
+import { SectionFallback } from '../queries/error-state';
 import { DeclinedContactNotices } from './contact-answers';
 import { ContactList } from './contact-list';
 import { getExactPin } from './directions';
@@ -19,7 +18,7 @@ export function UnlockedDetails({
   greeting?: string;
 }): ReactElement {
   const { data: details } = query;
-  if (!details) return <QueryFallback query={query} skeleton={<DetailSkeleton />} />;
+  if (!details) return <SectionFallback query={query} />;
 
   const pin = getExactPin(details);
   return (

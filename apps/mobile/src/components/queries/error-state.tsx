@@ -14,6 +14,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { TextLink } from '../../ui/text-link';
+import { DetailSkeleton } from './skeletons';
 
 function getErrorContent(error: unknown): { icon: LucideIcon; title: string; message: string } {
   if (hasErrorCode(error, 'offline'))
@@ -37,6 +38,17 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
 /** The placeholder of a query that has no data yet. */
 export function QueryFallback({ query, skeleton }: { query: ApiQuery<unknown>; skeleton: ReactElement }): ReactElement {
   return query.error && !query.isValidating ? <ErrorState error={query.error} onRetry={query.reloadData} /> : skeleton;
+}
+
+/** `QueryFallback` for one section of a screen, where `ErrorState` would push Retry out of view. */
+export function SectionFallback({ query }: { query: ApiQuery<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  if (!query.error || query.isValidating) return <DetailSkeleton />;
+  return (
+    <Notice tone="neutral" {...getErrorContent(query.error)}>
+      <TextLink label={t('common.retry')} variant="caption" onPress={query.reloadData} />
+    </Notice>
+  );
 }
 
 /** Goes above cached data that could not be reloaded. The offline banner covers a missing connection. */

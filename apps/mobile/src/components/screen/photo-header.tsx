@@ -4,6 +4,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOffline } from '../../api/api-context';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -40,6 +41,7 @@ interface PhotoHeaderProps {
 export function PhotoHeader({ title, isSolid, isClose, children }: PropsWithChildren<PhotoHeaderProps>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isOffline = useIsOffline();
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
@@ -47,12 +49,14 @@ export function PhotoHeader({ title, isSolid, isClose, children }: PropsWithChil
     <View
       style={[
         styles.header,
-        { paddingTop: insets.top },
         isSolid && { backgroundColor: colors.background, borderBottomWidth: 1, borderColor: colors.border },
       ]}
     >
-      {!isSolid && <StatusBarScrim />}
-      <OfflineBanner />
+      {!isSolid && !isOffline && <StatusBarScrim />}
+      {/* The background hides the strip of photo that the banner would cut off. */}
+      <View style={[{ paddingTop: insets.top }, isOffline && { backgroundColor: colors.background }]}>
+        <OfflineBanner />
+      </View>
       <Row gap="sm" style={styles.buttons}>
         <IconButton
           icon={isClose ? XIcon : ArrowLeftIcon}

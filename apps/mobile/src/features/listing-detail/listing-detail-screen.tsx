@@ -9,9 +9,8 @@ import { useListing } from '../../api/shared-queries';
 import { useReloadQueries, type ApiQuery } from '../../api/use-api-query';
 import { usePolling } from '../../api/use-polling';
 import { ListingPhoto } from '../../components/listing/listing-photo';
-import { QueryFallback, ReloadNotice } from '../../components/queries/error-state';
+import { ReloadNotice, SectionFallback } from '../../components/queries/error-state';
 import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
-import { DetailSkeleton } from '../../components/queries/skeletons';
 import { useAppNavigation, type ScreenProps } from '../../components/routes';
 import { PhotoPanel, usePhotoScroll } from '../../components/screen/photo-header';
 import { usePullToRefresh } from '../../components/screen/use-pull-to-refresh';
@@ -90,7 +89,7 @@ function ListingDetail({ summary, ownStatus, query }: ListingDetailProps): React
         <PhotoPanel>
           <ListingHeading summary={summary} listing={listing} status={listing?.status ?? ownStatus ?? 'approved'} />
           {listing && <ReloadNotice query={query} />}
-          {listing ? <ListingBody listing={listing} /> : <QueryFallback query={query} skeleton={<DetailSkeleton />} />}
+          {listing ? <ListingBody listing={listing} /> : <SectionFallback query={query} />}
         </PhotoPanel>
       </ScrollView>
       <DetailFooter summary={summary} listing={listing} isOwner={listing?.isOwner ?? ownStatus !== undefined} />
