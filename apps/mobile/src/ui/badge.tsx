@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
-import { RADIUS, TONES, type Tone } from './tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, TONES, type Tone } from './tokens';
 
 export interface BadgeProps {
   label: string;
@@ -19,7 +19,12 @@ export function Badge({ label, tone, icon: Icon, isOnPhoto }: BadgeProps): React
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: isOnPhoto ? colors.background : colors[container] }]}>
       {Icon && <Icon size={14} color={colors[content]} />}
-      <Text variant="badge" color={content} style={styles.label}>
+      <Text
+        variant="badge"
+        color={content}
+        maxFontSizeMultiplier={isOnPhoto ? COMPACT_MAX_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

@@ -10,7 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Overlay } from './overlay';
-import { Heading } from './text';
+import { CompactTextProvider, FullSizeTextProvider, Heading } from './text';
 import { createThemedStyles } from './theme';
 import { RADIUS, SPACING, TRANSITION_MS } from './tokens';
 
@@ -96,9 +96,13 @@ export function Sheet({
             </View>
           </GestureDetector>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            <FullSizeTextProvider>{children}</FullSizeTextProvider>
           </ScrollView>
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          {footer !== undefined && (
+            <View style={styles.footer}>
+              <CompactTextProvider>{footer}</CompactTextProvider>
+            </View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -114,6 +118,8 @@ const useStyles = createThemedStyles((colors) =>
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet,
       backgroundColor: colors.background,
+      // In the dark theme the scrim alone does not show the sheet's edge.
+      boxShadow: `0 -1px 0 ${colors.border}`,
     },
     header: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingTop: 10, paddingBottom: SPACING.xs },
     handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.border },

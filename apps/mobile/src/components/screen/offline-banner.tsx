@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../api/api-context';
 import { Row } from '../../ui/layout';
-import { Caption } from '../../ui/text';
+import { Caption, CompactTextProvider } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -23,10 +23,12 @@ export function OfflineBanner({ detail }: { detail?: string }): ReactElement | n
   return (
     <Row gap="sm" justify="center" wrap role="alert" style={[styles.banner, { backgroundColor: colors.text }]}>
       <WifiOffIcon size={16} color={colors.background} />
-      <Caption weight="bold" color="background">
-        {t('common.offline')}
-      </Caption>
-      {detail !== undefined && <Caption color="background">· {detail}</Caption>}
+      <CompactTextProvider>
+        <Caption weight="bold" color="background">
+          {t('common.offline')}
+        </Caption>
+        {detail !== undefined && <Caption color="background">· {detail}</Caption>}
+      </CompactTextProvider>
     </Row>
   );
 }

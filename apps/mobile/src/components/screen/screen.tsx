@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
-import { Heading } from '../../ui/text';
+import { CompactTextProvider, Heading } from '../../ui/text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../ui/tokens';
 import { useAppNavigation } from '../routes';
@@ -49,7 +49,7 @@ export function ScreenHeader({
           </Heading>
         )}
       </Column>
-      {children}
+      <CompactTextProvider>{children}</CompactTextProvider>
     </Row>
   );
 }
@@ -66,7 +66,7 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
       >
         {title}
       </Heading>
-      {children}
+      <CompactTextProvider>{children}</CompactTextProvider>
     </Row>
   );
 }
@@ -80,7 +80,7 @@ export function ScreenFooter({ isPlain, children }: PropsWithChildren<{ isPlain?
       gap="sm"
       style={[styles.footer, !isPlain && styles.footerBorder, { paddingBottom: insets.bottom + SPACING.md }]}
     >
-      {children}
+      <CompactTextProvider>{children}</CompactTextProvider>
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCurrentUser } from '../../api/shared-queries';
 import { useAppNavigation } from '../../components/routes';
 import { Card } from '../../ui/card';
@@ -11,6 +11,9 @@ import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
 import { useColors } from '../../ui/theme';
 import { COMPACT_MAX_FONT_SCALE, RADIUS } from '../../ui/tokens';
+
+/** Fits a phone number. With less room, Edit moves below it. */
+const MIN_TEXT_WIDTH = 110;
 
 function getInitials(displayName: string): string {
   return displayName
@@ -25,6 +28,7 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { displayName, phone } = useCurrentUser();
   return (
     <Card isFilled>
@@ -38,14 +42,16 @@ export function ProfileCard(): ReactElement {
             <UserRoundIcon size={24} color={colors.primary} />
           )}
         </View>
-        <Column fill>
-          <Text variant="heading">{displayName || t('account.profile.addName')}</Text>
-          <Text color="textSecondary">{formatPhone(phone)}</Text>
-        </Column>
-        <TextLink
-          label={t('account.profile.edit')}
-          onPress={() => navigation.navigate('EditName', { isFirstSignIn: false })}
-        />
+        <Row fill gap="sm" wrap>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+            <Text variant="heading">{displayName || t('account.profile.addName')}</Text>
+            <Text color="textSecondary">{formatPhone(phone)}</Text>
+          </Column>
+          <TextLink
+            label={t('account.profile.edit')}
+            onPress={() => navigation.navigate('EditName', { isFirstSignIn: false })}
+          />
+        </Row>
       </Row>
     </Card>
   );

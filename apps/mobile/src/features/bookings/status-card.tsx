@@ -1,10 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { TONES, type Tone } from '../../ui/tokens';
+
+/** With less room for the texts, `link` moves below them. */
+const MIN_TEXT_WIDTH = 150;
 
 interface StatusCardProps {
   icon: LucideIcon;
@@ -25,18 +29,21 @@ export function StatusCard({
   children,
 }: PropsWithChildren<StatusCardProps>): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { container, content } = TONES[tone];
   return (
     <Card isFilled style={{ backgroundColor: colors[container] }}>
       <Row gap="md">
         <Icon size={26} color={colors[content]} />
-        <Column fill>
-          <Text weight="bold">{title}</Text>
-          <Caption weight="semibold" color={content}>
-            {detail}
-          </Caption>
-        </Column>
-        {link}
+        <Row fill gap="sm" wrap>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+            <Text weight="bold">{title}</Text>
+            <Caption weight="semibold" color={content}>
+              {detail}
+            </Caption>
+          </Column>
+          {link}
+        </Row>
       </Row>
       {children}
     </Card>

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { joinParts } from '../../components/join-parts';
 import { useAppNavigation } from '../../components/routes';
 import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { CompactTextProvider, Text } from '../../ui/text';
 import { createThemedStyles, useColors } from '../../ui/theme';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -31,14 +31,16 @@ export function SearchPill({ text, detail, icon: Icon = SearchIcon }: SearchPill
     >
       <Icon size={20} color={colors.text} />
       <Column fill>
-        <Text weight={text ? 'bold' : 'medium'} color={text ? 'text' : 'textSecondary'} numberOfLines={1}>
-          {text ?? t('browse.search.pillPlaceholder')}
-        </Text>
-        {Boolean(detail) && (
-          <Text variant="badge" weight="medium" color="textSecondary" numberOfLines={1}>
-            {detail}
+        <CompactTextProvider>
+          <Text weight={text ? 'bold' : 'medium'} color={text ? 'text' : 'textSecondary'} numberOfLines={1}>
+            {text ?? t('browse.search.pillPlaceholder')}
           </Text>
-        )}
+          {Boolean(detail) && (
+            <Text variant="badge" weight="medium" color="textSecondary" numberOfLines={1}>
+              {detail}
+            </Text>
+          )}
+        </CompactTextProvider>
       </Column>
     </Touchable>
   );

@@ -9,7 +9,7 @@ import { formatTimeAgo } from '../../components/format-time';
 import { joinParts } from '../../components/join-parts';
 import { useAppNavigation } from '../../components/routes';
 import { Badge } from '../../ui/badge';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { RADIUS, SPACING, TONES } from '../../ui/tokens';
@@ -56,9 +56,11 @@ export function NotificationRow({ notification, isNew }: { notification: Notific
         {note !== null && (
           <Caption>{t('notifications.note', { note: translateReason(note, notification.noteParts) })}</Caption>
         )}
-        <Caption>{formatTimeAgo(createdAt, now)}</Caption>
+        <Row gap="sm" justify="space-between" wrap>
+          <Caption>{formatTimeAgo(createdAt, now)}</Caption>
+          {isNew && <Badge label={t('notifications.new')} tone="primary" />}
+        </Row>
       </Column>
-      {isNew && <Badge label={t('notifications.new')} tone="primary" />}
     </Touchable>
   );
 }
