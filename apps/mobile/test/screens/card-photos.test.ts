@@ -3,7 +3,7 @@ import { ApiError } from '../../src/api/api-error';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, LISTING_TITLE } from '../factories';
 import { renderSignedInApp } from '../render-app';
-import { advanceFrame, dispatchEvent, openListItem } from '../user-actions';
+import { advanceFrame, dispatchEvent, openListItem, pressButton } from '../user-actions';
 
 /** The safe area mock's frame is 320 wide, less the screen's margins. */
 const PAGE_WIDTH = 280;
@@ -135,4 +135,14 @@ describe('a tap, while the request for the listing is pending,', () => {
 
     expect(screen.getByText("What you'll pay")).toBeOnTheScreen();
   });
+});
+
+it("offers Retry below the card's details when the listing fails to load", async () => {
+  const { apiClient } = await renderBrowse();
+  apiClient.getListing.mockRejectedValueOnce(new ApiError('internal_error'));
+  await openListItem(LISTING_TITLE);
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('heading', { name: 'The area' })).toBeOnTheScreen();
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/use-api-query';
-import { QueryFallback, ReloadNotice } from '../../components/queries/error-state';
-import { DetailSkeleton } from '../../components/queries/skeletons';
+import { ReloadNotice, SectionFallback } from '../../components/queries/error-state';
 import { Screen, TabHeader } from '../../components/screen/screen';
 import { RefreshableBody } from '../../components/screen/screen-body';
 import { ActivitySection } from './overview/activity-section';
@@ -18,11 +17,7 @@ export function ReviewScreen(): ReactElement {
       <RefreshableBody onRefresh={query.reloadData}>
         {query.data && <ReloadNotice query={query} />}
         <QueueMenu overview={query.data} />
-        {query.data ? (
-          <ActivitySection activity={query.data.activity} />
-        ) : (
-          <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-        )}
+        {query.data ? <ActivitySection activity={query.data.activity} /> : <SectionFallback query={query} />}
       </RefreshableBody>
     </Screen>
   );
