@@ -45,7 +45,11 @@ function QueueRow({ icon: Icon, label, summary, isUrgent, onPress }: QueueRowPro
             {label}
           </Text>
           {summary !== undefined && (
-            <Caption color={isUrgent ? 'error' : 'textSecondary'} weight={isUrgent ? 'bold' : undefined}>
+            <Caption
+              color={isUrgent ? 'error' : 'textSecondary'}
+              weight={isUrgent ? 'bold' : undefined}
+              style={styles.label}
+            >
               {summary}
             </Caption>
           )}
