@@ -11,8 +11,7 @@ function createStyleSheet(fontScale) {
     }`,
   );
   return `${textRules.join('\n')}
-    :is(input, textarea) { font-size: ${scaleLength(TYPOGRAPHY.body.fontSize)} !important; }
-    html { font-size: ${fontScale * 100}%; }`;
+    :is(input, textarea) { font-size: ${scaleLength(TYPOGRAPHY.body.fontSize)} !important; line-height: normal !important; }`;
 }
 
 /** Runs in the page. */

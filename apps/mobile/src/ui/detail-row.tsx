@@ -14,7 +14,7 @@ export function DetailRow({ label, value, isTotal }: DetailRowProps): ReactEleme
   const weight = isTotal ? 'bold' : 'medium';
   return (
     <Row justify="space-between" wrap style={styles.row}>
-      <Text color={isTotal ? 'text' : 'textSecondary'} weight={weight}>
+      <Text color={isTotal ? 'text' : 'textSecondary'} weight={weight} style={styles.label}>
         {label}
       </Text>
       <Text weight={weight} align="right" selectable style={styles.value}>
@@ -26,6 +26,7 @@ export function DetailRow({ label, value, isTotal }: DetailRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { columnGap: SPACING.md },
+  label: { maxWidth: '100%' },
   // No flexShrink: Yoga gives the only child that both grows and shrinks a basis of 0, so it would never wrap.
   value: { flexGrow: 1 },
 });

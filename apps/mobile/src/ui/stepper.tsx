@@ -46,17 +46,19 @@ export function Stepper({ label, value, min, max, onChange, valueText = String(v
       <Text variant="caption" weight="bold" style={styles.label}>
         {label}
       </Text>
-      {renderStepButton(-1)}
-      <Text weight="bold" align="center" style={styles.value}>
-        {valueText}
-      </Text>
-      {renderStepButton(1)}
+      <Row gap="xs">
+        {renderStepButton(-1)}
+        <Text weight="bold" align="center" style={styles.value}>
+          {valueText}
+        </Text>
+        {renderStepButton(1)}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, maxWidth: '100%' },
   value: { minWidth: 40, paddingHorizontal: SPACING.xs },
   atLimit: { opacity: 0.4 },
 });

@@ -4,7 +4,7 @@ import { Field, type FieldProps } from './field';
 import { Row } from './layout';
 import { Text } from './text';
 import { createThemedStyles, useColors } from './theme';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
+import { COMPACT_MAX_FONT_SCALE, FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
 
 export interface TextFieldHandle {
   focus(): void;
@@ -49,6 +49,7 @@ export function TextField({
           <Text
             weight={hasPrefixDivider ? 'bold' : undefined}
             color={hasPrefixDivider ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             aria-hidden
             suppressHighlighting
             onPress={() => inputRef.current?.focus()}

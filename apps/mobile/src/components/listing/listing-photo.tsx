@@ -21,9 +21,6 @@ interface ListingPhotoProps {
 /** The sizes of cards and the carousel, which the image cache holds for a photo that the user has seen. */
 const FALLBACK_SIZES: PhotoSize[] = ['medium', 'small'];
 
-/** The center of an upright photo of an empty room is a bare wall, so the crop moves toward the floor. */
-const CROP_POSITION = { top: '65%', left: '50%' };
-
 function listCandidateUris(photoUrl: string | undefined, size: PhotoSize): string[] {
   if (photoUrl === undefined) return [];
   const sizes = size === 'large' || size === 'medium' ? [size, ...FALLBACK_SIZES] : [size];
@@ -50,7 +47,6 @@ export function ListingPhoto({ photos, index = 0, size, isUncropped, style }: Li
           source={{ uri }}
           placeholder={thumbhash ? { thumbhash } : undefined}
           contentFit={contentFit}
-          contentPosition={isUncropped ? 'center' : CROP_POSITION}
           placeholderContentFit={contentFit}
           recyclingKey={uri}
           transition={TRANSITION_MS}

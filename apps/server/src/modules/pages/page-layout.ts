@@ -40,7 +40,7 @@ h1 + p { margin: 0 0 16px; }
 ul, ol { padding-left: 20px; }
 a { color: var(--primary); }
 b { font-weight: 700; }
-img { object-fit: cover; object-position: 50% 65%; background: var(--surface); }
+img { object-fit: cover; background: var(--surface); }
 .secondary { color: var(--secondary); }
 .action { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 52px;
   margin: 12px 0; padding: 8px 12px; border: 0; border-radius: 14px; font: inherit; font-weight: 700; line-height: 1.25;

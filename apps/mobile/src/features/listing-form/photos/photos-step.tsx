@@ -20,7 +20,7 @@ import { MenuRow } from '../../../ui/menu-row';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { createThemedStyles, useColors } from '../../../ui/theme';
-import { RADIUS, SPACING } from '../../../ui/tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { PhotoTile } from './photo-tile';
 import type { PhotoPicker } from './use-photo-picker';
@@ -100,7 +100,7 @@ export function PhotosStep({ uploads, picker }: { uploads: PhotoUploads; picker:
             ) : (
               <ImagePlusIcon size={26} color={colors.primary} />
             )}
-            <Text weight="bold" color="primary" align="center">
+            <Text weight="bold" color="primary" align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {t('listingForm.photos.add')}
             </Text>
           </Touchable>
