@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { createApprovedListing, createUser } from '../../apps/server/test/support/factories.ts';
+import { insertListingCopies } from '../../apps/server/test/support/insert-listing-copies.ts';
 import { test } from '../support/app-test.ts';
 
 const LISTING_COUNT = 1000;
@@ -8,16 +8,12 @@ const MAX_MOUNTED_CARD_COUNT = 20;
 
 /** Creates one listing through the API and inserts copies of its row. */
 async function insertListings(server) {
-  await createApprovedListing(server);
-  const { publicPoint, ...row } = await server.database.selectFrom('listings').selectAll().executeTakeFirstOrThrow();
+  const listing = await createApprovedListing(server);
   const copies = Array.from({ length: LISTING_COUNT - 1 }, (_, index) => ({
-    ...row,
-    id: randomUUID(),
     title: `Flat number ${index + 2}`,
-    photos: JSON.stringify(row.photos),
-    publishedAt: new Date(row.publishedAt.getTime() - index - 1),
+    publishedAt: new Date(Date.parse(listing.createdAt) - index - 1),
   }));
-  await server.database.insertInto('listings').values(copies).execute();
+  await insertListingCopies(server, listing, copies);
 }
 
 /** Runs in the page. Scrolls the list around `header` until `lastTitle` is mounted, and returns the peak card count. */
