@@ -1,6 +1,7 @@
 // The two formats in which Daraja reports a payment to the Paybill number. Neither keeps the payer's number or name.
+import { receiptCodeSchema } from '@house-hunting/domain/payments/payment-schemas';
 import { z } from 'zod';
-import { amountSchema, receiptCodeSchema, transactionDateSchema, type PaymentDetails } from './daraja-results.ts';
+import { amountSchema, transactionDateSchema, type PaymentDetails } from './daraja-results.ts';
 
 export interface PaybillReport extends PaymentDetails {
   receiptCode: string;

@@ -1,4 +1,5 @@
 import type { FailReason } from '@house-hunting/domain/bookings/booking-enums';
+import { receiptCodeSchema } from '@house-hunting/domain/payments/payment-schemas';
 import { z } from 'zod';
 
 export const SUCCESS_RESULT_CODE = '0';
@@ -45,7 +46,6 @@ export interface PaymentDetails {
   debitedAt?: Date;
 }
 
-export const receiptCodeSchema = z.string().regex(/^[A-Z0-9]{6,20}$/);
 export const amountSchema = z.coerce.number().positive().max(1_000_000_000);
 export const transactionDateSchema = z.coerce
   .string()

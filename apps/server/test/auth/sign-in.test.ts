@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { resetSignInLimits } from '../../src/modules/auth/sign-in-service.ts';
 import { createUser } from '../support/factories.ts';
@@ -77,6 +77,38 @@ describe('sign-in codes', () => {
     server.inbox.isRejecting = true;
 
     expect(await sendCode(server)).toMatchObject({ status: 502, body: { code: 'code_send_failed' } });
+  });
+});
+
+describe('a used code', () => {
+  async function signInWithIdempotencyKey(server) {
+    await sendCode(server);
+    const input = { phone: PHONE, code: server.inbox.getSignInCode(PHONE), idempotencyKey: randomUUID() };
+    const repeatRequest = (changes) => server.sendRequest(null, 'POST', '/auth/verify', { ...input, ...changes });
+    return { session: (await repeatRequest()).body, repeatRequest };
+  }
+
+  it('returns the same session for the same idempotencyKey', async ({ server }) => {
+    const { session, repeatRequest } = await signInWithIdempotencyKey(server);
+
+    expect((await repeatRequest()).body).toEqual(session);
+  });
+
+  it.for([
+    ['another idempotencyKey', { idempotencyKey: randomUUID() }],
+    ['no idempotencyKey', { idempotencyKey: undefined }],
+    ['another number', { phone: '+254712000111' }],
+  ])('is refused with %s', async ([, changes], { server }) => {
+    const { repeatRequest } = await signInWithIdempotencyKey(server);
+
+    expect((await repeatRequest(changes)).body.code).toBe('code_expired');
+  });
+
+  it('does not restore a session that was signed out', async ({ server }) => {
+    const { session, repeatRequest } = await signInWithIdempotencyKey(server);
+    await server.sendRequest(session, 'POST', '/auth/sign-out');
+
+    expect((await repeatRequest()).body.code).toBe('code_expired');
   });
 });
 

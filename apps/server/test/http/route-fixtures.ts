@@ -1,5 +1,6 @@
 // Each function creates what a route acts on. It returns the resource's `owner`, the value of the route's path
 // `parameter`, and the request's `body` when that depends on the resource.
+import { randomUUID } from 'node:crypto';
 import { createConfirmationBody } from '../../dev/daraja-simulator/daraja-paybill.ts';
 import { createCallbackBody } from '../../dev/daraja-simulator/daraja-prompt.ts';
 import { FONT_FILES } from '../../src/modules/pages/page-fonts.ts';
@@ -35,7 +36,8 @@ export async function arrangeSuspendedUser(server) {
 
 export async function arrangeSignInCode(server) {
   await sendCode(server);
-  return { owner: await createUser(server), body: { phone: PHONE, code: server.inbox.getSignInCode(PHONE) } };
+  const body = { phone: PHONE, code: server.inbox.getSignInCode(PHONE), idempotencyKey: randomUUID() };
+  return { owner: await createUser(server), body };
 }
 
 export async function arrangeLegalPage(server) {
@@ -154,5 +156,6 @@ export async function arrangeUnmatchedPayout(server) {
   const booking = await createPendingBooking(server);
   await payByPaybill(server, { receiptCode: booking.id });
   const payout = (await listRefundPayouts(server)).find(({ receiptCode }) => receiptCode === booking.id);
-  return { owner: booking.seeker, parameter: payout.id, body: { bookingId: booking.id, note: 'Advertising' } };
+  const body = { bookingId: booking.id, note: 'Advertising', receiptCode: payout.receiptCode };
+  return { owner: booking.seeker, parameter: payout.id, body };
 }

@@ -47,14 +47,14 @@ export const ROUTE_TABLE = [
   ['POST /r/:token', allowAnyone(200), arrangeViewingLink, { answer: 'confirm' }],
   ['GET /settings', allowAnyone(200), arrangeUser],
 
-  // The four requests use one number and one code, so only the first succeeds.
+  // The four requests use one number, so only the first succeeds.
   [
     'POST /auth/send-code',
     { guest: 204, unrelated: 429, verifier: 429, owner: 429 },
     arrangeUser,
     { phone: '0712345678' },
   ],
-  ['POST /auth/verify', { guest: 200, unrelated: 422, verifier: 422, owner: 422 }, arrangeSignInCode],
+  ['POST /auth/verify', allowAnyone(200), arrangeSignInCode],
   ['POST /auth/sign-out', allowSignedIn(204), arrangeUser],
 
   ['GET /account', allowSignedIn(200), arrangeUser],

@@ -16,6 +16,8 @@ export const verifyCodeSchema = z.object({
     .string()
     .overwrite((code) => code.replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, encodeMessage('invalidSignInCode')),
+  /** A random secret of the caller. Repeating a successful request with it returns the same session. */
+  idempotencyKey: z.uuidv4().optional(),
 });
 export type VerifyCodeInput = z.infer<typeof verifyCodeSchema>;
 

@@ -127,6 +127,8 @@ export const saveListingSchema = listingInputSchema.safeExtend({
     .string()
     .regex(/^[\w-]{1,100}$/)
     .optional(),
+  /** Whether the caller may have sent this request before. A listing that has these values then stays as it is. */
+  isPossibleRetry: z.boolean().optional(),
   /** From the import preview. A new listing stores it, and an edit ignores it. */
   importKey: z
     .string()

@@ -40,21 +40,30 @@ export const recordRefundPayoutSchema = z.object({
 
 export const claimRefundPayoutSchema = z.object({ isTakeover: z.boolean().default(false) });
 
-export const assignPaymentSchema = z.object({
+export const receiptCodeSchema = z.string().regex(/^[A-Z0-9]{6,20}$/);
+
+const paymentDecisionSchema = z.object({
+  /** The payout's receipt. A decision deletes the payout, so only this identifies a repeated request. */
+  receiptCode: receiptCodeSchema.nullish(),
+});
+
+export const assignPaymentSchema = paymentDecisionSchema.extend({
   bookingId: z
     .string()
     .overwrite(normalizeBookingId)
     .refine((id) => bookingIdSchema.safeParse(id).success, encodeMessage('invalidBookingId')),
 });
+export type AssignPaymentInput = z.infer<typeof assignPaymentSchema>;
 
 export const paymentAssignmentSchema = z.object({
-  outcome: z.enum(['locked', 'disputed', 'receipt_added', 'extra_payment']),
+  outcome: z.enum(['locked', 'disputed', 'receipt_added', 'extra_payment', 'duplicate']),
 });
 export type PaymentAssignment = z.infer<typeof paymentAssignmentSchema>;
 
-export const dismissPaymentSchema = z.object({
+export const dismissPaymentSchema = paymentDecisionSchema.extend({
   note: createTextSchema('note', 200).min(1, encodeMessage('paymentNoteRequired')),
 });
+export type DismissPaymentInput = z.infer<typeof dismissPaymentSchema>;
 
 const bookingEventSchema = z.object({
   type: z.enum([

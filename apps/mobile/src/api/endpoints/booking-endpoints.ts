@@ -3,6 +3,8 @@ import type { DisputeCase, DisputePage } from '@house-hunting/domain/disputes/di
 import type { ReplyToDisputeInput } from '@house-hunting/domain/disputes/dispute-reply-schemas';
 import type { Dispute, OpenDisputeInput, ResolveDisputeInput } from '@house-hunting/domain/disputes/dispute-schemas';
 import type {
+  AssignPaymentInput,
+  DismissPaymentInput,
   PaymentAssignment,
   PaymentPage,
   RefundPayout,
@@ -26,8 +28,8 @@ export interface BookingEndpoints {
   listRefundPayouts(cursor?: string): Promise<RefundPayoutPage>;
   claimRefundPayout(payoutId: string, isTakeover: boolean): Promise<RefundPayout>;
   releaseRefundPayout(payoutId: string): Promise<void>;
-  assignUnmatchedPayment(payoutId: string, bookingId: string): Promise<PaymentAssignment>;
-  dismissUnmatchedPayment(payoutId: string, note: string): Promise<void>;
+  assignUnmatchedPayment(payoutId: string, input: AssignPaymentInput): Promise<PaymentAssignment>;
+  dismissUnmatchedPayment(payoutId: string, input: DismissPaymentInput): Promise<void>;
   recordRefundPayout(payoutId: string, payoutCode: string): Promise<void>;
   searchPayments(text: string, cursor?: string): Promise<PaymentPage>;
 }
@@ -47,9 +49,8 @@ export function createBookingEndpoints({ sendRequest }: HttpClient): BookingEndp
     listRefundPayouts: (cursor) => sendRequest('GET', '/refund-payouts', { params: { cursor } }),
     claimRefundPayout: (id, isTakeover) => sendRequest('POST', `/refund-payouts/${id}/claim`, { data: { isTakeover } }),
     releaseRefundPayout: (id) => sendRequest('POST', `/refund-payouts/${id}/release`),
-    assignUnmatchedPayment: (id, bookingId) =>
-      sendRequest('POST', `/refund-payouts/${id}/assign`, { data: { bookingId } }),
-    dismissUnmatchedPayment: (id, note) => sendRequest('POST', `/refund-payouts/${id}/dismiss`, { data: { note } }),
+    assignUnmatchedPayment: (id, data) => sendRequest('POST', `/refund-payouts/${id}/assign`, { data }),
+    dismissUnmatchedPayment: (id, data) => sendRequest('POST', `/refund-payouts/${id}/dismiss`, { data }),
     recordRefundPayout: (id, payoutCode) =>
       sendRequest('POST', `/refund-payouts/${id}/record`, { data: { payoutCode } }),
     searchPayments: (text, cursor) => sendRequest('GET', '/payments', { params: { text, cursor } }),

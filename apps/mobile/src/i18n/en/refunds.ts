@@ -121,6 +121,7 @@ export const refunds = {
       disputed: 'Assigned. It could not reserve the home, so it is now in Disputes.',
       receipt_added: 'Assigned. The booking now has its receipt.',
       extra_payment: 'Assigned. The booking was already paid, so this is still to refund.',
+      duplicate: 'Assigned. Your earlier try went through.',
       other: 'Assigned',
     },
     message:

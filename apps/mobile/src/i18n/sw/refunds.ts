@@ -122,6 +122,7 @@ export const refunds = {
       disputed: 'Yameunganishwa. Hayakuweza kuhifadhi nyumba, kwa hivyo yako kwa Malalamiko.',
       receipt_added: 'Yameunganishwa. Sasa booking ina risiti yake.',
       extra_payment: 'Yameunganishwa. Booking ilikuwa imelipiwa, kwa hivyo pesa hizi bado ni za kurudisha.',
+      duplicate: 'Yameunganishwa. Jaribio lako la awali lilifaulu.',
       other: 'Yameunganishwa',
     },
     message:

@@ -18,9 +18,19 @@ const TOKEN_BYTE_COUNT = 32;
 const IDLE_TIMEOUT_HOURS = 90 * 24;
 const LONGEST_RATE_WINDOW_HOURS = 24;
 
-export async function createSession({ transaction, now }: TransactionContext, user: User): Promise<Session> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+export async function createSession(
+  { transaction, now }: TransactionContext,
+  user: User,
+  token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url'),
+): Promise<Session> {
   await insertSession(transaction, { tokenHash: hashToken(token), userId: user.id, lastUsedAt: now });
+  return { token, user };
+}
+
+export async function findSession({ transaction }: TransactionContext, token: string): Promise<Session | undefined> {
+  const sessionUser = await findSessionUser(transaction, hashToken(token));
+  if (!sessionUser) return undefined;
+  const { lastUsedAt, ...user } = sessionUser;
   return { token, user };
 }
 

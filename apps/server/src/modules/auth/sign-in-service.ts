@@ -13,7 +13,7 @@ import { HttpError } from '../../http/http-error.ts';
 import { deleteRateLimitEvents, deleteRateLimitEventsBySubjectPrefix } from '../rate-limits/rate-limit-repository.ts';
 import { findOrCreateUser } from '../users/account-service.ts';
 import { findUserByPhone } from '../users/user-repository.ts';
-import { createSession } from './session-service.ts';
+import { createSession, findSession } from './session-service.ts';
 import {
   checkWrongCodeLimits,
   consumeCodeLimits,
@@ -101,21 +101,28 @@ async function recordFailedAttempt(
   return createLockoutError(lockedUntil, now);
 }
 
+/**
+ * A code creates one session. With an `idempotencyKey` its token is derived from the request, so that a caller whose
+ * response was lost can get it again, and someone who has only the code cannot.
+ */
 export async function verifyCode(
   dependencies: Dependencies,
-  { phone, code }: VerifyCodeInput,
+  { phone, code, idempotencyKey }: VerifyCodeInput,
   ipAddress: string,
   language: Language,
 ): Promise<Session> {
   const { authSecret } = dependencies.config;
   const subjects = getSignInSubjects(authSecret, phone, ipAddress);
   const { phoneHmac } = subjects;
+  const token = idempotencyKey && calculateHmac(authSecret, `session:${phone}:${code}:${idempotencyKey}`);
 
   const result = await runTransaction(dependencies, async (context) => {
     const { transaction, now } = context;
     await checkWrongCodeLimits(context, subjects);
     const storedCode = await findSignInCodeForUpdate(transaction, phoneHmac);
     requireNoLockout(storedCode, now);
+    const existingSession = token && (await findSession(context, token));
+    if (existingSession) return existingSession;
     if (!storedCode || storedCode.expiresAt <= now)
       throw new HttpError('code_expired', 'The number has no unexpired code');
 
@@ -127,7 +134,7 @@ export async function verifyCode(
     }
 
     await deleteSignInCode(transaction, phoneHmac);
-    return createSession(context, await findOrCreateUser(context, phone, language));
+    return createSession(context, await findOrCreateUser(context, phone, language), token);
   });
 
   if (result instanceof HttpError) throw result;

@@ -39,6 +39,7 @@ export async function releaseBooking(dependencies: Dependencies, user: User, boo
   await runTransaction(dependencies, async (context) => {
     const { listing, booking } = await lockBooking(context.transaction, bookingId);
     requireSeeker(booking, user);
+    if (booking.endReason === 'released') return;
     requireActiveBooking(booking, context.now);
     await releaseActiveBooking(context, listing, booking);
   });

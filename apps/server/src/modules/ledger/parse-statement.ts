@@ -1,4 +1,4 @@
-import { receiptCodeSchema } from '../../integrations/daraja-results.ts';
+import { receiptCodeSchema } from '@house-hunting/domain/payments/payment-schemas';
 import { StatementError } from './statement-error.ts';
 import { getCell, parseRecords, type ColumnName, type CsvRecord } from './statement-records.ts';
 import { parseStatementAmount } from './statement-values.ts';

@@ -109,7 +109,7 @@ export async function editListing(
   const input = applyListingChanges(currentInput, changes);
   const isStale = expectedRevision !== undefined && expectedRevision !== calculateRevision(currentInput);
   // A repeated request is stale too, but overwrites nothing.
-  if (isStale && !isDeepStrictEqual(currentInput, input))
+  if (isStale && !hasSameValues(currentInput, changes))
     throw new HttpError('edit_conflict', `expectedRevision is not the current revision: listingId=${listing.id}`);
   const isNewVersion = createsNewVersion(listing, currentInput, input);
 
@@ -136,11 +136,15 @@ export async function editListing(
   await announceListingEdit(context, listing);
 }
 
+function hasSameValues(currentInput: CompleteListingInput, changes: ListingInput): boolean {
+  return isDeepStrictEqual(currentInput, applyListingChanges(currentInput, changes));
+}
+
 export async function saveListing(
   dependencies: Dependencies,
   user: User,
   listingId: string,
-  { expectedRevision, importKey, ...input }: SaveListingInput,
+  { expectedRevision, isPossibleRetry, importKey, ...input }: SaveListingInput,
 ): Promise<Listing> {
   await runTransaction(dependencies, async (context) => {
     requireNotSuspended(await lockCurrentUser(context.transaction, user));
@@ -150,6 +154,8 @@ export async function saveListing(
     if (listing?.status === 'deleted') throw createListingNotFoundError(listingId);
     await requireNoDeclinedContact(context, user.id, input.contacts);
     const previousContacts = await listContacts(context.transaction, listingId);
+    // Saving again would resubmit a listing that a verifier has rejected since the first request.
+    if (listing && isPossibleRetry && hasSameValues(toListingInput(listing, previousContacts), input)) return;
 
     if (listing) await editListing(context, listing, input, expectedRevision);
     else await createListing(context, user, listingId, applyListingChanges(DEFAULT_LISTING_INPUT, input), importKey);

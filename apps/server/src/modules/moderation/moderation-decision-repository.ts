@@ -6,15 +6,38 @@ import type { Database } from '../../database/database.ts';
 import type { Tables } from '../../database/tables.ts';
 import { isUserOrFormerAccount } from '../users/former-account-repository.ts';
 
+export type NewDecision = Omit<Insertable<Tables['moderationDecisions']>, 'reason' | 'createdAt'>;
+
+function formatDecisionReason({ reasonParts }: NewDecision): string | null {
+  return reasonParts ? formatReason(reasonParts) : null;
+}
+
 export async function insertModerationDecision(
   database: Database,
-  decision: Omit<Insertable<Tables['moderationDecisions']>, 'reason'>,
+  decision: NewDecision,
+  createdAt: Date,
 ): Promise<void> {
-  const reason = decision.reasonParts && formatReason(decision.reasonParts);
   await database
     .insertInto('moderationDecisions')
-    .values({ ...decision, reason })
+    .values({ ...decision, reason: formatDecisionReason(decision), createdAt })
     .execute();
+}
+
+/** Whether `decision` equals the latest one about its listing or, without a `listingId`, about the lister's account. */
+export async function isRepeatedDecision(database: Database, decision: NewDecision): Promise<boolean> {
+  const latestDecision = await database
+    .selectFrom('moderationDecisions')
+    .select(['verifierId', 'action', 'reason'])
+    .where('listerId', '=', decision.listerId)
+    .where('listingId', 'is not distinct from', decision.listingId ?? null)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return (
+    latestDecision?.verifierId === decision.verifierId &&
+    latestDecision.action === decision.action &&
+    latestDecision.reason === formatDecisionReason(decision)
+  );
 }
 
 async function listLatestDecisions(database: Database, condition: RawBuilder<boolean>): Promise<ModerationDecision[]> {

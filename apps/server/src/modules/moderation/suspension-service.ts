@@ -11,7 +11,7 @@ import { revokeApproval } from '../listings/queue-for-review.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { requireNotParty, requireVerifier } from '../users/authorization.ts';
 import { findUserForUpdate, updateUser } from '../users/user-repository.ts';
-import { insertModerationDecision } from './moderation-decision-repository.ts';
+import { insertModerationDecision, isRepeatedDecision, type NewDecision } from './moderation-decision-repository.ts';
 import { listSuspensionRows } from './suspension-repository.ts';
 
 async function lockLister(transaction: Database, listerId: string): Promise<User> {
@@ -32,8 +32,11 @@ export async function suspendLister(
   await runTransaction(dependencies, async (context) => {
     const { transaction, now } = context;
     const lister = await lockLister(transaction, listerId);
-    if (lister.suspensionReason !== null)
+    const decision: NewDecision = { verifierId: user.id, listerId, action: 'suspend', reasonParts };
+    if (lister.suspensionReason !== null) {
+      if (await isRepeatedDecision(transaction, decision)) return;
       throw new HttpError('already_decided', `User is already suspended: userId=${listerId}`);
+    }
 
     await updateUser(transaction, listerId, {
       suspendedAt: now,
@@ -44,13 +47,7 @@ export async function suspendLister(
       await revokeApproval(context, listing);
       await disputeActiveBookings(context, listing.id);
     }
-    await insertModerationDecision(transaction, {
-      verifierId: user.id,
-      listerId,
-      action: 'suspend',
-      reasonParts,
-      createdAt: now,
-    });
+    await insertModerationDecision(transaction, decision, now);
     await sendNotification(context, { type: 'account_suspended', userIds: [listerId], reasonParts });
   });
 }
@@ -68,17 +65,14 @@ export async function liftSuspension(
   await runTransaction(dependencies, async (context) => {
     const { transaction, now } = context;
     const lister = await lockLister(transaction, listerId);
-    if (lister.suspensionReason === null)
+    const decision: NewDecision = { verifierId: user.id, listerId, action: 'lift_suspension', reasonParts };
+    if (lister.suspensionReason === null) {
+      if (await isRepeatedDecision(transaction, decision)) return;
       throw new HttpError('already_decided', `User is not suspended: userId=${listerId}`);
+    }
 
     await updateUser(transaction, listerId, { suspendedAt: null, suspensionReason: null, suspensionReasonParts: null });
-    await insertModerationDecision(transaction, {
-      verifierId: user.id,
-      listerId,
-      action: 'lift_suspension',
-      reasonParts,
-      createdAt: now,
-    });
+    await insertModerationDecision(transaction, decision, now);
     await sendNotification(context, { type: 'suspension_lifted', userIds: [listerId] });
   });
 }

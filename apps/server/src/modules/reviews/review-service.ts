@@ -15,7 +15,12 @@ import { toListingPreview, toListingTerms, toPrivateDetails, toStoredTerms } fro
 import { getListingForUpdate, getListingRow, listContacts } from '../listings/listing-repository.ts';
 import { detectReviewFlags } from '../listings/review-flags/review-flags.ts';
 import { transitionListing } from '../listings/transition-listing.ts';
-import { insertModerationDecision, listListingDecisions } from '../moderation/moderation-decision-repository.ts';
+import {
+  insertModerationDecision,
+  isRepeatedDecision,
+  listListingDecisions,
+  type NewDecision,
+} from '../moderation/moderation-decision-repository.ts';
 import { sendNotification } from '../notifications/send-notification.ts';
 import { requireNotParty, requireVerifier } from '../users/authorization.ts';
 import { findQueueReason } from './queue-reason.ts';
@@ -121,19 +126,22 @@ export async function reviewListing(
         'listing_changed',
         `Reviewed version=${version} differs from current version=${listing.version}`,
       );
-    if (listing.status !== 'pending')
-      throw new HttpError('already_decided', `Listing is not pending: status=${listing.status}`);
 
     const reasonParts = toReasonParts(reasonFields);
-    await (approve ? approveListing(context, listing) : rejectListing(context, listing, reasonParts));
-    await insertModerationDecision(transaction, {
+    const decision: NewDecision = {
       verifierId: user.id,
       listerId: listing.ownerId,
       listingId,
       action: approve ? 'approve' : 'reject',
       reasonParts: approve ? null : reasonParts,
-      createdAt: now,
-    });
+    };
+    if (listing.status !== 'pending') {
+      if (await isRepeatedDecision(transaction, decision)) return;
+      throw new HttpError('already_decided', `Listing is not pending: status=${listing.status}`);
+    }
+
+    await (approve ? approveListing(context, listing) : rejectListing(context, listing, reasonParts));
+    await insertModerationDecision(transaction, decision, now);
   });
   return getListing(dependencies, user, listingId);
 }

@@ -18,7 +18,7 @@ export function AssignPaymentSheet({ payout, onClose }: PayoutSheetProps): React
   const showSuccess = useSuccessToast();
   const form = useSchemaForm(assignPaymentSchema, { bookingId: '' }, async ({ bookingId }) => {
     const { outcome } = await apiClient
-      .assignUnmatchedPayment(payout.id, bookingId)
+      .assignUnmatchedPayment(payout.id, { bookingId, receiptCode: payout.receiptCode })
       .finally(() => reloadQueries('refundPayouts', 'disputes'));
     showSuccess((t) => t([`refunds.assign.outcomes.${outcome}`, 'refunds.assign.outcomes.other']));
     onClose();
@@ -46,11 +46,11 @@ export function DismissPaymentSheet({ payout, onClose }: PayoutSheetProps): Reac
   const { t } = useTranslation();
   const apiClient = useApiClient();
   const applyDecision = useApplyDecision();
-  const form = useSchemaForm(dismissPaymentSchema, { note: '' }, ({ note }) =>
-    applyDecision(apiClient.dismissUnmatchedPayment(payout.id, note), (t) => t('refunds.dismiss.recorded')).then(
-      onClose,
-    ),
-  );
+  const form = useSchemaForm(dismissPaymentSchema, { note: '' }, async ({ note }) => {
+    const request = apiClient.dismissUnmatchedPayment(payout.id, { note, receiptCode: payout.receiptCode });
+    await applyDecision(request, (t) => t('refunds.dismiss.recorded'));
+    onClose();
+  });
   return (
     <ActionSheet
       title={t('refunds.dismiss.title')}

@@ -34,11 +34,13 @@ export function openDispute(
     const { listing, booking } = await lockBooking(context.transaction, bookingId);
     requireSeeker(booking, user);
 
-    const refusal = findDisputeRefusal(
-      booking,
-      await listBookingDisputes(context.transaction, [bookingId]),
-      context.now,
+    const disputes = await listBookingDisputes(context.transaction, [bookingId]);
+    const repeatedDispute = disputes.find(
+      ({ origin, reason, note }) => origin === 'seeker' && reason === input.reason && note === input.note,
     );
+    if (repeatedDispute) return toDispute(repeatedDispute);
+
+    const refusal = findDisputeRefusal(booking, disputes, context.now);
     if (refusal)
       throw new HttpError(refusal, `Booking cannot be disputed: bookingId=${bookingId}, status=${booking.status}`);
 
@@ -86,6 +88,9 @@ export function resolveDispute(
     requireNotParty(user, [booking.seekerId, listing.ownerId]);
 
     const dispute = await getCaseDisputeRow(transaction, disputeId);
+    const status = refund ? 'resolved_refund' : 'resolved_no_refund';
+    const isRepeat = dispute.resolvedBy === user.id && dispute.status === status && dispute.resolutionNote === note;
+    if (isRepeat) return toDispute(await getDisputeRow(transaction, disputeId));
     if (dispute.status !== 'open')
       throw new HttpError('already_decided', `Dispute is resolved: disputeId=${disputeId}`);
     if (!refund && booking.status === 'disputed') {
@@ -97,7 +102,7 @@ export function resolveDispute(
 
     // A seeker's dispute and a system dispute can both be open. One refund resolves both.
     await updateOpenDisputes(transaction, bookingId, {
-      status: refund ? 'resolved_refund' : 'resolved_no_refund',
+      status,
       resolutionNote: note,
       resolvedBy: user.id,
       resolvedAt: now,

@@ -80,7 +80,7 @@ export function registerRefundRoutes(server: Server, dependencies: Dependencies)
         response: { 200: paymentAssignmentSchema },
       },
     },
-    (request) => assignUnmatchedPayment(dependencies, request.user, request.params.id, request.body.bookingId),
+    (request) => assignUnmatchedPayment(dependencies, request.user, request.params.id, request.body),
   );
 
   server.post(
@@ -94,7 +94,7 @@ export function registerRefundRoutes(server: Server, dependencies: Dependencies)
       },
     },
     async (request, reply) => {
-      await dismissUnmatchedPayment(dependencies, request.user, request.params.id, request.body.note);
+      await dismissUnmatchedPayment(dependencies, request.user, request.params.id, request.body);
       return reply.code(204).send();
     },
   );
