@@ -1,11 +1,12 @@
-import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
-import { randomUUID } from 'node:crypto';
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import type { FailReason } from '@house-hunting/domain/bookings/booking-enums';
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
+import type { Dispute } from '@house-hunting/domain/disputes/dispute-schemas';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
+import { viewingStateSchema } from '@house-hunting/domain/viewings/viewing-schemas';
+import { randomUUID } from 'node:crypto';
 
 /** The time at which every test starts: Sat 9 Jan, 9:00 am in Nairobi. */
 export const START_TIME = '2027-01-09T06:00:00.000Z';
@@ -164,6 +165,36 @@ export function createDispute(overrides: Partial<Dispute> = {}): Dispute {
     resolutionNote: '',
     createdAt: START_TIME,
     resolvedAt: null,
+    ...overrides,
+  };
+}
+
+/** An active booking, as its lister sees it. */
+export function createReservation(overrides = {}) {
+  return {
+    ...viewingStateSchema.parse({}),
+    bookingId: 'D3SF2GN37C',
+    seekerName: 'Achieng',
+    seekerPhone: '+254712345678',
+    expiresAt: '2027-01-11T06:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function createOwnListingPage(listings: object[], overrides = {}) {
+  return { listings, vacancyDueCount: 0, openDisputes: [], nextCursor: null, ...overrides };
+}
+
+export function createNotification(overrides = {}) {
+  return {
+    id: 7,
+    type: 'payment_confirmed',
+    listingId: LISTING_ID,
+    listingTitle: LISTING_TITLE,
+    bookingId: 'HH7K2M9P',
+    note: null,
+    isRead: false,
+    createdAt: START_TIME,
     ...overrides,
   };
 }

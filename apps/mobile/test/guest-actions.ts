@@ -2,7 +2,7 @@ import { createFakeDevice } from './create-fake-device';
 import { createInMemoryApiClient } from './create-in-memory-api-client';
 import { createListing } from './factories';
 import { renderApp } from './render-app';
-import { advanceFrame, enterText, pressButton } from './user-actions';
+import { advanceFrame, enterText, openTab, pressButton } from './user-actions';
 
 /** Launches the app signed out, and leaves Sign-in for Browse. */
 export async function renderGuestApp(serverState = {}) {
@@ -18,10 +18,20 @@ export function createLinkedDevice(url: string) {
   return device;
 }
 
-/** Starts on the Sign-in screen. */
-export async function completeSignIn() {
-  await enterText('Phone number', '0712 345 678');
+export async function requestCode(phone = '0712 345 678') {
+  await enterText('Phone number', phone);
   await pressButton('Send code');
-  await enterText('6-digit code', '123456');
+}
+
+/** Starts on the Sign-in screen. */
+export async function completeSignIn(code = '123456') {
+  await requestCode();
+  await enterText('6-digit code', code);
   await advanceFrame();
+}
+
+export async function signInFromAccount() {
+  await openTab('Account');
+  await pressButton('Sign in');
+  await completeSignIn();
 }

@@ -1,8 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createInMemoryApiClient } from './create-in-memory-api-client';
 import { createListing, LISTING_TITLE } from './factories';
 import { renderSignedInApp } from './render-app';
-import { advanceFrame, openTab, pressButton } from './user-actions';
+import { advanceFrame, openTab, pressButton, pressSheetButton } from './user-actions';
 
 /** Opens My Listings with one listing. `updateListing` changes it on the server only. */
 export async function renderOwnListing(overrides = {}) {
@@ -25,7 +25,5 @@ export async function startButtonAction(name: string) {
 
 export async function selectListingAction(label: string) {
   await pressButton(`Actions for ${LISTING_TITLE}`);
-  // The card behind the sheet can have a button with the same name.
-  await fireEvent.press(screen.getAllByRole('button', { name: label }).at(-1));
-  await advanceFrame();
+  await pressSheetButton(label);
 }

@@ -30,11 +30,16 @@ export function pressButton(name: string | RegExp) {
   return pressElement('button', name);
 }
 
+/** The screen behind the sheet can have a button with the same name. */
+export async function pressSheetButton(name: string) {
+  await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceFrame();
+}
+
 /** Presses a button, then the button with the same name in the sheet that it opens. */
 export async function pressAndConfirm(name: string) {
   await pressButton(name);
-  await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceFrame();
+  await pressSheetButton(name);
 }
 
 export function openTab(name: string) {

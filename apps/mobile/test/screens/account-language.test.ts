@@ -1,15 +1,9 @@
-import { createFakeDevice } from '../create-fake-device';
-import { dispatchEvent } from '../user-actions';
+import { createDeviceWithLanguages, switchDeviceToKiswahili } from '../device-actions';
 import { renderSignedInApp } from '../render-app';
-
-function createKiswahiliDevice() {
-  const device = createFakeDevice();
-  device.getLanguageTags.mockReturnValue(['sw-KE']);
-  return device;
-}
+import { dispatchEvent } from '../user-actions';
 
 it("saves the app's language in an account that has another", async () => {
-  const { apiClient } = await renderSignedInApp({ device: createKiswahiliDevice() });
+  const { apiClient } = await renderSignedInApp({ device: createDeviceWithLanguages('sw-KE') });
 
   expect(apiClient.updateAccount.mock.calls).toEqual([[{ language: 'sw' }]]);
 });
@@ -23,8 +17,7 @@ it("does not update an account that has the app's language", async () => {
 it('saves on reconnection a language that changed offline', async () => {
   const { apiClient, device } = await renderSignedInApp();
   await dispatchEvent(() => device.setConnected(false));
-  device.getLanguageTags.mockReturnValue(['sw-KE']);
-  await dispatchEvent(() => device.setForeground(true));
+  await switchDeviceToKiswahili(device);
   expect(apiClient.state.user.language).toBe('en');
 
   await dispatchEvent(() => device.setConnected(true));

@@ -1,15 +1,15 @@
 import { AccessibilityInfo } from 'react-native';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListings } from '../factories';
-import { renderSignedInApp } from '../render-app';
-import { dispatchEvent, openTab, pressButton } from '../user-actions';
+import { renderSignedInApp, renderWithState } from '../render-app';
+import { renderEmptyForm } from '../render-listing-form';
+import { dispatchEvent, pressButton } from '../user-actions';
 
 function listAnnouncements() {
   return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
 }
 
 it('announces the number of results', async () => {
-  await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: createListings(2) }) });
+  await renderWithState({ listings: createListings(2) });
 
   expect(listAnnouncements()).toEqual(['2 verified homes']);
 });
@@ -23,10 +23,7 @@ it('announces a lost connection once, although several screens are mounted', asy
 });
 
 it("announces a stepper's value only after it changes", async () => {
-  await renderSignedInApp();
-  await openTab('My Listings');
-  await pressButton('Add listing');
-  await pressButton(/^Step by step/);
+  await renderEmptyForm();
   await pressButton('Add photo');
   await pressButton('Next');
 

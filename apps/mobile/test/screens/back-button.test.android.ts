@@ -1,26 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { TRANSITION_MS } from '../../src/ui/tokens';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { createListing } from '../factories';
-import { createDeviceWithStorageV1 } from '../fixtures/storage-v1';
 import { getAncestor } from '../get-ancestor';
-import { renderApp, renderSignedInApp } from '../render-app';
-import { advanceTime, dispatchEvent, openListItem, openTab, pressButton } from '../user-actions';
+import { renderBrowse } from '../render-browse';
+import { renderCompletedForm, renderEmptyForm } from '../render-listing-form';
+import { advanceTime, dispatchEvent, pressButton } from '../user-actions';
 
 function pressBackButton() {
   return dispatchEvent(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 async function renderMap() {
-  await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [createListing()] }) });
+  await renderBrowse();
   await pressButton('Map');
 }
 
 it('goes to the previous step of the Listing Form', async () => {
-  await renderApp({ device: createDeviceWithStorageV1() });
-  await openTab('My Listings');
-  await openListItem('Bedsitter near the stage');
+  await renderCompletedForm();
 
   await pressBackButton();
 
@@ -28,10 +24,7 @@ it('goes to the previous step of the Listing Form', async () => {
 });
 
 it('closes the Listing Form from its first step', async () => {
-  await renderSignedInApp();
-  await openTab('My Listings');
-  await pressButton('Add listing');
-  await pressButton(/^Step by step/);
+  await renderEmptyForm();
 
   await pressBackButton();
 

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { Platform } from 'react-native';
 import { createDispute, createListing, createPaidBooking, START_TIME } from '../factories';
-import { restartApp } from '../render-app';
+import { restartOffline } from '../render-app';
 import { renderBookingScreen } from '../render-booking';
-import { advanceTime, dispatchEvent, openTab, pressButton, pressElement } from '../user-actions';
+import { advanceTime, openTab, pressButton, pressElement } from '../user-actions';
 
 const DRIVING_URL =
   'https://www.google.com/maps/dir/?api=1&destination=-1.205712,36.776934&travelmode=driving&dir_action=navigate';
@@ -70,10 +70,8 @@ describe('the countdown', () => {
 
   it('uses server time after an offline restart', async () => {
     const app = await renderBookingScreen({ clockOffsetMs: 3 * millisecondsInHour });
-    await dispatchEvent(() => app.device.setForeground(false));
-    app.apiClient.state.isReachable = false;
 
-    await restartApp(app);
+    await restartOffline(app);
     await openTab('My Bookings');
 
     expect(screen.getByText('Active · 44 h 59 min left')).toBeOnTheScreen();

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
+import { getMapState } from '../device-actions';
 import { createListing, createListings } from '../factories';
 import { getAncestor } from '../get-ancestor';
-import { renderSignedInApp, type TestApp } from '../render-app';
+import { renderBrowse } from '../render-browse';
 import { submitSearch } from '../search-actions';
 import { advanceFrame, advanceTime, pressButton, pressElement } from '../user-actions';
 
@@ -11,14 +11,6 @@ const BOUNDS = { south: -1.5, west: 36.7, north: -1.3, east: 37 };
 const MARKER = { lat: -1.4, lng: 36.8, listingCount: 1, minRentKes: 24_000, bounds: BOUNDS };
 // The row height that the Jest mock of FlashList reports.
 const ROW_HEIGHT = 100;
-
-function renderBrowse(listings = [createListing()]) {
-  return renderSignedInApp({ apiClient: createInMemoryApiClient({ listings }) });
-}
-
-function getMapState({ device }: TestApp) {
-  return JSON.parse(device.postHtmlViewMessage.mock.lastCall[0]);
-}
 
 async function sendMapEvent(event: object) {
   await fireEvent(screen.getByLabelText('Map of homes'), 'message', JSON.stringify(event));
@@ -32,7 +24,7 @@ it('opens on the results, and not on the center of the county', async () => {
 
   await pressButton('Map');
 
-  expect(getMapState(app).viewport).toEqual({ center: { lat: -1.4, lng: 36.85 }, zoom: 10 });
+  expect(getMapState(app.device).viewport).toEqual({ center: { lat: -1.4, lng: 36.85 }, zoom: 10 });
 });
 
 it.each([
@@ -56,28 +48,30 @@ it('opens on the area when the bounds cannot be loaded', async () => {
 
   await pressButton('Map');
 
-  expect(getMapState(app).viewport.center.lat).toBeCloseTo(-1.2, 1);
+  expect(getMapState(app.device).viewport.center.lat).toBeCloseTo(-1.2, 1);
 });
 
 it('opens on the city with the most results when the search has no area', async () => {
-  const app = await renderBrowse([
-    createListing({ id: 'nairobi', lat: -1.3, lng: 36.8 }),
-    createListing({ id: 'nyali', lat: -4, lng: 39.7 }),
-    createListing({ id: 'bamburi', lat: -4, lng: 39.7 }),
-  ]);
+  const app = await renderBrowse({
+    listings: [
+      createListing({ id: 'nairobi', lat: -1.3, lng: 36.8 }),
+      createListing({ id: 'nyali', lat: -4, lng: 39.7 }),
+      createListing({ id: 'bamburi', lat: -4, lng: 39.7 }),
+    ],
+  });
 
   await pressButton('Map');
 
-  expect(getMapState(app).viewport.center).toEqual({ lat: -4, lng: 39.7 });
+  expect(getMapState(app.device).viewport.center).toEqual({ lat: -4, lng: 39.7 });
 });
 
 it('opens on the nearest homes for a search near the user', async () => {
-  const app = await renderBrowse([createListing({ lat: -1.3, lng: 36.8 })]);
+  const app = await renderBrowse({ listings: [createListing({ lat: -1.3, lng: 36.8 })] });
   await submitSearch('near me');
 
   await pressButton('Map');
 
-  expect(getMapState(app).viewport).toEqual({ center: { lat: -1.3, lng: 36.8 }, zoom: 14 });
+  expect(getMapState(app.device).viewport).toEqual({ center: { lat: -1.3, lng: 36.8 }, zoom: 14 });
 });
 
 it('does not call the selected home unavailable when a filter excludes it', async () => {
@@ -97,7 +91,7 @@ it('does not call the selected home unavailable when a filter excludes it', asyn
 });
 
 it('returns to the same position in the list', async () => {
-  await renderBrowse(createListings(100));
+  await renderBrowse({ listings: createListings(100) });
   const list = getAncestor(screen.getByText('Home 1'), 'RCTScrollView');
   await fireEvent.scroll(list, { nativeEvent: { contentOffset: { x: 0, y: 50 * ROW_HEIGHT } } });
   await advanceTime(200);

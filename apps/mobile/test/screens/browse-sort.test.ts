@@ -2,9 +2,9 @@ import { NAIROBI_CENTER } from '@house-hunting/domain/geography/coordinates';
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createFakeDevice } from '../create-fake-device';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, LISTING_TITLE } from '../factories';
-import { renderSignedInApp, restartApp } from '../render-app';
+import { renderWithState, restartApp } from '../render-app';
+import { renderBrowse } from '../render-browse';
 import { advanceTime, dispatchEvent, pressButton, pressElement } from '../user-actions';
 
 const MOMBASA = { lat: -4.043, lng: 39.668 };
@@ -12,7 +12,7 @@ const FOCUS_THROTTLE_MS = 6000;
 
 async function renderSortedByDistance() {
   const listing = createListing({ ...NAIROBI_CENTER, lng: NAIROBI_CENTER.lng + 0.018, areaName: 'Ngara', bedrooms: 2 });
-  const app = await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [listing] }) });
+  const app = await renderWithState({ listings: [listing] });
   await pressButton('Newest first');
   await pressElement('radio', 'Nearest first');
   await advanceTime(FOCUS_THROTTLE_MS);
@@ -51,7 +51,7 @@ describe('Nearest first', () => {
   });
 
   it.each([
-    ['follows a journey', MOMBASA, MOMBASA],
+    ['follows a move to another town', MOMBASA, MOMBASA],
     ['ignores a move of 100 m', { ...NAIROBI_CENTER, lat: -1.287 }, NAIROBI_CENTER],
   ])('%s made in the background', async (_description, coordinates, expectedNear) => {
     const { apiClient, device } = await renderSortedByDistance();
@@ -66,9 +66,7 @@ describe('Nearest first', () => {
 });
 
 it('keeps the cached list and the sort control when the sort changes offline', async () => {
-  const { apiClient, device } = await renderSignedInApp({
-    apiClient: createInMemoryApiClient({ listings: [createListing()] }),
-  });
+  const { apiClient, device } = await renderBrowse();
   apiClient.searchListings.mockRejectedValue(new ApiError('offline'));
   await dispatchEvent(() => device.setConnected(false));
   await pressButton('Newest first');

@@ -1,22 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { createListing, createPendingBooking, LISTING_TITLE } from '../factories';
+import { createListing, createPendingBooking } from '../factories';
 import { renderSignedInApp } from '../render-app';
-import { advanceTime, openListItem, pressButton } from '../user-actions';
+import { renderListingDetail } from '../render-browse';
+import { advanceTime, pressButton } from '../user-actions';
 
-const SEEN_LISTING = createListing({ toilet: 'private' });
+const SEEN_TERMS = { toilet: 'private' } as const;
 const EDITED_LISTING = createListing({ toilet: 'shared', version: 2 });
 
-async function renderListingDetail() {
-  const apiClient = createInMemoryApiClient({ listings: [SEEN_LISTING] });
-  await renderSignedInApp({ apiClient });
-  await openListItem(LISTING_TITLE);
-  return apiClient;
-}
-
 async function renderRefusedPayment() {
-  const apiClient = await renderListingDetail();
+  const { apiClient } = await renderListingDetail(SEEN_TERMS);
   await pressButton('Book');
   apiClient.state.listings = [EDITED_LISTING];
   apiClient.startBooking.mockRejectedValueOnce(new ApiError('terms_changed'));
@@ -25,7 +19,7 @@ async function renderRefusedPayment() {
 }
 
 it('shows no change for the listing that the seeker saw', async () => {
-  await renderListingDetail();
+  await renderListingDetail(SEEN_TERMS);
 
   await pressButton('Book');
 
@@ -48,7 +42,7 @@ it('sends the new version once the changes are shown', async () => {
 });
 
 it('shows a change that Pay finds when it reloads the listing', async () => {
-  const apiClient = await renderListingDetail();
+  const { apiClient } = await renderListingDetail(SEEN_TERMS);
   apiClient.state.listings = [EDITED_LISTING];
   await advanceTime(10_000);
 

@@ -2,13 +2,15 @@ import { getComparisonPath } from '@house-hunting/domain/links/shared-links';
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { DEFAULT_PREFERENCES } from '../../src/api/storage/preferences';
+import { compareSavedListings, selectSavedListings } from '../comparison-actions';
 import { createFakeDevice } from '../create-fake-device';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListings } from '../factories';
 import { createDeviceWithStorageV1 } from '../fixtures/storage-v1';
 import { completeSignIn, createLinkedDevice } from '../guest-actions';
 import { renderApp, renderSignedInApp, restartApp } from '../render-app';
-import { advanceTime, dispatchEvent, enterText, pressButton, pressElement } from '../user-actions';
+import { rejectSession } from '../session-actions';
+import { advanceTime, dispatchEvent, enterText, pressButton } from '../user-actions';
 
 const CACHE_WRITE_DELAY_MS = 500;
 const STALE_AFTER_MS = 6000;
@@ -23,17 +25,6 @@ function createApiClient(listingCount: number) {
   return createInMemoryApiClient({ listings, savedListingIds: listings.map(({ id }) => id) });
 }
 
-async function selectListings(titles: string[]) {
-  await pressButton('Saved homes');
-  await pressButton('Compare homes');
-  for (const title of titles) await pressElement('checkbox', new RegExp(title));
-}
-
-async function compareTwoListings() {
-  await selectListings(['Home 1', 'Home 2']);
-  await pressButton('Compare 2 homes');
-}
-
 describe('selecting listings', () => {
   it('is not offered for one saved listing', async () => {
     await renderSignedInApp({ apiClient: createApiClient(1) });
@@ -46,7 +37,7 @@ describe('selecting listings', () => {
   it('needs two', async () => {
     await renderSignedInApp({ apiClient: createApiClient(2) });
 
-    await selectListings(['Home 1']);
+    await selectSavedListings(['Home 1']);
 
     expect(screen.getByRole('button', { name: 'Choose 2 to 4 homes' })).toBeDisabled();
   });
@@ -54,7 +45,7 @@ describe('selecting listings', () => {
   it('refuses a fifth', async () => {
     await renderSignedInApp({ apiClient: createApiClient(5) });
 
-    await selectListings(['Home 1', 'Home 2', 'Home 3', 'Home 4', 'Home 5']);
+    await selectSavedListings(['Home 1', 'Home 2', 'Home 3', 'Home 4', 'Home 5']);
 
     expect(screen.getByText('You can compare up to 4 homes.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Compare 4 homes' })).toBeEnabled();
@@ -65,7 +56,7 @@ describe('the comparison', () => {
   it('names the best value for a screen reader', async () => {
     await renderSignedInApp({ apiClient: createApiClient(2) });
 
-    await compareTwoListings();
+    await compareSavedListings(['Home 1', 'Home 2']);
 
     expect(screen.getByLabelText('Home 1, 10,300, Best')).toBeOnTheScreen();
     expect(screen.getByLabelText('Home 2, 11,300')).toBeOnTheScreen();
@@ -77,14 +68,14 @@ describe('the comparison', () => {
     app.apiClient.state.isReachable = false;
     await restartApp(app);
 
-    await compareTwoListings();
+    await compareSavedListings(['Home 1', 'Home 2']);
 
     expect(screen.getByText('11,300')).toBeOnTheScreen();
   });
 
   it('shows a note that is written in it', async () => {
     await renderSignedInApp({ apiClient: createApiClient(2) });
-    await compareTwoListings();
+    await compareSavedListings(['Home 1', 'Home 2']);
 
     await pressButton('Add a note on Home 2');
     await enterText('Home 2', 'Close to Mum');
@@ -95,7 +86,7 @@ describe('the comparison', () => {
 
   it('explains when fewer than two of its listings are still saved', async () => {
     const { apiClient, device } = await renderSignedInApp({ apiClient: createApiClient(2) });
-    await compareTwoListings();
+    await compareSavedListings(['Home 1', 'Home 2']);
     await dispatchEvent(() => device.setForeground(false));
     apiClient.state.savedListingIds.pop();
     await advanceTime(STALE_AFTER_MS);
@@ -117,7 +108,7 @@ describe('the commute row', () => {
   it('is absent without a workplace', async () => {
     await renderSignedInApp({ apiClient: createApiClient(2) });
 
-    await compareTwoListings();
+    await compareSavedListings(['Home 1', 'Home 2']);
 
     expect(screen.queryByText(/^To (work|Upper Hill)/)).toBeNull();
   });
@@ -137,7 +128,7 @@ describe('the commute row', () => {
     await advanceTime(CACHE_WRITE_DELAY_MS);
     await restartApp({ ...app, apiClient: createInMemoryApiClient({ isReachable: false }) });
 
-    await compareTwoListings();
+    await compareSavedListings(['Home 1', 'Home 2']);
 
     expect(screen.getByLabelText(/^Home 2, One matatu, 8\skm, Best$/)).toBeOnTheScreen();
   });
@@ -147,7 +138,7 @@ describe('the commute row', () => {
     apiClient.listCommutes.mockRejectedValue(new ApiError('timeout'));
     await renderSignedInApp({ apiClient, device: createDeviceWithWorkplace() });
 
-    await compareTwoListings();
+    await compareSavedListings(['Home 1', 'Home 2']);
 
     expect(screen.getByLabelText(/^Home 1, 11\skm$/)).toBeOnTheScreen();
   });
@@ -164,8 +155,8 @@ it('shows the list that release 1.0.0 cached', async () => {
 describe('an expired session', () => {
   it('returns to the comparison after sign-in', async () => {
     const { apiClient } = await renderSignedInApp({ apiClient: createApiClient(2) });
-    await compareTwoListings();
-    await dispatchEvent(() => apiClient.emitEvent({ type: 'session_rejected' }));
+    await compareSavedListings(['Home 1', 'Home 2']);
+    await rejectSession({ apiClient });
 
     await completeSignIn();
 
@@ -176,7 +167,7 @@ describe('an expired session', () => {
     const apiClient = createApiClient(2);
     const device = createLinkedDevice(`https://api.example.com${getComparisonPath(apiClient.state.savedListingIds)}`);
     await renderSignedInApp({ apiClient, device });
-    await dispatchEvent(() => apiClient.emitEvent({ type: 'session_rejected' }));
+    await rejectSession({ apiClient });
 
     await completeSignIn();
 

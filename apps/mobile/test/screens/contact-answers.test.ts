@@ -5,7 +5,7 @@ import { createListing, createUnlockedListing, LISTING_TITLE } from '../factorie
 import { renderSignedInApp } from '../render-app';
 import { openListItem } from '../user-actions';
 
-async function renderOwnListing(details: Partial<UnlockedListing>) {
+async function renderUnlockedDetails(details: Partial<UnlockedListing>) {
   const apiClient = createInMemoryApiClient({ listings: [createListing({ isOwner: true })] });
   apiClient.getUnlockedListing.mockResolvedValue({ ...createUnlockedListing(), ...details });
   await renderSignedInApp({ apiClient });
@@ -13,7 +13,7 @@ async function renderOwnListing(details: Partial<UnlockedListing>) {
 }
 
 it("shows a contact's answer", async () => {
-  await renderOwnListing({ contactAnswers: [{ phone: '+254722000111', status: 'confirmed' }] });
+  await renderUnlockedDetails({ contactAnswers: [{ phone: '+254722000111', status: 'confirmed' }] });
 
   expect(await screen.findByText('Confirmed by SMS')).toBeOnTheScreen();
 });
@@ -21,7 +21,7 @@ it("shows a contact's answer", async () => {
 it('names who declined, and says when no contact is left', async () => {
   const declinedContact = { name: 'Peter Kamau', role: 'caretaker', declinedAt: '2027-01-09T06:00:00.000Z' } as const;
 
-  await renderOwnListing({ contacts: [], declinedContacts: [declinedContact] });
+  await renderUnlockedDetails({ contacts: [], declinedContacts: [declinedContact] });
 
   expect(await screen.findByText('Peter Kamau (Caretaker) declined to be listed')).toBeOnTheScreen();
   expect(screen.getByText('No contact is left')).toBeOnTheScreen();

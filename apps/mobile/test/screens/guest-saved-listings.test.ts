@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
+import { compareSavedListings } from '../comparison-actions';
 import { createListing, createUser, LISTING_ID, LISTING_TITLE } from '../factories';
-import { completeSignIn, renderGuestApp } from '../guest-actions';
+import { completeSignIn, renderGuestApp, signInFromAccount } from '../guest-actions';
 import { restartApp } from '../render-app';
 import { advanceTime, enterText, openTab, pressAndConfirm, pressButton, pressElement } from '../user-actions';
 
@@ -14,12 +15,6 @@ async function renderWithSavedListing() {
   const app = await renderGuestApp();
   await pressButton(SAVE_LABEL);
   return app;
-}
-
-async function signInFromAccount() {
-  await openTab('Account');
-  await pressButton('Sign in');
-  await completeSignIn();
 }
 
 /** The server applies the next merge, and its response does not arrive. */
@@ -73,11 +68,7 @@ describe("a guest's saved listings", () => {
     app.apiClient.state.isReachable = false;
 
     await restartApp(restartedApp);
-    await pressButton('Saved homes');
-    await pressButton('Compare homes');
-    await pressElement('checkbox', new RegExp(LISTING_TITLE));
-    await pressElement('checkbox', new RegExp(OTHER_LISTING.title));
-    await pressButton('Compare 2 homes');
+    await compareSavedListings([LISTING_TITLE, OTHER_LISTING.title]);
 
     expect(screen.getByText('To move in, KES')).toBeOnTheScreen();
     expect(screen.queryByText('Not loaded yet')).not.toBeOnTheScreen();

@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, createUser, LISTING_ID, LISTING_TITLE } from '../factories';
-import { completeSignIn, createLinkedDevice, renderGuestApp } from '../guest-actions';
-import { renderApp, renderSignedInApp, restartApp } from '../render-app';
+import { completeSignIn, createLinkedDevice, renderGuestApp, signInFromAccount } from '../guest-actions';
+import { renderApp, renderSignedInApp, restartApp, restartOffline } from '../render-app';
 import { submitSearch } from '../search-actions';
-import { advanceFrame, dispatchEvent, openListItem, openTab, pressAndConfirm, pressButton } from '../user-actions';
+import { rejectSession } from '../session-actions';
+import { advanceFrame, openListItem, openTab, pressAndConfirm, pressButton } from '../user-actions';
 
 const LISTING_URL = `https://api.example.com/homes/${LISTING_ID}`;
 const PAY_LABEL = 'Pay KES 200';
@@ -43,10 +44,8 @@ describe('browsing as a guest', () => {
 
   it('continues offline after a restart', async () => {
     const app = await renderGuestApp();
-    await dispatchEvent(() => app.device.setForeground(false));
-    app.apiClient.state.isReachable = false;
 
-    await restartApp(app);
+    await restartOffline(app);
 
     expect(screen.getByText(LISTING_TITLE)).toBeOnTheScreen();
   });
@@ -78,10 +77,10 @@ describe('a link', () => {
     expect(screen.getByRole('tab', { name: 'Browse' })).toBeSelected();
   });
 
-  it('keeps its listing when the session turns out to have expired', async () => {
+  it('keeps its listing when the session is rejected', async () => {
     const apiClient = createInMemoryApiClient({ listings: [createListing()] });
     await renderSignedInApp({ apiClient, device: createLinkedDevice(LISTING_URL) });
-    await dispatchEvent(() => apiClient.emitEvent({ type: 'session_rejected' }));
+    await rejectSession({ apiClient });
 
     await completeSignIn();
 
@@ -141,7 +140,7 @@ describe('Book', () => {
     expect(screen.getByRole('button', { name: PAY_LABEL })).toBeOnTheScreen();
   });
 
-  it('is forgotten at a launch 30 minutes later', async () => {
+  it('is discarded at a launch 30 minutes later', async () => {
     const app = await tapBookAsGuest();
     jest.setSystemTime(Date.now() + 30 * millisecondsInMinute);
 
@@ -150,7 +149,7 @@ describe('Book', () => {
     expect(screen.getByRole('tab', { name: 'Browse' })).toBeSelected();
   });
 
-  it('is forgotten when the guest cancels sign-in', async () => {
+  it('is discarded when the guest cancels sign-in', async () => {
     await tapBookAsGuest();
     await pressButton('Go back');
     await pressButton('Report listing');
@@ -232,21 +231,17 @@ describe('after sign-in', () => {
     const preferences = JSON.parse(await app.device.storage.getItem('preferences.v1.guest'));
     await app.device.storage.setItem('preferences.v1.guest', JSON.stringify({ ...preferences, filters }));
     const signedInApp = await restartApp(app);
-    await openTab('Account');
-    await pressButton('Sign in');
-    await completeSignIn();
+    await signInFromAccount();
 
     await restartApp(signedInApp);
 
     expect(app.apiClient.searchListings).toHaveBeenLastCalledWith(expect.objectContaining(filters), undefined);
   });
 
-  it('signing out leaves no search to the next person', async () => {
+  it('signing out clears the search for the next user', async () => {
     const { apiClient } = await renderGuestApp();
     await submitSearch('under 25k');
-    await openTab('Account');
-    await pressButton('Sign in');
-    await completeSignIn();
+    await signInFromAccount();
     await pressAndConfirm('Sign out');
 
     await pressButton('Browse homes first');

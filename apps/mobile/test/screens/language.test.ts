@@ -1,22 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { TRANSITION_MS } from '../../src/ui/tokens';
-import { createFakeDevice } from '../create-fake-device';
+import { createDeviceWithLanguages, switchDeviceToKiswahili } from '../device-actions';
+import { requestCode } from '../guest-actions';
 import { renderApp, renderSignedInApp, restartApp } from '../render-app';
-import {
-  advanceTime,
-  dispatchEvent,
-  enterText,
-  openTab,
-  pressAndConfirm,
-  pressButton,
-  pressElement,
-} from '../user-actions';
-
-function createDeviceWithLanguages(...languageTags: string[]) {
-  const device = createFakeDevice();
-  device.getLanguageTags.mockReturnValue(languageTags);
-  return device;
-}
+import { advanceTime, enterText, openTab, pressAndConfirm, pressButton, pressElement } from '../user-actions';
 
 async function chooseKiswahiliInAccount() {
   await openTab('Account');
@@ -39,22 +26,19 @@ describe("the phone's language", () => {
 
   it('translates a visible toast', async () => {
     const { device } = await renderApp();
-    await enterText('Phone number', '0712 345 678');
-    await pressButton('Send code');
+    await requestCode();
     await advanceTime(30_000);
     await pressButton('Send a new code');
-    device.getLanguageTags.mockReturnValue(['sw-KE']);
 
-    await dispatchEvent(() => device.setForeground(true));
+    await switchDeviceToKiswahili(device);
 
     expect(screen.getByText('Tumetuma code mpya')).toBeOnTheScreen();
   });
 
   it('is read again when the app returns to the foreground', async () => {
     const { device } = await renderApp();
-    device.getLanguageTags.mockReturnValue(['sw-KE']);
 
-    await dispatchEvent(() => device.setForeground(true));
+    await switchDeviceToKiswahili(device);
 
     expect(screen.getByRole('button', { name: 'Tuma code' })).toBeOnTheScreen();
   });

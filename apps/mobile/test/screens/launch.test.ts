@@ -2,14 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, LISTING_TITLE } from '../factories';
 import { renderGuestApp } from '../guest-actions';
-import { renderSignedInApp, restartApp } from '../render-app';
+import { restartApp } from '../render-app';
+import { renderBrowse } from '../render-browse';
 import { dispatchEvent } from '../user-actions';
 
 const FRESH_TITLE = 'Studio listed since the last launch';
-
-function renderUserApp() {
-  return renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [createListing()] }) });
-}
 
 /** A client whose requests never settle. */
 function createStalledApiClient() {
@@ -21,7 +18,7 @@ function createStalledApiClient() {
 
 describe.each([
   ['a guest', renderGuestApp],
-  ['a signed-in user', renderUserApp],
+  ['a signed-in user', renderBrowse],
 ])('a launch by %s', (_viewer, renderFirstLaunch) => {
   it('shows cached cards before any response', async () => {
     const { device } = await renderFirstLaunch();

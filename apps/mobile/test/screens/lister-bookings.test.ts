@@ -1,22 +1,21 @@
-import { viewingStateSchema } from '@house-hunting/domain/viewings/viewing-schemas';
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { createListing, LISTING_ID, LISTING_TITLE, START_TIME } from '../factories';
+import {
+  createListing,
+  createOwnListingPage,
+  createReservation,
+  LISTING_ID,
+  LISTING_TITLE,
+  START_TIME,
+} from '../factories';
 import { renderSignedInApp } from '../render-app';
 import { enterText, openTab, pressButton, pressElement } from '../user-actions';
 
 // START_TIME is 9 am on Saturday 9 January in Nairobi.
 const SLOT = { date: '2027-01-09', period: 'afternoon' };
 const VIEWING = { ...SLOT, status: 'requested', contactName: null, isAgreedByPhone: false };
-const BOOKING = {
-  ...viewingStateSchema.parse({}),
-  bookingId: 'D3SF2GN37C',
-  seekerName: 'Achieng',
-  seekerPhone: '+254712345678',
-  expiresAt: '2027-01-11T06:00:00.000Z',
-  viewing: VIEWING,
-};
+const BOOKING = createReservation({ viewing: VIEWING });
 const DISPUTE = {
   id: 'dispute-1',
   bookingId: BOOKING.bookingId,
@@ -28,25 +27,20 @@ const DISPUTE = {
   replyText: null,
 };
 
-function createPage({ reservations = [], openDisputes = [], isReportedTaken = false }) {
-  return {
-    listings: [{ ...createListing(), reservations, isReportedTaken }],
-    openDisputes,
-    vacancyDueCount: 0,
-    nextCursor: null,
-  };
+function createSingleListingPage({ reservations = [], openDisputes = [], isReportedTaken = false }) {
+  return createOwnListingPage([{ ...createListing(), reservations, isReportedTaken }], { openDisputes });
 }
 
 async function renderMyListings(pageFields) {
   const apiClient = createInMemoryApiClient();
-  apiClient.listOwnListings.mockResolvedValue(createPage(pageFields));
+  apiClient.listOwnListings.mockResolvedValue(createSingleListingPage(pageFields));
   apiClient.answerViewing.mockResolvedValue(BOOKING);
   const app = await renderSignedInApp({ apiClient });
   await openTab('My Listings');
   return app;
 }
 
-function renderBooking(overrides = {}) {
+function renderReservation(overrides = {}) {
   return renderMyListings({ reservations: [{ ...BOOKING, ...overrides }] });
 }
 
@@ -55,7 +49,7 @@ describe('a viewing', () => {
     ['the displayed slot', VIEWING, 'Yes, they can come', SLOT],
     ['availability when no slot is chosen', null, 'It is available', null],
   ])('confirms %s', async (_name, viewing, buttonName, slot) => {
-    const { apiClient } = await renderBooking({ viewing });
+    const { apiClient } = await renderReservation({ viewing });
 
     await pressButton(buttonName);
 
@@ -63,10 +57,10 @@ describe('a viewing', () => {
   });
 
   it('shows the new slot after a confirmation of the old one is refused', async () => {
-    const { apiClient } = await renderBooking();
+    const { apiClient } = await renderReservation();
     apiClient.answerViewing.mockRejectedValue(new ApiError('viewing_changed'));
     apiClient.listOwnListings.mockResolvedValue(
-      createPage({ reservations: [{ ...BOOKING, viewing: { ...VIEWING, period: 'evening' } }] }),
+      createSingleListingPage({ reservations: [{ ...BOOKING, viewing: { ...VIEWING, period: 'evening' } }] }),
     );
 
     await pressButton('Yes, they can come');
@@ -75,7 +69,7 @@ describe('a viewing', () => {
   });
 
   it('proposes another slot', async () => {
-    const { apiClient } = await renderBooking();
+    const { apiClient } = await renderReservation();
     await pressButton('Another time');
     await pressElement('radio', 'Tomorrow, 4 to 6 pm');
 
@@ -88,7 +82,7 @@ describe('a viewing', () => {
   });
 
   it('requires a slot for a proposal', async () => {
-    await renderBooking();
+    await renderReservation();
     await pressButton('Another time');
 
     await pressButton('Send time');
@@ -104,20 +98,20 @@ describe('a viewing', () => {
     [{ viewing: null, answeredAt: START_TIME }, /^They know that the home is available/],
     [{ outcome: 'took_it' }, /^If so, mark it let/],
   ])('replaces Confirm in the state %j with %s', async (state, expectedText) => {
-    await renderBooking(state);
+    await renderReservation(state);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^(Yes, they can come|It is available)$/ })).toBeNull();
   });
 
   it('warns of a refund after answerDueAt', async () => {
-    await renderBooking({ answerDueAt: START_TIME });
+    await renderReservation({ answerDueAt: START_TIME });
 
     expect(screen.getByText(/can now ask for a refund/)).toBeOnTheScreen();
   });
 
   it('calls the seeker', async () => {
-    const { device } = await renderBooking();
+    const { device } = await renderReservation();
 
     await pressButton('Call Achieng');
 
@@ -125,7 +119,7 @@ describe('a viewing', () => {
   });
 
   it('offers no call without seekerPhone', async () => {
-    await renderBooking({ seekerPhone: null });
+    await renderReservation({ seekerPhone: null });
 
     expect(screen.queryByRole('button', { name: 'Call Achieng' })).toBeNull();
   });
@@ -152,7 +146,7 @@ describe('a dispute', () => {
     const { apiClient } = await renderMyListings({ openDisputes: [{ ...DISPUTE, replyText: 'Nobody came.' }] });
     await pressButton('Change reply');
     apiClient.replyToDispute.mockRejectedValue(new ApiError('already_decided'));
-    apiClient.listOwnListings.mockResolvedValue(createPage({}));
+    apiClient.listOwnListings.mockResolvedValue(createSingleListingPage({}));
 
     await pressButton('Send reply');
 

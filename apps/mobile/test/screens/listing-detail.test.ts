@@ -1,13 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { createListing, LISTING_TITLE } from '../factories';
-import { renderSignedInApp } from '../render-app';
-import { openListItem, pressButton } from '../user-actions';
-
-async function openListing(overrides = {}) {
-  await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [createListing(overrides)] }) });
-  await openListItem(LISTING_TITLE);
-}
+import { renderListingDetail } from '../render-browse';
+import { pressButton } from '../user-actions';
 
 /** Photos are decorative, so they have no role or name to query by. */
 function getViewerPhoto() {
@@ -15,25 +8,25 @@ function getViewerPhoto() {
 }
 
 it('tells a booker that the listing has changed since the booking', async () => {
-  await openListing({ hasChangedSinceBooking: true });
+  await renderListingDetail({ hasChangedSinceBooking: true });
 
   expect(screen.getByText('As you booked it')).toBeOnTheScreen();
 });
 
 it('says in which role the lister is a contact', async () => {
-  await openListing({ listerRole: 'caretaker' });
+  await renderListingDetail({ listerRole: 'caretaker' });
 
   expect(screen.getByText('Listed by the caretaker')).toBeOnTheScreen();
 });
 
 it("adds the agent's fee to the move-in total", async () => {
-  await openListing({ monthlyChargesKes: 0, depositKes: 24_000, contactRoles: ['agent'], agentFeeKes: 5000 });
+  await renderListingDetail({ monthlyChargesKes: 0, depositKes: 24_000, contactRoles: ['agent'], agentFeeKes: 5000 });
 
   expect(screen.getByText('KES 53,000')).toBeOnTheScreen();
 });
 
 it("shows the carousel's size in the photo viewer when the large one fails", async () => {
-  await openListing();
+  await renderListingDetail();
   await pressButton('Open photo 1');
 
   await fireEvent(getViewerPhoto(), 'error', { nativeEvent: { error: 'offline' } });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
+import { getMapState } from '../device-actions';
 import { createListing, createUnlockedListing, LISTING_ID } from '../factories';
+import { openEmptyForm } from '../render-listing-form';
 import { renderOwnListing, selectListingAction, startButtonAction } from '../render-own-listing';
 import { dispatchEvent, enterText, pressButton, pressElement } from '../user-actions';
 
@@ -134,8 +136,7 @@ it('keeps the screen that is open when a late Submit response arrives', async ()
   await pressButton('Next');
   await startButtonAction('Submit');
   await pressButton('Close');
-  await pressButton('Add listing');
-  await pressButton(/^Step by step/);
+  await openEmptyForm();
 
   await dispatchEvent(() => response.resolve(createListing({ id: LISTING_ID, status: 'pending' })));
 
@@ -147,8 +148,7 @@ it('keeps the photos that are stored after the form closes', async () => {
   const secondPhoto = Promise.withResolvers();
   device.photos.pickPhotos.mockResolvedValue({ status: 'picked', uris: ['file:///1', 'file:///2', 'file:///3'] });
   device.photos.storePhoto.mockResolvedValueOnce('first.jpg').mockReturnValueOnce(secondPhoto.promise);
-  await pressButton('Add listing');
-  await pressButton(/^Step by step/);
+  await openEmptyForm();
   await pressButton('Add photo');
   await pressButton('Close');
 
@@ -168,7 +168,7 @@ it("uploads a duplicate's own copies when the server has deleted the original's 
   expect(screen.getByText('Pending review')).toBeOnTheScreen();
 });
 
-it('stops asking for fixes once nothing is marked in red', async () => {
+it('hides the error summary once no field shows an error', async () => {
   await renderDuplicateForm();
   await pressButton('Next');
   await pressButton('Next');
@@ -183,8 +183,7 @@ it('stops asking for fixes once nothing is marked in red', async () => {
 
 it('draws no pin until one is set', async () => {
   const { device } = await renderOwnListing();
-  await pressButton('Add listing');
-  await pressButton(/^Step by step/);
+  await openEmptyForm();
   await pressButton('Add photo');
   await pressButton('Next');
   await pressElement('checkbox', 'Bedsitter');
@@ -192,5 +191,5 @@ it('draws no pin until one is set', async () => {
 
   await pressButton('Next');
 
-  expect(JSON.parse(device.postHtmlViewMessage.mock.lastCall[0])).not.toHaveProperty('pin');
+  expect(getMapState(device)).not.toHaveProperty('pin');
 });

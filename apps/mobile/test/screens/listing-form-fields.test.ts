@@ -1,17 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createUnlockedListing } from '../factories';
 import { renderSignedInApp } from '../render-app';
+import { openEmptyForm } from '../render-listing-form';
 import { renderOwnListing, selectListingAction } from '../render-own-listing';
 import { enterText, openTab, pressButton, pressElement } from '../user-actions';
 
-const GATE = { lat: -1.2057, lng: 36.7812 };
+const GATE_COORDINATES = { lat: -1.2057, lng: 36.7812 };
 const LISTER_CONTACT = { name: 'Amina Otieno', role: 'landlord', phone: '+254712345678' };
 const CONSENT_LABEL = 'Each contact agreed to be listed';
 
-async function renderMyListings() {
+async function renderMyListingsWithLocation() {
   const app = await renderSignedInApp();
   app.device.location.requestPermission.mockResolvedValue('granted');
-  app.device.location.getCoordinates.mockResolvedValue(GATE);
+  app.device.location.getCoordinates.mockResolvedValue(GATE_COORDINATES);
   await openTab('My Listings');
   return app;
 }
@@ -28,9 +29,8 @@ async function completeDetailsStep() {
 }
 
 async function renderDetailsStep() {
-  const app = await renderMyListings();
-  await pressButton('Add listing');
-  await pressButton(/^Step by step/);
+  const app = await renderMyListingsWithLocation();
+  await openEmptyForm();
   await completePhotosStep();
   return app;
 }
@@ -55,8 +55,7 @@ it('lists three bedsitters with a deposit and water days in 12 taps, once the li
   app.device.photos.pickPhotos.mockClear();
   const pressSpy = jest.spyOn(fireEvent, 'press');
 
-  await pressButton('Add listing');
-  await pressButton(/^Step by step/);
+  await openEmptyForm();
   await pressButton('Add photo');
   await pressButton('Next');
   await pressElement('checkbox', 'Bedsitter');
@@ -198,9 +197,8 @@ describe("the agent's fee", () => {
 });
 
 it('stores no draft of a form that holds only the prefilled contact', async () => {
-  await renderMyListings();
-  await pressButton('Add listing');
-  await pressButton(/^Step by step/);
+  await renderMyListingsWithLocation();
+  await openEmptyForm();
 
   await pressButton('Close');
 
@@ -223,7 +221,7 @@ describe('another unit', () => {
 
     const [[firstId], [secondId, input]] = app.apiClient.saveListing.mock.calls;
     expect(secondId).not.toBe(firstId);
-    expect(input).toMatchObject({ ...GATE, arrivalNote: 'Acacia Court', contacts: [LISTER_CONTACT] });
+    expect(input).toMatchObject({ ...GATE_COORDINATES, arrivalNote: 'Acacia Court', contacts: [LISTER_CONTACT] });
   });
 
   it('keeps only those of a listing in My Listings', async () => {

@@ -1,28 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createFakeDevice } from '../create-fake-device';
-import { createDeviceWithStorageV1 } from '../fixtures/storage-v1';
-import { renderApp, renderSignedInApp, restartApp, type TestApp } from '../render-app';
-import { advanceTime, dispatchEvent, enterText, openListItem, openTab, pressButton } from '../user-actions';
+import { switchDeviceToKiswahili } from '../device-actions';
+import { restartApp, type TestApp } from '../render-app';
+import { renderCompletedForm, renderEmptyForm } from '../render-listing-form';
+import { advanceTime, dispatchEvent, enterText, openTab, pressButton } from '../user-actions';
 
 const AUTOSAVE_DELAY_MS = 400;
 const UPLOAD_RETRY_DELAY_MS = 8000;
-
-async function renderEmptyForm() {
-  const app = await renderSignedInApp();
-  await openTab('My Listings');
-  await pressButton('Add listing');
-  await pressButton(/^Step by step/);
-  return app;
-}
-
-/** Opens the fixture's valid draft, which is at the last step and has one uploaded photo. */
-async function renderCompletedForm() {
-  const app = await renderApp({ device: createDeviceWithStorageV1() });
-  await openTab('My Listings');
-  await openListItem('Bedsitter near the stage');
-  return app;
-}
 
 async function addPhotos({ device }: TestApp, photoCount: number) {
   const uris = Array.from({ length: photoCount }, (_, index) => `file:///cache/${index}.jpg`);
@@ -228,8 +213,7 @@ it("relabels a filled field when the phone's language changes", async () => {
   await pressButton('Next');
   await enterText('Rent per month', '24,000');
 
-  app.device.getLanguageTags.mockReturnValue(['sw-KE']);
-  await dispatchEvent(() => app.device.setForeground(true));
+  await switchDeviceToKiswahili(app.device);
 
   expect(screen.getByLabelText('Kodi kwa mwezi')).toHaveDisplayValue('24,000');
 });
@@ -240,8 +224,7 @@ it("translates a shown error when the phone's language changes", async () => {
   await pressButton('Next');
   await pressButton('Next');
 
-  app.device.getLanguageTags.mockReturnValue(['sw-KE']);
-  await dispatchEvent(() => app.device.setForeground(true));
+  await switchDeviceToKiswahili(app.device);
 
   expect(screen.getByText('Kichwa kiwe na angalau herufi 5')).toBeOnTheScreen();
 });

@@ -1,15 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getMapState } from '../device-actions';
 import { createDeviceWithStorageV1 } from '../fixtures/storage-v1';
-import { renderApp } from '../render-app';
-import { advanceFrame, openListItem, openTab, pressButton } from '../user-actions';
+import { renderCompletedForm } from '../render-listing-form';
+import { advanceFrame, pressButton } from '../user-actions';
 
-const GATE = { lat: -1.2065, lng: 36.7845 };
+const GATE_COORDINATES = { lat: -1.2065, lng: 36.7845 };
 
 /** The fixture's draft is at the step after the location. */
 async function renderLocationStep(device = createDeviceWithStorageV1()) {
-  const app = await renderApp({ device });
-  await openTab('My Listings');
-  await openListItem('Bedsitter near the stage');
+  const app = await renderCompletedForm(device);
   await pressButton('Back');
   return app;
 }
@@ -32,13 +31,13 @@ describe('the location button', () => {
 
   it("moves the pin and the map to the phone's position", async () => {
     const { device } = await renderLocationStep();
-    device.location.getCoordinates.mockResolvedValue(GATE);
+    device.location.getCoordinates.mockResolvedValue(GATE_COORDINATES);
 
     await pressButton('Use my location');
 
-    expect(JSON.parse(device.postHtmlViewMessage.mock.lastCall[0])).toMatchObject({
-      pin: GATE,
-      viewport: { center: GATE },
+    expect(getMapState(device)).toMatchObject({
+      pin: GATE_COORDINATES,
+      viewport: { center: GATE_COORDINATES },
     });
   });
 

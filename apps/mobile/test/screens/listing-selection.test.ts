@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { createListing } from '../factories';
+import { createListing, createOwnListingPage, createReservation } from '../factories';
 import { renderSignedInApp } from '../render-app';
-import { advanceFrame, advanceTime, openTab, pressAndConfirm, pressButton, pressElement } from '../user-actions';
+import { advanceTime, openTab, pressAndConfirm, pressButton, pressElement, pressSheetButton } from '../user-actions';
 
 const NO_BOOKINGS = { tenantBookingIds: [], expectedBookingIds: [] };
 
@@ -11,13 +11,9 @@ function createOwnListing(id: string, overrides = {}) {
   return { ...createListing({ id, title: `Flat ${id}`, isOwner: true }), reservations: [], ...overrides };
 }
 
-function createPage(listings, nextCursor = null) {
-  return { listings, vacancyDueCount: 0, openDisputes: [], nextCursor };
-}
-
-async function startSelecting(listings = ['A', 'B', 'C'].map((id) => createOwnListing(id))) {
+async function renderSelectionMode(listings = ['A', 'B', 'C'].map((id) => createOwnListing(id))) {
   const apiClient = createInMemoryApiClient({ listings });
-  apiClient.listOwnListings.mockResolvedValue(createPage(listings));
+  apiClient.listOwnListings.mockResolvedValue(createOwnListingPage(listings));
   await renderSignedInApp({ apiClient });
   await openTab('My Listings');
   await pressButton('Select several');
@@ -25,7 +21,7 @@ async function startSelecting(listings = ['A', 'B', 'C'].map((id) => createOwnLi
 }
 
 it('confirms only the selected listings', async () => {
-  const apiClient = await startSelecting();
+  const apiClient = await renderSelectionMode();
   await pressElement('checkbox', /Flat A/);
   await pressElement('checkbox', /Flat C/);
 
@@ -36,10 +32,10 @@ it('confirms only the selected listings', async () => {
 });
 
 it('selects the listings of pages that are not loaded, but no let listing', async () => {
-  const apiClient = await startSelecting();
+  const apiClient = await renderSelectionMode();
   apiClient.listOwnListings
-    .mockResolvedValueOnce(createPage([createOwnListing('A')], 'cursor'))
-    .mockResolvedValueOnce(createPage([createOwnListing('D'), createOwnListing('E', { status: 'let' })]));
+    .mockResolvedValueOnce(createOwnListingPage([createOwnListing('A')], { nextCursor: 'cursor' }))
+    .mockResolvedValueOnce(createOwnListingPage([createOwnListing('D'), createOwnListing('E', { status: 'let' })]));
 
   await pressButton('Select all');
 
@@ -47,20 +43,19 @@ it('selects the listings of pages that are not loaded, but no let listing', asyn
 });
 
 it('does not mark a reserved listing let', async () => {
-  const reservations = [{ bookingId: 'D3SF2GN37C', seekerName: '', viewing: null, expiresAt: '2027-01-12T06:00:00Z' }];
-  const apiClient = await startSelecting([createOwnListing('A'), createOwnListing('B', { reservations })]);
+  const reservations = [createReservation()];
+  const apiClient = await renderSelectionMode([createOwnListing('A'), createOwnListing('B', { reservations })]);
   await pressButton('Select all');
   await pressButton('Mark let');
   expect(screen.getByText('1 reserved listing stays as it is')).toBeOnTheScreen();
 
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Mark let' }).at(-1));
-  await advanceFrame();
+  await pressSheetButton('Mark let');
 
   expect(apiClient.markListingLet.mock.calls).toEqual([['A', NO_BOOKINGS]]);
 });
 
 it('continues after a refused listing, and gives the cause', async () => {
-  const apiClient = await startSelecting();
+  const apiClient = await renderSelectionMode();
   apiClient.markListingLet.mockRejectedValueOnce(new ApiError('bookings_changed'));
   await pressButton('Select all');
 
@@ -71,7 +66,7 @@ it('continues after a refused listing, and gives the cause', async () => {
 });
 
 it('resumes at the listing whose response was lost', async () => {
-  const apiClient = await startSelecting();
+  const apiClient = await renderSelectionMode();
   apiClient.confirmVacancy.mockResolvedValueOnce(createListing()).mockRejectedValueOnce(new ApiError('timeout'));
   await pressButton('Select all');
   await pressAndConfirm('Still vacant');
@@ -82,7 +77,7 @@ it('resumes at the listing whose response was lost', async () => {
 });
 
 it('waits for the request rate limit to reset', async () => {
-  const apiClient = await startSelecting();
+  const apiClient = await renderSelectionMode();
   apiClient.confirmVacancy.mockRejectedValueOnce(new ApiError('request_rate_limited', '', { retryAfterSeconds: 2 }));
   await pressButton('Select all');
   await pressButton('Still vacant');

@@ -1,7 +1,13 @@
-import { viewingStateSchema } from '@house-hunting/domain/viewings/viewing-schemas';
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
-import { createListing, LISTING_ID, LISTING_TITLE } from '../factories';
+import {
+  createListing,
+  createNotification,
+  createOwnListingPage,
+  createReservation,
+  LISTING_ID,
+  LISTING_TITLE,
+} from '../factories';
 import { renderOwnListing, selectListingAction, startButtonAction } from '../render-own-listing';
 import {
   advanceTime,
@@ -12,14 +18,6 @@ import {
   pressButton,
   pressElement,
 } from '../user-actions';
-
-const BOOKING = {
-  ...viewingStateSchema.parse({}),
-  bookingId: 'D3SF2GN37C',
-  seekerName: 'Achieng',
-  seekerPhone: null,
-  expiresAt: '2027-01-12T06:00:00.000Z',
-};
 
 describe('a tapped row, while the request for the listing is pending,', () => {
   async function openOwnListing() {
@@ -99,11 +97,9 @@ describe('Mark let', () => {
     const { apiClient } = await renderOwnListing();
     await selectListingAction('Mark let');
     apiClient.markListingLet.mockRejectedValueOnce(new ApiError('bookings_changed'));
-    apiClient.listOwnListings.mockResolvedValue({
-      listings: [{ ...createListing(), reservations: [BOOKING] }],
-      vacancyDueCount: 0,
-      nextCursor: null,
-    });
+    apiClient.listOwnListings.mockResolvedValue(
+      createOwnListingPage([{ ...createListing(), reservations: [createReservation()] }]),
+    );
 
     await pressButton('Mark let');
 
@@ -134,16 +130,7 @@ it('shows the reason of a rejection on a let listing', async () => {
 describe("after a lister's notification", () => {
   async function openNotification() {
     const app = await renderOwnListing();
-    const notification = {
-      id: 'notification-1',
-      type: 'listing_booked',
-      listingId: LISTING_ID,
-      listingTitle: LISTING_TITLE,
-      bookingId: null,
-      note: null,
-      isRead: false,
-      createdAt: '2027-01-09T06:00:00.000Z',
-    };
+    const notification = createNotification({ type: 'listing_booked', bookingId: null });
     app.apiClient.listNotifications.mockResolvedValue({
       notifications: [notification],
       unreadCount: 1,

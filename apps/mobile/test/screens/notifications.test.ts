@@ -1,23 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { LISTING_ID, LISTING_TITLE, START_TIME } from '../factories';
+import { createNotification } from '../factories';
 import { renderSignedInApp, restartApp } from '../render-app';
 import { advanceTime, dispatchEvent, pressButton } from '../user-actions';
 
 const POLL_INTERVAL_MS = 60_000;
 
 function createNotificationPage(overrides = {}) {
-  const notification = {
-    id: 7,
-    type: 'payment_confirmed',
-    listingId: LISTING_ID,
-    listingTitle: LISTING_TITLE,
-    bookingId: 'HH7K2M9P',
-    note: null,
-    isRead: false,
-    createdAt: START_TIME,
-    ...overrides,
-  };
+  const notification = createNotification(overrides);
   return { notifications: [notification], unreadCount: notification.isRead ? 0 : 1, nextCursor: null };
 }
 
@@ -27,7 +17,7 @@ function renderWithNotification(overrides = {}) {
   return renderSignedInApp({ apiClient });
 }
 
-async function readOffline() {
+async function readFeedOffline() {
   const app = await renderWithNotification();
   app.apiClient.state.isReachable = false;
   await dispatchEvent(() => app.apiClient.emitEvent({ type: 'unreachable' }));
@@ -54,7 +44,7 @@ it('keeps the New badge after a poll reports the notification as read', async ()
 });
 
 it('clears the bell after the feed was read offline', async () => {
-  await readOffline();
+  await readFeedOffline();
 
   await pressButton('Go back');
 
@@ -62,7 +52,7 @@ it('clears the bell after the feed was read offline', async () => {
 });
 
 it('marks a feed that was read offline at the next launch', async () => {
-  const app = await readOffline();
+  const app = await readFeedOffline();
   app.apiClient.state.isReachable = true;
 
   await restartApp(app);

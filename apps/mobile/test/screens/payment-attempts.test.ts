@@ -1,7 +1,6 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import {
   createFailedBooking,
   createListing,
@@ -9,7 +8,7 @@ import {
   createPendingBooking,
   LISTING_TITLE,
 } from '../factories';
-import { renderSignedInApp } from '../render-app';
+import { renderWithState } from '../render-app';
 import { advanceTime, openListItem, openTab, pressButton } from '../user-actions';
 
 const EARLIER_BOOKING_ID = 'EARL1ER000';
@@ -20,7 +19,7 @@ const TIMED_OUT_BOOKING = { ...createFailedBooking('timeout'), id: EARLIER_BOOKI
 const PAYBILL_BOOKING = { ...createFailedBooking('phone_unreachable'), paybill: PAYBILL };
 
 function renderWithBookings(bookings: Booking[], listing = createListing()) {
-  return renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [listing], bookings }) });
+  return renderWithState({ listings: [listing], bookings });
 }
 
 /** Shows the status screen of `bookings[0]`. */

@@ -1,30 +1,16 @@
 import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import { screen } from '@testing-library/react-native';
 import { ApiError, type ApiErrorCode } from '../../src/api/api-error';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import {
-  createFailedBooking,
-  createListing,
-  createPaidBooking,
-  createPendingBooking,
-  LISTING_TITLE,
-} from '../factories';
-import { renderSignedInApp, restartApp, type TestApp } from '../render-app';
+import { restoreConnection } from '../device-actions';
+import { createFailedBooking, createPaidBooking, createPendingBooking, LISTING_TITLE } from '../factories';
+import { restartApp, restartOffline, type TestApp } from '../render-app';
+import { renderPayScreen } from '../render-browse';
 import { advanceTime, dispatchEvent, openListItem, openTab, pressButton } from '../user-actions';
 
 const CONFIRMATION_TOAST = 'Payment confirmed. Your contacts are in My Bookings.';
 
-async function renderPayScreen(bookings: Booking[] = []) {
-  const app = await renderSignedInApp({
-    apiClient: createInMemoryApiClient({ listings: [createListing()], bookings }),
-  });
-  await openListItem(LISTING_TITLE);
-  await pressButton('Book');
-  return app;
-}
-
 /** Ends on Browse. */
-async function payAndLeave() {
+async function payAndCloseScreen() {
   const app = await renderPayScreen();
   await pressButton(/^Pay/);
   await pressButton('Close');
@@ -41,11 +27,6 @@ async function payAndLoseResponse({ apiClient }: TestApp, errorCode: ApiErrorCod
   await pressButton(/^Pay/);
 }
 
-async function restoreConnection({ apiClient }: TestApp) {
-  apiClient.state.isReachable = true;
-  await advanceTime(5000);
-}
-
 describe('a payment whose screen the seeker left', () => {
   it.each([
     { booking: createPaidBooking(), expectedToast: CONFIRMATION_TOAST },
@@ -55,7 +36,7 @@ describe('a payment whose screen the seeker left', () => {
     },
     { booking: createFailedBooking('wrong_pin'), expectedToast: 'Wrong M-Pesa PIN. See My Bookings.' },
   ])('is reported on Browse when it becomes $booking.status', async ({ booking, expectedToast }) => {
-    const { apiClient } = await payAndLeave();
+    const { apiClient } = await payAndCloseScreen();
     apiClient.state.bookings = [booking];
 
     await advanceTime(5000);
@@ -64,13 +45,11 @@ describe('a payment whose screen the seeker left', () => {
   });
 
   it('has its contacts offline after a restart', async () => {
-    const app = await payAndLeave();
+    const app = await payAndCloseScreen();
     app.apiClient.state.bookings = [createPaidBooking()];
     await advanceTime(6000);
-    await dispatchEvent(() => app.device.setForeground(false));
-    app.apiClient.state.isReachable = false;
 
-    await restartApp(app);
+    await restartOffline(app);
     await openTab('My Bookings');
     await openListItem(LISTING_TITLE);
 
@@ -78,7 +57,7 @@ describe('a payment whose screen the seeker left', () => {
   });
 
   it('is reported at launch when it settled while the app was closed', async () => {
-    const app = await payAndLeave();
+    const app = await payAndCloseScreen();
     await dispatchEvent(() => app.device.setForeground(false));
     app.apiClient.state.bookings = [createPaidBooking()];
 
@@ -88,7 +67,7 @@ describe('a payment whose screen the seeker left', () => {
   });
 
   it('is reported when it settles after a timeout', async () => {
-    const { apiClient } = await payAndLeave();
+    const { apiClient } = await payAndCloseScreen();
     apiClient.state.bookings = [createFailedBooking('timeout')];
     await advanceTime(5000);
     apiClient.state.bookings = [createPaidBooking()];
@@ -99,7 +78,7 @@ describe('a payment whose screen the seeker left', () => {
   });
 
   it('is not polled after its result', async () => {
-    const { apiClient } = await payAndLeave();
+    const { apiClient } = await payAndCloseScreen();
     apiClient.state.bookings = [createFailedBooking('cancelled')];
     await advanceTime(5000);
     apiClient.listBookings.mockClear();

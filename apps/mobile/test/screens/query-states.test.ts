@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { createListing, createListingReview, createUser, LISTING_TITLE } from '../factories';
+import { createListing, LISTING_TITLE } from '../factories';
 import { createDeviceWithStorageV1 } from '../fixtures/storage-v1';
-import { renderApp, renderSignedInApp, restartApp } from '../render-app';
+import { renderApp, renderSignedInApp, renderWithState, restartOffline } from '../render-app';
+import { renderListingReview } from '../render-review';
 import { advanceTime, dispatchEvent, openListItem, openTab, pressButton, pressElement } from '../user-actions';
 
 // SWR skips a revalidation that follows the previous one more closely than this.
@@ -37,7 +38,7 @@ describe.each([
   });
 
   it('shows the banner and "No connection" when the server is unreachable and nothing is cached', async () => {
-    await renderSignedInApp({ apiClient: createInMemoryApiClient({ isReachable: false }) });
+    await renderWithState({ isReachable: false });
 
     await openTab(tabName);
 
@@ -107,25 +108,15 @@ it('shows the last filtered results after an offline restart', async () => {
   const app = await renderSignedInApp();
   app.apiClient.state.listings = [createListing()];
   await pressElement('checkbox', '1 bedroom');
-  await dispatchEvent(() => app.device.setForeground(false));
-  app.apiClient.state.isReachable = false;
 
-  await restartApp(app);
+  await restartOffline(app);
 
   expect(screen.getByText(LISTING_TITLE)).toBeOnTheScreen();
   expect(screen.getByText(/showing homes from 9:00 am/)).toBeOnTheScreen();
 });
 
 it('disables Approve offline', async () => {
-  const review = createListingReview();
-  const queueItem = { ...review.listing, submittedAt: review.submittedAt, wasApproved: false, reviewFlagCount: 0 };
-  const apiClient = createInMemoryApiClient({ user: createUser({ role: 'verifier' }) });
-  apiClient.listReviewQueue.mockResolvedValue({ listings: [queueItem], nextCursor: null });
-  apiClient.getListingReview.mockResolvedValue(review);
-  const { device } = await renderSignedInApp({ apiClient });
-  await openTab('Review');
-  await pressButton(/^Listings/);
-  await openListItem(LISTING_TITLE);
+  const { device } = await renderListingReview();
   expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
 
   await dispatchEvent(() => device.setConnected(false));

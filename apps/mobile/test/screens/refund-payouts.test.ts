@@ -1,10 +1,9 @@
 import type { RefundPayout } from '@house-hunting/domain/payments/payment-schemas';
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { createUser, START_TIME } from '../factories';
-import { renderSignedInApp } from '../render-app';
-import { advanceTime, enterText, openTab, pressButton } from '../user-actions';
+import { START_TIME } from '../factories';
+import { createVerifierClient, renderOverview } from '../render-review';
+import { advanceTime, enterText, pressButton } from '../user-actions';
 
 const FEE_PAYOUT: RefundPayout = {
   id: 'payout-1',
@@ -23,11 +22,10 @@ const UNMATCHED_PAYOUT = { ...FEE_PAYOUT, bookingId: '', phone: null, isUnmatche
 const OTHER_CLAIM = { isOwn: false, verifierName: 'Otieno', claimedAt: START_TIME, canTakeOver: false };
 
 async function renderRefunds(payout: RefundPayout) {
-  const apiClient = createInMemoryApiClient({ user: createUser({ role: 'verifier' }) });
+  const apiClient = createVerifierClient();
   apiClient.listRefundPayouts.mockResolvedValue({ refundPayouts: [payout], nextCursor: null });
   apiClient.claimRefundPayout.mockResolvedValue(payout);
-  const app = await renderSignedInApp({ apiClient });
-  await openTab('Review');
+  const app = await renderOverview(apiClient);
   await pressButton(/^Refunds to pay/);
   await advanceTime(100);
   return app;

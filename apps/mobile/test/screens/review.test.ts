@@ -1,29 +1,17 @@
-import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { changeLanguage } from 'i18next';
 import { ApiError } from '../../src/api/api-error';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import {
-  createDispute,
-  createListing,
-  createListingReview,
-  createPaidBooking,
-  createUser,
-  LISTING_ID,
-  LISTING_TITLE,
-  START_TIME,
-} from '../factories';
-import { renderSignedInApp } from '../render-app';
+import { createListing, LISTING_ID, START_TIME } from '../factories';
+import { createVerifierClient, renderDisputeCase, renderListingReview, renderOverview } from '../render-review';
 import { createListerHistory, createOverview, createTakedownDecision } from '../review-factories';
 import {
-  advanceFrame,
   advanceTime,
   dispatchEvent,
   enterText,
   openListItem,
-  openTab,
   pressButton,
   pressElement,
+  pressSheetButton,
 } from '../user-actions';
 
 const OPEN_REPORT = {
@@ -32,58 +20,6 @@ const OPEN_REPORT = {
   note: 'They want a viewing fee.',
   createdAt: START_TIME,
 } as const;
-
-function createVerifierClient() {
-  const apiClient = createInMemoryApiClient({ user: createUser({ role: 'verifier' }) });
-  apiClient.getListerHistory.mockResolvedValue(createListerHistory());
-  apiClient.getListingReview.mockResolvedValue(createListingReview());
-  return apiClient;
-}
-
-async function renderOverview(apiClient = createVerifierClient()) {
-  await renderSignedInApp({ apiClient });
-  await openTab('Review');
-  return apiClient;
-}
-
-async function renderListingReview(overrides: Partial<ListingReview> = {}) {
-  const apiClient = createVerifierClient();
-  const queueItem = { ...createListing(), submittedAt: START_TIME, wasApproved: false, reviewFlagCount: 0 };
-  apiClient.listReviewQueue.mockResolvedValue({ listings: [queueItem], nextCursor: null });
-  apiClient.getListingReview.mockResolvedValue({ ...createListingReview(), ...overrides });
-  await renderOverview(apiClient);
-  await pressButton(/^Listings/);
-  await openListItem(LISTING_TITLE);
-  return apiClient;
-}
-
-async function renderDisputeCase(overrides = {}) {
-  const apiClient = createVerifierClient();
-  const dispute = createDispute();
-  apiClient.listOpenDisputes.mockResolvedValue({
-    disputes: [{ ...dispute, listing: createListing(), isRefundDue: false }],
-    nextCursor: null,
-  });
-  apiClient.getDisputeCase.mockResolvedValue({
-    dispute,
-    booking: createPaidBooking(),
-    bookedTerms: null,
-    viewingEvents: [],
-    listerReply: null,
-    isListingDeleted: false,
-    seeker: null,
-    lister: { ...createListerHistory().lister, earlierDisputes: [] },
-    ...overrides,
-  });
-  await renderOverview(apiClient);
-  await pressButton(/^Disputes/);
-  await openListItem(LISTING_TITLE);
-}
-
-async function pressSheetButton(name: string) {
-  await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceFrame();
-}
 
 describe('the overview', () => {
   it("shows a queue's count and the age of its oldest item", async () => {
@@ -123,7 +59,7 @@ describe('the overview', () => {
   });
 
   it('reloads the counts on return from a list', async () => {
-    const apiClient = await renderOverview();
+    const { apiClient } = await renderOverview();
     await pressButton(/^Disputes/);
     apiClient.getOverview.mockResolvedValue(createOverview({ disputes: { count: 2, oldestAt: START_TIME } }));
 
@@ -188,7 +124,7 @@ describe('a pending listing', () => {
   });
 
   it('sends the typed text beside a preset that was chosen after it', async () => {
-    const apiClient = await renderListingReview();
+    const { apiClient } = await renderListingReview();
     await pressButton('Take down');
     await enterText('Reason', 'No such building.');
     await pressElement('radio', 'This listing appears to be a scam.');

@@ -3,7 +3,8 @@ import { ApiError } from '../../src/api/api-error';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, LISTING_ID, LISTING_TITLE } from '../factories';
 import { renderSignedInApp, restartApp, type TestApp } from '../render-app';
-import { advanceTime, dispatchEvent, enterText, openTab, pressAndConfirm, pressButton } from '../user-actions';
+import { deleteAccount, rejectSession } from '../session-actions';
+import { advanceTime, dispatchEvent, enterText, pressButton } from '../user-actions';
 
 const NOTE = 'Close to Mum';
 const STORAGE_KEY = 'unsent-notes.v1.user-1';
@@ -135,7 +136,7 @@ describe('a note written offline', () => {
   it('stays in storage when the session is rejected', async () => {
     const { apiClient, device } = await saveNoteOffline();
 
-    await dispatchEvent(() => apiClient.emitEvent({ type: 'session_rejected' }));
+    await rejectSession({ apiClient });
 
     expect(device.storage.valuesByKey.get(STORAGE_KEY)).toContain(NOTE);
   });
@@ -147,8 +148,7 @@ it('deletes an unsent note with the account', async () => {
   await saveNote(NOTE);
   await pressButton('Go back');
 
-  await openTab('Account');
-  await pressAndConfirm('Delete my data');
+  await deleteAccount();
 
   expect(device.storage.valuesByKey.has(STORAGE_KEY)).toBe(false);
 });

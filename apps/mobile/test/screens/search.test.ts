@@ -1,18 +1,14 @@
 import { NAIROBI_CENTER } from '@house-hunting/domain/geography/coordinates';
 import { screen } from '@testing-library/react-native';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, LISTING_TITLE, START_TIME } from '../factories';
-import { renderSignedInApp, type TestApp } from '../render-app';
+import { type TestApp } from '../render-app';
+import { renderBrowse } from '../render-browse';
 import { SEARCH_FIELD_LABEL, submitSearch, typeSearch } from '../search-actions';
 import { enterText, pressButton, pressElement } from '../user-actions';
 
 const RUAKA = 'Ruaka, Kiambu';
 const KINOO = 'Kinoo, Kiambu';
 const EMPTY_PAGE = { listings: [], listingCount: 0, nextCursor: null };
-
-function renderBrowse(listings = [createListing()]) {
-  return renderSignedInApp({ apiClient: createInMemoryApiClient({ listings }) });
-}
 
 function expectLastSearch({ apiClient }: TestApp, expectedParameters: object) {
   expect(apiClient.searchListings).toHaveBeenLastCalledWith({ sort: 'newest', ...expectedParameters }, undefined);
@@ -42,7 +38,7 @@ describe('a typed search', () => {
     expectLastSearch(app, { areas: [KINOO] });
   });
 
-  it('leaves the previous area when it rules it out', async () => {
+  it('removes the previous area when it excludes it', async () => {
     const app = await renderBrowse();
     await submitSearch('ruaka');
 
@@ -150,7 +146,7 @@ it('sets several bedroom counts, water, toilet and furnished in Filters', async 
 });
 
 it('creates an alert with the filters of the search', async () => {
-  const { apiClient } = await renderBrowse([]);
+  const { apiClient } = await renderBrowse({ listings: [] });
   apiClient.createSearchAlert.mockResolvedValue({ id: '1', filters: {}, expiresAt: START_TIME });
   await submitSearch('furnished 2+ Ruaka or Kinoo own toilet');
 
@@ -192,7 +188,7 @@ describe('unmatched text', () => {
 
 describe('an empty result', () => {
   async function renderOutdatedEmptyResult() {
-    const { apiClient } = await renderBrowse([]);
+    const { apiClient } = await renderBrowse({ listings: [] });
     await submitSearch('ruaka');
     apiClient.state.listings = [createListing()];
   }
@@ -221,7 +217,7 @@ describe('an empty result', () => {
   ])(
     'of "%s" leads to the nearest price (isOutsideAreas=%s)',
     async (text, isOutsideAreas, expectedText, expectedFilters) => {
-      const app = await renderBrowse([]);
+      const app = await renderBrowse({ listings: [] });
       app.apiClient.getNearestRent.mockResolvedValueOnce({ rentKes: 7500, isOutsideAreas });
       await submitSearch(text);
       expect(screen.getByText(expectedText)).toBeOnTheScreen();

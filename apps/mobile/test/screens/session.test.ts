@@ -5,34 +5,12 @@ import { DEFAULT_PREFERENCES } from '../../src/api/storage/preferences';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, createPaidBooking, createUser, LISTING_ID, LISTING_TITLE } from '../factories';
 import { createDeviceWithStorageV1 } from '../fixtures/storage-v1';
-import { renderApp, renderSignedInApp, type TestApp } from '../render-app';
-import { advanceTime, dispatchEvent, enterText, openTab, pressAndConfirm, pressButton } from '../user-actions';
+import { completeSignIn, requestCode } from '../guest-actions';
+import { renderApp, renderSignedInApp, renderWithState } from '../render-app';
+import { deleteAccount, rejectSession, signOut } from '../session-actions';
+import { advanceTime, dispatchEvent, openTab, pressButton } from '../user-actions';
 
 const LISTING_URL = `https://api.example.com/homes/${LISTING_ID}`;
-
-async function requestCode(phone = '0712 345 678') {
-  await enterText('Phone number', phone);
-  await pressButton('Send code');
-}
-
-async function signIn(code = '123456') {
-  await requestCode();
-  await enterText('6-digit code', code);
-}
-
-async function signOut() {
-  await openTab('Account');
-  await pressAndConfirm('Sign out');
-}
-
-async function deleteAccount() {
-  await openTab('Account');
-  await pressAndConfirm('Delete my data');
-}
-
-function rejectSession({ apiClient }: TestApp) {
-  return dispatchEvent(() => apiClient.emitEvent({ type: 'session_rejected' }));
-}
 
 describe('requesting a code', () => {
   it('sends nothing for an invalid number', async () => {
@@ -78,7 +56,7 @@ describe('entering a code', () => {
   it('accepts six autofilled digits that start with 0', async () => {
     const { apiClient } = await renderApp();
 
-    await signIn('012345');
+    await completeSignIn('012345');
 
     expect(apiClient.verifyCode).toHaveBeenCalledWith({ phone: '+254712345678', code: '012345' });
     expect(screen.getByRole('tab', { name: 'Browse' })).toBeSelected();
@@ -87,7 +65,7 @@ describe('entering a code', () => {
   it('stores the token only in secure storage', async () => {
     const { device } = await renderApp();
 
-    await signIn();
+    await completeSignIn();
     await dispatchEvent(() => device.setForeground(false));
 
     expect(JSON.stringify([...device.secureStorage.valuesByKey])).toContain('new-token');
@@ -101,7 +79,7 @@ describe('entering a code', () => {
     const { apiClient } = await renderApp();
     apiClient.verifyCode.mockRejectedValue(new ApiError(errorCode));
 
-    await signIn();
+    await completeSignIn();
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -109,7 +87,7 @@ describe('entering a code', () => {
   it('ends a lockout that elapsed while the phone slept', async () => {
     const { apiClient, device } = await renderApp();
     apiClient.verifyCode.mockRejectedValue(new ApiError('sign_in_locked', 'Locked', { retryAfterSeconds: 600 }));
-    await signIn();
+    await completeSignIn();
     await dispatchEvent(() => device.setForeground(false));
     // No timer fires, as during Android's deep sleep.
     jest.setSystemTime(Date.now() + 600_000);
@@ -122,7 +100,7 @@ describe('entering a code', () => {
   it('counts a lockout down', async () => {
     const { apiClient } = await renderApp();
     apiClient.verifyCode.mockRejectedValue(new ApiError('sign_in_locked', 'Locked', { retryAfterSeconds: 600 }));
-    await signIn();
+    await completeSignIn();
 
     await advanceTime(5000);
 
@@ -135,7 +113,7 @@ describe('a link to a listing', () => {
   it('opens after a new user skips the name', async () => {
     const apiClient = createInMemoryApiClient({ listings: [createListing()], user: createUser({ displayName: '' }) });
     const { device } = await renderApp({ apiClient });
-    await signIn();
+    await completeSignIn();
     await dispatchEvent(() => device.openDeepLink(LISTING_URL));
 
     await pressButton('Skip for now');
@@ -191,7 +169,7 @@ describe('ending a session', () => {
   });
 
   it('signs out while the server is unreachable', async () => {
-    await renderSignedInApp({ apiClient: createInMemoryApiClient({ isReachable: false }) });
+    await renderWithState({ isReachable: false });
 
     await signOut();
 
@@ -201,7 +179,7 @@ describe('ending a session', () => {
   it('lists the drafts again when the same user signs in after a 401', async () => {
     await rejectSession(await renderApp({ device: createDeviceWithStorageV1() }));
 
-    await signIn();
+    await completeSignIn();
     await openTab('My Listings');
 
     expect(screen.getByText('Bedsitter near the stage')).toBeOnTheScreen();
@@ -212,19 +190,19 @@ describe('ending a session', () => {
     await rejectSession(app);
     app.apiClient.state.user = createUser({ id: 'user-2' });
 
-    await signIn();
+    await completeSignIn();
     await openTab('My Listings');
 
     expect(screen.getByText('No listings yet.')).toBeOnTheScreen();
   });
 
   it("does not show a user's cached bookings to the next user", async () => {
-    const app = await renderSignedInApp({ apiClient: createInMemoryApiClient({ bookings: [createPaidBooking()] }) });
+    const app = await renderWithState({ bookings: [createPaidBooking()] });
     await rejectSession(app);
     app.apiClient.state.user = createUser({ id: 'user-2' });
     app.apiClient.listBookings.mockRejectedValue(new ApiError('offline'));
 
-    await signIn();
+    await completeSignIn();
     await openTab('My Bookings');
 
     expect(screen.getByText('No connection')).toBeOnTheScreen();
@@ -233,9 +211,7 @@ describe('ending a session', () => {
 
 it('deletes the exported data file on sign-out', async () => {
   const { device } = await renderSignedInApp();
-  await openTab('Account');
-
-  await pressAndConfirm('Sign out');
+  await signOut();
 
   expect(device.deleteSharedFiles).toHaveBeenCalled();
 });

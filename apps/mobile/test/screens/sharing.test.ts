@@ -1,11 +1,12 @@
 import { getComparisonPath } from '@house-hunting/domain/links/shared-links';
 import { screen } from '@testing-library/react-native';
-import { createFakeDevice } from '../create-fake-device';
+import { compareSavedListings } from '../comparison-actions';
 import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, LISTING_ID, LISTING_TITLE } from '../factories';
+import { createLinkedDevice } from '../guest-actions';
 import { renderApp, renderSignedInApp } from '../render-app';
 import { renderOwnListing, selectListingAction } from '../render-own-listing';
-import { pressButton, pressElement } from '../user-actions';
+import { pressButton } from '../user-actions';
 
 const API_URL = 'https://api.example.com';
 const IDS = [1, 2, 3].map((number) => `00000000-0000-4000-8000-00000000000${number}`);
@@ -13,8 +14,7 @@ const LISTINGS = IDS.map((id, index) => createListing({ id, title: `Home ${index
 
 /** Launches the app from the link of a comparison of `IDS`, without a session. */
 async function openComparisonLink(listings) {
-  const device = createFakeDevice();
-  device.links.getInitialUrl.mockResolvedValue(API_URL + getComparisonPath(IDS));
+  const device = createLinkedDevice(API_URL + getComparisonPath(IDS));
   await renderApp({ device, apiClient: createInMemoryApiClient({ listings }) });
 }
 
@@ -22,11 +22,7 @@ describe('a comparison', () => {
   it('is shared as a link of its ids only', async () => {
     const state = { listings: LISTINGS, savedListingIds: IDS, notesByListingId: { [IDS[0]]: 'Close to Mum' } };
     const { device } = await renderSignedInApp({ apiClient: createInMemoryApiClient(state) });
-    await pressButton('Saved homes');
-    await pressButton('Compare homes');
-    await pressElement('checkbox', /Home 2/);
-    await pressElement('checkbox', /Home 1/);
-    await pressButton('Compare 2 homes');
+    await compareSavedListings(['Home 2', 'Home 1']);
 
     await pressButton('Share');
 

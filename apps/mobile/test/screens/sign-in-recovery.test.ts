@@ -1,26 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { renderApp, renderSignedInApp, restartApp, type TestApp } from '../render-app';
-import { advanceTime, dispatchEvent, enterText, openTab, pressAndConfirm, pressButton } from '../user-actions';
+import { restoreConnection } from '../device-actions';
+import { requestCode } from '../guest-actions';
+import { renderApp, renderWithState, restartApp } from '../render-app';
+import { signOut } from '../session-actions';
+import { advanceTime, dispatchEvent, enterText, pressButton } from '../user-actions';
 
 const HOURLY_LIMIT_ERROR = new ApiError('code_rate_limited', 'Limited', { retryAfterSeconds: 3300 });
 
-async function submitNumber(buttonName: string) {
+async function openCodeEntry() {
   await enterText('Phone number', '0712 345 678');
-  await pressButton(buttonName);
-}
-
-function restoreConnection({ apiClient }: TestApp) {
-  apiClient.state.isReachable = true;
-  return advanceTime(6000);
+  await pressButton('I already have a code');
 }
 
 describe('a code that the user already has', () => {
   it.each([new ApiError('timeout'), HOURLY_LIMIT_ERROR])('signs in after a $code error', async (error) => {
     const { apiClient } = await renderApp();
     apiClient.sendCode.mockRejectedValue(error);
-    await submitNumber('Send code');
+    await requestCode();
 
     await pressButton('I already have a code');
     await enterText('6-digit code', '123456');
@@ -30,10 +27,10 @@ describe('a code that the user already has', () => {
 
   it('is not replaced after a restart', async () => {
     const app = await renderApp();
-    await submitNumber('Send code');
+    await requestCode();
     await restartApp(app);
 
-    await submitNumber('I already have a code');
+    await openCodeEntry();
 
     expect(screen.getByText(/^Use the newest code for/)).toBeOnTheScreen();
     expect(app.apiClient.sendCode).toHaveBeenCalledTimes(1);
@@ -49,7 +46,7 @@ describe('a code that the user already has', () => {
 
   it('can be replaced at once', async () => {
     await renderApp();
-    await submitNumber('I already have a code');
+    await openCodeEntry();
 
     await pressButton('Send a new code');
 
@@ -59,7 +56,7 @@ describe('a code that the user already has', () => {
 
 it('does not claim to have sent a code past the hourly limit', async () => {
   const { apiClient } = await renderApp();
-  await submitNumber('Send code');
+  await requestCode();
   await pressButton('Change');
   apiClient.sendCode.mockRejectedValue(HOURLY_LIMIT_ERROR);
 
@@ -72,7 +69,7 @@ it('does not claim to have sent a code past the hourly limit', async () => {
 describe('a code that could not be checked', () => {
   async function enterCodeOffline() {
     const app = await renderApp();
-    await submitNumber('Send code');
+    await requestCode();
     app.apiClient.state.isReachable = false;
     await enterText('6-digit code', '123456');
     return app;
@@ -92,7 +89,7 @@ describe('a code that could not be checked', () => {
 
   it('signs in with Try again after a timeout', async () => {
     const { apiClient } = await renderApp();
-    await submitNumber('Send code');
+    await requestCode();
     apiClient.verifyCode.mockRejectedValueOnce(new ApiError('timeout'));
     await enterText('6-digit code', '123456');
 
@@ -104,7 +101,7 @@ describe('a code that could not be checked', () => {
 
 it('does not submit an incorrect code again on reconnection', async () => {
   const { apiClient, device } = await renderApp();
-  await submitNumber('Send code');
+  await requestCode();
   apiClient.verifyCode.mockRejectedValue(new ApiError('code_incorrect'));
   await enterText('6-digit code', '123456');
 
@@ -116,9 +113,8 @@ it('does not submit an incorrect code again on reconnection', async () => {
 
 describe('the token of an offline sign-out', () => {
   async function signOutOffline() {
-    const app = await renderSignedInApp({ apiClient: createInMemoryApiClient({ isReachable: false }) });
-    await openTab('Account');
-    await pressAndConfirm('Sign out');
+    const app = await renderWithState({ isReachable: false });
+    await signOut();
     app.apiClient.signOut.mockClear();
     return app;
   }

@@ -5,7 +5,7 @@ import {
   createDispute,
   createFailedBooking,
   createListing,
-  createListingReview,
+  createNotification,
   createPaidBooking,
   createPendingBooking,
   createUnlockedListing,
@@ -14,30 +14,13 @@ import {
   LISTING_TITLE,
   START_TIME,
 } from '../factories';
-import type { ServerState } from '../in-memory-api/in-memory-server';
-import { renderSignedInApp, restartApp, type TestApp } from '../render-app';
-import {
-  advanceTime,
-  dispatchEvent,
-  enterText,
-  openListItem,
-  openTab,
-  pressButton,
-  pressElement,
-} from '../user-actions';
+import { renderSignedInApp, renderWithState, restartOffline } from '../render-app';
+import { renderBrowse } from '../render-browse';
+import { createVerifierClient, renderDisputeCase, renderListingReview, renderOverview } from '../render-review';
+import { advanceTime, enterText, openListItem, openTab, pressButton, pressElement } from '../user-actions';
 
 /** An enum value that only a newer server knows. */
 const UNKNOWN = 'from_newer_server' as never;
-
-function renderWithState(state: Partial<ServerState>) {
-  return renderSignedInApp({ apiClient: createInMemoryApiClient(state) });
-}
-
-async function restartOffline(app: TestApp) {
-  await dispatchEvent(() => app.device.setForeground(false));
-  app.apiClient.state.isReachable = false;
-  await restartApp(app);
-}
 
 describe('a cached booking', () => {
   const resolvedDispute = createDispute({ status: UNKNOWN, resolvedAt: START_TIME });
@@ -99,18 +82,11 @@ it('restores a session with an unknown role', async () => {
 
 it('shows the other cached notifications beside one of an unknown type', async () => {
   const apiClient = createInMemoryApiClient();
-  const fields = {
-    listingId: null,
-    listingTitle: null,
-    bookingId: null,
-    note: null,
-    isRead: true,
-    createdAt: START_TIME,
-  };
+  const fields = { listingId: null, listingTitle: null, bookingId: null, isRead: true };
   apiClient.listNotifications.mockResolvedValue({
     notifications: [
-      { ...fields, id: 2, type: UNKNOWN },
-      { ...fields, id: 1, type: 'refund_sent' },
+      createNotification({ ...fields, id: 2, type: UNKNOWN }),
+      createNotification({ ...fields, id: 1, type: 'refund_sent' }),
     ],
     unreadCount: 0,
     nextCursor: null,
@@ -133,7 +109,7 @@ describe('a listing', () => {
     { field: 'availability', changes: { availability: UNKNOWN }, expectedText: "This home can't be booked right now." },
     { field: 'contact role', changes: { contactRoles: [UNKNOWN] }, expectedText: /the contact's phone number/ },
   ])('opens with an unknown $field', async ({ changes, expectedText }) => {
-    const { apiClient } = await renderWithState({ listings: [createListing()] });
+    const { apiClient } = await renderBrowse();
     apiClient.state.listings = [createListing(changes)];
 
     await openListItem(LISTING_TITLE);
@@ -173,48 +149,16 @@ it('lists a search alert with an unknown amenity and size', async () => {
 });
 
 describe('Review', () => {
-  const createVerifierClient = () => createInMemoryApiClient({ user: createUser({ role: 'verifier' }) });
-
-  async function renderReviewTab(apiClient: TestApp['apiClient']) {
-    await renderSignedInApp({ apiClient });
-    await openTab('Review');
-  }
-
   it('warns about a flag of an unknown kind', async () => {
-    const apiClient = createVerifierClient();
-    const queueItem = { ...createListing(), submittedAt: START_TIME, wasApproved: false, reviewFlagCount: 1 };
-    apiClient.listReviewQueue.mockResolvedValue({ listings: [queueItem], nextCursor: null });
-    apiClient.getListingReview.mockResolvedValue({ ...createListingReview(), reviewFlags: [{ kind: UNKNOWN }] });
-    await renderReviewTab(apiClient);
-    await pressButton(/^Listings/);
-
-    await openListItem(LISTING_TITLE);
+    await renderListingReview({ reviewFlags: [{ kind: UNKNOWN }] });
 
     expect(screen.getByText('Another warning')).toBeOnTheScreen();
   });
 
   it('opens a dispute with an unknown reason, origin and status', async () => {
-    const apiClient = createVerifierClient();
     const dispute = createDispute({ reason: UNKNOWN, origin: UNKNOWN, status: UNKNOWN });
-    const disputeCase = {
-      dispute,
-      booking: createPaidBooking(),
-      bookedTerms: null,
-      viewingEvents: [],
-      listerReply: null,
-      isListingDeleted: false,
-      seeker: null,
-      lister: null,
-    };
-    apiClient.listOpenDisputes.mockResolvedValue({
-      disputes: [{ ...dispute, listing: createListing(), isRefundDue: false }],
-      nextCursor: null,
-    });
-    apiClient.getDisputeCase.mockResolvedValue(disputeCase);
-    await renderReviewTab(apiClient);
-    await pressButton(/^Disputes/);
 
-    await openListItem(LISTING_TITLE);
+    await renderDisputeCase({ dispute, lister: null });
 
     expect(screen.getByText('Already decided: other outcome')).toBeOnTheScreen();
   });
@@ -230,7 +174,7 @@ describe('Review', () => {
       createdAt: START_TIME,
     };
     apiClient.listListingReports.mockResolvedValue({ listingReports: [report], nextCursor: null });
-    await renderReviewTab(apiClient);
+    await renderOverview(apiClient);
 
     await pressButton(/^Reports/);
 
@@ -245,7 +189,7 @@ describe('Review', () => {
       unmatchedTransactions: [],
       nextCursor: null,
     });
-    await renderReviewTab(apiClient);
+    await renderOverview(apiClient);
     await pressButton('Find a payment or lister');
 
     await enterText('Receipt, phone or booking number', 'SBK7XY12AB');

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../src/api/api-error';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createDispute, createListing, createPaidBooking, LISTING_TITLE, START_TIME } from '../factories';
-import { renderSignedInApp, restartApp } from '../render-app';
+import { renderWithState, restartApp } from '../render-app';
 import { openBookingScreen, renderBookingScreen } from '../render-booking';
 import { advanceTime, openListItem, pressButton, pressElement } from '../user-actions';
 
@@ -172,7 +171,7 @@ describe('a listing', () => {
       },
       listerAnswerRate: { answeredCount: 9, bookingCount: 10 },
     });
-    await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [listing] }) });
+    await renderWithState({ listings: [listing] });
     await openListItem(LISTING_TITLE);
   }
 

@@ -2,11 +2,11 @@ import type { Booking } from '@house-hunting/domain/bookings/booking-schemas';
 import type { Viewing } from '@house-hunting/domain/viewings/viewing-schemas';
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
-import { createDispute, createListing, createPaidBooking, LISTING_TITLE, START_TIME } from '../factories';
-import { renderSignedInApp, restartApp } from '../render-app';
+import { createDispute, createPaidBooking, START_TIME } from '../factories';
+import { renderWithState, restartOffline } from '../render-app';
 import { openBookingScreen, renderBookingScreen } from '../render-booking';
-import { advanceTime, dispatchEvent, openListItem, openTab, pressButton, pressElement } from '../user-actions';
+import { renderPayScreen } from '../render-browse';
+import { advanceTime, dispatchEvent, openTab, pressButton, pressElement } from '../user-actions';
 
 // START_TIME is Saturday 9 January, 9 am in Nairobi.
 const BOOKING_ID = createPaidBooking().id;
@@ -22,13 +22,6 @@ function renderBooking(overrides: Partial<Booking> = {}) {
 }
 
 describe('Pay', () => {
-  async function renderPayScreen() {
-    const app = await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [createListing()] }) });
-    await openListItem(LISTING_TITLE);
-    await pressButton('Book');
-    return app;
-  }
-
   it('says when the reservation would end', async () => {
     await renderPayScreen();
 
@@ -135,10 +128,8 @@ describe('the viewing card', () => {
 
   it('keeps the slot after an offline restart, and says that it may have changed', async () => {
     const app = await renderBooking({ viewing: createViewing() });
-    await dispatchEvent(() => app.device.setForeground(false));
-    app.apiClient.state.isReachable = false;
 
-    await restartApp(app);
+    await restartOffline(app);
     await openBookingScreen();
 
     expect(screen.getByText('Today, 12 to 4 pm')).toBeOnTheScreen();
@@ -200,14 +191,14 @@ it.each<[string, Partial<Booking>]>([
   ['Reservation ended', { status: 'expired', outcomeDueAt: START_TIME }],
   ['You took this home', { status: 'expired', endReason: 'let_to_seeker' }],
 ])('My Bookings says %j for %j', async (expectedText, overrides) => {
-  await renderSignedInApp({ apiClient: createInMemoryApiClient({ bookings: [createPaidBooking(overrides)] }) });
+  await renderWithState({ bookings: [createPaidBooking(overrides)] });
 
   await openTab('My Bookings');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('names the day of a viewing correctly after the phone has slept overnight', async () => {
+it('names the day of a viewing correctly after the phone was suspended overnight', async () => {
   const { device } = await renderBooking({ viewing: createViewing({ date: '2027-01-10', status: 'confirmed' }) });
   await dispatchEvent(() => device.setForeground(false));
   // No timer fires, as during Android's deep sleep.

@@ -2,9 +2,9 @@ import { listingSummarySchema } from '@house-hunting/domain/listings/listing-sch
 import type { Ride } from '@house-hunting/domain/search/commute-schemas';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/api/api-error';
-import { createInMemoryApiClient } from '../create-in-memory-api-client';
 import { createListing, LISTING_TITLE } from '../factories';
-import { renderSignedInApp, restartApp, type TestApp } from '../render-app';
+import { restartApp, type TestApp } from '../render-app';
+import { renderBrowse } from '../render-browse';
 import { submitSearch, typeSearch } from '../search-actions';
 import { advanceTime, enterText, openListItem, pressButton, pressElement } from '../user-actions';
 
@@ -14,10 +14,6 @@ const SOURCE = { name: 'Digital Matatus', year: 2019 };
 const FIRST_RIDE = { routes: ['107'], fromStage: 'Ruaka', toStage: 'Odeon', walkBeforeKm: 0.2, walkAfterKm: 0.3 };
 const SECOND_RIDE = { routes: ['7C'], fromStage: 'Kencom', toStage: 'NHIF', walkBeforeKm: 0.3, walkAfterKm: 0.6 };
 const DELAY_MS = 500;
-
-function renderBrowse(listings = [createListing()]) {
-  return renderSignedInApp({ apiClient: createInMemoryApiClient({ listings }) });
-}
 
 async function setWorkplace(text = 'Upper Hill') {
   await typeSearch(text);
@@ -82,7 +78,7 @@ describe('setting the workplace', () => {
   });
 
   it('is offered by an empty result', async () => {
-    const app = await renderBrowse([]);
+    const app = await renderBrowse({ listings: [] });
     await submitSearch('Upper Hill 18k');
 
     await pressButton('I work in Upper Hill');
@@ -138,7 +134,7 @@ describe('with a workplace', () => {
   });
 
   it('leaves it out of an alert without maxRides', async () => {
-    const { apiClient } = await renderBrowse([]);
+    const { apiClient } = await renderBrowse({ listings: [] });
     await setWorkplace('Upper Hill 18k');
 
     await pressButton('Tell me when one is listed');
@@ -162,7 +158,7 @@ describe('with a workplace', () => {
 });
 
 describe("a listing's commute", () => {
-  async function openListing(rides: Ride[], workplaceName = 'Upper Hill') {
+  async function renderCommute(rides: Ride[], workplaceName = 'Upper Hill') {
     const { apiClient } = await renderBrowse();
     if (rides.length > 0)
       apiClient.listCommutes.mockResolvedValue({ commutes: [{ distanceKm: 11, rides }], source: SOURCE });
@@ -179,15 +175,15 @@ describe("a listing's commute", () => {
   });
 
   it('gives the stages of one ride, with the source and its year', async () => {
-    await openListing([FIRST_RIDE]);
+    await renderCommute([FIRST_RIDE]);
 
     expect(screen.getByText('To Ruaka stage')).toBeOnTheScreen();
     expect(screen.getByText('From Odeon stage')).toBeOnTheScreen();
     expect(screen.getByText('Routes from Digital Matatus, 2019. Ask at the stage.')).toBeOnTheScreen();
   });
 
-  it('names the place to change between two rides', async () => {
-    await openListing([FIRST_RIDE, SECOND_RIDE]);
+  it('names the stage to change at between two rides', async () => {
+    await renderCommute([FIRST_RIDE, SECOND_RIDE]);
 
     expect(screen.getByText('Change at Odeon')).toBeOnTheScreen();
     expect(screen.getByText('Walk 300 m to Kencom stage')).toBeOnTheScreen();
@@ -198,7 +194,7 @@ describe("a listing's commute", () => {
     ['Upper Hill', "In a straight line. We don't know a matatu route from here."],
     ['Nyali', 'In a straight line'],
   ])('without a ride to %s says "%s"', async (workplaceName, expectedText) => {
-    await openListing([], workplaceName);
+    await renderCommute([], workplaceName);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
