@@ -41,6 +41,27 @@ describe('uploadPhoto', () => {
     expect(sizes).toMatchObject([200, 400, 720, 1600].map((width) => ({ format: 'webp', width })));
   });
 
+  it('crops a portrait photo to a square with fewer pixels than a landscape one', async ({ server }) => {
+    const photo = await uploadImage(server, createImage(1200, 1600).png());
+
+    expect(await getPhotoMetadata(server, photo, 'medium')).toMatchObject({ width: 576, height: 576 });
+  });
+
+  it.for([
+    { height: 1000, expectedTop: 100 },
+    { height: 1200, expectedTop: 270 },
+    { height: 1600, expectedTop: 510 },
+  ])('crops a photo of 900 × $height px from row $expectedTop', async ({ height, expectedTop }, { server }) => {
+    const bottom = height - expectedTop - 900;
+    const image = createImage(900, 900).extend({ top: expectedTop, bottom, background: 'red' });
+
+    const photo = await uploadImage(server, image.png());
+
+    const bytes = await callApi(server, null, 'GET', `/photos/${photo.id}?size=medium`);
+    const [redChannel] = (await sharp(bytes).stats()).channels;
+    expect(redChannel.max).toBeLessThan(20);
+  });
+
   it('applies the EXIF orientation', async ({ server }) => {
     const photo = await uploadImage(server, createImage(80, 40).withMetadata({ orientation: 6 }).jpeg());
 

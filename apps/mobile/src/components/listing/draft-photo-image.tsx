@@ -6,6 +6,9 @@ import type { DraftPhoto } from '../../api/storage/listing-drafts';
 import { useDevice } from '../../device/device-context';
 import { ListingPhoto } from './listing-photo';
 
+/** Approximates the server's crop, which keeps the lower part of a portrait photo. */
+const CONTENT_POSITION = { top: '70%', left: '50%' };
+
 /** Prefers the copy on the phone, which costs no data. */
 export function DraftPhotoImage({
   photo,
@@ -29,6 +32,7 @@ export function DraftPhotoImage({
     <View style={[styles.frame, style]}>
       <Image
         source={{ uri: device.photos.getPhotoUri(photo.photoKey) }}
+        contentPosition={CONTENT_POSITION}
         accessibilityLabel=""
         style={StyleSheet.absoluteFill}
       />

@@ -20,11 +20,15 @@ const MAX_EDGE_PX = 16_384;
 const JPEG_QUALITY = 75;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
-// Cards and carousels crop to about 4:3, so the smaller sizes omit the pixels that would not be displayed.
-const ENCODINGS: Record<PhotoSize, { resize: ResizeOptions; quality: number }> = {
-  thumbnail: { resize: { width: 200, height: 200 }, quality: 65 },
-  small: { resize: { width: 400, height: 300 }, quality: 55 },
-  medium: { resize: { width: 720, height: 540 }, quality: 70 },
+// A room's floor and fittings lie below the middle of a portrait photo, whose upper half is mostly wall and ceiling.
+const PORTRAIT_FOCUS_HEIGHT_RATIO = 0.6;
+
+// Cards and carousels crop to about 4:3, so the smaller sizes omit the pixels that would not be displayed. A portrait
+// photo becomes a square of `portraitEdgePx`, which keeps more of its height in no more bytes.
+const ENCODINGS: Record<PhotoSize, { resize: ResizeOptions; portraitEdgePx?: number; quality: number }> = {
+  thumbnail: { resize: { width: 200, height: 200 }, portraitEdgePx: 190, quality: 65 },
+  small: { resize: { width: 400, height: 300 }, portraitEdgePx: 320, quality: 55 },
+  medium: { resize: { width: 720, height: 540 }, portraitEdgePx: 576, quality: 70 },
   large: { resize: { width: MAX_PHOTO_EDGE_PX, height: MAX_PHOTO_EDGE_PX, fit: 'inside' }, quality: 72 },
 };
 
@@ -64,6 +68,23 @@ async function decodePhoto(bytes: Buffer): Promise<Sharp> {
   return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
 }
 
+/** Returns undefined unless `image` is a portrait. */
+async function cropPortraitToSquare(image: Sharp): Promise<Sharp | undefined> {
+  const { width, height } = await image.metadata();
+  if (height <= width) return undefined;
+  const top = Math.min(Math.round(height * PORTRAIT_FOCUS_HEIGHT_RATIO - width / 2), height - width);
+  return image.clone().extract({ left: 0, top, width, height: width });
+}
+
+function encodeSize(size: PhotoSize, image: Sharp, portraitSquare: Sharp | undefined): Promise<Buffer> {
+  const { resize, portraitEdgePx, quality } = ENCODINGS[size];
+  const resizedImage =
+    portraitSquare && portraitEdgePx
+      ? portraitSquare.clone().resize({ width: portraitEdgePx, withoutEnlargement: true })
+      : image.clone().resize({ ...resize, withoutEnlargement: true });
+  return resizedImage.webp({ quality }).toBuffer();
+}
+
 async function calculateThumbhash(image: Sharp): Promise<string> {
   const { data, info } = await image.clone().resize(40, 30).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
@@ -72,19 +93,14 @@ async function calculateThumbhash(image: Sharp): Promise<string> {
 export function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
   return limitConcurrency(async () => {
     const image = await decodePhoto(bytes);
+    const portraitSquare = await cropPortraitToSquare(image);
     const files = [];
-    for (const size of PHOTO_SIZES) {
-      const { resize, quality } = ENCODINGS[size];
-      files.push({
-        size,
-        bytes: await image
-          .clone()
-          .resize({ ...resize, withoutEnlargement: true })
-          .webp({ quality })
-          .toBuffer(),
-      });
-    }
-    return { files, thumbhash: await calculateThumbhash(image), perceptualHash: await calculatePerceptualHash(image) };
+    for (const size of PHOTO_SIZES) files.push({ size, bytes: await encodeSize(size, image, portraitSquare) });
+    return {
+      files,
+      thumbhash: await calculateThumbhash(portraitSquare ?? image),
+      perceptualHash: await calculatePerceptualHash(image),
+    };
   });
 }
 
