@@ -23,6 +23,7 @@ h1 + p { margin-bottom: 12px; }
   background: var(--surface); }
 .tiles b { display: block; }
 .tiles svg { display: block; margin-bottom: 6px; color: var(--primary); }
+.tiles :only-child svg { float: left; margin: 10px 12px 10px 0; }
 .notice { display: flex; gap: 10px; margin: 12px 0; padding: 12px 14px; border-radius: 14px; font-size: 14px;
   background: var(--surface); }
 .notice b { display: block; }
