@@ -15,7 +15,6 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { ReasonSheet } from '../reason-sheet';
 import { useApplyDecision } from '../review-queries';
-import { TakeDownSheet } from './take-down-sheet';
 
 function getRejectionMessage({ listing, openReports }: ListingReview): string {
   if (listing.lockedUnitCount === 0) return t('review.verdict.rejectMessage');
@@ -29,16 +28,22 @@ interface DecisionFooterProps {
   /** Called when the listing has changed since it was loaded. */
   onConflict(): Promise<unknown>;
   onDecided(): void;
+  onTakeDown(): void;
 }
 
-export function DecisionFooter({ review, canApprove, onConflict, onDecided }: DecisionFooterProps): ReactElement {
+export function DecisionFooter({
+  review,
+  canApprove,
+  onConflict,
+  onDecided,
+  onTakeDown,
+}: DecisionFooterProps): ReactElement {
   const { t } = useTranslation();
   const { listing } = review;
   const apiClient = useApiClient();
   const applyDecision = useApplyDecision();
   const isOffline = useIsOffline();
-  const [openSheet, setOpenSheet] = useState<'reject' | 'takeDown'>();
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const [isRejectSheetOpen, setIsRejectSheetOpen] = useState(false);
 
   async function decideReview(approve: boolean, reason?: ModerationReasonInput): Promise<void> {
     try {
@@ -67,33 +72,30 @@ export function DecisionFooter({ review, canApprove, onConflict, onDecided }: De
             variant="destructive"
             fill
             isDisabled={isOffline}
-            onPress={() => setOpenSheet('reject')}
+            onPress={() => setIsRejectSheetOpen(true)}
           />
           <ActionButton label={t('review.verdict.approve')} fill action={approveAction} isDisabled={!canApprove} />
         </Row>
       )}
-      {isTakenDown ? (
-        <Text weight="bold">{t('review.verdict.alreadyTakenDown')}</Text>
-      ) : (
+      {isTakenDown && <Text weight="bold">{t('review.verdict.alreadyTakenDown')}</Text>}
+      {!isPending && !isTakenDown && (
         <Button
           label={t('review.verdict.takeDown')}
-          variant={isPending ? 'secondary' : 'destructive'}
-          isSmall={isPending}
+          variant="destructive"
           isDisabled={isOffline}
-          onPress={() => setOpenSheet('takeDown')}
+          onPress={onTakeDown}
         />
       )}
-      {openSheet === 'reject' && (
+      {isRejectSheetOpen && (
         <ReasonSheet
           title={t('review.verdict.rejectTitle')}
           message={getRejectionMessage(review)}
           actionLabel={t('review.verdict.reject')}
           presetCodes={REJECTION_REASON_CODES}
           onSubmit={(reason) => decideReview(false, reason)}
-          onClose={closeSheet}
+          onClose={() => setIsRejectSheetOpen(false)}
         />
       )}
-      {openSheet === 'takeDown' && <TakeDownSheet review={review} onConflict={onConflict} onClose={closeSheet} />}
     </ScreenFooter>
   );
 }

@@ -2,9 +2,11 @@ import { formatTypeAndArea } from '@house-hunting/domain/listings/listing-texts'
 import type { UnlockedListing } from '@house-hunting/domain/listings/unlocked-listing-schemas';
 import { formatKes } from '@house-hunting/domain/money/kes';
 import type { ListingReview } from '@house-hunting/domain/reviews/review-schemas';
+import BanIcon from 'lucide-react-native/icons/ban';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../../api/api-context';
 import { useCurrentDetails } from '../../../api/shared-queries';
 import { useApiQuery, type ApiQuery, type MutableQuery } from '../../../api/use-api-query';
 import { useServerTime } from '../../../api/use-server-time';
@@ -30,19 +32,23 @@ import { OpenReportNotice } from './open-report-notice';
 import { QueueReasonNotice } from './queue-reason-notice';
 import { ReviewFlagNotice } from './review-flag-notice';
 import { formatSubmission } from './review-queue-list';
+import { TakeDownSheet } from './take-down-sheet';
 
 function ReviewContent({
   review,
   detailsQuery,
   onReportDismissed,
+  onTakeDown,
 }: {
   review: ListingReview;
   detailsQuery: ApiQuery<UnlockedListing>;
   onReportDismissed(reportId: string): void;
+  onTakeDown(): void;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime();
+  const isOffline = useIsOffline();
   const { listing, lister, approvedTerms } = review;
   const { data: details } = detailsQuery;
 
@@ -87,12 +93,23 @@ function ReviewContent({
           <DecisionList decisions={review.decisions} />
         </Section>
       )}
-      <MenuRow
-        icon={UserRoundIcon}
-        label={t('review.lister.view')}
-        value={lister.isSuspended ? t('review.lister.suspended') : undefined}
-        onPress={() => navigation.navigate('Lister', { listerId: lister.id })}
-      />
+      <Column>
+        <MenuRow
+          icon={UserRoundIcon}
+          label={t('review.lister.view')}
+          value={lister.isSuspended ? t('review.lister.suspended') : undefined}
+          onPress={() => navigation.navigate('Lister', { listerId: lister.id })}
+        />
+        {listing.status === 'pending' && (
+          <MenuRow
+            icon={BanIcon}
+            label={t('review.verdict.takeDown')}
+            isDestructive
+            isDisabled={isOffline}
+            onPress={onTakeDown}
+          />
+        )}
+      </Column>
       <UnlockedDetails query={detailsQuery} />
       <ListingTermsView terms={listing} />
     </>
@@ -111,6 +128,8 @@ function LoadedReview({ review, query, isFromQueue }: LoadedReviewProps): ReactE
   const detailsQuery = useCurrentDetails(review.listing);
   const { queueIds, queueLength } = useReviewQueueIds(isFromQueue);
   const queueIndex = queueIds.indexOf(review.listing.id);
+  const [isTakeDownSheetOpen, setIsTakeDownSheetOpen] = useState(false);
+  const openTakeDownSheet = (): void => setIsTakeDownSheetOpen(true);
 
   function openNextListing(): void {
     const nextListingId =
@@ -138,14 +157,23 @@ function LoadedReview({ review, query, isFromQueue }: LoadedReviewProps): ReactE
       />
       <RefreshableBody onRefresh={query.reloadData}>
         <ReloadNotice query={query} />
-        <ReviewContent review={review} detailsQuery={detailsQuery} onReportDismissed={removeReport} />
+        <ReviewContent
+          review={review}
+          detailsQuery={detailsQuery}
+          onReportDismissed={removeReport}
+          onTakeDown={openTakeDownSheet}
+        />
       </RefreshableBody>
       <DecisionFooter
         review={review}
         canApprove={detailsQuery.data !== undefined}
         onConflict={query.reloadData}
         onDecided={openNextListing}
+        onTakeDown={openTakeDownSheet}
       />
+      {isTakeDownSheetOpen && (
+        <TakeDownSheet review={review} onConflict={query.reloadData} onClose={() => setIsTakeDownSheetOpen(false)} />
+      )}
     </Screen>
   );
 }
