@@ -7,11 +7,11 @@ import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import SearchIcon from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { TabRoutes } from '../components/routes';
 import { Text } from '../ui/text';
 import { createThemedStyles, useColors } from '../ui/theme';
-import { SPACING } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 
 const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
@@ -22,11 +22,18 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Account: CircleUserRoundIcon,
 };
 
-/** Each tab is as wide as its label needs. The default bar's equal widths cut off "My Bookings" on a small phone. */
+/** The width of the longest label, "My Bookings", in bold. */
+const MAX_LABEL_WIDTH = 70;
+const MAX_FONT_SCALE = 1.1;
+
+/** The tabs have equal widths, unless that would cut off a label, as the default bar does with five on a small phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const hasEqualWidths = width / state.routes.length >= MAX_LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -42,14 +49,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         }
 
         return (
-          <Touchable key={route.key} role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={[styles.tab, hasEqualWidths && styles.equalWidth]}
+          >
             <Icon size={24} color={colors[color]} />
             <Text
               variant="badge"
               weight={isSelected ? 'bold' : 'semibold'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {t(`common.tabs.${tabName}`)}
             </Text>
@@ -64,11 +77,11 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
-      paddingHorizontal: SPACING.xs,
       borderTopWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.background,
     },
     tab: { flexGrow: 1, alignItems: 'center', gap: 3, paddingTop: 10, paddingBottom: 6 },
+    equalWidth: { flexBasis: 0 },
   }),
 );
