@@ -34,6 +34,12 @@
         outline: none;
       }
 
+      /* A covered screen keeps its layout, as on a phone. With display: none, FlashList would render every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* Gesture Handler sets touch-action: none inline, which would stop a swipe between photos. */
       [aria-label='Photos'] * {
         touch-action: pan-x !important;
