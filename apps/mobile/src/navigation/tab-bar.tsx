@@ -23,7 +23,7 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
 };
 
 /** The width of the longest label, "My Bookings", in bold. */
-const MAX_LABEL_WIDTH = 70;
+const MAX_LABEL_WIDTH = 71;
 const MAX_FONT_SCALE = 1.1;
 
 /** The tabs have equal widths, unless that would cut off a label, as the default bar does with five on a small phone. */
