@@ -121,5 +121,6 @@ function createFakeLocation() {
     }),
     getCoordinates: jest.fn().mockResolvedValue(NAIROBI_CENTER),
     PreciseLocationButton,
+    canButtonScroll: true,
   };
 }

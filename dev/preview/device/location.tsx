@@ -5,11 +5,19 @@ import type {
   PreciseLocationButtonProps,
 } from '@house-hunting/mobile/src/device/device';
 import { Button } from '@house-hunting/mobile/src/ui/button';
+import { MIN_TOUCH_SIZE } from '@house-hunting/mobile/src/ui/tokens';
+import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 
 const POSITION_TIMEOUT_MS = 5_000;
 
-export const location: DeviceLocation = { getPermission, requestPermission, getCoordinates, PreciseLocationButton };
+export const location: DeviceLocation = {
+  getPermission,
+  requestPermission,
+  getCoordinates,
+  PreciseLocationButton,
+  canButtonScroll: true,
+};
 
 async function getPermission(): Promise<PermissionStatus> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
@@ -43,5 +51,14 @@ function PreciseLocationButton({ label, onResult }: PreciseLocationButtonProps):
   async function requestPreciseLocation(): Promise<void> {
     onResult((await requestPermission()) === 'granted' ? 'precise' : 'denied');
   }
-  return <Button label={label} variant="secondary" onPress={requestPreciseLocation} />;
+  return (
+    <Button
+      label={label}
+      icon={LocateFixedIcon}
+      variant="floating"
+      isSmall
+      onPress={requestPreciseLocation}
+      style={{ minHeight: MIN_TOUCH_SIZE }}
+    />
+  );
 }

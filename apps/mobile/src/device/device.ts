@@ -31,6 +31,8 @@ export type LocationGrant = 'precise' | 'approximate' | 'denied';
 
 export interface PreciseLocationButtonProps {
   label: string;
+  /** A pill as wide as its text, for a map. Otherwise it fills its column. */
+  isFloating: boolean;
   /** Called after a tap, once the user has answered any prompt. */
   onResult(grant: LocationGrant): void;
   /** The system could not show the button or its prompt. */
@@ -41,8 +43,10 @@ export interface DeviceLocation {
   getPermission(): Promise<PermissionStatus>;
   /** From Android 17 this grants only the approximate location. */
   requestPermission(): Promise<PermissionStatus>;
-  /** The system's button, which Google Play requires for a precise location. Keep it outside scroll views. */
+  /** The system's button, which Google Play requires for a precise location. */
   PreciseLocationButton: ComponentType<PreciseLocationButtonProps>;
+  /** False from Android 17, which draws the button above every view, even when it has scrolled out of sight. */
+  canButtonScroll: boolean;
   /** Resolves within a timeout: the current position, else the last known position, else null. */
   getCoordinates(accuracy: 'approximate' | 'precise'): Promise<Coordinates | null>;
 }

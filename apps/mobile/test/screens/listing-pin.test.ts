@@ -17,16 +17,26 @@ function getLocationButton() {
   return screen.getByRole('button', { name: 'Use my location' });
 }
 
+function listScrolledElements() {
+  return screen.container
+    .queryAll(({ type }) => type === 'RCTScrollView')
+    .flatMap((scrollView) => scrollView.queryAll(() => true));
+}
+
 describe('the location button', () => {
-  it('is outside every scroll view', async () => {
+  it('scrolls with the map', async () => {
     await renderLocationStep();
 
-    const scrolledElements = screen.container
-      .queryAll(({ type }) => type === 'RCTScrollView')
-      .flatMap((scrollView) => scrollView.queryAll(() => true));
+    expect(listScrolledElements()).toContain(getLocationButton());
+  });
 
-    expect(scrolledElements).toContain(screen.getByLabelText('County'));
-    expect(scrolledElements).not.toContain(getLocationButton());
+  it("is outside every scroll view when the system's button cannot scroll", async () => {
+    const device = createDeviceWithStorageV1();
+    device.location.canButtonScroll = false;
+
+    await renderLocationStep(device);
+
+    expect(listScrolledElements()).not.toContain(getLocationButton());
   });
 
   it("moves the pin and the map to the phone's position", async () => {

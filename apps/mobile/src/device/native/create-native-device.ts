@@ -13,7 +13,7 @@ import { getCoordinates, getPermission, requestPermission } from './location';
 import { readMapPage } from './map-page';
 import { deletePhoto, downloadPhoto, getPhotoUri, readPhoto, storePhoto } from './photo-files';
 import { getPendingPhotos, pickPhotos } from './photo-picker';
-import { PreciseLocationButton } from './precise-location-button';
+import { canButtonScroll, PreciseLocationButton } from './precise-location-button';
 import { secureStorage } from './secure-storage';
 import { copyText, deleteSharedFiles, readClipboard, shareFile, shareText } from './sharing';
 
@@ -23,7 +23,13 @@ export function createNativeDevice(apiUrl: string): Device {
     storage: AsyncStorage,
     secureStorage,
     photos: { pickPhotos, getPendingPhotos, storePhoto, downloadPhoto, getPhotoUri, readPhoto, deletePhoto },
-    location: { getPermission, requestPermission, getCoordinates, PreciseLocationButton },
+    location: {
+      getPermission,
+      requestPermission,
+      getCoordinates,
+      PreciseLocationButton,
+      canButtonScroll: canButtonScroll(),
+    },
     links: createLinks(),
     HtmlView: (props) => createElement(HtmlView, { ...props, baseUrl }),
     readMapPage,

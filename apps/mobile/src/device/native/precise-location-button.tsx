@@ -6,9 +6,9 @@ import {
   type LocationPermissionResponse,
 } from 'expo-location/next';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useColors } from '../../ui/theme';
-import { CONTROL_HEIGHT, RADIUS } from '../../ui/tokens';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from '../../ui/tokens';
 import type { PreciseLocationButtonProps } from '../device';
 import { storeRequestStatus } from './location';
 
@@ -18,7 +18,18 @@ const BUTTON_TEXT = {
   ios: LocationButtonIOSText.CURRENT_LOCATION,
 };
 
-export function PreciseLocationButton({ label, onResult, onError }: PreciseLocationButtonProps): ReactElement {
+const ANDROID_17_API_LEVEL = 37;
+
+export function canButtonScroll(): boolean {
+  return Platform.OS !== 'android' || Platform.Version < ANDROID_17_API_LEVEL;
+}
+
+export function PreciseLocationButton({
+  label,
+  isFloating,
+  onResult,
+  onError,
+}: PreciseLocationButtonProps): ReactElement {
   const colors = useColors();
 
   function handlePermissionResult({ status, accuracy }: LocationPermissionResponse): void {
@@ -32,10 +43,10 @@ export function PreciseLocationButton({ label, onResult, onError }: PreciseLocat
       text={BUTTON_TEXT}
       accessibilityLabel={label}
       // iOS refuses the permission to a button with low contrast.
-      backgroundColor={colors.surface}
+      backgroundColor={isFloating ? colors.background : colors.surface}
       tintColor={colors.text}
-      cornerRadius={RADIUS.control}
-      style={styles.button}
+      cornerRadius={isFloating ? MIN_TOUCH_SIZE / 2 : RADIUS.control}
+      style={isFloating ? styles.floating : styles.stretched}
       onPermissionResult={handlePermissionResult}
       onError={onError}
     />
@@ -43,4 +54,7 @@ export function PreciseLocationButton({ label, onResult, onError }: PreciseLocat
 }
 
 // Both systems ignore a tap on a button that is too small, so it grows with its text.
-const styles = StyleSheet.create({ button: { alignSelf: 'stretch', minHeight: CONTROL_HEIGHT } });
+const styles = StyleSheet.create({
+  floating: { minHeight: MIN_TOUCH_SIZE },
+  stretched: { alignSelf: 'stretch', minHeight: CONTROL_HEIGHT },
+});

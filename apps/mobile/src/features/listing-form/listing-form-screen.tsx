@@ -32,6 +32,7 @@ import { ErrorSummary } from './error-summary';
 import { getFormErrors, type FieldValues } from './form-validation';
 import { LocateButton } from './location/locate-button';
 import { LocationStep, type LocationStepHandle } from './location/location-step';
+import { useLocator } from './location/use-locator';
 import { PhotosStep } from './photos/photos-step';
 import { useDraftPhotos } from './photos/use-draft-photos';
 import { usePhotoDownloads } from './photos/use-photo-downloads';
@@ -57,6 +58,7 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
   const formikRef = useRef<FormikProps<FieldValues>>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const locationStepRef = useRef<LocationStepHandle>(null);
+  const locator = useLocator((coordinates) => locationStepRef.current?.showPin(coordinates));
   const { stepIndex, focusRequest, openStep, validateSteps } = useFormSteps(initialDraft.stepIndex, formikRef);
   const isLastStep = stepIndex === STEP_INDEXES.contacts;
 
@@ -128,9 +130,7 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
       <ErrorSummary />
       <ReviewWarning draft={draft} photos={photos} />
       {isLastStep && <ActionStatus error={submitAction.error} />}
-      {stepIndex === STEP_INDEXES.location && (
-        <LocateButton onLocate={(coordinates) => locationStepRef.current?.showPin(coordinates)} />
-      )}
+      {stepIndex === STEP_INDEXES.location && <LocateButton locator={locator} placement="footer" />}
       <Row justify="space-between">
         <Button label={t('listingForm.back')} variant="plain" onPress={goBack} style={styles.backButton} />
         {isLastStep ? (
@@ -165,7 +165,7 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
             <StepHeading stepIndex={stepIndex} />
             {stepIndex === STEP_INDEXES.photos && <PhotosStep uploads={uploads} picker={picker} />}
             {stepIndex === STEP_INDEXES.details && <DetailsStep />}
-            {stepIndex === STEP_INDEXES.location && <LocationStep ref={locationStepRef} />}
+            {stepIndex === STEP_INDEXES.location && <LocationStep ref={locationStepRef} locator={locator} />}
             {isLastStep && <ContactsStep />}
             {isLastStep && <SubmissionPreview photos={photos} />}
             {isLastStep && !original && (

@@ -1,38 +1,45 @@
-import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useAction } from '../../../api/use-action';
 import { PermissionSheet } from '../../../components/permission-sheet';
-import type { LocationGrant } from '../../../device/device';
 import { useDevice } from '../../../device/device-context';
 import { IconText } from '../../../ui/icon-text';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import type { Locator } from './use-locator';
 
-/**
- * Goes in the form's footer, because Android draws the system's button above every view, even when it has scrolled
- * out of sight. For the same reason a failure is not a toast.
- */
-export function LocateButton({ onLocate }: { onLocate(coordinates: Coordinates): void }): ReactElement | null {
+interface LocateButtonProps {
+  locator: Locator;
+  placement: 'map' | 'footer';
+}
+
+/** Renders in only one `placement`: on the map, or in the footer where the system's button cannot scroll. */
+export function LocateButton({ locator, placement }: LocateButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { location } = useDevice();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const [failure, setFailure] = useState<'denied' | 'approximate' | 'unavailable'>();
 
-  const locateAction = useAction(async (grant: LocationGrant) => {
-    if (grant !== 'precise') return setFailure(grant);
-    setFailure(undefined);
-    const coordinates = await location.getCoordinates('precise');
-    return coordinates ? onLocate(coordinates) : setFailure('unavailable');
-  });
+  const isShown = placement === 'map' ? location.canButtonScroll : !location.canButtonScroll && !isKeyboardVisible;
+  if (!isShown) return null;
+  return (
+    <location.PreciseLocationButton
+      label={t('listingForm.location.locate')}
+      isFloating={placement === 'map'}
+      onResult={locator.locatePhone}
+      onError={() => locator.setFailure('unavailable')}
+    />
+  );
+}
 
+/** A failure is not a toast, because the system's button could cover one. */
+export function LocateStatus({ locator }: { locator: Locator }): ReactElement {
+  const { t } = useTranslation();
+  const { failure, isLocating, setFailure } = locator;
   const errorMessage = failure && failure !== 'denied' ? t(`listingForm.location.failures.${failure}`) : undefined;
-  const progressMessage = locateAction.isRunning ? t('listingForm.location.locating') : undefined;
+  const progressMessage = isLocating ? t('listingForm.location.locating') : undefined;
   useAnnouncement(errorMessage ?? progressMessage);
 
-  if (isKeyboardVisible) return null;
   return (
     <>
       {progressMessage && (
@@ -46,11 +53,6 @@ export function LocateButton({ onLocate }: { onLocate(coordinates: Coordinates):
         </IconText>
       )}
       {failure === 'denied' && <PermissionSheet kind="location" onClose={() => setFailure(undefined)} />}
-      <location.PreciseLocationButton
-        label={t('listingForm.location.locate')}
-        onResult={locateAction.runAction}
-        onError={() => setFailure('unavailable')}
-      />
     </>
   );
 }

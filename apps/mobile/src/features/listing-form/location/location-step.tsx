@@ -7,18 +7,22 @@ import { t } from 'i18next';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { FieldPair } from '../../../components/forms/field-pair';
 import type { MapViewport } from '../../../components/map/map-messages';
 import { Chip } from '../../../ui/chip';
 import { Field } from '../../../ui/field';
 import { Row } from '../../../ui/layout';
+import { CompactTextProvider } from '../../../ui/text';
+import { SPACING } from '../../../ui/tokens';
 import { ErrorAnchor } from '../error-focus';
 import { FormTextField } from '../form-field';
 import type { FieldValues } from '../form-validation';
 import { applyChangesWithTitle } from '../suggested-title';
+import { LocateButton, LocateStatus } from './locate-button';
 import { findNamedArea, getAreaChanges, getPin, getPinChanges } from './location-changes';
 import { PinMap } from './pin-map';
+import type { Locator } from './use-locator';
 import { UsualRentNotice } from './usual-rent-notice';
 
 const UNSET_PIN_VIEWPORT: MapViewport = { center: NAIROBI_CENTER, zoom: 12 };
@@ -59,7 +63,7 @@ export interface LocationStepHandle {
   showPin(coordinates: Coordinates): void;
 }
 
-export function LocationStep({ ref }: { ref: Ref<LocationStepHandle> }): ReactElement {
+export function LocationStep({ ref, locator }: { ref: Ref<LocationStepHandle>; locator: Locator }): ReactElement {
   const { t } = useTranslation();
   const { values, errors, touched, setValues } = useFormikContext<FieldValues>();
   const [viewport, setViewport] = useState(() => getInitialViewport(values));
@@ -96,7 +100,15 @@ export function LocationStep({ ref }: { ref: Ref<LocationStepHandle> }): ReactEl
           hint={getDistantPinHint(values)}
           error={touched.lat || touched.lng ? (errors.lat ?? errors.lng) : undefined}
         >
-          <PinMap viewport={viewport} lat={values.lat} lng={values.lng} onMovePin={movePin} />
+          <View>
+            <PinMap viewport={viewport} lat={values.lat} lng={values.lng} onMovePin={movePin} />
+            <View style={styles.locateButton}>
+              <CompactTextProvider>
+                <LocateButton locator={locator} placement="map" />
+              </CompactTextProvider>
+            </View>
+          </View>
+          <LocateStatus locator={locator} />
         </Field>
       </ErrorAnchor>
       <FieldPair>
@@ -127,3 +139,6 @@ export function LocationStep({ ref }: { ref: Ref<LocationStepHandle> }): ReactEl
     </>
   );
 }
+
+// The bottom offset clears the map's scale and attribution.
+const styles = StyleSheet.create({ locateButton: { position: 'absolute', left: SPACING.md, bottom: SPACING.xxl } });

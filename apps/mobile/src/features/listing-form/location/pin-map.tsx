@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { MapEvent, MapViewport } from '../../../components/map/map-messages';
 import { MapView } from '../../../components/map/map-view';
 import { Badge } from '../../../ui/badge';
-import { RADIUS } from '../../../ui/tokens';
+import { RADIUS, SPACING } from '../../../ui/tokens';
 
 interface PinMapProps {
   viewport: MapViewport;
@@ -47,5 +47,5 @@ export const PinMap = memo(function PinMap({ viewport, lat, lng, onMovePin }: Pi
 
 const styles = StyleSheet.create({
   frame: { borderRadius: RADIUS.card, overflow: 'hidden' },
-  hint: { position: 'absolute', top: '45%', alignSelf: 'center', pointerEvents: 'none' },
+  hint: { position: 'absolute', top: SPACING.md, alignSelf: 'center', pointerEvents: 'none' },
 });
