@@ -62,18 +62,18 @@ test('a lister replies to a dispute', async ({ app, server, captureScreen }) => 
   server.clock.advanceTime({ hours: 5 });
   await createDispute(server, booking, { reason: 'no_answer' });
   await openMyListings(app, booking);
-  await captureScreen('lister-dispute', 'Give your side');
+  await captureScreen('lister-dispute', /Give your side/);
   await captureScreen('lister-viewing-unanswered', /Nobody has answered/, {
     scrollTarget: app.getText(/^Until /),
   });
 
-  await app.tapButton('Give your side');
+  await app.tapButton(/Give your side/);
   await app.fillField('What happened?', 'Simu yangu ilizima. Nyumba bado iko wazi.');
   await captureScreen('lister-dispute-reply', 'Send reply');
 
   await app.tapButton('Send reply');
   await waitForToastEnd(app, 'Reply sent');
-  await captureScreen('lister-dispute-replied', 'Change reply');
+  await captureScreen('lister-dispute-replied', /You have replied/);
 });
 
 test('a dispute that is due soon, with its viewing and reply', async ({ app, server, captureScreen }) => {

@@ -80,6 +80,9 @@ demoTest('my listings', async ({ app, demo, captureScreen }) => {
   await app.launchApp(demo.lister);
   await app.openTab('My Listings');
   await captureScreen('my-listings', /listings still vacant/);
+  await app.tapCheckbox('To confirm');
+  await captureScreen('my-listings-to-confirm', /^First tap Mark let/);
+  await app.tapCheckbox('All');
   await scrollToText(app, 'Home taken');
   await captureScreen('my-listings-reserved', 'Home taken');
   await scrollToText(app, 'Hidden until confirmed');
@@ -103,4 +106,6 @@ demoTest('my listings', async ({ app, demo, captureScreen }) => {
   await app.tapButton('Next');
   await app.fillField('Rent per month', '40,000');
   await captureScreen('form-edit-needs-review', /This change needs a review/);
+  await app.tapButton('Next');
+  await captureScreen('form-edit-location', 'Use my location');
 });

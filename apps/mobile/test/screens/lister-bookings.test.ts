@@ -134,7 +134,7 @@ it('asks about the vacancy of a listing with isReportedTaken', async () => {
 describe('a dispute', () => {
   it('sends the reply', async () => {
     const { apiClient } = await renderMyListings({ openDisputes: [DISPUTE] });
-    await pressButton('Give your side');
+    await pressButton(/Give your side/);
     await enterText('What happened?', 'Nobody came.');
 
     await pressButton('Send reply');
@@ -144,7 +144,7 @@ describe('a dispute', () => {
 
   it('explains a refusal after the decision has removed it from the list', async () => {
     const { apiClient } = await renderMyListings({ openDisputes: [{ ...DISPUTE, replyText: 'Nobody came.' }] });
-    await pressButton('Change reply');
+    await pressButton(/You have replied/);
     apiClient.replyToDispute.mockRejectedValue(new ApiError('already_decided'));
     apiClient.listOwnListings.mockResolvedValue(createSingleListingPage({}));
 

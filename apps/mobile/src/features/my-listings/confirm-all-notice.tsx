@@ -7,7 +7,7 @@ import { useToastAction } from '../../components/actions/use-toast-action';
 import { Notice } from '../../ui/notice';
 import { TextLink } from '../../ui/text-link';
 
-export function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactElement {
+export function ConfirmAllNotice({ dueCount, isCompact }: { dueCount: number; isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const apiClient = useApiClient();
   const applyChange = useApplyChange('ownListings');
@@ -19,7 +19,7 @@ export function ConfirmAllNotice({ dueCount }: { dueCount: number }): ReactEleme
       tone="warning"
       icon={CalendarCheckIcon}
       title={t('myListings.vacancy.dueTitle', { count: dueCount })}
-      message={t('myListings.vacancy.dueMessage')}
+      message={isCompact ? undefined : t('myListings.vacancy.dueMessage')}
     >
       <TextLink
         label={confirmAction.isRunning ? t('myListings.vacancy.confirming') : t('myListings.vacancy.confirmAll')}

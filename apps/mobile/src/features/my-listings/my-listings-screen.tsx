@@ -152,7 +152,7 @@ export function MyListingsScreen({ navigation, route }: BottomTabScreenProps<Tab
                 disputes={openDisputes.filter((dispute) => !listingId || dispute.listingId === listingId)}
               />
               {dueCount > 1 && !listingId && (!isFiltered || status === 'vacancy_due') && (
-                <ConfirmAllNotice dueCount={dueCount} />
+                <ConfirmAllNotice dueCount={dueCount} isCompact={!isFiltered} />
               )}
               <DraftList listings={listings} />
               {canSelect && (

@@ -1,6 +1,7 @@
 import { getDecisionDeadline } from '@house-hunting/domain/disputes/decision-deadline';
 import { replyToDisputeSchema, type ListerDispute } from '@house-hunting/domain/disputes/dispute-reply-schemas';
 import { formatDateTime } from '@house-hunting/domain/time/nairobi-time';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +13,37 @@ import { useApplyChange } from '../../components/actions/use-apply-change';
 import { getDisputeReasonLabel } from '../../components/booking/booking-labels';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
 import { joinParts } from '../../components/join-parts';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Caption, Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { SPACING } from '../../ui/tokens';
+import { useColors } from '../../ui/theme';
+import { RADIUS, SPACING, TONES } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+function DisputeSummary({ dispute }: { dispute: ListerDispute }): ReactElement {
+  const { t } = useTranslation();
+  const now = useServerTime();
+  const deadline = getDecisionDeadline(dispute.createdAt);
+  return (
+    <>
+      <Column>
+        <Text weight="bold">{dispute.listingTitle}</Text>
+        <Caption>{joinParts([dispute.seekerName || t('myListings.card.unnamedSeeker'), dispute.bookingId])}</Caption>
+      </Column>
+      <Notice
+        tone="warning"
+        icon={FlagIcon}
+        title={t('reservations.dispute.title', { reason: getDisputeReasonLabel(dispute.reason) })}
+        message={
+          deadline > now
+            ? t('reservations.dispute.deadline', { dateTime: formatDateTime(deadline) })
+            : t('reservations.dispute.overdue')
+        }
+      />
+    </>
+  );
+}
 
 function ReplySheet({ dispute, onClose }: { dispute: ListerDispute; onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -30,49 +55,35 @@ function ReplySheet({ dispute, onClose }: { dispute: ListerDispute; onClose(): v
   return (
     <ActionSheet
       title={t('reservations.dispute.replyTitle')}
-      message={t('reservations.dispute.replyMessage')}
       actionLabel={t('reservations.dispute.send')}
       action={form.submitAction}
       onClose={onClose}
     >
+      <DisputeSummary dispute={dispute} />
+      <Caption>{t('reservations.dispute.replyMessage')}</Caption>
       <TextField label={t('common.whatHappened')} multiline {...form.getTextProps('reply')} />
     </ActionSheet>
   );
 }
 
-function DisputeCard({ dispute, onReply }: { dispute: ListerDispute; onReply(): void }): ReactElement {
+function DisputeRow({ dispute, onPress }: { dispute: ListerDispute; onPress(): void }): ReactElement {
   const { t } = useTranslation();
-  const now = useServerTime();
-  const { bookingId, seekerName, replyText } = dispute;
-  const deadline = getDecisionDeadline(dispute.createdAt);
+  const colors = useColors();
+  const hasReply = dispute.replyText !== null;
+  const { container, content } = TONES[hasReply ? 'neutral' : 'warning'];
   return (
-    <Card gap="sm" style={styles.card}>
-      <Notice
-        tone="warning"
-        icon={FlagIcon}
-        title={t('reservations.dispute.title', { reason: getDisputeReasonLabel(dispute.reason) })}
-        message={
-          deadline > now
-            ? t('reservations.dispute.deadline', { dateTime: formatDateTime(deadline) })
-            : t('reservations.dispute.overdue')
-        }
-      />
-      <Column>
-        <Text weight="bold">{dispute.listingTitle}</Text>
-        <Caption>{joinParts([seekerName || t('myListings.card.unnamedSeeker'), bookingId])}</Caption>
-      </Column>
-      {replyText !== null && (
-        <Caption color="text" numberOfLines={4}>
-          {t('reservations.dispute.ownReply', { reply: replyText })}
+    <Touchable onPress={() => onPress()} style={[styles.row, { backgroundColor: colors[container] }]}>
+      <FlagIcon size={20} color={colors[content]} />
+      <Column fill>
+        <Caption weight="bold" color={content}>
+          {hasReply ? t('reservations.dispute.replied') : t('reservations.dispute.reply')}
         </Caption>
-      )}
-      <Button
-        label={replyText === null ? t('reservations.dispute.reply') : t('reservations.dispute.changeReply')}
-        variant={replyText === null ? 'primary' : 'secondary'}
-        isSmall
-        onPress={onReply}
-      />
-    </Card>
+        <Caption color={content} numberOfLines={1}>
+          {dispute.listingTitle}
+        </Caption>
+      </Column>
+      <ChevronRightIcon size={18} color={colors[content]} />
+    </Touchable>
   );
 }
 
@@ -82,11 +93,20 @@ export function OpenDisputeList({ disputes }: { disputes: ListerDispute[] }): Re
   return (
     <>
       {disputes.map((dispute) => (
-        <DisputeCard key={dispute.id} dispute={dispute} onReply={() => setSelectedDispute(dispute)} />
+        <DisputeRow key={dispute.id} dispute={dispute} onPress={() => setSelectedDispute(dispute)} />
       ))}
       {selectedDispute && <ReplySheet dispute={selectedDispute} onClose={() => setSelectedDispute(undefined)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACING.md } });
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS.control,
+  },
+});
