@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { createApprovedListing, createUser } from '../../apps/server/test/support/factories.ts';
 import { insertListingCopies } from '../../apps/server/test/support/insert-listing-copies.ts';
 import { test } from '../support/app-test.ts';
+import { chooseFile, openImport } from './support/import.ts';
 
 const LISTING_COUNT = 1000;
 const MAX_MOUNTED_CARD_COUNT = 20;
@@ -41,4 +42,17 @@ test('scrolling 1,000 results keeps a bounded number of cards mounted', async ({
   await expect(app.getText("That's every home that matches.")).toBeVisible();
   expect(peakCardCount).toBeGreaterThan(0);
   expect(peakCardCount).toBeLessThanOrEqual(MAX_MOUNTED_CARD_COUNT);
+});
+
+test('imported drafts behind the form keep a bounded number of rows mounted', async ({ app, server }) => {
+  const rows = Array.from({ length: 60 }, (_, index) => `Court ${index},Ruaka,Bedsitter,9000`);
+  await openImport(app, await createUser(server));
+  await chooseFile(app, ['Building,Area,Unit type,Rent', ...rows].join('\n'));
+  await app.tapButton('Save 60 homes');
+  await app.tapButton('Finish the drafts');
+
+  await app.page.getByRole('button', { name: 'Set pin' }).first().click();
+  await app.getMap().getByText('OpenStreetMap').waitFor();
+
+  expect(await app.page.getByText(/^Court \d+$/).count()).toBeLessThanOrEqual(MAX_MOUNTED_CARD_COUNT);
 });
