@@ -41,7 +41,7 @@ function listVisibleTexts(page) {
     [...document.querySelectorAll('[dir="auto"]')]
       .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
       .map((element) => ({
-        text: element.textContent,
+        text: element.textContent.replaceAll('\u2060', ''),
         isClipped: element.scrollWidth > element.clientWidth + 1 || element.getBoundingClientRect().width > innerWidth,
       })),
   );

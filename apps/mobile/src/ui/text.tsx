@@ -1,5 +1,6 @@
-import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { preventLineBreaks } from './prevent-line-breaks';
 import { useColors } from './theme';
 import { COMPACT_MAX_FONT_SCALE, FONT_FAMILIES, TYPOGRAPHY, type ColorName } from './tokens';
 
@@ -32,6 +33,7 @@ export function Text({
   align,
   maxFontSizeMultiplier,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const colors = useColors();
@@ -46,7 +48,9 @@ export function Text({
         weight && { fontFamily: FONT_FAMILIES[weight] },
         style,
       ]}
-    />
+    >
+      {Children.map(children, (child) => (typeof child === 'string' ? preventLineBreaks(child) : child))}
+    </NativeText>
   );
 }
 

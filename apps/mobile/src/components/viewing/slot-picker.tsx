@@ -21,11 +21,6 @@ interface SlotPickerProps {
   onSelect(slot: ViewingSlot): void;
 }
 
-/** A narrow tile wraps between two times, not before `am` or `pm`. */
-function keepTimesUnbroken(text: string): string {
-  return text.replace(/ ([ap]m)/g, '\u00a0$1');
-}
-
 /** One row for each day. For a sheet. */
 export function SlotPicker({ slots, selectedSlot, now, onSelect }: SlotPickerProps): ReactElement {
   useTranslation();
@@ -44,7 +39,7 @@ export function SlotPicker({ slots, selectedSlot, now, onSelect }: SlotPickerPro
                 <ChoiceTile
                   key={slot.period}
                   label={formatViewingSlot(slot, now)}
-                  title={keepTimesUnbroken(formatSlotHours(slot))}
+                  title={formatSlotHours(slot)}
                   isSelected={isSameSlot(slot, selectedSlot)}
                   onPress={() => onSelect(slot)}
                   style={styles.dayTile}

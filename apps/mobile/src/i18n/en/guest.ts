@@ -11,7 +11,7 @@ export const guest = {
   returnNote: "New here? Your number is all you need. You'll continue where you left off.",
   bookings: {
     title: 'Your bookings live here',
-    reserve: 'A small fee by M-\u2060Pesa reserves a home.',
+    reserve: 'A small fee by M-Pesa reserves a home.',
     contacts: 'Get contacts, directions and a viewing.',
     refund: 'Claim your fee back if the home is taken.',
   },

@@ -1,6 +1,6 @@
 export const signIn = {
   title: 'Find a home that is really\u00a0vacant',
-  subtitle: 'Verified rentals across Kenya. Reserve with M-\u2060Pesa and go straight to the door.',
+  subtitle: 'Verified rentals across Kenya. Reserve with M-Pesa and go straight to the door.',
   phoneLabel: 'Phone number',
   phoneHint: "We'll text you a 6-digit code.",
   sendCode: 'Send code',

@@ -11,7 +11,7 @@ export const guest = {
   returnNote: 'Ni mara yako ya kwanza? Namba yako inatosha. Utaendelea ulipoachia.',
   bookings: {
     title: 'Booking zako zitakaa hapa',
-    reserve: 'Ada ndogo kwa M-\u2060Pesa inakuhifadhia nyumba.',
+    reserve: 'Ada ndogo kwa M-Pesa inakuhifadhia nyumba.',
     contacts: 'Unapata namba zake za simu, maelekezo na wakati wa kuiona.',
     refund: 'Dai ada yako irudishwe nyumba ikiwa imechukuliwa.',
   },

@@ -1,6 +1,6 @@
 export const signIn = {
   title: 'Pata nyumba iliyo wazi\u00a0kweli',
-  subtitle: 'Nyumba zilizothibitishwa kote Kenya. Hifadhi kwa M-\u2060Pesa, ufike mlangoni.',
+  subtitle: 'Nyumba zilizothibitishwa kote Kenya. Hifadhi kwa M-Pesa, ufike mlangoni.',
   phoneLabel: 'Namba ya simu',
   phoneHint: 'Utapata code ya tarakimu 6 kwa SMS.',
   sendCode: 'Tuma code',
