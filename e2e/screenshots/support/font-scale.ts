@@ -21,6 +21,19 @@ function applyStyleSheet({ fontScale, styleSheet }) {
   document.adoptedStyleSheets[0].replaceSync(styleSheet);
 }
 
+/** Runs in the page. Scales the text of a server-rendered page, as the text zoom of an Android WebView does. */
+function scaleStyleRules(fontScale) {
+  for (const { cssRules } of document.styleSheets) {
+    for (const { selectorText, style } of cssRules) {
+      if (selectorText && style.fontSize.endsWith('px'))
+        document.adoptedStyleSheets[0].insertRule(
+          `${selectorText} { font-size: calc(${style.fontSize} * ${fontScale}); }`,
+          document.adoptedStyleSheets[0].cssRules.length,
+        );
+    }
+  }
+}
+
 /** Runs in the page. */
 function copyMaxFontScales() {
   for (const element of document.querySelectorAll(':is([dir="auto"], input)')) {
@@ -41,5 +54,8 @@ export function enableFontScale(page) {
 
 export async function setFontScale(page, fontScale) {
   await page.evaluate(applyStyleSheet, { fontScale, styleSheet: fontScale === 1 ? '' : createStyleSheet(fontScale) });
-  if (fontScale !== 1) await page.evaluate(copyMaxFontScales);
+  if (fontScale === 1) return;
+
+  const isApp = (await page.locator('#root').count()) > 0;
+  await (isApp ? page.evaluate(copyMaxFontScales) : page.evaluate(scaleStyleRules, fontScale));
 }

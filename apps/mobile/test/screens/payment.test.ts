@@ -99,6 +99,17 @@ describe('Pay', () => {
     expect(screen.getByRole('button', { name: /^Pay KES\s300$/ })).toBeEnabled();
   });
 
+  it('says why it is disabled when the listing fails to load', async () => {
+    const apiClient = createInMemoryApiClient({ listings: [createListing()] });
+    apiClient.getListing.mockRejectedValue(new ApiError('internal_error'));
+    await renderSignedInApp({ apiClient });
+    await openListItem(LISTING_TITLE);
+
+    await pressButton('Book');
+
+    expect(screen.getByText("You can pay once this home's details load.")).toBeOnTheScreen();
+  });
+
   it('is disabled offline', async () => {
     const { device } = await renderPayScreen();
 
@@ -149,6 +160,18 @@ describe('a pending payment', () => {
 
     expect(screen.getByRole('heading', { name: 'Still confirming' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  it('warns against a second payment when it fails to load', async () => {
+    const listing = createListing({ viewerBooking: { id: createPendingBooking().id, status: 'awaiting_pin' } });
+    const apiClient = createInMemoryApiClient({ listings: [listing] });
+    apiClient.getBooking.mockRejectedValue(new ApiError('internal_error'));
+    await renderSignedInApp({ apiClient });
+    await openListItem(LISTING_TITLE);
+
+    await pressButton('View');
+
+    expect(screen.getByText(/^If you entered your PIN, do not pay again/)).toBeOnTheScreen();
   });
 
   it('is polled every 10 s after 90 s', async () => {

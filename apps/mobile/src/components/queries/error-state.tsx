@@ -40,15 +40,20 @@ export function QueryFallback({ query, skeleton }: { query: ApiQuery<unknown>; s
   return query.error && !query.isValidating ? <ErrorState error={query.error} onRetry={query.reloadData} /> : skeleton;
 }
 
-/** `QueryFallback` for one section of a screen, where `ErrorState` would push Retry out of view. */
-export function SectionFallback({ query }: { query: ApiQuery<unknown> }): ReactElement {
+/** The compact form of `ErrorState`. It renders nothing unless the query has failed. */
+export function ErrorNotice({ query }: { query: ApiQuery<unknown> }): ReactElement | null {
   const { t } = useTranslation();
-  if (!query.error || query.isValidating) return <DetailSkeleton />;
+  if (!query.error || query.isValidating) return null;
   return (
     <Notice tone="neutral" {...getErrorContent(query.error)}>
       <TextLink label={t('common.retry')} variant="caption" onPress={query.reloadData} />
     </Notice>
   );
+}
+
+/** `QueryFallback` for one section of a screen, where `ErrorState` would push Retry out of view. */
+export function SectionFallback({ query }: { query: ApiQuery<unknown> }): ReactElement {
+  return query.error && !query.isValidating ? <ErrorNotice query={query} /> : <DetailSkeleton />;
 }
 
 /** Goes above cached data that could not be reloaded. The offline banner covers a missing connection. */

@@ -16,7 +16,7 @@ import { PhoneField } from '../../components/forms/phone-field';
 import { useSchemaForm } from '../../components/forms/use-schema-form';
 import { joinParts } from '../../components/join-parts';
 import { ListingRow } from '../../components/listing/listing-row';
-import { ReloadNotice } from '../../components/queries/error-state';
+import { ErrorNotice, ReloadNotice } from '../../components/queries/error-state';
 import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
 import type { ScreenProps } from '../../components/routes';
 import { Screen, ScreenFooter, ScreenHeader } from '../../components/screen/screen';
@@ -99,7 +99,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
           action={submitAction}
           isDisabled={!listing}
         />
-        <Caption align="center">{t('payment.pay.warning')}</Caption>
+        <Caption align="center">{listing ? t('payment.pay.warning') : t('payment.pay.notLoaded')}</Caption>
       </PaymentGuard>
     </ScreenFooter>
   );
@@ -108,7 +108,8 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactElement {
     <Screen>
       <ScreenHeader title={t('payment.pay.title')} />
       <FormBody footer={footer} scrollRef={scrollRef}>
-        {!hasErrorCode(query.error, 'listing_not_found') && <ReloadNotice query={query} />}
+        {!hasErrorCode(query.error, 'listing_not_found') &&
+          (listing ? <ReloadNotice query={query} /> : <ErrorNotice query={query} />)}
         {listing && listing.version !== seenVersion && <ChangedTerms listing={listing} seenListing={seenListing} />}
         <EarlierPaymentNotice listingId={listingId} attempts={attempts} />
         <ListingRow

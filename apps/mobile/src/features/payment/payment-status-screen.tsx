@@ -1,16 +1,20 @@
 import type { Booking, StartBookingInput } from '@house-hunting/domain/bookings/booking-schemas';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../api/booking-queries';
 import { useReloadQueries, type ApiQuery } from '../../api/use-api-query';
 import { usePolling } from '../../api/use-polling';
 import { useHasPassed } from '../../api/use-server-time';
 import { isAwaitingResult } from '../../components/booking/payment-attempts';
 import { usePaymentState } from '../../components/booking/use-payment-state';
-import { QueryFallbackScreen } from '../../components/queries/query-fallback-screen';
+import { QueryFallback } from '../../components/queries/error-state';
+import { DetailSkeleton } from '../../components/queries/skeletons';
 import { useAppNavigation, type ScreenProps } from '../../components/routes';
-import { Screen, ScreenHeader } from '../../components/screen/screen';
+import { Screen, ScreenFooter, ScreenHeader } from '../../components/screen/screen';
+import { ScreenBody } from '../../components/screen/screen-body';
 import { useDevice } from '../../device/device-context';
+import { Caption } from '../../ui/text';
 import { AwaitingPayment } from './awaiting-payment';
 import { InconclusivePayment } from './inconclusive-payment';
 import { PaybillPayment } from './paybill-payment';
@@ -58,15 +62,32 @@ function PaymentStatus({ booking, query, input }: PaymentStatusProps): ReactElem
   return <AwaitingPayment booking={booking} isOverdue={isOverdue} />;
 }
 
+function PaymentStatusFallback({ query }: { query: ApiQuery<Booking> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScreenBody>
+        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+      </ScreenBody>
+      <ScreenFooter isPlain>
+        <Caption align="center">{t('payment.waiting.notLoaded')}</Caption>
+      </ScreenFooter>
+    </>
+  );
+}
+
 export function PaymentStatusScreen({ route }: ScreenProps<'PaymentStatus'>): ReactElement {
   const { bookingId, input } = route.params;
   const query = useBooking(bookingId);
 
-  if (!query.data) return <QueryFallbackScreen query={query} />;
   return (
     <Screen>
       <ScreenHeader isClose />
-      <PaymentStatus key={bookingId} booking={query.data} query={query} input={input} />
+      {query.data ? (
+        <PaymentStatus key={bookingId} booking={query.data} query={query} input={input} />
+      ) : (
+        <PaymentStatusFallback query={query} />
+      )}
     </Screen>
   );
 }

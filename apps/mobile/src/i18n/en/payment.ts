@@ -15,6 +15,7 @@ export const payment = {
     slotLabel: 'When can you view it?',
     optional: 'Optional',
     warning: 'Not part of the rent. Pay nothing else before you view.',
+    notLoaded: "You can pay once this home's details load.",
   },
   changedTerms: {
     title: 'This home has changed',
@@ -33,6 +34,7 @@ export const payment = {
     pinStep: 'Waiting for your PIN',
     mpesaStep: 'Waiting for M-Pesa',
     reservedStep: 'Home reserved',
+    notLoaded: 'If you entered your PIN, do not pay again. The result will be in My Bookings.',
     canLeave: 'You can leave this screen.\nThe result will be in My Bookings.',
   },
   earlier: {

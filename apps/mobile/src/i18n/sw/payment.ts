@@ -15,6 +15,7 @@ export const payment = {
     slotLabel: 'Unaweza kuiona lini?',
     optional: 'Si lazima',
     warning: 'Ada hii si sehemu ya kodi. Usilipe pesa zingine kabla ya kuona nyumba.',
+    notLoaded: 'Utaweza kulipa maelezo ya nyumba hii yakifunguka.',
   },
   changedTerms: {
     title: 'Tangazo hili limebadilika',
@@ -33,6 +34,7 @@ export const payment = {
     pinStep: 'Tunasubiri PIN yako',
     mpesaStep: 'Tunasubiri M-Pesa',
     reservedStep: 'Kuhifadhi nyumba',
+    notLoaded: 'Kama umeweka PIN yako, usilipe tena. Utapata matokeo kwenye Booking.',
     canLeave: 'Unaweza kutoka hapa.\nUtapata matokeo kwenye Booking.',
   },
   earlier: {
