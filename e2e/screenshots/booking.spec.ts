@@ -52,7 +52,9 @@ demoTest('payment and booking', async ({ app, server, demo, captureScreen }) => 
   await app.page.context().setOffline(false);
   await app.fillField('M-Pesa number', '020 123 4567');
   await app.tapButton(/^Pay KES/);
-  await captureScreen('pay-invalid-number', 'Enter a Safaricom M-Pesa number');
+  await captureScreen('pay-invalid-number', 'Enter a Safaricom M-Pesa number', {
+    scrollTarget: app.getText('M-Pesa number'),
+  });
   await app.fillField('M-Pesa number', '712 345 678');
   await app.tapButton(/^Pay KES/);
   await captureScreen('payment-awaiting-pin', PIN_PROMPT);

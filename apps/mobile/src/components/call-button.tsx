@@ -6,6 +6,9 @@ import { Button } from '../ui/button';
 import { SPACING } from '../ui/tokens';
 import { useOpenUrl } from './actions/use-open-url';
 
+/** With less room than a phone number needs, a `CallButton` moves below it. */
+export const MIN_PHONE_WIDTH = 120;
+
 /** `label` names the person for a screen reader. */
 export function CallButton({ phone, label }: { phone: string; label: string }): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { useDevice } from '../device/device-context';
 import { IconButton } from '../ui/icon-button';
 import { Column, Row } from '../ui/layout';
 import { Caption, Text } from '../ui/text';
+import { COMPACT_MAX_FONT_SCALE } from '../ui/tokens';
 import { useSuccessToast, useToastAction } from './actions/use-toast-action';
 
 interface CopyableRowProps {
@@ -26,7 +27,7 @@ export function CopyableRow({ label, value, copiedText = value }: CopyableRowPro
     <Row gap="md">
       <Column fill>
         <Caption>{label}</Caption>
-        <Text variant="title" selectable>
+        <Text variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} selectable>
           {value}
         </Text>
       </Column>

@@ -5,6 +5,7 @@ import CircleXIcon from 'lucide-react-native/icons/circle-x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Card } from '../ui/card';
 import { Column, Row } from '../ui/layout';
+import { LineIcon } from '../ui/line-icon';
 import { Caption, Text } from '../ui/text';
 import { useColors } from '../ui/theme';
 
@@ -28,10 +29,10 @@ export function Timeline({ steps, children }: PropsWithChildren<{ steps: Timelin
     <Card isFilled>
       {children}
       {steps.map(({ title, detail, state }, index) => {
-        const { icon: Icon, color } = STATE_APPEARANCE[state];
+        const { icon, color } = STATE_APPEARANCE[state];
         return (
           <Row key={index} gap="md" align="flex-start">
-            <Icon size={22} color={colors[color]} />
+            <LineIcon icon={icon} variant="body" size={22} color={colors[color]} />
             <Column fill>
               <Text
                 weight={state === 'current' ? 'bold' : 'medium'}

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Row } from './layout';
-import { Text } from './text';
+import { CompactTextProvider, Text } from './text';
 import { createThemedStyles, useColors } from './theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
@@ -94,7 +94,7 @@ export function ChipBar({ children }: PropsWithChildren): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.bar}
       >
-        {children}
+        <CompactTextProvider>{children}</CompactTextProvider>
       </ScrollView>
     </View>
   );

@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
   row: { columnGap: SPACING.md },
   label: { maxWidth: '100%' },
   // No flexShrink: Yoga gives the only child that both grows and shrinks a basis of 0, so it would never wrap.
-  value: { flexGrow: 1 },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

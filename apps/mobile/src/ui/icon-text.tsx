@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Row } from './layout';
+import { LineIcon } from './line-icon';
 import { Caption } from './text';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
@@ -15,7 +16,7 @@ interface IconTextProps {
 
 /** A line of small text after an icon. */
 export function IconText({
-  icon: Icon,
+  icon,
   color = 'text',
   iconColor = color,
   maxFontSizeMultiplier,
@@ -24,9 +25,7 @@ export function IconText({
   const colors = useColors();
   return (
     <Row gap="sm" align="flex-start">
-      <View>
-        <Icon size={18} color={colors[iconColor]} />
-      </View>
+      <LineIcon icon={icon} size={18} color={colors[iconColor]} maxFontSizeMultiplier={maxFontSizeMultiplier} />
       <Caption color={color} maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.text}>
         {children}
       </Caption>

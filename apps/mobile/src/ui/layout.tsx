@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Heading } from './text';
 import { useColors } from './theme';
 import { SPACING, type SpacingName } from './tokens';
@@ -25,6 +25,15 @@ export function Row({ wrap, style, ...columnProps }: ColumnProps & { wrap?: bool
   return <Column align="center" {...columnProps} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
+/** The text of a wrapping `Row`. With less than `minWidth` times the font scale, the controls after it move below it. */
+export function TextColumn({
+  minWidth,
+  ...columnProps
+}: Omit<ColumnProps, 'style'> & { minWidth: number }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return <Column {...columnProps} style={[styles.textColumn, { flexBasis: minWidth * fontScale }]} />;
+}
+
 export function Divider(): ReactElement {
   const colors = useColors();
   return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
@@ -43,5 +52,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+  textColumn: { flexGrow: 1, maxWidth: '100%' },
   divider: { height: 1 },
 });

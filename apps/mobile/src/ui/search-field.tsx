@@ -6,7 +6,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { createThemedStyles, useColors } from './theme';
-import { FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
+import { COMPACT_MAX_FONT_SCALE, FONT_FAMILIES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -29,6 +29,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         returnKeyType="search"
         autoCorrect={false}
         autoCapitalize="none"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -4,10 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
-import { Row } from './layout';
+import { Row, TextColumn } from './layout';
 import { Text } from './text';
 import { SPACING } from './tokens';
 import { useAnnouncement } from './use-announcement';
+
+const MIN_LABEL_WIDTH = 80;
 
 interface StepperProps {
   label: string;
@@ -43,9 +45,11 @@ export function Stepper({ label, value, min, max, onChange, valueText = String(v
 
   return (
     <Row gap="xs" wrap>
-      <Text variant="caption" weight="bold" style={styles.label}>
-        {label}
-      </Text>
+      <TextColumn minWidth={MIN_LABEL_WIDTH}>
+        <Text variant="caption" weight="bold">
+          {label}
+        </Text>
+      </TextColumn>
       <Row gap="xs">
         {renderStepButton(-1)}
         <Text weight="bold" align="center" style={styles.value}>
@@ -58,7 +62,6 @@ export function Stepper({ label, value, min, max, onChange, valueText = String(v
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1, maxWidth: '100%' },
   value: { minWidth: 40, paddingHorizontal: SPACING.xs },
   atLimit: { opacity: 0.4 },
 });

@@ -6,7 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Caption } from './text';
 import { createThemedStyles } from './theme';
-import { FLOATING_SHADOW, RADIUS, SPACING } from './tokens';
+import { COMPACT_MAX_FONT_SCALE, FLOATING_SHADOW, RADIUS, SPACING } from './tokens';
 import { useAnnouncement } from './use-announcement';
 import { useRequiredContext } from './use-required-context';
 
@@ -45,7 +45,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       {children}
       {message !== undefined && (
         <KeyboardStickyView style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <Caption weight="semibold" color="background">
+          <Caption weight="semibold" color="background" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {message}
           </Caption>
         </KeyboardStickyView>

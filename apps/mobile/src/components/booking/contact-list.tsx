@@ -5,20 +5,16 @@ import CopyIcon from 'lucide-react-native/icons/copy';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../device/device-context';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { Divider, Row } from '../../ui/layout';
+import { Divider, Row, TextColumn } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useOpenUrl } from '../actions/use-open-url';
 import { useSuccessToast, useToastAction } from '../actions/use-toast-action';
-import { CallButton } from '../call-button';
+import { CallButton, MIN_PHONE_WIDTH } from '../call-button';
 import { getContactRoleLabel } from '../listing/listing-labels';
 import { ContactAnswerBadge } from './contact-answers';
-
-// With less room than a phone number needs, the buttons move below the details.
-const MIN_DETAILS_WIDTH = 120;
 
 interface ContactListProps {
   contacts: Contact[];
@@ -34,7 +30,6 @@ export function formatBookingGreeting(listingTitle: string, bookingId: string): 
 export function ContactList({ contacts, answers = [], greeting = '' }: ContactListProps): ReactElement | null {
   const { t } = useTranslation();
   const device = useDevice();
-  const { fontScale } = useWindowDimensions();
   const openUrl = useOpenUrl();
   const showSuccess = useSuccessToast();
   const copyAction = useToastAction(async (phone: string) => {
@@ -51,13 +46,13 @@ export function ContactList({ contacts, answers = [], greeting = '' }: ContactLi
         <Fragment key={index}>
           {index > 0 && <Divider />}
           <Row gap="sm" wrap>
-            <View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+            <TextColumn minWidth={MIN_PHONE_WIDTH}>
               <Caption>{getContactRoleLabel(role)}</Caption>
               <Text weight="bold">{name}</Text>
               <Caption color="text" selectable>
                 {formatPhone(phone)}
               </Caption>
-            </View>
+            </TextColumn>
             <Row>
               <IconButton
                 icon={CopyIcon}
@@ -84,5 +79,3 @@ export function ContactList({ contacts, answers = [], greeting = '' }: ContactLi
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ details: { flexGrow: 1 } });

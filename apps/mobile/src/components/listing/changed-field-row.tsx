@@ -10,7 +10,7 @@ export function ChangedFieldRow({ change }: { change: ChangedField }): ReactElem
   const { t } = useTranslation();
   const { label, previousText, currentText } = change;
   return (
-    <Row wrap style={styles.row}>
+    <Row wrap justify="flex-end" style={styles.row}>
       <Text color="textSecondary" style={styles.label}>
         {label}
       </Text>

@@ -20,6 +20,7 @@ import { CardPhotos } from './card-photos';
 import { formatDistance, formatWaterSupply } from './listing-labels';
 import { RentText } from './rent-text';
 import { SaveButton } from './save-button';
+import { useTitleLineCount } from './use-title-line-count';
 
 interface ListingCardProps {
   listing: SearchResult;
@@ -32,6 +33,7 @@ export const ListingCard = memo(function ListingCard({ listing, origin }: Listin
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const now = useServerTime();
+  const titleLineCount = useTitleLineCount();
   const { waterDaysPerWeek, commute } = listing;
   const photoWidth = useSafeAreaFrame().width - 2 * SPACING.screen;
   const photoHeight = photoWidth / CARD_PHOTO_STYLE.aspectRatio;
@@ -47,7 +49,7 @@ export const ListingCard = memo(function ListingCard({ listing, origin }: Listin
             {t('listingParts.card.confirmed', { daysAgo: formatDaysAgo(listing.vacancyConfirmedAt, now) })}
           </Caption>
         </Row>
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={titleLineCount}>
           {listing.title}
         </Text>
         <Caption>

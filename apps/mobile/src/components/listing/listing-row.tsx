@@ -7,6 +7,7 @@ import { Caption, Text } from '../../ui/text';
 import { RADIUS } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { ListingPhoto } from './listing-photo';
+import { useTitleLineCount } from './use-title-line-count';
 
 interface ListingRowProps {
   /** Null after the listing's owner deleted their data. */
@@ -18,12 +19,13 @@ interface ListingRowProps {
 /** A thumbnail with the title and `subtitle`. `children` go below them. */
 export function ListingRow({ listing, subtitle, onPress, children }: PropsWithChildren<ListingRowProps>): ReactElement {
   const { t } = useTranslation();
+  const titleLineCount = useTitleLineCount();
   const content = (
     <Row gap="md">
       <ListingPhoto photos={listing} size="thumbnail" style={styles.thumbnail} />
       <Column fill gap="xs">
         <View>
-          <Text weight="bold" numberOfLines={2}>
+          <Text weight="bold" numberOfLines={titleLineCount}>
             {listing?.title ?? t('listingParts.removedTitle')}
           </Text>
           <Caption>{subtitle}</Caption>

@@ -2,7 +2,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Caption } from '../../ui/text';
+import { Caption, CompactTextProvider } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
 import { useColors } from '../../ui/theme';
 import { SPACING } from '../../ui/tokens';
@@ -19,10 +19,12 @@ export function MapFailure({ cause }: { cause: MapFailureCause }): ReactElement 
   return (
     <ScrollView nestedScrollEnabled contentContainerStyle={styles.content}>
       <MapIcon size={24} color={colors.textSecondary} />
-      <Caption align="center">{t(`common.map.failures.${cause}`)}</Caption>
-      {cause === 'outdatedWebView' && (
-        <TextLink label={t('common.map.openStore')} onPress={() => openUrl(WEB_VIEW_STORE_URL)} />
-      )}
+      <CompactTextProvider>
+        <Caption align="center">{t(`common.map.failures.${cause}`)}</Caption>
+        {cause === 'outdatedWebView' && (
+          <TextLink label={t('common.map.openStore')} onPress={() => openUrl(WEB_VIEW_STORE_URL)} />
+        )}
+      </CompactTextProvider>
     </ScrollView>
   );
 }

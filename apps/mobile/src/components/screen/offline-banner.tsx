@@ -21,16 +21,19 @@ export function OfflineBanner({ detail }: { detail?: string }): ReactElement | n
   const colors = useColors();
   if (!useIsOffline()) return null;
   return (
-    <Row gap="sm" justify="center" wrap role="alert" style={[styles.banner, { backgroundColor: colors.text }]}>
+    <Row gap="sm" justify="center" role="alert" style={[styles.banner, { backgroundColor: colors.text }]}>
       <WifiOffIcon size={16} color={colors.background} />
       <CompactTextProvider>
-        <Caption weight="bold" color="background">
+        <Caption weight="bold" color="background" style={styles.text}>
           {t('common.offline')}
+          {detail !== undefined && <Caption color="background"> · {detail}</Caption>}
         </Caption>
-        {detail !== undefined && <Caption color="background">· {detail}</Caption>}
       </CompactTextProvider>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingVertical: 6, paddingHorizontal: SPACING.md, rowGap: 0 } });
+const styles = StyleSheet.create({
+  banner: { paddingVertical: 6, paddingHorizontal: SPACING.md },
+  text: { flexShrink: 1 },
+});

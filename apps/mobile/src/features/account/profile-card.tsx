@@ -2,11 +2,11 @@ import { formatPhone } from '@house-hunting/domain/phones/phone-number';
 import UserRoundIcon from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../api/shared-queries';
 import { useAppNavigation } from '../../components/routes';
 import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
+import { Row, TextColumn } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
 import { useColors } from '../../ui/theme';
@@ -28,7 +28,6 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
   const { displayName, phone } = useCurrentUser();
   return (
     <Card isFilled>
@@ -43,10 +42,10 @@ export function ProfileCard(): ReactElement {
           )}
         </View>
         <Row fill gap="sm" wrap>
-          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+          <TextColumn minWidth={MIN_TEXT_WIDTH}>
             <Text variant="heading">{displayName || t('account.profile.addName')}</Text>
             <Text color="textSecondary">{formatPhone(phone)}</Text>
-          </Column>
+          </TextColumn>
           <TextLink
             label={t('account.profile.edit')}
             onPress={() => navigation.navigate('EditName', { isFirstSignIn: false })}

@@ -11,6 +11,7 @@ import { getBookingBadge } from '../../components/booking/booking-labels';
 import { getExactPin, listDirectionsUrls } from '../../components/booking/directions';
 import { joinParts } from '../../components/join-parts';
 import { ListingPhoto } from '../../components/listing/listing-photo';
+import { useTitleLineCount } from '../../components/listing/use-title-line-count';
 import { useAppNavigation } from '../../components/routes';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -26,6 +27,7 @@ export function ActiveBookingCard({ booking, expiresAt }: { booking: Booking; ex
   const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const { data: details } = useBookedDetails(booking);
+  const titleLineCount = useTitleLineCount();
   const phone = details?.contacts[0]?.phone;
   const pin = getExactPin(details);
   const callContact = (): Promise<void> => openUrl(`tel:${phone}`);
@@ -35,7 +37,7 @@ export function ActiveBookingCard({ booking, expiresAt }: { booking: Booking; ex
       <Touchable onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}>
         <ListingPhoto photos={booking.listing} style={styles.photo} />
         <View style={styles.text}>
-          <Text weight="bold" numberOfLines={2}>
+          <Text weight="bold" numberOfLines={titleLineCount}>
             {booking.listing?.title ?? t('listingParts.removedTitle')}
           </Text>
           <Caption>

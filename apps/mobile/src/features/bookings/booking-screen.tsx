@@ -76,9 +76,7 @@ function BookingLayout({
         <PhotoPanel>
           <View>
             <Heading variant="title">{formatHeading(booking)}</Heading>
-            <Text color="textSecondary" numberOfLines={2}>
-              {joinParts([listingTitle, listing && formatKes(listing.rentKes)])}
-            </Text>
+            <Text color="textSecondary">{joinParts([listingTitle, listing && formatKes(listing.rentKes)])}</Text>
           </View>
           {children}
         </PhotoPanel>

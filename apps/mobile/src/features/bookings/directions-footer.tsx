@@ -57,6 +57,7 @@ export function DirectionsFooter({ pin }: { pin: Coordinates }): ReactElement {
           icon={width >= MIN_WIDTH_FOR_ICON ? NavigationIcon : undefined}
           fill
           onPress={() => openUrl(...listDirectionsUrls(pin, travelMode))}
+          style={styles.button}
         />
       </Row>
     </ScreenFooter>
@@ -67,6 +68,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     modes: { padding: SPACING.xs, borderRadius: RADIUS.control, backgroundColor: colors.surface },
     mode: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+    button: { paddingHorizontal: SPACING.sm },
     selectedMode: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   }),
 );

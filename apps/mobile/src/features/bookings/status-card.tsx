@@ -1,8 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
+import { Row, TextColumn } from '../../ui/layout';
 import { Caption, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { TONES, type Tone } from '../../ui/tokens';
@@ -29,19 +28,18 @@ export function StatusCard({
   children,
 }: PropsWithChildren<StatusCardProps>): ReactElement {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
   const { container, content } = TONES[tone];
   return (
     <Card isFilled style={{ backgroundColor: colors[container] }}>
       <Row gap="md">
         <Icon size={26} color={colors[content]} />
         <Row fill gap="sm" wrap>
-          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+          <TextColumn minWidth={MIN_TEXT_WIDTH}>
             <Text weight="bold">{title}</Text>
             <Caption weight="semibold" color={content}>
               {detail}
             </Caption>
-          </Column>
+          </TextColumn>
           {link}
         </Row>
       </Row>

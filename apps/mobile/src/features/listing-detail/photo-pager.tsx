@@ -12,7 +12,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createThemedStyles } from '../../ui/theme';
-import { RADIUS, SPACING } from '../../ui/tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '../../ui/tokens';
 
 interface PhotoPagerProps {
   photoCount: number;
@@ -66,7 +66,11 @@ export function PhotoPager({
       </ScrollView>
       {photoCount > 1 && (
         <View style={[styles.counter, { bottom: counterBottom }]}>
-          <Text variant="badge" color="onScrim">{`${visibleIndex + 1} / ${photoCount}`}</Text>
+          <Text
+            variant="badge"
+            color="onScrim"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >{`${visibleIndex + 1} / ${photoCount}`}</Text>
         </View>
       )}
     </Column>

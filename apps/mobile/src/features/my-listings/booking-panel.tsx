@@ -11,10 +11,10 @@ import { useServerTime } from '../../api/use-server-time';
 import { ActionButton } from '../../components/actions/action-button';
 import { useApplyChange } from '../../components/actions/use-apply-change';
 import { useToastAction } from '../../components/actions/use-toast-action';
-import { CallButton } from '../../components/call-button';
+import { CallButton, MIN_PHONE_WIDTH } from '../../components/call-button';
 import { joinParts } from '../../components/join-parts';
 import { Button } from '../../ui/button';
-import { Column, Divider, Row } from '../../ui/layout';
+import { Column, Divider, Row, TextColumn } from '../../ui/layout';
 import { Caption } from '../../ui/text';
 import { listOtherSlots } from './reschedule-sheet';
 import { ViewingNotice } from './viewing-notice';
@@ -59,8 +59,8 @@ export function BookingPanel({ booking, markLetLabel, onReschedule, onMarkLet }:
   return (
     <Column gap="sm">
       <Divider />
-      <Row gap="sm">
-        <Column fill>
+      <Row gap="sm" wrap>
+        <TextColumn minWidth={MIN_PHONE_WIDTH}>
           <Caption weight="bold" color="text">
             {joinParts([name, bookingId])}
           </Caption>
@@ -70,7 +70,7 @@ export function BookingPanel({ booking, markLetLabel, onReschedule, onMarkLet }:
             </Caption>
           )}
           <Caption>{t('myListings.card.until', { dateTime: formatDateTime(booking.expiresAt) })}</Caption>
-        </Column>
+        </TextColumn>
         {seekerPhone && <CallButton phone={seekerPhone} label={t('bookingParts.contacts.call', { name })} />}
       </Row>
       <ViewingNotice booking={booking} now={now} />

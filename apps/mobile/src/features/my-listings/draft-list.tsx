@@ -11,6 +11,7 @@ import { isImportedDraft, type ListingDraft } from '../../api/storage/listing-dr
 import { useSignedInState } from '../../api/viewer-context';
 import { DiscardDraftsSheet } from '../../components/listing/discard-drafts-sheet';
 import { DraftPhotoImage } from '../../components/listing/draft-photo-image';
+import { useTitleLineCount } from '../../components/listing/use-title-line-count';
 import { useAppNavigation } from '../../components/routes';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
@@ -24,6 +25,7 @@ import { MenuCard } from './menu-card';
 function DraftCard({ draft, onDiscard }: { draft: ListingDraft; onDiscard(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const titleLineCount = useTitleLineCount();
   const title = draft.values.title.trim() || t('myListings.draft.untitled');
   return (
     <MenuCard
@@ -34,7 +36,7 @@ function DraftCard({ draft, onDiscard }: { draft: ListingDraft; onDiscard(): voi
             <DraftPhotoImage photo={draft.values.photos[0]} size="thumbnail" style={styles.thumbnail} />
             <Column fill gap="xs">
               <View>
-                <Text weight="bold" numberOfLines={2}>
+                <Text weight="bold" numberOfLines={titleLineCount}>
                   {title}
                 </Text>
                 <Caption>{t('myListings.draft.finish')}</Caption>

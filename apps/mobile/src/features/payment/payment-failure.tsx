@@ -51,7 +51,7 @@ export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailu
   return (
     <>
       <ScreenBody contentContainerStyle={styles.content}>
-        <EmptyState icon={CircleXIcon} tone="error" title={title} message={message} />
+        {/* The warnings come first, so that a small screen cannot show Retry without them. */}
         {wasPaybillShown && (
           <Notice
             tone="warning"
@@ -61,6 +61,7 @@ export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailu
           />
         )}
         <EarlierPaymentNotice listingId={booking.listingId} attempts={otherAttempts} />
+        <EmptyState icon={CircleXIcon} tone="error" title={title} message={message} />
       </ScreenBody>
       <RetryFooter booking={booking} input={input} />
     </>

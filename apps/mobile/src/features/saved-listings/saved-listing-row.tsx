@@ -10,6 +10,7 @@ import { joinParts } from '../../components/join-parts';
 import { ListingPhoto } from '../../components/listing/listing-photo';
 import { RentText } from '../../components/listing/rent-text';
 import { SaveButton } from '../../components/listing/save-button';
+import { useTitleLineCount } from '../../components/listing/use-title-line-count';
 import { useAppNavigation } from '../../components/routes';
 import { Badge } from '../../ui/badge';
 import { IconText } from '../../ui/icon-text';
@@ -27,6 +28,7 @@ const PHOTO_SIZE = 88;
 function ListingSummaryView({ listing }: { listing: SavedListing }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const titleLineCount = useTitleLineCount();
   const badge = getStatusBadge(listing);
   return (
     <Row gap="md" align="flex-start" fill>
@@ -38,7 +40,7 @@ function ListingSummaryView({ listing }: { listing: SavedListing }): ReactElemen
       <Column fill gap="xs">
         <View>
           <RentText rentKes={listing.rentKes} />
-          <Text variant="caption" weight="semibold" numberOfLines={2}>
+          <Text variant="caption" weight="semibold" numberOfLines={titleLineCount}>
             {listing.title}
           </Text>
           <Caption>{joinParts([listing.areaName, formatSize(listing)])}</Caption>

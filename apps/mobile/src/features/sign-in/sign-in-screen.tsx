@@ -6,7 +6,7 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import signInPhoto from '../../../assets/sign-in.webp';
@@ -24,21 +24,22 @@ import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
-import { Caption, Heading, Text } from '../../ui/text';
+import { Caption, CompactTextProvider, Heading, Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
 import { createThemedStyles } from '../../ui/theme';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { LanguageSwitch } from './language-switch';
 import { sendCode } from './send-code';
 
-/** On a shorter screen the subtitle would push the field's error and its link beneath the two buttons. */
+/** On a shorter screen, or with larger text, the subtitle would push the field's error and its link beneath the two buttons. */
 const MIN_SUBTITLE_SCREEN_HEIGHT = 640;
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTallScreen = useSafeAreaFrame().height >= MIN_SUBTITLE_SCREEN_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isTallScreen = useSafeAreaFrame().height >= MIN_SUBTITLE_SCREEN_HEIGHT * fontScale;
   const apiClient = useApiClient();
   const openUrl = useOpenUrl();
   const { state } = useSession();
@@ -94,7 +95,9 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
               onPress={navigation.goBack}
             />
           )}
-          <LanguageSwitch />
+          <CompactTextProvider>
+            <LanguageSwitch />
+          </CompactTextProvider>
         </Row>
       </View>
       <Column gap="lg" style={styles.panel}>

@@ -15,7 +15,7 @@ import { ActionStatus } from '../../../components/actions/action-status';
 import { ChoiceTile } from '../../../ui/choice-tile';
 import { Column, Row } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
-import { Caption } from '../../../ui/text';
+import { Caption, CompactTextProvider } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { useCanReport } from '../use-can-report';
 import { useUpdateBooking } from '../use-update-booking';
@@ -77,16 +77,18 @@ export function OutcomeSheet({ booking, onSent, onClose }: OutcomeSheetProps): R
   return (
     <Sheet title={t('bookings.outcome.title')} onClose={onClose} footer={footer}>
       <Row role="radiogroup" gap="sm" align="stretch">
-        {OUTCOME_CHOICES.map(({ value, icon }) => (
-          <ChoiceTile
-            key={value}
-            icon={icon}
-            title={t(`bookings.outcome.choices.${value}`)}
-            isSelected={value === outcome}
-            onPress={() => setOutcome(value)}
-            style={styles.choice}
-          />
-        ))}
+        <CompactTextProvider>
+          {OUTCOME_CHOICES.map(({ value, icon }) => (
+            <ChoiceTile
+              key={value}
+              icon={icon}
+              title={t(`bookings.outcome.choices.${value}`)}
+              isSelected={value === outcome}
+              onPress={() => setOutcome(value)}
+              style={styles.choice}
+            />
+          ))}
+        </CompactTextProvider>
       </Row>
       <Column gap="sm">
         <Caption>{t('bookings.outcome.questionsHint')}</Caption>

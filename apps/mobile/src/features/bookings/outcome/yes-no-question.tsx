@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../ui/chip';
-import { Column, Row } from '../../../ui/layout';
+import { Row, TextColumn } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+
+const MIN_QUESTION_WIDTH = 110;
 
 interface YesNoQuestionProps {
   question: string;
@@ -26,12 +28,14 @@ export function YesNoQuestion({ question, answer, onChange }: YesNoQuestionProps
   }
 
   return (
-    <Row gap="sm">
-      <Column fill>
+    <Row gap="sm" wrap>
+      <TextColumn minWidth={MIN_QUESTION_WIDTH}>
         <Text weight="semibold">{question}</Text>
-      </Column>
-      {renderChip(true, t('common.yes'))}
-      {renderChip(false, t('common.no'))}
+      </TextColumn>
+      <Row gap="sm">
+        {renderChip(true, t('common.yes'))}
+        {renderChip(false, t('common.no'))}
+      </Row>
     </Row>
   );
 }

@@ -13,7 +13,7 @@ import { Screen } from '../../../components/screen/screen';
 import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
-import { Caption } from '../../../ui/text';
+import { Caption, CompactTextProvider } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { useSearchFilters } from '../use-search-filters';
 import { BrowseHeader } from './browse-header';
@@ -89,14 +89,16 @@ export function BrowseList({ results, onOpenMap, onOpenFilters }: BrowseListProp
         emptyState={isChecking ? <CardListSkeleton /> : <NoResults />}
       />
       {listingCount > 0 && (
-        <Button
-          label={t('browse.list.openMap')}
-          icon={MapIcon}
-          variant="inverse"
-          isSmall
-          onPress={onOpenMap}
-          style={styles.mapButton}
-        />
+        <CompactTextProvider>
+          <Button
+            label={t('browse.list.openMap')}
+            icon={MapIcon}
+            variant="inverse"
+            isSmall
+            onPress={onOpenMap}
+            style={styles.mapButton}
+          />
+        </CompactTextProvider>
       )}
     </Screen>
   );

@@ -20,6 +20,7 @@ import { useAndroidBack } from '../../../components/screen/use-android-back';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { useColors } from '../../../ui/theme';
+import { CompactTextProvider } from '../../../ui/text';
 import { SPACING } from '../../../ui/tokens';
 import { formatListingCount, listFilterChips } from '../filter-labels';
 import type { SearchResults } from '../list/use-search-results';
@@ -110,11 +111,14 @@ function MarkerMap({
         onEvent={handleEvent}
       />
       <View style={styles.bottomOverlay}>
-        {selectedMarker ? (
-          <MarkerCards parameters={{ ...filters, bounds: selectedMarker.bounds }} />
-        ) : (
-          <MapStatus query={query} />
-        )}
+        <CompactTextProvider>
+          {' '}
+          {selectedMarker ? (
+            <MarkerCards parameters={{ ...filters, bounds: selectedMarker.bounds }} />
+          ) : (
+            <MapStatus query={query} />
+          )}
+        </CompactTextProvider>
       </View>
     </>
   );

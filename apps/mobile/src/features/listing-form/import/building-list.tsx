@@ -7,7 +7,7 @@ import type { DraftPhoto } from '../../../api/storage/listing-drafts';
 import { joinParts } from '../../../components/join-parts';
 import { DraftPhotoImage } from '../../../components/listing/draft-photo-image';
 import { Badge, type BadgeProps } from '../../../ui/badge';
-import { Column, Row } from '../../../ui/layout';
+import { Column, Row, TextColumn } from '../../../ui/layout';
 import { Caption, Heading, Text } from '../../../ui/text';
 import { createThemedStyles, useColors } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
@@ -67,6 +67,8 @@ export function BuildingList({ items, header }: { items: BuildingListItem[]; hea
   );
 }
 
+const MIN_NAME_WIDTH = 120;
+
 interface BuildingHeaderProps {
   name: string | null;
   areaName: string | undefined;
@@ -82,13 +84,13 @@ export function BuildingHeader({
 }: PropsWithChildren<BuildingHeaderProps>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row gap="sm">
-      <Column fill>
+    <Row gap="sm" wrap>
+      <TextColumn minWidth={MIN_NAME_WIDTH}>
         <Heading numberOfLines={2}>{name ?? (areaName || t('listingImport.building.unnamed'))}</Heading>
         <Caption>
           {joinParts([name !== null && areaName, t('listingImport.building.unitCount', { count: unitCount })])}
         </Caption>
-      </Column>
+      </TextColumn>
       {children}
     </Row>
   );
@@ -124,7 +126,7 @@ export function UnitSummary({
       <Column fill gap="xs">
         <View>
           <Text weight="bold">{title}</Text>
-          {subtitle !== undefined && <Caption numberOfLines={1}>{subtitle}</Caption>}
+          {subtitle !== undefined && <Caption numberOfLines={2}>{subtitle}</Caption>}
           {children}
         </View>
         <Row gap="xs" wrap>

@@ -17,7 +17,7 @@ import { ScreenBody } from '../../../components/screen/screen-body';
 import { Badge } from '../../../ui/badge';
 import { ChipGroup } from '../../../ui/chip';
 import { Field } from '../../../ui/field';
-import { Column, Divider, Row } from '../../../ui/layout';
+import { Column, Divider, Row, TextColumn } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Sheet } from '../../../ui/sheet';
 import { Caption, Heading, Text } from '../../../ui/text';
@@ -31,6 +31,8 @@ interface ColumnsStepProps {
   onAssign(assignments: NonNullable<ImportOptions['assignments']>): Promise<unknown>;
   onSelectWorksheet(worksheetIndex: number): Promise<unknown>;
 }
+
+const MIN_NAME_WIDTH = 120;
 
 function getFieldLabel(field: ImportField | null): string {
   return field ? t([`importFields.${field}`, 'listingImport.columns.unknown']) : t('listingImport.columns.unused');
@@ -46,15 +48,17 @@ function ColumnRow({ column, onPress }: { column: ImportColumn; onPress(): void 
   return (
     <Touchable onPress={onPress}>
       <Row gap="sm" style={styles.row}>
-        <Column fill>
-          <Text weight="bold" numberOfLines={2}>
-            {getColumnName(column)}
-          </Text>
-          <Caption numberOfLines={1}>{joinParts(column.sampleValues)}</Caption>
-        </Column>
-        <View style={styles.badge}>
-          <Badge label={getFieldLabel(column.field)} tone={column.field ? 'primary' : 'warning'} />
-        </View>
+        <Row fill gap="sm" wrap>
+          <TextColumn minWidth={MIN_NAME_WIDTH}>
+            <Text weight="bold" numberOfLines={2}>
+              {getColumnName(column)}
+            </Text>
+            <Caption numberOfLines={1}>{joinParts(column.sampleValues)}</Caption>
+          </TextColumn>
+          <View style={styles.badge}>
+            <Badge label={getFieldLabel(column.field)} tone={column.field ? 'primary' : 'warning'} />
+          </View>
+        </Row>
         <ChevronRightIcon size={18} color={colors.textSecondary} />
       </Row>
       <Divider />
@@ -143,4 +147,4 @@ export function ColumnsStep({ sheet, onAssign, onSelectWorksheet }: ColumnsStepP
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md }, badge: { maxWidth: '45%' } });
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md }, badge: { maxWidth: '100%' } });

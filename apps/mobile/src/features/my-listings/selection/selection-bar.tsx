@@ -8,7 +8,7 @@ import { useToastAction } from '../../../components/actions/use-toast-action';
 import { useAndroidBack } from '../../../components/screen/use-android-back';
 import { Button } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
+import { CompactTextProvider, Text } from '../../../ui/text';
 import { TextLink } from '../../../ui/text-link';
 import { createThemedStyles } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
@@ -34,32 +34,36 @@ export function SelectionBar({ selection, filters }: { selection: ListingSelecti
 
   return (
     <Column gap="md" style={styles.bar}>
-      <Row gap="lg" wrap>
-        <Text weight="bold" style={styles.count}>
-          {t('listingBatch.selectedCount', { count })}
-        </Text>
-        {count > 0 && <TextLink label={t('listingBatch.clear')} variant="caption" onPress={selection.startSelecting} />}
-        <TextLink
-          label={selectAllAction.isRunning ? t('common.loading') : t('listingBatch.selectAll')}
-          variant="caption"
-          onPress={selectAllAction.runAction}
-        />
-      </Row>
-      <Row gap="sm" align="stretch">
-        <Button
-          label={t('listingBatch.markLet.action')}
-          variant="secondary"
-          fill
-          isDisabled={count === 0}
-          onPress={() => setAction('markLet')}
-        />
-        <Button
-          label={t('listingBatch.confirm.action')}
-          fill
-          isDisabled={count === 0}
-          onPress={() => setAction('confirm')}
-        />
-      </Row>
+      <CompactTextProvider>
+        <Row gap="lg" wrap>
+          <Text weight="bold" style={styles.count}>
+            {t('listingBatch.selectedCount', { count })}
+          </Text>
+          {count > 0 && (
+            <TextLink label={t('listingBatch.clear')} variant="caption" onPress={selection.startSelecting} />
+          )}
+          <TextLink
+            label={selectAllAction.isRunning ? t('common.loading') : t('listingBatch.selectAll')}
+            variant="caption"
+            onPress={selectAllAction.runAction}
+          />
+        </Row>
+        <Row gap="sm" align="stretch">
+          <Button
+            label={t('listingBatch.markLet.action')}
+            variant="secondary"
+            fill
+            isDisabled={count === 0}
+            onPress={() => setAction('markLet')}
+          />
+          <Button
+            label={t('listingBatch.confirm.action')}
+            fill
+            isDisabled={count === 0}
+            onPress={() => setAction('confirm')}
+          />
+        </Row>
+      </CompactTextProvider>
       {action && <SelectionSheet action={action} selection={selection} onClose={() => setAction(undefined)} />}
     </Column>
   );

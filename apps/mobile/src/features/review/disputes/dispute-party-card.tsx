@@ -5,10 +5,10 @@ import UserRoundXIcon from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDisputeReasonLabel } from '../../../components/booking/booking-labels';
-import { CallButton } from '../../../components/call-button';
+import { CallButton, MIN_PHONE_WIDTH } from '../../../components/call-button';
 import { joinParts } from '../../../components/join-parts';
 import { Card } from '../../../ui/card';
-import { Column, Divider, Row } from '../../../ui/layout';
+import { Divider, Row, TextColumn } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Caption, Text } from '../../../ui/text';
 import { getDisputeStatusLabel } from './dispute-labels';
@@ -25,14 +25,14 @@ export function DisputePartyCard({
 
   return (
     <Card gap="sm">
-      <Row gap="sm">
-        <Column fill>
+      <Row gap="sm" wrap>
+        <TextColumn minWidth={MIN_PHONE_WIDTH}>
           <Caption>{t(`refunds.disputes.${role}.role`)}</Caption>
           <Text weight="bold">{party.displayName || t('review.lister.noName')}</Text>
           <Caption color="text" selectable>
             {formatPhone(party.phone)}
           </Caption>
-        </Column>
+        </TextColumn>
         <CallButton phone={party.phone} label={t(`refunds.disputes.${role}.call`)} />
       </Row>
       <Divider />

@@ -8,10 +8,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getDisputeReasonLabel } from '../../../components/booking/booking-labels';
-import { CallButton } from '../../../components/call-button';
+import { CallButton, MIN_PHONE_WIDTH } from '../../../components/call-button';
 import { joinParts } from '../../../components/join-parts';
 import { useAppNavigation } from '../../../components/routes';
-import { Column, Row, Section } from '../../../ui/layout';
+import { Column, Row, Section, TextColumn } from '../../../ui/layout';
 import { MenuRow } from '../../../ui/menu-row';
 import { Notice } from '../../../ui/notice';
 import { Caption, Heading, Text } from '../../../ui/text';
@@ -27,8 +27,8 @@ export function ListerSummary({ history }: { history: ListerHistory }): ReactEle
 
   return (
     <Column gap="lg">
-      <Row gap="sm">
-        <Column fill gap="xs">
+      <Row gap="sm" wrap>
+        <TextColumn minWidth={MIN_PHONE_WIDTH} gap="xs">
           <Heading variant="title">{lister.displayName || t('review.lister.noName')}</Heading>
           <Text selectable>{formatPhone(lister.phone)}</Text>
           <Caption>
@@ -39,7 +39,7 @@ export function ListerSummary({ history }: { history: ListerHistory }): ReactEle
               rejectedCount,
             })}
           </Caption>
-        </Column>
+        </TextColumn>
         <CallButton phone={lister.phone} label={t('review.lister.call')} />
       </Row>
       {lister.suspensionReason !== null && (

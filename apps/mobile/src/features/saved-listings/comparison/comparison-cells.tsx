@@ -9,7 +9,8 @@ import { useSavedNote } from '../../../api/use-saved-note';
 import { ListingPhoto } from '../../../components/listing/listing-photo';
 import { useAppNavigation } from '../../../components/routes';
 import { Row } from '../../../ui/layout';
-import { Caption, Text } from '../../../ui/text';
+import { LineIcon } from '../../../ui/line-icon';
+import { Caption, CompactTextProvider, Text } from '../../../ui/text';
 import { createThemedStyles, useColors } from '../../../ui/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
@@ -39,15 +40,17 @@ export function NameCell({ listing }: CellProps): ReactElement {
   const badge = getStatusBadge(listing);
   return (
     <View accessible style={styles.cell}>
-      <Text variant="caption" weight="bold" numberOfLines={2}>
-        {listing.areaName}
-      </Text>
-      <Caption>{formatSize(listing)}</Caption>
-      {badge && (
-        <Text variant="badge" color={TONES[badge.tone].content}>
-          {badge.label}
+      <CompactTextProvider>
+        <Text variant="caption" weight="bold" numberOfLines={2}>
+          {listing.areaName}
         </Text>
-      )}
+        <Caption>{formatSize(listing)}</Caption>
+        {badge && (
+          <Text variant="badge" color={TONES[badge.tone].content}>
+            {badge.label}
+          </Text>
+        )}
+      </CompactTextProvider>
     </View>
   );
 }
@@ -63,11 +66,7 @@ export function ValueCell({ cell }: { cell: ComparisonCell }): ReactElement {
   return (
     <View accessible aria-label={label} style={styles.cell}>
       <Row align="flex-start" style={styles.value}>
-        {isBest && (
-          <View style={styles.bestMark}>
-            <CheckIcon size={14} strokeWidth={3} color={colors.primary} />
-          </View>
-        )}
+        {isBest && <LineIcon icon={CheckIcon} size={14} strokeWidth={3} color={colors.primary} />}
         <Caption color={isBest ? 'primary' : plainColor} weight={isBest ? 'bold' : undefined} style={styles.valueText}>
           {text}
         </Caption>
@@ -114,7 +113,6 @@ const useStyles = createThemedStyles((colors) =>
     faded: { opacity: 0.45 },
     value: { gap: 2 },
     valueText: { flexShrink: 1 },
-    bestMark: { paddingTop: 2 },
     note: { flex: 1, minHeight: SPACING.xxl },
     link: { textDecorationLine: 'underline' },
     viewButton: {

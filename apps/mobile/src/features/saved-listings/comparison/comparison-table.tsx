@@ -16,6 +16,8 @@ import { NameCell, NoteCell, PhotoCell, ValueCell, ViewCell } from './comparison
 
 /** Fits a name such as Kawangware on one line. Four columns fit a screen of 390 dp, and three one of 320 dp. */
 const MIN_COLUMN_WIDTH = 81;
+/** Two columns fit a screen of 360 dp, and the edge of a third shows that the table scrolls. */
+const MAX_COLUMN_SCALE = 1.8;
 const COLUMN_GAP = SPACING.sm;
 const NAME_ROW_INDEX = 1;
 
@@ -32,7 +34,8 @@ export function ComparisonTable({ listings, rows, hasNotes }: ComparisonTablePro
   const styles = useStyles();
   const { width: screenWidth } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();
-  const minWidth = listings.length * (MIN_COLUMN_WIDTH * fontScale + COLUMN_GAP) - COLUMN_GAP + 2 * SPACING.screen;
+  const columnWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_COLUMN_SCALE);
+  const minWidth = listings.length * (columnWidth + COLUMN_GAP) - COLUMN_GAP + 2 * SPACING.screen;
   const allCells = rows.flatMap((row) => row.cells);
 
   const scrollX = useSharedValue(0);
