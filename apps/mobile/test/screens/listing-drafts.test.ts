@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ApiError } from '../../src/api/api-error';
 import { getMapState } from '../device-actions';
 import { createListing, createUnlockedListing, LISTING_ID } from '../factories';
@@ -88,6 +89,29 @@ describe('an old edit draft', () => {
     await pressButton(/Tap to finish/);
 
     expect(screen.getByText(/This change needs a review.*1 active reservation/)).toBeOnTheScreen();
+  });
+});
+
+describe('the review warning above an open keyboard', () => {
+  beforeEach(() => jest.mocked(useKeyboardState).mockReturnValue(true));
+  afterEach(() => jest.mocked(useKeyboardState).mockReturnValue(false));
+
+  it('is hidden on the details step', async () => {
+    await renderEditForm();
+
+    await enterText('Rent per month', '30,000');
+
+    expect(screen.queryByText(/This change needs a review/)).toBeNull();
+  });
+
+  it('is shown on the step with Submit', async () => {
+    await renderEditForm();
+    await enterText('Rent per month', '30,000');
+
+    await pressButton('Next');
+    await pressButton('Next');
+
+    expect(screen.getByText(/This change needs a review/)).toBeOnTheScreen();
   });
 });
 

@@ -77,7 +77,7 @@ it.for([
 
 it("reports an invalid number on that contact's field", () => {
   expect(listIssues(parseListing({ contacts: [CONTACT, { ...CONTACT, phone: '0712' }] }))).toMatchObject([
-    { path: ['contacts', 1, 'phone'], message: 'Enter a Kenyan mobile number, like 0712 345 678' },
+    { path: ['contacts', 1, 'phone'], message: 'Enter a Kenyan mobile number, like 0712\u00a0345\u00a0678' },
   ]);
 });
 

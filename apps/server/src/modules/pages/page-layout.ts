@@ -29,7 +29,7 @@ body { display: flex; flex-direction: column; min-height: 100vh; min-height: 100
 main { flex: 1; padding: 0 20px 24px; }
 svg { flex: none; width: 20px; height: 20px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round;
   stroke-linejoin: round; }
-header { display: flex; align-items: center; gap: 8px; padding: 4px 20px; font-weight: 700; }
+header { display: flex; flex-wrap: wrap; align-items: center; gap: 0 8px; padding: 4px 20px; font-weight: 700; }
 header svg { width: 30px; height: 30px; padding: 6px; border-radius: 9px; background: var(--primary);
   color: var(--on-primary); }
 header a { margin-left: auto; padding: 14px 0 14px 12px; font-size: 14px; color: inherit; }

@@ -34,7 +34,7 @@ export const validation = {
     hasSocialHandle: "{{field}} can't include a social media handle",
     hasPaymentNumber: "{{field}} can't include a till, paybill or account number",
     hasMapPin: "{{field}} can't include map coordinates or a plus code",
-    invalidPhone: 'Enter a Kenyan mobile number, like 0712 345 678',
+    invalidPhone: 'Enter a Kenyan mobile number, like 0712\u00a0345\u00a0678',
     invalidMpesaPhone: 'Enter a Safaricom M-Pesa number',
     invalidSignInCode: 'Enter the 6-digit code',
     photoRequired: 'Add at least 1 photo',

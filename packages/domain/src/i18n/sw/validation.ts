@@ -35,7 +35,7 @@ export const validation = {
     hasSocialHandle: '{{field}}: usiweke jina la mitandao ya kijamii',
     hasPaymentNumber: '{{field}}: usiweke namba ya till, Paybill wala akaunti',
     hasMapPin: '{{field}}: usiweke coordinates za ramani wala plus code',
-    invalidPhone: 'Weka namba ya simu ya Kenya, kama 0712 345 678',
+    invalidPhone: 'Weka namba ya simu ya Kenya, kama 0712\u00a0345\u00a0678',
     invalidMpesaPhone: 'Weka namba ya M-Pesa ya Safaricom',
     invalidSignInCode: 'Weka code ya tarakimu 6',
     photoRequired: 'Weka angalau picha 1',

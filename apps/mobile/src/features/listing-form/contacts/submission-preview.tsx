@@ -5,10 +5,11 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { DraftPhoto, ListingDraft } from '../../../api/storage/listing-drafts';
 import { joinParts } from '../../../components/join-parts';
 import { DraftPhotoImage } from '../../../components/listing/draft-photo-image';
-import { findSize } from '../../../components/listing/listing-form-values';
+import { findSize, STEP_INDEXES } from '../../../components/listing/listing-form-values';
 import { RentText } from '../../../components/listing/rent-text';
 import { IconText } from '../../../ui/icon-text';
 import { Section } from '../../../ui/layout';
@@ -58,6 +59,9 @@ export function SubmissionPreview({ photos }: { photos: DraftPhoto[] }): ReactEl
 export function ReviewWarning({ draft, photos }: { draft: ListingDraft; photos: DraftPhoto[] }): ReactElement | null {
   const { t } = useTranslation();
   const { values } = useFormikContext<FieldValues>();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // Above the keyboard of a small phone it would leave no room for the field. It always precedes Submit.
+  if (isKeyboardVisible && draft.stepIndex !== STEP_INDEXES.contacts) return null;
   if (!willRequireReview(draft, { ...values, photos })) return null;
   const bookingCount = draft.original?.activeBookingCount ?? 0;
   return (

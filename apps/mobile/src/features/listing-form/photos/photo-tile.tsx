@@ -83,6 +83,7 @@ const useStyles = createThemedStyles((colors) =>
       alignItems: 'center',
       justifyContent: 'flex-end',
       gap: SPACING.xs,
+      paddingHorizontal: SPACING.xs,
       paddingBottom: SPACING.lg,
       backgroundColor: colors.scrim,
     },

@@ -22,7 +22,8 @@ const GONE_ICONS: Record<GonePageName, IconName> = {
 };
 
 export const ALTERNATIVE_STYLES_HTML = renderStyles(`
-.homes { display: grid; grid-template-columns: 1fr 1fr; gap: 16px 12px; margin-top: 12px; }
+.homes { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(8em, 40%), 1fr)); gap: 16px 12px;
+  margin-top: 12px; }
 .homes a { font-size: 14px; color: inherit; text-decoration: none; }
 .homes img { display: block; width: 100%; height: auto; aspect-ratio: 4 / 3; margin-bottom: 8px; border-radius: 14px; }
 .homes b { font-size: 16px; }

@@ -16,7 +16,7 @@ import { getListingHref } from './alternatives.ts';
 // As in the app, columns that do not fit scroll sideways, and the row labels stay in place.
 const STYLES_HTML = renderStyles(`
 .comparison { margin: 12px -20px; padding: 0 16px; overflow-x: auto; }
-table { width: 100%; min-width: calc(var(--column-count) * 5.5rem); table-layout: fixed; border-collapse: collapse;
+table { width: 100%; min-width: calc(var(--column-count) * 6.3em); table-layout: fixed; border-collapse: collapse;
   font-size: 14px; }
 th, td { padding: 2px 4px 10px; text-align: left; vertical-align: top; font-weight: 500; }
 thead a { color: inherit; text-decoration: none; }
