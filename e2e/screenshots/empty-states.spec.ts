@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getComparisonPath } from '@house-hunting/domain/links/shared-links';
 import { createApprovedListing, createUser, createVerifier } from '../../apps/server/test/support/factories.ts';
-import { openSearch } from '../tests/support/browse.ts';
+import { openSearch, submitSearch } from '../tests/support/browse.ts';
 import { launchTab } from '../tests/support/screens.ts';
 import { demoTest } from './support/demo-test.ts';
 import { test } from './support/screenshot-test.ts';
@@ -34,7 +34,7 @@ test('a map without listings', async ({ app, server, captureScreen }) => {
   const listing = await createApprovedListing(server);
   await app.launchApp(listing.owner);
   await app.tapButton('Map');
-  await app.tapCheckbox('Bedsitter');
+  await submitSearch(app, 'Kisumu');
   await captureScreen('state-map-empty', /^No homes here/);
 });
 

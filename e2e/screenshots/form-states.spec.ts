@@ -34,6 +34,7 @@ test('signing in offline', async ({ app, captureScreen }) => {
   await app.launchApp();
   await app.fillField('Phone number', '712 000 111');
   await app.page.context().setOffline(true);
+  await app.tapButton('Send code');
   await captureScreen('state-sign-in-offline', "You're offline.");
 });
 
@@ -56,7 +57,7 @@ test('submitting a listing', async ({ app, server, captureScreen }) => {
   await completePhotosStep(app);
   await completeDetailsStep(app);
   await completeLocationStep(app);
-  await app.tapCheckbox('Each contact agreed to be listed');
+  await app.tapCheckbox('Landlord');
   const failRequests = await delayRequests(app.page, server, /^\/listings\/[^/]+$/);
   await app.tapButton('Submit');
   await captureScreen('state-form-loading', app.page.locator('[aria-busy="true"]').last());

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/api-context';
 import { useAppSettings } from '../../api/shared-queries';
+import { ActionStatus } from '../../components/actions/action-status';
 import { useOpenUrl } from '../../components/actions/use-open-url';
 import { DepositWarning } from '../../components/booking/safety-notices';
 import { Screen, ScreenFooter, ScreenHeader } from '../../components/screen/screen';
@@ -47,16 +48,16 @@ export function HelpScreen(): ReactElement {
           onPress={() => openUrl(apiClient.getLegalPageUrl('refunds'))}
         />
       </ScreenBody>
-      {settings && (
-        <ScreenFooter>
-          <Button
-            label={t('account.help.email')}
-            icon={MailIcon}
-            variant="secondary"
-            onPress={() => composeEmail(settings.supportEmail)}
-          />
-        </ScreenFooter>
-      )}
+      <ScreenFooter>
+        {!settings && <ActionStatus error={undefined} />}
+        <Button
+          label={t('account.help.email')}
+          icon={MailIcon}
+          variant="secondary"
+          isDisabled={!settings}
+          onPress={() => settings && composeEmail(settings.supportEmail)}
+        />
+      </ScreenFooter>
     </Screen>
   );
 }
