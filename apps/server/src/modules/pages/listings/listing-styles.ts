@@ -19,7 +19,7 @@ h1 + p { margin-bottom: 12px; }
 .rent b { font-size: 24px; }
 .small { margin: 0; font-size: 14px; }
 .tiles { display: flex; flex-wrap: wrap; gap: 8px; margin: 12px 0; }
-.tiles div { flex: 1 1 30%; min-width: 100px; padding: 12px 4px 12px 12px; border-radius: 18px; font-size: 14px;
+.tiles div { flex: 1 1 30%; min-width: 7em; padding: 12px 4px 12px 12px; border-radius: 18px; font-size: 14px;
   background: var(--surface); }
 .tiles b { display: block; }
 .tiles svg { display: block; margin-bottom: 6px; color: var(--primary); }
@@ -31,14 +31,15 @@ h1 + p { margin-bottom: 12px; }
 .notice.primary { background: var(--container); color: var(--primary); }
 .notice.warning, .tiles .warning { background: var(--warning-container); color: var(--warning); }
 .tiles .warning svg { color: inherit; }
-.amenities { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; padding: 0; }
+.amenities { display: grid; grid-template-columns: repeat(auto-fill, minmax(max(8em, 40%), 1fr)); gap: 12px;
+  padding: 0; }
 .amenities li { display: flex; align-items: center; gap: 12px; }
 .description { white-space: pre-line; }
 .costs { padding: 12px 16px; border: 1px solid var(--border); border-radius: 18px; }
-dl { display: grid; grid-template-columns: 1fr auto; gap: 8px 12px; margin: 4px 0; }
+dl { display: flex; flex-wrap: wrap; gap: 8px 12px; margin: 4px 0; }
 dl + dl { margin-top: 12px; padding-top: 12px; border-top: 1px solid var(--border); }
-dt { color: var(--secondary); }
-dd { margin: 0; text-align: right; }
+dt { flex: 55%; color: var(--secondary); }
+dd { margin: 0 0 0 auto; text-align: right; }
 dt:last-of-type, dd:last-of-type { font-weight: 700; color: var(--text); }
 .legal { display: flex; flex-wrap: wrap; gap: 0 20px; margin-top: 12px; font-size: 14px; }
 .legal a { padding: 14px 0; color: var(--secondary); }
