@@ -3,7 +3,6 @@ import { calculateHmac } from '../../src/hashing.ts';
 import { expireBookings } from '../../src/modules/bookings/booking-expiry-service.ts';
 import { eraseDeletedAccounts } from '../../src/modules/privacy/erasure-service.ts';
 import {
-  callApiAsVerifier,
   createApprovedListing,
   createDispute,
   createPaidBooking,
@@ -13,13 +12,13 @@ import {
   resolveDispute,
 } from '../support/factories.ts';
 import { listTablesContaining } from '../support/list-tables-containing.ts';
-import { takeDownListing } from '../support/moderation-requests.ts';
-import { createCancelledBooking } from '../support/payment-factories.ts';
+import { getDisputeCase, getListingReview, takeDownListing } from '../support/moderation-requests.ts';
+import { createCancelledBookings } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 import { signIn } from '../support/sign-in-requests.ts';
 
 /** Deletes and erases the account, and returns the number's new account. */
-async function registerAgain(server, user, interval = { minutes: 1 }) {
+async function reregisterPhone(server, user, interval = { minutes: 1 }) {
   await requestDeletion(server, user);
   server.clock.advanceTime(interval);
   await eraseDeletedAccounts(server.dependencies);
@@ -37,12 +36,11 @@ async function createDeclinedDispute(server) {
 
 async function getNewDisputeCase(server, bookingOptions) {
   const dispute = await createDispute(server, await createPaidBooking(server, bookingOptions));
-  return callApiAsVerifier(server, 'GET', `/disputes/${dispute.id}`);
+  return getDisputeCase(server, dispute);
 }
 
 async function getNewListingReview(server, owner) {
-  const { id } = await createPendingListing(server, { owner });
-  return callApiAsVerifier(server, 'GET', `/review/listings/${id}`);
+  return getListingReview(server, await createPendingListing(server, { owner }));
 }
 
 async function createOwnerWithTakedown(server) {
@@ -52,15 +50,11 @@ async function createOwnerWithTakedown(server) {
 }
 
 describe('a number that registers again', () => {
-  async function cancelFivePrompts(server, options) {
-    for (let index = 0; index < 5; index += 1) await createCancelledBooking(server, options);
-  }
-
   it('keeps its prompt limit for a listing', async ({ server }) => {
     const listing = await createApprovedListing(server);
     const seeker = await createUser(server);
-    await cancelFivePrompts(server, { listing, seeker });
-    const newSeeker = await registerAgain(server, seeker);
+    await createCancelledBookings(server, 5, { listing, seeker });
+    const newSeeker = await reregisterPhone(server, seeker);
 
     const input = { listingId: listing.id, phone: seeker.phone };
     const { body } = await server.sendRequest(newSeeker, 'POST', '/bookings', input);
@@ -70,8 +64,8 @@ describe('a number that registers again', () => {
 
   it("keeps the limit on prompts to another person's phone", async ({ server }) => {
     const seeker = await createUser(server);
-    await cancelFivePrompts(server, { seeker, phone: '+254733000999' });
-    const newSeeker = await registerAgain(server, seeker);
+    await createCancelledBookings(server, 5, { seeker, phone: '+254733000999' });
+    const newSeeker = await reregisterPhone(server, seeker);
 
     const input = { listingId: (await createApprovedListing(server)).id, phone: '+254733000999' };
     const { body } = await server.sendRequest(newSeeker, 'POST', '/bookings', input);
@@ -82,14 +76,14 @@ describe('a number that registers again', () => {
   it("keeps a seeker's earlier disputes, without their notes", async ({ server }) => {
     const { id, seeker } = await createDeclinedDispute(server);
 
-    const disputeCase = await getNewDisputeCase(server, { seeker: await registerAgain(server, seeker) });
+    const disputeCase = await getNewDisputeCase(server, { seeker: await reregisterPhone(server, seeker) });
 
     expect(disputeCase.seeker.earlierDisputes).toMatchObject([{ id, note: '' }]);
   });
 
   it("keeps a lister's earlier disputes through two deletions", async ({ server }) => {
     const { id, owner } = await createDeclinedDispute(server);
-    const thirdAccount = await registerAgain(server, await registerAgain(server, owner));
+    const thirdAccount = await reregisterPhone(server, await reregisterPhone(server, owner));
 
     const listing = await createApprovedListing(server, { owner: thirdAccount });
 
@@ -97,7 +91,7 @@ describe('a number that registers again', () => {
   });
 
   it('keeps its takedowns', async ({ server }) => {
-    const owner = await registerAgain(server, await createOwnerWithTakedown(server), { days: 364 });
+    const owner = await reregisterPhone(server, await createOwnerWithTakedown(server), { days: 364 });
 
     expect(await getNewListingReview(server, owner)).toMatchObject({
       reviewFlags: [{ kind: 'contact_history', takedownCount: 1 }],
@@ -108,7 +102,7 @@ describe('a number that registers again', () => {
 
 describe('a year after the deletion', () => {
   it('no takedown is shown', async ({ server }) => {
-    const owner = await registerAgain(server, await createOwnerWithTakedown(server), { days: 365 });
+    const owner = await reregisterPhone(server, await createOwnerWithTakedown(server), { days: 365 });
 
     expect(await getNewListingReview(server, owner)).toMatchObject({ reviewFlags: [], lister: { rejectedCount: 0 } });
   });

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { eraseDeletedAccounts } from '../../src/modules/privacy/erasure-service.ts';
-import { createApprovedListing, requestDeletion } from '../support/factories.ts';
+import { eraseAccount } from '../support/erase-account.ts';
+import { createApprovedListing } from '../support/factories.ts';
 import { it } from '../support/server-test.ts';
 
 it("erases the costs and facts of a deleted owner's listing", async ({ server }) => {
@@ -10,9 +10,7 @@ it("erases the costs and facts of a deleted owner's listing", async ({ server })
     toilet: 'shared',
     waterDaysPerWeek: 2,
   });
-  await requestDeletion(server, listing.owner);
-
-  await eraseDeletedAccounts(server.dependencies);
+  await eraseAccount(server, listing.owner);
 
   const row = await server.database.selectFrom('listings').selectAll().executeTakeFirstOrThrow();
   expect(row).toMatchObject({ rentKes: 0, depositKes: null, floor: null, toilet: null, waterDaysPerWeek: null });

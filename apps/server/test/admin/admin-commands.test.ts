@@ -1,17 +1,12 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
 import { expect } from 'vitest';
 import { runAdminCommand } from '../../src/admin/admin-commands.ts';
 import { createPaymentRow, createStatementCsv } from '../ledger/statement-factories.ts';
+import { createTemporaryPath } from '../support/create-temporary-path.ts';
 import { callApi, createPaidBooking, createUser, createVerifier } from '../support/factories.ts';
 import { it as serverTest } from '../support/server-test.ts';
 
-const it = serverTest.extend('csvPath', async ({}, { onCleanup }) => {
-  const directory = await mkdtemp(join(tmpdir(), 'house-hunting-admin-'));
-  onCleanup(() => rm(directory, { recursive: true }));
-  return join(directory, 'test.csv');
-});
+const it = serverTest.extend('csvPath', ({}) => createTemporaryPath('test.csv'));
 
 it('grants the verifier role to a signed-in user', async ({ server }) => {
   const user = await createUser(server, { phone: '+254712345678' });

@@ -1,20 +1,18 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { expect, onTestFinished } from 'vitest';
+import { writeFile } from 'node:fs/promises';
+import { expect } from 'vitest';
 import { runAdminCommand } from '../../src/admin/admin-commands.ts';
 import { eraseDeletedAccounts } from '../../src/modules/privacy/erasure-service.ts';
+import { createTemporaryPath } from '../support/create-temporary-path.ts';
 import { createApprovedListing, createUser, requestDeletion } from '../support/factories.ts';
 import { listPhotoFiles } from '../support/list-photo-files.ts';
-import { listTablesContaining } from '../support/list-tables-containing.ts';
+import { listTablesWithPhone } from '../support/list-tables-containing.ts';
 import { it } from '../support/server-test.ts';
 
 async function eraseAccounts(server, lines) {
-  const directory = await mkdtemp(join(tmpdir(), 'house-hunting-admin-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  await writeFile(join(directory, 'ids.txt'), `${lines.join('\n')}\n`);
-  return runAdminCommand(server.dependencies, ['erase-accounts', join(directory, 'ids.txt')]);
+  const idsPath = await createTemporaryPath('ids.txt');
+  await writeFile(idsPath, `${lines.join('\n')}\n`);
+  return runAdminCommand(server.dependencies, ['erase-accounts', idsPath]);
 }
 
 it("logs an account's id at its deletion and at its erasure", async ({ server }) => {
@@ -32,7 +30,7 @@ it("erases a listed account's number and photos at once", async ({ server }) => 
 
   await eraseAccounts(server, [owner.id]);
 
-  expect(await listTablesContaining(server, owner.phone.slice(-9))).toEqual([]);
+  expect(await listTablesWithPhone(server, owner)).toEqual([]);
   expect(await listPhotoFiles(server)).toEqual([]);
 });
 

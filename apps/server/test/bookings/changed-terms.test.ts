@@ -1,18 +1,18 @@
 import { expect } from 'vitest';
 import {
-  callApiAsVerifier,
   createApprovedListing,
   createPendingBooking,
   createUser,
   editListing,
   getBooking,
 } from '../support/factories.ts';
+import { getDisputeCase } from '../support/moderation-requests.ts';
 import { sendBookingRequest } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 
 const SEEN_FACTS = { toilet: 'private', waterDaysPerWeek: 7 };
 
-async function payAfterEdit(server, changes) {
+async function payBookingAfterEdit(server, changes) {
   const listing = await createApprovedListing(server, SEEN_FACTS);
   const booking = await createPendingBooking(server, { listing });
   await editListing(server, listing, changes);
@@ -39,20 +39,20 @@ it.for([
   expect(body.code).toBe('terms_changed');
 });
 
-it('opens a refund case when a fact changes after the prompt', async ({ server }) => {
-  const booking = await payAfterEdit(server, { toilet: 'shared' });
+it('opens a dispute when a fact changes after the prompt', async ({ server }) => {
+  const booking = await payBookingAfterEdit(server, { toilet: 'shared' });
 
   expect(booking).toMatchObject({ status: 'disputed', dispute: { reason: 'listing_changed' } });
 });
 
 it('shows the verifier the facts that the seeker saw', async ({ server }) => {
-  const { dispute } = await payAfterEdit(server, { toilet: 'shared', waterDaysPerWeek: 0 });
+  const { dispute } = await payBookingAfterEdit(server, { toilet: 'shared', waterDaysPerWeek: 0 });
 
-  const disputeCase = await callApiAsVerifier(server, 'GET', `/disputes/${dispute.id}`);
+  const disputeCase = await getDisputeCase(server, dispute);
 
   expect(disputeCase.bookedTerms).toMatchObject(SEEN_FACTS);
 });
 
 it('reserves the listing when only its unit count changes after the prompt', async ({ server }) => {
-  expect(await payAfterEdit(server, { vacantUnitCount: 3 })).toMatchObject({ status: 'paid' });
+  expect(await payBookingAfterEdit(server, { vacantUnitCount: 3 })).toMatchObject({ status: 'paid' });
 });

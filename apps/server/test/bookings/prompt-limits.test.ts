@@ -1,12 +1,8 @@
 import { expect } from 'vitest';
 import { DARAJA_FAULTS } from '../../dev/daraja-simulator/daraja-faults.ts';
 import { createApprovedListing, createPaidBooking, createUser } from '../support/factories.ts';
-import { createCancelledBooking, createTimedOutBooking, sendBookingRequest } from '../support/payment-factories.ts';
+import { createCancelledBookings, createTimedOutBooking, sendBookingRequest } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
-
-async function createCancelledBookings(server, bookingCount, options) {
-  for (let index = 0; index < bookingCount; index += 1) await createCancelledBooking(server, options);
-}
 
 function createLimitResponse(limitName, retryAfterSeconds) {
   return {

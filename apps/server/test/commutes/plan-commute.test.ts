@@ -32,8 +32,8 @@ it.each([
   ['within 2 km', { lat: -1.266, lng: 36.79 }, WESTLANDS],
   ['far from every stop', { lat: -1.38, lng: 36.85 }, WESTLANDS],
   ['outside Nairobi', { lat: -4.1, lng: 39.65 }, NYALI],
-])('gives no ride for a home %s', (_, home, workplace) => {
-  expect(planCommute(home, workplace).rides).toEqual([]);
+])('gives no ride from an origin %s', (_description, origin, workplace) => {
+  expect(planCommute(origin, workplace).rides).toEqual([]);
 });
 
 it('gives a card the routes of the ride', () => {

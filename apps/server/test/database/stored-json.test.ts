@@ -1,19 +1,14 @@
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import {
-  callApi,
-  callApiAsVerifier,
-  createApprovedListing,
-  createDispute,
-  createPaidBooking,
-} from '../support/factories.ts';
+import { callApi, createApprovedListing, createDispute, createPaidBooking } from '../support/factories.ts';
+import { getDisputeCase, getListingReview } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
 
 it("reports a field that a booking's terms lack as not stated", async ({ server }) => {
   const dispute = await createDispute(server, await createPaidBooking(server));
   await sql`UPDATE bookings SET listing_terms = listing_terms - 'toilet' - 'depositNote'`.execute(server.database);
 
-  const { bookedTerms } = await callApiAsVerifier(server, 'GET', `/disputes/${dispute.id}`);
+  const { bookedTerms } = await getDisputeCase(server, dispute);
 
   expect(bookedTerms).toMatchObject({ toilet: null, depositNote: '' });
 });
@@ -31,7 +26,7 @@ it("reports a field that a listing's approved terms lack as not stated", async (
   const listing = await createApprovedListing(server);
   await sql`UPDATE listings SET approved_terms = approved_terms - 'floor'`.execute(server.database);
 
-  const { approvedTerms } = await callApiAsVerifier(server, 'GET', `/review/listings/${listing.id}`);
+  const { approvedTerms } = await getListingReview(server, listing);
 
   expect(approvedTerms.floor).toBeNull();
 });

@@ -6,7 +6,7 @@ import {
   getBooking,
   resolveDispute,
 } from '../support/factories.ts';
-import { suspendLister } from '../support/moderation-requests.ts';
+import { getDisputeCase, suspendLister } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
 
 /** A booking with an open dispute of its seeker and an open system dispute. */
@@ -16,10 +16,6 @@ async function createConcurrentDisputes(server) {
   await suspendLister(server, booking.bookedListing.owner);
   const { dispute: systemDispute } = await getBooking(server, booking);
   return { seekerDispute, systemDispute };
-}
-
-function getDisputeCase(server, { id }) {
-  return callApiAsVerifier(server, 'GET', `/disputes/${id}`);
 }
 
 it("lists the booking once, as the seeker's dispute with a refund due", async ({ server }) => {

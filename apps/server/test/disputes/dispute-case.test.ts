@@ -7,12 +7,9 @@ import {
   editListing,
   requestDeletion,
 } from '../support/factories.ts';
+import { getDisputeCase } from '../support/moderation-requests.ts';
 import { createDisputedBooking, createRefundedBooking } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
-
-function getDisputeCase(server, dispute) {
-  return callApiAsVerifier(server, 'GET', `/disputes/${dispute.id}`);
-}
 
 it('lists the open disputes, oldest first', async ({ server }) => {
   await createRefundedBooking(server);

@@ -1,16 +1,15 @@
 import { describe, expect } from 'vitest';
-import { eraseDeletedAccounts } from '../../src/modules/privacy/erasure-service.ts';
+import { eraseAccount } from '../support/erase-account.ts';
 import {
   callApi,
-  callApiAsVerifier,
   createDispute,
   createPaidBooking,
   createUser,
   getBooking,
-  requestDeletion,
   resolveDispute,
 } from '../support/factories.ts';
 import { listTablesContaining } from '../support/list-tables-containing.ts';
+import { getDisputeCase } from '../support/moderation-requests.ts';
 import { createDisputedBooking } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 
@@ -36,7 +35,7 @@ async function getLatestNotificationType(server, user) {
 }
 
 async function getCaseReply(server, dispute) {
-  return (await callApiAsVerifier(server, 'GET', `/disputes/${dispute.id}`)).listerReply;
+  return (await getDisputeCase(server, dispute)).listerReply;
 }
 
 describe('the lister', () => {
@@ -169,9 +168,7 @@ describe('a reply', () => {
   it("outlasts the lister's deletion while the dispute is open", async ({ server }) => {
     const fixture = await createOpenDispute(server);
     await sendReply(server, fixture);
-    await requestDeletion(server, fixture.lister);
-
-    await eraseDeletedAccounts(server.dependencies);
+    await eraseAccount(server, fixture.lister);
 
     expect(await getCaseReply(server, fixture.dispute)).toMatchObject({ text: REPLY });
   });
@@ -181,9 +178,7 @@ describe('a reply', () => {
     await sendReply(server, fixture);
     await resolveDispute(server, fixture.dispute, DECLINE);
     server.clock.advanceTime({ hours: 48 });
-    await requestDeletion(server, fixture[party]);
-
-    await eraseDeletedAccounts(server.dependencies);
+    await eraseAccount(server, fixture[party]);
 
     expect(await listTablesContaining(server, REPLY)).toEqual([]);
   });

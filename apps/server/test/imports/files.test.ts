@@ -4,6 +4,7 @@ import { describe, expect } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { parseFile } from '../../src/modules/imports/files/parse-file.ts';
 import { callApi, createPhotoBytes, createUser } from '../support/factories.ts';
+import { insertRateLimitEvents } from '../support/insert-rate-limit-events.ts';
 import { it } from '../support/server-test.ts';
 import { previewFile, sendPreviewRequest } from './import-requests.ts';
 
@@ -31,7 +32,7 @@ describe('a CSV file', () => {
     expect(rows).toContainEqual(['King’s Café', 'Bedsitter', '7,500']);
   });
 
-  it('is refused when an unclosed quote would swallow rows', async () => {
+  it('is refused when an unclosed quote spans later rows', async () => {
     await expect(parseFile(Buffer.from(`${CSV}"Acacia,Studio,9000\nBaraka,Studio,9000\n`))).rejects.toThrow('Quoted');
   });
 });
@@ -101,8 +102,7 @@ it('reads the rows once the missing columns are assigned', async ({ server }) =>
 
 it('refuses the 121st preview of an hour', async ({ server }) => {
   const user = await createUser(server);
-  const event = { action: 'import_preview', subject: user.id, createdAt: server.clock.now() };
-  await server.database.insertInto('rateLimitEvents').values(Array(120).fill(event)).execute();
+  await insertRateLimitEvents(server, 120, { action: 'import_preview', subject: user.id });
 
   expect((await sendPreviewRequest(server, user, CSV)).body.code).toBe('request_rate_limited');
 });

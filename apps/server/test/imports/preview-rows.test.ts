@@ -121,7 +121,7 @@ describe('buildings', () => {
     expect(rows.at(-1)).toMatchObject({ importKey: 'building:acacia:apartment:1', buildingIndex: 0 });
   });
 
-  it('does not give a home with its own reference and area the building above', async () => {
+  it('does not continue a building into a row with its own reference and area', async () => {
     const lines = [`Ref,${HEADER}`, 'A1,Acacia,Ruaka,Studio,9000,1', 'H1,,Ruaka,3br house,50000,1'];
 
     expect((await previewLines(lines)).buildings.map(({ name }) => name)).toEqual(['Acacia', null]);

@@ -1,7 +1,6 @@
 import { describe, expect } from 'vitest';
 import { listImportedListings } from '../../src/modules/imports/import-repository.ts';
 import {
-  callApi,
   createPaidBooking,
   createPendingBooking,
   createUser,
@@ -9,7 +8,7 @@ import {
   getBooking,
   searchListingIds,
 } from '../support/factories.ts';
-import { getListing, markListingLet } from '../support/listing-requests.ts';
+import { deleteListing, getListing, markListingLet } from '../support/listing-requests.ts';
 import { suspendLister, takeDownListing } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
 import { applyUpdates, createImportedListing, previewFile } from './import-requests.ts';
@@ -34,7 +33,7 @@ async function importRow(server, listing, cells) {
 }
 
 describe('the preview', () => {
-  it('shows what differs, and saves nothing', async ({ server }) => {
+  it('lists the changed fields', async ({ server }) => {
     const listing = await createImportedListing(server);
 
     const { rows } = await previewFile(server, listing.owner, 'Ref,Type,Rent,Vacant\nA1,1br,24000,1');
@@ -42,6 +41,13 @@ describe('the preview', () => {
     expect(rows).toMatchObject([
       { status: 'updated', changedFields: ['vacantUnitCount'], listing: { id: listing.id, vacantUnitCount: 2 } },
     ]);
+  });
+
+  it('saves nothing', async ({ server }) => {
+    const listing = await createImportedListing(server);
+
+    await previewFile(server, listing.owner, 'Ref,Type,Rent,Vacant\nA1,1br,24000,1');
+
     expect(await getListing(server, listing)).toMatchObject({ vacantUnitCount: 2 });
   });
 
@@ -157,7 +163,7 @@ describe('an update', () => {
   it('is refused for a deleted listing', async ({ server }) => {
     const listing = await createImportedListing(server);
     const row = await previewRow(server, listing);
-    await callApi(server, listing.owner, 'DELETE', `/listings/${listing.id}`);
+    await deleteListing(server, listing);
 
     expect((await applyRow(server, listing, row)).outcome).toBe('listing_not_found');
   });

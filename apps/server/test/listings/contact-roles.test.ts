@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { CARETAKER } from '../support/contact-factories.ts';
 import {
   callApi,
   createApprovedListing,
@@ -10,7 +11,6 @@ import {
 import { it } from '../support/server-test.ts';
 
 const AGENT = { name: 'Dennis Ochieng', role: 'agent', phone: '+254700000113' };
-const CARETAKER = { name: 'Joseph Mwangi', role: 'caretaker', phone: '+254700000101' };
 const TERMS = { agentFeeKes: 5000, contactRoles: ['agent'] };
 
 function createAgentListing(server) {

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { callApi, createApprovedListing, createPendingListing } from '../support/factories.ts';
+import { createApprovedListing, createPendingListing, editListing } from '../support/factories.ts';
 import { it } from '../support/server-test.ts';
 
 const OPTIONAL_FIELDS = [
@@ -18,14 +18,10 @@ const OPTIONAL_FIELDS = [
   ['availableFrom', '2027-02-01', null],
 ];
 
-function saveListing(server, { id, owner, input }, changes) {
-  return callApi(server, owner, 'PUT', `/listings/${id}`, { ...input, ...changes });
-}
-
 it.for(OPTIONAL_FIELDS)('keeps %s when an edit omits it', async ([field, value], { server }) => {
   const listing = await createPendingListing(server, { [field]: value });
 
-  const editedListing = await saveListing(server, listing, { [field]: undefined });
+  const editedListing = await editListing(server, listing, { [field]: undefined });
 
   expect(editedListing[field]).toEqual(value);
 });
@@ -33,7 +29,7 @@ it.for(OPTIONAL_FIELDS)('keeps %s when an edit omits it', async ([field, value],
 it.for(OPTIONAL_FIELDS)('clears %s when an edit sets it to null', async ([field, value, emptyValue], { server }) => {
   const listing = await createPendingListing(server, { [field]: value });
 
-  const editedListing = await saveListing(server, listing, { [field]: null });
+  const editedListing = await editListing(server, listing, { [field]: null });
 
   expect(editedListing[field]).toEqual(emptyValue);
 });
@@ -41,7 +37,7 @@ it.for(OPTIONAL_FIELDS)('clears %s when an edit sets it to null', async ([field,
 it('keeps a listing approved when an edit omits its reviewed optional fields', async ({ server }) => {
   const listing = await createApprovedListing(server, { depositKes: 24_000, arrivalNote: 'Green gate' });
 
-  const editedListing = await saveListing(server, listing, { depositKes: undefined, arrivalNote: undefined });
+  const editedListing = await editListing(server, listing, { depositKes: undefined, arrivalNote: undefined });
 
   expect(editedListing.status).toBe('approved');
 });

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { callApi } from '../support/factories.ts';
+import { confirmVacancy } from '../support/listing-requests.ts';
 import { it } from '../support/server-test.ts';
 import { createViewingBooking, recordOutcome } from '../support/viewing-factories.ts';
 
@@ -30,7 +31,7 @@ it('is false after the lister confirms the vacancy', async ({ server }) => {
   const listing = await createTakenListing(server);
   server.clock.advanceTime({ hours: 44 });
 
-  await callApi(server, listing.owner, 'POST', `/listings/${listing.id}/confirm-vacancy`);
+  await confirmVacancy(server, listing);
 
   expect(await isReportedTaken(server, listing)).toBe(false);
 });

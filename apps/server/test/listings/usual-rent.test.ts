@@ -10,7 +10,7 @@ async function createBedsitters(server, rentsKes, overrides = {}) {
   for (const rentKes of rentsKes) await createApprovedListing(server, { ...BEDSITTER, rentKes, ...overrides });
 }
 
-async function getRange(server, user) {
+async function getRentRange(server, user) {
   const { range } = await callApi(server, user, 'GET', '/usual-rent?near=-1.206,36.781&type=bedsitter&bedrooms=0');
   return range;
 }
@@ -18,20 +18,20 @@ async function getRange(server, user) {
 it("gives the middle half of 5 listers' rents, rounded outwards", async ({ server }) => {
   await createBedsitters(server, RENTS_KES);
 
-  expect(await getRange(server, await createUser(server))).toEqual({ minKes: 7000, maxKes: 10_000 });
+  expect(await getRentRange(server, await createUser(server))).toEqual({ minKes: 7000, maxKes: 10_000 });
 });
 
 it("omits the requester's own listing", async ({ server }) => {
   await createBedsitters(server, RENTS_KES.slice(1));
   const { owner } = await createApprovedListing(server, BEDSITTER);
 
-  expect(await getRange(server, owner)).toBeNull();
+  expect(await getRentRange(server, owner)).toBeNull();
 });
 
 it('counts a lister once', async ({ server }) => {
   await createBedsitters(server, RENTS_KES, { owner: await createUser(server) });
 
-  expect(await getRange(server, await createUser(server))).toBeNull();
+  expect(await getRentRange(server, await createUser(server))).toBeNull();
 });
 
 it('omits a pending listing, a distant one and another type', async ({ server }) => {
@@ -40,5 +40,5 @@ it('omits a pending listing, a distant one and another type', async ({ server })
   await createApprovedListing(server, { ...BEDSITTER, ...NYALI });
   await createApprovedListing(server, { ...BEDSITTER, type: 'studio' });
 
-  expect(await getRange(server, await createUser(server))).toBeNull();
+  expect(await getRentRange(server, await createUser(server))).toBeNull();
 });

@@ -1,5 +1,4 @@
 import { describe, expect } from 'vitest';
-import { getOwnListing } from '../support/contact-factories.ts';
 import {
   callApi,
   createApprovedListing,
@@ -8,6 +7,7 @@ import {
   getBooking,
   searchListingIds,
 } from '../support/factories.ts';
+import { getListing, markListingAvailable } from '../support/listing-requests.ts';
 import { it } from '../support/server-test.ts';
 import { createRemindedListings } from '../support/vacancy-factories.ts';
 import { requestLinkPage } from '../support/viewing-factories.ts';
@@ -122,7 +122,7 @@ describe('still vacant', () => {
 
     await submitAnswer(server, listing, { answer: 'confirm' });
 
-    expect((await getOwnListing(server, listing)).vacancyConfirmedAt).toBe(expectedTime);
+    expect((await getListing(server, listing)).vacancyConfirmedAt).toBe(expectedTime);
   });
 });
 
@@ -132,7 +132,7 @@ describe('how many are left', () => {
 
     await submitAnswer(server, listing, { answer: 'confirm', vacantUnitCount: 2 });
 
-    expect((await getOwnListing(server, listing)).vacantUnitCount).toBe(2);
+    expect((await getListing(server, listing)).vacantUnitCount).toBe(2);
     expect(await countDueListings(server, listing)).toBe(0);
   });
 
@@ -164,18 +164,26 @@ describe('taken', () => {
       const { html } = await submitAnswer(server, listing, form);
 
       expect(html).toContain('Mark it let?');
-      expect((await getOwnListing(server, listing)).status).toBe('approved');
+      expect((await getListing(server, listing)).status).toBe('approved');
     },
   );
 
-  it('marks the listing let, and answers a repeat alike', async ({ server }) => {
+  it('marks the listing let', async ({ server }) => {
     const listing = await createRemindedListing(server);
 
-    const first = await submitAnswer(server, listing, { answer: 'taken', bookingIds: '' });
-    const repeat = await submitAnswer(server, listing, { answer: 'taken', bookingIds: '' });
+    await submitAnswer(server, listing, { answer: 'taken', bookingIds: '' });
 
-    expect((await getOwnListing(server, listing)).status).toBe('let');
-    expect(repeat.html).toBe(first.html);
+    expect((await getListing(server, listing)).status).toBe('let');
+  });
+
+  it('is idempotent', async ({ server }) => {
+    const listing = await createRemindedListing(server);
+    const firstPage = await submitAnswer(server, listing, { answer: 'taken', bookingIds: '' });
+
+    const secondPage = await submitAnswer(server, listing, { answer: 'taken', bookingIds: '' });
+
+    expect(secondPage.html).toBe(firstPage.html);
+    expect((await getListing(server, listing)).status).toBe('let');
   });
 
   it('corrects an earlier "still vacant"', async ({ server }) => {
@@ -184,17 +192,17 @@ describe('taken', () => {
 
     await submitAnswer(server, listing, { answer: 'taken', bookingIds: '' });
 
-    expect((await getOwnListing(server, listing)).status).toBe('let');
+    expect((await getListing(server, listing)).status).toBe('let');
   });
 
-  it('is refused when the form is sent again after the home was offered again', async ({ server }) => {
+  it('is refused when the form is sent again after the listing was marked available', async ({ server }) => {
     const listing = await createRemindedListing(server);
     await submitAnswer(server, listing, { answer: 'taken', bookingIds: '' });
-    await callApi(server, listing.owner, 'POST', `/listings/${listing.id}/mark-available`, {});
+    await markListingAvailable(server, listing);
 
     await submitAnswer(server, listing, { answer: 'taken', bookingIds: '' });
 
-    expect((await getOwnListing(server, listing)).status).toBe('approved');
+    expect((await getListing(server, listing)).status).toBe('approved');
   });
 
   it('opens a refund for each seeker but the tenant', async ({ server }) => {

@@ -7,12 +7,8 @@ import {
   listNotificationTypes,
   searchListingIds,
 } from '../support/factories.ts';
-import { markListingAvailable, markListingLet } from '../support/listing-requests.ts';
+import { confirmVacancy, markListingAvailable, markListingLet } from '../support/listing-requests.ts';
 import { it } from '../support/server-test.ts';
-
-function confirmVacancy(server, { id, owner }) {
-  return callApi(server, owner, 'POST', `/listings/${id}/confirm-vacancy`);
-}
 
 async function sendRemindersAfter(server, duration) {
   server.clock.advanceTime(duration);

@@ -1,7 +1,6 @@
 import { describe, expect } from 'vitest';
 import {
   approveListing,
-  callApi,
   createApprovedListing,
   createDispute,
   createPaidBooking,
@@ -11,21 +10,14 @@ import {
   listNotificationTypes,
   resolveDispute,
 } from '../support/factories.ts';
+import { listSmsTexts } from '../support/list-sms-texts.ts';
+import { markListingLet } from '../support/listing-requests.ts';
 import { rejectListing, takeDownListing } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
 
-async function listTexts(server, user) {
-  await server.runQueuedJobs();
-  return server.inbox.listTexts(user.phone);
-}
-
-function markLet(server, { owner, id }) {
-  return callApi(server, owner, 'POST', `/listings/${id}/mark-let`, {});
-}
-
-async function decideListings(server, owner, listingCount, decide) {
+async function decideListings(server, owner, listingCount, applyDecision) {
   for (let index = 0; index < listingCount; index += 1)
-    await decide(server, await createPendingListing(server, { owner }));
+    await applyDecision(server, await createPendingListing(server, { owner }));
 }
 
 describe('to the lister', () => {
@@ -33,12 +25,12 @@ describe('to the lister', () => {
     ['is approved and live', approveListing],
     ['was not approved', rejectListing],
     ['we took down', takeDownListing],
-  ])('says "%s"', async ([expectedText, decide], { server }) => {
+  ])('says "%s"', async ([expectedText, applyDecision], { server }) => {
     const listing = await createPendingListing(server);
 
-    await decide(server, listing);
+    await applyDecision(server, listing);
 
-    expect(await listTexts(server, listing.owner)).toEqual([expect.stringContaining(expectedText)]);
+    expect(await listSmsTexts(server, listing.owner)).toEqual([expect.stringContaining(expectedText)]);
   });
 
   it("is in the account's language", async ({ server }) => {
@@ -46,7 +38,7 @@ describe('to the lister', () => {
 
     await decideListings(server, owner, 1, rejectListing);
 
-    expect(await listTexts(server, owner)).toEqual([expect.stringContaining('limekataliwa')]);
+    expect(await listSmsTexts(server, owner)).toEqual([expect.stringContaining('limekataliwa')]);
   });
 
   it('omits the approval of an edit', async ({ server }) => {
@@ -55,19 +47,19 @@ describe('to the lister', () => {
 
     await approveListing(server, await editListing(server, listing, { rentKes: 30_000 }));
 
-    expect(await listTexts(server, listing.owner)).toEqual([]);
+    expect(await listSmsTexts(server, listing.owner)).toEqual([]);
   });
 
   it.for([
     [1, 'listing_approved', approveListing],
     [3, 'listing_rejected', rejectListing],
     [3, 'listing_taken_down', takeDownListing],
-  ])('is limited to %i a day for %s, unlike the feed', async ([expectedCount, type, decide], { server }) => {
+  ])('is limited to %i a day for %s, unlike the feed', async ([expectedCount, type, applyDecision], { server }) => {
     const owner = await createUser(server);
 
-    await decideListings(server, owner, 4, decide);
+    await decideListings(server, owner, 4, applyDecision);
 
-    expect(await listTexts(server, owner)).toHaveLength(expectedCount);
+    expect(await listSmsTexts(server, owner)).toHaveLength(expectedCount);
     expect(await listNotificationTypes(server, owner)).toEqual(Array(4).fill(type));
   });
 
@@ -78,20 +70,20 @@ describe('to the lister', () => {
 
     await decideListings(server, owner, 1, approveListing);
 
-    expect(await listTexts(server, owner)).toHaveLength(2);
+    expect(await listSmsTexts(server, owner)).toHaveLength(2);
   });
 
   it.for([
     ['an approval', approveListing],
     ['a rejection', rejectListing],
     ['a takedown', takeDownListing],
-  ])('omits %s of a listing that was let before the job ran', async ([, decide], { server }) => {
+  ])('omits %s of a listing that was let before the job ran', async ([, applyDecision], { server }) => {
     const listing = await createPendingListing(server);
-    await decide(server, listing);
+    await applyDecision(server, listing);
 
-    await markLet(server, listing);
+    await markListingLet(server, listing);
 
-    expect(await listTexts(server, listing.owner)).toEqual([]);
+    expect(await listSmsTexts(server, listing.owner)).toEqual([]);
   });
 });
 
@@ -104,7 +96,7 @@ describe('to the seeker', () => {
 
     await resolveDispute(server, await createDispute(server, booking), { refund, note: 'We called both of you.' });
 
-    expect(await listTexts(server, booking.seeker)).toEqual([expect.stringContaining(expectedText)]);
+    expect(await listSmsTexts(server, booking.seeker)).toEqual([expect.stringContaining(expectedText)]);
   });
 
   it('omits a refusal when another refund case opened before the job ran', async ({ server }) => {
@@ -113,6 +105,6 @@ describe('to the seeker', () => {
 
     await takeDownListing(server, booking.bookedListing);
 
-    expect(await listTexts(server, booking.seeker)).toEqual([]);
+    expect(await listSmsTexts(server, booking.seeker)).toEqual([]);
   });
 });

@@ -1,22 +1,33 @@
-import { randomUUID } from 'node:crypto';
 import { getComparisonPath } from '@house-hunting/domain/links/shared-links';
-import { expect } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { describe, expect } from 'vitest';
 import { createApprovedListing, createPaidBooking, createPendingListing } from '../support/factories.ts';
 import { insertListingCopies } from '../support/insert-listing-copies.ts';
 import { takeDownListing } from '../support/moderation-requests.ts';
 import { getPage } from '../support/page-requests.ts';
 import { it } from '../support/server-test.ts';
 
-it('compares four listings in the order of the link, and marks the cheapest', async ({ server }) => {
-  const listing = await createApprovedListing(server, { monthlyChargesKes: 0 });
-  const rents = [30_000, 9000, 20_000, 10_000].map((rentKes) => ({ rentKes }));
-  const path = getComparisonPath(await insertListingCopies(server, listing, rents));
+describe('a comparison of four listings', () => {
+  async function getComparisonPage(server) {
+    const listing = await createApprovedListing(server, { monthlyChargesKes: 0 });
+    const rents = [30_000, 9000, 20_000, 10_000].map((rentKes) => ({ rentKes }));
+    const path = getComparisonPath(await insertListingCopies(server, listing, rents));
+    return { path, ...(await getPage(server, path)) };
+  }
 
-  const { text, html } = await getPage(server, path);
+  it('has the order of the link', async ({ server }) => {
+    expect((await getComparisonPage(server)).text).toContain('Every month, KES 30,000 9,000 20,000 10,000');
+  });
 
-  expect(text).toContain('Every month, KES 30,000 9,000 20,000 10,000');
-  expect(html).toMatch(/aria-label="Best">((?!<td).)*9,000/);
-  expect(html).toContain(`href="househunting:/${path}"`);
+  it('marks the cheapest', async ({ server }) => {
+    expect((await getComparisonPage(server)).html).toMatch(/aria-label="Best">((?!<td).)*9,000/);
+  });
+
+  it('links to the same comparison in the app', async ({ server }) => {
+    const { html, path } = await getComparisonPage(server);
+
+    expect(html).toContain(`href="househunting:/${path}"`);
+  });
 });
 
 it('says in the preview which listing is reserved', async ({ server }) => {

@@ -1,12 +1,8 @@
 import { legalTitles } from '@house-hunting/domain/i18n/en/legal-titles';
 import { describe, expect } from 'vitest';
 import { updateBookingSettings } from '../../src/modules/settings/settings-repository.ts';
-import { callApi } from '../support/factories.ts';
+import { getPage } from '../support/page-requests.ts';
 import { it } from '../support/server-test.ts';
-
-async function getHtml(server, url) {
-  return String(await callApi(server, null, 'GET', url));
-}
 
 describe('legal pages', () => {
   it.for(Object.entries(legalTitles))(
@@ -23,7 +19,7 @@ describe('legal pages', () => {
   it('states the current fee and lock duration', async ({ server }) => {
     await updateBookingSettings(server.database, { bookingFeeKes: 350, lockHours: 72 });
 
-    expect(await getHtml(server, '/legal/terms')).toMatch(/KES\s350 reserves .* for 72 hours/);
-    expect(await getHtml(server, '/legal/refunds')).toContain('72 hours of paying');
+    expect((await getPage(server, '/legal/terms')).html).toMatch(/KES\s350 reserves .* for 72 hours/);
+    expect((await getPage(server, '/legal/refunds')).html).toContain('72 hours of paying');
   });
 });

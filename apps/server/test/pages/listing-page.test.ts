@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import {
-  callApi,
   createApprovedListing,
   createPaidBooking,
   createPendingBooking,
@@ -10,7 +9,7 @@ import {
   requestDeletion,
 } from '../support/factories.ts';
 import { insertListingCopies } from '../support/insert-listing-copies.ts';
-import { markListingLet } from '../support/listing-requests.ts';
+import { deleteListing, markListingLet } from '../support/listing-requests.ts';
 import { suspendLister, takeDownListing } from '../support/moderation-requests.ts';
 import { getPage } from '../support/page-requests.ts';
 import { it } from '../support/server-test.ts';
@@ -103,8 +102,7 @@ it('says in the page and its preview that someone is paying', async ({ server })
 });
 
 describe('a listing that is gone', () => {
-  const deleteListing = (server, { id, owner }) => callApi(server, owner, 'DELETE', `/listings/${id}`);
-  async function reserveAndEdit(server, listing) {
+  async function bookAndEditListing(server, listing) {
     await createPaidBooking(server, { listing });
     await editListing(server, listing, { rentKes: 9000 });
   }
@@ -112,7 +110,7 @@ describe('a listing that is gone', () => {
   it.for([
     ['is not confirmed', (server) => server.clock.advanceTime({ days: 14 }), 'This home may no longer be vacant'],
     ['is edited', (server, listing) => editListing(server, listing, { rentKes: 9000 }), 'This home is under review'],
-    ['is reserved and edited', reserveAndEdit, 'This home is under review'],
+    ['is reserved and edited', bookAndEditListing, 'This home is under review'],
     ['is let', markListingLet, 'This home has been let'],
     ['is taken down', takeDownListing, 'This home is no longer listed'],
     ['is deleted', deleteListing, 'This home is no longer listed'],
@@ -145,7 +143,8 @@ describe('a listing that is gone', () => {
 
     const page = await getPage(server, `/homes/${listing.id}`);
 
-    expect(page).toEqual(await getPage(server, `/homes/${randomUUID()}`));
+    const { status, html } = await getPage(server, `/homes/${randomUUID()}`);
+    expect(page).toMatchObject({ status, html });
     expect(page).toMatchObject({ text: expect.stringContaining('Newest homes'), listingIds: [otherId] });
   });
 });

@@ -1,13 +1,11 @@
 import { LEGAL_PAGE_NAMES } from '@house-hunting/domain/settings/settings-schemas';
 import { expect } from 'vitest';
 import { createApprovedListing } from '../support/factories.ts';
+import { getPage } from '../support/page-requests.ts';
 import { it } from '../support/server-test.ts';
 
-async function getPage(server, url, acceptLanguage) {
-  const { headers, body } = await server.sendRequest(null, 'GET', url, undefined, {
-    'accept-language': acceptLanguage,
-  });
-  return { headers, html: String(body) };
+function getPageInLanguage(server, url, acceptLanguage) {
+  return getPage(server, url, { 'accept-language': acceptLanguage });
 }
 
 it.for([
@@ -17,29 +15,29 @@ it.for([
   ['/legal/terms?lang=en', 'sw', 'en'],
   ['/legal/terms?lang=fr', 'sw', 'sw'],
 ])('serves %s with Accept-Language %s in %s', async ([url, acceptLanguage, language], { server }) => {
-  expect((await getPage(server, url, acceptLanguage)).html).toContain(`<html lang="${language}">`);
+  expect((await getPageInLanguage(server, url, acceptLanguage)).html).toContain(`<html lang="${language}">`);
 });
 
 it('names the language and its negotiation in the headers', async ({ server }) => {
-  const { headers } = await getPage(server, '/legal/terms', 'sw');
+  const { headers } = await getPageInLanguage(server, '/legal/terms', 'sw');
 
   expect(headers).toMatchObject({ 'content-language': 'sw', vary: expect.stringMatching(/accept-language/i) });
 });
 
 it('links to the other language', async ({ server }) => {
-  expect((await getPage(server, '/legal/terms', 'sw')).html).toMatch(/<a href="\?lang=en"[^>]*>English</);
+  expect((await getPageInLanguage(server, '/legal/terms', 'sw')).html).toMatch(/<a href="\?lang=en"[^>]*>English</);
 });
 
 it.for(LEGAL_PAGE_NAMES)('says on the Kiswahili %s page that the English prevails', async (name, { server }) => {
-  expect((await getPage(server, `/legal/${name}`, 'sw')).html).toContain('Kiingereza ndiyo yatafuatwa');
+  expect((await getPageInLanguage(server, `/legal/${name}`, 'sw')).html).toContain('Kiingereza ndiyo yatafuatwa');
 });
 
 it('states the fee and lock duration in Kiswahili', async ({ server }) => {
-  expect((await getPage(server, '/legal/terms', 'sw')).html).toMatch(/KES\s200 inakuhifadhia .* masaa 48/);
+  expect((await getPageInLanguage(server, '/legal/terms', 'sw')).html).toMatch(/KES\s200 inakuhifadhia .* masaa 48/);
 });
 
 it('serves the share page in Kiswahili', async ({ server }) => {
   const { id } = await createApprovedListing(server);
 
-  expect((await getPage(server, `/homes/${id}`, 'sw')).html).toContain('KES\u00a024,000 kwa mwezi · Ruaka');
+  expect((await getPageInLanguage(server, `/homes/${id}`, 'sw')).html).toContain('KES\u00a024,000 kwa mwezi · Ruaka');
 });

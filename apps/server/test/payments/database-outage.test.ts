@@ -9,19 +9,21 @@ import { createApprovedListing, createPendingBooking, createUser, getBooking } f
 import { queryPaymentsAfter, sendBookingRequest } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 
-/** The outage starts when the prompt is sent, and ends after `duringOutage` and the response to the seeker. */
-async function bookDuringOutage(server, duringOutage) {
+/** The outage starts when the prompt is sent, and ends after `answerPrompt` and the response to the seeker. */
+async function startBookingDuringOutage(server, answerPrompt) {
   const [seeker, listing] = [await createUser(server), await createApprovedListing(server)];
   server.daraja.onPrompt = async ({ accountReference }) => {
     await startDatabaseOutage(server);
-    await duringOutage(accountReference);
+    await answerPrompt(accountReference);
   };
   await sendBookingRequest(server, seeker, listing).finally(() => endDatabaseOutage(server));
   return { id: server.daraja.prompts[0].accountReference, seeker };
 }
 
-it('settles unaided when neither the push response nor the callback could be written', async ({ server }) => {
-  const booking = await bookDuringOutage(server, (bookingId) => server.daraja.answerPrompt(bookingId, 0));
+it('settles by a background retry when neither the push response nor the callback could be written', async ({
+  server,
+}) => {
+  const booking = await startBookingDuringOutage(server, (bookingId) => server.daraja.answerPrompt(bookingId, 0));
 
   const [{ receiptCode }] = server.daraja.listDebits();
   await expect
@@ -30,7 +32,7 @@ it('settles unaided when neither the push response nor the callback could be wri
 });
 
 it('stores the push response afterwards, so that a query finds the payment', async ({ server }) => {
-  const booking = await bookDuringOutage(server, (bookingId) => server.daraja.completePrompt(bookingId, 0));
+  const booking = await startBookingDuringOutage(server, (bookingId) => server.daraja.completePrompt(bookingId, 0));
   await retryQueuedWrites(server);
 
   await queryPaymentsAfter(server, { seconds: 120 });

@@ -123,3 +123,11 @@ it('ignores a failure that follows a success', async ({ server }) => {
   expect(status).toBe(200);
   expect(await getBooking(server, booking)).toEqual(booking);
 });
+
+it('refuses a callback with an unknown token before it parses the body', async ({ server }) => {
+  const headers = { 'content-type': 'application/json' };
+
+  const response = await server.sendRequest(null, 'POST', '/payments/callback/unknown', '{', headers);
+
+  expect(response.status).toBe(404);
+});

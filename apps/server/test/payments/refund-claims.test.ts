@@ -7,57 +7,57 @@ import { reverseTransaction, sendPayoutAction } from '../support/transaction-fac
 async function arrangePayout(server) {
   const booking = await createRefundedBooking(server);
   const [payout] = await listRefundPayouts(server);
-  const [first, second] = [await createVerifier(server), await createVerifier(server)];
+  const [firstVerifier, secondVerifier] = [await createVerifier(server), await createVerifier(server)];
   return {
     booking,
-    first,
-    second,
+    firstVerifier,
+    secondVerifier,
     claimPayout: (verifier, body = {}) => sendPayoutAction(server, verifier, payout, 'claim', body),
     releasePayout: (verifier) => sendPayoutAction(server, verifier, payout, 'release'),
   };
 }
 
 it('gives a payout to one of two verifiers who claim it concurrently', async ({ server }) => {
-  const { first, second, claimPayout } = await arrangePayout(server);
+  const { firstVerifier, secondVerifier, claimPayout } = await arrangePayout(server);
 
-  const responses = await Promise.all([claimPayout(first), claimPayout(second)]);
+  const responses = await Promise.all([claimPayout(firstVerifier), claimPayout(secondVerifier)]);
 
   expect(responses.map((response) => response.status).toSorted()).toEqual([200, 409]);
 });
 
 it('lets a verifier reopen their own claim', async ({ server }) => {
-  const { first, claimPayout } = await arrangePayout(server);
-  await claimPayout(first);
+  const { firstVerifier, claimPayout } = await arrangePayout(server);
+  await claimPayout(firstVerifier);
 
-  expect(await claimPayout(first)).toMatchObject({ status: 200, body: { claim: { isOwn: true } } });
+  expect(await claimPayout(firstVerifier)).toMatchObject({ status: 200, body: { claim: { isOwn: true } } });
 });
 
 it('shows a claim to other verifiers', async ({ server }) => {
-  const { first, claimPayout } = await arrangePayout(server);
+  const { firstVerifier, claimPayout } = await arrangePayout(server);
 
-  await claimPayout(first);
+  await claimPayout(firstVerifier);
 
   expect(await listRefundPayouts(server)).toMatchObject([
-    { claim: { isOwn: false, verifierName: first.displayName, canTakeOver: false } },
+    { claim: { isOwn: false, verifierName: firstVerifier.displayName, canTakeOver: false } },
   ]);
 });
 
 it('lets another verifier claim a released payout', async ({ server }) => {
-  const { first, second, claimPayout, releasePayout } = await arrangePayout(server);
-  await claimPayout(first);
+  const { firstVerifier, secondVerifier, claimPayout, releasePayout } = await arrangePayout(server);
+  await claimPayout(firstVerifier);
 
-  await releasePayout(first);
+  await releasePayout(firstVerifier);
 
-  expect((await claimPayout(second)).status).toBe(200);
+  expect((await claimPayout(secondVerifier)).status).toBe(200);
 });
 
 it("does not release another verifier's claim", async ({ server }) => {
-  const { first, second, claimPayout, releasePayout } = await arrangePayout(server);
-  await claimPayout(first);
+  const { firstVerifier, secondVerifier, claimPayout, releasePayout } = await arrangePayout(server);
+  await claimPayout(firstVerifier);
 
-  await releasePayout(second);
+  await releasePayout(secondVerifier);
 
-  expect((await claimPayout(second)).body.code).toBe('payout_claimed');
+  expect((await claimPayout(secondVerifier)).body.code).toBe('payout_claimed');
 });
 
 it.for([
@@ -67,24 +67,24 @@ it.for([
 ])(
   'answers a second claim after %i minutes with isTakeover=%s with %i',
   async ([minutes, isTakeover, expectedStatus], { server }) => {
-    const { first, second, claimPayout } = await arrangePayout(server);
-    await claimPayout(first);
+    const { firstVerifier, secondVerifier, claimPayout } = await arrangePayout(server);
+    await claimPayout(firstVerifier);
     server.clock.advanceTime({ minutes });
 
-    expect((await claimPayout(second, { isTakeover })).status).toBe(expectedStatus);
+    expect((await claimPayout(secondVerifier, { isTakeover })).status).toBe(expectedStatus);
   },
 );
 
 it('refuses the claim of a recorded payout', async ({ server }) => {
-  const { first, claimPayout } = await arrangePayout(server);
+  const { firstVerifier, claimPayout } = await arrangePayout(server);
   await recordRefundPayout(server, 'SPAY0UT001');
 
-  expect((await claimPayout(first)).body.code).toBe('payout_already_recorded');
+  expect((await claimPayout(firstVerifier)).body.code).toBe('payout_already_recorded');
 });
 
 it('refuses the claim of a reversed payment', async ({ server }) => {
-  const { booking, first, claimPayout } = await arrangePayout(server);
+  const { booking, firstVerifier, claimPayout } = await arrangePayout(server);
   await reverseTransaction(server, booking.receiptCode);
 
-  expect((await claimPayout(first)).body.code).toBe('payment_reversed');
+  expect((await claimPayout(firstVerifier)).body.code).toBe('payment_reversed');
 });

@@ -12,7 +12,7 @@ async function arrangeUnmatchedPayment(server) {
 }
 
 describe('assigning an unmatched payment', () => {
-  it('reserves the home of a recent booking', async ({ server }) => {
+  it('settles a recent booking', async ({ server }) => {
     const { sendAction } = await arrangeUnmatchedPayment(server);
     const booking = await createPendingBooking(server);
 

@@ -1,23 +1,17 @@
+import { sum } from 'd3-array';
 import { once } from 'node:events';
 import { stat } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
-import { sum } from 'd3-array';
-import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import { sumPhotoBytes } from '../../src/modules/photos/photo-repository.ts';
 import { MAX_UPLOAD_BYTES } from '../../src/modules/photos/upload-limiter.ts';
-import { createPhoto, createPhotoBytes, createUser } from '../support/factories.ts';
+import { createPhoto, createUser } from '../support/factories.ts';
 import { listPhotoFiles } from '../support/list-photo-files.ts';
+import { createImage, sendUpload } from '../support/photo-requests.ts';
 import { it } from '../support/server-test.ts';
 
 const POLL_OPTIONS = { timeout: 10_000 };
-
-async function sendUpload(server, user, bytes) {
-  return server.sendRequest(user, 'POST', '/photos', bytes ?? (await createPhotoBytes()), {
-    'content-type': 'image/jpeg',
-  });
-}
 
 /** Sends only the headers of one upload for each of `users`. Resolves with the requests and the first response. */
 async function withholdUploadsUntilRefusal(server, users) {
@@ -69,10 +63,6 @@ describe('concurrent uploads', () => {
 });
 
 describe('dimensions', () => {
-  function createImage(width, height) {
-    return sharp({ create: { width, height, channels: 3, background: 'teal' } });
-  }
-
   it.for([
     [
       'an interlaced PNG of 17 megapixels',
@@ -85,7 +75,7 @@ describe('dimensions', () => {
     ['a PNG that is 16,385 px wide', createImage(16_385, 100).png(), 413],
     ['a baseline JPEG of 17 megapixels', createImage(4250, 4000).jpeg(), 201],
     ['a small interlaced PNG', createImage(80, 60).png({ progressive: true }), 201],
-  ])('decides on %s', async ([, image, expectedStatus], { server }) => {
+  ])('accepts or refuses %s', async ([, image, expectedStatus], { server }) => {
     const response = await sendUpload(server, await createUser(server), await image.toBuffer());
 
     expect(response.status).toBe(expectedStatus);

@@ -4,7 +4,7 @@ import { createApprovedListing, createPendingBooking, createUser, getBooking } f
 import { enqueueQueryJobAfter, it, POLL_OPTIONS } from './process-test.ts';
 
 /** Kills the process after Daraja has sent the prompt and before it responds. */
-async function killDuringPush(server, serverProcess) {
+async function killProcessDuringPush(server, serverProcess) {
   const [seeker, listing] = [await createUser(server), await createApprovedListing(server)];
   server.daraja.onPrompt = () => serverProcess.killProcess();
   await expect(serverProcess.startBooking(seeker, listing)).rejects.toThrow('fetch failed');
@@ -45,7 +45,7 @@ async function interruptSettlement(server, serverProcess, causeFailure) {
 
 describe('after a SIGKILL during the push', () => {
   it('settles the callback in the other process', async ({ server, processes: [firstProcess, secondProcess] }) => {
-    const booking = await killDuringPush(server, firstProcess);
+    const booking = await killProcessDuringPush(server, firstProcess);
     server.daraja.completePrompt(booking.id, 0);
 
     await secondProcess.sendCallback(booking.id);
@@ -54,7 +54,7 @@ describe('after a SIGKILL during the push', () => {
   });
 
   it('frees the listing after 120 s when nobody pays', async ({ server, processes: [firstProcess, secondProcess] }) => {
-    const booking = await killDuringPush(server, firstProcess);
+    const booking = await killProcessDuringPush(server, firstProcess);
 
     await enqueueQueryJobAfter(server, [secondProcess], { seconds: 120 });
 

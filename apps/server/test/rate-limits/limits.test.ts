@@ -1,32 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { calculateHmac } from '../../src/hashing.ts';
-import {
-  callApi,
-  createPendingBooking,
-  createPendingListing,
-  createPhotoBytes,
-  createUser,
-} from '../support/factories.ts';
+import { callApi, createPendingBooking, createPendingListing, createUser } from '../support/factories.ts';
 import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { insertRateLimitEvents } from '../support/insert-rate-limit-events.ts';
 import { getCallbackToken } from '../support/payment-factories.ts';
+import { sendUpload } from '../support/photo-requests.ts';
 import { it } from '../support/server-test.ts';
-import { sendCode, verifyReceivedCode, verifyWrongCodes } from '../support/sign-in-requests.ts';
-
-/** Runs `action` `count` times, and advances the clock by `interval` after each. */
-async function repeatAtInterval(server, count, interval, action) {
-  for (let index = 0; index < count; index += 1) {
-    await action(server);
-    server.clock.advanceTime(interval);
-  }
-}
-
-async function insertRateLimitEvents({ database, clock }, count, key) {
-  await database
-    .insertInto('rateLimitEvents')
-    .values(Array(count).fill({ ...key, createdAt: clock.now() }))
-    .execute();
-}
+import { sendCode } from '../support/sign-in-requests.ts';
 
 /** Returns a user who has sent 600 requests in the current minute. */
 async function createUserAtRequestLimit(server) {
@@ -37,79 +17,6 @@ async function createUserAtRequestLimit(server) {
   }
   return user;
 }
-
-async function uploadPhoto(server, user) {
-  return server.sendRequest(user, 'POST', '/photos', await createPhotoBytes(), { 'content-type': 'image/jpeg' });
-}
-
-describe('sign-in limits', () => {
-  it('requires 30 seconds between codes to a number', async ({ server }) => {
-    await sendCode(server);
-    server.clock.advanceTime({ seconds: 29 });
-
-    expect(await sendCode(server)).toMatchObject({
-      status: 429,
-      body: { code: 'code_rate_limited', retryAfterSeconds: 1 },
-    });
-  });
-
-  it('sends a number 5 codes an hour', async ({ server }) => {
-    await repeatAtInterval(server, 5, { minutes: 1 }, sendCode);
-
-    expect((await sendCode(server)).body).toMatchObject({
-      message: expect.stringContaining('5 per 3600 s'),
-      retryAfterSeconds: 55 * 60,
-    });
-  });
-
-  it('sends a number 15 codes a day', async ({ server }) => {
-    await repeatAtInterval(server, 15, { hours: 1 }, sendCode);
-
-    expect((await sendCode(server)).body).toMatchObject({
-      message: expect.stringContaining('15 per 86400 s'),
-      retryAfterSeconds: 9 * 3600,
-    });
-  });
-
-  it('gives the later retry time when two windows are full', async ({ server }) => {
-    await repeatAtInterval(server, 4, { seconds: 899 }, sendCode);
-    await sendCode(server);
-
-    // The hourly window has 4 s left.
-    expect((await sendCode(server)).body.retryAfterSeconds).toBe(30);
-  });
-
-  it('does not count a failed send', async ({ server }) => {
-    server.inbox.isRejecting = true;
-    await sendCode(server);
-    server.inbox.isRejecting = false;
-
-    expect((await sendCode(server)).status).toBe(204);
-  });
-
-  it('allows a number 20 wrong codes a day', async ({ server }) => {
-    await repeatAtInterval(server, 4, { hours: 1 }, async () => {
-      await sendCode(server);
-      await verifyWrongCodes(server, 5);
-    });
-
-    expect((await verifyReceivedCode(server)).body).toMatchObject({
-      code: 'sign_in_locked',
-      retryAfterSeconds: 20 * 3600,
-    });
-  });
-
-  it('sends 3,000 codes an hour for an IP address', async ({ server }) => {
-    const subject = calculateHmac(server.dependencies.config.authSecret, '127.0.0.1');
-    await insertRateLimitEvents(server, 2999, { action: 'code_sent_for_ip_address', subject });
-
-    expect((await sendCode(server, '0700000001')).status).toBe(204);
-    expect((await sendCode(server, '0700000002')).body).toMatchObject({
-      code: 'code_rate_limited',
-      retryAfterSeconds: 3600,
-    });
-  });
-});
 
 describe('the request limit', () => {
   it('allows an account 600 requests a minute', async ({ server }) => {
@@ -129,7 +36,7 @@ describe('the request limit', () => {
   it('does not apply to a photo upload', async ({ server }) => {
     const user = await createUserAtRequestLimit(server);
 
-    expect((await uploadPhoto(server, user)).status).toBe(201);
+    expect((await sendUpload(server, user)).status).toBe(201);
   });
 
   it('does not apply to M-Pesa callbacks', async ({ server }) => {
@@ -159,8 +66,8 @@ describe('account limits', () => {
     const user = await createUser(server);
     await insertRateLimitEvents(server, 1999, { action: 'photo_upload', subject: user.id });
 
-    expect((await uploadPhoto(server, user)).status).toBe(201);
-    expect((await uploadPhoto(server, user)).body).toMatchObject({
+    expect((await sendUpload(server, user)).status).toBe(201);
+    expect((await sendUpload(server, user)).body).toMatchObject({
       code: 'photo_rate_limited',
       retryAfterSeconds: 86_400,
     });

@@ -1,6 +1,5 @@
 import { describe, expect } from 'vitest';
 import {
-  callApiAsVerifier,
   createApprovedListing,
   createPaidBooking,
   createPendingListing,
@@ -11,6 +10,7 @@ import {
 } from '../support/factories.ts';
 import { markListingAvailable } from '../support/listing-requests.ts';
 import {
+  getListingReview,
   liftSuspension,
   rejectListing,
   reportListing,
@@ -19,10 +19,6 @@ import {
 } from '../support/moderation-requests.ts';
 import { createRefundedBooking } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
-
-function getListingReview(server, { id }) {
-  return callApiAsVerifier(server, 'GET', `/review/listings/${id}`);
-}
 
 async function getQueueReason(server, listing) {
   return (await getListingReview(server, listing)).queueReason;
@@ -110,7 +106,7 @@ describe('an active booking of a pending listing', () => {
     return { booking, listing: await editListing(server, booking.bookedListing, { rentKes: 30_000 }) };
   }
 
-  it('gets a refund case after a takedown', async ({ server }) => {
+  it('is disputed after a takedown', async ({ server }) => {
     const { booking, listing } = await createBookingOfPendingListing(server);
 
     await takeDownListing(server, listing);
@@ -118,7 +114,7 @@ describe('an active booking of a pending listing', () => {
     expect(await getBooking(server, booking)).toMatchObject({ status: 'disputed' });
   });
 
-  it('gets a refund case after the rejection of a reported listing', async ({ server }) => {
+  it('is disputed after the rejection of a reported listing', async ({ server }) => {
     const { booking, listing } = await createBookingOfPendingListing(server);
     await reportListing(server, await createUser(server), listing);
 

@@ -12,7 +12,7 @@ import {
   searchListingIds,
 } from '../support/factories.ts';
 import { getListing } from '../support/listing-requests.ts';
-import { listReviewQueue, rejectListing, reportListing } from '../support/moderation-requests.ts';
+import { getListingReview, listReviewQueue, rejectListing, reportListing } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
 
 function sendReview(server, verifier, { id, version }, decision = { approve: true }) {
@@ -134,7 +134,7 @@ describe('getListingReview', () => {
     const listing = await createApprovedListing(server, { rentKes: 24_000 });
     await editListing(server, listing, { rentKes: 26_000 });
 
-    const review = await callApiAsVerifier(server, 'GET', `/review/listings/${listing.id}`);
+    const review = await getListingReview(server, listing);
 
     expect(review).toMatchObject({ approvedTerms: { rentKes: 24_000 }, listing: { rentKes: 26_000 } });
   });

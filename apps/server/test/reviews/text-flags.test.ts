@@ -1,11 +1,7 @@
 import { expect } from 'vitest';
-import { callApiAsVerifier, createApprovedListing, createPendingListing, editListing } from '../support/factories.ts';
+import { createApprovedListing, createPendingListing, editListing } from '../support/factories.ts';
+import { listReviewFlags } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
-
-async function listReviewFlags(server, listing) {
-  const { reviewFlags } = await callApiAsVerifier(server, 'GET', `/review/listings/${listing.id}`);
-  return reviewFlags;
-}
 
 it('flags only the number that an edit added', async ({ server }) => {
   const listing = await createApprovedListing(server, { description: 'Has 2 balconies.' });

@@ -2,6 +2,7 @@ import { MAX_SAVED_LISTING_COUNT, MAX_SAVED_NOTE_LENGTH } from '@house-hunting/d
 import { describe, expect } from 'vitest';
 import { callApi, createApprovedListing, createPendingListing, createUser, editListing } from '../support/factories.ts';
 import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { deleteListing } from '../support/listing-requests.ts';
 import { KILIMANI } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
 
@@ -17,7 +18,7 @@ function mergeListings(server, user, listings) {
 
 async function createDeletedListing(server) {
   const listing = await createApprovedListing(server);
-  await callApi(server, listing.owner, 'DELETE', `/listings/${listing.id}`);
+  await deleteListing(server, listing);
   return listing;
 }
 

@@ -12,6 +12,8 @@ import {
   listNotificationTypes,
 } from '../support/factories.ts';
 import { insertListingCopies } from '../support/insert-listing-copies.ts';
+import { blockListingOwner, deleteListing, markListingLet } from '../support/listing-requests.ts';
+import { releaseBooking } from '../support/payment-factories.ts';
 import { KILIMANI } from '../support/search-fixtures.ts';
 import { it } from '../support/server-test.ts';
 
@@ -94,7 +96,7 @@ describe('availability', () => {
   it('is unavailable after the owner deletes the listing', async ({ server }) => {
     const { listing, seeker } = await createSavedListing(server);
 
-    await callApi(server, listing.owner, 'DELETE', `/listings/${listing.id}`);
+    await deleteListing(server, listing);
 
     expect(await listSavedListings(server, seeker)).toMatchObject([
       { title: listing.title, availability: 'unavailable' },
@@ -129,7 +131,7 @@ describe('notification when a locked listing is bookable again', () => {
     const { listing, seeker } = await createSavedListing(server);
     const booking = await createPaidBooking(server, { listing });
 
-    await callApi(server, booking.seeker, 'POST', `/bookings/${booking.id}/release`);
+    await releaseBooking(server, booking);
     await server.runQueuedJobs();
 
     expect(await listNotificationTypes(server, seeker)).toEqual(['saved_listing_available']);
@@ -149,7 +151,7 @@ describe('notification when a locked listing is bookable again', () => {
     const { listing, seeker } = await createSavedListing(server);
     await createPaidBooking(server, { listing });
 
-    await callApi(server, listing.owner, 'POST', `/listings/${listing.id}/mark-let`, {});
+    await markListingLet(server, listing);
     await server.runQueuedJobs();
 
     expect(await listNotificationTypes(server, seeker)).toEqual([]);
@@ -179,14 +181,14 @@ describe('a saved listing of a blocked owner', () => {
   it('is omitted', async ({ server }) => {
     const { listing, seeker } = await createSavedListing(server);
 
-    await callApi(server, seeker, 'POST', `/listings/${listing.id}/block-owner`);
+    await blockListingOwner(server, seeker, listing);
 
     expect(await listSavedListings(server, seeker)).toEqual([]);
   });
 
   it('stays in the data export', async ({ server }) => {
     const { listing, seeker } = await createSavedListing(server);
-    await callApi(server, seeker, 'POST', `/listings/${listing.id}/block-owner`);
+    await blockListingOwner(server, seeker, listing);
 
     const { savedListings } = await callApi(server, seeker, 'GET', '/account/data');
 
@@ -195,7 +197,7 @@ describe('a saved listing of a blocked owner', () => {
 
   it('causes no notification', async ({ server }) => {
     const { listing, seeker } = await createSavedListing(server);
-    await callApi(server, seeker, 'POST', `/listings/${listing.id}/block-owner`);
+    await blockListingOwner(server, seeker, listing);
 
     await approveListing(server, await editListing(server, listing, { rentKes: 20_000 }));
     await server.runQueuedJobs();

@@ -1,15 +1,9 @@
 import { MAX_SAVED_NOTE_LENGTH } from '@house-hunting/domain/search/saved-search-schemas';
 import { describe, expect } from 'vitest';
-import { eraseDeletedAccounts } from '../../src/modules/privacy/erasure-service.ts';
-import {
-  callApi,
-  createApprovedListing,
-  createPendingListing,
-  createUser,
-  editListing,
-  requestDeletion,
-} from '../support/factories.ts';
+import { eraseAccount } from '../support/erase-account.ts';
+import { callApi, createApprovedListing, createPendingListing, createUser, editListing } from '../support/factories.ts';
 import { listTablesContaining } from '../support/list-tables-containing.ts';
+import { deleteListing } from '../support/listing-requests.ts';
 import { it } from '../support/server-test.ts';
 
 const NOTE = 'Close to Mum. Call Otieno on 0722 000 111.';
@@ -60,7 +54,7 @@ describe('a note', () => {
 
   it('can be edited after the owner deletes the listing', async ({ server }) => {
     const { listing, seeker } = await createAnnotatedListing(server);
-    await callApi(server, listing.owner, 'DELETE', `/listings/${listing.id}`);
+    await deleteListing(server, listing);
 
     await setNote(server, seeker, listing, 'Ask about the next block');
 
@@ -83,9 +77,7 @@ describe('a note', () => {
 
   it('is erased with the account', async ({ server }) => {
     const { seeker } = await createAnnotatedListing(server);
-    await requestDeletion(server, seeker);
-
-    await eraseDeletedAccounts(server.dependencies);
+    await eraseAccount(server, seeker);
 
     expect(await listTablesContaining(server, NOTE)).toEqual([]);
   });

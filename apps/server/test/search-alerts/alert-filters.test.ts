@@ -1,17 +1,12 @@
 import { expect } from 'vitest';
-import {
-  callApi,
-  createApprovedListing,
-  createUser,
-  editListing,
-  listNotificationTypes,
-} from '../support/factories.ts';
+import { createApprovedListing, createUser, editListing, listNotificationTypes } from '../support/factories.ts';
 import { it } from '../support/server-test.ts';
+import { createSearchAlert } from './alert-factories.ts';
 
 it('gives the first area and bedroom count in the fields that release 1.0 of the app reads', async ({ server }) => {
   const filters = { areas: ['Kilimani', 'Ruaka'], bedrooms: [1, 2] };
 
-  const alert = await callApi(server, await createUser(server), 'POST', '/search-alerts', filters);
+  const alert = await createSearchAlert(server, await createUser(server), filters);
 
   expect(alert.filters).toEqual({ ...filters, area: 'Kilimani', beds: 1 });
 });
@@ -27,9 +22,9 @@ it.for([
   ],
 ])('renews the alert %j for the filters %j', async ([firstFilters, secondFilters], { server }) => {
   const seeker = await createUser(server);
-  const { id } = await callApi(server, seeker, 'POST', '/search-alerts', firstFilters);
+  const { id } = await createSearchAlert(server, seeker, firstFilters);
 
-  expect(await callApi(server, seeker, 'POST', '/search-alerts', secondFilters)).toMatchObject({ id });
+  expect(await createSearchAlert(server, seeker, secondFilters)).toMatchObject({ id });
 });
 
 it('refuses a sixth area', async ({ server }) => {
@@ -51,7 +46,7 @@ it.for([
     const listing = await createApprovedListing(server, { waterDaysPerWeek: null, toilet: 'shared' });
     await server.runQueuedJobs();
     const seeker = await createUser(server);
-    await callApi(server, seeker, 'POST', '/search-alerts', filters);
+    await createSearchAlert(server, seeker, filters);
 
     await editListing(server, listing, changes);
     await server.runQueuedJobs();

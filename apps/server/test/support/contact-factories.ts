@@ -13,7 +13,3 @@ export async function createListingWithContactLink(server, overrides) {
 export function getOwnDetails(server, listing) {
   return callApi(server, listing.owner, 'GET', `/listings/${listing.id}/unlocked`);
 }
-
-export function getOwnListing(server, listing) {
-  return callApi(server, listing.owner, 'GET', `/listings/${listing.id}`);
-}

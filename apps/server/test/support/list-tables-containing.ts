@@ -11,3 +11,7 @@ export async function listTablesContaining({ database }, text) {
   `.execute(database);
   return rows.map((row) => row.tablename);
 }
+
+export function listTablesWithPhone(server, { phone }) {
+  return listTablesContaining(server, phone.slice(-9));
+}

@@ -23,3 +23,19 @@ export function reportListing(server, reporter, listing, note = 'They asked for 
 export async function listReviewQueue(server) {
   return (await callApiAsVerifier(server, 'GET', '/review/listings')).listings;
 }
+
+export async function listListingReports(server) {
+  return (await callApiAsVerifier(server, 'GET', '/listing-reports')).listingReports;
+}
+
+export function getListingReview(server, { id }) {
+  return callApiAsVerifier(server, 'GET', `/review/listings/${id}`);
+}
+
+export function getDisputeCase(server, { id }) {
+  return callApiAsVerifier(server, 'GET', `/disputes/${id}`);
+}
+
+export async function listReviewFlags(server, listing) {
+  return (await getListingReview(server, listing)).reviewFlags;
+}

@@ -1,5 +1,6 @@
 import { queryUnresolvedPayments } from '../../src/modules/bookings/payments/payment-query-service.ts';
 import {
+  callApi,
   callApiAsVerifier,
   createDispute,
   createPaidBooking,
@@ -71,4 +72,12 @@ export function getCallbackToken(server, booking) {
 export async function recordRefundPayout(server, payoutCode) {
   const [payout] = await listRefundPayouts(server);
   await callApiAsVerifier(server, 'POST', `/refund-payouts/${payout.id}/record`, { payoutCode });
+}
+
+export async function createCancelledBookings(server, bookingCount, options) {
+  for (let index = 0; index < bookingCount; index += 1) await createCancelledBooking(server, options);
+}
+
+export function releaseBooking(server, { id, seeker }) {
+  return callApi(server, seeker, 'POST', `/bookings/${id}/release`);
 }

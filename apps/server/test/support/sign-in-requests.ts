@@ -12,9 +12,13 @@ export function verifyReceivedCode(server, phone = PHONE) {
   return verifyCode(server, server.inbox.getSignInCode(phone), phone);
 }
 
+export function getWrongCode(server) {
+  return server.inbox.getSignInCode(PHONE) === '000000' ? '000001' : '000000';
+}
+
 /** Sends `attemptCount` wrong codes concurrently, and returns their error codes in alphabetical order. */
 export async function verifyWrongCodes(server, attemptCount) {
-  const wrongCode = server.inbox.getSignInCode(PHONE) === '000000' ? '000001' : '000000';
+  const wrongCode = getWrongCode(server);
   const responses = await Promise.all(Array.from({ length: attemptCount }, () => verifyCode(server, wrongCode)));
   return responses.map((response) => response.body.code).toSorted();
 }

@@ -1,12 +1,12 @@
 import { expect } from 'vitest';
 import {
-  callApiAsVerifier,
   createApprovedListing,
   createDispute,
   createUser,
   getBooking,
   listNotificationTypes,
 } from '../support/factories.ts';
+import { getDisputeCase } from '../support/moderation-requests.ts';
 import { it } from '../support/server-test.ts';
 import {
   answerViewing,
@@ -83,7 +83,7 @@ it("shows the verifier the viewing's history", async ({ server }) => {
   await setViewing(server, booking, SUNDAY_MORNING);
   const dispute = await createDispute(server, booking, { reason: 'no_answer' });
 
-  const { viewingEvents } = await callApiAsVerifier(server, 'GET', `/disputes/${dispute.id}`);
+  const { viewingEvents } = await getDisputeCase(server, dispute);
 
   expect(viewingEvents).toMatchObject([
     { type: 'requested', slot: SATURDAY_AFTERNOON },

@@ -13,7 +13,7 @@ it('offers a dispute to the seeker of an unanswered booking', async ({ server })
   expect(await listNotificationTypes(server, seeker)).toContain('viewing_unanswered');
 });
 
-it('does not invite a claim from a seeker who has opened a dispute', async ({ server }) => {
+it('does not offer a dispute to a seeker who has opened one', async ({ server }) => {
   const booking = await createViewingBooking(server);
   await createDispute(server, booking);
   server.clock.advanceTime({ hours: 5 });

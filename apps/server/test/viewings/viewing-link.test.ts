@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { callApi, createApprovedListing, createUser, getBooking, requestDeletion } from '../support/factories.ts';
+import { getListing } from '../support/listing-requests.ts';
 import { it } from '../support/server-test.ts';
 import {
   createLinkedBooking,
@@ -12,13 +13,18 @@ import {
 } from '../support/viewing-factories.ts';
 
 describe('the page', () => {
-  it("shows the seeker's name, slot and number in under 10 kB without a script", async ({ server }) => {
+  it("shows the seeker's name, slot and number", async ({ server }) => {
     const { linkPath, seeker } = await createLinkedBooking(server);
 
-    const { html, body } = await requestLinkPage(server, linkPath);
+    const { html } = await requestLinkPage(server, linkPath);
 
     expect(html).toMatch(/Achieng wants to see the home.*Today, afternoon/s);
     expect(html).toContain(`href="tel:${seeker.phone}"`);
+  });
+
+  it('is under 10 kB, with no script', async ({ server }) => {
+    const { html, body } = await requestLinkPage(server, (await createLinkedBooking(server)).linkPath);
+
     expect(html).not.toContain('<script');
     expect(body.length).toBeLessThan(10_000);
   });
@@ -29,12 +35,14 @@ describe('the page', () => {
     expect((await requestLinkPage(server, linkPath)).html).not.toContain('tel:');
   });
 
-  it('opens in the language of the SMS, and switches with lang', async ({ server }) => {
+  it.for([
+    ['', 'Achieng anataka kuona nyumba'],
+    ['?lang=en', 'Achieng wants to see the home'],
+  ])('opens from a Kiswahili SMS with the query %j as "%s"', async ([query, expectedText], { server }) => {
     const listing = await createApprovedListing(server, { owner: await createUser(server, { language: 'sw' }) });
     const { linkPath } = await createLinkedBooking(server, { listing });
 
-    expect((await requestLinkPage(server, linkPath)).html).toContain('Achieng anataka kuona nyumba');
-    expect((await requestLinkPage(server, `${linkPath}?lang=en`)).html).toContain('Achieng wants to see the home');
+    expect((await requestLinkPage(server, linkPath + query)).html).toContain(expectedText);
   });
 
   it("escapes the seeker's name", async ({ server }) => {
@@ -150,7 +158,7 @@ describe('taken', () => {
 
     await Promise.all([requestLinkPage(server, linkPath, form), requestLinkPage(server, linkPath, form)]);
 
-    expect((await callApi(server, listing.owner, 'GET', `/listings/${listing.id}`)).vacantUnitCount).toBe(2);
+    expect((await getListing(server, listing)).vacantUnitCount).toBe(2);
   });
 
   it('is the main action after the seeker took the home', async ({ server }) => {

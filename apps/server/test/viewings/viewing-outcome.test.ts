@@ -7,13 +7,19 @@ it('is due at the end of the slot', async ({ server }) => {
   expect((await createViewingBooking(server)).outcomeDueAt).toBe('2027-01-09T13:00:00.000Z');
 });
 
-it('keeps the booking and asks the lister once to mark it let after took_it', async ({ server }) => {
+it('keeps the booking active after took_it', async ({ server }) => {
+  const { body } = await recordOutcome(server, await createViewingBooking(server), { outcome: 'took_it' });
+
+  expect(body).toMatchObject({ status: 'paid', outcome: 'took_it', outcomeDueAt: null });
+});
+
+it('notifies the lister once of a repeated took_it', async ({ server }) => {
   const booking = await createViewingBooking(server);
   await recordOutcome(server, booking, { outcome: 'took_it' });
 
   const { body } = await recordOutcome(server, booking, { outcome: 'took_it' });
 
-  expect(body).toMatchObject({ status: 'paid', outcome: 'took_it', outcomeDueAt: null });
+  expect(body).toMatchObject({ status: 'paid', outcome: 'took_it' });
   expect(await listNotificationTypes(server, booking.bookedListing.owner)).toEqual([
     'let_requested',
     'listing_booked',

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { eraseDeletedAccounts } from '../../src/modules/privacy/erasure-service.ts';
+import { eraseAccount } from '../support/erase-account.ts';
 import { callApi, createUser, requestDeletion } from '../support/factories.ts';
 import { it } from '../support/server-test.ts';
 import { createLinkedBooking, recordOutcome, SATURDAY_AFTERNOON } from '../support/viewing-factories.ts';
@@ -8,11 +8,6 @@ async function createViewedBooking(server) {
   const booking = await createLinkedBooking(server);
   await recordOutcome(server, booking, { outcome: 'took_it', hadWater: true });
   return booking;
-}
-
-async function eraseAccount(server, user) {
-  await requestDeletion(server, user);
-  await eraseDeletedAccounts(server.dependencies);
 }
 
 const listRows = ({ database }, table) => database.selectFrom(table).selectAll().execute();

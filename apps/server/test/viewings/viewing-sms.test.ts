@@ -1,6 +1,8 @@
 import { describe, expect } from 'vitest';
 import { followUpViewings } from '../../src/modules/bookings/viewings/viewing-follow-up-service.ts';
-import { callApi, createPaidBooking, listNotificationTypes } from '../support/factories.ts';
+import { CARETAKER } from '../support/contact-factories.ts';
+import { createPaidBooking, listNotificationTypes } from '../support/factories.ts';
+import { releaseBooking } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 import {
   answerViewing,
@@ -10,8 +12,6 @@ import {
   setViewing,
   SUNDAY_MORNING,
 } from '../support/viewing-factories.ts';
-
-const CARETAKER_PHONE = '+254700000101';
 
 /** The texts that `phone` receives for the jobs that are queued now. */
 async function listNewTexts(server, phone) {
@@ -29,7 +29,7 @@ describe('to a contact', () => {
   it("gives the seeker's name, number and slot, and a link", async ({ server }) => {
     const { id, seeker, linkPath } = await createLinkedBooking(server);
 
-    expect(server.inbox.listTexts(CARETAKER_PHONE)).toEqual([
+    expect(server.inbox.listTexts(CARETAKER.phone)).toEqual([
       `House Hunting: Achieng Otieno (0${seeker.phone.slice(4)}) reserved "Sunny one-bedroom with balcony" until Mon 11 Jan, 9:41 am and asks to view it on Sat 9 Jan, 12 to 4 pm. Booking ${id}. Answer: ${server.url}${linkPath}`,
     ]);
   });
@@ -37,7 +37,7 @@ describe('to a contact', () => {
   it('omits a number that the seeker did not agree to share', async ({ server }) => {
     await createPaidBooking(server);
 
-    expect(await listNewTexts(server, CARETAKER_PHONE)).toEqual([expect.stringContaining('Achieng Otieno reserved')]);
+    expect(await listNewTexts(server, CARETAKER.phone)).toEqual([expect.stringContaining('Achieng Otieno reserved')]);
   });
 
   it.for([
@@ -45,17 +45,17 @@ describe('to a contact', () => {
     ['will come', (server, booking) => setViewing(server, booking, { ...SUNDAY_MORNING, isAgreedByPhone: true })],
     ['The lister confirmed', (server, booking) => answerViewing(server, booking)],
     ['mark it let', (server, booking) => recordOutcome(server, booking, { outcome: 'took_it' })],
-    ['is cancelled', (server, { id, seeker }) => callApi(server, seeker, 'POST', `/bookings/${id}/release`)],
+    ['is cancelled', releaseBooking],
   ])('says "%s"', async ([expectedText, applyAction], { server }) => {
     await applyAction(server, await createLinkedBooking(server));
 
-    expect(await listNewTexts(server, CARETAKER_PHONE)).toEqual([expect.stringContaining(expectedText)]);
+    expect(await listNewTexts(server, CARETAKER.phone)).toEqual([expect.stringContaining(expectedText)]);
   });
 
   it("omits the recipient's own answer", async ({ server }) => {
     await requestLinkPage(server, (await createLinkedBooking(server)).linkPath, { answer: 'confirm' });
 
-    expect(await listNewTexts(server, CARETAKER_PHONE)).toEqual([]);
+    expect(await listNewTexts(server, CARETAKER.phone)).toEqual([]);
   });
 });
 
@@ -89,7 +89,7 @@ describe('followUpViewings', () => {
 
     await runFollowUpTwice(server, { hours: 4 });
 
-    expect(await listNewTexts(server, CARETAKER_PHONE)).toEqual([expect.stringContaining('still waiting')]);
+    expect(await listNewTexts(server, CARETAKER.phone)).toEqual([expect.stringContaining('still waiting')]);
     expect(server.inbox.listTexts(seeker.phone)).toEqual([expect.stringContaining('claim your fee')]);
   });
 
@@ -102,7 +102,7 @@ describe('followUpViewings', () => {
     expect(await listNotificationTypes(server, seeker)).toEqual(['payment_confirmed']);
   });
 
-  it('asks once how it went after a confirmed slot, and sends no reminder', async ({ server }) => {
+  it('asks once for the outcome after a confirmed slot, and sends no reminder', async ({ server }) => {
     const booking = await createLinkedBooking(server);
     await answerViewing(server, booking);
     await server.runQueuedJobs();
@@ -112,7 +112,7 @@ describe('followUpViewings', () => {
     expect(await listNewTexts(server, booking.seeker.phone)).toEqual([expect.stringContaining('how did it go')]);
   });
 
-  it('does not ask a seeker who has already said', async ({ server }) => {
+  it('does not ask for an outcome that is already recorded', async ({ server }) => {
     const booking = await createLinkedBooking(server);
     await recordOutcome(server, booking, { outcome: 'took_it' });
 

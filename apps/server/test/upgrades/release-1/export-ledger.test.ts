@@ -1,16 +1,13 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
-import { expect, onTestFinished } from 'vitest';
+import { readFile } from 'node:fs/promises';
+import { expect } from 'vitest';
 import { runAdminCommand } from '../../../src/admin/admin-commands.ts';
+import { createTemporaryPath } from '../../support/create-temporary-path.ts';
 import { BOOKINGS } from './records.ts';
 import { readingTest as it } from './upgrade-test.ts';
 
 async function exportLedger(server, month) {
-  const outputDirectory = await mkdtemp(join(tmpdir(), 'house-hunting-ledger-'));
-  onTestFinished(() => rm(outputDirectory, { recursive: true }));
-  const outputPath = join(outputDirectory, 'ledger.csv');
+  const outputPath = await createTemporaryPath('ledger.csv');
   await runAdminCommand(server.dependencies, ['export-ledger', month, '--output', outputPath]);
   return parse(await readFile(outputPath), { bom: true, columns: true });
 }

@@ -8,7 +8,7 @@ async function getPayment(server, { id }) {
   return payments[0];
 }
 
-async function getDisputeCase(server, booking) {
+async function getCaseOfBooking(server, booking) {
   const { dispute } = (await getPayment(server, booking)).booking;
   return callApi(server, USERS.verifier, 'GET', `/disputes/${dispute.id}`);
 }
@@ -105,13 +105,13 @@ describe('disputes', () => {
     ['seekerDeleted', 'system', 'seeker_deleted', 'open'],
     ['ofErasedLister', 'system', 'listing_removed', 'resolved_refund'],
   ])('returns the dispute of the booking %s', async ([bookingName, origin, reason, status], { server }) => {
-    const { dispute } = await getDisputeCase(server, BOOKINGS[bookingName]);
+    const { dispute } = await getCaseOfBooking(server, BOOKINGS[bookingName]);
 
     expect(dispute).toMatchObject({ origin, reason, status });
   });
 
   it('returns the evidence of a dispute', async ({ server }) => {
-    expect(await getDisputeCase(server, BOOKINGS.seekerDisputeRefunded)).toMatchObject({
+    expect(await getCaseOfBooking(server, BOOKINGS.seekerDisputeRefunded)).toMatchObject({
       dispute: { note: 'Nobody answers.', resolutionNote: 'The number is off.' },
       bookedTerms: { title: 'Flat with wrong contacts', rentKes: 24_000, floor: null },
       seeker: { phone: USERS.seeker.phone },
@@ -123,7 +123,7 @@ describe('disputes', () => {
     ['ofErasedLister', { lister: null, bookedTerms: null }],
     ['ofErasedSeeker', { seeker: null, booking: { payerPhone: null }, dispute: { note: '' } }],
   ])('returns no erased evidence for the booking %s', async ([bookingName, expectedFields], { server }) => {
-    expect(await getDisputeCase(server, BOOKINGS[bookingName])).toMatchObject(expectedFields);
+    expect(await getCaseOfBooking(server, BOOKINGS[bookingName])).toMatchObject(expectedFields);
   });
 
   it('lists the open disputes', async ({ server }) => {
