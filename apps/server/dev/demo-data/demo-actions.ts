@@ -91,8 +91,7 @@ export async function bookListing(context: DemoContext, seeker: User, listingKey
   });
 }
 
-/** Of the listing's latest booking. */
-export async function getBookingId({ database }: DemoContext, listingKey: string): Promise<string> {
+export async function getLatestBookingId({ database }: DemoContext, listingKey: string): Promise<string> {
   const { id } = await database
     .selectFrom('bookings')
     .select('id')
@@ -106,7 +105,7 @@ export async function getDisputeId(context: DemoContext, listingKey: string): Pr
   const { id } = await context.database
     .selectFrom('disputes')
     .select('id')
-    .where('bookingId', '=', await getBookingId(context, listingKey))
+    .where('bookingId', '=', await getLatestBookingId(context, listingKey))
     .executeTakeFirstOrThrow();
   return id;
 }

@@ -12,8 +12,8 @@ import {
   answerAsContact,
   approveListing,
   bookListing,
-  getBookingId,
   getDisputeId,
+  getLatestBookingId,
   markAllNotificationsRead,
   submitListing,
   type DemoEvent,
@@ -55,7 +55,7 @@ const REFUNDED_BOOKING_EVENTS: DemoEvent[] = [
   {
     hoursAgo: 47,
     applyEvent: async (context) =>
-      openDispute(context, context.users.seeker, await getBookingId(context, 'refunded'), {
+      openDispute(context, context.users.seeker, await getLatestBookingId(context, 'refunded'), {
         reason: 'already_let',
         note: 'The caretaker told me at the gate that someone moved in last weekend.',
       }),
@@ -75,7 +75,7 @@ const DISPUTED_BOOKING_EVENTS: DemoEvent[] = [
   {
     hoursAgo: 21,
     applyEvent: async (context) =>
-      openDispute(context, context.users.seeker, await getBookingId(context, 'disputed'), {
+      openDispute(context, context.users.seeker, await getLatestBookingId(context, 'disputed'), {
         reason: 'not_as_listed',
         note: 'I was shown a smaller flat on the ground floor. It has no balcony.',
       }),

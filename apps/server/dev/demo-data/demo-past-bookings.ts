@@ -4,14 +4,14 @@ import { recordRefundPayout } from '../../src/modules/bookings/refunds/refund-pa
 import { recordViewingOutcome } from '../../src/modules/bookings/viewings/viewing-outcome-service.ts';
 import { getListing } from '../../src/modules/listing-management/listing-read-service.ts';
 import { reviewListing } from '../../src/modules/reviews/review-service.ts';
-import { bookListing, getBookingId, getDisputeId, type DemoContext, type DemoEvent } from './demo-actions.ts';
+import { bookListing, getDisputeId, getLatestBookingId, type DemoContext, type DemoEvent } from './demo-actions.ts';
 import { getDemoListing } from './demo-listings.ts';
 
 async function payRefund(context: DemoContext, listingKey: string): Promise<void> {
   const { id } = await context.database
     .selectFrom('refundPayouts')
     .select('id')
-    .where('bookingId', '=', await getBookingId(context, listingKey))
+    .where('bookingId', '=', await getLatestBookingId(context, listingKey))
     .executeTakeFirstOrThrow();
   await recordRefundPayout(context, context.users.verifier, id, 'UAC4R8N2QW');
 }
@@ -21,7 +21,7 @@ const TAKEN_UNIT_EVENTS: DemoEvent[] = [
   {
     hoursAgo: 98,
     applyEvent: async (context) =>
-      recordViewingOutcome(context, context.users.firstViewer, await getBookingId(context, 'several-units'), {
+      recordViewingOutcome(context, context.users.firstViewer, await getLatestBookingId(context, 'several-units'), {
         outcome: 'took_it',
       }),
   },
@@ -34,7 +34,7 @@ const SENT_REFUND_EVENTS: DemoEvent[] = [
   {
     hoursAgo: 108,
     applyEvent: async (context) =>
-      openDispute(context, context.users.firstViewer, await getBookingId(context, 'refunded'), {
+      openDispute(context, context.users.firstViewer, await getLatestBookingId(context, 'refunded'), {
         reason: 'no_answer',
         note: 'Both numbers were off all afternoon.',
       }),
@@ -57,7 +57,7 @@ const UNANSWERED_DISPUTE_EVENTS: DemoEvent[] = [
   {
     hoursAgo: 10,
     applyEvent: async (context) =>
-      openDispute(context, context.users.secondViewer, await getBookingId(context, 'booked'), {
+      openDispute(context, context.users.secondViewer, await getLatestBookingId(context, 'booked'), {
         reason: 'no_answer',
         note: 'I called the caretaker three times and waited at the gate for an hour.',
       }),

@@ -4,7 +4,7 @@ import { createApprovedListing, createPaidBooking, listNotificationTypes } from 
 import { it } from '../support/server-test.ts';
 import { createSeekerWithAlert, publishListing } from './alert-factories.ts';
 
-it('is sent for the first match only within 24 hours, while the feed gets every match', async ({ server }) => {
+it('sends an SMS for the first match only within 24 hours, while the feed gets every match', async ({ server }) => {
   const seeker = await createSeekerWithAlert(server);
   await publishListing(server, { title: 'First flat' });
   server.clock.advanceTime({ hours: 23, minutes: 59 });
@@ -15,7 +15,7 @@ it('is sent for the first match only within 24 hours, while the feed gets every 
   expect(await listNotificationTypes(server, seeker)).toHaveLength(2);
 });
 
-it('has a lower priority than an SMS about a later booking', async ({ server }) => {
+it('gives the SMS a lower priority than one about a later booking', async ({ server }) => {
   await createSeekerWithAlert(server);
   const listing = await createApprovedListing(server);
   await matchSearchAlerts(server.dependencies, listing.id);
@@ -26,7 +26,7 @@ it('has a lower priority than an SMS about a later booking', async ({ server }) 
   expect(nextJob.data.kind).toBe('listing_booked');
 });
 
-it('is sent again after 24 hours', async ({ server }) => {
+it('sends another SMS after 24 hours', async ({ server }) => {
   const seeker = await createSeekerWithAlert(server);
   await publishListing(server);
   server.clock.advanceTime({ hours: 24 });

@@ -38,7 +38,7 @@ it('reads an advert in Kiswahili', () => {
   });
 });
 
-it('reads through styled letters, emoji and markup', () => {
+it('reads an advert with styled letters, emoji and markup', () => {
   const advert = parseAdvert('🏠 *𝐁𝐄𝐃𝐒𝐈𝐓𝐓𝐄𝐑* 🏠\n📍Kahawa Wendani\n💰ʀᴇɴᴛ: ~9k~ *𝟕.𝟓k*');
 
   expect(advert).toMatchObject({ type: 'bedsitter', areaName: 'Kahawa Wendani', rentKes: 7500 });

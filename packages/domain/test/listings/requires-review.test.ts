@@ -3,7 +3,7 @@ import { listingInputSchema } from '../../src/listings/listing-input-schema.ts';
 import { requiresReview } from '../../src/listings/requires-review.ts';
 import { CONTACT, LISTING_INPUT, PHOTO_IDS } from './listing-input.ts';
 
-const current = listingInputSchema.parse(LISTING_INPUT);
+const CURRENT_INPUT = listingInputSchema.parse(LISTING_INPUT);
 
 it.for([
   { rentKes: 56_000 },
@@ -27,7 +27,7 @@ it.for([
   { contacts: [{ ...CONTACT, role: 'agent' }] },
   { photoIds: [PHOTO_IDS[0], '0b0e3f0e-6a53-4c0b-9d54-0f5d7f1c2a03'] },
 ])('requires a review after the change %j', (changes) => {
-  expect(requiresReview(current, { ...current, ...changes })).toBe(true);
+  expect(requiresReview(CURRENT_INPUT, { ...CURRENT_INPUT, ...changes })).toBe(true);
 });
 
 it.for([
@@ -41,5 +41,5 @@ it.for([
   { photoIds: [PHOTO_IDS[0]] },
   { contacts: [{ phone: CONTACT.phone, role: CONTACT.role, name: CONTACT.name }] },
 ])('requires no review after the change %j', (changes) => {
-  expect(requiresReview(current, { ...current, ...changes })).toBe(false);
+  expect(requiresReview(CURRENT_INPUT, { ...CURRENT_INPUT, ...changes })).toBe(false);
 });

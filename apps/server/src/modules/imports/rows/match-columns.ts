@@ -45,10 +45,10 @@ function matchHeaders(headers: string[]): (ImportField | null)[] {
   const matches = headers.map((header, index) => matchHeader(header, headers[index - 1]));
   return matches.map((match, index) => {
     if (!match) return null;
-    const hasRival = matches.some(
+    const hasConflictingMatch = matches.some(
       (other, otherIndex) => otherIndex !== index && other?.field === match.field && other.rank <= match.rank,
     );
-    return hasRival ? null : match.field;
+    return hasConflictingMatch ? null : match.field;
   });
 }
 
