@@ -32,11 +32,12 @@ function editMinimalListing(server, changes) {
 /** Enqueues what the stored schedule would, and waits until a worker has completed it. */
 async function runErasureJob({ dependencies }) {
   const queueName = 'erase-deleted-accounts';
-  const jobId = await dependencies.jobQueue.send(queueName);
+  // The queue holds one waiting job, so this adds none if the stored schedule was due when the server started.
+  await dependencies.jobQueue.send(queueName);
   await startJobWorkers(dependencies);
   await expect
-    .poll(() => dependencies.jobQueue.findJobs(queueName, { id: jobId }), { timeout: JOB_TIMEOUT_MS })
-    .toMatchObject([{ state: 'completed' }]);
+    .poll(() => dependencies.jobQueue.findJobs(queueName), { timeout: JOB_TIMEOUT_MS })
+    .toContainEqual(expect.objectContaining({ state: 'completed' }));
 }
 
 describe('payments', () => {
