@@ -1,16 +1,19 @@
-import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
-// A server opens up to 20 connections, and PostgreSQL allows 100 by default.
-const MAX_SERVER_COUNT = 4;
+// A worker keeps up to 21 connections, some tests open more, and PostgreSQL allows 100 by default.
+// Workers often wait for PostgreSQL, so this many also suit two cores.
+const WORKER_COUNT = 3;
 // Each of these tests runs three servers, so they run alone, after the others.
 const MULTI_PROCESS_TESTS = 'test/processes/*.test.ts';
 
 export default defineConfig({
   test: {
-    // Without isolation a worker keeps its modules and its temporary database between test files.
+    // Without isolation a worker keeps its modules, temporary database and pools between test files.
     isolate: false,
     setupFiles: ['src/i18n/set-up-i18n.ts'],
+    // Many tests start the server in a child process, which otherwise compiles it each time.
+    env: { NODE_COMPILE_CACHE: join(import.meta.dirname, 'node_modules/.cache/node') },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
@@ -21,7 +24,7 @@ export default defineConfig({
           name: 'server',
           include: ['test/**/*.test.ts'],
           exclude: [MULTI_PROCESS_TESTS],
-          maxWorkers: Math.min(availableParallelism(), MAX_SERVER_COUNT),
+          maxWorkers: WORKER_COUNT,
         },
       },
       {

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { JSDOM } from 'jsdom';
 import { createApiClient } from '../../apps/mobile/src/api/api-client.ts';
+import { closeConnections, openConnections } from '../../apps/server/src/create-dependencies.ts';
+import { createLogger } from '../../apps/server/src/logger.ts';
 import { createTestServer } from '../../apps/server/test/support/create-test-server.ts';
 import { test as databaseTest } from '../support/database-test.ts';
 import { ACCOUNT_CASES } from './cases/account-cases.ts';
@@ -26,8 +28,17 @@ const CASES = {
 };
 
 const test = databaseTest.extend({
-  async server({ databaseUrl }, provideFixture) {
-    const server = await createTestServer(databaseUrl);
+  connections: [
+    async ({ testDatabase }, provideFixture) => {
+      const connections = await openConnections(testDatabase.url, createLogger('silent'));
+      await provideFixture(connections);
+      await closeConnections(connections);
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ databaseUrl, connections }, provideFixture) {
+    const server = await createTestServer(databaseUrl, { connections });
     // Node has no XMLHttpRequest. That of jsdom sends real requests, and needs the server's origin to pass CORS.
     const { window } = new JSDOM('', { url: server.url });
     globalThis.XMLHttpRequest = window.XMLHttpRequest;

@@ -24,6 +24,7 @@ export class SmtpInbox {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onRcptTo: ({ address }, _session, callback) =>
       callback(this.isRejecting ? new Error(`Recipient refused: ${address}`) : null),
@@ -39,7 +40,10 @@ export class SmtpInbox {
 
   async startServer(): Promise<void> {
     // Without an error listener, a client that resets its connection terminates the process.
-    this.server.on('error', (error) => console.warn(`SMTP inbox: ${error.message}`));
+    this.server.on('error', (error: NodeJS.ErrnoException) => {
+      const isClientDisconnection = error.code === 'ECONNRESET' || error.code === 'EPIPE';
+      if (!isClientDisconnection) console.warn(`SMTP inbox: ${error.message}`);
+    });
     const listener = this.server.listen(0, '127.0.0.1');
     await once(listener, 'listening');
     this.smtpUrl = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;

@@ -27,21 +27,41 @@ const PAYMENT_POOL_LIMITS: PoolLimits = {
   statementTimeoutMs: STATEMENT_TIMEOUT_MS,
 };
 
-/** Migrates the database and connects the integrations to the addresses in `config`. */
-export async function createDependencies(config: Config, clock: Clock, logger: Logger): Promise<Dependencies> {
+type Connections = Pick<Dependencies, 'database' | 'paymentDatabase' | 'jobQueue'>;
+
+/** Migrates the database and opens the pools. */
+export async function openConnections(databaseUrl: string, logger: Logger): Promise<Connections> {
   // This pool has no statement timeout, because a migration may rewrite a large table.
-  const migrationDatabase = createDatabase(config.databaseUrl, logger);
+  const migrationDatabase = createDatabase(databaseUrl, logger);
   await migrateDatabase(migrationDatabase).finally(() => migrationDatabase.destroy());
 
-  const database = createDatabase(config.databaseUrl, logger, GENERAL_POOL_LIMITS);
-  const paymentDatabase = createDatabase(config.databaseUrl, logger, PAYMENT_POOL_LIMITS);
+  return {
+    database: createDatabase(databaseUrl, logger, GENERAL_POOL_LIMITS),
+    paymentDatabase: createDatabase(databaseUrl, logger, PAYMENT_POOL_LIMITS),
+    jobQueue: await startJobQueue(databaseUrl, logger),
+  };
+}
+
+export async function closeConnections({ jobQueue, database, paymentDatabase }: Connections): Promise<void> {
+  await jobQueue.stop();
+  await Promise.all([database.destroy(), paymentDatabase.destroy()]);
+}
+
+/** Connects the integrations to the addresses in `config`. Opens its own connections unless it gets `connections`. */
+export async function createDependencies(
+  config: Config,
+  clock: Clock,
+  logger: Logger,
+  connections?: Connections,
+): Promise<Dependencies> {
+  const { database, paymentDatabase, jobQueue } = connections ?? (await openConnections(config.databaseUrl, logger));
   return {
     config,
     clock,
     logger,
     database,
     paymentDatabase,
-    jobQueue: await startJobQueue(config.databaseUrl, logger),
+    jobQueue,
     backgroundTasks: createBackgroundTasks(logger),
     retryQueues: { pushResponses: createRetryQueue(clock, logger), callbacks: createRetryQueue(clock, logger) },
     darajaClient: createDarajaClient(
@@ -54,10 +74,13 @@ export async function createDependencies(config: Config, clock: Clock, logger: L
   };
 }
 
-export async function closeDependencies(dependencies: Dependencies): Promise<void> {
-  const { backgroundTasks, retryQueues, jobQueue, database, paymentDatabase } = dependencies;
+/** Waits for the background tasks, and makes the last attempt at the queued writes. */
+export async function finishPendingWork({ backgroundTasks, retryQueues }: Dependencies): Promise<void> {
   await backgroundTasks.waitForAll();
   await Promise.all(Object.values(retryQueues).map((retryQueue) => retryQueue.closeQueue()));
-  await jobQueue.stop();
-  await Promise.all([database.destroy(), paymentDatabase.destroy()]);
+}
+
+export async function closeDependencies(dependencies: Dependencies): Promise<void> {
+  await finishPendingWork(dependencies);
+  await closeConnections(dependencies);
 }

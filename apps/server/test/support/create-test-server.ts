@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startSimulatedServices } from '../../dev/simulated-services.ts';
-import { closeDependencies, createDependencies } from '../../src/create-dependencies.ts';
+import { closeConnections, createDependencies, finishPendingWork } from '../../src/create-dependencies.ts';
 import { createServer } from '../../src/create-server.ts';
 import { QUEUE_NAMES } from '../../src/jobs/job-queue.ts';
 import { JOB_HANDLERS } from '../../src/jobs/job-workers.ts';
@@ -25,18 +25,16 @@ async function runQueuedJobs(dependencies, { ignoreStartAfter = false } = {}) {
 /**
  * Starts the real server on a loopback port, with the Daraja simulator, the SMTP inbox and a manual clock. Job workers
  * do not run: a test calls `runQueuedJobs` or a scheduled job's function. `configureServer` runs before it listens.
+ * Without `connections`, the server migrates the database and opens its own, which `stopServer` closes.
  */
-export async function createTestServer(databaseUrl, { clock = createTestClock(), configureServer } = {}) {
+export async function createTestServer(databaseUrl, { clock = createTestClock(), configureServer, connections } = {}) {
   const { daraja, inbox, config: serviceConfig, stopServices } = await startSimulatedServices(clock);
   const photoDirectory = await mkdtemp(join(tmpdir(), 'house-hunting-photos-'));
   const config = { ...serviceConfig, databaseUrl, photoDirectory, mapTileUrl: 'http://127.0.0.1/tiles/{z}/{x}/{y}' };
 
   const logLines = [];
-  const dependencies = await createDependencies(
-    config,
-    clock,
-    createLogger('debug', { write: (line) => logLines.push(line) }),
-  );
+  const logger = createLogger('debug', { write: (line) => logLines.push(line) });
+  const dependencies = await createDependencies(config, clock, logger, connections);
   const httpServer = createServer(dependencies);
   configureServer?.(httpServer);
   config.publicUrl = await httpServer.listen({ host: '127.0.0.1', port: 0 });
@@ -77,7 +75,8 @@ export async function createTestServer(databaseUrl, { clock = createTestClock(),
       httpServer.server.closeAllConnections();
       await httpServer.close();
       await stopServices();
-      await closeDependencies(dependencies);
+      await finishPendingWork(dependencies);
+      if (!connections) await closeConnections(dependencies);
       await rm(photoDirectory, { recursive: true, force: true });
     },
   };

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { runTransaction } from '../../src/dependencies.ts';
 import { createSession } from '../../src/modules/auth/session-service.ts';
 import { insertUser } from '../../src/modules/users/user-repository.ts';
+import { insertStoredPhoto } from './insert-stored-photo.ts';
 import { toQueryString } from './to-query-string.ts';
 
 let createdUserCount = 0;
@@ -77,7 +78,7 @@ export function createListingInput(overrides = {}) {
 /** Returns the listing with its `owner` and the `input` that created it. */
 export async function createPendingListing(server, { owner, ...overrides } = {}) {
   owner ??= await createUser(server, { displayName: 'Grace Wanjiru' });
-  const photoIds = overrides.photoIds ?? [(await createPhoto(server, owner)).id];
+  const photoIds = overrides.photoIds ?? [await insertStoredPhoto(server, owner)];
   const input = createListingInput({ ...overrides, photoIds });
   return { ...(await callApi(server, owner, 'PUT', `/listings/${randomUUID()}`, input)), owner, input };
 }
