@@ -112,7 +112,6 @@ function MarkerMap({
       />
       <View style={styles.bottomOverlay}>
         <CompactTextProvider>
-          {' '}
           {selectedMarker ? (
             <MarkerCards parameters={{ ...filters, bounds: selectedMarker.bounds }} />
           ) : (
