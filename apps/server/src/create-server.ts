@@ -106,7 +106,7 @@ export function createServer(dependencies: Dependencies): Server {
     reply.headers({ 'x-request-id': request.id, 'x-server-time': clock.now().getTime(), 'cache-control': 'no-store' });
   });
   // Before the other hooks, so that a shed request costs as little as possible.
-  registerLoadShedding(server);
+  registerLoadShedding(server, clock);
   trackRequestCompletion(server);
 
   server.register(helmet, {

@@ -5,6 +5,7 @@ import { createServer } from './create-server.ts';
 import { checkDatabaseConnection } from './database/check-connection.ts';
 import { requireUnmarkedDatabase } from './database/development-mark.ts';
 import { registerGracefulShutdown } from './graceful-shutdown.ts';
+import { LISTEN_BACKLOG } from './http/accept-queue.ts';
 import { startJobWorkers } from './jobs/job-workers.ts';
 import { createLogger } from './logger.ts';
 import { CommandError, runCommand } from './run-command.ts';
@@ -20,7 +21,7 @@ await runCommand(async () => {
   await startJobWorkers(dependencies);
 
   registerGracefulShutdown(server, dependencies);
-  await server.listen({ host: config.host, port: config.port }).catch((error: Error) => {
+  await server.listen({ host: config.host, port: config.port, backlog: LISTEN_BACKLOG }).catch((error: Error) => {
     throw new CommandError(`Cannot listen on HOST=${config.host}, PORT=${config.port} (${error.message}).`);
   });
 });

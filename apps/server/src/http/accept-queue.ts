@@ -1,6 +1,9 @@
 import { setImmediate as waitForNextIteration } from 'node:timers/promises';
 import type { Server } from './server.ts';
 
+/** Node's default of 511 overflows in a brief pause, and a dropped connection attempt is repeated only after 1 s. */
+export const LISTEN_BACKLOG = 4096;
+
 // Reads still start under an endless stream of connections.
 const MAX_WAIT_MS = 50;
 
@@ -10,15 +13,24 @@ const MAX_WAIT_MS = 50;
  * returned function resolves once an iteration has accepted no connection.
  */
 export function monitorAcceptQueue(server: Server): () => Promise<void> {
-  let recentConnectionCount = 0;
-  server.server.on('connection', () => {
-    recentConnectionCount += 1;
-    // The inner callback runs at the end of the next iteration.
-    setImmediate(() => setImmediate(() => (recentConnectionCount -= 1)));
-  });
+  let connectionCount = 0;
+  let draining: Promise<void> | undefined;
 
-  return async function waitForEmptyAcceptQueue() {
+  async function drainAcceptQueue(): Promise<void> {
     const deadlineMs = performance.now() + MAX_WAIT_MS;
-    while (recentConnectionCount > 0 && performance.now() < deadlineMs) await waitForNextIteration();
-  };
+    // The first wait ends with the iteration that accepted the connection.
+    await waitForNextIteration();
+    let previousCount;
+    do {
+      previousCount = connectionCount;
+      await waitForNextIteration();
+    } while (connectionCount > previousCount && performance.now() < deadlineMs);
+    draining = undefined;
+  }
+
+  server.server.on('connection', () => {
+    connectionCount += 1;
+    draining ??= drainAcceptQueue();
+  });
+  return async () => draining;
 }

@@ -1,12 +1,11 @@
-import type { OutgoingHttpHeaders } from 'node:http';
-import type { ErrorBody } from '@house-hunting/domain/errors/error-codes';
+import { randomUUID } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
 import { bulkhead, type BulkheadPolicy } from 'cockatiel';
-import type { FastifyReply, FastifyRequest } from 'fastify';
-import { getPageLanguage, setPageHeaders } from '../modules/pages/page-reply.ts';
-import { renderRetryPage } from '../modules/pages/public-page.ts';
+import type { FastifyReply } from 'fastify';
+import type { Clock } from '../clock.ts';
 import { monitorAcceptQueue } from './accept-queue.ts';
+import { sendBusyPage, sendBusyResponse } from './busy-response.ts';
 import { waitForCompletion } from './request-completion.ts';
-import { createServerBusyError } from './server-busy-error.ts';
 import type { Server } from './server.ts';
 
 /** `payment` and `unlimited` requests are never shed. A `payment` request is authenticated on the payment pool. */
@@ -24,8 +23,9 @@ declare module 'fastify' {
 
 // The limits count requests, so a slow machine sheds nothing while its queues are short.
 export const READ_LIMITS = {
-  // Below the size of the general pool, which leaves connections for writes and jobs.
-  concurrency: 8,
+  // Below the size of the general pool, which leaves connections for writes and jobs. More reads would also lengthen
+  // the event loop's iterations, and each of a callback's 25 queries waits for one.
+  concurrency: 6,
   queueLength: 120,
   /** The last slots of the queue admit only requests that carry a token, so signed-out reads are shed first. */
   signedInSlotCount: 60,
@@ -34,34 +34,12 @@ const PHOTO_LIMITS = { concurrency: 8, queueLength: 500 };
 const READ_TIMEOUT_MS = 15_000;
 const SHED_LOG_INTERVAL_MS = 10_000;
 
-const { statusCode, code, message, details } = createServerBusyError('The request queue is full');
-const BUSY_BODY = JSON.stringify({ code, message, ...details } satisfies ErrorBody);
-const BUSY_HEADERS = {
-  'content-type': 'application/json',
-  'content-length': BUSY_BODY.length,
-  'retry-after': details.retryAfterSeconds,
-};
-
-function sendBusyPage(reply: FastifyReply): void {
-  const language = getPageLanguage(reply.request);
-  setPageHeaders(reply.header('retry-after', details.retryAfterSeconds).hijack(), language);
-  reply.raw.writeHead(statusCode, reply.getHeaders() as OutgoingHttpHeaders).end(renderRetryPage(language, 'busy'));
-}
-
-/** Bypasses the error handler and the hooks, because under overload most requests end here. */
-function sendBusyResponse(reply: FastifyReply): void {
-  reply.request.isShed = true;
-  if (reply.request.routeOptions.config.isPage) return sendBusyPage(reply);
-  reply.headers(BUSY_HEADERS).hijack();
-  reply.raw.writeHead(statusCode, reply.getHeaders() as OutgoingHttpHeaders).end(BUSY_BODY);
-}
-
 function getDefaultWorkload(method: string | string[]): Workload {
   return method === 'GET' || method === 'HEAD' ? 'read' : 'unlimited';
 }
 
 /** Runs a few reads at a time, queues some more, and answers the rest with 503 before any database work. */
-export function registerLoadShedding(server: Server): void {
+export function registerLoadShedding(server: Server, clock: Clock): void {
   const waitForEmptyAcceptQueue = monitorAcceptQueue(server);
   const readBulkhead = bulkhead(READ_LIMITS.concurrency, READ_LIMITS.queueLength);
   const bulkheads: Partial<Record<Workload, BulkheadPolicy>> = {
@@ -69,7 +47,7 @@ export function registerLoadShedding(server: Server): void {
     photo: bulkhead(PHOTO_LIMITS.concurrency, PHOTO_LIMITS.queueLength),
   };
 
-  function hasQueueSlot(policy: BulkheadPolicy, { headers }: FastifyRequest): boolean {
+  function hasQueueSlot(policy: BulkheadPolicy, { headers }: IncomingMessage): boolean {
     const isSignedOutRead = policy === readBulkhead && !headers.authorization;
     return policy.queueSlots > (isSignedOutRead ? READ_LIMITS.signedInSlotCount : 0);
   }
@@ -81,20 +59,36 @@ export function registerLoadShedding(server: Server): void {
   }, SHED_LOG_INTERVAL_MS).unref();
   server.addHook('onClose', async () => clearInterval(logTimer));
 
+  function shedRequest(reply: FastifyReply): void {
+    shedCount += 1;
+    reply.request.isShed = true;
+    reply.hijack();
+    if (reply.request.routeOptions.config.isPage) sendBusyPage(reply);
+    else sendBusyResponse(reply.raw, reply.request.id, clock);
+  }
+
+  const apiReadUrls = new Set<string>();
   server.decorateRequest('isShed', false);
   server.addHook('onRoute', (route) => {
     const workload = route.config?.workload ?? getDefaultWorkload(route.method);
     route.config = { ...route.config, workload };
     if (bulkheads[workload]) route.handlerTimeout = READ_TIMEOUT_MS;
+    if (workload === 'read' && !route.config.isPage) apiReadUrls.add(route.url);
+  });
+
+  // Routing would double the cost of a shed request. This finds only routes without parameters, such as search.
+  server.server.removeAllListeners('request').on('request', (request, response) => {
+    const [path = ''] = String(request.url).split('?', 1);
+    const isApiRead = request.method === 'GET' && apiReadUrls.has(path);
+    if (!isApiRead || hasQueueSlot(readBulkhead, request)) return server.routing(request, response);
+    shedCount += 1;
+    sendBusyResponse(response, randomUUID(), clock);
   });
 
   server.addHook('onRequest', (request, reply, done) => {
     const { workload = 'unlimited' } = request.routeOptions.config;
     const policy = bulkheads[workload];
-    if (policy && !hasQueueSlot(policy, request)) {
-      shedCount += 1;
-      return sendBusyResponse(reply);
-    }
+    if (policy && !hasQueueSlot(policy, request.raw)) return shedRequest(reply);
     request.log.debug({ req: request }, 'Request was admitted');
     if (!policy) return done();
 
@@ -106,6 +100,6 @@ export function registerLoadShedding(server: Server): void {
       done();
       await completion;
     }
-    policy.execute(runRequest).catch(() => sendBusyResponse(reply));
+    policy.execute(runRequest).catch(() => shedRequest(reply));
   });
 }
