@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
-// A worker keeps up to 21 connections, some tests open more, and PostgreSQL allows 100 by default.
+// A worker keeps up to 25 connections, some tests open more, and PostgreSQL allows 100 by default.
 // Workers often wait for PostgreSQL, so this many also suit two cores.
 const WORKER_COUNT = 3;
 // Each of these tests runs three servers, so they run alone, after the others.

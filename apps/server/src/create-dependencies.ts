@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { Config } from './config/config.ts';
-import { createDatabase, type PoolLimits } from './database/database.ts';
+import { createDatabase, createPreparedDatabase, type PoolLimits } from './database/database.ts';
 import { migrateDatabase } from './database/migrate-database.ts';
 import type { Dependencies } from './dependencies.ts';
 import './i18n/set-up-i18n.ts';
@@ -20,6 +20,8 @@ const GENERAL_POOL_LIMITS: PoolLimits = {
   connectionTimeoutMs: 10_000,
   statementTimeoutMs: STATEMENT_TIMEOUT_MS,
 };
+// Few, because each connection makes and keeps its own plans.
+const PREPARED_POOL_LIMITS: PoolLimits = { ...GENERAL_POOL_LIMITS, maxConnectionCount: 4 };
 // Daraja does not retry a callback, so a payment waits longer for a connection.
 const PAYMENT_POOL_LIMITS: PoolLimits = {
   maxConnectionCount: 6,
@@ -27,7 +29,7 @@ const PAYMENT_POOL_LIMITS: PoolLimits = {
   statementTimeoutMs: STATEMENT_TIMEOUT_MS,
 };
 
-type Connections = Pick<Dependencies, 'database' | 'paymentDatabase' | 'jobQueue'>;
+type Connections = Pick<Dependencies, 'database' | 'paymentDatabase' | 'preparedDatabase' | 'jobQueue'>;
 
 /** Migrates the database and opens the pools. */
 export async function openConnections(databaseUrl: string, logger: Logger): Promise<Connections> {
@@ -38,13 +40,15 @@ export async function openConnections(databaseUrl: string, logger: Logger): Prom
   return {
     database: createDatabase(databaseUrl, logger, GENERAL_POOL_LIMITS),
     paymentDatabase: createDatabase(databaseUrl, logger, PAYMENT_POOL_LIMITS),
+    preparedDatabase: createPreparedDatabase(databaseUrl, logger, PREPARED_POOL_LIMITS),
     jobQueue: await startJobQueue(databaseUrl, logger),
   };
 }
 
-export async function closeConnections({ jobQueue, database, paymentDatabase }: Connections): Promise<void> {
+export async function closeConnections(connections: Connections): Promise<void> {
+  const { jobQueue, database, paymentDatabase, preparedDatabase } = connections;
   await jobQueue.stop();
-  await Promise.all([database.destroy(), paymentDatabase.destroy()]);
+  await Promise.all([database.destroy(), paymentDatabase.destroy(), preparedDatabase.destroy()]);
 }
 
 /** Connects the integrations to the addresses in `config`. Opens its own connections unless it gets `connections`. */
@@ -54,13 +58,15 @@ export async function createDependencies(
   logger: Logger,
   connections?: Connections,
 ): Promise<Dependencies> {
-  const { database, paymentDatabase, jobQueue } = connections ?? (await openConnections(config.databaseUrl, logger));
+  const { database, paymentDatabase, preparedDatabase, jobQueue } =
+    connections ?? (await openConnections(config.databaseUrl, logger));
   return {
     config,
     clock,
     logger,
     database,
     paymentDatabase,
+    preparedDatabase,
     jobQueue,
     backgroundTasks: createBackgroundTasks(logger),
     retryQueues: { pushResponses: createRetryQueue(clock, logger), callbacks: createRetryQueue(clock, logger) },

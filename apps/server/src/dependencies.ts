@@ -16,6 +16,8 @@ export interface Dependencies {
   database: Database;
   /** A second pool, which other work cannot exhaust. See `toPaymentDependencies`. */
   paymentDatabase: Database;
+  /** A third pool, for the most frequent reads. See `createPreparedDatabase`. */
+  preparedDatabase: Database;
   jobQueue: JobQueue;
   backgroundTasks: BackgroundTasks;
   /** Separate, because a callback is unauthenticated during an outage, and forged ones could fill a shared queue. */
@@ -27,7 +29,8 @@ export interface Dependencies {
 
 /** Routes and jobs that start, report or settle a payment call their services with the result. */
 export function toPaymentDependencies(dependencies: Dependencies): Dependencies {
-  return { ...dependencies, database: dependencies.paymentDatabase };
+  const { paymentDatabase } = dependencies;
+  return { ...dependencies, database: paymentDatabase, preparedDatabase: paymentDatabase };
 }
 
 /** What one state transition needs. Daraja and SMTP are absent, because neither is called inside a transaction. */

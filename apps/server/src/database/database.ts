@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql, type PostgresPool } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { forceGenericPlans, prepareStatements } from './prepared-statements.ts';
 import { storedJsonPlugin } from './stored-json.ts';
 import type { Tables } from './tables.ts';
 
@@ -22,9 +23,9 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function createDatabase(databaseUrl: string, logger: Logger, limits = DEFAULT_POOL_LIMITS): Database {
+function createPool(config: pg.PoolConfig, logger: Logger, limits: PoolLimits): pg.Pool {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    ...config,
     max: limits.maxConnectionCount,
     connectionTimeoutMillis: limits.connectionTimeoutMs,
     statement_timeout: limits.statementTimeoutMs,
@@ -34,11 +35,24 @@ export function createDatabase(databaseUrl: string, logger: Logger, limits = DEF
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'PostgreSQL connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
 
+function toDatabase(pool: PostgresPool): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true }), storedJsonPlugin],
   });
+}
+
+export function createDatabase(databaseUrl: string, logger: Logger, limits = DEFAULT_POOL_LIMITS): Database {
+  return toDatabase(createPool({ connectionString: databaseUrl }, logger, limits));
+}
+
+/** Plans each statement once for a connection. It suits only statements whose best plan is the same for all values. */
+export function createPreparedDatabase(databaseUrl: string, logger: Logger, limits: PoolLimits): Database {
+  const pool = createPool({ connectionString: databaseUrl, onConnect: forceGenericPlans }, logger, limits);
+  return toDatabase(prepareStatements(pool));
 }
 
 /** Serializes the transactions that use the same `key`. The lock is released when `transaction` ends. */

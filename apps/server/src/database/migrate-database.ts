@@ -23,6 +23,7 @@ import * as furnishingAndAgentFee from './migrations/020-furnishing-and-agent-fe
 import * as importKeys from './migrations/021-import-keys.ts';
 import * as listingCells from './migrations/022-listing-cells.ts';
 import * as dropRefundPayoutsCreated from './migrations/023-drop-refund-payouts-created.ts';
+import * as countyInPointIndex from './migrations/024-county-in-point-index.ts';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -48,6 +49,7 @@ const MIGRATIONS = {
   '021-import-keys': importKeys,
   '022-listing-cells': listingCells,
   '023-drop-refund-payouts-created': dropRefundPayoutsCreated,
+  '024-county-in-point-index': countyInPointIndex,
 };
 
 /** Kysely holds an advisory lock while it migrates, so several processes can call this at once. */

@@ -15,13 +15,18 @@ interface TimeOrder {
   timeColumn: string;
   idColumn: string;
   direction: 'asc' | 'desc';
-  idSchema?: z.ZodType<string>;
+  cursorSchema?: z.ZodType<Cursor>;
 }
 
 const MAX_SORT_VALUE = Date.UTC(9999, 0);
 
-export function decodeCursor(cursor: string, idSchema: z.ZodType<string> = z.guid()): Cursor {
-  const cursorSchema = z.tuple([z.coerce.number().min(0).max(MAX_SORT_VALUE), idSchema]);
+export function createCursorSchema(idSchema: z.ZodType<string>): z.ZodType<Cursor> {
+  return z.tuple([z.coerce.number().min(0).max(MAX_SORT_VALUE), idSchema]);
+}
+
+const UUID_CURSOR_SCHEMA = createCursorSchema(z.guid());
+
+export function decodeCursor(cursor: string, cursorSchema = UUID_CURSOR_SCHEMA): Cursor {
   const result = cursorSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(','));
   if (!result.success) throw new HttpError('invalid_request', 'cursor is not a nextCursor value of this route');
   return result.data;
@@ -38,7 +43,7 @@ export function toRowPage<Row>(rows: Row[], limit: number, getCursor: (row: Row)
 export function pageByTime<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   { cursor, limit }: PageQuery,
-  { timeColumn, idColumn, direction, idSchema }: TimeOrder,
+  { timeColumn, idColumn, direction, cursorSchema }: TimeOrder,
 ): SelectQueryBuilder<DB, Table, Row> {
   const orderedQuery = query
     .orderBy(sql.ref(timeColumn), direction)
@@ -46,7 +51,7 @@ export function pageByTime<DB, Table extends keyof DB, Row>(
     .limit(limit + 1);
   if (cursor === undefined) return orderedQuery;
 
-  const [timeMs, id] = decodeCursor(cursor, idSchema);
+  const [timeMs, id] = decodeCursor(cursor, cursorSchema);
   return orderedQuery.where(
     sql`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)})`,
     direction === 'asc' ? '>' : '<',

@@ -15,6 +15,10 @@ function sendReads(server, user, count) {
   return Array.from({ length: count }, () => server.sendRequest(user, 'GET', '/account'));
 }
 
+function fetchAsUser(server, user, path) {
+  return fetch(server.url + path, { headers: { authorization: `Bearer ${user.token}` } });
+}
+
 function countReceivedReads(server) {
   return server.logLines.filter((line) => line.includes('"route":"/account"')).length;
 }
@@ -44,6 +48,26 @@ describe('with the read queue full and the general pool exhausted', () => {
       headers: { 'retry-after': '3', 'x-server-time': expect.any(String) },
       body: { code: 'server_busy', retryAfterSeconds: 3 },
     });
+  });
+
+  // An injected request skips the listener that sheds before routing.
+  it.for(['/listings?area=Ruaka', '/listings/1'])('sheds %s on a real connection', async (path, { server }) => {
+    await using overload = await overloadServer(server);
+
+    const response = await fetchAsUser(server, overload.user, path);
+
+    expect(response.status).toBe(503);
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'retry-after': '3',
+      'x-server-time': expect.any(String),
+    });
+    expect(await response.json()).toMatchObject({ code: 'server_busy' });
+  });
+
+  it('serves a payment read on a real connection', async ({ server }) => {
+    await using overload = await overloadServer(server);
+
+    expect((await fetchAsUser(server, overload.user, '/bookings')).status).toBe(200);
   });
 
   it('logs no line for a shed read', async ({ server }) => {
@@ -128,8 +152,11 @@ it('frees the slots of clients that disconnect', async ({ server }) => {
   expect((await server.sendRequest(user, 'GET', '/account')).status).toBe(200);
 });
 
-it.for(['database', 'paymentDatabase'])('sets a statement timeout on %s', async (poolName, { server }) => {
-  const { rows } = await sql`SHOW statement_timeout`.execute(server.dependencies[poolName]);
+it.for(['database', 'paymentDatabase', 'preparedDatabase'])(
+  'sets a statement timeout on %s',
+  async (poolName, { server }) => {
+    const { rows } = await sql`SHOW statement_timeout`.execute(server.dependencies[poolName]);
 
-  expect(rows).toEqual([{ statementTimeout: '30s' }]);
-});
+    expect(rows).toEqual([{ statementTimeout: '30s' }]);
+  },
+);

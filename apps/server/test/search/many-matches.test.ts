@@ -27,6 +27,9 @@ describe('with more matches than are counted', () => {
     'sort=newest',
     'sort=cheapest&areas=Nairobi County&areas=Kiambu County',
     `sort=nearest&near=${ORIGIN.lat},${ORIGIN.lng}`,
+    `sort=nearest&near=${ORIGIN.lat},${ORIGIN.lng}&areas=Nairobi County&areas=Kiambu County`,
+    `sort=nearest&near=${ORIGIN.lat},${ORIGIN.lng}&areas=Kilimani&areas=Kiambu County`,
+    `sort=nearest&near=${ORIGIN.lat},${ORIGIN.lng}&area=iliman`,
     'sort=newest&areas=Kilimani&areas=Kiambu County',
     'sort=cheapest&area=iliman',
   ])('pages in order for %s', async (queryString, { server }) => {
@@ -38,6 +41,16 @@ describe('with more matches than are counted', () => {
     const secondPage = await getPage(`&cursor=${firstPage.nextCursor}`);
 
     expect([...firstPage.listings, ...secondPage.listings].map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  it('merges the listings inside an estate with those that only have its name, nearest first', async ({ server }) => {
+    const [firstId, , secondId] = await insertMoreListingsThanAreCounted(server);
+    const listing = await createApprovedListing(server, { ...KILIMANI, areaName: 'Acacia', lat: KILIMANI.lat + 0.003 });
+    const query = { area: 'Kilimani', sort: 'nearest', near: [ORIGIN.lat, ORIGIN.lng], limit: 3 };
+
+    const { listings } = await getSearchResult(server, '/listings', query);
+
+    expect(listings.map(({ id }) => id)).toEqual([firstId, secondId, listing.id]);
   });
 
   it.for([{}, { area: 'Kilimani' }])('caps the count of the first page for %o', async (query, { server }) => {

@@ -34,10 +34,13 @@ export async function findSession({ transaction }: TransactionContext, token: st
   return { token, user };
 }
 
-export async function authenticateToken({ database, clock }: Dependencies, token: string): Promise<User> {
+export async function authenticateToken(
+  { database, preparedDatabase, clock }: Dependencies,
+  token: string,
+): Promise<User> {
   const now = clock.now();
   const tokenHash = hashToken(token);
-  const sessionUser = await findSessionUser(database, tokenHash);
+  const sessionUser = await findSessionUser(preparedDatabase, tokenHash);
   if (!sessionUser || sessionUser.lastUsedAt <= subHours(now, IDLE_TIMEOUT_HOURS)) {
     throw new HttpError('unauthenticated', 'Session token is unknown, revoked or expired');
   }

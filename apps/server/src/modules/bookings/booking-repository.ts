@@ -11,9 +11,11 @@ import {
   type Updateable,
 } from 'kysely';
 import type { Database } from '../../database/database.ts';
-import { pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
+import { createCursorSchema, pageByTime, toRowPage, type RowPage } from '../../database/paging.ts';
 import type { BookingRow, Tables } from '../../database/tables.ts';
 import { HttpError } from '../../http/http-error.ts';
+
+const BOOKING_CURSOR_SCHEMA = createCursorSchema(bookingIdSchema);
 
 /** Only `transitionBooking` changes `status`. */
 export type BookingChanges = Omit<Updateable<Tables['bookings']>, 'status'> & { status?: never };
@@ -96,7 +98,7 @@ export async function pageBookings(query: BookingQuery, pageQuery: PageQuery): P
     timeColumn: 'createdAt',
     idColumn: 'id',
     direction: 'desc',
-    idSchema: bookingIdSchema,
+    cursorSchema: BOOKING_CURSOR_SCHEMA,
   }).execute();
   return toRowPage(rows, pageQuery.limit, (row) => [row.createdAt.getTime(), row.id]);
 }

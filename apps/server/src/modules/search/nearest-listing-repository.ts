@@ -11,7 +11,7 @@ export function listNearestListings(
   matches: SearchMatches,
   { near, limit }: { near: Coordinates; limit: number },
 ): Promise<SummaryRow[]> {
-  const nearestMatches = selectNextMatches(matches, { order: createNearestFirstOrder(near, true), limit });
+  const nearestMatches = selectNextMatches(matches, { order: createNearestFirstOrder(near), limit });
   return database
     .selectFrom(nearestMatches.as('nearestMatches'))
     .innerJoin('listings', 'id', 'listingId')

@@ -1,6 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
 import { createOneRideJoin } from '../commutes/one-ride-predicate.ts';
-import { createSearchPredicate, listSearchPredicates, type MatchFilters } from './search-predicate.ts';
+import {
+  createSearchConditions,
+  createSearchPredicate,
+  listSearchPredicates,
+  type IndexType,
+  type MatchFilters,
+  type SearchConditions,
+} from './search-predicate.ts';
 
 /** A subquery for the listings that a search finds. The search indexes include its columns, so it reads no table row. */
 export type SearchMatches = RawBuilder<{ id: string; publishedAt: Date; rentKes: number; publicPoint: unknown }>;
@@ -15,17 +22,21 @@ export function selectUnion<Row>(queries: RawBuilder<Row>[]): RawBuilder<Row> {
 }
 
 /** Disjoint subqueries, whose union is `selectMatches`. */
-export function listMatchSubsets(filters: MatchFilters, viewerId: string | undefined, now: Date): SearchMatches[] {
-  return listSearchPredicates(filters, viewerId, now).map((predicate) => selectWhere(sql`listings`, predicate));
+export function listMatchSubsets(conditions: SearchConditions, indexType: IndexType): SearchMatches[] {
+  return listSearchPredicates(conditions, indexType).map(({ predicate, isByName }) => {
+    const subset = selectWhere(sql`listings`, predicate);
+    // A scan in order of distance would visit every listing on the way to the named ones. OFFSET makes PostgreSQL sort.
+    return indexType === 'gist' && isByName ? sql`(${subset} OFFSET 0)` : subset;
+  });
 }
 
 export function selectMatches(filters: MatchFilters, viewerId: string | undefined, now: Date): SearchMatches {
-  return selectUnion(listMatchSubsets(filters, viewerId, now));
+  return selectUnion(listMatchSubsets(createSearchConditions(filters, viewerId, now), 'btree'));
 }
 
 /** The same listings as `selectMatches`, for one scan of an index that covers every area. */
-export function selectMatchesInOneScan(filters: MatchFilters, viewerId: string | undefined, now: Date): SearchMatches {
-  return selectWhere(sql`listings`, createSearchPredicate(filters, viewerId, now));
+export function selectMatchesInOneScan(conditions: SearchConditions): SearchMatches {
+  return selectWhere(sql`listings`, createSearchPredicate(conditions));
 }
 
 /** The same listings as `selectMatches`. With `maxRides` this is twice as fast to count, and slower to page through. */
@@ -35,5 +46,6 @@ export function selectMatchesToCount(
   now: Date,
 ): SearchMatches {
   const source = filters.workplace && maxRides ? sql`listings ${createOneRideJoin(filters.workplace)}` : sql`listings`;
-  return selectUnion(listSearchPredicates(filters, viewerId, now).map((predicate) => selectWhere(source, predicate)));
+  const predicates = listSearchPredicates(createSearchConditions(filters, viewerId, now), 'btree');
+  return selectUnion(predicates.map(({ predicate }) => selectWhere(source, predicate)));
 }

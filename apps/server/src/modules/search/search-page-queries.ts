@@ -17,6 +17,9 @@ interface SortedMatch {
 /** A subquery that has the page's listings, in no order and possibly with later ones. Each row has the capped count. */
 export type PageCandidates = RawBuilder<SortedMatch & { listingCount: number }>;
 
+// Limits are literals, because the plan of a prepared statement does not know the values of parameters.
+const COUNT_LIMIT = sql.lit(MAX_LISTING_COUNT + 1);
+
 function isAfterCursor({ order, cursor }: OrderedPageQuery): RawBuilder<boolean> {
   if (cursor === undefined) return sql`true`;
   const [sortValue, id] = decodeCursor(cursor);
@@ -26,11 +29,11 @@ function isAfterCursor({ order, cursor }: OrderedPageQuery): RawBuilder<boolean>
 
 /** The `limit + 1` matches after the cursor, and any that tie with the last of them. */
 export function selectNextMatches(matches: SearchMatches, pageQuery: OrderedPageQuery): RawBuilder<SortedMatch> {
-  const { sortValue, direction, isIndexedWithId } = pageQuery.order;
-  const sortKeys = isIndexedWithId ? `sort_value ${direction}, id ${direction}` : `sort_value ${direction}`;
+  const { sortValue, direction, indexType } = pageQuery.order;
+  const sortKeys = indexType === 'btree' ? `sort_value ${direction}, id ${direction}` : `sort_value ${direction}`;
   return sql`(
     SELECT id AS listing_id, ${sortValue} AS sort_value FROM ${matches} AS matches WHERE ${isAfterCursor(pageQuery)}
-    ORDER BY ${sql.raw(sortKeys)} FETCH FIRST ${pageQuery.limit + 1} ROWS WITH TIES
+    ORDER BY ${sql.raw(sortKeys)} FETCH FIRST ${sql.lit(pageQuery.limit + 1)} ROWS WITH TIES
   )`;
 }
 
@@ -38,7 +41,7 @@ export function selectNextMatches(matches: SearchMatches, pageQuery: OrderedPage
 export function selectPageOfAllMatches(matches: SearchMatches, pageQuery: OrderedPageQuery): PageCandidates {
   return sql`(
     WITH all_matches AS MATERIALIZED ${matches}
-    SELECT *, (SELECT least(count(*), ${MAX_LISTING_COUNT + 1}) FROM all_matches) AS listing_count
+    SELECT *, (SELECT least(count(*), ${COUNT_LIMIT}) FROM all_matches) AS listing_count
     FROM ${selectNextMatches(sql`all_matches`, pageQuery)} AS next_matches
   )`;
 }
@@ -52,12 +55,12 @@ export function selectPageAfterCount(
   pageQuery: OrderedPageQuery,
 ): PageCandidates {
   return sql`(
-    WITH counted_matches AS MATERIALIZED (SELECT * FROM ${matchesToCount} AS matches LIMIT ${MAX_LISTING_COUNT + 1})
+    WITH counted_matches AS MATERIALIZED (SELECT * FROM ${matchesToCount} AS matches LIMIT ${COUNT_LIMIT})
     SELECT * FROM (SELECT count(*) AS listing_count FROM counted_matches) AS total, LATERAL (
-      SELECT * FROM ${selectNextMatches(sql`counted_matches`, pageQuery)} AS sorted WHERE listing_count <= ${MAX_LISTING_COUNT}
+      SELECT * FROM ${selectNextMatches(sql`counted_matches`, pageQuery)} AS sorted WHERE listing_count < ${COUNT_LIMIT}
       UNION ALL
       SELECT * FROM ${selectUnion(subsets.map((subset) => selectNextMatches(subset, pageQuery)))} AS scanned
-      WHERE listing_count > ${MAX_LISTING_COUNT}
+      WHERE listing_count = ${COUNT_LIMIT}
     ) AS next_matches
   )`;
 }

@@ -10,6 +10,7 @@ import {
   searchPageSchema,
   searchQuerySchema,
 } from '@house-hunting/domain/search/search-schemas';
+import { z } from 'zod';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Server } from '../../http/server.ts';
 import { listNearbyAreas } from './nearby-area-service.ts';
@@ -22,12 +23,16 @@ import {
   searchListings,
 } from './search-service.ts';
 
+// The default serializer encodes, which zod cannot compile.
+const compiledPageSchema = z.compile(searchPageSchema, { strict: true });
+
 export function registerSearchRoutes(server: Server, dependencies: Dependencies): void {
   server.get(
     '/listings',
     {
       config: { allowsGuests: true },
       schema: { operationId: 'searchListings', querystring: searchQuerySchema, response: { 200: searchPageSchema } },
+      serializerCompiler: () => (page) => JSON.stringify(compiledPageSchema.parse(page)),
     },
     (request) => searchListings(dependencies, request.viewer, request.query),
   );

@@ -1,7 +1,5 @@
 import type { User } from '@house-hunting/domain/accounts/account-schemas';
 import { findArea } from '@house-hunting/domain/gazetteer/areas';
-import { findNearestArea } from '@house-hunting/domain/gazetteer/nearby-areas';
-import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
 import { normalizeSearchFilters } from '@house-hunting/domain/search/normalize-search-filters';
 import {
   RENT_BUCKET_BOUNDS_KES,
@@ -13,6 +11,7 @@ import {
   type SearchFilters,
   type SearchPage,
   type SearchQuery,
+  type SearchResult,
 } from '@house-hunting/domain/search/search-schemas';
 import type { Dependencies } from '../../dependencies.ts';
 import { summarizeCommute } from '../commutes/plan-commute.ts';
@@ -27,7 +26,7 @@ import {
   type OrderedPageQuery,
   type PageCandidates,
 } from './search-page-queries.ts';
-import type { MatchFilters } from './search-predicate.ts';
+import { createSearchConditions, type MatchFilters } from './search-predicate.ts';
 import { countListings, readPage } from './search-repository.ts';
 
 /** True for a search of estates and towns only, whose matches are few enough to read in full. */
@@ -36,17 +35,11 @@ function isSmallArea(filters: SearchFilters): boolean {
   return areas !== undefined && areas.map(findArea).every((area) => area !== undefined && area.kind !== 'county');
 }
 
-/** True for a search of the whole country, or of the county that contains `point`. */
-function coversCountyOf(point: Coordinates, filters: SearchFilters): boolean {
-  const { areas = [] } = normalizeSearchFilters(filters);
-  return areas.map(findArea).every((area) => area?.kind === 'county' && area.county === findNearestArea(point).county);
-}
-
 function getSearchOrder(query: SearchQuery): SearchOrder {
   const near = query.near ?? query.workplace;
   if (query.sort === 'cheapest') return CHEAPEST_FIRST;
   if (query.sort === 'newest' || !near) return NEWEST_FIRST;
-  return createNearestFirstOrder(near, coversCountyOf(near, query));
+  return createNearestFirstOrder(near);
 }
 
 function selectCandidates(
@@ -55,29 +48,40 @@ function selectCandidates(
   viewerId: string | undefined,
   now: Date,
 ): PageCandidates {
+  const { order } = pageQuery;
   const matchesToCount = selectMatchesToCount(filters, viewerId, now);
-  // Every area has recent listings, but an area's cheapest or nearest ones can be anywhere in the country's order.
-  if (pageQuery.order === NEWEST_FIRST) {
-    return selectPageAfterCount(
-      { matchesToCount, subsets: [selectMatchesInOneScan(filters, viewerId, now)] },
-      pageQuery,
-    );
-  }
-  if (isSmallArea(filters)) return selectPageOfAllMatches(matchesToCount, pageQuery);
-  return selectPageAfterCount({ matchesToCount, subsets: listMatchSubsets(filters, viewerId, now) }, pageQuery);
+  // An estate's cheapest listings can be anywhere in the country's order, whereas every area has recent ones.
+  if (order === CHEAPEST_FIRST && isSmallArea(filters)) return selectPageOfAllMatches(matchesToCount, pageQuery);
+
+  const conditions = createSearchConditions(filters, viewerId, now);
+  const subsets =
+    order === NEWEST_FIRST ? [selectMatchesInOneScan(conditions)] : listMatchSubsets(conditions, order.indexType);
+  return selectPageAfterCount({ matchesToCount, subsets }, pageQuery);
+}
+
+/** The best index for a wider search depends on the values of its filters. */
+function hasFixedPlan(query: SearchQuery): boolean {
+  return isSmallArea(query) && !query.bounds && !query.maxRides;
 }
 
 export async function searchListings(
-  { database, clock, config }: Dependencies,
+  { database, preparedDatabase, clock, config }: Dependencies,
   viewer: User | undefined,
   query: SearchQuery,
 ): Promise<SearchPage> {
   const pageQuery = { order: getSearchOrder(query), cursor: query.cursor, limit: query.limit };
   const candidates = selectCandidates(query, pageQuery, viewer?.id, clock.now());
-  const { rows, nextCursor, listingCount } = await readPage(database, candidates, pageQuery);
-  const listings = rows
-    .map((row) => ({ ...toListingSummary(row, config.publicUrl), photoCount: row.photoCount }))
-    .map((listing) => ({ ...listing, commute: query.workplace && summarizeCommute(listing, query.workplace) }));
+  const pool = hasFixedPlan(query) ? preparedDatabase : database;
+  const { rows, nextCursor, listingCount } = await readPage(pool, candidates, pageQuery);
+  const listings = rows.map((row) => {
+    const listing: SearchResult = toListingSummary(
+      { ...row, vacancyConfirmedAt: new Date(row.vacancyConfirmedAt) },
+      config.publicUrl,
+    );
+    listing.photoCount = row.photoCount;
+    listing.commute = query.workplace && summarizeCommute(listing, query.workplace);
+    return listing;
+  });
   return { listings, nextCursor, listingCount: query.cursor === undefined ? listingCount : undefined };
 }
 
