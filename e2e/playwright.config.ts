@@ -7,6 +7,27 @@ if (!chromiumPath || !existsSync(chromiumPath)) {
   throw new Error('Cannot find Chromium. Put chromium on PATH, or set CHROMIUM_PATH to its executable.');
 }
 
+const DISABLED_FEATURES = [
+  // Every new context would otherwise render the address bar's popups, which takes a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Playwright's own list, which a second --disable-features replaces.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 export default defineConfig({
   fullyParallel: true,
   workers: 2,
@@ -19,7 +40,7 @@ export default defineConfig({
     // The API server also serves the preview here, and its Content-Security-Policy forbids the map page's script.
     bypassCSP: true,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: chromiumPath, args: [`--disable-features=${DISABLED_FEATURES.join(',')}`] },
     screenshot: 'only-on-failure',
   },
   projects: [
