@@ -6,6 +6,7 @@ import { useApiClient } from './api-context';
 import type { HttpEvent } from './http-client';
 import { ignoreError } from './ignore-error';
 import {
+  getRejectionEndReason,
   loadGuestState,
   loadSignedInState,
   restoreViewerState,
@@ -74,7 +75,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   }
 
   const handleHttpEvent = useEffectEvent((event: HttpEvent) => {
-    if (event.type === 'session_rejected') endSession('expired');
+    if (event.type === 'session_rejected' && state) endSession(getRejectionEndReason(state));
   });
 
   useEffect(() => {

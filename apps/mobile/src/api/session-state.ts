@@ -1,4 +1,5 @@
 import { sessionSchema, type Session, type User } from '@house-hunting/domain/accounts/account-schemas';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Device } from '../device/device';
 import { ignoreError } from './ignore-error';
 import { createRequestQueue, type RequestQueue } from './request-queue';
@@ -7,6 +8,8 @@ import { parseJson } from './storage/parse-json';
 import { loadUserStorage, type UserStorage } from './storage/user-storage';
 
 export const SESSION_STORAGE_KEY = 'session.v1';
+// Shorter than the server's idle timeout of 90 days, so that only a deletion can have ended the session.
+const DELETION_REQUEST_LIFETIME_MS = 60 * millisecondsInDay;
 
 export type SessionEndReason = 'signed_out' | 'expired' | 'deleted';
 
@@ -27,6 +30,12 @@ export interface SignedInState {
 }
 
 export type ViewerState = GuestState | SignedInState;
+
+/** Why the server refuses the session's token. A deletion whose response was lost revokes it too. */
+export function getRejectionEndReason({ storage }: ViewerState): SessionEndReason {
+  const { deletionRequestedAtMs = 0 } = storage.preferenceStore.getState();
+  return Date.now() - deletionRequestedAtMs < DELETION_REQUEST_LIFETIME_MS ? 'deleted' : 'expired';
+}
 
 export async function loadGuestState(device: Device, endReason?: SessionEndReason): Promise<GuestState> {
   return { status: 'guest', storage: await loadGuestStorage(device.storage), endReason };

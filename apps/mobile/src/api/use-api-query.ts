@@ -21,7 +21,7 @@ export interface MutableQuery<Data> extends ApiQuery<Data> {
 
 export interface QueryOptions<Data> extends Pick<
   SWRConfiguration<Data>,
-  'keepPreviousData' | 'revalidateIfStale' | 'revalidateOnFocus'
+  'keepPreviousData' | 'revalidateIfStale' | 'revalidateOnFocus' | 'revalidateOnReconnect'
 > {
   /** Returning to the screen after this long reloads the data. */
   staleAfterMs?: number;

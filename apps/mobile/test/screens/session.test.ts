@@ -58,7 +58,11 @@ describe('entering a code', () => {
 
     await completeSignIn('012345');
 
-    expect(apiClient.verifyCode).toHaveBeenCalledWith({ phone: '+254712345678', code: '012345' });
+    expect(apiClient.verifyCode).toHaveBeenCalledWith({
+      phone: '+254712345678',
+      code: '012345',
+      idempotencyKey: expect.any(String),
+    });
     expect(screen.getByRole('tab', { name: 'Browse' })).toBeSelected();
   });
 
@@ -74,7 +78,7 @@ describe('entering a code', () => {
 
   it.each([
     { errorCode: 'code_incorrect', expectedMessage: 'Code incorrect' },
-    { errorCode: 'code_expired', expectedMessage: 'That code has expired. Send a new one.' },
+    { errorCode: 'code_expired', expectedMessage: 'That code has expired or was already used. Send a new one.' },
   ] as const)('shows the message of $errorCode', async ({ errorCode, expectedMessage }) => {
     const { apiClient } = await renderApp();
     apiClient.verifyCode.mockRejectedValue(new ApiError(errorCode));

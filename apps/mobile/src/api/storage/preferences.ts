@@ -29,6 +29,8 @@ export const preferencesSchema = z.object({
   isBrowsingAsGuest: z.boolean().optional(),
   /** Set while a guest signs in, because Android can kill the app while she reads the code. */
   openSignIn: signInRequestSchema.extend({ updatedAtMs: z.number() }).optional(),
+  /** When the user last asked to delete her account. The response may have been lost. */
+  deletionRequestedAtMs: z.number().optional(),
   /** The columns that the user assigned in her last spreadsheet. */
   importColumns: z
     .array(z.object({ header: z.string(), columnIndex: z.number(), field: z.enum(IMPORT_FIELDS).nullable() }))

@@ -119,7 +119,9 @@ export function DeletionSheet({ onClose }: AccountSheetProps): ReactElement {
   const { t } = useTranslation();
   const apiClient = useApiClient();
   const { endSession } = useSession();
+  const setPreferences = useSetPreferences();
   const deleteAction = useAction(async () => {
+    setPreferences({ deletionRequestedAtMs: Date.now() });
     await apiClient.requestDeletion();
     await endSession('deleted');
   });

@@ -1,6 +1,7 @@
 import type { SaveListingInput } from '@house-hunting/domain/listings/listing-input-schema';
 import type { Listing } from '@house-hunting/domain/listings/listing-schemas';
 import { useIsFocused } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 import isEqual from 'react-fast-compare';
 import { useApiClient } from '../../api/api-context';
@@ -18,6 +19,7 @@ import { useSignedInState } from '../../api/viewer-context';
 import { useSuccessToast } from '../../components/actions/use-toast-action';
 import { useAppNavigation } from '../../components/routes';
 import { useDevice } from '../../device/device-context';
+import { useToast } from '../../ui/toast';
 import { dedupeContacts } from './contacts/dedupe-contacts';
 import { parseFormValues } from './form-validation';
 import type { PhotoUploads } from './photos/use-photo-uploads';
@@ -40,15 +42,23 @@ function hasSameContent(first: ListingFormValues, second: ListingFormValues): bo
   return isEqual(toContent(first), toContent(second));
 }
 
+/** A verifier can approve a new listing between a lost response and its retry. */
+function getSuccessMessage(t: TFunction, { status }: Listing, isEdit: boolean): string {
+  if (status === 'pending') return t('listingForm.sentForReview');
+  return !isEdit && status === 'approved' ? t('listingForm.alreadyApproved') : t('listingForm.changesSaved');
+}
+
 export function useListingSubmitter(listingId: string, uploads: PhotoUploads): ListingSubmitter {
   const apiClient = useApiClient();
   const device = useDevice();
   const navigation = useAppNavigation();
   const showSuccess = useSuccessToast();
+  const showToast = useToast();
   const { draftStore } = useSignedInState().storage;
   const reloadQueries = useReloadQueries();
   // The ref stops an autosave that runs before the next render.
   const isSubmittedRef = useRef(false);
+  const hasUnansweredRequestRef = useRef(false);
   const [closeRequest, setCloseRequest] = useState<{ nextDraft?: ListingDraft }>();
 
   // The response can arrive when another screen is in front, which must stay open.
@@ -78,8 +88,15 @@ export function useListingSubmitter(listingId: string, uploads: PhotoUploads): L
     nextDraft?: ListingDraft,
   ): Promise<void> {
     const importKey = findDraft(draftStore, listingId)?.importedRow?.importKey;
-    const input = { ...parseFormValues(values), importKey, expectedRevision: original?.revision };
-    const listing = await saveWithPhotos(input).finally(() => void reloadQueries('ownListings'));
+    // A new listing's draft may also have been sent before the app closed.
+    const isPossibleRetry = !original || hasUnansweredRequestRef.current;
+    const input = { ...parseFormValues(values), importKey, isPossibleRetry, expectedRevision: original?.revision };
+    const listing = await saveWithPhotos(input)
+      .catch((error: unknown) => {
+        if (hasErrorCode(error, 'offline', 'timeout')) hasUnansweredRequestRef.current = true;
+        throw error;
+      })
+      .finally(() => void reloadQueries('ownListings'));
 
     isSubmittedRef.current = true;
     const recentContacts = dedupeContacts([...input.contacts, ...draftStore.getState().recentContacts]).slice(
@@ -92,7 +109,8 @@ export function useListingSubmitter(listingId: string, uploads: PhotoUploads): L
       draftStore.saveState({ recentContacts }),
       hasSameContent(storedValues, values) && deleteDraft(draftStore, device.photos, listingId),
     ]).catch(ignoreError);
-    showSuccess((t) => (listing.status === 'pending' ? t('listingForm.sentForReview') : t('listingForm.changesSaved')));
+    if (listing.status === 'rejected') showToast((t) => t('listingForm.alreadyRejected'));
+    else showSuccess((t) => getSuccessMessage(t, listing, original !== undefined));
     setCloseRequest({ nextDraft });
   }
 

@@ -37,6 +37,7 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
   const isOffline = useIsOffline();
   const { startSession } = useSession();
   const [code, setCode] = useState('');
+  const [idempotencyKey] = useState(() => device.createUuid());
   const [failure, setFailure] = useState<{ step: 'verify' | 'resend'; error: unknown }>();
   const resendDelay = useDelay(isCodeSent ? CODE_RESEND_INTERVAL_SECONDS : 0);
   const lockout = useDelay(0);
@@ -49,7 +50,7 @@ export function EnterCodeScreen({ navigation, route }: ScreenProps<'EnterCode'>)
 
   const verifyAction = useAction((enteredCode: string) =>
     apiClient
-      .verifyCode({ phone, code: enteredCode })
+      .verifyCode({ phone, code: enteredCode, idempotencyKey })
       .then(startSession)
       .catch((error) => handleFailure('verify', error)),
   );

@@ -53,7 +53,7 @@ export const errors = {
     photo_too_large: 'That photo is too large. Choose another one.',
     validation_failed: 'Some details are not right. Check them and try again.',
     code_incorrect: 'Code incorrect',
-    code_expired: 'That code has expired. Send a new one.',
+    code_expired: 'That code has expired or was already used. Send a new one.',
     code_send_failed: "Couldn't send code, try again",
     photo_invalid: "We couldn't read that photo. Choose another one.",
     photo_missing: 'A photo is no longer available. Remove it and add it again.',

@@ -11,6 +11,8 @@ export const listingForm = {
   draftSaved: 'Draft saved',
   draftNotSaved: 'Draft not saved',
   sentForReview: 'Sent for review. We will tell you when people can see it.',
+  alreadyApproved: 'Your listing was approved, and people can see it.',
+  alreadyRejected: 'Your listing was reviewed and rejected. See why in My Listings.',
   changesSaved: 'Changes saved',
   needsReview: 'This change needs a review. People will not see the listing until we approve it.',
   oldTermsApply_one: 'The old details still apply to {{count}} active reservation.',

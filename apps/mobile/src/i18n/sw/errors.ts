@@ -53,7 +53,7 @@ export const errors = {
     photo_too_large: 'Picha hiyo ni kubwa mno. Chagua nyingine.',
     validation_failed: 'Baadhi ya maelezo si sahihi. Yaangalie, kisha ujaribu tena.',
     code_incorrect: 'Code si sahihi',
-    code_expired: 'Muda wa code hiyo umeisha. Omba nyingine.',
+    code_expired: 'Muda wa code hiyo umeisha, au imeshatumika. Omba nyingine.',
     code_send_failed: 'Code haikutumwa, jaribu tena',
     photo_invalid: 'Hatukuweza kufungua picha hiyo. Chagua nyingine.',
     photo_missing: 'Picha moja haipatikani tena. Iondoe, kisha uiweke tena.',

@@ -11,6 +11,8 @@ export const listingForm = {
   draftSaved: 'Draft imewekwa',
   draftNotSaved: 'Draft haijawekwa',
   sentForReview: 'Limetumwa likaguliwe. Tutakuambia likianza kuonekana.',
+  alreadyApproved: 'Tangazo lako limekubaliwa, na watu wanaweza kuliona.',
+  alreadyRejected: 'Tangazo lako limekaguliwa na kukataliwa. Ona sababu kwenye Matangazo.',
   changesSaved: 'Mabadiliko yamewekwa',
   needsReview: 'Tangazo litafichwa hadi tukague na kukubali mabadiliko haya.',
   oldTermsApply_one: 'Booking {{count}} inayoendelea itabaki na maelezo ya awali.',

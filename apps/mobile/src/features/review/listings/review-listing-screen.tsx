@@ -181,11 +181,15 @@ function LoadedReview({ review, query, isFromQueue }: LoadedReviewProps): ReactE
 export function ReviewListingScreen({ route }: ScreenProps<'ReviewListing'>): ReactElement {
   const { t } = useTranslation();
   const { listingId, isFromQueue = false } = route.params;
-  // No reload on returning from a phone call: it could replace the version under review without the verifier noticing.
+  const [hasLoaded, setHasLoaded] = useState(false);
+  // A reload after a phone call or a disconnection could replace the version under review without the verifier noticing.
   const query = useApiQuery(['listingReview', listingId], (apiClient) => apiClient.getListingReview(listingId), {
     revalidateOnFocus: false,
+    revalidateOnReconnect: !hasLoaded,
     staleAfterMs: Infinity,
   });
+  if (query.data && !hasLoaded) setHasLoaded(true);
+
   return query.data ? (
     <LoadedReview review={query.data} query={query} isFromQueue={isFromQueue} />
   ) : (

@@ -37,7 +37,11 @@ async function uploadPhotos(
 async function sendDraft({ apiClient, devicePhotos, draftStore }: SubmitContext, listingId: string): Promise<void> {
   const draft = findDraft(draftStore, listingId);
   if (!draft) return;
-  await apiClient.saveListing(listingId, { ...parseFormValues(draft.values), importKey: draft.importedRow?.importKey });
+  await apiClient.saveListing(listingId, {
+    ...parseFormValues(draft.values),
+    importKey: draft.importedRow?.importKey,
+    isPossibleRetry: true,
+  });
   if (findDraft(draftStore, listingId) === draft)
     await deleteDraft(draftStore, devicePhotos, listingId).catch(ignoreError);
 }
