@@ -49,6 +49,8 @@ module.exports = {
   // By default Jest leaves one core free, and so runs serially on two cores.
   maxWorkers: 2,
   testSequencer: '<rootDir>/test/platform-sequencer.js',
+  // A busy machine takes longer than the default 500 ms to free a worker's memory, which Jest reports as an open handle.
+  workerGracefulExitTimeout: 10_000,
   // With an empty cache, the first test of a file also transforms the modules that load lazily.
   testTimeout: 120_000,
 };
