@@ -67,7 +67,6 @@ export default defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importZones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // TypeScript performs these checks, without parsing every dependency again.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
