@@ -1,26 +1,16 @@
-import { getDemoListing } from '../../apps/server/dev/demo-data/demo-listings.ts';
 import { DARAJA_FAULTS } from '../../apps/server/dev/daraja-simulator/daraja-faults.ts';
+import { getDemoListing } from '../../apps/server/dev/demo-data/demo-listings.ts';
 import { callApi, resolveDispute } from '../../apps/server/test/support/factories.ts';
 import {
   createDisputedBooking,
   listRefundPayouts,
   queryPaymentsAfter,
 } from '../../apps/server/test/support/payment-factories.ts';
+import { getLatestBookingId, openDemoBooking, PIN_PROMPT } from './support/demo-bookings.ts';
 import { demoTest } from './support/demo-test.ts';
 import { scrollToText } from './support/screenshot-test.ts';
 
-const PIN_PROMPT = 'Check your phone and enter your PIN';
 const PAYER_RESULT_CODES = [1032, 1, 4, 17, 1001, 1019, 1037, 2001, 8006, 9999];
-
-function getLatestBookingId(server) {
-  return server.daraja.prompts.at(-1).accountReference;
-}
-
-async function openBooking(app, seeker, listingKey) {
-  await app.launchApp(seeker);
-  await app.openTab('My Bookings');
-  await app.tapButton(new RegExp(getDemoListing(listingKey).title));
-}
 
 demoTest('payment failures', async ({ app, server, demo, captureScreen }) => {
   await app.launchApp(demo.seeker, { listingId: getDemoListing('saved').id });
@@ -64,7 +54,7 @@ demoTest('payment and booking', async ({ app, server, demo, captureScreen }) => 
   server.daraja.completePrompt(getLatestBookingId(server), 0);
   await queryPaymentsAfter(server, { seconds: 30 });
   await captureScreen('booking-no-receipt', 'Not received yet');
-  await openBooking(app, demo.seeker, 'booked');
+  await openDemoBooking(app, demo.seeker, 'booked');
   await captureScreen('booking-active', 'Get Directions');
   await scrollToText(app, 'Costs when you booked');
   await captureScreen('booking-active-scrolled', 'Get Directions');
@@ -80,16 +70,16 @@ demoTest('bookings and refunds', async ({ app, server, demo, captureScreen }) =>
   await app.launchApp(demo.seeker);
   await app.openTab('My Bookings');
   await captureScreen('my-bookings', 'Earlier');
-  await openBooking(app, demo.seeker, 'expired');
+  await openDemoBooking(app, demo.seeker, 'expired');
   await captureScreen('booking-expired', /It expired on/);
-  await openBooking(app, demo.seeker, 'disputed');
+  await openDemoBooking(app, demo.seeker, 'disputed');
   await captureScreen('booking-disputed', 'Being reviewed');
-  await openBooking(app, demo.seeker, 'refunded');
+  await openDemoBooking(app, demo.seeker, 'refunded');
   await captureScreen('booking-refund-approved', 'Sending your refund');
 
   const [payout] = await listRefundPayouts(server);
   await callApi(server, demo.verifier, 'POST', `/refund-payouts/${payout.id}/record`, { payoutCode: 'SBK7XY12AB' });
-  await openBooking(app, demo.seeker, 'refunded');
+  await openDemoBooking(app, demo.seeker, 'refunded');
   await captureScreen('booking-refund-sent', /SBK7XY12AB/);
 
   const { disputes } = await callApi(server, demo.verifier, 'GET', '/disputes');
@@ -97,10 +87,10 @@ demoTest('bookings and refunds', async ({ app, server, demo, captureScreen }) =>
     refund: false,
     note: 'The caretaker will show you the listed flat today.',
   });
-  await openBooking(app, demo.seeker, 'disputed');
+  await openDemoBooking(app, demo.seeker, 'disputed');
   await captureScreen('booking-refund-declined', 'Refund declined');
 
   await createDisputedBooking(server, { listing: getDemoListing('saved'), seeker: demo.seeker });
-  await openBooking(app, demo.seeker, 'saved');
+  await openDemoBooking(app, demo.seeker, 'saved');
   await captureScreen('booking-paid-but-not-reserved', 'You paid, but the home is not reserved');
 });

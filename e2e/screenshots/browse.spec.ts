@@ -1,12 +1,7 @@
+import { submitSearch } from '../tests/support/browse.ts';
 import { demoTest } from './support/demo-test.ts';
 
 const SEARCH_URL_PATTERN = /\/listings\?/;
-
-async function searchFor(app, text) {
-  await app.tapButton(/Search area or town/);
-  await app.fillField('Area, size or budget', text);
-  await app.page.keyboard.press('Enter');
-}
 
 demoTest('browse, search and filters', async ({ app, demo, captureScreen }) => {
   await app.launchApp(demo.seeker);
@@ -27,7 +22,7 @@ demoTest('browse, search and filters', async ({ app, demo, captureScreen }) => {
   await captureScreen('browse-filters', /Show \d\d homes/);
   await app.tapButton('Close');
 
-  await searchFor(app, '1 bedroom ruaka');
+  await submitSearch(app, '1 bedroom ruaka');
   await captureScreen('browse-area-distance', /away/);
   await captureScreen('browse-end-of-list', 'Map', { scrollTarget: app.getText(/every home that matches/) });
   await app.tapButton(/Search area or town/);
@@ -35,7 +30,7 @@ demoTest('browse, search and filters', async ({ app, demo, captureScreen }) => {
   await app.fillField('Area, size or budget', 'bedsitter 10k kaha');
   await captureScreen('search-suggestions', 'Kahawa Wendani');
   await app.tapButton('Go back');
-  await searchFor(app, 'bedsitter westlands 12k');
+  await submitSearch(app, 'bedsitter westlands 12k');
   await captureScreen('browse-nearby-areas', /^Nearby/);
 });
 
@@ -46,7 +41,7 @@ demoTest('map and loading states', async ({ app, demo, captureScreen }) => {
   await app.tapButton('Map');
   await app.getMap().getByRole('button', { name: /homes/ }).first().waitFor();
   await captureScreen('map-clusters', 'Map area');
-  await searchFor(app, 'Kilimani');
+  await submitSearch(app, 'Kilimani');
   await app.getMap().getByRole('button', { name: '80K' }).first().dispatchEvent('click');
   await captureScreen('map-selected', /Confirmed/);
   await app.tapButton('Show list');

@@ -1,21 +1,14 @@
-import { readFile } from 'node:fs/promises';
 import { LANGUAGES } from '@house-hunting/domain/i18n/languages';
 import { EN_CATALOG } from '../../apps/server/src/i18n/en-catalog.ts';
 import { SW_CATALOG } from '../../apps/server/src/i18n/sw-catalog.ts';
 import { createListingWithContactLink } from '../../apps/server/test/support/contact-factories.ts';
-import {
-  createPaidBooking,
-  createPendingListing,
-  createPhoto,
-  createUser,
-} from '../../apps/server/test/support/factories.ts';
+import { createPaidBooking, createPendingListing, createUser } from '../../apps/server/test/support/factories.ts';
 import { createRemindedListings } from '../../apps/server/test/support/vacancy-factories.ts';
-import { getDemoPhotoPath } from '../support/demo-photos.ts';
+import { uploadDemoPhotos } from '../support/demo-photos.ts';
 import { test } from './support/screenshot-test.ts';
 
 async function createListingFields(server, owner, photoName, title) {
-  const photo = await createPhoto(server, owner, await readFile(getDemoPhotoPath(photoName)));
-  return { owner, title, photoIds: [photo.id] };
+  return { ...(await uploadDemoPhotos(server, owner, [photoName])), title };
 }
 
 // A page's language comes from its link, not from the device.

@@ -1,14 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@house-hunting/domain/imports/import-limits';
 import { createImportedListing } from '../../apps/server/test/imports/import-requests.ts';
 import {
   createApprovedListing,
   createPaidBooking,
-  createPhoto,
   createUser,
   editListing,
 } from '../../apps/server/test/support/factories.ts';
-import { getDemoPhotoPath } from '../support/demo-photos.ts';
+import { uploadDemoPhotos } from '../support/demo-photos.ts';
 import { disconnectNetwork } from '../tests/support/device.ts';
 import { addDraftPhoto, chooseFile, openImport } from '../tests/support/import.ts';
 import { launchTab, tapSheetButton } from '../tests/support/screens.ts';
@@ -27,10 +25,6 @@ Acacia Court,Ruaka,2 bedroom,Acacia corner flat,28000,2,"-1.2056, 36.7845"
 Acacia Court,Ruaka,Bedsitter,Acacia garden wing,9000,5,
 Acacia Court,Ruaka,1 bedroom,Acacia top flat,18000,1,
 Baraka Flats,Roysambu,1 bedroom,Baraka front flat,16000,1,`;
-
-async function uploadDemoPhoto(server, owner, name) {
-  return [(await createPhoto(server, owner, await readFile(getDemoPhotoPath(name)))).id];
-}
 
 /** Resolves with a function that lets the delayed requests proceed. */
 async function delayRequests(app, urlPattern) {
@@ -65,10 +59,9 @@ test("next week's sheet", async ({ app, server, captureScreen }) => {
   const owner = await createUser(server);
   const createListing = async (number, title) =>
     createImportedListing(server, {
-      owner,
       title,
       importKey: `reference:a-${number}`,
-      photoIds: await uploadDemoPhoto(server, owner, `one-bedroom-${number}`),
+      ...(await uploadDemoPhotos(server, owner, [`one-bedroom-${number}`])),
     });
   const firstListing = await createListing(1, 'Baraka front flat');
   await createListing(2, 'Baraka top flat');
@@ -172,9 +165,8 @@ test('selecting several listings', async ({ app, server, captureScreen }) => {
   for (const title of ['Acacia corner flat', 'Baraka front flat', 'Cedar top flat'])
     listings.push(
       await createApprovedListing(server, {
-        owner,
         title,
-        photoIds: await uploadDemoPhoto(server, owner, `two-bedroom-${listings.length + 1}`),
+        ...(await uploadDemoPhotos(server, owner, [`two-bedroom-${listings.length + 1}`])),
       }),
     );
   await createPaidBooking(server, { listing: listings[0] });

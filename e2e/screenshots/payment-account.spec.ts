@@ -7,22 +7,16 @@ import { createDispute, createPaidBooking, resolveDispute } from '../../apps/ser
 import { takeDownListing } from '../../apps/server/test/support/moderation-requests.ts';
 import { createTimedOutBooking } from '../../apps/server/test/support/payment-factories.ts';
 import { payByPaybill, reverseTransaction } from '../../apps/server/test/support/transaction-factories.ts';
+import { getLatestBookingId, openDemoBooking, PIN_PROMPT } from './support/demo-bookings.ts';
 import { demoTest } from './support/demo-test.ts';
 import { scrollToText } from './support/screenshot-test.ts';
 
-const PIN_PROMPT = 'Check your phone and enter your PIN';
 const listing = getDemoListing('saved');
-
-async function openBooking(app, seeker) {
-  await app.launchApp(seeker);
-  await app.openTab('My Bookings');
-  await app.tapButton(new RegExp(listing.title));
-}
 
 async function payAndAnswerPrompt(app, server, resultCode) {
   await app.tapButton(/^Pay KES/);
   await app.getText(PIN_PROMPT).waitFor();
-  await server.daraja.answerPrompt(server.daraja.prompts.at(-1).accountReference, resultCode);
+  await server.daraja.answerPrompt(getLatestBookingId(server), resultCode);
 }
 
 demoTest('an inconclusive attempt', async ({ app, server, demo, captureScreen }) => {
@@ -43,7 +37,7 @@ demoTest('an attempt that M-Pesa never confirmed', async ({ app, server, demo, c
   await createTimedOutBooking(server, { listing, seeker: demo.seeker });
   await createPaidBooking(server, { listing });
   server.clock.advanceTime({ hours: 24 });
-  await openBooking(app, demo.seeker);
+  await openDemoBooking(app, demo.seeker, 'saved');
   await captureScreen('payment-unconfirmed', /This home is now reserved/);
 });
 
@@ -69,24 +63,24 @@ demoTest('Paybill', async ({ app, server, demo, captureScreen }) => {
   await payAndAnswerPrompt(app, server, 1037);
   await captureScreen('payment-paybill', 'Pay by Paybill instead');
   await app.tapButton('Close');
-  await payByPaybill(server, { accountNumber: server.daraja.prompts.at(-1).accountReference });
+  await payByPaybill(server, { accountNumber: getLatestBookingId(server) });
   await captureScreen('payment-confirmed-toast', /^Payment confirmed\. Your contacts/);
 });
 
 demoTest('extra payments, reports and reversals', async ({ app, server, demo, captureScreen }) => {
   const booking = await createPaidBooking(server, { listing, seeker: demo.seeker });
   await payByPaybill(server, { accountNumber: booking.id, amountKes: 5000 });
-  await openBooking(app, demo.seeker);
+  await openDemoBooking(app, demo.seeker, 'saved');
   await scrollToText(app, 'M-Pesa receipt');
   await captureScreen('booking-extra-payment', 'Extra payment');
 
   const report = await createDispute(server, booking, { note: 'A family was moving in when I came.' });
   await resolveDispute(server, report, { refund: false, note: 'They took the flat next door.' });
   await takeDownListing(server, listing);
-  await openBooking(app, demo.seeker);
+  await openDemoBooking(app, demo.seeker, 'saved');
   await captureScreen('booking-report-and-refund', 'Your report');
 
   await reverseTransaction(server, booking.receiptCode);
-  await openBooking(app, demo.seeker);
+  await openDemoBooking(app, demo.seeker, 'saved');
   await captureScreen('booking-reversed', 'M-Pesa reversed this payment');
 });

@@ -1,23 +1,20 @@
-import { readFile } from 'node:fs/promises';
 import { LANGUAGES } from '@house-hunting/domain/i18n/languages';
 import { EN_CATALOG } from '../../apps/server/src/i18n/en-catalog.ts';
 import { SW_CATALOG } from '../../apps/server/src/i18n/sw-catalog.ts';
-import { callApi, createApprovedListing, createPhoto, createUser } from '../../apps/server/test/support/factories.ts';
+import { callApi, createApprovedListing, createUser } from '../../apps/server/test/support/factories.ts';
 import {
   createLinkedBooking,
   recordOutcome,
   setViewing,
   SUNDAY_MORNING,
 } from '../../apps/server/test/support/viewing-factories.ts';
-import { getDemoPhotoPath } from '../support/demo-photos.ts';
+import { uploadDemoPhotos } from '../support/demo-photos.ts';
 import { test } from './support/screenshot-test.ts';
 
 async function createBedsitter(server, language) {
   const owner = await createUser(server, { displayName: 'Grace Wanjiru', language });
-  const photo = await createPhoto(server, owner, await readFile(getDemoPhotoPath('bedsitter-1')));
   return createApprovedListing(server, {
-    owner,
-    photoIds: [photo.id],
+    ...(await uploadDemoPhotos(server, owner, ['bedsitter-1'])),
     title: 'Bedsitter near Congo stage',
     rentKes: 9500,
     vacantUnitCount: 4,

@@ -5,10 +5,7 @@ import { signInNewUser } from './support/sign-in.ts';
 
 const SUCCESS_RESULT_CODE = 0;
 
-test('a signed-out person goes from a shared link to a paid booking, and keeps her saved home', async ({
-  app,
-  server,
-}) => {
+test('a guest pays for a listing from its shared link, and it stays saved', async ({ app, server }) => {
   const listing = await createApprovedListing(server);
   await app.launchApp(undefined, { listingId: listing.id });
   await app.tapButton('Save this home');

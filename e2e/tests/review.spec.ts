@@ -1,15 +1,14 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import {
   createApprovedListing,
   createPendingListing,
-  createPhoto,
   createUser,
   createVerifier,
   editListing,
 } from '../../apps/server/test/support/factories.ts';
 import { test } from '../support/app-test.ts';
-import { getDemoPhotoPath } from '../support/demo-photos.ts';
+import { uploadDemoPhotos } from '../support/demo-photos.ts';
+import { createListingWithPhotos } from '../support/listing-with-photos.ts';
 import { LOCATIONS } from './support/locations.ts';
 import { getDetailValue, getListingRow, launchTab, tapSheetButton } from './support/screens.ts';
 
@@ -17,13 +16,6 @@ async function openReview(app, server, listing) {
   await launchTab(app, await createVerifier(server), 'Review');
   await app.tapButton(/^Listings/);
   await getListingRow(app, listing).click();
-}
-
-/** Returns the `owner` and `photoIds` of a listing by a new user. */
-async function uploadDemoPhoto(server, photoName) {
-  const owner = await createUser(server);
-  const photo = await createPhoto(server, owner, await readFile(getDemoPhotoPath(photoName)));
-  return { owner, photoIds: [photo.id] };
 }
 
 test('the queue starts with the oldest listing and moves to the next after a decision', async ({ app, server }) => {
@@ -77,8 +69,8 @@ test('the changes since approval include water days, floor and toilet', async ({
 });
 
 test("flags a photo from another account's listing and shows that listing", async ({ app, server }) => {
-  const originalListing = await createApprovedListing(server, await uploadDemoPhoto(server, 'studio-1'));
-  const copiedPhoto = await uploadDemoPhoto(server, 'studio-1');
+  const originalListing = await createListingWithPhotos(server, ['studio-1']);
+  const copiedPhoto = await uploadDemoPhotos(server, await createUser(server), ['studio-1']);
   await openReview(
     app,
     server,

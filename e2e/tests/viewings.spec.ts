@@ -27,7 +27,7 @@ async function payAndOpenLink(app, server) {
 }
 
 /** The caretaker confirms, and the seeker opens her booking after the slot. */
-async function reachOutcomeQuestion(app, server) {
+async function openOutcomeSheet(app, server) {
   const booking = await payAndOpenLink(app, server);
   await app.tapButton('Yes, that works');
   await app.page.getByText('You confirmed').waitFor();
@@ -66,7 +66,7 @@ test("a home that the caretaker's link reports as taken shows the seeker her ref
 });
 
 test('"I took it" congratulates the seeker and asks the lister to mark the home let', async ({ app, server }) => {
-  const { bookedListing } = await reachOutcomeQuestion(app, server);
+  const { bookedListing } = await openOutcomeSheet(app, server);
 
   await app.tapRadio('I took it');
   await app.tapButton('Send');
@@ -77,7 +77,7 @@ test('"I took it" congratulates the seeker and asks the lister to mark the home 
 
 test('"Not for me" releases the home and shows a similar one', async ({ app, server }) => {
   const similarListing = await createApprovedListing(server, { title: 'Flat next door' });
-  await reachOutcomeQuestion(app, server);
+  await openOutcomeSheet(app, server);
 
   await app.tapRadio('Not for me');
   await app.tapButton('Send and release the home');
@@ -87,7 +87,7 @@ test('"Not for me" releases the home and shows a similar one', async ({ app, ser
 });
 
 test('"Couldn\'t view" opens a report, which gets a decision deadline', async ({ app, server }) => {
-  const booking = await reachOutcomeQuestion(app, server);
+  const booking = await openOutcomeSheet(app, server);
 
   await app.tapRadio("Couldn't view");
   await app.tapButton('Send and report the problem');

@@ -11,16 +11,10 @@ import {
   LISTING_TITLE,
 } from '../factories';
 import { renderSignedInApp, restartApp } from '../render-app';
+import { renderPayScreen } from '../render-browse';
 import { advanceTime, dispatchEvent, enterText, openListItem, pressButton } from '../user-actions';
 
 const PIN_PROMPT = 'Check your phone and enter your PIN';
-
-async function renderPayScreen() {
-  const app = await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [createListing()] }) });
-  await openListItem(LISTING_TITLE);
-  await pressButton('Book');
-  return app;
-}
 
 /** Afterwards, `getBooking` records only the polls. */
 async function renderPendingPayment({ ageMs = 0 } = {}) {

@@ -12,18 +12,11 @@ import {
   createUser,
 } from '../support/factories.ts';
 import { listPhotoFiles } from '../support/list-photo-files.ts';
+import { createImage, sendUpload } from '../support/photo-requests.ts';
 import { it } from '../support/server-test.ts';
-
-function createImage(width, height) {
-  return sharp({ create: { width, height, channels: 3, background: 'teal' } });
-}
 
 async function uploadImage(server, image) {
   return createPhoto(server, await createUser(server), await image.toBuffer());
-}
-
-async function sendUpload(server, bytes) {
-  return server.sendRequest(await createUser(server), 'POST', '/photos', bytes, { 'content-type': 'image/jpeg' });
 }
 
 async function getPhotoMetadata(server, photo, size) {
@@ -88,14 +81,14 @@ describe('uploadPhoto', () => {
     ['an SVG file', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>')],
     ['a truncated JPEG file', async () => (await createPhotoBytes()).subarray(0, -200)],
   ])('returns 422 for %s', async ([, createBytes], { server }) => {
-    expect(await sendUpload(server, await createBytes())).toMatchObject({
+    expect(await sendUpload(server, await createUser(server), await createBytes())).toMatchObject({
       status: 422,
       body: { code: 'photo_invalid' },
     });
   });
 
   it('returns 413 for more than 15 MB', async ({ server }) => {
-    const response = await sendUpload(server, Buffer.alloc(15 * 1024 * 1024 + 1));
+    const response = await sendUpload(server, await createUser(server), Buffer.alloc(15 * 1024 * 1024 + 1));
 
     expect(response).toMatchObject({ status: 413, body: { message: expect.stringContaining('15728640 bytes') } });
   });
@@ -103,6 +96,7 @@ describe('uploadPhoto', () => {
   it('returns 413 for more than 64 megapixels', async ({ server }) => {
     const response = await sendUpload(
       server,
+      await createUser(server),
       await createImage(10_000, 6500).jpeg({ optimizeCoding: false }).toBuffer(),
     );
 
