@@ -9,3 +9,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// React Native's preset wraps `Date.now` in a mock function, which would record React's call for every component.
+performance.now = Date.now;
