@@ -90,6 +90,18 @@ it('does not call the selected home unavailable when a filter excludes it', asyn
   expect(screen.getByText('No homes here. Move the map or zoom out.')).toBeOnTheScreen();
 });
 
+it('removes a tapped marker whose home was reserved meanwhile', async () => {
+  const { apiClient, device } = await renderBrowse();
+  apiClient.listMapMarkers.mockResolvedValueOnce({ markers: [MARKER] });
+  await pressButton('Map');
+  await sendMapEvent({ type: 'moved', bounds: BOUNDS, center: MARKER, zoom: 14 });
+  apiClient.state.listings = [];
+
+  await sendMapEvent({ type: 'markerPressed', markerId: '-1.4,36.8' });
+
+  expect(getMapState(device).markers).toEqual([]);
+});
+
 it('returns to the same position in the list', async () => {
   await renderBrowse({ listings: createListings(100) });
   const list = getAncestor(screen.getByText('Home 1'), 'RCTScrollView');

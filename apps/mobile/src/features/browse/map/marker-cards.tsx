@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { SearchParameters } from '../../../api/endpoints/search-endpoints';
+import { useReloadQueries } from '../../../api/use-api-query';
 import { usePagedQuery } from '../../../api/use-paged-query';
 import { useServerTime } from '../../../api/use-server-time';
 import { formatDaysAgo } from '../../../components/format-time';
@@ -28,8 +29,14 @@ export function MarkerCards({ parameters }: { parameters: SearchParameters }): R
   );
   const listings = query.data?.flatMap((page) => page.listings);
 
+  const reloadQueries = useReloadQueries();
+  const isMarkerStale = listings?.length === 0;
+  useEffect(() => {
+    if (isMarkerStale) reloadQueries('mapMarkers');
+  }, [isMarkerStale, reloadQueries]);
+
   if (!listings) return query.error ? <MapRetryButton query={query} /> : <MapMessage text={t('browse.map.loading')} />;
-  if (listings.length === 0) return <MapMessage text={t('browse.map.unavailable')} />;
+  if (isMarkerStale) return <MapMessage text={t('browse.map.unavailable')} />;
 
   const cardWidth = width - 2 * SPACING.lg - (listings.length > 1 ? NEXT_CARD_PEEK : 0);
   return (
