@@ -35,7 +35,7 @@ test('signing in offline', async ({ app, captureScreen }) => {
   await app.fillField('Phone number', '712 000 111');
   await app.page.context().setOffline(true);
   await app.tapButton('Send code');
-  await captureScreen('state-sign-in-offline', "You're offline.");
+  await captureScreen('state-sign-in-offline', "Couldn't send code, try again");
 });
 
 test('saving a name', async ({ app, server, captureScreen }) => {

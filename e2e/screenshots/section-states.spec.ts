@@ -71,8 +71,6 @@ demoTest("a listing's commute", async ({ app, server, demo, captureScreen }) => 
   await app.tapButton('Saved homes');
   await app.getText(getDemoListing('saved').title).click();
   const scrollTarget = app.getText('To Upper Hill');
-  // The screen's header overlays the top of the scroll view.
-  await scrollTarget.evaluate((element) => (element.style.scrollMarginTop = '130px'));
   await captureScreen('state-commute-loading', 'To Upper Hill', { scrollTarget });
 
   failRequests();

@@ -7,8 +7,6 @@ demoTest('workplace and commutes', async ({ app, demo, captureScreen }) => {
     while (!(await app.getText(title).isVisible())) await app.page.mouse.wheel(0, 400);
     await app.getText(title).click();
     const scrollTarget = app.getText('To Upper Hill');
-    // The screen's header overlays the top of the scroll view.
-    await scrollTarget.evaluate((element) => (element.style.scrollMarginTop = '130px'));
     await captureScreen(screenName, expectedText, { scrollTarget });
     await app.tapButton('Go back');
   }

@@ -22,6 +22,12 @@ const VARIANTS = [
   LIGHT_VARIANT,
 ].filter(({ name }) => process.env.SCREENSHOT_VARIANTS?.split(',').includes(name) ?? true);
 
+/** Runs in the page. The header of a screen with a photo overlays the top of its scroll view. */
+function scrollBelowHeader(element) {
+  element.style.scrollMarginTop = '130px';
+  element.scrollIntoView();
+}
+
 /** Captures until two consecutive images are equal, so that photos and map tiles have faded in. */
 async function saveStableScreenshot(page, path) {
   let previousImage = Buffer.alloc(0);
@@ -60,7 +66,7 @@ export async function createScreenCapturer(page) {
       const description = `${screenName} (${variant.name})`;
       await applyVariant(variant);
       await scrollElement?.scrollIntoViewIfNeeded();
-      await scrollElement?.evaluate((element) => element.scrollIntoView());
+      await scrollElement?.evaluate(scrollBelowHeader);
       await saveStableScreenshot(page, `${OUTPUT_DIRECTORY}/${variant.name}/${screenName}.png`);
       if (variant.name === 'kiswahili') expect.soft(await listKiswahiliProblems(page), description).toEqual([]);
       if (variant.viewport === PHONE.viewport) expect.soft(await listSeriousViolations(page), description).toEqual([]);

@@ -37,9 +37,12 @@ function scaleStyleRules(fontScale) {
 /** Runs in the page. */
 function copyMaxFontScales() {
   for (const element of document.querySelectorAll(':is([dir="auto"], input)')) {
-    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1];
-    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-    if (fiber) element.style.setProperty('--max-font-scale', fiber.memoizedProps.maxFontSizeMultiplier);
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1].return;
+    // Only the components between the element and its parent element render this text.
+    for (; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+      const maxFontScale = fiber.memoizedProps?.maxFontSizeMultiplier;
+      if (maxFontScale) element.style.setProperty('--max-font-scale', maxFontScale);
+    }
   }
 }
 

@@ -47,6 +47,15 @@ describe.each([
   });
 });
 
+it('disables "Email us" in Help while the address has not loaded', async () => {
+  await renderWithState({ isReachable: false });
+  await openTab('Account');
+
+  await pressButton('Help and refunds');
+
+  expect(screen.getByRole('button', { name: 'Email us' })).toBeDisabled();
+});
+
 describe('revalidation', () => {
   it('follows a return from the background', async () => {
     const { apiClient, device } = await renderSignedInApp();

@@ -62,7 +62,7 @@ export const refunds = {
     nothing: 'Nothing',
     notFoundTitle: 'No payment found.',
     notFoundMessage:
-      'Try the phone number. A payment that M-Pesa never reported appears once the statement is reconciled.',
+      'Try another receipt or number. A payment that M-Pesa never reported appears once the statement is reconciled.',
     emptyTitle: 'What are you looking for?',
     emptyMessage:
       'Paste an M-Pesa message, or enter a receipt, a phone number or a booking number, to see what happened to a payment. A phone number also finds its lister.',

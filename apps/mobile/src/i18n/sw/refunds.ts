@@ -63,7 +63,7 @@ export const refunds = {
     nothing: 'Hakuna',
     notFoundTitle: 'Hakuna malipo yaliyopatikana.',
     notFoundMessage:
-      'Jaribu namba ya simu. Malipo ambayo M-Pesa haikuripoti huonekana baada ya statement kulinganishwa.',
+      'Jaribu risiti au namba nyingine. Malipo ambayo M-Pesa haikuripoti huonekana baada ya statement kulinganishwa.',
     emptyTitle: 'Unatafuta nini?',
     emptyMessage:
       'Bandika ujumbe wa M-Pesa, au andika risiti, namba ya simu au namba ya booking, uone kilichotokea kwa malipo. Namba ya simu hupata mtangazaji wake pia.',

@@ -16,8 +16,8 @@ import { getListingHref } from './alternatives.ts';
 // As in the app, columns that do not fit scroll sideways, and the row labels stay in place.
 const STYLES_HTML = renderStyles(`
 .comparison { margin: 12px -20px; padding: 0 16px; overflow-x: auto; }
-table { width: 100%; min-width: calc(var(--column-count) * 6.3em); table-layout: fixed; border-collapse: collapse;
-  font-size: 14px; }
+table { width: 100%; min-width: calc(var(--column-count) * min(6.3em, 42vw)); table-layout: fixed;
+  border-collapse: collapse; font-size: 14px; }
 th, td { padding: 2px 4px 10px; text-align: left; vertical-align: top; font-weight: 500; }
 thead a { color: inherit; text-decoration: none; }
 thead img { display: block; width: 100%; height: 96px; margin-bottom: 8px; border-radius: 14px; }
