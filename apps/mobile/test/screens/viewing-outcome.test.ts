@@ -175,7 +175,7 @@ describe('a listing', () => {
     await openListItem(LISTING_TITLE);
   }
 
-  it.each(['2 of 3', 'Latest viewing on 7 Jan.', 'The lister answered 9 of 10 recent bookings'])(
+  it.each(['2 of 3', 'Latest viewing on 7 Jan.', 'Answered 9 of 10 recent bookings'])(
     'shows %j',
     async (expectedText) => {
       await renderViewedListing();

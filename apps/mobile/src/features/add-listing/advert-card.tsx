@@ -2,7 +2,7 @@ import ClipboardPasteIcon from 'lucide-react-native/icons/clipboard-paste';
 import XIcon from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { useToastAction } from '../../components/actions/use-toast-action';
 import { useDevice } from '../../device/device-context';
 import { Button } from '../../ui/button';
@@ -47,7 +47,11 @@ export function AdvertCard({ pastedAdvert }: { pastedAdvert: PastedAdvert }): Re
         title={t('addListing.advert.title')}
         detail={t('addListing.advert.detail')}
       >
-        {hasText && <IconButton icon={XIcon} label={t('addListing.advert.clear')} onPress={clearText} />}
+        {hasText && (
+          <View style={styles.clearButton}>
+            <IconButton icon={XIcon} label={t('addListing.advert.clear')} variant="plain" onPress={clearText} />
+          </View>
+        )}
       </StartOptionHeading>
       <TextInput
         multiline
@@ -90,6 +94,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     // A shadow thickens the border without moving the content.
     activeCard: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
+    clearButton: { marginHorizontal: -SPACING.md },
     input: {
       ...TYPOGRAPHY.caption,
       minHeight: 84,

@@ -20,7 +20,6 @@ export function ListerCard({
   const colors = useColors();
   if (!listerRole && !listerAnswerRate) return null;
 
-  const answerRateText = listerAnswerRate && t('listingDetail.lister.answerRate', listerAnswerRate);
   const roleText = listerRole && t([`listingDetail.lister.roles.${listerRole}`, 'listingDetail.lister.roles.unknown']);
   const isLow = listerAnswerRate && listerAnswerRate.answeredCount < listerAnswerRate.bookingCount / 2;
   const { container, content } = TONES[isLow ? 'warning' : 'primary'];
@@ -32,8 +31,8 @@ export function ListerCard({
           <Icon size={20} color={colors[content]} />
         </View>
         <Column fill>
-          <Text weight="bold">{roleText ?? answerRateText}</Text>
-          {roleText && answerRateText && <Caption>{answerRateText}</Caption>}
+          <Text weight="bold">{roleText ?? t('listingDetail.lister.title')}</Text>
+          {listerAnswerRate && <Caption>{t('listingDetail.lister.answerRate', listerAnswerRate)}</Caption>}
           {listerSince !== null && (
             <Caption>
               {t('listingDetail.lister.since', {

@@ -43,8 +43,11 @@ export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailu
   const chargeText = isCertainlyUncharged(booking, otherAttempts, now)
     ? t('payment.failure.notCharged')
     : t('payment.failure.requestNotCharged');
+  const restriction = usePaymentRestriction(booking.listingId);
+  // Once another attempt has reserved the listing, this failure needs no action.
+  const tone = restriction?.activeBookingId ? 'neutral' : 'error';
   // The advice says how to pay again.
-  const message = usePaymentRestriction(booking.listingId) ? chargeText : `${advice}\n${chargeText}`;
+  const message = restriction ? chargeText : `${advice}\n${chargeText}`;
   useAnnouncement(title);
   useEffect(() => device.triggerHaptic('error'), [device]);
 
@@ -61,7 +64,7 @@ export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailu
           />
         )}
         <EarlierPaymentNotice listingId={booking.listingId} attempts={otherAttempts} />
-        <EmptyState icon={CircleXIcon} tone="error" title={title} message={message} />
+        <EmptyState icon={CircleXIcon} tone={tone} title={title} message={message} />
       </ScreenBody>
       <RetryFooter booking={booking} input={input} />
     </>

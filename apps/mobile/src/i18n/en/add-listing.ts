@@ -1,5 +1,5 @@
 export const addListing = {
-  heading: 'How would you like to start?',
+  heading: 'How would you like\u00a0to\u00a0start?',
   form: { title: 'Step by step', detail: 'Photos first. About 3 minutes.' },
   advert: {
     title: 'Paste your advert',

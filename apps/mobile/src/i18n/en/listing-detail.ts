@@ -68,7 +68,8 @@ export const listingDetail = {
       agent: 'Listed by an agent',
       unknown: 'Listed by one of the contacts',
     },
-    answerRate: 'The lister answered {{answeredCount}} of {{bookingCount}} recent bookings',
+    title: 'About the lister',
+    answerRate: 'Answered {{answeredCount}} of {{bookingCount}} recent bookings',
     since: 'On House Hunting since {{date}} {{year}}',
   },
 } as const;

@@ -68,7 +68,8 @@ export const listingDetail = {
       agent: 'Imetangazwa na agent',
       unknown: 'Imetangazwa na mmoja wa wahusika',
     },
-    answerRate: 'Mtangazaji alijibu booking {{answeredCount}} kati ya {{bookingCount}} za karibuni',
+    title: 'Kuhusu mtangazaji',
+    answerRate: 'Alijibu booking {{answeredCount}} kati ya {{bookingCount}} za karibuni',
     since: 'Yuko House Hunting tangu {{date}} {{year}}',
   },
 } as const;

@@ -93,6 +93,9 @@ export function RentRangeSlider({
           />
         ))}
       </Row>
+      <View
+        style={[styles.selectedTrack, { left: minIndex * bucketWidth, width: (maxIndex - minIndex) * bucketWidth }]}
+      />
       <Thumb
         label={t('browse.filters.lowestRent')}
         index={minIndex}
@@ -129,6 +132,13 @@ const useStyles = createThemedStyles((colors) =>
     },
     bar: { flex: 1, borderTopLeftRadius: 3, borderTopRightRadius: 3, backgroundColor: colors.border },
     selectedBar: { backgroundColor: colors.primary },
+    selectedTrack: {
+      position: 'absolute',
+      top: HISTOGRAM_HEIGHT - 2,
+      height: 3,
+      marginLeft: MIN_TOUCH_SIZE / 2,
+      backgroundColor: colors.primary,
+    },
     thumbTarget: {
       position: 'absolute',
       bottom: 0,

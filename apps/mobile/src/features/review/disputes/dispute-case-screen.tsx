@@ -20,6 +20,8 @@ import { getDisputeReasonLabel } from '../../../components/booking/booking-label
 import { ReceiptCard } from '../../../components/booking/receipt-card';
 import { UnlockedDetails } from '../../../components/booking/unlocked-details';
 import { useSchemaForm } from '../../../components/forms/use-schema-form';
+import { joinParts } from '../../../components/join-parts';
+import { ListingRow } from '../../../components/listing/listing-row';
 import { ListingTermsView } from '../../../components/listing/listing-terms-view';
 import { QueryFallbackScreen } from '../../../components/queries/query-fallback-screen';
 import { useAppNavigation, type ScreenProps } from '../../../components/routes';
@@ -113,7 +115,9 @@ export function DisputeCaseScreen({ route }: ScreenProps<'DisputeCase'>): ReactE
     <Screen>
       <ScreenHeader title={t('refunds.case.title')} />
       <RefreshableBody onRefresh={query.reloadData}>
-        {dispute.status === 'open' && <DeadlineBadge openedAt={dispute.createdAt} />}
+        <ListingRow listing={booking.listing} subtitle={joinParts([booking.listing?.areaName, booking.id])}>
+          {dispute.status === 'open' && <DeadlineBadge openedAt={dispute.createdAt} />}
+        </ListingRow>
         <Notice
           tone="warning"
           icon={FlagIcon}

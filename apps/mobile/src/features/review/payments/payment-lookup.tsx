@@ -1,7 +1,7 @@
 import { formatKes } from '@house-hunting/domain/money/kes';
 import { MAX_PAYMENT_SEARCH_LENGTH, type PaymentRecord } from '@house-hunting/domain/payments/payment-schemas';
 import { formatPhone, normalizePhone } from '@house-hunting/domain/phones/phone-number';
-import ReceiptIcon from 'lucide-react-native/icons/receipt';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import SearchIcon from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +60,11 @@ function LookupEmptyState({ isSearching }: { isSearching: boolean }): ReactEleme
       message={t('refunds.lookup.notFoundMessage')}
     />
   ) : (
-    <EmptyState icon={ReceiptIcon} title={t('refunds.lookup.emptyTitle')} message={t('refunds.lookup.emptyMessage')} />
+    <EmptyState
+      icon={ReceiptTextIcon}
+      title={t('refunds.lookup.emptyTitle')}
+      message={t('refunds.lookup.emptyMessage')}
+    />
   );
 }
 
