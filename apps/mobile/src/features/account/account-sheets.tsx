@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES, LANGUAGES } from '@house-hunting/domain/i18n/languages';
 import { LEGAL_PAGE_NAMES } from '@house-hunting/domain/settings/settings-schemas';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
-import ReceiptIcon from 'lucide-react-native/icons/receipt';
+import ReceiptTextIcon from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -136,7 +136,7 @@ export function DeletionSheet({ onClose }: AccountSheetProps): ReactElement {
     >
       <Notice
         tone="neutral"
-        icon={ReceiptIcon}
+        icon={ReceiptTextIcon}
         title={t('account.deletion.retainedTitle')}
         message={t('account.deletion.retained')}
       />

@@ -7,7 +7,7 @@ export const viewingPage = {
     morning: {
       dayAndName: '{{day}} asubuhi',
       nameAndHours: 'Asubuhi, {{hours}}',
-      hours: 'Saa mbili hadi saa sita (8\u00a0am hadi 12\u00a0pm)',
+      hours: 'Saa mbili hadi saa sita (8\u00a0am\u00a0hadi\u00a012\u00a0pm)',
     },
     afternoon: {
       dayAndName: '{{day}} mchana',
