@@ -1,4 +1,5 @@
 import type { Coordinates } from '@house-hunting/domain/geography/coordinates';
+import { PERMISSION_ICONS } from '@house-hunting/mobile/src/components/permission-sheet';
 import type {
   DeviceLocation,
   PermissionStatus,
@@ -6,7 +7,6 @@ import type {
 } from '@house-hunting/mobile/src/device/device';
 import { Button } from '@house-hunting/mobile/src/ui/button';
 import { MIN_TOUCH_SIZE } from '@house-hunting/mobile/src/ui/tokens';
-import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 
 const POSITION_TIMEOUT_MS = 5_000;
@@ -54,7 +54,7 @@ function PreciseLocationButton({ label, onResult }: PreciseLocationButtonProps):
   return (
     <Button
       label={label}
-      icon={LocateFixedIcon}
+      icon={PERMISSION_ICONS.location}
       variant="floating"
       isSmall
       onPress={requestPreciseLocation}

@@ -12,7 +12,7 @@ import { useToastAction } from './actions/use-toast-action';
 
 export type PermissionKind = PhotoSource | 'location';
 
-const PERMISSION_ICONS = { gallery: ImagesIcon, camera: CameraIcon, location: LocateFixedIcon };
+export const PERMISSION_ICONS = { gallery: ImagesIcon, camera: CameraIcon, location: LocateFixedIcon };
 
 export function PermissionSheet({ kind, onClose }: { kind: PermissionKind; onClose(): void }): ReactElement {
   const { t } = useTranslation();
