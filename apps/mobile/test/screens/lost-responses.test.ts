@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { ApiError } from '../../src/api/api-error';
-import { createListing, createListingReview } from '../factories';
+import { createInMemoryApiClient } from '../create-in-memory-api-client';
+import { restoreConnection } from '../device-actions';
+import { createFailedBooking, createListing, createListingReview, LISTING_TITLE } from '../factories';
 import { createDeviceWithStorageV1 } from '../fixtures/storage-v1';
-import { renderApp, restartApp } from '../render-app';
+import { renderApp, renderSignedInApp, restartApp } from '../render-app';
 import { renderCompletedForm } from '../render-listing-form';
 import { renderOwnListing, selectListingAction } from '../render-own-listing';
 import { renderListingReview } from '../render-review';
 import { deleteAccount, rejectSession } from '../session-actions';
-import { dispatchEvent, enterText, pressButton } from '../user-actions';
+import { advanceTime, dispatchEvent, enterText, openListItem, pressButton } from '../user-actions';
 
 it('repeats a sign-in code with the same idempotencyKey', async () => {
   const { apiClient } = await renderApp();
@@ -101,4 +103,31 @@ it('decides the version that the verifier saw, although the lister edited it dur
   await pressButton('Approve');
 
   expect(apiClient.reviewListing.mock.lastCall[1].version).toBe(review.listing.version);
+});
+
+describe("a cancelled payment's Retry without a response", () => {
+  async function retryWithoutResponse() {
+    const app = await renderSignedInApp({ apiClient: createInMemoryApiClient({ listings: [createListing()] }) });
+    await openListItem(LISTING_TITLE);
+    await pressButton('Book');
+    await pressButton(/^Pay/);
+    app.apiClient.state.bookings = [createFailedBooking('cancelled')];
+    await advanceTime(3000);
+    app.apiClient.state.isReachable = false;
+    await pressButton('Retry');
+    return app;
+  }
+
+  it('does not say "not been charged" while the outcome is unknown', async () => {
+    await retryWithoutResponse();
+
+    expect(screen.getByText('Checking your payment')).toBeOnTheScreen();
+    expect(screen.queryByText(/not been charged/)).toBeNull();
+  });
+
+  it('says "not been charged" once the request is known to have created no booking', async () => {
+    await restoreConnection(await retryWithoutResponse());
+
+    expect(screen.getByText(/not been charged/)).toBeOnTheScreen();
+  });
 });

@@ -17,6 +17,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { MenuRow } from '../../ui/menu-row';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { RetryFooter } from './retry-footer';
+import { useStartPayment } from './use-start-payment';
 
 /** A failure after which the payer may have been debited. Its Retry opens Pay, which mentions this attempt. */
 export function InconclusivePayment({
@@ -28,6 +29,7 @@ export function InconclusivePayment({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const paymentStarter = useStartPayment();
   const reason = getFailReasonTexts(getFailReason(booking));
   const { title, message } = isConfirming
     ? { title: t('payment.stillConfirming'), message: `${reason.title}. ${reason.advice}` }
@@ -54,7 +56,7 @@ export function InconclusivePayment({
           />
         )}
       </ScreenBody>
-      <RetryFooter booking={booking} isSecondary />
+      <RetryFooter booking={booking} paymentStarter={paymentStarter} isSecondary />
     </>
   );
 }

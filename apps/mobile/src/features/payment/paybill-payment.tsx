@@ -14,6 +14,7 @@ import { Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { RetryFooter } from './retry-footer';
+import { useStartPayment } from './use-start-payment';
 
 interface PaybillPaymentProps {
   booking: Booking;
@@ -23,6 +24,7 @@ interface PaybillPaymentProps {
 /** Its Retry opens Pay, so that an accidental tap cannot send a prompt to someone who has paid by Paybill. */
 export function PaybillPayment({ booking, paybill }: PaybillPaymentProps): ReactElement {
   const { t } = useTranslation();
+  const paymentStarter = useStartPayment();
   const reason = getFailReasonTexts(getFailReason(booking));
   useAnnouncement(`${reason.title}. ${t('payment.paybill.title')}`);
 
@@ -51,7 +53,7 @@ export function PaybillPayment({ booking, paybill }: PaybillPaymentProps): React
           message={t('payment.paybill.waitingMessage', { deadline: formatDateTime(getPaybillDeadline(booking)) })}
         />
       </ScreenBody>
-      <RetryFooter booking={booking} isSecondary />
+      <RetryFooter booking={booking} paymentStarter={paymentStarter} isSecondary />
     </>
   );
 }

@@ -17,6 +17,7 @@ import { EarlierPaymentNotice } from './earlier-payment-notice';
 import { RetryFooter } from './retry-footer';
 import { useOtherAttempts } from './use-other-attempts';
 import { usePaymentRestriction } from './use-payment-restriction';
+import { useStartPayment } from './use-start-payment';
 
 interface PaymentFailureProps {
   booking: Booking;
@@ -38,6 +39,7 @@ export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailu
   const { t } = useTranslation();
   const device = useDevice();
   const now = useServerTime();
+  const paymentStarter = useStartPayment();
   const otherAttempts = useOtherAttempts(booking.id);
   const { title, advice } = getFailReasonTexts(getFailReason(booking));
   const chargeText = isCertainlyUncharged(booking, otherAttempts, now)
@@ -64,9 +66,15 @@ export function PaymentFailure({ booking, input, wasPaybillShown }: PaymentFailu
           />
         )}
         <EarlierPaymentNotice listingId={booking.listingId} attempts={otherAttempts} />
-        <EmptyState icon={CircleXIcon} tone={tone} title={title} message={message} />
+        {/* An unanswered Retry may have sent a new prompt, which the message does not describe. */}
+        <EmptyState
+          icon={CircleXIcon}
+          tone={tone}
+          title={title}
+          message={paymentStarter.isOutcomeUnknown ? undefined : message}
+        />
       </ScreenBody>
-      <RetryFooter booking={booking} input={input} />
+      <RetryFooter booking={booking} paymentStarter={paymentStarter} input={input} />
     </>
   );
 }

@@ -12,23 +12,24 @@ import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { useToast } from '../../ui/toast';
 import { PaymentGuard } from './payment-guard';
-import { useStartPayment } from './use-start-payment';
+import type { PaymentStarter } from './use-start-payment';
 
 interface RetryFooterProps {
   booking: Booking;
+  paymentStarter: PaymentStarter;
   /** The request of the failed attempt. Without it, Retry shows the terms again first. */
   input?: StartBookingInput;
   /** For an attempt that can still be paid, where waiting is the main action. */
   isSecondary?: boolean;
 }
 
-export function RetryFooter({ booking, input, isSecondary = false }: RetryFooterProps): ReactElement {
+export function RetryFooter({ booking, paymentStarter, input, isSecondary = false }: RetryFooterProps): ReactElement {
   const { t } = useTranslation();
   const { listingId, payerPhone, listingVersion: seenVersion } = booking;
   const viewing = input?.viewing ?? booking.viewing ?? undefined;
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const { startPayment, isOutcomeUnknown } = useStartPayment();
+  const { startPayment, isOutcomeUnknown } = paymentStarter;
 
   const openPayScreen = (): void =>
     navigation.replace('Pay', { listingId, phone: payerPhone ?? undefined, seenVersion, viewing });
