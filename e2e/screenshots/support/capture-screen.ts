@@ -50,11 +50,12 @@ export async function createScreenCapturer(page) {
   const devtools = await page.context().newCDPSession(page);
 
   async function applyVariant({ colorScheme, languageTag, fontScale = 1, viewport, insets }) {
+    // The language goes first: a change remounts some texts, which would lose their font scale limits.
+    await setDeviceLanguage(page, languageTag);
     await setFontScale(page, fontScale);
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    await setDeviceLanguage(page, languageTag);
   }
 
   if (VARIANTS.some(({ fontScale }) => fontScale)) await enableFontScale(page);
