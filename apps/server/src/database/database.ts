@@ -19,6 +19,8 @@ export interface PoolLimits {
 const DEFAULT_POOL_LIMITS: PoolLimits = { maxConnectionCount: 10, connectionTimeoutMs: 10_000 };
 // If a host fails inside a transaction, PostgreSQL would otherwise keep its row locks until TCP keepalive, for hours.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+// A connection's plans end with it, and the default is 10 s.
+const PREPARED_IDLE_TIMEOUT_MS = 180_000;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -51,8 +53,12 @@ export function createDatabase(databaseUrl: string, logger: Logger, limits = DEF
 
 /** Plans each statement once for a connection. It suits only statements whose best plan is the same for all values. */
 export function createPreparedDatabase(databaseUrl: string, logger: Logger, limits: PoolLimits): Database {
-  const pool = createPool({ connectionString: databaseUrl, onConnect: forceGenericPlans }, logger, limits);
-  return toDatabase(prepareStatements(pool));
+  const config = {
+    connectionString: databaseUrl,
+    onConnect: forceGenericPlans,
+    idleTimeoutMillis: PREPARED_IDLE_TIMEOUT_MS,
+  };
+  return toDatabase(prepareStatements(createPool(config, logger, limits)));
 }
 
 /** Serializes the transactions that use the same `key`. The lock is released when `transaction` ends. */
