@@ -6,6 +6,8 @@ import { defineConfig } from 'vitest/config';
 const WORKER_COUNT = 3;
 // Each of these tests runs three servers, so they run alone, after the others.
 const MULTI_PROCESS_TESTS = 'test/processes/*.test.ts';
+// These need HAProxy, so `npm run test:proxy` runs them and `npm test` does not.
+const PROXY_TESTS = 'test/proxy/*.test.ts';
 
 export default defineConfig({
   test: {
@@ -23,7 +25,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/**/*.test.ts'],
-          exclude: [MULTI_PROCESS_TESTS],
+          exclude: [MULTI_PROCESS_TESTS, PROXY_TESTS],
           maxWorkers: WORKER_COUNT,
         },
       },
@@ -31,6 +33,7 @@ export default defineConfig({
         extends: true,
         test: { name: 'processes', include: [MULTI_PROCESS_TESTS], maxWorkers: 1, sequence: { groupOrder: 1 } },
       },
+      { extends: true, test: { name: 'proxy', include: [PROXY_TESTS], maxWorkers: 1, sequence: { groupOrder: 2 } } },
     ],
   },
 });

@@ -6,37 +6,12 @@ import { READ_LIMITS } from '../../src/http/load-shedding.ts';
 import { JOB_HANDLERS } from '../../src/jobs/job-workers.ts';
 import { createApprovedListing, createPendingBooking, createUser, getBooking } from '../support/factories.ts';
 import { holdGeneralConnections } from '../support/hold-connections.ts';
+import { countReceivedReads, overloadServer, READ_CAPACITY } from '../support/overload-server.ts';
 import { sendBookingRequest } from '../support/payment-factories.ts';
 import { it } from '../support/server-test.ts';
 
-const READ_CAPACITY = READ_LIMITS.concurrency + READ_LIMITS.queueLength;
-
-function sendReads(server, user, count) {
-  return Array.from({ length: count }, () => server.sendRequest(user, 'GET', '/account'));
-}
-
 function fetchAsUser(server, user, path) {
   return fetch(server.url + path, { headers: { authorization: `Bearer ${user.token}` } });
-}
-
-function countReceivedReads(server) {
-  return server.logLines.filter((line) => line.includes('"route":"/account"')).length;
-}
-
-/** Exhausts the general pool and keeps `readCount` reads waiting, until the result is disposed. */
-async function overloadServer(server, readCount = READ_CAPACITY) {
-  const user = await createUser(server);
-  const connections = await holdGeneralConnections(server);
-  const responses = Promise.all(sendReads(server, user, readCount));
-  await expect.poll(() => countReceivedReads(server)).toBe(readCount);
-  return {
-    user,
-    responses,
-    async [Symbol.asyncDispose]() {
-      await connections[Symbol.asyncDispose]();
-      await responses;
-    },
-  };
 }
 
 describe('with the read queue full and the general pool exhausted', () => {
