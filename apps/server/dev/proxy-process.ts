@@ -56,6 +56,9 @@ export async function startProxy(options: ProxyOptions): Promise<ProxyProcess> {
     throw new CommandError(`HAProxy 2.6 or later must be on PATH (${error.message}).`);
   });
   const exit = once(child, 'exit');
+  // HAProxy would outlive an uncaught error.
+  const killChild = (): boolean => child.kill();
+  process.once('exit', killChild);
   const address = `127.0.0.1:${options.port}`;
   await waitOn({ resources: [`tcp:${address}`], interval: START_POLL_INTERVAL_MS, timeout: START_TIMEOUT_MS });
 
@@ -63,7 +66,8 @@ export async function startProxy(options: ProxyOptions): Promise<ProxyProcess> {
     url: `${options.tls ? 'https' : 'http'}://${address}`,
     processId: Number(child.pid),
     async [Symbol.asyncDispose]() {
-      child.kill();
+      process.off('exit', killChild);
+      killChild();
       await exit;
       await rm(directory, { recursive: true });
     },
