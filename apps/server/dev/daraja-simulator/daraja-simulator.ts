@@ -29,7 +29,8 @@ function createValidationReply(error: z.ZodError): DarajaReply {
 async function postJson(url: string, body: object): Promise<number> {
   const response = await fetch(url, {
     method: 'POST',
-    headers: { 'content-type': 'application/json' },
+    // A new connection is the worse case, because it must wait in the server's accept queue.
+    headers: { 'content-type': 'application/json', connection: 'close' },
     body: JSON.stringify(body),
   });
   await response.text();
