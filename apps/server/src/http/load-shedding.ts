@@ -26,8 +26,8 @@ export const READ_LIMITS = {
   // Below the size of the general pool, which leaves connections for writes and jobs. More reads would also lengthen
   // the event loop's iterations, and each of a callback's 25 queries waits for one.
   concurrency: 6,
-  // The signed-out part must last for the 100 ms in which `deploy/haproxy.cfg` forwards no read, or the server idles.
-  queueLength: 180,
+  // The signed-out part must last for the 200 ms in which `deploy/haproxy.cfg` forwards no read, or the server idles.
+  queueLength: 300,
   /** The last slots of the queue admit only requests that carry a token, so signed-out reads are shed first. */
   signedInSlotCount: 60,
 };
