@@ -54,8 +54,6 @@ const SCHEDULED_JOBS = [
 ];
 
 const WORKER_COUNT_PER_QUEUE = 4;
-// Above this backlog a worker fetches continuously. Otherwise it takes one job for each poll.
-const BURST_BACKLOG_JOB_COUNT = 10;
 const SCHEDULED_JOB_POLL_INTERVAL_SECONDS = 5;
 
 /** Rethrows, so that pg-boss retries the job. */
@@ -71,7 +69,8 @@ async function logJobFailure({ logger }: Dependencies, jobName: string, executio
 async function startQueueWorker<Name extends keyof JobPayloads>(dependencies: Dependencies, name: Name): Promise<void> {
   await dependencies.jobQueue.work<JobPayloads[Name]>(
     name,
-    { localConcurrency: WORKER_COUNT_PER_QUEUE, burstWhenReadyExceeds: BURST_BACKLOG_JOB_COUNT },
+    // With `burstWhenBatchFull` a worker fetches until the queue is empty. Otherwise it runs one job for each poll.
+    { localConcurrency: WORKER_COUNT_PER_QUEUE, burstWhenBatchFull: true },
     async (jobs) => {
       for (const job of jobs) await logJobFailure(dependencies, name, JOB_HANDLERS[name](dependencies, job.data));
     },
